@@ -1,0 +1,68 @@
+import { z } from 'zod';
+
+import { categorySchema } from './category';
+import { boundedText, textLimits } from './text';
+import { linkToken, timestamp } from './wire';
+
+export const DELETION_GRACE_DAYS = 14;
+
+export const roleSchema = z.enum(['buyer', 'supplier'], { error: 'Choose Buyer or Supplier.' });
+export type Role = z.infer<typeof roleSchema>;
+
+export const emailAddress = boundedText('Email', { min: 1, max: 254 })
+  .toLowerCase()
+  .regex(/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/, 'Enter an email address, such as name@company.com.');
+
+/** Spaces count in a password, so it is never trimmed. */
+const newPassword = z
+  .string({ error: 'Password is required.' })
+  .refine((password) => Array.from(password).length >= 8, 'Password needs at least 8 characters.')
+  .refine((password) => Array.from(password).length <= 128, 'Password can have at most 128 characters.');
+const knownPassword = z
+  .string({ error: 'Password is required.' })
+  .min(1, 'Password is required.')
+  .max(256, 'Password can have at most 128 characters.');
+
+export const profileInput = z.object({
+  orgName: boundedText('Organisation name', { min: 1, max: textLimits.name }),
+  categories: z
+    .array(categorySchema, { error: 'Choose at least one category.' })
+    .min(1, 'Choose at least one category.')
+    .overwrite((chosen) => [...new Set(chosen)]),
+  city: boundedText('City', { min: 1, max: textLimits.name }),
+  description: boundedText('Description', { max: textLimits.prose }),
+});
+export type ProfileInput = z.infer<typeof profileInput>;
+
+export const signUpInput = profileInput
+  .omit({ description: true })
+  .extend({ email: emailAddress, password: newPassword, role: roleSchema });
+export type SignUpInput = z.infer<typeof signUpInput>;
+
+export const signInInput = z.object({ email: emailAddress, password: knownPassword });
+export type SignInInput = z.infer<typeof signInInput>;
+
+export const passwordChangeInput = z.object({ currentPassword: knownPassword, newPassword });
+export type PasswordChangeInput = z.infer<typeof passwordChangeInput>;
+
+export const passwordResetInput = linkToken.extend({ newPassword });
+export type PasswordResetInput = z.infer<typeof passwordResetInput>;
+
+export const userSchema = z.object({
+  id: z.string(),
+  email: z.string(),
+  role: roleSchema,
+  orgName: z.string(),
+  categories: z.array(categorySchema),
+  city: z.string(),
+  description: z.string(),
+  pushToken: z.string().nullable(),
+  ratingAvg: z.number(),
+  ratingCount: z.number(),
+  deletionRequestedAt: timestamp.nullable(),
+  createdAt: timestamp,
+});
+export type User = z.infer<typeof userSchema>;
+
+export const sessionSchema = z.object({ token: z.string(), user: userSchema });
+export type Session = z.infer<typeof sessionSchema>;

@@ -1,0 +1,77 @@
+import { z } from 'zod';
+
+import { identifier, MAX_PAGE, pageOf, timestamp } from './wire';
+
+const typeSchema = z.enum([
+  'invited',
+  'bid_received',
+  'deadline_soon',
+  'tender_updated',
+  'awarded',
+  'lost',
+  'cancelled',
+  'reviewed',
+]);
+export type NotificationType = z.infer<typeof typeSchema>;
+
+interface NoticeWording {
+  type: NotificationType;
+  sentence: (title: string) => string;
+}
+
+/** Everything that a user is told about. One with no type of its own is a `tender_updated`, and its name is the detail. */
+const notices = {
+  invited: { type: 'invited', sentence: (title) => `You are invited to bid on ${title}.` },
+  bid_received: { type: 'bid_received', sentence: (title) => `A sealed bid arrived for ${title}.` },
+  day_left: { type: 'deadline_soon', sentence: (title) => `Bidding on ${title} ends within 24 hours.` },
+  hour_left: { type: 'deadline_soon', sentence: (title) => `Bidding on ${title} ends within the hour.` },
+  awarded: { type: 'awarded', sentence: (title) => `Your bid won ${title}.` },
+  lost: { type: 'lost', sentence: (title) => `Your bid on ${title} was not chosen.` },
+  cancelled: { type: 'cancelled', sentence: (title) => `${title} was cancelled.` },
+  reviewed: { type: 'reviewed', sentence: (title) => `The buyer reviewed your work on ${title}.` },
+  edited: { type: 'tender_updated', sentence: (title) => `The terms of ${title} changed.` },
+  extended: { type: 'tender_updated', sentence: (title) => `The deadline of ${title} was extended.` },
+  opened: { type: 'tender_updated', sentence: (title) => `Bidding on ${title} has ended.` },
+  bid_withdrawn: { type: 'tender_updated', sentence: (title) => `A bid on ${title} was withdrawn.` },
+  declined: { type: 'tender_updated', sentence: (title) => `A supplier declined your invitation to ${title}.` },
+  link_claimed: { type: 'tender_updated', sentence: (title) => `A supplier accepted your link to ${title}.` },
+  asked: { type: 'tender_updated', sentence: (title) => `A supplier asked a question about ${title}.` },
+  answered: { type: 'tender_updated', sentence: (title) => `The buyer answered a question about ${title}.` },
+  completed: { type: 'tender_updated', sentence: (title) => `The buyer confirmed delivery of ${title}.` },
+  replied: { type: 'tender_updated', sentence: (title) => `The supplier replied to your review of ${title}.` },
+} as const satisfies Record<string, NoticeWording>;
+export type NoticeKind = keyof typeof notices;
+
+export const notificationSchema = z.object({
+  id: z.string(),
+  userId: z.string(),
+  type: typeSchema,
+  detail: z.string().nullable(),
+  message: z.string(),
+  tenderId: z.string(),
+  read: z.boolean(),
+  createdAt: timestamp,
+});
+export type Notification = z.infer<typeof notificationSchema>;
+
+export function wordNotice(kind: NoticeKind, tenderTitle: string): Pick<Notification, 'type' | 'detail' | 'message'> {
+  const { type, sentence } = notices[kind];
+  return { type, detail: kind === type ? null : kind, message: sentence(`“${tenderTitle}”`) };
+}
+
+export const notificationPageSchema = pageOf(notificationSchema).extend({ unreadCount: z.number() });
+export type NotificationPage = z.infer<typeof notificationPageSchema>;
+
+export const pollRequest = z.object({
+  after: z
+    .string()
+    .regex(/^\d{1,15}$/, 'Pass the cursor of an earlier poll.')
+    .optional(),
+});
+
+export const pollSchema = z.object({ items: z.array(notificationSchema), cursor: z.string(), unreadCount: z.number() });
+export type Poll = z.infer<typeof pollSchema>;
+
+export const markReadInput = z.object({
+  ids: z.array(identifier).max(MAX_PAGE, `At most ${MAX_PAGE} notifications can be named at a time.`).optional(),
+});

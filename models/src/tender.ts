@@ -1,0 +1,125 @@
+import { z } from 'zod';
+
+import { attachmentSchema } from './attachment';
+import { bidDetailSchema, bidStatusSchema } from './bid';
+import { categorySchema } from './category';
+import { invitationSchema, invitationStatusSchema } from './invitation';
+import { reviewSchema } from './review';
+import { tenderStatuses } from './tenderRules';
+import { visibilitySchema } from './tenderTerms';
+import { boundedText, textLimits } from './text';
+import { identifier, pageOf, pageRequest, searchWords, timestamp } from './wire';
+
+const statusSchema = z.enum(tenderStatuses);
+
+/** What a tender is waiting for its buyer to do. */
+export const needSchema = z.enum(['award', 'complete', 'review']);
+export type Need = z.infer<typeof needSchema>;
+
+export const tenderFilter = pageRequest.extend({
+  q: searchWords.optional(),
+  status: statusSchema.optional(),
+  category: categorySchema.optional(),
+  deadlineBefore: timestamp.optional(),
+  need: needSchema.optional().describe('For a buyer: only tenders waiting for this step.'),
+  invited: z.stringbool().optional().describe('For a supplier: its invitations, ended ones too, newest first.'),
+});
+export type TenderFilter = z.output<typeof tenderFilter>;
+
+export const extensionInput = z.object({ deadline: timestamp });
+export const completionInput = z.object({ onTime: z.boolean().optional() });
+export type CompletionInput = z.infer<typeof completionInput>;
+
+export const awardInput = z.object({
+  bidId: identifier,
+  reason: boundedText('Reason', { max: textLimits.prose }).optional(),
+  acceptExpired: z.boolean().optional(),
+  shareRank: z.boolean().optional(),
+  messageToOthers: boundedText('Message', { max: textLimits.prose }).optional(),
+});
+export type AwardInput = z.infer<typeof awardInput>;
+
+/** The part of a tender that everyone entitled to it reads. */
+const sharedTender = z.object({
+  id: z.string(),
+  buyerId: z.string(),
+  reference: z.string(),
+  title: z.string(),
+  description: z.string(),
+  category: categorySchema.nullable(),
+  visibility: visibilitySchema,
+  currency: z.string().nullable(),
+  budget: z.number().nullable(),
+  quantity: z.number().nullable(),
+  unit: z.string(),
+  deliveryPlace: z.string(),
+  deadline: timestamp.nullable(),
+  status: statusSchema,
+  termsVersion: z.number(),
+  createdAt: timestamp,
+  updatedAt: timestamp,
+});
+export type SharedTender = z.infer<typeof sharedTender>;
+
+const buyerName = z.object({ orgName: z.string(), city: z.string() });
+const details = {
+  buyer: buyerName,
+  attachments: z.array(attachmentSchema),
+  contactEmail: z.string().optional().describe("For the two parties to an award: the other's address."),
+  expectedDelivery: timestamp.optional().describe('For the two parties to an award.'),
+  review: reviewSchema.optional().describe('For the two parties to a review.'),
+};
+
+export const ownTenderSchema = sharedTender.extend({
+  viewer: z.literal('buyer'),
+  bidCount: z.number(),
+  awardedBidId: z.string().nullable(),
+  termsLocked: z.boolean(),
+  openedAt: timestamp.nullable(),
+  need: needSchema.nullable(),
+});
+export type OwnTender = z.infer<typeof ownTenderSchema>;
+
+const awardSchema = z.object({
+  supplierId: z.string(),
+  supplierName: z.string(),
+  price: z.number(),
+  awardedAt: timestamp,
+  reason: z.string().nullable(),
+  messageToOthers: z.string().nullable(),
+  onTime: z.boolean().nullable(),
+});
+
+export const ownTenderDetailSchema = ownTenderSchema.extend({
+  ...details,
+  duplicatedFrom: z.string().nullable(),
+  award: awardSchema.nullable(),
+});
+export type OwnTenderDetail = z.infer<typeof ownTenderDetailSchema>;
+
+export const browsedTenderSchema = sharedTender.extend({
+  viewer: z.literal('supplier'),
+  buyer: buyerName,
+  myBidStatus: bidStatusSchema.nullable(),
+  myInvitationStatus: invitationStatusSchema.nullable(),
+});
+export type BrowsedTender = z.infer<typeof browsedTenderSchema>;
+
+export const offeredTenderSchema = sharedTender.extend({
+  ...details,
+  viewer: z.literal('supplier'),
+  myBid: bidDetailSchema.nullable().describe('The live bid; null after a withdrawal.'),
+  myInvitation: invitationSchema.nullable(),
+});
+export type OfferedTender = z.infer<typeof offeredTenderSchema>;
+
+export const tenderDetailSchema = z.discriminatedUnion('viewer', [ownTenderDetailSchema, offeredTenderSchema]);
+export type TenderDetail = z.infer<typeof tenderDetailSchema>;
+
+export const ownTenderPageSchema = pageOf(ownTenderSchema).extend({
+  needs: z
+    .record(needSchema, z.number())
+    .optional()
+    .describe('On the first page: how many tenders wait for each step.'),
+});
+export type OwnTenderPage = z.infer<typeof ownTenderPageSchema>;

@@ -1,0 +1,71 @@
+import { z } from 'zod';
+
+import { categorySchema } from './category';
+import { decimalNumber, MAX_QUANTITY, moneyAmount } from './numbers';
+import { deadlineRefusal } from './tenderRules';
+import { boundedText, textLimits } from './text';
+import { fieldMessages, timestamp, type FieldMessages } from './wire';
+
+export const MAX_TITLE = 120;
+export const MAX_DESCRIPTION = 5000;
+
+export const visibilitySchema = z.enum(['open', 'closed'], { error: 'Choose open or closed.' });
+export type Visibility = z.infer<typeof visibilitySchema>;
+
+export const NO_CURRENCY = 'Choose a currency by its ISO 4217 code, such as EUR.';
+const currencyCode = z
+  .string({ error: NO_CURRENCY })
+  .trim()
+  .toUpperCase()
+  .regex(/^[A-Z]{3}$/, NO_CURRENCY);
+const quantity = decimalNumber('Quantity', 3, MAX_QUANTITY);
+
+/** What a draft may hold: anything can be missing, but nothing can be malformed. */
+export const draftTerms = z.object({
+  title: boundedText('Title', { max: MAX_TITLE }),
+  description: boundedText('Description', { max: MAX_DESCRIPTION }),
+  category: categorySchema.nullable(),
+  visibility: visibilitySchema,
+  currency: currencyCode.nullable(),
+  budget: moneyAmount('Budget').nullable(),
+  quantity: quantity.nonnegative('Quantity must be above 0.').nullable(),
+  unit: boundedText('Unit', { max: textLimits.name }),
+  deliveryPlace: boundedText('Delivery place', { max: textLimits.place }),
+  deadline: timestamp.nullable(),
+});
+export type Terms = z.infer<typeof draftTerms>;
+
+export const blankTerms: Terms = {
+  title: '',
+  description: '',
+  category: null,
+  visibility: 'closed',
+  currency: null,
+  budget: null,
+  quantity: null,
+  unit: '',
+  deliveryPlace: '',
+  deadline: null,
+};
+
+/** What suppliers must be able to read in a published tender. */
+export const publishedTerms = draftTerms.extend({
+  title: boundedText('Title', { min: 5, max: MAX_TITLE }),
+  description: boundedText('Description', { min: 20, max: MAX_DESCRIPTION }),
+  category: categorySchema,
+  currency: currencyCode,
+  quantity: quantity.positive('Quantity must be above 0.'),
+  unit: boundedText('Unit', { min: 1, max: textLimits.name }),
+  deliveryPlace: boundedText('Delivery place', { min: 1, max: textLimits.place }),
+  deadline: z.string({ error: 'Choose a deadline.' }),
+});
+
+/** Everything that stands between these terms and Publish, by field. */
+export function publishingProblems(terms: Terms, now: number): FieldMessages {
+  const problems = fieldMessages(publishedTerms.safeParse(terms).error);
+  const deadline = terms.deadline && deadlineRefusal(Date.parse(terms.deadline), now);
+  return deadline ? { ...problems, deadline } : problems;
+}
+
+export const currencySchema = z.object({ code: z.string(), name: z.string() });
+export type Currency = z.infer<typeof currencySchema>;

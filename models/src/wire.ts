@@ -1,0 +1,57 @@
+import { z } from 'zod';
+
+import { boundedText, textLimits } from './text';
+
+export const MAX_PAGE = 100;
+export const DEFAULT_PAGE = 20;
+export const MAX_JSON_BYTES = 262_144;
+
+export const identifier = boundedText('The id', { min: 1, max: 64 });
+export const timestamp = z.iso.datetime({ offset: true, error: 'Give a date and time, such as 2027-03-08T12:00:00Z.' });
+export const searchWords = boundedText('The search', { max: textLimits.name });
+/** The secret part of a link. */
+export const linkToken = z.object({ token: boundedText('The token', { min: 1, max: 200 }) });
+
+const pageSize = `A page holds 1 to ${MAX_PAGE} items.`;
+export const pageRequest = z.object({
+  cursor: boundedText('The cursor', { max: 4000 }).optional(),
+  limit: z.coerce
+    .number({ error: pageSize })
+    .int(pageSize)
+    .min(1, pageSize)
+    .max(MAX_PAGE, pageSize)
+    .default(DEFAULT_PAGE),
+});
+export type PageRequest = z.output<typeof pageRequest>;
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function pageOf<Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+}
+
+export type FieldMessages = Record<string, string>;
+
+export const problemSchema = z.object({
+  code: z.string(),
+  message: z.string(),
+  fields: z.record(z.string(), z.string()).optional(),
+});
+export type Problem = z.infer<typeof problemSchema>;
+
+/** The first message for each top-level field that a schema refused. */
+export function fieldMessages(error: z.ZodError | undefined): FieldMessages {
+  const fields: FieldMessages = {};
+  for (const { path, message } of error?.issues ?? []) fields[String(path[0] ?? 'body')] ??= message;
+  return fields;
+}
+
+/** Whether traffic to this host stays on the machine, and so may be plain HTTP. */
+export function isLoopback(host: string): boolean {
+  return /^(localhost|127(\.\d{1,3}){3}|::1|\[::1\])$/i.test(host);
+}
