@@ -1,0 +1,99 @@
+import { randomUUID } from 'node:crypto';
+
+import type { ProfileInput, Session, SignInInput, SignUpInput, User } from '@tender/models';
+import { sql, type UpdateObject } from 'kysely';
+
+import type { Actor, Context } from '../core/context';
+import { conflict, found, Refusal } from '../core/refusal';
+import { write } from '../core/write';
+import type { Tables } from '../database/tables';
+import { relist } from '../suppliers/listing';
+import { hashPassword, isPasswordOf, WRONG_CREDENTIALS } from './passwords';
+import { userByEmail, userById } from './queries';
+import { startSession } from './sessions';
+import { userView } from './views';
+
+const EMAIL_TAKEN = 'This email is already used. Sign in instead.';
+
+export async function signUp(context: Context, { password, ...account }: SignUpInput): Promise<Session> {
+  return createAccount(context, account, await hashPassword(password));
+}
+
+export function createAccount(
+  context: Context,
+  account: Omit<SignUpInput, 'password'>,
+  passwordHash: string,
+): Promise<Session> {
+  return write(context, async ({ db }) => {
+    const user = await db
+      .insertInto('users')
+      .values({
+        ...account,
+        id: randomUUID(),
+        passwordHash,
+        categories: JSON.stringify(account.categories),
+        description: '',
+        createdAt: context.now(),
+      })
+      .onConflict((clash) => clash.column('email').doNothing())
+      .returningAll()
+      .executeTakeFirst();
+    if (!user) throw conflict('email_taken', EMAIL_TAKEN, { email: EMAIL_TAKEN });
+    await db.insertInto('inboxes').values({ userId: user.id, lastSeq: 0 }).execute();
+    await relist(db, user);
+    return { token: await startSession(db, user.id, context.now()), user: userView(user) };
+  });
+}
+
+export async function signIn(context: Context, { email, password }: SignInInput): Promise<Session> {
+  const wrong = (): Refusal => new Refusal(400, WRONG_CREDENTIALS, 'Wrong email or password.');
+  const user = await userByEmail(context.db, email);
+  if (!user || !(await isPasswordOf(user, password))) throw wrong();
+
+  return write(context, async ({ db }) => {
+    // Checking a password is slow. If it was changed meanwhile, this sign-in would outlive the others that ended.
+    const unchanged = db
+      .selectFrom('users')
+      .select('id')
+      .where('id', '=', user.id)
+      .where('passwordHash', '=', user.passwordHash);
+    if (!(await context.database.locking(unchanged).executeTakeFirst())) throw wrong();
+    return { token: await startSession(db, user.id, context.now()), user: userView(user) };
+  });
+}
+
+function updateAccount(context: Context, actor: Actor, values: UpdateObject<Tables, 'users'>): Promise<User> {
+  return write(context, async ({ db }) => {
+    const update = db
+      .updateTable('users')
+      .set(values)
+      .where('id', '=', actor.id)
+      .where('deletedAt', 'is', null)
+      .returningAll();
+    const user = found(await update.executeTakeFirst(), 'account');
+    await relist(db, user);
+    return userView(user);
+  });
+}
+
+export async function editProfile(
+  context: Context,
+  actor: Actor,
+  { categories, ...texts }: Partial<ProfileInput>,
+): Promise<User> {
+  const values = categories ? { ...texts, categories: JSON.stringify(categories) } : texts;
+  return Object.keys(values).length > 0
+    ? updateAccount(context, actor, values)
+    : userView(await userById(context.db, actor.id));
+}
+
+/** Asking again does not put the purge off. */
+export function requestDeletion(context: Context, actor: Actor): Promise<User> {
+  return updateAccount(context, actor, {
+    deletionRequestedAt: sql`coalesce(${sql.ref('deletionRequestedAt')}, ${context.now()})`,
+  });
+}
+
+export function withdrawDeletion(context: Context, actor: Actor): Promise<User> {
+  return updateAccount(context, actor, { deletionRequestedAt: null });
+}

@@ -1,0 +1,20 @@
+import type { Actor } from '../core/context';
+import { conflict } from '../core/refusal';
+import type { Db, Row } from '../database/tables';
+
+export function userById(db: Db, id: string): Promise<Row<'users'>> {
+  return db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+}
+
+export function userByEmail(db: Db, email: string): Promise<Row<'users'> | undefined> {
+  return db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+}
+
+export function requireStaying(actor: Actor): void {
+  if (actor.deletionRequestedAt !== null) {
+    throw conflict(
+      'deletion_pending',
+      'Your account is waiting to be deleted. Withdraw that request in Profile first.',
+    );
+  }
+}

@@ -1,0 +1,95 @@
+import {
+  passwordChangeInput,
+  passwordResetInput,
+  profileInput,
+  sessionSchema,
+  signInInput,
+  signUpInput,
+  userSchema,
+  type User,
+} from '@tender/models';
+
+import { endpoint, type Call, type Endpoint } from '../core/endpoint';
+import { editProfile, requestDeletion, signIn, signUp, withdrawDeletion } from './actions';
+import { changePassword, resetPassword } from './passwords';
+import { userById } from './queries';
+import { endSession, tokenHashOf } from './sessions';
+import { userView } from './views';
+
+const ownAccount = async ({ context, actor }: Call<'account'>): Promise<User> =>
+  userView(await userById(context.db, actor.id));
+
+export const accountRoutes: Endpoint[] = [
+  endpoint({
+    route: 'POST /auth/signup',
+    summary: 'Create an account and sign in',
+    access: 'anyone',
+    limit: 'signUps',
+    body: signUpInput,
+    gives: sessionSchema,
+    handle: ({ context, body }) => signUp(context, body),
+  }),
+  endpoint({
+    route: 'POST /auth/login',
+    summary: 'Sign in',
+    access: 'anyone',
+    limit: 'passwordGuesses',
+    body: signInInput,
+    gives: sessionSchema,
+    handle: ({ context, body }) => signIn(context, body),
+  }),
+  endpoint({
+    route: 'POST /auth/logout',
+    summary: 'End this sign-in',
+    access: 'account',
+    handle: ({ context, request }) => endSession(context, tokenHashOf(request.headers.authorization)),
+  }),
+  endpoint({
+    route: 'POST /auth/password',
+    summary: 'Change the password, and end the other sign-ins',
+    access: 'account',
+    limit: 'passwordGuesses',
+    body: passwordChangeInput,
+    handle: ({ context, actor, request, body }) =>
+      changePassword(context, actor, tokenHashOf(request.headers.authorization), body),
+  }),
+  endpoint({
+    route: 'POST /auth/reset',
+    summary: "Set a new password with the operator's reset link, and sign in",
+    access: 'anyone',
+    limit: 'signUps',
+    body: passwordResetInput,
+    gives: sessionSchema,
+    handle: ({ context, body }) => resetPassword(context, body),
+  }),
+  endpoint({
+    route: 'GET /account',
+    summary: 'Read your account',
+    access: 'account',
+    gives: userSchema,
+    handle: ownAccount,
+  }),
+  endpoint({
+    route: 'PATCH /account',
+    summary: 'Edit your profile; the role and email cannot change',
+    access: 'account',
+    body: profileInput.partial(),
+    gives: userSchema,
+    handle: ({ context, actor, body }) => editProfile(context, actor, body),
+  }),
+  endpoint({
+    route: 'POST /account/deletion',
+    summary: 'Ask for your data to be deleted',
+    access: 'account',
+    gives: userSchema,
+    handle: ({ context, actor }) => requestDeletion(context, actor),
+    replay: ownAccount,
+  }),
+  endpoint({
+    route: 'DELETE /account/deletion',
+    summary: 'Withdraw the deletion request',
+    access: 'account',
+    gives: userSchema,
+    handle: ({ context, actor }) => withdrawDeletion(context, actor),
+  }),
+];

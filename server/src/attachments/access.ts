@@ -1,0 +1,16 @@
+import { findVisibleBid } from '../bids/queries';
+import type { Actor, Context } from '../core/context';
+import { found, notFound } from '../core/refusal';
+import { canSee, currentTender } from '../tenderChange/access';
+import type { AttachmentRow } from './queries';
+
+/** A file can be seen by exactly those who can see its tender or its bid. */
+export async function visibleAttachment(context: Context, actor: Actor, id: string): Promise<AttachmentRow> {
+  const { db } = context;
+  const file = found(await db.selectFrom('attachments').selectAll().where('id', '=', id).executeTakeFirst(), 'file');
+  const tender = await currentTender(context, file.tenderId);
+  const visible =
+    file.ownerType === 'tender' ? await canSee(db, actor, tender) : await findVisibleBid(db, actor, file.ownerId);
+  if (!visible) throw notFound('file');
+  return file;
+}

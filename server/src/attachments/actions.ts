@@ -1,0 +1,66 @@
+import { fileRefusals, MAX_FILES, type Attachment, type FileOwner } from '@tender/models';
+
+import { changeBid } from '../bids/actions';
+import { reviseBid } from '../bids/receipts';
+import { offerOf } from '../bids/views';
+import { hasRole, type Actor, type Context } from '../core/context';
+import { conflict, forbidden, notFound } from '../core/refusal';
+import type { TenderChange } from '../tenderChange/change';
+import { changeTenderAs } from '../tenderChange/changeTender';
+import { requireEditable, termsChanged } from '../tenders/terms';
+import { visibleAttachment } from './access';
+import { removeLooseFiles, withNewFiles } from './looseFiles';
+import { attachmentRowsOf, attachmentView } from './queries';
+import { deleteAttachments, insertAttachment } from './rows';
+import type { StagedUpload } from './staging';
+
+/** A tender's files are part of its terms, and a bid's are part of its offer; each changes under the same rules. */
+async function changeFiles<Result>(
+  context: Context,
+  actor: Actor,
+  owner: FileOwner,
+  work: (change: TenderChange) => Promise<Result>,
+): Promise<Result> {
+  if (owner.ownerType === 'bid') {
+    if (!hasRole(actor, 'supplier')) throw forbidden('wrong_role', "Only its supplier can change a bid's files.");
+    return changeBid(context, actor, owner.ownerId, async (change, bid) => {
+      const result = await work(change);
+      await reviseBid(change, bid.id, offerOf(bid));
+      return result;
+    });
+  }
+  if (!hasRole(actor, 'buyer')) throw forbidden('wrong_role', "Only its buyer can change a tender's files.");
+  return changeTenderAs(context, actor, owner.ownerId, async (change) => {
+    requireEditable(change.tender);
+    const result = await work(change);
+    await termsChanged(change);
+    return result;
+  });
+}
+
+/** The bytes are safe in the store before the row commits. */
+export function attachFile(context: Context, actor: Actor, { path, owner, file }: StagedUpload): Promise<Attachment> {
+  return withNewFiles(context, async (newKey) => {
+    const storageKey = await newKey();
+    await context.files.put(storageKey, path);
+    return changeFiles(context, actor, owner, async ({ db, tender, now }) => {
+      if ((await attachmentRowsOf(db, owner.ownerId)).length >= MAX_FILES)
+        throw conflict('too_many_files', fileRefusals.count);
+      return attachmentView(
+        await insertAttachment(
+          db,
+          { ...file, storageKey },
+          { ...owner, tenderId: tender.id, uploaderId: actor.id, uploadedAt: now },
+        ),
+      );
+    });
+  });
+}
+
+export async function removeFile(context: Context, actor: Actor, id: string): Promise<void> {
+  await changeFiles(context, actor, await visibleAttachment(context, actor, id), async ({ db }) => {
+    if ((await deleteAttachments(db, 'id', id)) === 0) throw notFound('file');
+  });
+  // The attachment is gone either way; the sweep retries a file that would not go.
+  await removeLooseFiles(context).catch(context.reportError);
+}

@@ -1,0 +1,48 @@
+import { attachmentSchema, uploadInput } from '@tender/models';
+import { create as contentDisposition } from 'content-disposition';
+import { z } from 'zod';
+
+import { endpoint, type Endpoint } from '../core/endpoint';
+import { repeatable } from '../core/repeatable';
+import { visibleAttachment } from './access';
+import { attachFile, removeFile } from './actions';
+import { attachmentView } from './queries';
+import { withUpload } from './staging';
+
+export const attachmentRoutes: Endpoint[] = [
+  endpoint({
+    route: 'POST /attachments',
+    summary: 'Attach a file to your tender or bid',
+    access: 'account',
+    limit: 'uploads',
+    form: uploadInput.partial({ fileName: true }).extend({ file: z.file() }),
+    gives: attachmentSchema,
+    handle: (call) =>
+      withUpload(call.context, call.request, (upload) =>
+        repeatable(call, {
+          payload: [upload.owner, upload.file],
+          run: (context) => attachFile(context, call.actor, upload),
+          replay: async (id) => attachmentView(await visibleAttachment(call.context, call.actor, id)),
+        }),
+      ),
+  }),
+  endpoint({
+    route: 'GET /attachments/:id',
+    summary: 'Download a file of a tender or bid that you can see',
+    access: 'account',
+    async handle({ context, actor, id, reply }) {
+      const file = await visibleAttachment(context, actor, id);
+      const bytes = await context.files.read(file.storageKey);
+      return reply
+        .type(file.mimeType)
+        .headers({ 'content-length': file.sizeBytes, 'content-disposition': contentDisposition(file.fileName) })
+        .send(bytes);
+    },
+  }),
+  endpoint({
+    route: 'DELETE /attachments/:id',
+    summary: 'Remove a file from your tender or bid',
+    access: 'account',
+    handle: ({ context, actor, id }) => removeFile(context, actor, id),
+  }),
+];

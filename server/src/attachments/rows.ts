@@ -1,0 +1,28 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Db } from '../database/tables';
+import { keepFile, releaseFiles } from './looseFiles';
+import type { AttachmentRow } from './queries';
+
+export type StoredFile = Pick<AttachmentRow, 'fileName' | 'mimeType' | 'sizeBytes' | 'sha256' | 'storageKey'>;
+type Placement = Omit<AttachmentRow, keyof StoredFile | 'id' | 'num'>;
+
+export async function insertAttachment(db: Db, file: StoredFile, placement: Placement): Promise<AttachmentRow> {
+  const { fileName, mimeType, sizeBytes, sha256, storageKey } = file;
+  await keepFile(db, storageKey);
+  return db
+    .insertInto('attachments')
+    .values({ id: randomUUID(), fileName, mimeType, sizeBytes, sha256, storageKey, ...placement })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** Removes one attachment, or all of an uploader's, and says how many there were. */
+export async function deleteAttachments(db: Db, column: 'id' | 'uploaderId', value: string): Promise<number> {
+  const removed = await db.deleteFrom('attachments').where(column, '=', value).returning('storageKey').execute();
+  await releaseFiles(
+    db,
+    removed.map(({ storageKey }) => storageKey),
+  );
+  return removed.length;
+}

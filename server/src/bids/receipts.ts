@@ -1,0 +1,86 @@
+import { randomBytes } from 'node:crypto';
+
+import {
+  toHundredths,
+  toTimestamp,
+  type Offer,
+  type Page,
+  type PageRequest,
+  type Receipt,
+  type ReceiptStatement,
+} from '@tender/models';
+
+import { attachmentRowsOf } from '../attachments/queries';
+import type { Context, SupplierActor } from '../core/context';
+import { readCountedPage } from '../core/paging';
+import { sha256 } from '../core/secrets';
+import type { Row } from '../database/tables';
+import type { TenderChange } from '../tenderChange/change';
+import { visibleBid } from './queries';
+import type { BidRow } from './views';
+
+interface BidVersion {
+  /** The bid's columns for this version. */
+  values: Pick<BidRow, keyof Offer | 'documentCount' | 'fingerprint' | 'updatedAt'>;
+  receipt: Omit<Row<'receipts'>, 'num'>;
+}
+
+/** The salt keeps anyone who sees a fingerprint from finding the price by trying amounts. */
+export function versionOf(
+  { tender, now }: TenderChange,
+  bidId: string,
+  offer: Offer,
+  files: Row<'attachments'>[],
+): BidVersion {
+  const { price, deliveryDays, validityDays, note } = offer;
+  const statement = JSON.stringify({
+    tenderId: tender.id,
+    bidId,
+    receivedAt: toTimestamp(now),
+    currency: tender.currency!,
+    price,
+    deliveryDays,
+    validityDays,
+    note,
+    files: files.map((file) => ({ fileName: file.fileName, sizeBytes: file.sizeBytes, sha256: file.sha256 })),
+    salt: randomBytes(16).toString('hex'),
+  } satisfies ReceiptStatement);
+  return {
+    values: {
+      price: toHundredths(price),
+      deliveryDays,
+      validityDays,
+      note,
+      documentCount: files.length,
+      fingerprint: sha256(statement),
+      updatedAt: now,
+    },
+    receipt: { bidId, receivedAt: now, statement },
+  };
+}
+
+/** Stores the offer, with the files that the bid has now, as its new version. */
+export async function reviseBid(change: TenderChange, bidId: string, offer: Offer): Promise<BidRow> {
+  const { values, receipt } = versionOf(change, bidId, offer, await attachmentRowsOf(change.db, bidId));
+  await change.db.insertInto('receipts').values(receipt).execute();
+  return change.db.updateTable('bids').set(values).where('id', '=', bidId).returningAll().executeTakeFirstOrThrow();
+}
+
+export async function listReceipts(
+  { db }: Context,
+  supplier: SupplierActor,
+  bidId: string,
+  request: PageRequest,
+): Promise<Page<Receipt>> {
+  await visibleBid(db, supplier, bidId);
+  const receipts = db
+    .selectFrom('receipts')
+    .select(['receivedAt', 'statement'])
+    .where('bidId', '=', bidId)
+    .orderBy('num', 'desc');
+  return readCountedPage(receipts, request, ({ receivedAt, statement }) => ({
+    receivedAt: toTimestamp(receivedAt),
+    fingerprint: sha256(statement),
+    statement,
+  }));
+}

@@ -1,0 +1,23 @@
+import { speaksHttps } from '../http/address';
+import { authorityFile } from '../http/certificate';
+import { startServer } from '../server';
+import type { Settings } from '../settings';
+
+export async function serve(settings: Settings, webDir: string): Promise<void> {
+  const server = await startServer(settings, { webDir });
+  // A second signal finds no handler, and so ends the process at once.
+  const stop = (): void => {
+    process.off('SIGINT', stop).off('SIGTERM', stop);
+    void server.stop();
+  };
+  process.on('SIGINT', stop).on('SIGTERM', stop);
+
+  console.log(`Tender Management is running at ${server.url}`);
+  if (settings.publicUrl) console.log(`People reach it at ${settings.publicUrl}`);
+  if (speaksHttps(settings) && !settings.tls) {
+    console.log(
+      `Its certificate comes from a local authority. To trust it, install ${authorityFile(settings.dataDir)} as a root certificate\n` +
+        'on each computer. The phone app needs a public certificate: set TLS_CERT and TLS_KEY.',
+    );
+  }
+}

@@ -1,0 +1,45 @@
+import type { Role } from '@tender/models';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { z } from 'zod';
+
+import type { Actor, Context } from './context';
+
+export type Access = 'anyone' | 'account' | Role;
+type ActorWith<A extends Access> = A extends 'anyone' ? null : A extends Role ? Actor<A> : Actor;
+
+/** A request that has passed its route's checks. */
+export interface Call<A extends Access = Access, Body = unknown, Query = unknown> {
+  context: Context;
+  actor: ActorWith<A>;
+  /** The `:id` of the path. */
+  id: string;
+  body: Body;
+  query: Query;
+  request: FastifyRequest;
+  reply: FastifyReply;
+}
+
+/** A route as data. The HTTP layer derives its checks, its limits and its OpenAPI entry from this. */
+export interface Endpoint<A extends Access = Access, Body = unknown, Query = unknown, Result = unknown> {
+  route: `${'GET' | 'POST' | 'PATCH' | 'DELETE'} /${string}`;
+  summary: string;
+  access: A;
+  body?: z.ZodType<Body>;
+  query?: z.ZodType<Query>;
+  /** The fields of a multipart body, which the handler reads itself. */
+  form?: z.ZodType;
+  /** Without one, the answer is 204 or the handler's own `reply`. */
+  gives?: z.ZodType<Result>;
+  /** A rate limit on top of the one for all requests. */
+  limit?: 'signUps' | 'passwordGuesses' | 'uploads';
+  handle(call: Call<A, Body, Query>): Promise<NoInfer<Result>>;
+  /** Lets the route take an Idempotency-Key: this answers a retry, given the id of what the first call gave. */
+  replay?(call: Call<A, Body, Query>, entityId: string): Promise<NoInfer<Result>>;
+}
+
+/** Checks a handler against its schemas. */
+export function endpoint<A extends Access, Body, Query, Result>(
+  definition: Endpoint<A, Body, Query, Result>,
+): Endpoint {
+  return definition as Endpoint;
+}

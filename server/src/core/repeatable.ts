@@ -1,0 +1,46 @@
+import type { FastifyRequest } from 'fastify';
+
+import type { Actor, Context } from './context';
+import { conflict, invalid } from './refusal';
+import { sha256 } from './secrets';
+
+const MAX_KEY_LENGTH = 255;
+
+interface Attempt<Result> {
+  /** What makes two calls the same call. */
+  payload: unknown;
+  run: (context: Context) => Promise<Result>;
+  /** Reads the entity that the first call gave, as it is now. */
+  replay: (entityId: string) => Promise<Result>;
+}
+
+/** Runs a write at most once for its Idempotency-Key. A retry gets the first call's entity, whatever has changed since. */
+export async function repeatable<Result>(
+  { context, actor, request }: { context: Context; actor: Actor; request: FastifyRequest },
+  { payload, run, replay }: Attempt<Result>,
+): Promise<Result> {
+  const key = request.headers['idempotency-key'];
+  if (!key) return run(context);
+  if (key.length > MAX_KEY_LENGTH)
+    throw invalid({ 'Idempotency-Key': `An Idempotency-Key can have at most ${MAX_KEY_LENGTH} characters.` });
+
+  const retryKey = {
+    userId: actor.id,
+    keyHash: sha256(JSON.stringify([request.routeOptions.url, key])),
+    bodyHash: sha256(JSON.stringify([request.params, payload])),
+  };
+  try {
+    return await run({ ...context, retryKey });
+  } catch (error) {
+    const first = await context.db
+      .selectFrom('retryKeys')
+      .select(['bodyHash', 'entityId'])
+      .where('userId', '=', actor.id)
+      .where('keyHash', '=', retryKey.keyHash)
+      .executeTakeFirst();
+    if (!first) throw error;
+    if (first.bodyHash !== retryKey.bodyHash)
+      throw conflict('key_reused', 'This Idempotency-Key was already used for a different request.');
+    return replay(first.entityId);
+  }
+}

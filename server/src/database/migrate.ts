@@ -1,0 +1,32 @@
+import { Migrator, sql, type Migration } from 'kysely';
+
+import { StartupError } from '../core/startupError';
+import { firstTables } from './migrations/0001-firstTables';
+import type { SchemaDialect } from './migrations/schemaDialect';
+import type { Db } from './tables';
+
+/** A released migration never changes; the next one is added below it. */
+const migrations: Record<string, (dialect: SchemaDialect) => string[]> = {
+  '0001-firstTables': firstTables,
+};
+
+/** Applies what is missing in one transaction. Kysely's lock makes servers that start together take turns. */
+export async function migrate(db: Db, dialect: SchemaDialect): Promise<void> {
+  const steps = Object.entries(migrations).map(([name, statements]): [string, Migration] => [
+    name,
+    {
+      async up(trx) {
+        for (const statement of statements(dialect)) await sql.raw(statement).execute(trx);
+      },
+    },
+  ]);
+  const migrator = new Migrator({ db, provider: { getMigrations: () => Promise.resolve(Object.fromEntries(steps)) } });
+  const { error } = await migrator.migrateToLatest();
+  if (!error) return;
+
+  await db.destroy();
+  if (error instanceof Error && /previously executed migration .* is missing/.test(error.message)) {
+    throw new StartupError('The database was written by a newer release of Tender Management. Upgrade this server.');
+  }
+  throw new StartupError('The database (DATABASE_URL, or the file in DATA_DIR) cannot be opened', error);
+}

@@ -1,0 +1,26 @@
+import { foldText } from '@tender/models';
+
+/** A word; or one character, where a script has no spaces or the character is a sign. */
+const TOKEN =
+  /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}]|(?:(?![\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}])[\p{L}\p{N}])+|\S/gu;
+
+/**
+ * A trigram index needs three characters. Two spaces before every token give even its first letter a trigram,
+ * so a search is indexed from the first key.
+ */
+const PAD = '  ';
+
+const tokensOf = (folded: string): string[] => folded.match(TOKEN) ?? [];
+
+/** What is stored for a row that can be found by these texts. */
+export function searchTextOf(texts: readonly string[]): string {
+  return PAD + tokensOf(foldText(texts.join(' '))).join(PAD);
+}
+
+/** One needle for each typed word. One or two letters match the start of a word; more match anywhere in it. */
+export function needlesOf(query: string): string[] {
+  return [...new Set(foldText(query).split(' '))]
+    .map((word) => tokensOf(word).join(PAD))
+    .filter((needle) => needle !== '')
+    .map((needle) => (Array.from(needle).length < 3 ? PAD + needle : needle));
+}

@@ -1,0 +1,147 @@
+import Sqlite from 'better-sqlite3';
+import {
+  CompiledQuery,
+  Kysely,
+  sql,
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteDriver,
+  type DatabaseConnection,
+  type Dialect,
+  type Expression,
+  type SqlBool,
+  type SqliteDatabase,
+} from 'kysely';
+
+import { StartupError } from '../core/startupError';
+import type { Database, SearchedTable } from './database';
+import { migrate } from './migrate';
+import type { SchemaDialect } from './migrations/schemaDialect';
+import type { Db, Tables } from './tables';
+
+const CACHED_STATEMENTS = 500;
+/** Past this many matches, walking a list in its own order fills a page sooner than sorting the matches would. */
+const FEW_MATCHES = 400;
+
+/** Takes the write lock at once, so that a transaction's reads cannot go stale. */
+class ImmediateDriver extends SqliteDriver {
+  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+}
+
+/** Without this, a failed migration would stay half applied. */
+class TransactionalDdlAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+function cachingStatements(file: Sqlite.Database): SqliteDatabase {
+  const statements = new Map<string, Sqlite.Statement>();
+  return {
+    close: () => file.close(),
+    get inTransaction() {
+      return file.inTransaction;
+    },
+    prepare(text) {
+      let statement = statements.get(text);
+      if (!statement) {
+        if (statements.size >= CACHED_STATEMENTS) statements.clear();
+        statements.set(text, (statement = file.prepare(text)));
+      }
+      return statement;
+    },
+  };
+}
+
+function dialectFor(database: SqliteDatabase): Dialect {
+  const standard = new SqliteDialect({ database });
+  return {
+    createDriver: () => new ImmediateDriver({ database }),
+    createAdapter: () => new TransactionalDdlAdapter(),
+    createQueryCompiler: () => standard.createQueryCompiler(),
+    createIntrospector: (db) => standard.createIntrospector(db),
+  };
+}
+
+const schemaDialect: SchemaDialect = {
+  rowNumber: 'integer primary key',
+  searchIndex(table) {
+    const index = `"${table}Search"`;
+    const add = `insert into ${index} (rowid, "searchText") values (new.num, new."searchText");`;
+    const remove = `insert into ${index} (${index}, rowid, "searchText") values ('delete', old.num, old."searchText");`;
+    return [
+      `create virtual table ${index} using fts5("searchText", content='${table}', content_rowid='num', tokenize='trigram case_sensitive 1')`,
+      `insert into ${index} (${index}, rank) values ('secure-delete', 1)`,
+      `create trigger "${table}Added" after insert on ${table} begin ${add} end`,
+      `create trigger "${table}Removed" after delete on ${table} begin ${remove} end`,
+      `create trigger "${table}Changed" after update of "searchText" on ${table}
+         when old."searchText" <> new."searchText" begin ${remove} ${add} end`,
+    ];
+  },
+};
+
+async function containing(db: Db, table: SearchedTable, needles: string[]): Promise<Expression<SqlBool>> {
+  const index = sql.table(`${table}Search`);
+  const phrases = needles.map((needle) => `"${needle.replaceAll('"', '""')}"`).join(' ');
+  const { rows } = await sql<{
+    rowid: number;
+  }>`select rowid from ${index} where ${index} match ${phrases} limit ${sql.lit(FEW_MATCHES)}`.execute(db);
+  if (rows.length < FEW_MATCHES) {
+    const matches = JSON.stringify(rows.map(({ rowid }) => rowid));
+    return sql`${sql.ref(`${table}.num`)} in (select value from json_each(${matches}))`;
+  }
+  const tests = needles.map((needle) => sql`instr(${sql.ref(`${table}.searchText`)}, ${needle}) > 0`);
+  return sql`${sql.join(tests, sql` and `)}`;
+}
+
+function openFile(path: string): Sqlite.Database {
+  try {
+    const file = new Sqlite(path);
+    // In WAL mode, SQLite syncs a commit only under synchronous=FULL.
+    for (const pragma of ['journal_mode=WAL', 'synchronous=FULL', 'foreign_keys=ON', 'secure_delete=ON'])
+      file.pragma(pragma);
+    return file;
+  } catch (error) {
+    throw new StartupError('The database in DATA_DIR cannot be opened', error);
+  }
+}
+
+export async function openSqlite(path: string): Promise<Database> {
+  const file = openFile(path);
+  const db = new Kysely<Tables>({ dialect: dialectFor(cachingStatements(file)) });
+  await migrate(db, schemaDialect);
+
+  return {
+    db,
+    // `begin immediate` has already locked the whole database, and one process serves it.
+    locking: (query) => query,
+    announce: () => Promise.resolve(),
+    listen: () => Promise.resolve(),
+    containing: (table, needles) => containing(db, table, needles),
+    scrub: async () => void (await sql`pragma wal_checkpoint(truncate)`.execute(db)),
+    isOutage: (error) => error instanceof Sqlite.SqliteError && /^SQLITE_(FULL|IOERR|BUSY|CANTOPEN)/.test(error.code),
+    close: () => db.destroy(),
+  };
+}
+
+/** Writes a consistent copy of a database that may be in use, and names the stored files that the copy refers to. */
+export function snapshotSqlite(path: string, target: string): string[] {
+  const source = new Sqlite(path, { fileMustExist: true });
+  try {
+    source.prepare('vacuum into ?').run(target);
+  } finally {
+    source.close();
+  }
+  return storageKeysIn(target);
+}
+
+function storageKeysIn(path: string): string[] {
+  const file = new Sqlite(path, { readonly: true });
+  try {
+    return file.prepare<[], string>('select "storageKey" from attachments').pluck().all();
+  } finally {
+    file.close();
+  }
+}

@@ -1,0 +1,204 @@
+import type {
+  BidStatus,
+  Category,
+  FileOwner,
+  HistoryEvent,
+  InvitationStatus,
+  Need,
+  NoticeKind,
+  Role,
+  TenderStatus,
+  Visibility,
+} from '@tender/models';
+import type { Generated, GeneratedAlways, Kysely, Selectable } from 'kysely';
+
+// Both databases hold the same values: times are milliseconds, money is hundredths, quantities are thousandths,
+// and a yes or no is a timestamp that may be null.
+
+interface Users {
+  id: string;
+  email: string | null;
+  passwordHash: string | null;
+  role: Role;
+  orgName: string;
+  /** A JSON array. */
+  categories: string;
+  city: string;
+  description: string;
+  tenderCount: Generated<number>;
+  ratingCount: Generated<number>;
+  starSum: Generated<number>;
+  stars1: Generated<number>;
+  stars2: Generated<number>;
+  stars3: Generated<number>;
+  stars4: Generated<number>;
+  stars5: Generated<number>;
+  reviewerCount: Generated<number>;
+  completedCount: Generated<number>;
+  onTimeCount: Generated<number>;
+  lateCount: Generated<number>;
+  /** Cleared once the purge has finished. */
+  deletionRequestedAt: number | null;
+  /** Set as the purge begins. */
+  deletedAt: number | null;
+  createdAt: number;
+}
+
+interface Tenders {
+  num: GeneratedAlways<number>;
+  id: string;
+  buyerId: string;
+  reference: number;
+  title: string;
+  description: string;
+  category: Category | null;
+  visibility: Visibility;
+  currency: string | null;
+  budget: number | null;
+  quantity: number | null;
+  unit: string;
+  deliveryPlace: string;
+  deadline: number | null;
+  status: TenderStatus;
+  termsVersion: Generated<number>;
+  bidCount: Generated<number>;
+  duplicatedFrom: string | null;
+  publishedAt: number | null;
+  lockedAt: number | null;
+  remindAt: number | null;
+  openedAt: number | null;
+  awardedBidId: string | null;
+  awardedAt: number | null;
+  awardReason: string | null;
+  messageToOthers: string | null;
+  delivery: 'on_time' | 'late' | null;
+  reviewedAt: number | null;
+  searchText: string;
+  need: GeneratedAlways<Need | null>;
+  /** The place in My Tenders: by status, then soonest deadline or latest change. */
+  listOrder: GeneratedAlways<number>;
+  createdAt: number;
+  updatedAt: number;
+}
+
+interface Bids {
+  id: string;
+  tenderId: string;
+  supplierId: string;
+  price: number;
+  deliveryDays: number;
+  validityDays: number;
+  note: string;
+  status: BidStatus;
+  documentCount: number;
+  /** Of the latest receipt, as is `updatedAt`. */
+  fingerprint: string;
+  sharedRank: number | null;
+  starSumAtAward: number | null;
+  ratingCountAtAward: number | null;
+  submittedAt: number;
+  updatedAt: number;
+}
+
+interface Attachments extends FileOwner {
+  num: GeneratedAlways<number>;
+  id: string;
+  tenderId: string;
+  uploaderId: string;
+  fileName: string;
+  mimeType: string;
+  sizeBytes: number;
+  sha256: string;
+  storageKey: string;
+  uploadedAt: number;
+}
+
+interface Invitations {
+  id: string;
+  tenderId: string;
+  supplierId: string;
+  status: InvitationStatus;
+  reason: string | null;
+  sentAt: number;
+}
+
+interface InviteLinks {
+  id: string;
+  tenderId: string;
+  label: string;
+  tokenHash: string;
+  claimedBy: string | null;
+  revokedAt: number | null;
+  createdAt: number;
+}
+
+interface Questions {
+  id: string;
+  tenderId: string;
+  askerId: string;
+  text: string;
+  answer: string | null;
+  answeredAt: number | null;
+  createdAt: number;
+}
+
+interface Reviews {
+  id: string;
+  tenderId: string;
+  buyerId: string;
+  supplierId: string;
+  /** Its number among the supplier's reviews. Pages go by it, as a cursor must not give the time away. */
+  seq: number;
+  stars: number;
+  comment: string;
+  reply: string | null;
+  createdAt: number;
+}
+
+interface Notifications {
+  userId: string;
+  seq: number;
+  id: string;
+  kind: NoticeKind;
+  tenderId: string;
+  readAt: number | null;
+  createdAt: number;
+}
+
+export interface Tables {
+  users: Users;
+  sessions: { tokenHash: string; userId: string; usedAt: number };
+  resetLinks: { userId: string; tokenHash: string; expiresAt: number };
+  /** The suppliers that can be found, derived from `users`. */
+  directory: {
+    num: GeneratedAlways<number>;
+    supplierId: string;
+    sortName: string;
+    ratingTenths: number;
+    searchText: string;
+  };
+  directoryCategories: {
+    supplierId: string;
+    category: Category;
+    cityKey: string;
+    ratingAvg: number;
+    ratingCount: number;
+  };
+  tenders: Tenders;
+  history: { num: GeneratedAlways<number>; tenderId: string; event: HistoryEvent; at: number };
+  bids: Bids;
+  receipts: { num: GeneratedAlways<number>; bidId: string; receivedAt: number; statement: string };
+  attachments: Attachments;
+  /** Stored files that no attachment names: on their way in, or on their way out. */
+  looseFiles: { storageKey: string; removeAt: number };
+  invitations: Invitations;
+  inviteLinks: InviteLinks;
+  questions: Questions;
+  reviews: Reviews;
+  inboxes: { userId: string; lastSeq: number };
+  notifications: Notifications;
+  retryKeys: { userId: string; keyHash: string; bodyHash: string; entityId: string; createdAt: number };
+}
+
+export type Db = Kysely<Tables>;
+export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;

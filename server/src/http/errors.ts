@@ -1,0 +1,40 @@
+import { MAX_JSON_BYTES, type FieldMessages } from '@tender/models';
+import type { FastifyError, FastifyReply } from 'fastify';
+
+import type { Context } from '../core/context';
+import { invalid, Refusal } from '../core/refusal';
+
+const FULL_DISK = /^(ENOSPC|EDQUOT|EFBIG|SQLITE_FULL|53100)$/;
+const UNREACHABLE = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EAI_AGAIN)$/;
+
+/** What the client did wrong, if Fastify found it out before a handler ran. */
+function requestFault(error: FastifyError): Refusal | undefined {
+  if (error.validation) {
+    const fields: FieldMessages = {};
+    for (const { instancePath, message = 'This is not valid.' } of error.validation)
+      fields[instancePath.split('/')[1] || 'body'] ??= message;
+    return invalid(fields);
+  }
+  if (error.statusCode === 413)
+    return new Refusal(413, 'body_too_large', `A request body can have at most ${MAX_JSON_BYTES} bytes.`);
+  if (error.statusCode === 415) return new Refusal(415, 'wrong_content_type', 'Send the body as application/json.');
+  if (error.statusCode && error.statusCode < 500)
+    return new Refusal(error.statusCode, 'bad_request', 'The address or the body of this request is malformed.');
+  return undefined;
+}
+
+function serverFault(context: Context, error: FastifyError): Refusal {
+  context.reportError(error);
+  if (FULL_DISK.test(error.code))
+    return new Refusal(507, 'storage_full', "The server's disk is full, so this was not saved. Tell whoever runs it.");
+  if (UNREACHABLE.test(error.code) || context.database.isOutage(error)) {
+    return new Refusal(503, 'unavailable', 'The server cannot reach its storage just now. Try again in a moment.');
+  }
+  return new Refusal(500, 'server_error', 'Something went wrong on the server. Try again.');
+}
+
+/** Every error leaves as a Problem, and only a Refusal's own words reach the client. */
+export function sendError(context: Context, error: FastifyError | Refusal, reply: FastifyReply): void {
+  const refusal = error instanceof Refusal ? error : (requestFault(error) ?? serverFault(context, error));
+  void reply.status(refusal.status).type('application/json').send(refusal.problem);
+}

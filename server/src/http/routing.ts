@@ -1,0 +1,118 @@
+import { identifier, problemSchema } from '@tender/models';
+import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
+import { z } from 'zod';
+
+import { authenticate, tokenHashOf } from '../accounts/sessions';
+import type { Actor, Context } from '../core/context';
+import type { Call, Endpoint } from '../core/endpoint';
+import { forbidden, notFound } from '../core/refusal';
+import { repeatable } from '../core/repeatable';
+import { endpoints } from './endpoints';
+import type { RateLimiter } from './rateLimits';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    actor: Actor | null;
+  }
+  interface FastifyContextConfig {
+    endpoint?: Endpoint;
+  }
+}
+
+const idParameter = z.object({ id: z.string() });
+
+function schemaOf(tag: string, { route, summary, access, body, query, gives }: Endpoint): FastifySchema {
+  return {
+    tags: [tag],
+    summary,
+    description: {
+      anyone: 'Needs no sign-in.',
+      account: 'For any account.',
+      buyer: 'For buyers.',
+      supplier: 'For suppliers.',
+    }[access],
+    security: access === 'anyone' ? [] : [{ bearer: [] }],
+    response: { ...(gives && { 200: gives }), default: problemSchema },
+    ...(route.includes(':id') && { params: idParameter }),
+    ...(body && { body }),
+    ...(query && { querystring: query }),
+  };
+}
+
+/** Runs before the body is read, so a stranger cannot make the server take one in. */
+async function admit(
+  context: Context,
+  limiter: RateLimiter,
+  { access }: Endpoint,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): Promise<void> {
+  reply.headers({ 'cache-control': 'no-store', 'server-time': context.now() });
+  try {
+    if (access !== 'anyone') request.actor = await authenticate(context, tokenHashOf(request.headers.authorization));
+  } finally {
+    await limiter.charge('requests', request, reply);
+  }
+  if (access !== 'anyone' && access !== 'account' && request.actor?.role !== access)
+    throw forbidden('wrong_role', `Only a ${access} can do this.`);
+}
+
+function run(endpoint: Endpoint, call: Call): Promise<unknown> {
+  const { actor } = call;
+  if (!endpoint.replay || !actor) return endpoint.handle(call);
+  return repeatable(
+    { ...call, actor },
+    {
+      payload: call.body,
+      run: (context) => endpoint.handle({ ...call, context }),
+      replay: (entityId) => endpoint.replay!(call, entityId),
+    },
+  );
+}
+
+async function answer(
+  context: Context,
+  limiter: RateLimiter,
+  endpoint: Endpoint,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): Promise<unknown> {
+  const { id = '' } = request.params as { id?: string };
+  if (id && !identifier.safeParse(id).success) throw notFound('item');
+  if (endpoint.limit) await limiter.charge(endpoint.limit, request, reply);
+
+  const result = await run(endpoint, {
+    context,
+    actor: request.actor,
+    id,
+    body: request.body,
+    query: request.query,
+    request,
+    reply,
+  });
+  // A guess is counted first and forgiven if right, so that many sent at once cannot slip past the limit.
+  if (endpoint.limit === 'passwordGuesses') await limiter.refund(endpoint.limit, request);
+  return result ?? (reply.sent ? reply : reply.status(204).send());
+}
+
+export function addRoutes(app: FastifyInstance, context: Context, limiter: RateLimiter): void {
+  app.decorateRequest('actor', null);
+  for (const [tag, group] of Object.entries(endpoints)) {
+    for (const endpoint of group) {
+      const [method = '', url = ''] = endpoint.route.split(' ');
+      app.route({
+        method,
+        url,
+        config: { endpoint },
+        schema: schemaOf(tag, endpoint),
+        onRequest: (request, reply) => admit(context, limiter, endpoint, request, reply),
+        preValidation(request, _reply, done) {
+          // A body whose fields are all optional may be left out.
+          request.body ??= {};
+          done();
+        },
+        handler: (request, reply) => answer(context, limiter, endpoint, request, reply),
+      });
+    }
+  }
+}

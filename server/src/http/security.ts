@@ -1,0 +1,48 @@
+import helmet from '@fastify/helmet';
+import type { FastifyInstance } from 'fastify';
+
+import { forbidden } from '../core/refusal';
+import type { Settings } from '../settings';
+import { speaksHttps } from './address';
+
+export async function addSecurity(app: FastifyInstance, settings: Settings): Promise<void> {
+  await app.register(helmet, {
+    strictTransportSecurity: (speaksHttps(settings) || settings.trustedProxies !== undefined) && {
+      includeSubDomains: false,
+    },
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        // React Native for the web writes its styles into the page.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        // Picked files and compressed photos are read through blob: and data: addresses.
+        imgSrc: ["'self'", 'blob:', 'data:'],
+        connectSrc: ["'self'", 'blob:', 'data:'],
+        objectSrc: ["'none'"],
+        baseUri: ["'none'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+  });
+
+  if (settings.trustedProxies) {
+    app.addHook('onRequest', (request, _reply, done) => {
+      // Fastify believes X-Forwarded-Proto only from the trusted addresses.
+      done(
+        request.protocol === 'https'
+          ? undefined
+          : forbidden('https_required', 'This server can only be used over HTTPS.'),
+      );
+    });
+  }
+
+  if (settings.corsOrigins) {
+    await app.register(import('@fastify/cors'), {
+      origin: settings.corsOrigins,
+      methods: ['GET', 'POST', 'PATCH', 'DELETE'],
+      exposedHeaders: ['Server-Time'],
+    });
+  }
+}

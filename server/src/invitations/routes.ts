@@ -1,0 +1,87 @@
+import {
+  declineInput,
+  invitationPageSchema,
+  invitationSchema,
+  invitationsInput,
+  inviteLinkInput,
+  inviteLinkSchema,
+  invitePreviewSchema,
+  linkToken,
+  newInviteLinkSchema,
+  pageOf,
+  pageRequest,
+  sentInvitationSchema,
+} from '@tender/models';
+
+import { endpoint, type Endpoint } from '../core/endpoint';
+import { declineInvitation, inviteSuppliers } from './actions';
+import { claimLink, createLink, previewLink, revokeLink } from './links';
+import { invitationsTo, listInvitations, listLinks, ownInvitation } from './queries';
+import { invitationView } from './views';
+
+export const invitationRoutes: Endpoint[] = [
+  endpoint({
+    route: 'GET /tenders/:id/invitations',
+    summary: 'List the invitations, with totals',
+    access: 'buyer',
+    query: pageRequest,
+    gives: invitationPageSchema,
+    handle: ({ context, actor, id, query }) => listInvitations(context, actor, id, query),
+  }),
+  endpoint({
+    route: 'POST /tenders/:id/invitations',
+    summary: 'Invite suppliers; inviting one again does nothing',
+    access: 'buyer',
+    body: invitationsInput,
+    gives: pageOf(sentInvitationSchema),
+    handle: ({ context, actor, id, body }) => inviteSuppliers(context, actor, id, body.supplierIds),
+    replay: ({ context, id, body }) => invitationsTo(context.db, id, body.supplierIds),
+  }),
+  endpoint({
+    route: 'POST /invitations/:id/decline',
+    summary: 'Decline an invitation, which stops its reminders',
+    access: 'supplier',
+    body: declineInput,
+    gives: invitationSchema,
+    handle: ({ context, actor, id, body }) => declineInvitation(context, actor, id, body),
+    replay: async ({ context, actor, id }) => invitationView(await ownInvitation(context.db, actor, id)),
+  }),
+  endpoint({
+    route: 'GET /tenders/:id/invite-links',
+    summary: 'List the invite links',
+    access: 'buyer',
+    query: pageRequest,
+    gives: pageOf(inviteLinkSchema),
+    handle: ({ context, actor, id, query }) => listLinks(context, actor, id, query),
+  }),
+  endpoint({
+    route: 'POST /tenders/:id/invite-links',
+    summary: 'Make a single-use invite link; its token is given only now',
+    access: 'buyer',
+    body: inviteLinkInput,
+    gives: newInviteLinkSchema,
+    handle: ({ context, actor, id, body }) => createLink(context, actor, id, body.label),
+  }),
+  endpoint({
+    route: 'DELETE /invite-links/:id',
+    summary: 'Revoke an unused link',
+    access: 'buyer',
+    handle: ({ context, actor, id }) => revokeLink(context, actor, id),
+  }),
+  endpoint({
+    route: 'POST /invite-links/preview',
+    summary: 'See what a link invites to, without using it',
+    access: 'anyone',
+    body: linkToken,
+    gives: invitePreviewSchema,
+    handle: ({ context, body }) => previewLink(context, body.token),
+  }),
+  endpoint({
+    route: 'POST /invite-links/claim',
+    summary: 'Use a link, as a supplier',
+    access: 'account',
+    body: linkToken,
+    gives: invitationSchema,
+    handle: ({ context, actor, body }) => claimLink(context, actor, body.token),
+  }),
+];

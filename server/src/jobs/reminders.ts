@@ -1,0 +1,23 @@
+import { HOUR, nextReminder } from '@tender/models';
+
+import type { Context } from '../core/context';
+import { bidders, invitees } from '../tenderChange/audience';
+import { changeTender } from '../tenderChange/changeTender';
+
+/** `remindAt` moves on under the tender's lock, so however many servers sweep, each reminder goes out once. */
+export async function sendReminders(context: Context): Promise<void> {
+  const due = await context.db.selectFrom('tenders').select('id').where('remindAt', '<=', context.now()).execute();
+  for (const { id } of due) {
+    await changeTender(context, id, async (change) => {
+      const { tender, now } = change;
+      if (tender.remindAt === null || tender.remindAt > now || tender.deadline === null) return;
+      await change.update({ remindAt: nextReminder(tender.deadline, now) });
+      const audience = [
+        tender.buyerId,
+        ...(await bidders(change)),
+        ...(await invitees(change, { unlessDeclined: true })),
+      ];
+      change.notify(audience, tender.deadline - now > HOUR ? 'day_left' : 'hour_left');
+    });
+  }
+}

@@ -1,0 +1,34 @@
+import { markReadInput, notificationPageSchema, pageRequest, pollRequest, pollSchema } from '@tender/models';
+
+import { endpoint, type Endpoint } from '../core/endpoint';
+import { markRead } from './actions';
+import { pollNotifications } from './poll';
+import { countUnread, listNotifications } from './queries';
+
+export const notificationRoutes: Endpoint[] = [
+  endpoint({
+    route: 'GET /notifications',
+    summary: 'List your notifications, newest first',
+    access: 'account',
+    query: pageRequest,
+    gives: notificationPageSchema,
+    handle: ({ context, actor, query }) => listNotifications(context, actor.id, query),
+  }),
+  endpoint({
+    route: 'GET /notifications/poll',
+    summary: 'Wait up to 10 seconds for notifications after a cursor; without one, get a cursor at once',
+    access: 'account',
+    query: pollRequest,
+    gives: pollSchema,
+    handle: ({ context, actor, query }) => pollNotifications(context, actor.id, query.after),
+  }),
+  endpoint({
+    route: 'POST /notifications/read',
+    summary: 'Mark the named notifications read, or all of them',
+    access: 'account',
+    body: markReadInput,
+    gives: pollSchema.pick({ unreadCount: true }),
+    handle: ({ context, actor, body }) => markRead(context, actor.id, body.ids),
+    replay: async ({ context, actor }) => ({ unreadCount: await countUnread(context.db, actor.id) }),
+  }),
+];

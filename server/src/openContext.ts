@@ -1,0 +1,40 @@
+import { mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import type { Context } from './core/context';
+import { News } from './core/news';
+import { StartupError } from './core/startupError';
+import { openDatabase } from './database/open';
+import { ownUrl } from './http/address';
+import type { Settings } from './settings';
+import { openDiskStore } from './storage/disk';
+
+export type ContextOverrides = Partial<Pick<Context, 'now' | 'publicUrl' | 'reportError'>>;
+
+/** Only the stack: a driver's other fields can quote a row, and so a sealed price. */
+function logError(error: unknown): void {
+  console.error(new Date().toISOString(), error instanceof Error ? error.stack : 'Unknown error');
+}
+
+/** Opens the database and the file store. The caller closes `database`. */
+export async function openContext(settings: Settings, overrides: ContextOverrides = {}): Promise<Context> {
+  const stagingDir = join(settings.dataDir, 'staging');
+  await mkdir(stagingDir, { recursive: true, mode: 0o700 }).catch((error: unknown) => {
+    throw new StartupError('DATA_DIR cannot be used', error);
+  });
+  const files = settings.s3
+    ? await (await import('./storage/s3')).openS3Store(settings.s3)
+    : await openDiskStore(settings.dataDir);
+  const database = await openDatabase(settings);
+  return {
+    database,
+    db: database.db,
+    files,
+    stagingDir,
+    news: new News(),
+    now: () => Date.now(),
+    publicUrl: () => settings.publicUrl ?? ownUrl(settings, settings.port),
+    reportError: logError,
+    ...overrides,
+  };
+}

@@ -1,0 +1,34 @@
+import { answerInput, pageOf, pageRequest, questionInput, questionSchema } from '@tender/models';
+
+import { endpoint, type Endpoint } from '../core/endpoint';
+import { answerQuestion, askQuestion } from './actions';
+import { listQuestions, questionById } from './queries';
+
+export const questionRoutes: Endpoint[] = [
+  endpoint({
+    route: 'GET /tenders/:id/questions',
+    summary: 'List the questions; a supplier gets the answered ones and its own',
+    access: 'account',
+    query: pageRequest,
+    gives: pageOf(questionSchema),
+    handle: ({ context, actor, id, query }) => listQuestions(context, actor, id, query),
+  }),
+  endpoint({
+    route: 'POST /tenders/:id/questions',
+    summary: 'Ask the buyer a question, without your name',
+    access: 'supplier',
+    body: questionInput,
+    gives: questionSchema,
+    handle: ({ context, actor, id, body }) => askQuestion(context, actor, id, body.text),
+    replay: ({ context, actor }, questionId) => questionById(context.db, actor, questionId),
+  }),
+  endpoint({
+    route: 'POST /questions/:id/answer',
+    summary: 'Answer a question, for everyone who can see the tender',
+    access: 'buyer',
+    body: answerInput,
+    gives: questionSchema,
+    handle: ({ context, actor, id, body }) => answerQuestion(context, actor, id, body),
+    replay: ({ context, actor }, questionId) => questionById(context.db, actor, questionId),
+  }),
+];

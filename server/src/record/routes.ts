@@ -1,0 +1,24 @@
+import { fileTypes, recordRequest } from '@tender/models';
+import { create as contentDisposition } from 'content-disposition';
+
+import { endpoint, type Endpoint } from '../core/endpoint';
+import { recordOf } from './content';
+import { recordAsHtml } from './html';
+
+export const recordRoutes: Endpoint[] = [
+  endpoint({
+    route: 'GET /tenders/:id/record',
+    summary: 'Export the comparison and the award as a printable page or a spreadsheet, once opened',
+    access: 'buyer',
+    query: recordRequest,
+    async handle({ context, actor, id, query, reply }) {
+      const record = await recordOf(context, actor, id, query);
+      if (query.format === 'html') return reply.type('text/html; charset=utf-8').send(recordAsHtml(record));
+      const { recordAsXlsx } = await import('./xlsx');
+      return reply
+        .type(fileTypes.xlsx)
+        .header('content-disposition', contentDisposition('tender-record.xlsx'))
+        .send(await recordAsXlsx(record));
+    },
+  }),
+];

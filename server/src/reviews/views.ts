@@ -1,0 +1,24 @@
+import { toTimestamp, type Review } from '@tender/models';
+
+import type { Row } from '../database/tables';
+
+/** Without the tender, the buyer or the day, any of which could tell who wrote it. */
+export function publicReviewView(review: Row<'reviews'>): Review {
+  return {
+    id: review.id,
+    supplierId: review.supplierId,
+    stars: review.stars,
+    comment: review.comment,
+    reply: review.reply,
+    createdAt: `${toTimestamp(review.createdAt).slice(0, 'YYYY-MM'.length)}-01T00:00:00.000Z`,
+  };
+}
+
+export function partyReviewView(review: Row<'reviews'>): Review {
+  return {
+    ...publicReviewView(review),
+    tenderId: review.tenderId,
+    buyerId: review.buyerId,
+    createdAt: toTimestamp(review.createdAt),
+  };
+}

@@ -1,0 +1,29 @@
+import { foldText, meanRating, ratingTenths } from '@tender/models';
+
+import { categoriesOf } from '../accounts/views';
+import { searchTextOf } from '../database/searchText';
+import type { Db, Row } from '../database/tables';
+
+/** Makes the directory agree with an account. Whatever changes a profile or a rating calls it in the same transaction. */
+export async function relist(db: Db, user: Row<'users'>): Promise<void> {
+  if (user.role !== 'supplier') return;
+  const supplierId = user.id;
+  await db.deleteFrom('directory').where('supplierId', '=', supplierId).execute();
+  if (user.deletionRequestedAt !== null || user.deletedAt !== null) return;
+
+  const categories = categoriesOf(user);
+  const rating = { ratingAvg: meanRating(user.starSum, user.ratingCount), ratingCount: user.ratingCount };
+  await db
+    .insertInto('directory')
+    .values({
+      supplierId,
+      sortName: foldText(user.orgName),
+      ratingTenths: ratingTenths(rating),
+      searchText: searchTextOf([user.orgName, user.city, ...categories]),
+    })
+    .execute();
+  await db
+    .insertInto('directoryCategories')
+    .values(categories.map((category) => ({ supplierId, category, cityKey: foldText(user.city), ...rating })))
+    .execute();
+}

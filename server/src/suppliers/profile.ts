@@ -1,0 +1,45 @@
+import { fromHundredths, toTimestamp, type Dealings, type SupplierProfile } from '@tender/models';
+
+import type { Actor, Context } from '../core/context';
+import { found } from '../core/refusal';
+import type { Db, Row } from '../database/tables';
+import { openedBids } from '../tenderChange/seal';
+import { profileView } from './views';
+
+const LATEST_DEALINGS = 5;
+
+export async function supplierById(db: Db, id: string): Promise<Row<'users'>> {
+  const query = db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', id)
+    .where('role', '=', 'supplier')
+    .where('deletedAt', 'is', null);
+  return found(await query.executeTakeFirst(), 'supplier');
+}
+
+async function dealingsBetween(db: Db, buyerId: string, supplierId: string): Promise<Dealings> {
+  const bids = await openedBids(db, buyerId)
+    .where('bids.supplierId', '=', supplierId)
+    .select(['tenders.id', 'tenders.title', 'tenders.currency', 'tenders.openedAt', 'bids.price', 'bids.status'])
+    .$narrowType<{ currency: string; openedAt: number }>()
+    .orderBy('tenders.openedAt', 'desc')
+    .execute();
+  return {
+    bidCount: bids.length,
+    wonCount: bids.filter(({ status }) => status === 'awarded').length,
+    latest: bids.slice(0, LATEST_DEALINGS).map((bid) => ({
+      tenderId: bid.id,
+      title: bid.title,
+      currency: bid.currency,
+      price: fromHundredths(bid.price),
+      won: bid.status === 'awarded',
+      openedAt: toTimestamp(bid.openedAt),
+    })),
+  };
+}
+
+export async function supplierProfile({ db }: Context, actor: Actor, id: string): Promise<SupplierProfile> {
+  const profile = profileView(await supplierById(db, id));
+  return actor.role === 'buyer' ? { ...profile, dealings: await dealingsBetween(db, actor.id, id) } : profile;
+}

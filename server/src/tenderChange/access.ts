@@ -1,0 +1,44 @@
+import type { Actor, Context } from '../core/context';
+import { conflict, found, notFound } from '../core/refusal';
+import type { Db } from '../database/tables';
+import type { TenderRow } from './change';
+import { isDueToOpen, openTender } from './opening';
+
+/** The owner; any supplier once an open tender is published; invitees once a closed one is. */
+export async function canSee(db: Db, actor: Actor, tender: TenderRow): Promise<boolean> {
+  if (actor.role === 'buyer') return tender.buyerId === actor.id;
+  if (tender.publishedAt === null) return false;
+  if (tender.visibility === 'open') return true;
+  const invitation = db
+    .selectFrom('invitations')
+    .select('id')
+    .where('tenderId', '=', tender.id)
+    .where('supplierId', '=', actor.id);
+  return (await invitation.executeTakeFirst()) !== undefined;
+}
+
+export async function requireVisible(db: Db, actor: Actor, tender: TenderRow): Promise<void> {
+  if (!(await canSee(db, actor, tender))) throw notFound('tender');
+}
+
+/** The tender as it stands now: opened, if its deadline has passed. It checks no one's right to see it. */
+export async function currentTender(context: Context, tenderId: string): Promise<TenderRow> {
+  const tender = found(
+    await context.db.selectFrom('tenders').selectAll().where('id', '=', tenderId).executeTakeFirst(),
+    'tender',
+  );
+  return isDueToOpen(tender, context.now()) ? openTender(context, tenderId) : tender;
+}
+
+export async function visibleTender(context: Context, actor: Actor, tenderId: string): Promise<TenderRow> {
+  const tender = await currentTender(context, tenderId);
+  await requireVisible(context.db, actor, tender);
+  return tender;
+}
+
+/** Within a change, published means that `now < deadline`: a tender that is due has been opened first. */
+export function requireBiddingOpen({ status }: TenderRow): void {
+  if (status === 'draft') throw conflict('not_published', 'Publish the tender first.');
+  if (status === 'cancelled') throw conflict('tender_cancelled', 'This tender was cancelled.');
+  if (status !== 'published') throw conflict('deadline_passed', 'The deadline has passed, so bidding has ended.');
+}

@@ -1,0 +1,30 @@
+import { sql } from 'kysely';
+
+import type { TenderChange } from './change';
+
+/** Written as a literal, so that both databases see that the index of live bids applies. */
+export const WITHDRAWN = sql.lit('withdrawn' as const);
+
+/** The suppliers with a live bid. For addressing notifications only. */
+export async function bidders({ db, tender }: TenderChange): Promise<string[]> {
+  const rows = await db
+    .selectFrom('bids')
+    .select('supplierId')
+    .where('tenderId', '=', tender.id)
+    .where('status', '<>', WITHDRAWN)
+    .execute();
+  return rows.map(({ supplierId }) => supplierId);
+}
+
+export async function invitees({ db, tender }: TenderChange, { unlessDeclined = false } = {}): Promise<string[]> {
+  const rows = await db
+    .selectFrom('invitations')
+    .select(['supplierId', 'status'])
+    .where('tenderId', '=', tender.id)
+    .execute();
+  return rows.filter(({ status }) => !unlessDeclined || status !== 'declined').map(({ supplierId }) => supplierId);
+}
+
+export async function biddersAndInvitees(change: TenderChange): Promise<string[]> {
+  return [...(await bidders(change)), ...(await invitees(change))];
+}

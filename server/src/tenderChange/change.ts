@@ -1,0 +1,79 @@
+import { canMove, tenderMoves, type HistoryEvent, type NoticeKind, type TenderMove } from '@tender/models';
+import type { Updateable } from 'kysely';
+
+import type { Context } from '../core/context';
+import { conflict, found } from '../core/refusal';
+import { write, type Write } from '../core/write';
+import type { Db, Row, Tables } from '../database/tables';
+
+export type TenderRow = Row<'tenders'>;
+type TenderValues = Updateable<Tables['tenders']>;
+
+const moveEvents: Record<TenderMove, HistoryEvent> = {
+  publish: 'published',
+  open: 'opened',
+  award: 'awarded',
+  complete: 'completed',
+  cancel: 'cancelled',
+};
+
+/** A write in progress on one locked tender, or on something under it. */
+export class TenderChange {
+  readonly db: Db;
+
+  constructor(
+    private readonly write: Write,
+    /** Kept up to date by `update`. */
+    public tender: TenderRow,
+    /** Read after the lock was taken. */
+    readonly now: number,
+  ) {
+    this.db = write.db;
+  }
+
+  async update(values: TenderValues): Promise<void> {
+    this.tender = await this.db
+      .updateTable('tenders')
+      .set(values)
+      .where('num', '=', this.tender.num)
+      .returningAll()
+      .executeTakeFirstOrThrow();
+  }
+
+  requireMove(move: TenderMove): void {
+    if (!canMove(this.tender.status, move)) {
+      throw conflict('wrong_status', `This tender is ${this.tender.status}, so it cannot be ${moveEvents[move]} now.`);
+    }
+  }
+
+  /** Changes the status, if the rules allow it, and adds the move to the history. */
+  async move(move: TenderMove, values: TenderValues = {}): Promise<void> {
+    this.requireMove(move);
+    await this.update({ status: tenderMoves[move].to, remindAt: null, updatedAt: this.now, ...values });
+    await this.record(moveEvents[move]);
+  }
+
+  async record(event: HistoryEvent): Promise<void> {
+    await this.db.insertInto('history').values({ tenderId: this.tender.id, event, at: this.now }).execute();
+  }
+
+  /** A change tells each user one thing, however often the user is named. */
+  notify(userIds: readonly string[], kind: NoticeKind): void {
+    for (const userId of userIds)
+      this.write.notices.set(userId, { kind, tenderId: this.tender.id, createdAt: this.now });
+  }
+}
+
+/** Locks the tender, then reads the clock. Features go through `changeTender`, which also applies the deadline. */
+export function withLockedTender<Result>(
+  context: Context,
+  tenderId: string,
+  work: (change: TenderChange) => Promise<Result>,
+): Promise<Result> {
+  return write(context, async (current) => {
+    const tender = await context.database
+      .locking(current.db.selectFrom('tenders').selectAll().where('id', '=', tenderId))
+      .executeTakeFirst();
+    return work(new TenderChange(current, found(tender, 'tender'), context.now()));
+  });
+}

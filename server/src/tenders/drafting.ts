@@ -1,0 +1,104 @@
+import { randomUUID } from 'node:crypto';
+
+import { blankTerms, fieldMessages, publishedTerms, type OwnTenderDetail, type Terms } from '@tender/models';
+
+import { withNewFiles } from '../attachments/looseFiles';
+import { attachmentRowsOf } from '../attachments/queries';
+import { insertAttachment, type StoredFile } from '../attachments/rows';
+import type { BuyerActor, Context } from '../core/context';
+import { invalid, requireValid } from '../core/refusal';
+import { write } from '../core/write';
+import { visibleTender } from '../tenderChange/access';
+import { changeTenderAs } from '../tenderChange/changeTender';
+import { requireKnownCurrency } from './currencies';
+import { ownTenderDetail } from './detail';
+import { requireEditable, storedTerms, termsChanged, termsOf } from './terms';
+
+interface Original {
+  id: string;
+  files: StoredFile[];
+}
+
+function insertDraft(context: Context, buyer: BuyerActor, terms: Terms, original?: Original): Promise<OwnTenderDetail> {
+  return write(context, async ({ db }) => {
+    const { tenderCount: reference } = await db
+      .updateTable('users')
+      .set((eb) => ({ tenderCount: eb('tenderCount', '+', 1) }))
+      .where('id', '=', buyer.id)
+      .returning('tenderCount')
+      .executeTakeFirstOrThrow();
+    const now = context.now();
+    const draft = await db
+      .insertInto('tenders')
+      .values({
+        ...storedTerms(terms, reference),
+        id: randomUUID(),
+        buyerId: buyer.id,
+        reference,
+        status: 'draft',
+        duplicatedFrom: original?.id,
+        createdAt: now,
+        updatedAt: now,
+      })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    for (const file of original?.files ?? []) {
+      await insertAttachment(db, file, {
+        ownerType: 'tender',
+        ownerId: draft.id,
+        tenderId: draft.id,
+        uploaderId: buyer.id,
+        uploadedAt: now,
+      });
+    }
+    return ownTenderDetail(db, draft);
+  });
+}
+
+export async function createTender(
+  context: Context,
+  buyer: BuyerActor,
+  terms: Partial<Terms>,
+): Promise<OwnTenderDetail> {
+  requireKnownCurrency(terms.currency);
+  return insertDraft(context, buyer, { ...blankTerms, ...terms });
+}
+
+/** A new draft with the same terms, its own copies of the files, and no deadline. */
+export async function duplicateTender(context: Context, buyer: BuyerActor, id: string): Promise<OwnTenderDetail> {
+  const original = await visibleTender(context, buyer, id);
+  return withNewFiles(context, async (newKey) => {
+    const files: StoredFile[] = [];
+    for (const file of await attachmentRowsOf(context.db, id)) {
+      const storageKey = await newKey();
+      await context.files.copy(file.storageKey, storageKey);
+      files.push({ ...file, storageKey });
+    }
+    return insertDraft(context, buyer, { ...termsOf(original), deadline: null }, { id, files });
+  });
+}
+
+export async function editTender(
+  context: Context,
+  buyer: BuyerActor,
+  id: string,
+  edits: Partial<Terms>,
+): Promise<OwnTenderDetail> {
+  requireKnownCurrency(edits.currency);
+  return changeTenderAs(context, buyer, id, async (change) => {
+    const { tender } = change;
+    requireEditable(tender);
+    const terms = { ...termsOf(tender), ...edits };
+    const values = storedTerms(terms, tender.reference);
+    if (tender.status === 'published') {
+      if (values.deadline !== tender.deadline)
+        throw invalid({ deadline: 'The deadline of a published tender changes only by extension.' });
+      requireValid(fieldMessages(publishedTerms.safeParse(terms).error));
+    }
+    if (JSON.stringify(termsOf(values)) !== JSON.stringify(termsOf(tender))) {
+      await change.update(values);
+      await termsChanged(change);
+    }
+    return ownTenderDetail(change.db, change.tender);
+  });
+}

@@ -1,0 +1,106 @@
+import type { BrowsedTender, Need, OwnTenderPage, Page, TenderFilter } from '@tender/models';
+import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
+
+import type { Context } from '../core/context';
+import { readPage, type ListOrder } from '../core/paging';
+import { needlesOf } from '../database/searchText';
+import type { Db, Tables } from '../database/tables';
+import { WITHDRAWN } from '../tenderChange/audience';
+import { openDueTenders } from '../tenderChange/opening';
+import { ownColumns, ownTenderView, sharedColumns, sharedTenderView } from './views';
+
+const byStatus: ListOrder = { direction: 'asc', columns: { 'tenders.listOrder': 'number', 'tenders.id': 'text' } };
+const soonestFirst: ListOrder = { direction: 'asc', columns: { 'tenders.deadline': 'number', 'tenders.id': 'text' } };
+const latestInvitation: ListOrder = {
+  direction: 'desc',
+  columns: { 'invitations.sentAt': 'number', 'invitations.tenderId': 'text' },
+};
+
+/** The filters that both roles have. */
+async function matching(
+  { database }: Context,
+  { q = '', status, category, deadlineBefore }: TenderFilter,
+): Promise<Expression<SqlBool>> {
+  const eb = expressionBuilder<Tables, 'tenders'>();
+  const needles = needlesOf(q);
+  const conditions: Expression<SqlBool>[] = [];
+  if (needles.length > 0) conditions.push(await database.containing('tenders', needles));
+  if (status) conditions.push(eb('tenders.status', '=', status));
+  if (category) conditions.push(eb('tenders.category', '=', category));
+  if (deadlineBefore) conditions.push(eb('tenders.deadline', '<', Date.parse(deadlineBefore)));
+  return eb.and(conditions);
+}
+
+async function countNeeds(db: Db, buyerId: string): Promise<Record<Need, number>> {
+  const rows = await db
+    .selectFrom('tenders')
+    .select(({ fn }) => ['need', fn.countAll<number>().as('count')])
+    .where('buyerId', '=', buyerId)
+    .where('need', 'is not', null)
+    .$narrowType<{ need: Need }>()
+    .groupBy('need')
+    .execute();
+  const needs = { award: 0, complete: 0, review: 0 };
+  for (const { need, count } of rows) needs[need] = count;
+  return needs;
+}
+
+export async function listOwnTenders(context: Context, buyerId: string, filter: TenderFilter): Promise<OwnTenderPage> {
+  await openDueTenders(context);
+  let query = context.db
+    .selectFrom('tenders')
+    .select([...ownColumns, 'listOrder'])
+    .where('buyerId', '=', buyerId)
+    .where(await matching(context, filter));
+  if (filter.need) query = query.where('need', '=', filter.need);
+  const page = await readPage(query, byStatus, filter, ownTenderView);
+  return filter.cursor ? page : { ...page, needs: await countNeeds(context.db, buyerId) };
+}
+
+export async function browseTenders(
+  context: Context,
+  supplierId: string,
+  filter: TenderFilter,
+): Promise<Page<BrowsedTender>> {
+  await openDueTenders(context);
+  const tenders = context.db
+    .selectFrom('tenders')
+    .innerJoin('users', 'users.id', 'tenders.buyerId')
+    .leftJoin('invitations', (join) =>
+      join.onRef('invitations.tenderId', '=', 'tenders.id').on('invitations.supplierId', '=', supplierId),
+    )
+    .leftJoin('bids', (join) =>
+      join
+        .onRef('bids.tenderId', '=', 'tenders.id')
+        .on('bids.supplierId', '=', supplierId)
+        .on('bids.status', '<>', WITHDRAWN),
+    )
+    .select([
+      ...sharedColumns,
+      'users.orgName',
+      'users.city',
+      'bids.status as bidStatus',
+      'invitations.status as invitationStatus',
+    ])
+    .where(await matching(context, filter));
+
+  const [query, order] = filter.invited
+    ? [
+        tenders.select(['invitations.sentAt', 'invitations.tenderId']).where('invitations.supplierId', '=', supplierId),
+        latestInvitation,
+      ]
+    : [
+        tenders
+          .where('tenders.status', '=', 'published')
+          .where((eb) => eb.or([eb('tenders.visibility', '=', 'open'), eb('invitations.status', 'is not', null)])),
+        soonestFirst,
+      ];
+  return readPage(query, order, filter, (row) =>
+    Object.assign(sharedTenderView(row), {
+      viewer: 'supplier' as const,
+      buyer: { orgName: row.orgName, city: row.city },
+      myBidStatus: row.bidStatus,
+      myInvitationStatus: row.invitationStatus,
+    }),
+  );
+}

@@ -1,0 +1,123 @@
+import {
+  browsedTenderSchema,
+  categories,
+  categorySchema,
+  completionInput,
+  currencySchema,
+  draftTerms,
+  extensionInput,
+  historyEntrySchema,
+  ownTenderDetailSchema,
+  ownTenderPageSchema,
+  pageOf,
+  pageRequest,
+  tenderDetailSchema,
+  tenderFilter,
+  type OwnTenderDetail,
+} from '@tender/models';
+import { z } from 'zod';
+
+import { endpoint, type Call, type Endpoint } from '../core/endpoint';
+import { cancelTender, completeTender, extendDeadline, publishTender } from './actions';
+import { currencies } from './currencies';
+import { readOwnTender, readTender } from './detail';
+import { createTender, duplicateTender, editTender } from './drafting';
+import { readHistory } from './history';
+import { browseTenders, listOwnTenders } from './lists';
+
+/** What every POST by which a buyer gets a tender back has in common. */
+export const buyersStep = {
+  access: 'buyer',
+  gives: ownTenderDetailSchema,
+  replay: ({ context, actor }: Pick<Call<'buyer'>, 'context' | 'actor'>, tenderId: string): Promise<OwnTenderDetail> =>
+    readOwnTender(context, actor, tenderId),
+} as const;
+
+export const tenderRoutes: Endpoint[] = [
+  endpoint({
+    route: 'GET /categories',
+    summary: 'List the categories',
+    access: 'anyone',
+    gives: z.object({ items: z.array(categorySchema) }),
+    handle: () => Promise.resolve({ items: [...categories] }),
+  }),
+  endpoint({
+    route: 'GET /currencies',
+    summary: 'List the currencies',
+    access: 'anyone',
+    gives: z.object({ items: z.array(currencySchema) }),
+    handle: () => Promise.resolve({ items: currencies() }),
+  }),
+  endpoint({
+    route: 'GET /tenders',
+    summary: "List a buyer's own tenders by status, or those that a supplier can bid on, soonest first",
+    access: 'account',
+    query: tenderFilter,
+    gives: z.union([ownTenderPageSchema, pageOf(browsedTenderSchema)]),
+    handle: ({ context, actor, query }) =>
+      (actor.role === 'buyer' ? listOwnTenders : browseTenders)(context, actor.id, query),
+  }),
+  endpoint({
+    route: 'GET /tenders/:id',
+    summary: 'Read a tender; for an invited supplier, this marks the invitation viewed',
+    access: 'account',
+    gives: tenderDetailSchema,
+    handle: ({ context, actor, id }) => readTender(context, actor, id),
+  }),
+  endpoint({
+    route: 'GET /tenders/:id/history',
+    summary: "Read a tender's history, oldest first",
+    access: 'account',
+    query: pageRequest,
+    gives: pageOf(historyEntrySchema),
+    handle: ({ context, actor, id, query }) => readHistory(context, actor, id, query),
+  }),
+  endpoint({
+    route: 'PATCH /tenders/:id',
+    summary: 'Edit the terms, until the first bid',
+    access: 'buyer',
+    body: draftTerms.partial(),
+    gives: ownTenderDetailSchema,
+    handle: ({ context, actor, id, body }) => editTender(context, actor, id, body),
+  }),
+  endpoint({
+    ...buyersStep,
+    route: 'POST /tenders',
+    summary: 'Create a draft, which may be incomplete',
+    body: draftTerms.partial(),
+    handle: ({ context, actor, body }) => createTender(context, actor, body),
+  }),
+  endpoint({
+    ...buyersStep,
+    route: 'POST /tenders/:id/publish',
+    summary: 'Publish a draft',
+    handle: ({ context, actor, id }) => publishTender(context, actor, id),
+  }),
+  endpoint({
+    ...buyersStep,
+    route: 'POST /tenders/:id/extend',
+    summary: 'Move the deadline later',
+    body: extensionInput,
+    handle: ({ context, actor, id, body }) => extendDeadline(context, actor, id, body.deadline),
+  }),
+  endpoint({
+    ...buyersStep,
+    route: 'POST /tenders/:id/cancel',
+    summary: 'Cancel a tender; before its deadline, the bids stay sealed for ever',
+    handle: ({ context, actor, id }) => cancelTender(context, actor, id),
+  }),
+  endpoint({
+    ...buyersStep,
+    route: 'POST /tenders/:id/complete',
+    summary: 'Confirm delivery',
+    body: completionInput,
+    handle: ({ context, actor, id, body }) => completeTender(context, actor, id, body),
+  }),
+  endpoint({
+    ...buyersStep,
+    route: 'POST /tenders/:id/duplicate',
+    summary: 'Make a new draft with the same terms and files',
+    limit: 'uploads',
+    handle: ({ context, actor, id }) => duplicateTender(context, actor, id),
+  }),
+];

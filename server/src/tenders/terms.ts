@@ -1,0 +1,55 @@
+import {
+  editRefusal,
+  fromHundredths,
+  fromThousandths,
+  referenceText,
+  toHundredths,
+  toThousandths,
+  toTimestamp,
+  type Terms,
+} from '@tender/models';
+
+import { conflict } from '../core/refusal';
+import { searchTextOf } from '../database/searchText';
+import { invitees } from '../tenderChange/audience';
+import type { TenderChange, TenderRow } from '../tenderChange/change';
+
+type StoredTerms = Pick<TenderRow, keyof Terms>;
+
+export function termsOf(tender: StoredTerms): Terms {
+  return {
+    title: tender.title,
+    description: tender.description,
+    category: tender.category,
+    visibility: tender.visibility,
+    currency: tender.currency,
+    budget: tender.budget === null ? null : fromHundredths(tender.budget),
+    quantity: tender.quantity === null ? null : fromThousandths(tender.quantity),
+    unit: tender.unit,
+    deliveryPlace: tender.deliveryPlace,
+    deadline: toTimestamp(tender.deadline),
+  };
+}
+
+export function storedTerms(terms: Terms, reference: number): StoredTerms & Pick<TenderRow, 'searchText'> {
+  return {
+    ...terms,
+    budget: terms.budget === null ? null : toHundredths(terms.budget),
+    quantity: terms.quantity === null ? null : toThousandths(terms.quantity),
+    deadline: terms.deadline === null ? null : Date.parse(terms.deadline),
+    searchText: searchTextOf([referenceText(reference), terms.title, terms.category ?? '', terms.deliveryPlace]),
+  };
+}
+
+export function requireEditable({ status, lockedAt }: TenderRow): void {
+  const refusal = editRefusal({ status, termsLocked: lockedAt !== null });
+  if (refusal) throw conflict('terms_locked', refusal);
+}
+
+/** Follows any change to the terms or files. Once published, a bid written for the old version is refused. */
+export async function termsChanged(change: TenderChange): Promise<void> {
+  if (change.tender.status === 'draft') return change.update({ updatedAt: change.now });
+  await change.update({ updatedAt: change.now, termsVersion: change.tender.termsVersion + 1 });
+  await change.record('edited');
+  change.notify(await invitees(change), 'edited');
+}

@@ -1,0 +1,55 @@
+import { referenceText, toTimestamp, type OwnTender, type SharedTender, type Terms } from '@tender/models';
+
+import type { TenderRow } from '../tenderChange/change';
+import { termsOf } from './terms';
+
+export const sharedColumns = [
+  'tenders.id',
+  'tenders.buyerId',
+  'tenders.reference',
+  'tenders.title',
+  'tenders.description',
+  'tenders.category',
+  'tenders.visibility',
+  'tenders.currency',
+  'tenders.budget',
+  'tenders.quantity',
+  'tenders.unit',
+  'tenders.deliveryPlace',
+  'tenders.deadline',
+  'tenders.status',
+  'tenders.termsVersion',
+  'tenders.createdAt',
+  'tenders.updatedAt',
+] as const;
+export const ownColumns = [...sharedColumns, 'bidCount', 'awardedBidId', 'lockedAt', 'openedAt', 'need'] as const;
+
+type SharedRow = Pick<
+  TenderRow,
+  keyof Terms | 'id' | 'buyerId' | 'reference' | 'status' | 'termsVersion' | 'createdAt' | 'updatedAt'
+>;
+type OwnRow = SharedRow & Pick<TenderRow, 'bidCount' | 'awardedBidId' | 'lockedAt' | 'openedAt' | 'need'>;
+
+/** Nothing here changes when a bid arrives, so a supplier learns nothing of its rivals from it. */
+export function sharedTenderView(tender: SharedRow): SharedTender {
+  return Object.assign(termsOf(tender), {
+    id: tender.id,
+    buyerId: tender.buyerId,
+    reference: referenceText(tender.reference),
+    status: tender.status,
+    termsVersion: tender.termsVersion,
+    createdAt: toTimestamp(tender.createdAt),
+    updatedAt: toTimestamp(tender.updatedAt),
+  });
+}
+
+export function ownTenderView(tender: OwnRow): OwnTender {
+  return Object.assign(sharedTenderView(tender), {
+    viewer: 'buyer' as const,
+    bidCount: tender.bidCount,
+    awardedBidId: tender.awardedBidId,
+    termsLocked: tender.lockedAt !== null,
+    openedAt: toTimestamp(tender.openedAt),
+    need: tender.need,
+  });
+}
