@@ -31,6 +31,14 @@ export function editRefusal({ status, termsLocked }: { status: TenderStatus; ter
   return termsLocked ? TERMS_LOCKED : null;
 }
 
+/** Why bids, questions and invitations are not taken in this status, if they are not. */
+export function biddingRefusal(status: TenderStatus): { code: string; message: string } | null {
+  if (status === 'published') return null;
+  if (status === 'draft') return { code: 'not_published', message: 'Publish the tender first.' };
+  if (status === 'cancelled') return { code: 'tender_cancelled', message: 'This tender was cancelled.' };
+  return { code: 'deadline_passed', message: 'The deadline has passed, so bidding has ended.' };
+}
+
 export const MIN_NOTICE = HOUR;
 export const MAX_NOTICE = 180 * DAY;
 const TOO_FAR = 'The deadline is too far away. It can be at most 180 days ahead.';

@@ -47,7 +47,6 @@ async function admit(
   request: FastifyRequest,
   reply: FastifyReply,
 ): Promise<void> {
-  reply.headers({ 'cache-control': 'no-store', 'server-time': context.now() });
   try {
     if (access !== 'anyone') request.actor = await authenticate(context, tokenHashOf(request.headers.authorization));
   } finally {
@@ -109,6 +108,11 @@ export function addRoutes(app: FastifyInstance, context: Context, limiter: RateL
         preValidation(request, _reply, done) {
           // A body whose fields are all optional may be left out.
           request.body ??= {};
+          done();
+        },
+        onSend(_request, reply, _payload, done) {
+          // Countdowns follow this clock. It is read last, as a poll answers long after it arrives.
+          void reply.headers({ 'cache-control': 'no-store', 'server-time': context.now() });
           done();
         },
         handler: (request, reply) => answer(context, limiter, endpoint, request, reply),

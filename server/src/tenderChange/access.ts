@@ -1,3 +1,5 @@
+import { biddingRefusal } from '@tender/models';
+
 import type { Actor, Context } from '../core/context';
 import { conflict, found, notFound } from '../core/refusal';
 import type { Db } from '../database/tables';
@@ -38,7 +40,6 @@ export async function visibleTender(context: Context, actor: Actor, tenderId: st
 
 /** Within a change, published means that `now < deadline`: a tender that is due has been opened first. */
 export function requireBiddingOpen({ status }: TenderRow): void {
-  if (status === 'draft') throw conflict('not_published', 'Publish the tender first.');
-  if (status === 'cancelled') throw conflict('tender_cancelled', 'This tender was cancelled.');
-  if (status !== 'published') throw conflict('deadline_passed', 'The deadline has passed, so bidding has ended.');
+  const refusal = biddingRefusal(status);
+  if (refusal) throw conflict(refusal.code, refusal.message);
 }

@@ -1,0 +1,20 @@
+import { counted, ordinal, type TenderBid } from '@tender/models';
+
+import { Fact } from '@/components/data/Fact';
+import { ItemCard } from '@/components/data/ItemCard';
+import { DeadlineFact } from '@/components/tenders/DeadlineFact';
+import { Pill } from '@/components/ui/Pill';
+import { moneyText } from '@/utils/numberText';
+
+import { bidPillOf } from './bidPills';
+
+export function BidCard({ bid, onPress }: { bid: TenderBid; onPress: () => void }) {
+  return (
+    <ItemCard title={bid.tender.title} aside={<Pill {...bidPillOf(bid)} />} onPress={onPress}>
+      <Fact icon="payments" text={moneyText(bid.price, bid.tender.currency)} />
+      <Fact icon="local-shipping" text={`Delivery in ${counted(bid.deliveryDays, 'day')}`} />
+      <DeadlineFact tender={bid.tender} />
+      {bid.rank !== undefined && <Fact icon="leaderboard" text={`${ordinal(bid.rank)} on price`} />}
+    </ItemCard>
+  );
+}

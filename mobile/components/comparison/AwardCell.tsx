@@ -1,0 +1,30 @@
+import type { ComparedBid, SharedTender } from '@tender/models';
+
+import { bidPills } from '@/components/bids/bidPills';
+import { LinkButton } from '@/components/buttons/LinkButton';
+import { Pill } from '@/components/ui/Pill';
+
+export const canBeAwarded = (bid: ComparedBid, tender: SharedTender): boolean =>
+  tender.status === 'evaluating' && !bid.supplier.deleted;
+
+/** The Award button while the choice is open, and the result afterwards. */
+export function AwardCell({
+  bid,
+  tender,
+  onAward,
+}: {
+  bid: ComparedBid;
+  tender: SharedTender;
+  onAward: (bid: ComparedBid) => void;
+}) {
+  if (canBeAwarded(bid, tender))
+    return (
+      <LinkButton
+        label="Award"
+        spokenLabel={`Award to ${bid.supplier.orgName}`}
+        icon="emoji-events"
+        onPress={() => onAward(bid)}
+      />
+    );
+  return bid.status === 'submitted' ? null : <Pill {...bidPills[bid.status]} />;
+}

@@ -1,0 +1,39 @@
+import { bidMarks, moneyDifference, type ComparedBid, type SharedTender } from '@tender/models';
+
+import { Callout } from '@/components/ui/Callout';
+import { moneyText } from '@/utils/numberText';
+import { momentText } from '@/utils/timeText';
+
+import { useValidity, validityPills } from './marks';
+
+/** What each of a bid's flags means. */
+export function FlagNotes({ bid, tender }: { bid: ComparedBid; tender: SharedTender }) {
+  const { until, state } = useValidity(bid, tender);
+  const validity = tender.status === 'evaluating' ? validityPills[state] : null;
+  const { budget, currency } = tender;
+  return (
+    <>
+      {bid.overBudget && budget !== null && (
+        <Callout
+          tone="amber"
+          title={bidMarks.overBudget}
+          text={`${moneyText(moneyDifference(bid.price, budget), currency)} above your budget of ${moneyText(budget, currency)}.`}
+        />
+      )}
+      {bid.unusuallyLow && (
+        <Callout
+          tone="amber"
+          title={bidMarks.unusuallyLow}
+          text="At least 40% under the mean of the other bids, or 30% under the next lowest. Check that it covers everything that you asked for."
+        />
+      )}
+      {validity && (
+        <Callout
+          tone={validity.tone}
+          title={validity.label}
+          text={`The supplier stands by this price until ${momentText(until)}.`}
+        />
+      )}
+    </>
+  );
+}

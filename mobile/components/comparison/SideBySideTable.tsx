@@ -1,0 +1,112 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { counted, type Attachment, type ComparedBid, type SharedTender } from '@tender/models';
+
+import { CELL_PADDING, PinnedTable, type TableColumn } from '@/components/data/PinnedTable';
+import { AppText } from '@/components/ui/AppText';
+import { Pill } from '@/components/ui/Pill';
+import { Tappable } from '@/components/ui/Tappable';
+import { amountText } from '@/utils/numberText';
+
+import { AwardCell } from './AwardCell';
+import { DeliveryCell, PriceCell, RatingCell, ValidityCell } from './BidCells';
+import { fitWords, widthOf } from './fitting';
+
+export type BidWithFiles = ComparedBid & { attachments: Attachment[] | undefined };
+
+interface Aspect {
+  id: string;
+  cell: (bid: BidWithFiles) => ReactNode;
+  /** Higher is better. */
+  merit?: (bid: ComparedBid) => number;
+}
+
+interface SideBySideTableProps {
+  bids: BidWithFiles[];
+  tender: SharedTender;
+  onOpenFile: (file: Attachment) => void;
+  onAward: (bid: ComparedBid) => void;
+}
+
+/** Only the marks that compare these few bids are shown, so that "best" has one meaning here. */
+const unmarked = (bid: ComparedBid): ComparedBid => ({ ...bid, isFastest: false, isBestRated: false });
+
+export function SideBySideTable({ bids, tender, onOpenFile, onAward }: SideBySideTableProps) {
+  const { fontScale } = useWindowDimensions();
+  const textWidth = Math.max(
+    ...[...bids.map(({ price }) => amountText(price)), 'to 28 May 2027'].map((text) => widthOf(text, fontScale)),
+  );
+
+  const filesCell = ({ attachments, documentCount }: BidWithFiles) =>
+    attachments?.length ? (
+      attachments.map((file) => (
+        <Tappable
+          key={file.id}
+          aria-label={`Open ${file.fileName}`}
+          onPress={() => onOpenFile(file)}
+          style={styles.wide}
+        >
+          <AppText kind="small" tone="teal" bold>
+            {file.fileName}
+          </AppText>
+        </Tappable>
+      ))
+    ) : (
+      <AppText kind="small">{documentCount > 0 ? counted(documentCount, 'file') : 'None'}</AppText>
+    );
+
+  const aspects: Aspect[] = [
+    { id: 'Price', cell: (bid) => <PriceCell bid={bid} tender={tender} />, merit: (bid) => -bid.price },
+    { id: 'Delivery', cell: (bid) => <DeliveryCell bid={unmarked(bid)} />, merit: (bid) => -bid.deliveryDays },
+    { id: 'Validity', cell: (bid) => <ValidityCell bid={bid} tender={tender} />, merit: (bid) => bid.validityDays },
+    { id: 'Rating', cell: (bid) => <RatingCell bid={unmarked(bid)} />, merit: (bid) => bid.supplier.ratingAvg },
+    {
+      id: 'Note',
+      cell: (bid) => (
+        <AppText kind="small" style={styles.wide}>
+          {bid.note || 'None'}
+        </AppText>
+      ),
+    },
+    { id: 'Files', cell: filesCell },
+    { id: 'Result', cell: (bid) => <AwardCell bid={bid} tender={tender} onAward={onAward} /> },
+  ];
+  const isBest = (bid: ComparedBid, { merit }: Aspect): boolean =>
+    merit !== undefined &&
+    bids.every((other) => merit(other) <= merit(bid)) &&
+    bids.some((other) => merit(other) < merit(bid));
+
+  const columns: TableColumn<Aspect>[] = [
+    {
+      key: 'aspect',
+      width: widthOf('Delivery', fontScale) + CELL_PADDING,
+      cell: ({ id }) => (
+        <AppText kind="tiny" tone="grey" bold>
+          {id}
+        </AppText>
+      ),
+    },
+    ...bids.map((bid) => ({
+      key: bid.id,
+      width: textWidth + 2 * CELL_PADDING,
+      cell: (aspect: Aspect) => (
+        <>
+          {aspect.cell(bid)}
+          {isBest(bid, aspect) && <Pill label="Best of these" tone="green" />}
+        </>
+      ),
+    })),
+  ];
+  const heading = ({ key }: TableColumn<Aspect>) => (
+    <AppText kind="small" bold style={styles.wide}>
+      {fitWords(bids.find(({ id }) => id === key)?.supplier.orgName ?? tender.currency ?? '', textWidth, fontScale)}
+    </AppText>
+  );
+
+  return <PinnedTable label="Bids side by side" rows={aspects} columns={columns} heading={heading} />;
+}
+
+const styles = StyleSheet.create({
+  wide: { alignSelf: 'stretch' },
+});

@@ -1,0 +1,21 @@
+import { typeSize } from '@/styles/tokens';
+
+// A table's widths are worked out before it is drawn, from the length of its texts.
+
+/** Of a bold digit or an average letter, as a share of the type size. It errs on the wide side. */
+const CHARACTER_WIDTH = 0.6;
+const UNSPACED_SCRIPT = /[\u0E00-\u0E7F\u2E80-\uD7FF]/;
+
+export function widthOf(text: string, fontScale: number): number {
+  const narrow = text.replace(/[^.,'’\s]/g, '').length;
+  return Math.ceil((text.length - narrow / 2) * CHARACTER_WIDTH * typeSize.sm * fontScale);
+}
+
+/** Shortens a word that would not fit on a line, which would otherwise be broken in two. */
+export function fitWords(text: string, width: number, fontScale: number): string {
+  const room = Math.floor((width / widthOf('0'.repeat(100), fontScale)) * 100);
+  return text.replace(/[^\s-]+/g, (word) => {
+    const letters = Array.from(word);
+    return letters.length > room && !UNSPACED_SCRIPT.test(word) ? `${letters.slice(0, room - 1).join('')}…` : word;
+  });
+}

@@ -1,0 +1,31 @@
+import {
+  validityState,
+  validUntil,
+  type BidMark,
+  type ComparedBid,
+  type SharedTender,
+  type ValidityState,
+} from '@tender/models';
+
+import type { PillProps } from '@/components/ui/Pill';
+import { useClock } from '@/hooks/core/useClock';
+import type { Tone } from '@/styles/tokens';
+
+export const markTones: Record<BidMark, Tone> = {
+  isLowest: 'green',
+  isFastest: 'blue',
+  isBestRated: 'blue',
+  overBudget: 'amber',
+  unusuallyLow: 'amber',
+};
+
+export const validityPills: Record<ValidityState, PillProps | null> = {
+  valid: null,
+  expiring: { label: 'Expires soon', tone: 'amber' },
+  expired: { label: 'Expired', tone: 'red' },
+};
+
+export function useValidity(bid: ComparedBid, tender: SharedTender): { until: number; state: ValidityState } {
+  const until = validUntil(Date.parse(tender.deadline ?? ''), bid.validityDays);
+  return { until, state: useClock((now) => validityState(until, now)) };
+}

@@ -1,0 +1,24 @@
+import { useMemo, useState, type ComponentType } from 'react';
+import { Animated, type ScrollViewProps, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
+
+export interface Pinning {
+  onScroll?: ScrollViewProps['onScroll'];
+  /** Holds a cell at the left edge. */
+  pinned: StyleProp<ViewStyle>;
+}
+
+export const SidewaysScroll = Animated.ScrollView as ComponentType<ScrollViewProps>;
+export const PinnedCell = Animated.View as ComponentType<ViewProps>;
+export const offscreenRow: ViewStyle = {};
+
+/** Moves the first cells along with the scroll, on the native thread. */
+export function usePinning(): Pinning {
+  const [x] = useState(() => new Animated.Value(0));
+  return useMemo(
+    () => ({
+      onScroll: Animated.event([{ nativeEvent: { contentOffset: { x } } }], { useNativeDriver: true }),
+      pinned: { transform: [{ translateX: x }] },
+    }),
+    [x],
+  );
+}

@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { ButtonRow } from '@/components/buttons/ButtonRow';
+import { PushButton } from '@/components/buttons/PushButton';
+import { AppText } from '@/components/ui/AppText';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { palette, radius, shadow, size, space } from '@/styles/tokens';
+
+import { Overlay } from './Overlay';
+
+export interface DialogProps {
+  title: string;
+  icon?: IconName;
+  iconColor?: string;
+  onClose: () => void;
+  closeLabel?: string;
+  /** Stays in view above the scrolling content. */
+  top?: ReactNode;
+  /** Stays in view above the buttons. */
+  notice?: ReactNode;
+  /** Buttons to stand beside the one that closes. */
+  buttons?: ReactNode;
+  children: ReactNode;
+}
+
+export function Dialog({
+  title,
+  icon,
+  iconColor,
+  onClose,
+  closeLabel = 'Close',
+  top,
+  notice,
+  buttons,
+  children,
+}: DialogProps) {
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <View style={[styles.dialog, top ? styles.tall : null]}>
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          stickyHeaderIndices={top ? [0] : undefined}
+          contentContainerStyle={styles.content}
+        >
+          <View style={styles.head}>
+            {icon && (
+              <View style={styles.icon}>
+                <Icon name={icon} size="huge" color={iconColor} />
+              </View>
+            )}
+            <AppText kind="heading" centred>
+              {title}
+            </AppText>
+            {top}
+          </View>
+          {children}
+        </ScrollView>
+        <View style={styles.foot}>
+          {notice}
+          <ButtonRow>
+            <PushButton kind="secondary" label={closeLabel} onPress={onClose} />
+            {buttons}
+          </ButtonRow>
+        </View>
+      </View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    width: '100%',
+    maxWidth: size.narrowColumn,
+    maxHeight: '100%',
+    overflow: 'hidden',
+    borderRadius: radius.md,
+    backgroundColor: palette.card,
+    boxShadow: shadow.raised,
+  },
+  // A search's dialog keeps its height, so that the box does not jump while typing.
+  tall: { height: '85%' },
+  content: { gap: space.md, paddingHorizontal: space.xl, paddingBottom: space.xs },
+  head: { gap: space.sm, paddingTop: space.xl, backgroundColor: palette.card },
+  icon: { alignItems: 'center' },
+  foot: { gap: space.sm, padding: space.xl, paddingTop: space.md },
+});

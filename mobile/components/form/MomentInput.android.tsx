@@ -1,0 +1,27 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+
+import { momentText } from '@/utils/timeText';
+
+import type { MomentInputProps } from './MomentInput';
+import { PickerButton } from './PickerButton';
+
+/** Android has no picker for both, so it asks for the date and then the time. Opened this way, a re-render cannot reset them. */
+export function MomentInput({ label, value, suggestion, invalid, onChange }: MomentInputProps) {
+  const pickTime = (date: Date): void =>
+    DateTimePickerAndroid.open({ mode: 'time', value: date, onValueChange: (_event, moment) => onChange(moment) });
+  const pickDate = (): void =>
+    DateTimePickerAndroid.open({
+      mode: 'date',
+      value: value ?? suggestion,
+      onValueChange: (_event, date) => pickTime(date),
+    });
+  return (
+    <PickerButton
+      label={label}
+      value={value && momentText(value.getTime())}
+      icon="event"
+      invalid={invalid}
+      onPress={pickDate}
+    />
+  );
+}

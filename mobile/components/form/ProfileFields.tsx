@@ -1,0 +1,32 @@
+import type { Control, Path } from 'react-hook-form';
+
+import { categories, type ProfileInput } from '@tender/models';
+
+import { choicesOf } from '@/components/dialogs/ChoiceDialog';
+
+import { SelectField } from './SelectField';
+import { TextField } from './TextField';
+
+type Shared = Omit<ProfileInput, 'description'>;
+
+/** The fields that Sign up and Edit profile have in common. */
+export function ProfileFields<Values extends Shared, Output>({
+  control,
+}: {
+  control: Control<Values, unknown, Output>;
+}) {
+  const bound = (name: keyof Shared) => ({ control, name: name as Path<Values>, required: true });
+  return (
+    <>
+      <TextField {...bound('orgName')} label="Organisation name" icon="business" autoComplete="organization" />
+      <TextField {...bound('city')} label="City" icon="place" />
+      <SelectField
+        {...bound('categories')}
+        label="Categories"
+        hint="What you buy or supply."
+        choices={choicesOf(categories)}
+        multiple
+      />
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+
+import { countCharacters } from '@tender/models';
+
+import { IconButton } from '@/components/buttons/IconButton';
+
+import { Labelled, type Bound, type LabelProps } from './Labelled';
+import { TextBox, type TextBoxProps } from './TextBox';
+
+type TextFieldProps<Values extends FieldValues, Output> = Bound<Values, Output> &
+  LabelProps &
+  TextBoxProps & {
+    /** Shows a counter to this many characters. Typing is never cut off. */
+    countTo?: number;
+  };
+
+export function TextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  required,
+  hint,
+  countTo,
+  ...box
+}: TextFieldProps<Values, Output>) {
+  const { field, fieldState } = useController({ control, name });
+  const { ref, value = '', onChange, onBlur } = field;
+  const counter = countTo ? `${countCharacters(value)} / ${countTo}` : null;
+  return (
+    <Labelled
+      label={label}
+      required={required}
+      hint={[hint, counter].filter(Boolean).join(' ')}
+      error={fieldState.error?.message}
+    >
+      <TextBox
+        ref={ref}
+        aria-label={label}
+        aria-required={required}
+        value={value}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        invalid={fieldState.invalid}
+        {...box}
+      />
+    </Labelled>
+  );
+}
+
+export function PasswordField<Values extends FieldValues, Output>(field: TextFieldProps<Values, Output>) {
+  const [shown, setShown] = useState(false);
+  const toggle = (
+    <IconButton
+      icon={shown ? 'visibility-off' : 'visibility'}
+      label={shown ? 'Hide what is typed' : 'Show what is typed'}
+      onPress={() => setShown(!shown)}
+    />
+  );
+  return (
+    <TextField
+      icon="lock-outline"
+      secureTextEntry={!shown}
+      autoCapitalize="none"
+      autoCorrect={false}
+      end={toggle}
+      {...field}
+    />
+  );
+}
+
+export function EmailField<Values extends FieldValues, Output>(field: Omit<TextFieldProps<Values, Output>, 'label'>) {
+  return (
+    <TextField
+      label="Email"
+      icon="mail-outline"
+      inputMode="email"
+      autoComplete="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...field}
+    />
+  );
+}

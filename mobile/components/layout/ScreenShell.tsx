@@ -1,0 +1,74 @@
+import { HeaderHeightContext } from '@react-navigation/elements';
+import { createContext, use, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { shared } from '@/styles/shared';
+import { palette, size, space, tones } from '@/styles/tokens';
+
+export const OfflineContext = createContext(false);
+
+const widths = { narrow: size.narrowColumn, normal: size.column, wide: size.wideColumn };
+
+interface ScreenShellProps {
+  children: ReactNode;
+  /** Stays in view below the content, and above the keyboard. */
+  footer?: ReactNode;
+  /** For a child that scrolls by itself. */
+  fixed?: boolean;
+  width?: keyof typeof widths;
+}
+
+/** The frame of every screen: the Offline banner, a centred column, and room for the keyboard and the home bar. */
+export function ScreenShell({ children, footer, fixed, width = 'normal' }: ScreenShellProps) {
+  const headerHeight = use(HeaderHeightContext) ?? 0;
+  const column = [shared.column, { maxWidth: widths[width] }];
+  return (
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={headerHeight} style={styles.page}>
+      <SafeAreaView edges={headerHeight > 0 ? ['left', 'right', 'bottom'] : undefined} style={shared.fill}>
+        {use(OfflineContext) && (
+          <View role="alert" style={styles.offline}>
+            <Icon name="cloud-off" size="sm" color={tones.amber.text} />
+            <AppText kind="small" tone="amber" bold>
+              Offline. Showing what was last loaded.
+            </AppText>
+          </View>
+        )}
+        {fixed ? (
+          children
+        ) : (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[column, styles.content, width === 'narrow' && styles.centred]}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {footer ? (
+          <View style={styles.footer}>
+            <View style={[column, styles.footerContent]}>{footer}</View>
+          </View>
+        ) : null}
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: palette.page },
+  offline: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    padding: space.sm,
+    backgroundColor: tones.amber.tint,
+  },
+  content: { flexGrow: 1, gap: space.lg, padding: space.lg },
+  centred: { justifyContent: 'center' },
+  footer: { borderTopWidth: size.line, borderColor: palette.divider, backgroundColor: palette.card },
+  footerContent: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+});

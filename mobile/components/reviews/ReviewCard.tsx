@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+
+import { counted, starWords, type Review } from '@tender/models';
+
+import { LinkButton } from '@/components/buttons/LinkButton';
+import { Panel } from '@/components/data/Panel';
+import { Across } from '@/components/layout/Lines';
+import { AppText } from '@/components/ui/AppText';
+import { Callout } from '@/components/ui/Callout';
+import { Icon } from '@/components/ui/Icon';
+import { palette } from '@/styles/tokens';
+import { dayText, monthText } from '@/utils/timeText';
+
+export function ReviewCard({ review, title, onReply }: { review: Review; title?: string; onReply?: () => void }) {
+  const { stars, comment, reply, createdAt, tenderId } = review;
+  return (
+    <Panel title={title}>
+      <Across spread wrap>
+        <Across>
+          <View role="img" accessible aria-label={counted(stars, 'star')} style={styles.stars}>
+            {starWords.map((word, index) => (
+              <Icon key={word} name={index < stars ? 'star' : 'star-outline'} size="sm" color={palette.star} />
+            ))}
+          </View>
+          <AppText kind="small" bold>
+            {starWords[stars - 1]}
+          </AppText>
+        </Across>
+        <AppText kind="small" tone="secondary">
+          {tenderId ? dayText(createdAt) : monthText(createdAt)}
+        </AppText>
+      </Across>
+      {comment ? <AppText>{comment}</AppText> : null}
+      {reply !== null && <Callout tone="grey" icon="reply" title="The supplier's reply" text={reply} />}
+      {reply === null && onReply && <LinkButton label="Reply" icon="reply" onPress={onReply} />}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  stars: { flexDirection: 'row' },
+});

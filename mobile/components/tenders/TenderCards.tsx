@@ -1,0 +1,58 @@
+import { counted, type BrowsedTender, type Need, type OwnTender } from '@tender/models';
+
+import { Fact } from '@/components/data/Fact';
+import { ItemCard } from '@/components/data/ItemCard';
+import { Across, Lines } from '@/components/layout/Lines';
+import { Pill } from '@/components/ui/Pill';
+
+import { DeadlineFact } from './DeadlineFact';
+import { quantityText, tenderPills, titleOf, visibilityWords } from './wording';
+
+const needWords: Record<Need, string> = {
+  award: 'Compare the bids and award',
+  complete: 'Complete it once delivered',
+  review: 'Review the supplier',
+};
+
+export function OwnTenderCard({ tender, onPress }: { tender: OwnTender; onPress: () => void }) {
+  const isSealed = tender.bidCount > 0 && tender.openedAt === null;
+  return (
+    <ItemCard title={titleOf(tender)} aside={<Pill {...tenderPills[tender.status]} />} onPress={onPress}>
+      <Fact
+        icon={tender.visibility === 'open' ? 'public' : 'group'}
+        text={`${tender.reference} · ${visibilityWords[tender.visibility]}`}
+      />
+      <DeadlineFact tender={tender} />
+      {tender.status !== 'draft' && (
+        <Fact icon={isSealed ? 'lock' : 'inbox'} text={counted(tender.bidCount, isSealed ? 'sealed bid' : 'bid')} />
+      )}
+      {tender.need && <Fact icon="arrow-forward" tone="teal" text={needWords[tender.need]} />}
+    </ItemCard>
+  );
+}
+
+export function BrowsedTenderCard({ tender, onPress }: { tender: BrowsedTender; onPress: () => void }) {
+  const { myBidStatus, myInvitationStatus, buyer } = tender;
+  const pills = (
+    <Lines gap="xs">
+      {tender.status !== 'published' && <Pill {...tenderPills[tender.status]} />}
+      {myBidStatus && <Pill label="Bid sent" tone="green" />}
+      {myInvitationStatus &&
+        (myInvitationStatus === 'declined' ? (
+          <Pill label="Declined" tone="grey" />
+        ) : (
+          <Pill label="Invited" tone="blue" />
+        ))}
+    </Lines>
+  );
+  return (
+    <ItemCard title={tender.title} aside={pills} onPress={onPress}>
+      <Fact icon="business" text={[buyer.orgName, buyer.city].filter(Boolean).join(', ')} />
+      <Across wrap gap="md">
+        <Fact icon="category" text={tender.category ?? ''} />
+        <Fact icon="inventory-2" text={quantityText(tender) ?? ''} />
+      </Across>
+      <DeadlineFact tender={tender} />
+    </ItemCard>
+  );
+}

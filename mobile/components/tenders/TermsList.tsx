@@ -1,0 +1,25 @@
+import type { Attachment, TenderDetail } from '@tender/models';
+
+import { FileRow } from '@/components/attachments/FileRow';
+import { LabelValue } from '@/components/data/LabelValue';
+import { AppText } from '@/components/ui/AppText';
+import { moneyText } from '@/utils/numberText';
+
+import { quantityText, visibilityWords } from './wording';
+
+export function TermsList({ tender, onOpenFile }: { tender: TenderDetail; onOpenFile: (file: Attachment) => void }) {
+  return (
+    <>
+      {tender.description ? <AppText selectable>{tender.description}</AppText> : null}
+      <LabelValue label="Category" value={tender.category} />
+      <LabelValue label="Quantity" value={quantityText(tender)} />
+      <LabelValue label="Budget" value={tender.budget !== null && moneyText(tender.budget, tender.currency)} />
+      <LabelValue label="Currency" value={tender.budget === null && tender.currency} />
+      <LabelValue label="Deliver to" value={tender.deliveryPlace} />
+      <LabelValue label="Visibility" value={visibilityWords[tender.visibility]} />
+      {tender.attachments.map((file) => (
+        <FileRow key={file.id} file={file} onOpen={onOpenFile} />
+      ))}
+    </>
+  );
+}

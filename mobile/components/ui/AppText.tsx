@@ -1,0 +1,51 @@
+import type { ComponentProps } from 'react';
+import { StyleSheet, Text } from 'react-native';
+
+import { palette, tones, typeSize, type Tone } from '@/styles/tokens';
+
+export type TextKind = keyof typeof kinds;
+
+type AppTextProps = ComponentProps<typeof Text> & {
+  kind?: TextKind;
+  tone?: Tone | 'secondary' | 'inverse';
+  bold?: boolean;
+  centred?: boolean;
+};
+
+const headingLevels: Partial<Record<TextKind, number>> = { title: 1, heading: 2 };
+
+export function AppText({ kind = 'body', tone, bold, centred, style, ...text }: AppTextProps) {
+  const color =
+    tone === 'secondary'
+      ? palette.secondaryText
+      : tone === 'inverse'
+        ? palette.card
+        : tone
+          ? tones[tone].text
+          : palette.text;
+  const level = headingLevels[kind];
+  return (
+    <Text
+      {...(level && { role: 'heading', 'aria-level': level })}
+      style={[kinds[kind], { color }, bold && styles.bold, centred && styles.centred, style]}
+      {...text}
+    />
+  );
+}
+
+const sized = (fontSize: number) => ({ fontSize, lineHeight: Math.round(fontSize * 1.35), flexShrink: 1 });
+
+const kinds = StyleSheet.create({
+  figure: { ...sized(typeSize.huge), fontWeight: '700' },
+  title: { ...sized(typeSize.xxl), fontWeight: '700' },
+  heading: { ...sized(typeSize.lg), fontWeight: '700' },
+  large: { ...sized(typeSize.lg), fontWeight: '700' },
+  body: sized(typeSize.md),
+  small: sized(typeSize.sm),
+  tiny: sized(typeSize.xs),
+});
+
+const styles = StyleSheet.create({
+  bold: { fontWeight: '600' },
+  centred: { textAlign: 'center' },
+});

@@ -1,0 +1,23 @@
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import type { ComponentProps } from 'react';
+import { View } from 'react-native';
+
+import { iconSize, palette } from '@/styles/tokens';
+
+export type IconName = ComponentProps<typeof MaterialIcons>['name'];
+
+interface IconProps {
+  name: IconName;
+  size?: keyof typeof iconSize;
+  color?: string;
+}
+
+/** Always beside words or inside a labelled control, so screen readers skip it. Its box holds its place while the font loads. */
+export function Icon({ name, size = 'md', color = palette.teal }: IconProps) {
+  const side = iconSize[size];
+  return (
+    <View aria-hidden style={{ width: side, height: side }}>
+      <MaterialIcons name={name} size={side} color={color} />
+    </View>
+  );
+}

@@ -1,0 +1,14 @@
+import { awardInput, type AwardInput } from '@tender/models';
+
+import { useEntry, type Entry } from '@/hooks/core/useEntry';
+import { keepTender } from '@/hooks/tenders/useTender';
+import { tenderCalls } from '@/services/entities/tenders';
+
+export function useAward(tenderId: string, bidId: string, onDone: () => void): Entry<AwardInput> {
+  return useEntry({
+    schema: awardInput,
+    initial: { bidId, reason: '', messageToOthers: '', shareRank: false, acceptExpired: false },
+    keepAs: `award ${bidId}`,
+    send: (input) => tenderCalls.award(tenderId, input).then(keepTender).then(onDone),
+  });
+}

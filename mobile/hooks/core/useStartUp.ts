@@ -1,0 +1,43 @@
+import { addNetworkStateListener } from 'expo-network';
+import { useEffect, useState } from 'react';
+
+import { SECOND } from '@tender/models';
+
+import { addressProblem, linkHttp, request } from '@/services/core/http';
+import { setReachable, useConnection } from '@/stores/connection';
+import { restoreSession, switchSession, useSession } from '@/stores/session';
+
+const PROBE_EVERY = 3 * SECOND;
+
+/** Any answer at all tells the client that the server can be reached. */
+const probe = (): void => void request({ url: '/health' }).catch(() => undefined);
+
+function useOfflineWatch(): void {
+  const offline = useConnection((state) => state.offline);
+  useEffect(() => {
+    const changes = addNetworkStateListener(({ isConnected }) => (isConnected ? probe() : setReachable(false)));
+    return () => changes.remove();
+  }, []);
+  useEffect(() => {
+    if (!offline) return;
+    const timer = setInterval(probe, PROBE_EVERY);
+    return () => clearInterval(timer);
+  }, [offline]);
+}
+
+/** Joins the HTTP client to the stores and loads what the device has saved. */
+export function useStartUp(): { ready: boolean; problem: string | null } {
+  const [ready, setReady] = useState(false);
+  const problem = addressProblem();
+  useOfflineWatch();
+  useEffect(() => {
+    if (problem) return;
+    linkHttp({
+      token: () => useSession.getState().session?.token,
+      onDeadToken: () => switchSession(null),
+      onReachable: setReachable,
+    });
+    void restoreSession().then(() => setReady(true));
+  }, [problem]);
+  return { ready, problem };
+}

@@ -1,0 +1,46 @@
+import { z } from 'zod';
+
+import { extensionInput, extensionRefusal, type OwnTenderDetail } from '@tender/models';
+
+import { useEntry, type Entry } from '@/hooks/core/useEntry';
+import { useTask } from '@/hooks/core/useTask';
+import { serverNow } from '@/services/core/serverClock';
+import { tenderCalls } from '@/services/entities/tenders';
+import type { Task } from '@/utils/viewState';
+
+import { keepTender } from './useTender';
+
+type OnDone = (tender: OwnTenderDetail) => void;
+
+export function useCancellation(id: string, onDone: OnDone): Task {
+  return useTask(() => tenderCalls.cancel(id).then(keepTender).then(onDone));
+}
+
+export function useDuplication(id: string, onDone: OnDone): Task {
+  return useTask(() => tenderCalls.duplicate(id).then(keepTender).then(onDone), { toast: true });
+}
+
+export function useExtension(id: string, current: string, onDone: OnDone): Entry<{ deadline: string }> {
+  return useEntry({
+    schema: extensionInput.superRefine(({ deadline }, context) => {
+      const message = extensionRefusal(Date.parse(deadline), Date.parse(current), serverNow());
+      if (message) context.addIssue({ code: 'custom', path: ['deadline'], message });
+    }),
+    initial: { deadline: current },
+    send: ({ deadline }) => tenderCalls.extend(id, deadline).then(keepTender).then(onDone),
+  });
+}
+
+const completionForm = z.object({ delivery: z.enum(['on_time', 'late', 'unsaid']) });
+
+export function useCompletion(id: string, onDone: OnDone): Entry<z.infer<typeof completionForm>> {
+  return useEntry({
+    schema: completionForm,
+    initial: { delivery: 'unsaid' },
+    send: ({ delivery }) =>
+      tenderCalls
+        .complete(id, delivery === 'unsaid' ? {} : { onTime: delivery === 'on_time' })
+        .then(keepTender)
+        .then(onDone),
+  });
+}

@@ -1,0 +1,92 @@
+import { createNavigationContainerRef } from '@react-navigation/native';
+
+import { useUser } from '@/hooks/account/useUser';
+import { useLiveUpdates } from '@/hooks/notifications/useLiveUpdates';
+import { ChangePasswordScreen } from '@/screens/account/ChangePasswordScreen';
+import { EditProfileScreen } from '@/screens/account/EditProfileScreen';
+import { BidFormScreen } from '@/screens/bids/BidFormScreen';
+import { CompareScreen } from '@/screens/comparison/CompareScreen';
+import { OpenedBidScreen } from '@/screens/comparison/OpenedBidScreen';
+import { SideBySideScreen } from '@/screens/comparison/SideBySideScreen';
+import { InviteScreen } from '@/screens/invitations/InviteScreen';
+import { ReviewScreen } from '@/screens/reviews/ReviewScreen';
+import { SupplierScreen } from '@/screens/suppliers/SupplierScreen';
+import { CreateTenderScreen, EditTenderScreen } from '@/screens/tenders/TenderFormScreen';
+import { TenderScreen } from '@/screens/tenders/TenderScreen';
+import { useSession, type Destination } from '@/stores/session';
+
+import { HomeTabs } from './HomeTabs';
+import { linkingFor, type LinkedState } from './linking';
+import { Navigator, Stack } from './Navigator';
+import type { StackRoutes } from './routes';
+
+const linking = linkingFor({
+  first: 'Home',
+  paths: {
+    Home: {
+      screens: {
+        MyTenders: 'tenders',
+        Suppliers: 'suppliers',
+        Browse: 'browse',
+        MyBids: 'bids',
+        Notifications: 'notifications',
+        Profile: 'profile',
+      },
+    },
+    CreateTender: 'tenders/new',
+    Tender: 'tenders/:id',
+    EditTender: 'tenders/:id/edit',
+    Invite: 'tenders/:id/invite',
+    Compare: 'tenders/:id/compare',
+    SideBySide: 'tenders/:id/compare/:bids',
+    OpenedBid: 'tenders/:id/bids/:bidId',
+    Review: 'tenders/:id/review',
+    BidForm: 'tenders/:id/bid',
+    Supplier: 'suppliers/:id',
+    EditProfile: 'profile/edit',
+    ChangePassword: 'profile/password',
+  },
+});
+
+function stateFor({ token, next }: Destination): LinkedState {
+  const home = { name: 'Home' };
+  if (token) return { routes: [home, { name: 'Join', params: { token, accepted: true } }] };
+  return (next && linking.stateAt(next)) || { routes: [home] };
+}
+
+const container = createNavigationContainerRef<StackRoutes>();
+const openTender = (id: string): void => container.navigate('Tender', { id });
+/** Another tender is another screen, with its own state. */
+const byId = ({ params }: { params: { id: string } }): string => params.id;
+
+export function MemberNavigation() {
+  const [user, destination] = [useUser(), useSession((state) => state.destination)];
+  useLiveUpdates(openTender);
+  return (
+    <Navigator ref={container} linking={linking} initialState={destination && stateFor(destination)}>
+      <Stack.Screen name="Home" component={HomeTabs} options={{ headerShown: false }} />
+      <Stack.Screen name="Tender" component={TenderScreen} getId={byId} options={{ title: 'Tender' }} />
+      <Stack.Screen name="Supplier" component={SupplierScreen} getId={byId} options={{ title: 'Supplier' }} />
+      <Stack.Screen name="EditProfile" component={EditProfileScreen} options={{ title: 'Edit Profile' }} />
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} options={{ title: 'Change Password' }} />
+      {user?.role === 'buyer' ? (
+        <>
+          <Stack.Screen name="CreateTender" component={CreateTenderScreen} options={{ title: 'Create Tender' }} />
+          <Stack.Screen
+            name="EditTender"
+            component={EditTenderScreen}
+            getId={byId}
+            options={{ title: 'Edit Tender' }}
+          />
+          <Stack.Screen name="Invite" component={InviteScreen} getId={byId} options={{ title: 'Invite Suppliers' }} />
+          <Stack.Screen name="Compare" component={CompareScreen} getId={byId} options={{ title: 'Compare Bids' }} />
+          <Stack.Screen name="SideBySide" component={SideBySideScreen} options={{ title: 'Side by Side' }} />
+          <Stack.Screen name="OpenedBid" component={OpenedBidScreen} options={{ title: 'Bid' }} />
+          <Stack.Screen name="Review" component={ReviewScreen} getId={byId} options={{ title: 'Review' }} />
+        </>
+      ) : (
+        <Stack.Screen name="BidForm" component={BidFormScreen} getId={byId} options={{ title: 'Submit Bid' }} />
+      )}
+    </Navigator>
+  );
+}

@@ -1,0 +1,57 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type NavigationContainerProps,
+  type LinkingOptions,
+  type NavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode, Ref } from 'react';
+
+import { OfflineContext } from '@/components/layout/ScreenShell';
+import { useOffline } from '@/hooks/core/useOffline';
+import { JoinScreen } from '@/screens/invitations/JoinScreen';
+import { ResetPasswordScreen } from '@/screens/account/ResetPasswordScreen';
+import { palette, tones } from '@/styles/tokens';
+
+import type { StackRoutes } from './routes';
+
+export const Stack = createNativeStackNavigator<StackRoutes>();
+
+const theme = {
+  ...DefaultTheme,
+  colors: {
+    primary: palette.teal,
+    background: palette.page,
+    card: palette.card,
+    text: palette.text,
+    border: palette.divider,
+    notification: tones.red.text,
+  },
+};
+
+interface NavigatorProps extends Pick<NavigationContainerProps, 'initialState'> {
+  linking: LinkingOptions<StackRoutes>;
+  ref?: Ref<NavigationContainerRef<StackRoutes>>;
+  /** The screens. */
+  children: ReactNode;
+}
+
+/** What the stacks before and after sign-in share, the screens that links lead to included. */
+export function Navigator({ children, ...container }: NavigatorProps) {
+  return (
+    <OfflineContext value={useOffline()}>
+      <NavigationContainer
+        theme={theme}
+        documentTitle={{ formatter: (options) => [options?.title, 'Tender Management'].filter(Boolean).join(' · ') }}
+        {...container}
+      >
+        <Stack.Navigator screenOptions={{ headerBackButtonDisplayMode: 'minimal' }}>
+          {children}
+          <Stack.Screen name="Join" component={JoinScreen} options={{ title: 'Invitation' }} />
+          <Stack.Screen name="Reset" component={ResetPasswordScreen} options={{ title: 'New password' }} />
+        </Stack.Navigator>
+      </NavigationContainer>
+    </OfflineContext>
+  );
+}

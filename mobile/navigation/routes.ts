@@ -1,0 +1,45 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { Destination } from '@/stores/session';
+
+export type TabRoutes = {
+  MyTenders: undefined;
+  Suppliers: undefined;
+  Browse: undefined;
+  MyBids: undefined;
+  Notifications: undefined;
+  Profile: undefined;
+};
+
+export type StackRoutes = {
+  Welcome: undefined;
+  SignIn: Destination | undefined;
+  SignUp: Destination | undefined;
+  Join: { token?: string; accepted?: boolean } | undefined;
+  Reset: { token?: string } | undefined;
+
+  Home: NavigatorScreenParams<TabRoutes> | undefined;
+  Tender: { id: string };
+  CreateTender: undefined;
+  EditTender: { id: string };
+  Invite: { id: string };
+  Compare: { id: string };
+  /** `bids` holds two or three ids, with commas between. */
+  SideBySide: { id: string; bids: string };
+  OpenedBid: { id: string; bidId: string };
+  Review: { id: string };
+  BidForm: { id: string };
+  Supplier: { id: string };
+  EditProfile: undefined;
+  ChangePassword: undefined;
+};
+
+export type StackProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+export type TabProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  NativeStackScreenProps<StackRoutes>
+>;
+/** What a part of a screen needs in order to move on. */
+export type Navigation = Pick<StackProps<'Home'>['navigation'], 'navigate' | 'push' | 'popTo' | 'isFocused'>;

@@ -1,0 +1,34 @@
+import { textLimits } from '@tender/models';
+
+import { PushButton } from '@/components/buttons/PushButton';
+import { Panel } from '@/components/data/Panel';
+import { FormFooter } from '@/components/form/FormFooter';
+import { ProfileFields } from '@/components/form/ProfileFields';
+import { RestoredNote } from '@/components/form/RestoredNote';
+import { TextField } from '@/components/form/TextField';
+import { ScreenShell } from '@/components/layout/ScreenShell';
+import { useProfileEdit } from '@/hooks/account/useAccount';
+import type { StackProps } from '@/navigation/routes';
+import { toastSuccess } from '@/utils/toast';
+
+export function EditProfileScreen({ navigation }: StackProps<'EditProfile'>) {
+  const entry = useProfileEdit(() => {
+    toastSuccess('Profile saved');
+    navigation.goBack();
+  });
+  const { control } = entry.form;
+  const footer = (
+    <FormFooter task={entry}>
+      <PushButton label="Save" busy={entry.busy} onPress={entry.run} />
+    </FormFooter>
+  );
+  return (
+    <ScreenShell footer={footer}>
+      <RestoredNote onDiscard={entry.discard} />
+      <Panel>
+        <ProfileFields control={control} />
+        <TextField control={control} name="description" label="Description" multiline countTo={textLimits.prose} />
+      </Panel>
+    </ScreenShell>
+  );
+}

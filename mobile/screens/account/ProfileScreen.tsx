@@ -1,0 +1,50 @@
+import { ButtonRow } from '@/components/buttons/ButtonRow';
+import { LinkButton } from '@/components/buttons/LinkButton';
+import { PushButton } from '@/components/buttons/PushButton';
+import { Fact } from '@/components/data/Fact';
+import { Panel } from '@/components/data/Panel';
+import { Across } from '@/components/layout/Lines';
+import { ScreenShell } from '@/components/layout/ScreenShell';
+import { RatingLabel } from '@/components/suppliers/RatingLabel';
+import { AppText } from '@/components/ui/AppText';
+import { Pill } from '@/components/ui/Pill';
+import { signOut, useAccount } from '@/hooks/account/useAccount';
+import type { TabProps } from '@/navigation/routes';
+
+import { AlertsPanel } from './AlertsPanel';
+import { DeletionPanel } from './DeletionPanel';
+
+export function ProfileScreen({ navigation }: TabProps<'Profile'>) {
+  const user = useAccount();
+  if (!user) return null;
+  const isSupplier = user.role === 'supplier';
+  return (
+    <ScreenShell>
+      <Panel title={user.orgName} aside={<Pill label={isSupplier ? 'Supplier' : 'Buyer'} tone="teal" />}>
+        {user.description ? <AppText>{user.description}</AppText> : null}
+        <Fact icon="mail" text={user.email} />
+        <Fact icon="place" text={user.city} />
+        <Fact icon="category" text={user.categories.join(', ')} />
+        {isSupplier && <RatingLabel rating={user} />}
+        <Across wrap gap="lg">
+          <LinkButton icon="edit" label="Edit profile" onPress={() => navigation.navigate('EditProfile')} />
+          <LinkButton icon="key" label="Change password" onPress={() => navigation.navigate('ChangePassword')} />
+        </Across>
+        {isSupplier && (
+          <ButtonRow>
+            <PushButton
+              icon="star"
+              label="My reviews and public profile"
+              onPress={() => navigation.navigate('Supplier', { id: user.id })}
+            />
+          </ButtonRow>
+        )}
+      </Panel>
+      <AlertsPanel />
+      <DeletionPanel user={user} />
+      <ButtonRow>
+        <PushButton kind="secondary" icon="logout" label="Sign out" onPress={signOut} />
+      </ButtonRow>
+    </ScreenShell>
+  );
+}

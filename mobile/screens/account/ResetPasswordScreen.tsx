@@ -1,0 +1,31 @@
+import { PushButton } from '@/components/buttons/PushButton';
+import { Panel } from '@/components/data/Panel';
+import { FormFooter } from '@/components/form/FormFooter';
+import { PasswordField } from '@/components/form/TextField';
+import { ScreenShell } from '@/components/layout/ScreenShell';
+import { Masthead } from '@/components/ui/Masthead';
+import { usePasswordReset } from '@/hooks/account/useSignIn';
+import type { StackProps } from '@/navigation/routes';
+
+export function ResetPasswordScreen({ route }: StackProps<'Reset'>) {
+  const entry = usePasswordReset(route.params?.token);
+  return (
+    <ScreenShell width="narrow">
+      <Masthead title="Choose a new password" text="This signs you out everywhere else." />
+      <Panel>
+        <PasswordField
+          control={entry.form.control}
+          name="newPassword"
+          label="New password"
+          required
+          hint="At least 8 characters."
+          autoComplete="new-password"
+          onSubmitEditing={entry.run}
+        />
+        <FormFooter task={entry}>
+          <PushButton label="Save and sign in" busy={entry.busy} onPress={entry.run} />
+        </FormFooter>
+      </Panel>
+    </ScreenShell>
+  );
+}

@@ -1,0 +1,38 @@
+import { LinkButton } from '@/components/buttons/LinkButton';
+import { PushButton } from '@/components/buttons/PushButton';
+import { Panel } from '@/components/data/Panel';
+import { FormFooter } from '@/components/form/FormFooter';
+import { EmailField, PasswordField } from '@/components/form/TextField';
+import { ScreenShell } from '@/components/layout/ScreenShell';
+import { AppText } from '@/components/ui/AppText';
+import { Masthead } from '@/components/ui/Masthead';
+import { useSignIn } from '@/hooks/account/useSignIn';
+import type { StackProps } from '@/navigation/routes';
+
+export function SignInScreen({ navigation, route }: StackProps<'SignIn'>) {
+  const entry = useSignIn(route.params);
+  const { control, setFocus } = entry.form;
+  return (
+    <ScreenShell width="narrow">
+      <Masthead title="Tender Management" />
+      <Panel>
+        <EmailField control={control} name="email" enterKeyHint="next" onSubmitEditing={() => setFocus('password')} />
+        <PasswordField
+          control={control}
+          name="password"
+          label="Password"
+          autoComplete="current-password"
+          enterKeyHint="go"
+          onSubmitEditing={entry.run}
+        />
+        <FormFooter task={entry}>
+          <PushButton label="Sign in" busy={entry.busy} onPress={entry.run} />
+        </FormFooter>
+      </Panel>
+      <LinkButton centred label="No account yet? Sign up" onPress={() => navigation.replace('SignUp', route.params)} />
+      <AppText kind="small" tone="secondary" centred>
+        Lost your password? Ask whoever runs this server for a reset link.
+      </AppText>
+    </ScreenShell>
+  );
+}

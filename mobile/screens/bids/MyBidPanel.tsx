@@ -1,0 +1,72 @@
+import { useState } from 'react';
+
+import { counted, type BidDetail, type OfferedTender, type Receipt, type ReceiptStatement } from '@tender/models';
+
+import { bidPillOf } from '@/components/bids/bidPills';
+import { OfferList } from '@/components/bids/OfferList';
+import { ReceiptStamp } from '@/components/bids/ReceiptStamp';
+import { LinkButton } from '@/components/buttons/LinkButton';
+import { LabelValue } from '@/components/data/LabelValue';
+import { Panel } from '@/components/data/Panel';
+import { ShortFeed } from '@/components/data/ShortFeed';
+import { Dialog } from '@/components/dialogs/Dialog';
+import { AppText } from '@/components/ui/AppText';
+import { Pill } from '@/components/ui/Pill';
+import { useOpenFile } from '@/hooks/attachments/useOpenFile';
+import { useReceipts } from '@/hooks/bids/useBids';
+import { useCopy } from '@/hooks/core/useCopy';
+import { moneyText } from '@/utils/numberText';
+
+function ReceiptCard({ receipt, isCurrent }: { receipt: Receipt; isCurrent: boolean }) {
+  const { price, currency, deliveryDays, validityDays, note, files } = JSON.parse(
+    receipt.statement,
+  ) as ReceiptStatement;
+  const { copied, copy } = useCopy(receipt.statement);
+  return (
+    <Panel
+      title={moneyText(price, currency)}
+      aside={isCurrent ? <Pill label="Current" tone="green" /> : <Pill label="Replaced" tone="grey" />}
+    >
+      <LabelValue small label="Delivery" value={counted(deliveryDays, 'day')} />
+      <LabelValue small label="Valid" value={counted(validityDays, 'day')} />
+      <LabelValue small label="Note" value={note} />
+      <LabelValue small label="Files" value={files.map(({ fileName }) => fileName).join('\n')} />
+      <ReceiptStamp receipt={receipt} />
+      <LinkButton
+        icon={copied ? 'check' : 'content-copy'}
+        label={copied ? 'Copied' : 'Copy the statement'}
+        onPress={copy}
+      />
+    </Panel>
+  );
+}
+
+function ReceiptsDialog({ bid, onClose }: { bid: BidDetail; onClose: () => void }) {
+  return (
+    <Dialog icon="receipt-long" title="Receipts" onClose={onClose}>
+      <AppText kind="small" tone="secondary">
+        Each version of your bid has one. Its fingerprint is the SHA-256 of its statement. After the deadline, the buyer
+        sees the current one only.
+      </AppText>
+      <ShortFeed
+        source={useReceipts(bid.id)}
+        renderItem={(receipt) => (
+          <ReceiptCard receipt={receipt} isCurrent={receipt.fingerprint === bid.receipt.fingerprint} />
+        )}
+      />
+    </Dialog>
+  );
+}
+
+export function MyBidPanel({ bid, tender }: { bid: BidDetail; tender: OfferedTender }) {
+  const [showsReceipts, setShowsReceipts] = useState(false);
+  const opening = useOpenFile();
+  return (
+    <Panel title="Your bid" aside={<Pill {...bidPillOf(bid)} />}>
+      <OfferList bid={bid} tender={tender} onOpenFile={opening.run} />
+      <ReceiptStamp receipt={bid.receipt} />
+      <LinkButton icon="receipt-long" label="Receipts" onPress={() => setShowsReceipts(true)} />
+      {showsReceipts && <ReceiptsDialog bid={bid} onClose={() => setShowsReceipts(false)} />}
+    </Panel>
+  );
+}

@@ -1,0 +1,99 @@
+import { useState } from 'react';
+
+import { bidMarks } from '@tender/models';
+
+import { bidPillOf } from '@/components/bids/bidPills';
+import { OfferList } from '@/components/bids/OfferList';
+import { ReceiptStamp } from '@/components/bids/ReceiptStamp';
+import { ButtonRow } from '@/components/buttons/ButtonRow';
+import { LinkButton } from '@/components/buttons/LinkButton';
+import { PushButton } from '@/components/buttons/PushButton';
+import { canBeAwarded } from '@/components/comparison/AwardCell';
+import { FlagNotes } from '@/components/comparison/FlagNotes';
+import { markTones } from '@/components/comparison/marks';
+import { LabelValue } from '@/components/data/LabelValue';
+import { Panel } from '@/components/data/Panel';
+import { Across } from '@/components/layout/Lines';
+import { Loaded } from '@/components/layout/Loaded';
+import { ScreenShell } from '@/components/layout/ScreenShell';
+import { RatingLabel } from '@/components/suppliers/RatingLabel';
+import { AppText } from '@/components/ui/AppText';
+import { Pill } from '@/components/ui/Pill';
+import { useOpenFile } from '@/hooks/attachments/useOpenFile';
+import { useBid } from '@/hooks/bids/useBids';
+import { useOfflineBlock } from '@/hooks/core/useOffline';
+import type { Navigation, StackProps } from '@/navigation/routes';
+import { moneyText } from '@/utils/numberText';
+
+import { AwardDialog } from './AwardDialog';
+import { OpenedBids, type Opened } from './OpenedBids';
+
+const merits = ['isLowest', 'isFastest', 'isBestRated'] as const;
+
+function OpenedBid({ tender, bids, bidId, navigation }: Opened & { bidId: string; navigation: Navigation }) {
+  const remote = useBid(bidId);
+  const opening = useOpenFile();
+  const blocked = useOfflineBlock();
+  const [awarding, setAwarding] = useState(false);
+  const bid = bids.find(({ id }) => id === bidId);
+
+  const footer = bid && canBeAwarded(bid, tender) && (
+    <ButtonRow>
+      <PushButton icon="emoji-events" label="Award" blocked={blocked} onPress={() => setAwarding(true)} />
+    </ButtonRow>
+  );
+  return (
+    <Loaded remote={remote}>
+      {(detail) =>
+        bid && (
+          <ScreenShell footer={footer}>
+            <Panel title={bid.supplier.orgName} aside={<Pill {...bidPillOf(detail)} />}>
+              <Across wrap spread>
+                <RatingLabel rating={bid.supplier} />
+                {!bid.supplier.deleted && (
+                  <LinkButton
+                    icon="storefront"
+                    label="Profile and reviews"
+                    onPress={() => navigation.navigate('Supplier', { id: bid.supplierId })}
+                  />
+                )}
+              </Across>
+              <Across wrap gap="xs">
+                {merits.map((mark) => bid[mark] && <Pill key={mark} label={bidMarks[mark]} tone={markTones[mark]} />)}
+              </Across>
+              <OfferList bid={detail} tender={tender} onOpenFile={opening.run} />
+              <LabelValue
+                label="Above the lowest"
+                value={!bid.isLowest && moneyText(bid.gapToLowest, tender.currency)}
+              />
+            </Panel>
+            <FlagNotes bid={bid} tender={tender} />
+            <Panel title="Receipt">
+              <ReceiptStamp receipt={detail.receipt} />
+              <AppText kind="small" tone="secondary">
+                The supplier holds the same time and fingerprint. If yours match, what was opened is what was sent.
+              </AppText>
+            </Panel>
+            {awarding && (
+              <AwardDialog
+                tender={tender}
+                bids={bids}
+                bid={bid}
+                navigation={navigation}
+                onClose={() => setAwarding(false)}
+              />
+            )}
+          </ScreenShell>
+        )
+      }
+    </Loaded>
+  );
+}
+
+export function OpenedBidScreen({ navigation, route: { params } }: StackProps<'OpenedBid'>) {
+  return (
+    <OpenedBids tenderId={params.id}>
+      {(opened) => <OpenedBid {...opened} bidId={params.bidId} navigation={navigation} />}
+    </OpenedBids>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+
+import type { ComparedBid, OwnTenderDetail } from '@tender/models';
+
+import { EmptyNotice } from '@/components/layout/EmptyNotice';
+import { Loaded } from '@/components/layout/Loaded';
+import { ScreenShell } from '@/components/layout/ScreenShell';
+import { SealedPanel } from '@/components/tenders/SealedPanel';
+import { TenderHeading } from '@/components/tenders/TenderHeading';
+import { useOpenedBids } from '@/hooks/comparison/useComparison';
+import { useTender } from '@/hooks/tenders/useTender';
+
+export interface Opened {
+  tender: OwnTenderDetail;
+  bids: ComparedBid[];
+}
+
+/** What the comparison's screens stand on: a tender and its opened bids, or the reason that there are none to show. */
+export function OpenedBids({ tenderId, children }: { tenderId: string; children: (opened: Opened) => ReactNode }) {
+  const remoteTender = useTender<OwnTenderDetail>(tenderId);
+  const remoteBids = useOpenedBids(remoteTender.data);
+  const whenOpened = (tender: OwnTenderDetail, bids: ComparedBid[]): ReactNode =>
+    bids.length > 0 ? (
+      children({ tender, bids })
+    ) : (
+      <ScreenShell>
+        <EmptyNotice icon="inbox" title="No bids arrived" text="Duplicate the tender to try again, or cancel it." />
+      </ScreenShell>
+    );
+
+  return (
+    <Loaded remote={remoteTender}>
+      {(tender) =>
+        tender.openedAt === null ? (
+          <ScreenShell>
+            <TenderHeading tender={tender}>
+              {tender.status !== 'draft' && <SealedPanel tender={tender} />}
+            </TenderHeading>
+          </ScreenShell>
+        ) : (
+          <Loaded remote={remoteBids}>{(bids) => whenOpened(tender, bids)}</Loaded>
+        )
+      }
+    </Loaded>
+  );
+}

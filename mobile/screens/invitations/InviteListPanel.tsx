@@ -1,0 +1,122 @@
+import { useState, type ReactNode } from 'react';
+
+import type { InvitationStatus, InviteLink } from '@tender/models';
+
+import { LinkButton } from '@/components/buttons/LinkButton';
+import { Panel } from '@/components/data/Panel';
+import { ShortFeed } from '@/components/data/ShortFeed';
+import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
+import { Across, Lines } from '@/components/layout/Lines';
+import { AppText } from '@/components/ui/AppText';
+import { Pill, type PillProps } from '@/components/ui/Pill';
+import { Tappable } from '@/components/ui/Tappable';
+import { useRevocation, type InviteList } from '@/hooks/invitations/useInvitations';
+
+const pills: Record<InvitationStatus | InviteLink['status'], PillProps> = {
+  sent: { label: 'Sent', tone: 'blue' },
+  viewed: { label: 'Viewed', tone: 'green' },
+  declined: { label: 'Declined', tone: 'red' },
+  unclaimed: { label: 'Unclaimed', tone: 'amber' },
+  claimed: { label: 'Claimed', tone: 'green' },
+  revoked: { label: 'Revoked', tone: 'grey' },
+  expired: { label: 'Expired', tone: 'grey' },
+};
+
+function Invitee({
+  name,
+  note,
+  status,
+  children,
+}: {
+  name: string;
+  note?: string | null;
+  status: keyof typeof pills;
+  children?: ReactNode;
+}) {
+  return (
+    <Across>
+      <Lines gap="xs" fill>
+        <AppText>{name}</AppText>
+        {note ? (
+          <AppText kind="small" tone="secondary">
+            {note}
+          </AppText>
+        ) : null}
+      </Lines>
+      {children}
+      <Lines>
+        <Pill {...pills[status]} />
+      </Lines>
+    </Across>
+  );
+}
+
+function RevokeDialog({ link, onClose }: { link: InviteLink; onClose: () => void }) {
+  const text = `The link for ${link.label} will stop working.`;
+  return (
+    <ConfirmDialog
+      danger
+      icon="link-off"
+      title="Revoke this link?"
+      text={text}
+      confirmLabel="Revoke"
+      task={useRevocation(link.id, onClose)}
+      onClose={onClose}
+    />
+  );
+}
+
+export function InviteListPanel({
+  list: { invitations, links },
+  onSupplier,
+}: {
+  list: InviteList;
+  onSupplier: (id: string) => void;
+}) {
+  const [revoking, setRevoking] = useState<InviteLink>();
+  const { sent = 0, viewed = 0, declined = 0 } = invitations.data?.totals ?? {};
+  const total = sent + viewed + declined;
+  return (
+    <Panel title="Invitations">
+      {total > 0 && (
+        <AppText kind="small" tone="secondary">
+          {total} invited: {sent} not yet viewed, {viewed} viewed, {declined} declined.
+        </AppText>
+      )}
+      <ShortFeed
+        source={invitations}
+        empty="No supplier has been invited."
+        renderItem={({ supplier, supplierId, status, reason }) => (
+          <Tappable onPress={() => onSupplier(supplierId)}>
+            <Invitee name={supplier.orgName} note={reason ? `“${reason}”` : supplier.city} status={status} />
+          </Tappable>
+        )}
+      />
+      {links.items.length > 0 && (
+        <>
+          <AppText bold>Links</AppText>
+          <ShortFeed
+            source={links}
+            renderItem={(link) => (
+              <Invitee
+                name={link.label}
+                note={link.claimedBy && `Claimed by ${link.claimedBy.orgName}`}
+                status={link.status}
+              >
+                {link.status === 'unclaimed' && (
+                  <LinkButton
+                    tone="red"
+                    label="Revoke"
+                    spokenLabel={`Revoke the link for ${link.label}`}
+                    onPress={() => setRevoking(link)}
+                  />
+                )}
+              </Invitee>
+            )}
+          />
+        </>
+      )}
+      {revoking && <RevokeDialog link={revoking} onClose={() => setRevoking(undefined)} />}
+    </Panel>
+  );
+}

@@ -1,0 +1,91 @@
+import { useState } from 'react';
+
+import { textLimits, type Question, type TenderDetail } from '@tender/models';
+
+import { LinkButton } from '@/components/buttons/LinkButton';
+import { Panel } from '@/components/data/Panel';
+import { ShortFeed } from '@/components/data/ShortFeed';
+import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
+import { TextField } from '@/components/form/TextField';
+import { Lines } from '@/components/layout/Lines';
+import { AppText } from '@/components/ui/AppText';
+import { Pill } from '@/components/ui/Pill';
+import { useAnswerForm, useQuestionForm, useQuestions } from '@/hooks/questions/useQuestions';
+
+function AskDialog({ tenderId, onClose }: { tenderId: string; onClose: () => void }) {
+  const entry = useQuestionForm(tenderId, onClose);
+  const text =
+    'Your name is not shown, even to the buyer. Once answered, the question may be shown to all, so leave out prices and anything that tells who you are.';
+  return (
+    <ConfirmDialog
+      icon="help-outline"
+      title="Ask the buyer"
+      text={text}
+      confirmLabel="Send question"
+      task={entry}
+      onClose={onClose}
+    >
+      <TextField
+        control={entry.form.control}
+        name="text"
+        label="Question"
+        required
+        multiline
+        countTo={textLimits.prose}
+      />
+    </ConfirmDialog>
+  );
+}
+
+function AnswerDialog({ question, onClose }: { question: Question; onClose: () => void }) {
+  const entry = useAnswerForm(question, onClose);
+  const { control } = entry.form;
+  return (
+    <ConfirmDialog
+      title="Answer the question"
+      text="Everyone who can see the tender reads both."
+      confirmLabel="Publish answer"
+      task={entry}
+      onClose={onClose}
+    >
+      <TextField
+        control={control}
+        name="question"
+        label="Question"
+        required
+        multiline
+        hint="Reword it if it gives the asker away."
+      />
+      <TextField control={control} name="text" label="Answer" required multiline countTo={textLimits.prose} />
+    </ConfirmDialog>
+  );
+}
+
+export function QuestionsPanel({ tender: { id, status, viewer } }: { tender: TenderDetail }) {
+  const [asking, setAsking] = useState(false);
+  const [answering, setAnswering] = useState<Question>();
+  const isOpen = status === 'published';
+
+  const renderQuestion = (question: Question) => (
+    <Lines gap="xs">
+      <AppText bold>{question.text}</AppText>
+      {question.answer !== null ? (
+        <AppText>{question.answer}</AppText>
+      ) : viewer === 'buyer' && isOpen ? (
+        <LinkButton icon="reply" label="Answer" onPress={() => setAnswering(question)} />
+      ) : (
+        <Pill label={isOpen ? 'Private until answered' : 'Not answered'} tone="grey" />
+      )}
+    </Lines>
+  );
+  return (
+    <Panel title="Questions">
+      <ShortFeed source={useQuestions(id)} empty="No questions." renderItem={renderQuestion} />
+      {viewer === 'supplier' && isOpen && (
+        <LinkButton icon="help-outline" label="Ask a question" onPress={() => setAsking(true)} />
+      )}
+      {asking && <AskDialog tenderId={id} onClose={() => setAsking(false)} />}
+      {answering && <AnswerDialog question={answering} onClose={() => setAnswering(undefined)} />}
+    </Panel>
+  );
+}

@@ -1,0 +1,65 @@
+import { needSchema, type Need, type TenderStatus } from '@tender/models';
+
+import { RoundButton } from '@/components/buttons/RoundButton';
+import { CardFeed } from '@/components/data/CardFeed';
+import { SummaryStrip } from '@/components/data/SummaryStrip';
+import { FilterChips } from '@/components/form/FilterChips';
+import { SearchBox } from '@/components/form/SearchBox';
+import { EmptyNotice } from '@/components/layout/EmptyNotice';
+import { ScreenShell } from '@/components/layout/ScreenShell';
+import { OwnTenderCard } from '@/components/tenders/TenderCards';
+import { tenderPills } from '@/components/tenders/wording';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { useMyTenders } from '@/hooks/tenders/useTenderLists';
+import type { TabProps } from '@/navigation/routes';
+
+const statusChoices = Object.entries(tenderPills).map(([value, { label }]) => ({
+  value: value as TenderStatus,
+  label,
+}));
+
+export function MyTendersScreen({ navigation }: TabProps<'MyTenders'>) {
+  const { feed, needs, search, status, need, narrow, isFiltered, hasNone } = useMyTenders();
+  const create = (): void => navigation.navigate('CreateTender');
+  const figureOf = (step: Need) => ({
+    label: `To ${step}`,
+    value: String(needs?.[step] ?? '–'),
+    selected: step === need,
+    onPress: () => narrow(step === need ? {} : { need: step }),
+  });
+
+  const header = (
+    <>
+      <SummaryStrip figures={needSchema.options.map(figureOf)} />
+      <SearchBox label="Search your tenders" {...search} />
+      <ChipRow scrolls>
+        <FilterChips choices={statusChoices} chosen={status} onChange={(chosen) => narrow({ status: chosen })} />
+      </ChipRow>
+    </>
+  );
+  const empty = isFiltered ? (
+    <EmptyNotice icon="search-off" title="No tenders match" text="Try other words, or turn a filter off." />
+  ) : (
+    <EmptyNotice
+      icon="assignment"
+      title="No tenders yet"
+      text="Say what you need, and suppliers send sealed bids."
+      action={{ label: 'Create', icon: 'add', onPress: create }}
+    />
+  );
+
+  return (
+    <ScreenShell fixed>
+      <CardFeed
+        source={feed}
+        header={!hasNone && header}
+        empty={empty}
+        groupOf={(tender) => tenderPills[tender.status].label}
+        renderItem={(tender) => (
+          <OwnTenderCard tender={tender} onPress={() => navigation.navigate('Tender', { id: tender.id })} />
+        )}
+      />
+      {!hasNone && <RoundButton label="Create a tender" onPress={create} />}
+    </ScreenShell>
+  );
+}

@@ -1,0 +1,98 @@
+import { useState } from 'react';
+
+import { ordinal, type OfferedTender } from '@tender/models';
+
+import { ButtonRow } from '@/components/buttons/ButtonRow';
+import { PushButton } from '@/components/buttons/PushButton';
+import { Fact } from '@/components/data/Fact';
+import { ContactDetails } from '@/components/tenders/ContactDetails';
+import { TenderHeading } from '@/components/tenders/TenderHeading';
+import { Callout } from '@/components/ui/Callout';
+import type { Navigation } from '@/navigation/routes';
+import { MyBidPanel } from '@/screens/bids/MyBidPanel';
+import { WithdrawDialog } from '@/screens/bids/WithdrawDialog';
+import { DeclineDialog } from '@/screens/invitations/DeclineDialog';
+import { ReceivedReview } from '@/screens/reviews/ReceivedReview';
+
+/** Where the tender stands for this supplier. */
+function Standing({ tender: { status, myBid, myInvitation } }: { tender: OfferedTender }) {
+  if (status === 'cancelled')
+    return <Callout tone="grey" icon="cancel" title="Tender cancelled" text="The buyer will award no bid." />;
+  if (myBid?.status === 'awarded') {
+    return (
+      <Callout
+        tone="green"
+        icon="emoji-events"
+        title="Your bid won"
+        text={status === 'completed' ? 'The buyer has confirmed delivery.' : 'Next: contact the buyer and deliver.'}
+      />
+    );
+  }
+  if (myBid?.status === 'lost') {
+    const rank = myBid.rank === undefined ? null : `Your price was ${ordinal(myBid.rank)}.`;
+    const message = myBid.message && `The buyer writes: “${myBid.message}”`;
+    return (
+      <Callout
+        tone="grey"
+        icon="flag"
+        title="Your bid was not chosen"
+        text={[rank, message].filter(Boolean).join('\n')}
+      />
+    );
+  }
+  if (status !== 'published')
+    return (
+      <Callout
+        tone="grey"
+        icon="hourglass-bottom"
+        title="Bidding has ended"
+        text={myBid ? 'The buyer is comparing the bids. You will be told the result.' : undefined}
+      />
+    );
+  if (myBid)
+    return (
+      <Callout
+        tone="green"
+        title="Your bid was received"
+        text="It is sealed until the deadline. Until then you can edit or withdraw it."
+      />
+    );
+  if (myInvitation?.status === 'declined')
+    return <Callout tone="grey" title="You declined this invitation" text="You can still bid until the deadline." />;
+  return (
+    myInvitation && <Callout icon="mail" title="You are invited" text="Next: send a sealed bid before the deadline." />
+  );
+}
+
+export function SupplierView({ tender, navigation }: { tender: OfferedTender; navigation: Navigation }) {
+  const { id, buyer, myBid, myInvitation } = tender;
+  const [dialog, setDialog] = useState<'withdraw' | 'decline'>();
+  const close = (): void => setDialog(undefined);
+  return (
+    <>
+      <TenderHeading tender={tender}>
+        <Fact icon="business" text={[buyer.orgName, buyer.city].filter(Boolean).join(', ')} />
+        <Standing tender={tender} />
+        <ContactDetails tender={tender} />
+        {tender.status === 'published' && (
+          <ButtonRow>
+            {myBid && <PushButton kind="secondary" label="Withdraw" onPress={() => setDialog('withdraw')} />}
+            {!myBid && myInvitation && myInvitation.status !== 'declined' && (
+              <PushButton kind="secondary" label="Decline" onPress={() => setDialog('decline')} />
+            )}
+            <PushButton
+              icon={myBid ? 'edit' : 'send'}
+              label={myBid ? 'Edit Bid' : 'Bid'}
+              onPress={() => navigation.navigate('BidForm', { id })}
+            />
+          </ButtonRow>
+        )}
+      </TenderHeading>
+      {tender.review && <ReceivedReview title="The buyer's review" review={tender.review} />}
+      {myBid && <MyBidPanel bid={myBid} tender={tender} />}
+
+      {dialog === 'withdraw' && myBid && <WithdrawDialog bidId={myBid.id} onClose={close} />}
+      {dialog === 'decline' && myInvitation && <DeclineDialog invitationId={myInvitation.id} onClose={close} />}
+    </>
+  );
+}

@@ -1,0 +1,87 @@
+import type { OwnTenderDetail, TenderStatus } from '@tender/models';
+
+import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
+import { DeadlineField } from '@/components/form/DeadlineField';
+import { RadioField } from '@/components/form/RadioField';
+import { useCancellation, useCompletion, useExtension } from '@/hooks/tenders/useTenderSteps';
+
+interface TenderDialogProps {
+  tender: OwnTenderDetail;
+  onClose: () => void;
+}
+
+const cancelWarnings: Partial<Record<TenderStatus, string>> = {
+  published: 'Bidders and invitees are told, and the bids stay sealed for ever.',
+  evaluating: 'Bidders and invitees are told, and no bid can be awarded.',
+};
+
+export function CancelDialog({ tender, onClose }: TenderDialogProps) {
+  const task = useCancellation(tender.id, onClose);
+  const text = `${cancelWarnings[tender.status] ?? ''} This cannot be undone.`.trim();
+  return (
+    <ConfirmDialog
+      danger
+      icon="cancel"
+      title="Cancel this tender?"
+      text={text}
+      confirmLabel="Cancel tender"
+      closeLabel="Keep it"
+      task={task}
+      onClose={onClose}
+    />
+  );
+}
+
+export function ExtendDialog({ tender, onClose }: TenderDialogProps) {
+  const current = tender.deadline ?? '';
+  const entry = useExtension(tender.id, current, onClose);
+  return (
+    <ConfirmDialog
+      icon="update"
+      title="Extend the deadline"
+      text="Bidders and invitees are told. The bids stay sealed until the new time."
+      confirmLabel="Extend"
+      task={entry}
+      onClose={onClose}
+    >
+      <DeadlineField
+        control={entry.form.control}
+        name="deadline"
+        label="New deadline"
+        required
+        from={Date.parse(current)}
+      />
+    </ConfirmDialog>
+  );
+}
+
+const deliveries = [
+  { value: 'on_time', label: 'On time' },
+  { value: 'late', label: 'Late' },
+  { value: 'unsaid', label: 'Not saying' },
+];
+
+export function CompleteDialog({ tender, onClose, onCompleted }: TenderDialogProps & { onCompleted: () => void }) {
+  const entry = useCompletion(tender.id, () => {
+    onClose();
+    onCompleted();
+  });
+  return (
+    <ConfirmDialog
+      icon="done-all"
+      title="Complete this tender?"
+      text={`You confirm that ${tender.award?.supplierName} has delivered.`}
+      confirmLabel="Complete"
+      task={entry}
+      onClose={onClose}
+    >
+      <RadioField
+        control={entry.form.control}
+        name="delivery"
+        label="Did it come on time?"
+        hint="Optional. It counts towards their public on-time share."
+        choices={deliveries}
+      />
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,79 @@
+import { editRefusal, type OwnTenderDetail } from '@tender/models';
+
+import { PushButton } from '@/components/buttons/PushButton';
+import { FormFooter } from '@/components/form/FormFooter';
+import { RestoredNote } from '@/components/form/RestoredNote';
+import { EmptyNotice } from '@/components/layout/EmptyNotice';
+import { Loaded } from '@/components/layout/Loaded';
+import { ScreenShell } from '@/components/layout/ScreenShell';
+import { Callout } from '@/components/ui/Callout';
+import { useOfflineBlock } from '@/hooks/core/useOffline';
+import { useTender } from '@/hooks/tenders/useTender';
+import { useTenderForm } from '@/hooks/tenders/useTenderForm';
+import type { Navigation, StackProps } from '@/navigation/routes';
+import { FilesPanel } from '@/screens/attachments/FilesPanel';
+import { toastSuccess } from '@/utils/toast';
+
+import { TermsFields } from './TermsFields';
+
+const confirmations = { draft: 'Draft saved', publish: 'Tender published', edit: 'Changes saved' };
+
+function TenderForm({ tender, navigation }: { tender?: OwnTenderDetail; navigation: Navigation }) {
+  const { entry, files, currencies, save, intent } = useTenderForm(tender, ({ id, visibility }, done) => {
+    toastSuccess(confirmations[done]);
+    if (!navigation.isFocused()) return;
+    // Without that tender below it, this screen is replaced by it.
+    navigation.popTo('Tender', { id });
+    if (done === 'publish' && visibility === 'closed') navigation.navigate('Invite', { id });
+  });
+  const blocked = useOfflineBlock();
+  const isPublished = tender?.status === 'published';
+  const button = (purpose: typeof intent) => ({
+    blocked,
+    busy: entry.busy && intent === purpose,
+    onPress: () => save(purpose),
+  });
+
+  const footer = (
+    <FormFooter task={entry}>
+      {!isPublished && <PushButton kind="secondary" label="Save draft" {...button('draft')} />}
+      {isPublished ? (
+        <PushButton label="Save changes" {...button('edit')} />
+      ) : (
+        <PushButton icon="campaign" label="Publish" {...button('publish')} />
+      )}
+    </FormFooter>
+  );
+  return (
+    <ScreenShell footer={footer}>
+      <RestoredNote onDiscard={entry.discard} />
+      {isPublished && (
+        <Callout text="Invited suppliers are told of a change. The terms lock at the first bid, and the deadline changes only by extension." />
+      )}
+      <TermsFields control={entry.form.control} currencies={currencies} withDeadline={!isPublished} />
+      <FilesPanel files={files} sending={entry} />
+    </ScreenShell>
+  );
+}
+
+export function CreateTenderScreen({ navigation }: StackProps<'CreateTender'>) {
+  return <TenderForm navigation={navigation} />;
+}
+
+export function EditTenderScreen({ navigation, route }: StackProps<'EditTender'>) {
+  const { id } = route.params;
+  const back = { label: 'Back to the tender', onPress: () => navigation.popTo('Tender', { id }) };
+  return (
+    <Loaded remote={useTender<OwnTenderDetail>(id)}>
+      {(tender) => {
+        const refusal = editRefusal(tender);
+        if (!refusal) return <TenderForm tender={tender} navigation={navigation} />;
+        return (
+          <ScreenShell>
+            <EmptyNotice icon="lock" title="The terms are locked" text={refusal} action={back} />
+          </ScreenShell>
+        );
+      }}
+    </Loaded>
+  );
+}

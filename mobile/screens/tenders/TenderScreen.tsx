@@ -1,0 +1,52 @@
+import { historyLabels } from '@tender/models';
+
+import { LabelValue } from '@/components/data/LabelValue';
+import { Panel } from '@/components/data/Panel';
+import { ShortFeed } from '@/components/data/ShortFeed';
+import { Loaded, StaleNote } from '@/components/layout/Loaded';
+import { ScreenShell } from '@/components/layout/ScreenShell';
+import { TermsList } from '@/components/tenders/TermsList';
+import { useOpenFile } from '@/hooks/attachments/useOpenFile';
+import { useHistory, useTender } from '@/hooks/tenders/useTender';
+import type { StackProps } from '@/navigation/routes';
+import { QuestionsPanel } from '@/screens/questions/QuestionsPanel';
+import { momentText } from '@/utils/timeText';
+
+import { BuyerView } from './BuyerView';
+import { SupplierView } from './SupplierView';
+
+function HistoryPanel({ id }: { id: string }) {
+  return (
+    <Panel title="History">
+      <ShortFeed
+        source={useHistory(id)}
+        empty="Nothing has happened yet."
+        renderItem={({ event, at }) => <LabelValue small label={historyLabels[event]} value={momentText(at)} />}
+      />
+    </Panel>
+  );
+}
+
+export function TenderScreen({ navigation, route }: StackProps<'Tender'>) {
+  const remote = useTender(route.params.id);
+  const opening = useOpenFile();
+  return (
+    <Loaded remote={remote}>
+      {(tender) => (
+        <ScreenShell>
+          <StaleNote remote={remote} />
+          {tender.viewer === 'buyer' ? (
+            <BuyerView tender={tender} navigation={navigation} />
+          ) : (
+            <SupplierView tender={tender} navigation={navigation} />
+          )}
+          <Panel title="Terms">
+            <TermsList tender={tender} onOpenFile={opening.run} />
+          </Panel>
+          {tender.status !== 'draft' && <QuestionsPanel tender={tender} />}
+          {tender.status !== 'draft' && <HistoryPanel id={tender.id} />}
+        </ScreenShell>
+      )}
+    </Loaded>
+  );
+}

@@ -1,0 +1,98 @@
+import { useWatch, type Control } from 'react-hook-form';
+
+import { categories, MAX_DESCRIPTION, MINUTE, type Currency } from '@tender/models';
+
+import { Panel } from '@/components/data/Panel';
+import { choicesOf } from '@/components/dialogs/ChoiceDialog';
+import { DeadlineField } from '@/components/form/DeadlineField';
+import { RadioField } from '@/components/form/RadioField';
+import { SelectField } from '@/components/form/SelectField';
+import { TextField } from '@/components/form/TextField';
+import { Across, Lines } from '@/components/layout/Lines';
+import { quantityText } from '@/components/tenders/wording';
+import { useClock } from '@/hooks/core/useClock';
+import type { TenderFormValues } from '@/hooks/tenders/tenderFormValues';
+import { moneyText } from '@/utils/numberText';
+import { numberIn } from '@/utils/typedNumbers';
+
+const visibilities = [
+  { value: 'open', label: 'Open', hint: 'Any supplier can see it and bid.' },
+  { value: 'closed', label: 'Closed', hint: 'Only the suppliers that you invite can see it and bid.' },
+];
+
+interface TermsFieldsProps<Output> {
+  control: Control<TenderFormValues, unknown, Output>;
+  currencies: Currency[];
+  withDeadline: boolean;
+}
+
+export function TermsFields<Output>({ control, currencies, withDeadline }: TermsFieldsProps<Output>) {
+  const [quantity, unit, budget, currency] = useWatch({ control, name: ['quantity', 'unit', 'budget', 'currency'] });
+  const thisMinute = useClock((now) => now - (now % MINUTE));
+  const budgetAmount = numberIn(budget, 2);
+  const currencyChoices = currencies.map(({ code, name }) => ({ value: code, label: `${code} · ${name}` }));
+  return (
+    <>
+      <Panel title="What you need">
+        <TextField control={control} name="title" label="Title" required />
+        <TextField
+          control={control}
+          name="description"
+          label="Description"
+          required
+          multiline
+          countTo={MAX_DESCRIPTION}
+        />
+        <SelectField control={control} name="category" label="Category" required choices={choicesOf(categories)} />
+        <Across top gap="md">
+          <Lines fill>
+            <TextField
+              control={control}
+              name="quantity"
+              label="Quantity"
+              required
+              inputMode="decimal"
+              hint={quantityText({ quantity: numberIn(quantity, 3), unit })}
+            />
+          </Lines>
+          <Lines fill>
+            <TextField
+              control={control}
+              name="unit"
+              label="Unit"
+              required
+              placeholder="pieces, t, hours"
+              autoCapitalize="none"
+            />
+          </Lines>
+        </Across>
+        <TextField control={control} name="deliveryPlace" label="Delivery place" required />
+      </Panel>
+      <Panel title="Bidding">
+        <SelectField control={control} name="currency" label="Currency" required choices={currencyChoices} />
+        <TextField
+          control={control}
+          name="budget"
+          label="Budget"
+          inputMode="decimal"
+          hint={
+            budgetAmount === null
+              ? 'Optional. Suppliers see it.'
+              : `${moneyText(budgetAmount, currency)}. Suppliers see it.`
+          }
+        />
+        <RadioField control={control} name="visibility" label="Visibility" required choices={visibilities} />
+        {withDeadline && (
+          <DeadlineField
+            control={control}
+            name="deadline"
+            label="Deadline"
+            required
+            hint="From 1 hour to 180 days ahead."
+            from={thisMinute}
+          />
+        )}
+      </Panel>
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import { randomUUID } from 'expo-crypto';
+
+import { request } from './http';
+
+/** The address of something to read, typed by its answer. It is also that answer's key in the cache. */
+export type Source<Answer> = string & { readonly answer?: Answer };
+
+export type QueryValues = Record<string, string | number | boolean | null | undefined>;
+
+export function source<Answer>(path: string, values: QueryValues = {}): Source<Answer> {
+  const query = Object.entries(values).flatMap(([name, value]) =>
+    value ? [`${name}=${encodeURIComponent(value)}`] : [],
+  );
+  return query.length > 0 ? `${path}?${query.join('&')}` : path;
+}
+
+/** A path whose ids stay single segments, even one that came from a crafted link. */
+export function at(parts: TemplateStringsArray, ...ids: string[]): string {
+  return String.raw(parts, ...ids.map(encodeURIComponent));
+}
+
+export function read<Answer>(url: Source<Answer>, params?: { cursor?: string; limit?: number }): Promise<Answer> {
+  return request({ url, params });
+}
+
+let unconfirmed: { call: string; key: string } | undefined;
+
+/** A write that is repeated before it has succeeded keeps its Idempotency-Key, so it cannot happen twice. */
+export async function send<Answer>(method: 'POST' | 'PATCH' | 'DELETE', url: string, data?: object): Promise<Answer> {
+  const call = JSON.stringify([method, url, data]);
+  if (unconfirmed?.call !== call) unconfirmed = { call, key: randomUUID() };
+  const answer = await request<Answer>({
+    method,
+    url,
+    data: data ?? (method === 'POST' ? {} : undefined),
+    headers: { 'Idempotency-Key': unconfirmed.key },
+  });
+  unconfirmed = undefined;
+  return answer;
+}

@@ -1,0 +1,46 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { mimeTypeOfName } from '@tender/models';
+
+import { authHeaders, untilStalled } from '@/services/core/http';
+import { Failure } from '@/utils/failure';
+
+import { serverAddress } from './serverAddress';
+import type { DeviceFiles } from './types';
+
+const downloads = (): Directory => new Directory(Paths.cache, 'downloads');
+
+/** Characters such as # and % break a file URI, and a name has at most 255 bytes. */
+const cacheName = (name: string): string =>
+  Array.from(name.replace(/[^\p{L}\p{N}.-]+/gu, '_'))
+    .slice(-60)
+    .join('');
+
+export const deviceFiles: DeviceFiles = {
+  describe(uri, name) {
+    // React Native's FormData takes this shape for a file. It mangles the name, so that is sent as a field instead.
+    const part = { uri, name: 'upload', type: mimeTypeOfName(name) } as unknown as Blob;
+    return Promise.resolve({ name, size: new File(uri).size, part });
+  },
+
+  async open({ path, name, mimeType }) {
+    downloads().create({ idempotent: true });
+    const file = await untilStalled((signal, onProgress) =>
+      File.downloadFileAsync(serverAddress() + path, new File(downloads(), cacheName(name)), {
+        headers: authHeaders(),
+        idempotent: true,
+        signal,
+        onProgress,
+      }),
+    ).catch((error: unknown) => {
+      throw error instanceof Failure ? error : new Failure('server', 'The file could not be downloaded. Try again.');
+    });
+    // Android lets no other app read a file:// address; the share sheet hands the file over properly.
+    await shareAsync(file.uri, { mimeType, dialogTitle: name });
+  },
+
+  clearDownloads() {
+    if (downloads().exists) downloads().delete();
+  },
+};

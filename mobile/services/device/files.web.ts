@@ -1,0 +1,21 @@
+import { MINUTE } from '@tender/models';
+
+import { download } from '@/services/core/http';
+
+import type { DeviceFiles } from './types';
+
+export const deviceFiles: DeviceFiles = {
+  async describe(uri, name) {
+    const part = await (await fetch(uri)).blob();
+    return { name, size: part.size, part };
+  },
+
+  async open({ path, name }) {
+    const href = URL.createObjectURL(await download(path));
+    Object.assign(document.createElement('a'), { href, download: name }).click();
+    setTimeout(() => URL.revokeObjectURL(href), MINUTE);
+  },
+
+  // What the browser has saved is the user's own.
+  clearDownloads: () => undefined,
+};

@@ -1,0 +1,2 @@
+// Navigation's companion must be loaded before anything renders.
+import 'react-native-gesture-handler';

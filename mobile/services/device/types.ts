@@ -1,0 +1,36 @@
+import type { Notification } from '@tender/models';
+
+// What a module here and its web twin both implement.
+
+export type AlertPermission = 'granted' | 'refused' | 'unasked';
+
+export interface SystemAlerts {
+  permission(): Promise<AlertPermission>;
+  request(): Promise<AlertPermission>;
+  show(notification: Notification): Promise<void>;
+  /** Gives a function that stops listening. */
+  onTap(openTender: (tenderId: string) => void): () => void;
+  clear(): Promise<void>;
+}
+
+/** A file on this device, ready to upload. */
+export interface LocalFile {
+  name: string;
+  size: number;
+  /** What goes into the form data. */
+  part: Blob;
+}
+
+export interface RemoteFile {
+  path: string;
+  name: string;
+  mimeType: string;
+}
+
+export interface DeviceFiles {
+  /** Measures the real file, as pickers may report the original's size. */
+  describe(uri: string, name: string): Promise<LocalFile>;
+  /** Downloads a file and hands it to the system. */
+  open(file: RemoteFile): Promise<void>;
+  clearDownloads(): void;
+}

@@ -1,0 +1,55 @@
+export const palette = {
+  teal: '#0a7ea4',
+  /** For teal text on grey or on a tint. */
+  tealDark: '#065d7a',
+  text: '#11181C',
+  secondaryText: '#687076',
+  divider: '#E1E3E5',
+  /** The edge of a control, which must stand out more than a divider. */
+  outline: '#8A9298',
+  page: '#F5F5F5',
+  card: '#FFFFFF',
+  star: '#B26A00',
+  backdrop: 'rgba(0, 0, 0, 0.5)',
+  /** The gradient behind the lowest price. */
+  highlight: ['#E9F7EA', '#FBFEFB'],
+} as const;
+
+/** Each pair has a contrast of 4.5 or more. */
+export const tones = {
+  teal: { text: palette.tealDark, tint: '#E1EFF4' },
+  green: { text: '#1B5E20', tint: '#DBEFDC' },
+  amber: { text: '#7A4B00', tint: '#FFEACC' },
+  red: { text: '#B71C1C', tint: '#FDD9D7' },
+  blue: { text: '#0D47A1', tint: '#D3EAFD' },
+  grey: { text: '#3F474C', tint: palette.divider },
+} as const;
+export type Tone = keyof typeof tones;
+
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, huge: 32 } as const;
+export const typeSize = { xs: 12, sm: 14, md: 16, lg: 18, xl: 20, xxl: 24, huge: 32 } as const;
+export const radius = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, round: 999 } as const;
+export const iconSize = { sm: 16, md: 20, lg: 24, xl: 40, huge: 48 } as const;
+
+export const size = {
+  line: 1,
+  bar: 8,
+  chip: 34,
+  touch: 44,
+  control: 48,
+  roundButton: 56,
+  tabBar: 56,
+  mark: 88,
+  textArea: 112,
+  chart: 150,
+  narrowColumn: 440,
+  column: 720,
+  wideColumn: 1120,
+} as const;
+
+export const shadow = {
+  card: '0 1px 3px rgba(0, 0, 0, 0.12)',
+  raised: '0 3px 10px rgba(0, 0, 0, 0.25)',
+} as const;
+
+export const opacity = { pressed: 0.6 } as const;

@@ -1,0 +1,46 @@
+import { getLocales } from 'expo-localization';
+
+import type { DecimalMark } from '@tender/models';
+
+const [{ languageTag, decimalSeparator }] = getLocales();
+
+export const decimalMark: DecimalMark = decimalSeparator === ',' ? ',' : '.';
+
+function writer(options: Intl.NumberFormatOptions): (value: number) => string {
+  let format: Intl.NumberFormat | undefined;
+  return (value) => (format ??= new Intl.NumberFormat(languageTag, options)).format(value);
+}
+
+const twoDecimals = writer({ minimumFractionDigits: 2, maximumFractionDigits: 2 });
+const upToFourDecimals = writer({ minimumFractionDigits: 2, maximumFractionDigits: 4 });
+const threeDigits = writer({ maximumSignificantDigits: 3 });
+
+export const plainNumber = writer({ maximumFractionDigits: 3 });
+export const amountText = twoDecimals;
+/** A median of two prices may end in half a hundredth. */
+export const medianText = upToFourDecimals;
+
+/** The no-break space keeps an amount and its currency on one line. */
+export function moneyText(amount: number, currency: string | null): string {
+  return currency ? `${twoDecimals(amount)}\u00a0${currency}` : twoDecimals(amount);
+}
+
+export function unitPriceText(value: number): string {
+  if (value >= 100) return twoDecimals(value);
+  return value >= 0.01 ? upToFourDecimals(value) : threeDigits(value);
+}
+
+export function percentText(share: number): string {
+  return `${Math.round(share * 100)}%`;
+}
+
+export function fileSizeText(bytes: number): string {
+  const kilobytes = Math.ceil(bytes / 1024);
+  return kilobytes < 1000 ? `${kilobytes} kB` : `${threeDigits(kilobytes / 1024)} MB`;
+}
+
+/** For a chart's axis: 1.5k, 20M. Hermes has no compact notation on iOS. */
+export function shortNumber(value: number): string {
+  const thousands = Math.min(4, Math.max(0, Math.floor(Math.log10(value) / 3)));
+  return threeDigits(value / 1000 ** thousands) + ['', 'k', 'M', 'B', 'T'][thousands];
+}

@@ -1,0 +1,11 @@
+import Toast from 'react-native-toast-message';
+
+import { SECOND } from '@tender/models';
+
+export function toastSuccess(message: string): void {
+  Toast.show({ type: 'success', text1: message, visibilityTime: 3 * SECOND });
+}
+
+export function toastProblem(message: string): void {
+  Toast.show({ type: 'error', text1: message, visibilityTime: 6 * SECOND });
+}

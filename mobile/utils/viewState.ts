@@ -1,0 +1,34 @@
+import type { Failure } from './failure';
+
+// What hooks give and components take.
+
+export interface Remote<Answer> {
+  data: Answer | undefined;
+  failure: Failure | undefined;
+  /** True while a `reload` that the user asked for is under way. */
+  reloading: boolean;
+  reload: () => void;
+}
+
+export interface Feed<Item, Answer = unknown> extends Remote<Answer> {
+  items: Item[];
+  hasMore: boolean;
+  loadMore: () => void;
+}
+
+/** Something that the user sets off and waits for. */
+export interface Task<Input extends unknown[] = []> {
+  /** Never rejects: a failure shows in `failure`. */
+  run: (...input: Input) => Promise<void>;
+  busy: boolean;
+  failure: Failure | undefined;
+}
+
+export interface QueuedFile {
+  key: string;
+  name: string;
+  size: number;
+  /** From 0 to 1 while it uploads. */
+  progress?: number;
+  failure?: string;
+}
