@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { lazy, Suspense } from 'react';
+import { Suspense } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CrashGuard } from '@/components/layout/CrashGuard';
@@ -8,13 +8,9 @@ import { Spinner } from '@/components/ui/Spinner';
 import { Toasts } from '@/components/ui/Toasts';
 import { useStartUp } from '@/hooks/core/useStartUp';
 import { GuestNavigation } from '@/navigation/GuestNavigation';
+import { MemberNavigation } from '@/navigation/members';
 import { restartApp } from '@/services/device/restart';
 import { useSession } from '@/stores/session';
-
-// On the web this is a script of its own, so Sign in does not wait for it.
-const MemberNavigation = lazy(async () => ({
-  default: (await import('@/navigation/MemberNavigation')).MemberNavigation,
-}));
 
 function Root() {
   const { ready, problem } = useStartUp();

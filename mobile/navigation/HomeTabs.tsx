@@ -17,11 +17,12 @@ import type { TabRoutes } from './routes';
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 function tab(title: string, icon: IconName, unread = 0): BottomTabNavigationOptions {
+  const badge = unread > 99 ? '99+' : unread || undefined;
   return {
     title,
     tabBarIcon: ({ color }) => <Icon name={icon} size="lg" color={color} />,
-    tabBarBadge: unread > 99 ? '99+' : unread || undefined,
-    tabBarAccessibilityLabel: unread > 0 ? `${title}, ${unread} unread` : title,
+    tabBarBadge: badge,
+    tabBarAccessibilityLabel: badge ? `${badge} ${title} unread` : title,
   };
 }
 

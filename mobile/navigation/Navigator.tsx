@@ -1,5 +1,4 @@
 import {
-  DefaultTheme,
   NavigationContainer,
   type NavigationContainerProps,
   type LinkingOptions,
@@ -10,16 +9,19 @@ import type { ReactNode, Ref } from 'react';
 
 import { OfflineContext } from '@/components/layout/ScreenShell';
 import { useOffline } from '@/hooks/core/useOffline';
-import { JoinScreen } from '@/screens/invitations/JoinScreen';
 import { ResetPasswordScreen } from '@/screens/account/ResetPasswordScreen';
-import { palette, tones } from '@/styles/tokens';
+import { JoinScreen } from '@/screens/invitations/JoinScreen';
+import { fonts, palette, tones } from '@/styles/tokens';
 
 import type { StackRoutes } from './routes';
 
 export const Stack = createNativeStackNavigator<StackRoutes>();
 
+const font = <Weight extends string>(fontWeight: Weight) => ({ fontFamily: fonts.system, fontWeight });
+
 const theme = {
-  ...DefaultTheme,
+  dark: false,
+  fonts: { regular: font('400'), medium: font('600'), bold: font('600'), heavy: font('700') },
   colors: {
     primary: palette.teal,
     background: palette.page,

@@ -7,7 +7,6 @@ import {
 } from '@react-navigation/native';
 
 import { linkFragment } from '@/services/device/linkFragment';
-import { serverAddress } from '@/services/device/serverAddress';
 
 import type { StackRoutes } from './routes';
 
@@ -37,7 +36,7 @@ export function linkingFor({
   }
 
   return {
-    prefixes: ['tendermanagement://', serverAddress()],
+    prefixes: ['tendermanagement://'],
     config,
     stateAt,
     getStateFromPath: stateAt,

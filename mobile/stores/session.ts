@@ -1,7 +1,6 @@
+import type { Session, User } from '@tender/models';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
-
-import type { Session, User } from '@tender/models';
 
 import { deviceFiles } from '@/services/device/files';
 

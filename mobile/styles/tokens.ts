@@ -28,6 +28,8 @@ export type Tone = keyof typeof tones;
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, huge: 32 } as const;
 export const typeSize = { xs: 12, sm: 14, md: 16, lg: 18, xl: 20, xxl: 24, huge: 32 } as const;
+/** `drawn` is for SVG and plain HTML, which do not know React Native's name for the system's typeface. */
+export const fonts = { system: 'System', drawn: 'Roboto, Helvetica, Arial, sans-serif' } as const;
 export const radius = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, round: 999 } as const;
 export const iconSize = { sm: 16, md: 20, lg: 24, xl: 40, huge: 48 } as const;
 

@@ -1,6 +1,5 @@
-import { getLocales } from 'expo-localization';
-
 import type { DecimalMark } from '@tender/models';
+import { getLocales } from 'expo-localization';
 
 const [{ languageTag, decimalSeparator }] = getLocales();
 

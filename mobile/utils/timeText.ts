@@ -1,6 +1,5 @@
-import dayjs from 'dayjs';
-
 import { DAY, HOUR, MINUTE, SECOND } from '@tender/models';
+import dayjs from 'dayjs';
 
 type Time = string | number;
 

@@ -1,6 +1,5 @@
-import Toast from 'react-native-toast-message';
-
 import { SECOND } from '@tender/models';
+import Toast from 'react-native-toast-message';
 
 export function toastSuccess(message: string): void {
   Toast.show({ type: 'success', text1: message, visibilityTime: 3 * SECOND });

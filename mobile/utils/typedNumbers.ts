@@ -1,6 +1,5 @@
-import { z } from 'zod';
-
 import { readTypedNumber } from '@tender/models';
+import { z } from 'zod';
 
 import { decimalMark } from './numberText';
 

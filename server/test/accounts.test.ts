@@ -1,9 +1,9 @@
 import { DAY } from '@tender/models';
 import { describe, expect, test } from 'vitest';
 
-import { createResetLink } from '../src/accounts/passwords';
 import { Client, PASSWORD } from './support/client';
 import { refusal, sharedWorld, statusesOf } from './support/world';
+import { createResetLink } from '../src/accounts/passwords';
 
 const world = sharedWorld();
 const { stranger } = world;

@@ -4,8 +4,8 @@ import { join } from 'node:path';
 
 import { HOUR, MAX_FILE_BYTES } from '@tender/models';
 import { parse } from 'content-disposition';
-import writeXlsxFile from 'write-excel-file/node';
 import { beforeEach, expect, test } from 'vitest';
+import writeXlsxFile from 'write-excel-file/node';
 
 import { pdf } from './support/files';
 import { refusal, sharedWorld } from './support/world';

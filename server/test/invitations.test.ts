@@ -1,9 +1,9 @@
 import { describe, expect, test } from 'vitest';
 
-import { createAccount } from '../src/accounts/actions';
 import { Client } from './support/client';
 import { pdf } from './support/files';
 import { refusal, sharedWorld, statusesOf } from './support/world';
+import { createAccount } from '../src/accounts/actions';
 
 const world = sharedWorld();
 

@@ -1,6 +1,5 @@
-import type { ReactNode } from 'react';
-
 import type { Attachment } from '@tender/models';
+import type { ReactNode } from 'react';
 
 import { Across, Lines } from '@/components/layout/Lines';
 import { AppText } from '@/components/ui/AppText';
@@ -37,7 +36,7 @@ export function FileRow({
 }) {
   return (
     <Across>
-      <Tappable aria-label={`Open ${file.fileName}`} onPress={() => onOpen(file)} style={shared.fill}>
+      <Tappable accessibilityHint="Opens the file" onPress={() => onOpen(file)} style={shared.fill}>
         <FileLabel name={file.fileName} note={fileSizeText(file.sizeBytes)} />
       </Tappable>
       {end}

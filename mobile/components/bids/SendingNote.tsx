@@ -10,5 +10,5 @@ const notes = {
 
 /** Tells the supplier, at every moment, whether the server has the bid. */
 export function SendingNote({ state }: { state: keyof typeof notes }) {
-  return <Callout {...notes[state]} />;
+  return <Callout live {...notes[state]} />;
 }

@@ -1,7 +1,6 @@
+import { bidMarks, counted, unitPrice, type BidMark, type ComparedBid, type SharedTender } from '@tender/models';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-
-import { bidMarks, counted, unitPrice, type BidMark, type ComparedBid, type SharedTender } from '@tender/models';
 
 import { RatingLabel } from '@/components/suppliers/RatingLabel';
 import { AppText } from '@/components/ui/AppText';

@@ -1,7 +1,6 @@
+import { valueCost, type BidOrder, type BidSort, type ComparedBid, type SharedTender } from '@tender/models';
 import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-
-import { valueCost, type BidOrder, type BidSort, type ComparedBid, type SharedTender } from '@tender/models';
 
 import { CELL_PADDING, PinnedTable, TABLE_BLEED, type TableColumn } from '@/components/data/PinnedTable';
 import { AppText } from '@/components/ui/AppText';
@@ -33,7 +32,9 @@ interface BidTableProps {
   actions: BidTableActions;
 }
 
-const SUPPLIER_WIDTH = { least: 108, most: 280 };
+const SUPPLIER_WIDTH = { least: 108, ample: 170, most: 280 };
+/** Where there is room, this much of the fourth column shows that the table goes on. */
+const PEEK = 40;
 const isLowest = (bid: ComparedBid): boolean => bid.isLowest;
 const sortOfColumn: Partial<Record<string, BidSort>> = { Price: 'price', Delivery: 'delivery', Rating: 'rating' };
 
@@ -48,7 +49,10 @@ export function BidTable({ bids, tender, order, onSort, picked, actions }: BidTa
     const [priceWidth, deliveryWidth] = [fit(amountText(dearest), 'Lowest price'), fit('365 days')];
     // The supplier gets what the price and the delivery leave, so that all three show on a phone.
     const room = Math.min(width, size.wideColumn) - 2 * (space.lg - TABLE_BLEED) - priceWidth - deliveryWidth;
-    const nameWidth = Math.min(SUPPLIER_WIDTH.most, Math.max(SUPPLIER_WIDTH.least, room));
+    const nameWidth = Math.min(
+      SUPPLIER_WIDTH.most,
+      Math.max(SUPPLIER_WIDTH.least, room > SUPPLIER_WIDTH.ample ? room - PEEK : room),
+    );
     const supplierCell = (bid: ComparedBid) => (
       <SupplierCell
         bid={bid}
@@ -100,14 +104,15 @@ export function BidTable({ bids, tender, order, onSort, picked, actions }: BidTa
 
   const heading = ({ key }: TableColumn<ComparedBid>) => {
     const sort = sortOfColumn[key];
+    const title = key === 'Price' ? `Price, ${tender.currency}` : key;
     const words = (
       <AppText kind="tiny" tone={sort ? 'teal' : 'grey'} bold>
-        {key === 'Price' ? `Price, ${tender.currency}` : key}
+        {title}
         {sort === order.sort && (sort === 'rating' ? '\u00a0↓' : '\u00a0↑')}
       </AppText>
     );
     return sort ? (
-      <Tappable aria-label={`Sort by ${sort}`} onPress={() => onSort(sort)}>
+      <Tappable aria-label={`Sort by ${title}`} onPress={() => onSort(sort)}>
         {words}
       </Tappable>
     ) : (
@@ -128,6 +133,6 @@ export function BidTable({ bids, tender, order, onSort, picked, actions }: BidTa
 }
 
 const styles = StyleSheet.create({
-  price: { alignSelf: 'stretch', alignItems: 'flex-end', paddingVertical: space.xs },
+  price: { alignSelf: 'stretch', alignItems: 'flex-end' },
   right: { textAlign: 'right' },
 });

@@ -1,13 +1,12 @@
+import { counted, type ComparedBid } from '@tender/models';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart, type BarChartRenderBarProps } from 'react-native-chart-kit/v2';
 import { G, Line, Rect } from 'react-native-svg';
 
-import { counted, type ComparedBid } from '@tender/models';
-
 import { Panel } from '@/components/data/Panel';
 import { AppText } from '@/components/ui/AppText';
-import { palette, size, space, tones } from '@/styles/tokens';
+import { fonts, palette, size, space, tones, typeSize } from '@/styles/tokens';
 import { shortNumber } from '@/utils/numberText';
 
 type Point = { place: number; price: number; color: string };
@@ -16,6 +15,7 @@ const theme = {
   background: palette.card,
   plotBackground: palette.card,
   grid: palette.divider,
+  typography: { fontFamily: fonts.drawn, axisLabelSize: typeSize.xs },
   text: palette.text,
   mutedText: palette.secondaryText,
 };

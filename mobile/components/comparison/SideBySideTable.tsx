@@ -1,7 +1,6 @@
+import { counted, type Attachment, type ComparedBid, type SharedTender } from '@tender/models';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-
-import { counted, type Attachment, type ComparedBid, type SharedTender } from '@tender/models';
 
 import { CELL_PADDING, PinnedTable, type TableColumn } from '@/components/data/PinnedTable';
 import { AppText } from '@/components/ui/AppText';
@@ -80,6 +79,7 @@ export function SideBySideTable({ bids, tender, onOpenFile, onAward }: SideBySid
   const columns: TableColumn<Aspect>[] = [
     {
       key: 'aspect',
+      alignTop: true,
       width: widthOf('Delivery', fontScale) + CELL_PADDING,
       cell: ({ id }) => (
         <AppText kind="tiny" tone="grey" bold>
@@ -89,6 +89,7 @@ export function SideBySideTable({ bids, tender, onOpenFile, onAward }: SideBySid
     },
     ...bids.map((bid) => ({
       key: bid.id,
+      alignTop: true,
       width: textWidth + 2 * CELL_PADDING,
       cell: (aspect: Aspect) => (
         <>

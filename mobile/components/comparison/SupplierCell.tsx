@@ -1,6 +1,5 @@
-import { StyleSheet } from 'react-native';
-
 import { bidMarks, type ComparedBid, type SharedTender } from '@tender/models';
+import { StyleSheet } from 'react-native';
 
 import { bidPills } from '@/components/bids/bidPills';
 import { Tick } from '@/components/form/Checkbox';
@@ -36,7 +35,7 @@ export function SupplierCell({ bid, tender, name, picked, onName, onFlags }: Sup
       <Tappable
         role={picked === undefined ? 'button' : 'checkbox'}
         aria-checked={picked}
-        aria-label={bid.supplier.orgName}
+        accessibilityHint={name === bid.supplier.orgName ? undefined : bid.supplier.orgName}
         onPress={onName}
         style={styles.wide}
       >
@@ -63,5 +62,5 @@ export function SupplierCell({ bid, tender, name, picked, onName, onFlags }: Sup
 
 const styles = StyleSheet.create({
   wide: { alignSelf: 'stretch' },
-  flags: { justifyContent: 'flex-start', gap: space.xs },
+  flags: { gap: space.xs },
 });

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { memo, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { shared } from '@/styles/shared';
 import { palette, size, space } from '@/styles/tokens';
@@ -12,6 +12,7 @@ export interface TableColumn<Row> {
   /** The least width. Spare room is shared out. */
   width: number;
   alignRight?: boolean;
+  alignTop?: boolean;
   cell: (row: Row) => ReactNode;
 }
 
@@ -40,6 +41,8 @@ function Cells<Row>({ columns, pinned, role, background, content }: CellsProps<R
       styles.cell,
       { width: column.width },
       column.alignRight && styles.right,
+      column.alignTop && styles.top,
+      role === 'columnheader' && styles.heading,
       index === 0 && [styles.first, pinned, { backgroundColor: background }],
     ];
     return (
@@ -97,8 +100,9 @@ export function PinnedTable<Row extends { id: string }>({
   onRowPress,
 }: PinnedTableProps<Row>) {
   const { onScroll, pinned } = usePinning();
+  const isNarrow = useWindowDimensions().width < size.column;
   return (
-    <View style={[shared.card, styles.frame]}>
+    <View style={[shared.card, styles.frame, isNarrow && styles.bleeding]}>
       <SidewaysScroll
         horizontal
         bounces={false}
@@ -127,11 +131,12 @@ export function PinnedTable<Row extends { id: string }>({
 }
 
 export const CELL_PADDING = space.sm;
-/** The table reaches this far into the page's margin, as a phone has no width to spare. */
+/** On a phone, which has no width to spare, the table reaches this far into the page's margin. */
 export const TABLE_BLEED = space.md;
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden', marginHorizontal: -TABLE_BLEED },
+  frame: { overflow: 'hidden' },
+  bleeding: { marginHorizontal: -TABLE_BLEED },
   grow: { flexGrow: 1 },
   headings: { flexDirection: 'row' },
   row: { flexDirection: 'row', borderTopWidth: size.line, borderColor: palette.divider },
@@ -140,8 +145,10 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     alignItems: 'flex-start',
     paddingHorizontal: CELL_PADDING,
-    paddingVertical: space.xs,
+    paddingVertical: space.sm,
   },
   right: { alignItems: 'flex-end' },
+  top: { justifyContent: 'flex-start' },
+  heading: { justifyContent: 'center', minHeight: size.touch, paddingVertical: 0 },
   first: { zIndex: 1, borderRightWidth: size.line, borderColor: palette.divider },
 });

@@ -1,7 +1,6 @@
+import { foldText } from '@tender/models';
 import { useState } from 'react';
 import { View } from 'react-native';
-
-import { foldText } from '@tender/models';
 
 import { Checkbox } from '@/components/form/Checkbox';
 import { SearchBox } from '@/components/form/SearchBox';

@@ -1,6 +1,5 @@
-import { useState } from 'react';
-
 import { categories, type Category } from '@tender/models';
+import { useState } from 'react';
 
 import { ChoiceDialog, choicesOf } from '@/components/dialogs/ChoiceDialog';
 import { Chip } from '@/components/ui/Chip';

@@ -3,7 +3,7 @@ import type { CSSProperties } from 'react';
 import { View } from 'react-native';
 
 import { shared } from '@/styles/shared';
-import { palette, size, space, typeSize } from '@/styles/tokens';
+import { fonts, palette, size, space, typeSize } from '@/styles/tokens';
 
 import type { MomentInputProps } from './MomentInput';
 
@@ -32,6 +32,6 @@ const style: CSSProperties = {
   marginRight: space.md,
   border: 'none',
   background: 'none',
-  font: `${typeSize.md}px system-ui, sans-serif`,
+  font: `${typeSize.md}px ${fonts.drawn}`,
   color: palette.text,
 };

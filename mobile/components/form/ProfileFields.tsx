@@ -1,6 +1,5 @@
-import type { Control, Path } from 'react-hook-form';
-
 import { categories, type ProfileInput } from '@tender/models';
+import type { Control, Path } from 'react-hook-form';
 
 import { choicesOf } from '@/components/dialogs/ChoiceDialog';
 

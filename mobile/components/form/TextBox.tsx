@@ -2,8 +2,8 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps, type TextStyle } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { palette, size, space, typeSize } from '@/styles/tokens';
 import { shared } from '@/styles/shared';
+import { palette, size, space, typeSize } from '@/styles/tokens';
 
 export interface TextBoxProps extends TextInputProps {
   icon?: IconName;

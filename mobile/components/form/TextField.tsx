@@ -1,7 +1,6 @@
+import { countCharacters } from '@tender/models';
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-
-import { countCharacters } from '@tender/models';
 
 import { IconButton } from '@/components/buttons/IconButton';
 

@@ -1,6 +1,5 @@
-import { StyleSheet } from 'react-native';
-
 import type { Notification, NotificationType } from '@tender/models';
+import { StyleSheet } from 'react-native';
 
 import { Across, Lines } from '@/components/layout/Lines';
 import { AppText } from '@/components/ui/AppText';

@@ -1,6 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-
 import { counted, starWords, type Review } from '@tender/models';
+import { StyleSheet, View } from 'react-native';
 
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { Panel } from '@/components/data/Panel';

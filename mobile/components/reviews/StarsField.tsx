@@ -1,7 +1,6 @@
+import { counted, starWords } from '@tender/models';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-
-import { counted, starWords } from '@tender/models';
 
 import { Labelled, type Bound } from '@/components/form/Labelled';
 import { AppText } from '@/components/ui/AppText';

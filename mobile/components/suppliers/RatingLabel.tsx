@@ -1,6 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-
 import { counted, ratingText, type Rating } from '@tender/models';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';

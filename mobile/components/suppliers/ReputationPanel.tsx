@@ -1,4 +1,5 @@
 import { counted, type SupplierProfile } from '@tender/models';
+import { StyleSheet, View } from 'react-native';
 
 import { LabelValue } from '@/components/data/LabelValue';
 import { Panel } from '@/components/data/Panel';
@@ -7,7 +8,6 @@ import { AppText } from '@/components/ui/AppText';
 import { Bar } from '@/components/ui/Bar';
 import { palette, space } from '@/styles/tokens';
 import { percentText } from '@/utils/numberText';
-import { StyleSheet, View } from 'react-native';
 
 import { RatingLabel } from './RatingLabel';
 

@@ -1,6 +1,5 @@
-import type { ReactNode } from 'react';
-
 import type { SharedTender } from '@tender/models';
+import type { ReactNode } from 'react';
 
 import { Panel } from '@/components/data/Panel';
 import { Across } from '@/components/layout/Lines';

@@ -33,7 +33,7 @@ export function AppText({ kind = 'body', tone, bold, centred, style, ...text }: 
   );
 }
 
-const sized = (fontSize: number) => ({ fontSize, lineHeight: Math.round(fontSize * 1.35), flexShrink: 1 });
+const sized = (fontSize: number) => ({ fontSize, lineHeight: Math.round(fontSize * 1.35), flexShrink: 1, minWidth: 0 });
 
 const kinds = StyleSheet.create({
   figure: { ...sized(typeSize.huge), fontWeight: '700' },

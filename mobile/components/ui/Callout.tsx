@@ -11,17 +11,26 @@ export interface CalloutProps {
   icon?: IconName;
   title?: string;
   text?: string;
+  /** Has screen readers read out each change. */
+  live?: boolean;
   children?: ReactNode;
 }
 
 const icons: Partial<Record<Tone, IconName>> = { red: 'error-outline', amber: 'warning-amber', green: 'check-circle' };
 
 /** A tinted message. A red one is read out as it appears. */
-export function Callout({ tone = 'teal', icon = icons[tone] ?? 'info-outline', title, text, children }: CalloutProps) {
+export function Callout({
+  tone = 'teal',
+  icon = icons[tone] ?? 'info-outline',
+  title,
+  text,
+  live,
+  children,
+}: CalloutProps) {
   return (
     <View
       role={tone === 'red' ? 'alert' : undefined}
-      aria-live="polite"
+      aria-live={live ? 'polite' : undefined}
       style={[styles.callout, { backgroundColor: tones[tone].tint }]}
     >
       <Icon name={icon} color={tones[tone].text} />

@@ -11,7 +11,7 @@ function toastIn(tone: Tone) {
   return function WholeToast({ text1, isVisible }: ToastConfigParams<unknown>) {
     return isVisible ? (
       <View style={styles.toast}>
-        <Callout tone={tone} text={text1} />
+        <Callout live tone={tone} text={text1} />
       </View>
     ) : null;
   };

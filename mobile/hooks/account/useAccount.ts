@@ -1,5 +1,3 @@
-import { useEffect } from 'react';
-
 import {
   passwordChangeInput,
   profileInput,
@@ -7,6 +5,7 @@ import {
   type ProfileInput,
   type User,
 } from '@tender/models';
+import { useEffect } from 'react';
 
 import { useEntry, type Entry } from '@/hooks/core/useEntry';
 import { useRemote } from '@/hooks/core/useRemote';

@@ -1,5 +1,3 @@
-import type { z } from 'zod';
-
 import {
   passwordResetInput,
   signInInput,
@@ -8,6 +6,7 @@ import {
   type SignInInput,
   type SignUpInput,
 } from '@tender/models';
+import type { z } from 'zod';
 
 import { useEntry, type Entry } from '@/hooks/core/useEntry';
 import { accountCalls } from '@/services/entities/accounts';

@@ -1,7 +1,6 @@
+import { pickedFileRefusal, type Attachment, type FileOwner } from '@tender/models';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-
-import { pickedFileRefusal, type Attachment, type FileOwner } from '@tender/models';
 
 import { requireOnline, useTask } from '@/hooks/core/useTask';
 import { pickFiles, type FileSource } from '@/services/device/pickers';

@@ -1,6 +1,5 @@
-import { useState } from 'react';
-
 import type { BidDetail, BidStatus, Receipt, TenderBid } from '@tender/models';
+import { useState } from 'react';
 
 import { useFeed } from '@/hooks/core/useFeed';
 import { useRemote } from '@/hooks/core/useRemote';

@@ -1,5 +1,3 @@
-import { useMemo, useState } from 'react';
-
 import {
   dayValueSchema,
   sortBids,
@@ -8,6 +6,7 @@ import {
   type ComparedBid,
   type OwnTenderDetail,
 } from '@tender/models';
+import { useMemo, useState } from 'react';
 
 import { useRemote } from '@/hooks/core/useRemote';
 import { bidCalls } from '@/services/entities/bids';

@@ -1,6 +1,5 @@
-import { useSyncExternalStore } from 'react';
-
 import { SECOND } from '@tender/models';
+import { useSyncExternalStore } from 'react';
 
 import { serverNow } from '@/services/core/serverClock';
 

@@ -25,7 +25,7 @@ export interface Entry<Values extends FieldValues, Output = Values> extends Task
   discard: (() => void) | undefined;
 }
 
-const MARKED_FIELDS = 'Some fields need another look. They are marked above.';
+const MARKED_FIELDS = 'Check the fields that are marked in red.';
 
 /** A form and the task that sends it. The schema's messages and the server's both appear beside their fields. */
 export function useEntry<Values extends FieldValues, Output>({
@@ -61,10 +61,13 @@ export function useEntry<Values extends FieldValues, Output>({
     }
   }
 
-  const submit = form.handleSubmit(sendValid, () => {
-    throw new Failure('refused', MARKED_FIELDS);
-  });
-  const task = useTask(() => submit(), { readOnly });
+  async function submit(): Promise<void> {
+    let isValid = true;
+    await form.handleSubmit(sendValid, () => (isValid = false))();
+    if (!isValid) throw new Failure('refused', MARKED_FIELDS);
+  }
+
+  const task = useTask(submit, { readOnly });
   const isMended = task.failure?.message === MARKED_FIELDS && Object.keys(form.formState.errors).length === 0;
 
   function discard(): void {

@@ -1,6 +1,5 @@
-import { useRef, useState } from 'react';
-
 import { DEFAULT_PAGE, MAX_PAGE, type Page } from '@tender/models';
+import { useRef, useState } from 'react';
 
 import { read, type Source } from '@/services/core/calls';
 import { remember, remembered } from '@/stores/cache';

@@ -1,7 +1,6 @@
+import { SECOND } from '@tender/models';
 import { addNetworkStateListener } from 'expo-network';
 import { useEffect, useState } from 'react';
-
-import { SECOND } from '@tender/models';
 
 import { addressProblem, linkHttp, request } from '@/services/core/http';
 import { setReachable, useConnection } from '@/stores/connection';

@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import {
   declineInput,
   inviteLinkInput,
@@ -11,6 +9,7 @@ import {
   type OwnTenderDetail,
   type SentInvitation,
 } from '@tender/models';
+import { useState } from 'react';
 
 import { useCopy } from '@/hooks/core/useCopy';
 import { useEntry, type Entry } from '@/hooks/core/useEntry';

@@ -1,6 +1,5 @@
-import { useState } from 'react';
-
 import { counted, MAX_INVITATIONS_PER_CALL, MAX_PAGE, type OwnTender, type Suggestion } from '@tender/models';
+import { useState } from 'react';
 
 import { useFeed } from '@/hooks/core/useFeed';
 import { useRemote } from '@/hooks/core/useRemote';

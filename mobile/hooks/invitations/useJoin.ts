@@ -1,6 +1,5 @@
-import { useEffect, useEffectEvent, useState } from 'react';
-
 import type { InvitePreview, Role } from '@tender/models';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useTask } from '@/hooks/core/useTask';
 import { invitationCalls } from '@/services/entities/invitations';

@@ -1,6 +1,5 @@
-import { useEffect, useState } from 'react';
-
 import type { Notification } from '@tender/models';
+import { useEffect, useState } from 'react';
 
 import { useOffline } from '@/hooks/core/useOffline';
 import { systemAlerts } from '@/services/device/alerts';

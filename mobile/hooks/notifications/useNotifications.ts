@@ -1,6 +1,5 @@
-import { useEffect } from 'react';
-
 import type { Notification } from '@tender/models';
+import { useEffect } from 'react';
 
 import { useFeed } from '@/hooks/core/useFeed';
 import { useTask } from '@/hooks/core/useTask';

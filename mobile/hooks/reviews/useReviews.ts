@@ -1,6 +1,5 @@
-import { useState } from 'react';
-
 import { replyInput, reviewInput, type ReplyInput, type Review, type ReviewInput } from '@tender/models';
+import { useState } from 'react';
 
 import { useEntry, type Entry } from '@/hooks/core/useEntry';
 import { useFeed } from '@/hooks/core/useFeed';

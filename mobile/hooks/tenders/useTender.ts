@@ -1,6 +1,5 @@
-import { useEffect } from 'react';
-
 import type { HistoryEntry, TenderDetail } from '@tender/models';
+import { useEffect } from 'react';
 
 import { useClock } from '@/hooks/core/useClock';
 import { useFeed } from '@/hooks/core/useFeed';

@@ -1,7 +1,6 @@
+import type { Currency, OwnTenderDetail, Terms } from '@tender/models';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-
-import type { Currency, OwnTenderDetail, Terms } from '@tender/models';
 
 import { useFileQueue, type FileQueue } from '@/hooks/attachments/useFileQueue';
 import { useEntry, type Entry } from '@/hooks/core/useEntry';

@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import {
   DAY,
   toTimestamp,
@@ -10,6 +8,7 @@ import {
   type OwnTenderPage,
   type TenderStatus,
 } from '@tender/models';
+import { useState } from 'react';
 
 import { useFeed } from '@/hooks/core/useFeed';
 import { useSearch, type Search } from '@/hooks/core/useSearch';

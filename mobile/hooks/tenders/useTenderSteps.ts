@@ -1,6 +1,5 @@
-import { z } from 'zod';
-
 import { extensionInput, extensionRefusal, type OwnTenderDetail } from '@tender/models';
+import { z } from 'zod';
 
 import { useEntry, type Entry } from '@/hooks/core/useEntry';
 import { useTask } from '@/hooks/core/useTask';

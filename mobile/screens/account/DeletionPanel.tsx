@@ -1,6 +1,5 @@
-import { useState } from 'react';
-
 import { DAY, daysAfter, DELETION_GRACE_DAYS, type Role, type User } from '@tender/models';
+import { useState } from 'react';
 
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { Panel } from '@/components/data/Panel';

@@ -1,7 +1,6 @@
+import { MAX_FILES, type Attachment } from '@tender/models';
 import { useState } from 'react';
 import { Linking } from 'react-native';
-
-import { MAX_FILES, type Attachment } from '@tender/models';
 
 import { FileRow } from '@/components/attachments/FileRow';
 import { QueuedFileRow } from '@/components/attachments/QueuedFileRow';

@@ -1,6 +1,5 @@
-import { useState } from 'react';
-
 import { biddingRefusal, textLimits, type OfferedTender } from '@tender/models';
+import { useState } from 'react';
 
 import { perUnitText } from '@/components/bids/OfferList';
 import { SendingNote } from '@/components/bids/SendingNote';

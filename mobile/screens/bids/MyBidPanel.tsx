@@ -1,6 +1,5 @@
-import { useState } from 'react';
-
 import { counted, type BidDetail, type OfferedTender, type Receipt, type ReceiptStatement } from '@tender/models';
+import { useState } from 'react';
 
 import { bidPillOf } from '@/components/bids/bidPills';
 import { OfferList } from '@/components/bids/OfferList';

@@ -1,6 +1,5 @@
-import { useMemo, useState } from 'react';
-
 import type { ComparedBid } from '@tender/models';
+import { useMemo, useState } from 'react';
 
 import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { LinkButton } from '@/components/buttons/LinkButton';
@@ -54,7 +53,10 @@ function Comparison({ tender, bids, navigation }: Opened & { navigation: Navigat
       <PushButton
         label={picked.length < 2 ? 'Pick two or three' : `Show ${picked.length} side by side`}
         blocked={picked.length < 2 ? 'Tap two or three bids first.' : null}
-        onPress={() => navigation.navigate('SideBySide', { id, bids: picked.join() })}
+        onPress={() => {
+          setPicked(null);
+          navigation.navigate('SideBySide', { id, bids: picked.join() });
+        }}
       />
     </ButtonRow>
   );
@@ -62,7 +64,9 @@ function Comparison({ tender, bids, navigation }: Opened & { navigation: Navigat
   return (
     <ScreenShell width="wide" footer={footer}>
       <Lines>
-        <AppText kind="heading">{tender.title}</AppText>
+        <AppText kind="heading" numberOfLines={2}>
+          {tender.title}
+        </AppText>
         <PriceSummary bids={bids} budget={tender.budget} />
         <Across wrap gap="lg">
           {bids.length > 1 && (
@@ -87,7 +91,8 @@ function Comparison({ tender, bids, navigation }: Opened & { navigation: Navigat
           actions={actions}
         />
         <AppText kind="tiny" tone="secondary">
-          Totals before tax, delivered. Tap a row for the bid and its files
+          Totals before tax, delivered. Validity, documents and rating are to the right. Tap a row for the bid and its
+          files
           {tender.status === 'evaluating' && ', and to award it'}.
         </AppText>
       </Lines>

@@ -1,6 +1,5 @@
-import { useState } from 'react';
-
 import { bidMarks } from '@tender/models';
+import { useState } from 'react';
 
 import { bidPillOf } from '@/components/bids/bidPills';
 import { OfferList } from '@/components/bids/OfferList';

@@ -1,6 +1,5 @@
-import type { ReactNode } from 'react';
-
 import type { ComparedBid, OwnTenderDetail } from '@tender/models';
+import type { ReactNode } from 'react';
 
 import { EmptyNotice } from '@/components/layout/EmptyNotice';
 import { Loaded } from '@/components/layout/Loaded';

@@ -1,6 +1,5 @@
-import { useState } from 'react';
-
 import type { ComparedBid } from '@tender/models';
+import { useState } from 'react';
 
 import { SideBySideTable } from '@/components/comparison/SideBySideTable';
 import { ScreenShell } from '@/components/layout/ScreenShell';
@@ -21,7 +20,9 @@ function SideBySide({ tender, bids, ids, navigation }: Opened & { ids: string[];
     .map((bid) => ({ ...bid, attachments: details[ids.indexOf(bid.id)]?.data?.attachments }));
   return (
     <ScreenShell width="wide">
-      <AppText kind="heading">{tender.title}</AppText>
+      <AppText kind="heading" numberOfLines={2}>
+        {tender.title}
+      </AppText>
       <SideBySideTable bids={picked} tender={tender} onOpenFile={opening.run} onAward={setAwarding} />
       {awarding && (
         <AwardDialog

@@ -1,6 +1,5 @@
-import { View } from 'react-native';
-
 import { bidSortLabels, bidSortSchema } from '@tender/models';
+import { View } from 'react-native';
 
 import { Labelled } from '@/components/form/Labelled';
 import { TextBox } from '@/components/form/TextBox';

@@ -1,6 +1,5 @@
-import { useState, type ReactNode } from 'react';
-
 import type { InvitationStatus, InviteLink } from '@tender/models';
+import { useState, type ReactNode } from 'react';
 
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { Panel } from '@/components/data/Panel';

@@ -1,6 +1,5 @@
-import { useState } from 'react';
-
 import { biddingRefusal, counted, type ListedSupplier, type OwnTenderDetail } from '@tender/models';
+import { useState } from 'react';
 
 import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { LinkButton } from '@/components/buttons/LinkButton';

@@ -1,6 +1,5 @@
-import { useState } from 'react';
-
 import { textLimits, type Question, type TenderDetail } from '@tender/models';
+import { useState } from 'react';
 
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { Panel } from '@/components/data/Panel';

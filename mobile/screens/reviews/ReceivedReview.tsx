@@ -1,6 +1,5 @@
-import { useState } from 'react';
-
 import { MAX_COMMENT, type Review } from '@tender/models';
+import { useState } from 'react';
 
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { TextField } from '@/components/form/TextField';

@@ -1,6 +1,5 @@
-import { useState } from 'react';
-
 import { ordinal, type OfferedTender } from '@tender/models';
+import { useState } from 'react';
 
 import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { PushButton } from '@/components/buttons/PushButton';

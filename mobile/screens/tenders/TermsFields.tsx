@@ -1,6 +1,5 @@
-import { useWatch, type Control } from 'react-hook-form';
-
 import { categories, MAX_DESCRIPTION, MINUTE, type Currency } from '@tender/models';
+import { useWatch, type Control } from 'react-hook-form';
 
 import { Panel } from '@/components/data/Panel';
 import { choicesOf } from '@/components/dialogs/ChoiceDialog';
@@ -56,14 +55,7 @@ export function TermsFields<Output>({ control, currencies, withDeadline }: Terms
             />
           </Lines>
           <Lines fill>
-            <TextField
-              control={control}
-              name="unit"
-              label="Unit"
-              required
-              placeholder="pieces, t, hours"
-              autoCapitalize="none"
-            />
+            <TextField control={control} name="unit" label="Unit" required placeholder="pieces" autoCapitalize="none" />
           </Lines>
         </Across>
         <TextField control={control} name="deliveryPlace" label="Delivery place" required />

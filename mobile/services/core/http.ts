@@ -1,6 +1,5 @@
-import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
-
 import { isLoopback, problemSchema, SECOND } from '@tender/models';
+import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 
 import { serverAddress } from '@/services/device/serverAddress';
 import { Failure } from '@/utils/failure';

@@ -1,7 +1,6 @@
+import { mimeTypeOfName } from '@tender/models';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-
-import { mimeTypeOfName } from '@tender/models';
 
 import { authHeaders, untilStalled } from '@/services/core/http';
 import { Failure } from '@/utils/failure';

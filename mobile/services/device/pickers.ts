@@ -1,8 +1,7 @@
+import { fileTypes } from '@tender/models';
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
-
-import { fileTypes } from '@tender/models';
 
 import { Failure } from '@/utils/failure';
 

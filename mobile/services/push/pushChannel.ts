@@ -1,6 +1,5 @@
-import { EventEmitter } from 'eventemitter3';
-
 import type { Notification } from '@tender/models';
+import { EventEmitter } from 'eventemitter3';
 
 import { systemAlerts } from '@/services/device/alerts';
 

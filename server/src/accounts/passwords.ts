@@ -1,14 +1,14 @@
 import { hash, verify } from '@node-rs/argon2';
 import { HOUR, type PasswordChangeInput, type PasswordResetInput, type Session } from '@tender/models';
 
+import { userById } from './queries';
+import { startSession } from './sessions';
+import { userView } from './views';
 import type { Actor, Context } from '../core/context';
 import { conflict, invalid } from '../core/refusal';
 import { newSecret, sha256 } from '../core/secrets';
 import { write } from '../core/write';
 import type { Db, Row } from '../database/tables';
-import { userById } from './queries';
-import { startSession } from './sessions';
-import { userView } from './views';
 
 export const RESET_LINK_HOURS = 24;
 export const WRONG_CREDENTIALS = 'wrong_credentials';

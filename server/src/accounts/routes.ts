@@ -9,12 +9,12 @@ import {
   type User,
 } from '@tender/models';
 
-import { endpoint, type Call, type Endpoint } from '../core/endpoint';
 import { editProfile, requestDeletion, signIn, signUp, withdrawDeletion } from './actions';
 import { changePassword, resetPassword } from './passwords';
 import { userById } from './queries';
 import { endSession, tokenHashOf } from './sessions';
 import { userView } from './views';
+import { endpoint, type Call, type Endpoint } from '../core/endpoint';
 
 const ownAccount = async ({ context, actor }: Call<'account'>): Promise<User> =>
   userView(await userById(context.db, actor.id));

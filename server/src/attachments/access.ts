@@ -1,8 +1,8 @@
+import type { AttachmentRow } from './queries';
 import { findVisibleBid } from '../bids/queries';
 import type { Actor, Context } from '../core/context';
 import { found, notFound } from '../core/refusal';
 import { canSee, currentTender } from '../tenderChange/access';
-import type { AttachmentRow } from './queries';
 
 /** A file can be seen by exactly those who can see its tender or its bid. */
 export async function visibleAttachment(context: Context, actor: Actor, id: string): Promise<AttachmentRow> {

@@ -1,5 +1,10 @@
 import { fileRefusals, MAX_FILES, type Attachment, type FileOwner } from '@tender/models';
 
+import { visibleAttachment } from './access';
+import { removeLooseFiles, withNewFiles } from './looseFiles';
+import { attachmentRowsOf, attachmentView } from './queries';
+import { deleteAttachments, insertAttachment } from './rows';
+import type { StagedUpload } from './staging';
 import { changeBid } from '../bids/actions';
 import { reviseBid } from '../bids/receipts';
 import { offerOf } from '../bids/views';
@@ -8,11 +13,6 @@ import { conflict, forbidden, notFound } from '../core/refusal';
 import type { TenderChange } from '../tenderChange/change';
 import { changeTenderAs } from '../tenderChange/changeTender';
 import { requireEditable, termsChanged } from '../tenders/terms';
-import { visibleAttachment } from './access';
-import { removeLooseFiles, withNewFiles } from './looseFiles';
-import { attachmentRowsOf, attachmentView } from './queries';
-import { deleteAttachments, insertAttachment } from './rows';
-import type { StagedUpload } from './staging';
 
 /** A tender's files are part of its terms, and a bid's are part of its offer; each changes under the same rules. */
 async function changeFiles<Result>(

@@ -2,12 +2,12 @@ import { attachmentSchema, uploadInput } from '@tender/models';
 import { create as contentDisposition } from 'content-disposition';
 import { z } from 'zod';
 
-import { endpoint, type Endpoint } from '../core/endpoint';
-import { repeatable } from '../core/repeatable';
 import { visibleAttachment } from './access';
 import { attachFile, removeFile } from './actions';
 import { attachmentView } from './queries';
 import { withUpload } from './staging';
+import { endpoint, type Endpoint } from '../core/endpoint';
+import { repeatable } from '../core/repeatable';
 
 export const attachmentRoutes: Endpoint[] = [
   endpoint({

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Db } from '../database/tables';
 import { keepFile, releaseFiles } from './looseFiles';
 import type { AttachmentRow } from './queries';
+import type { Db } from '../database/tables';
 
 export type StoredFile = Pick<AttachmentRow, 'fileName' | 'mimeType' | 'sizeBytes' | 'sha256' | 'storageKey'>;
 type Placement = Omit<AttachmentRow, keyof StoredFile | 'id' | 'num'>;

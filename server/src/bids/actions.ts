@@ -2,15 +2,15 @@ import { randomUUID } from 'node:crypto';
 
 import { isSameOffer, type BidDetail, type BidInput } from '@tender/models';
 
+import { bidDetail, visibleBid } from './queries';
+import { reviseBid, versionOf } from './receipts';
+import { offerOf, type BidRow } from './views';
 import { requireStaying } from '../accounts/queries';
 import type { Context, SupplierActor } from '../core/context';
 import { conflict } from '../core/refusal';
 import { requireBiddingOpen } from '../tenderChange/access';
 import type { TenderChange, TenderRow } from '../tenderChange/change';
 import { changeTender, changeTenderAs } from '../tenderChange/changeTender';
-import { bidDetail, visibleBid } from './queries';
-import { reviseBid, versionOf } from './receipts';
-import { offerOf, type BidRow } from './views';
 
 function requireSameTerms(tender: TenderRow, termsVersion = tender.termsVersion): void {
   if (termsVersion !== tender.termsVersion) {

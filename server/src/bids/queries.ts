@@ -1,5 +1,6 @@
 import type { BidDetail, BidFilter, Page, TenderBid } from '@tender/models';
 
+import { bidColumns, tenderBidView, type BidRow } from './views';
 import { attachmentsOf } from '../attachments/queries';
 import type { Actor, Context, SupplierActor } from '../core/context';
 import { readPage, type ListOrder } from '../core/paging';
@@ -10,7 +11,6 @@ import { WITHDRAWN } from '../tenderChange/audience';
 import type { TenderRow } from '../tenderChange/change';
 import { openDueTenders } from '../tenderChange/opening';
 import { openedBids } from '../tenderChange/seal';
-import { bidColumns, tenderBidView, type BidRow } from './views';
 
 const newestFirst: ListOrder = { direction: 'desc', columns: { 'bids.submittedAt': 'number', 'bids.id': 'text' } };
 

@@ -10,14 +10,14 @@ import {
   type ReceiptStatement,
 } from '@tender/models';
 
+import { visibleBid } from './queries';
+import type { BidRow } from './views';
 import { attachmentRowsOf } from '../attachments/queries';
 import type { Context, SupplierActor } from '../core/context';
 import { readCountedPage } from '../core/paging';
 import { sha256 } from '../core/secrets';
 import type { Row } from '../database/tables';
 import type { TenderChange } from '../tenderChange/change';
-import { visibleBid } from './queries';
-import type { BidRow } from './views';
 
 interface BidVersion {
   /** The bid's columns for this version. */

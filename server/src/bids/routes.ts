@@ -8,10 +8,10 @@ import {
   tenderBidSchema,
 } from '@tender/models';
 
-import { endpoint, type Endpoint } from '../core/endpoint';
 import { editBid, submitBid, withdrawBid } from './actions';
 import { listOwnBids, readBid } from './queries';
 import { listReceipts } from './receipts';
+import { endpoint, type Endpoint } from '../core/endpoint';
 
 export const bidRoutes: Endpoint[] = [
   endpoint({

@@ -1,5 +1,5 @@
 import { speaksHttps } from '../http/address';
-import { authorityFile } from '../http/certificate';
+import { authorityFile } from '../http/keyPair';
 import { startServer } from '../server';
 import type { Settings } from '../settings';
 

@@ -8,10 +8,10 @@ import {
   type OwnTenderDetail,
 } from '@tender/models';
 
+import { bidsOn } from './queries';
 import type { BuyerActor, Context } from '../core/context';
 import { conflict, found } from '../core/refusal';
 import { changeOwnTender } from '../tenders/actions';
-import { bidsOn } from './queries';
 
 function requireAwardable(bid: OpenedBid, deadline: number, now: number, acceptExpired = false): void {
   if (bid.supplier.deleted)

@@ -1,9 +1,9 @@
 import { awardInput, bidOrderSchema, comparedBidSchema, pageOf } from '@tender/models';
 
-import { endpoint, type Endpoint } from '../core/endpoint';
-import { buyersStep } from '../tenders/routes';
 import { awardTender } from './award';
 import { compareBids } from './queries';
+import { endpoint, type Endpoint } from '../core/endpoint';
+import { buyersStep } from '../tenders/routes';
 
 export const comparisonRoutes: Endpoint[] = [
   endpoint({

@@ -1,9 +1,9 @@
 import type { Role } from '@tender/models';
 
+import type { News } from './news';
 import type { Database } from '../database/database';
 import type { Db, Row } from '../database/tables';
 import type { FileStore } from '../storage/fileStore';
-import type { News } from './news';
 
 /** What actions and queries work with. */
 export interface Context {

@@ -41,5 +41,5 @@ export interface Endpoint<A extends Access = Access, Body = unknown, Query = unk
 export function endpoint<A extends Access, Body, Query, Result>(
   definition: Endpoint<A, Body, Query, Result>,
 ): Endpoint {
-  return definition as Endpoint;
+  return definition;
 }

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import type { NoticeKind } from '@tender/models';
 
-import type { Db } from '../database/tables';
 import type { Context } from './context';
+import type { Db } from '../database/tables';
 
 /** Keeps a statement within both databases' limits on parameters. */
 const NOTICE_BATCH = 1000;

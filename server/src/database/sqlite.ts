@@ -13,11 +13,11 @@ import {
   type SqliteDatabase,
 } from 'kysely';
 
-import { StartupError } from '../core/startupError';
 import type { Database, SearchedTable } from './database';
 import { migrate } from './migrate';
 import type { SchemaDialect } from './migrations/schemaDialect';
 import type { Db, Tables } from './tables';
+import { StartupError } from '../core/startupError';
 
 const CACHED_STATEMENTS = 500;
 /** Past this many matches, walking a list in its own order fills a page sooner than sorting the matches would. */

@@ -2,13 +2,13 @@ import { identifier, problemSchema } from '@tender/models';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
 
+import { endpoints } from './endpoints';
+import type { RateLimiter } from './rateLimits';
 import { authenticate, tokenHashOf } from '../accounts/sessions';
 import type { Actor, Context } from '../core/context';
 import type { Call, Endpoint } from '../core/endpoint';
 import { forbidden, notFound } from '../core/refusal';
 import { repeatable } from '../core/repeatable';
-import { endpoints } from './endpoints';
-import type { RateLimiter } from './rateLimits';
 
 declare module 'fastify' {
   interface FastifyRequest {

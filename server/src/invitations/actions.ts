@@ -8,14 +8,14 @@ import {
   type SentInvitation,
 } from '@tender/models';
 
+import { invitationsTo, ownInvitation } from './queries';
+import { invitationView, type InvitationRow } from './views';
 import type { BuyerActor, Context, SupplierActor } from '../core/context';
 import { conflict, invalid } from '../core/refusal';
 import { requireBiddingOpen } from '../tenderChange/access';
 import { invitees } from '../tenderChange/audience';
 import type { TenderChange } from '../tenderChange/change';
 import { changeTender, changeTenderAs } from '../tenderChange/changeTender';
-import { invitationsTo, ownInvitation } from './queries';
-import { invitationView, type InvitationRow } from './views';
 
 /** Invites those who are not invited yet, and names them. */
 export async function addInvitations(change: TenderChange, supplierIds: string[]): Promise<string[]> {

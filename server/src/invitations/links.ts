@@ -9,6 +9,9 @@ import {
   type NewInviteLink,
 } from '@tender/models';
 
+import { addInvitations } from './actions';
+import { invitationOf } from './queries';
+import { invitationView, linkStatus, linkView } from './views';
 import { requireStaying, userById } from '../accounts/queries';
 import type { Actor, BuyerActor, Context } from '../core/context';
 import { conflict, forbidden, found, Refusal } from '../core/refusal';
@@ -17,9 +20,6 @@ import type { Db, Row } from '../database/tables';
 import { currentTender, requireBiddingOpen } from '../tenderChange/access';
 import type { TenderRow } from '../tenderChange/change';
 import { changeTender, changeTenderAs } from '../tenderChange/changeTender';
-import { addInvitations } from './actions';
-import { invitationOf } from './queries';
-import { invitationView, linkStatus, linkView } from './views';
 
 type LinkRow = Row<'inviteLinks'>;
 

@@ -1,12 +1,12 @@
 import type { InvitationPage, InviteLink, Page, PageRequest, SentInvitation } from '@tender/models';
 import type { SelectQueryBuilder } from 'kysely';
 
+import { linkView, sentInvitationView, type InvitationRow, type SentInvitationRow } from './views';
 import type { BuyerActor, Context, SupplierActor } from '../core/context';
 import { readPage, type ListOrder } from '../core/paging';
 import { found } from '../core/refusal';
 import type { Db, Tables } from '../database/tables';
 import { visibleTender } from '../tenderChange/access';
-import { linkView, sentInvitationView, type InvitationRow, type SentInvitationRow } from './views';
 
 const byName: ListOrder = { direction: 'asc', columns: { 'users.orgName': 'text', 'invitations.id': 'text' } };
 const newestLink: ListOrder = {

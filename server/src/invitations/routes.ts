@@ -13,11 +13,11 @@ import {
   sentInvitationSchema,
 } from '@tender/models';
 
-import { endpoint, type Endpoint } from '../core/endpoint';
 import { declineInvitation, inviteSuppliers } from './actions';
 import { claimLink, createLink, previewLink, revokeLink } from './links';
 import { invitationsTo, listInvitations, listLinks, ownInvitation } from './queries';
 import { invitationView } from './views';
+import { endpoint, type Endpoint } from '../core/endpoint';
 
 export const invitationRoutes: Endpoint[] = [
   endpoint({

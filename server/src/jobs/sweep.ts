@@ -1,12 +1,12 @@
 import { DAY, SECOND } from '@tender/models';
 
+import { purgeAccounts } from './purge';
+import { sendReminders } from './reminders';
 import { endIdleSessions } from '../accounts/sessions';
 import { removeLooseFiles } from '../attachments/looseFiles';
 import { removeAbandonedUploads } from '../attachments/staging';
 import type { Context } from '../core/context';
 import { openDueTenders } from '../tenderChange/opening';
-import { purgeAccounts } from './purge';
-import { sendReminders } from './reminders';
 
 const PAUSE = 10 * SECOND;
 const RETRY_KEY_LIFE = 30 * DAY;

@@ -1,6 +1,6 @@
+import { countUnread } from './queries';
 import type { Context } from '../core/context';
 import { write } from '../core/write';
-import { countUnread } from './queries';
 
 /** Marks the named notifications read, or all of them without `ids`. */
 export function markRead(

@@ -1,7 +1,7 @@
 import { SECOND, type Poll } from '@tender/models';
 
-import type { Context } from '../core/context';
 import { countUnread, latestCursor, notificationsAfter } from './queries';
+import type { Context } from '../core/context';
 
 const LONGEST_WAIT = 10 * SECOND;
 

@@ -1,9 +1,9 @@
 import { markReadInput, notificationPageSchema, pageRequest, pollRequest, pollSchema } from '@tender/models';
 
-import { endpoint, type Endpoint } from '../core/endpoint';
 import { markRead } from './actions';
 import { pollNotifications } from './poll';
 import { countUnread, listNotifications } from './queries';
+import { endpoint, type Endpoint } from '../core/endpoint';
 
 export const notificationRoutes: Endpoint[] = [
   endpoint({

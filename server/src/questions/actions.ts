@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import type { AnswerInput, Question } from '@tender/models';
 
+import { questionView } from './queries';
 import type { BuyerActor, Context, SupplierActor } from '../core/context';
 import { conflict, found } from '../core/refusal';
 import { requireBiddingOpen } from '../tenderChange/access';
 import { biddersAndInvitees } from '../tenderChange/audience';
 import { changeTender, changeTenderAs } from '../tenderChange/changeTender';
-import { questionView } from './queries';
 
 export function askQuestion(
   context: Context,

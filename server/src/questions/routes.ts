@@ -1,8 +1,8 @@
 import { answerInput, pageOf, pageRequest, questionInput, questionSchema } from '@tender/models';
 
-import { endpoint, type Endpoint } from '../core/endpoint';
 import { answerQuestion, askQuestion } from './actions';
 import { listQuestions, questionById } from './queries';
+import { endpoint, type Endpoint } from '../core/endpoint';
 
 export const questionRoutes: Endpoint[] = [
   endpoint({

@@ -13,13 +13,13 @@ import {
   type RecordRequest,
 } from '@tender/models';
 
+import type { Cell, NumberFormat, RecordDocument, Section } from './document';
 import { bidsOn, openedTender, ranked } from '../comparison/queries';
 import type { BuyerActor, Context } from '../core/context';
 import { invalid } from '../core/refusal';
 import { sentInvitations } from '../invitations/queries';
 import { ownTenderDetail } from '../tenders/detail';
 import { historyOf } from '../tenders/history';
-import type { Cell, NumberFormat, RecordDocument, Section } from './document';
 
 const number = (value: number | null, format: NumberFormat): Cell => (value === null ? '' : { number: value, format });
 const time = (timestamp: string | null | undefined): Cell => (timestamp ? { time: Date.parse(timestamp) } : '');

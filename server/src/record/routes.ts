@@ -1,9 +1,9 @@
 import { fileTypes, recordRequest } from '@tender/models';
 import { create as contentDisposition } from 'content-disposition';
 
-import { endpoint, type Endpoint } from '../core/endpoint';
 import { recordOf } from './content';
 import { recordAsHtml } from './html';
+import { endpoint, type Endpoint } from '../core/endpoint';
 
 export const recordRoutes: Endpoint[] = [
   endpoint({

@@ -2,14 +2,14 @@ import { randomUUID } from 'node:crypto';
 
 import type { Review, ReviewInput } from '@tender/models';
 
+import { receivedReview } from './queries';
+import { partyReviewView } from './views';
 import type { BuyerActor, Context, SupplierActor } from '../core/context';
 import { conflict } from '../core/refusal';
 import type { Db, Row } from '../database/tables';
 import { relist } from '../suppliers/listing';
 import { changeTender, changeTenderAs } from '../tenderChange/changeTender';
 import { winnerOf } from '../tenderChange/seal';
-import { receivedReview } from './queries';
-import { partyReviewView } from './views';
 
 type StarColumn = `stars${1 | 2 | 3 | 4 | 5}`;
 

@@ -1,11 +1,11 @@
 import type { Page, Review, ReviewFilter } from '@tender/models';
 
+import { partyReviewView, publicReviewView } from './views';
 import type { Actor, Context, SupplierActor } from '../core/context';
 import { readPage, type ListOrder } from '../core/paging';
 import { found } from '../core/refusal';
 import type { Db, Row } from '../database/tables';
 import { supplierById } from '../suppliers/profile';
-import { partyReviewView, publicReviewView } from './views';
 
 const newestFirst: ListOrder = { direction: 'desc', columns: { 'reviews.seq': 'number' } };
 

@@ -1,9 +1,9 @@
 import { pageOf, replyInput, reviewFilter, reviewInput, reviewSchema } from '@tender/models';
 
-import { endpoint, type Endpoint } from '../core/endpoint';
 import { replyToReview, reviewSupplier } from './actions';
 import { listReviews, receivedReview, reviewOfTender } from './queries';
 import { partyReviewView } from './views';
+import { endpoint, type Endpoint } from '../core/endpoint';
 
 export const reviewRoutes: Endpoint[] = [
   endpoint({

@@ -1,11 +1,11 @@
 import type { ListedSupplier, Page, SupplierFilter } from '@tender/models';
 
+import { supplierColumns, supplierView } from './views';
 import { hasRole, type Actor, type Context } from '../core/context';
 import { readPage, type ListOrder } from '../core/paging';
 import { notFound } from '../core/refusal';
 import { needlesOf } from '../database/searchText';
 import { visibleTender } from '../tenderChange/access';
-import { supplierColumns, supplierView } from './views';
 
 const byName: ListOrder = {
   direction: 'asc',

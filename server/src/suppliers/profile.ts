@@ -1,10 +1,10 @@
 import { fromHundredths, toTimestamp, type Dealings, type SupplierProfile } from '@tender/models';
 
+import { profileView } from './views';
 import type { Actor, Context } from '../core/context';
 import { found } from '../core/refusal';
 import type { Db, Row } from '../database/tables';
 import { openedBids } from '../tenderChange/seal';
-import { profileView } from './views';
 
 const LATEST_DEALINGS = 5;
 

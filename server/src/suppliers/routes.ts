@@ -1,9 +1,9 @@
 import { listedSupplierSchema, pageOf, suggestionSchema, supplierFilter, supplierProfileSchema } from '@tender/models';
 
-import { endpoint, type Endpoint } from '../core/endpoint';
 import { searchSuppliers } from './directory';
 import { supplierProfile } from './profile';
 import { suggestSuppliers } from './suggestions';
+import { endpoint, type Endpoint } from '../core/endpoint';
 
 export const supplierRoutes: Endpoint[] = [
   endpoint({

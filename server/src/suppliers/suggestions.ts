@@ -1,10 +1,10 @@
 import { foldText, MAX_SUGGESTIONS, rankSuggestions, type Suggestion } from '@tender/models';
 
+import { supplierColumns, supplierView } from './views';
 import { userById } from '../accounts/queries';
 import type { BuyerActor, Context } from '../core/context';
 import { visibleTender } from '../tenderChange/access';
 import { openedBids } from '../tenderChange/seal';
-import { supplierColumns, supplierView } from './views';
 
 /**
  * Suppliers worth inviting that are not invited yet. Only past winners, the category's best rated and its best rated

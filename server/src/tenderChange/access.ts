@@ -1,10 +1,10 @@
 import { biddingRefusal } from '@tender/models';
 
+import type { TenderRow } from './change';
+import { isDueToOpen, openTender } from './opening';
 import type { Actor, Context } from '../core/context';
 import { conflict, found, notFound } from '../core/refusal';
 import type { Db } from '../database/tables';
-import type { TenderRow } from './change';
-import { isDueToOpen, openTender } from './opening';
 
 /** The owner; any supplier once an open tender is published; invitees once a closed one is. */
 export async function canSee(db: Db, actor: Actor, tender: TenderRow): Promise<boolean> {

@@ -1,7 +1,7 @@
-import type { Actor, Context } from '../core/context';
 import { requireVisible } from './access';
 import { withLockedTender, type TenderChange } from './change';
 import { isDueToOpen, openTender } from './opening';
+import type { Actor, Context } from '../core/context';
 
 class OpeningDue extends Error {}
 

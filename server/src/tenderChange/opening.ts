@@ -1,6 +1,6 @@
-import type { Context } from '../core/context';
 import { bidders } from './audience';
 import { withLockedTender, type TenderRow } from './change';
+import type { Context } from '../core/context';
 
 export function isDueToOpen({ status, deadline }: Pick<TenderRow, 'status' | 'deadline'>, now: number): boolean {
   return status === 'published' && deadline !== null && deadline <= now;

@@ -1,8 +1,8 @@
 import type { SelectQueryBuilder } from 'kysely';
 
-import type { Db, Tables } from '../database/tables';
 import { WITHDRAWN } from './audience';
 import type { TenderChange } from './change';
+import type { Db, Tables } from '../database/tables';
 
 /**
  * The only way from a buyer to bids: the live ones on the buyer's own tenders that have a stored `openedAt`.

@@ -6,6 +6,8 @@ import {
   type OwnTenderDetail,
 } from '@tender/models';
 
+import { ownTenderDetail } from './detail';
+import { termsOf } from './terms';
 import { requireStaying } from '../accounts/queries';
 import type { BuyerActor, Context } from '../core/context';
 import { invalid, requireValid } from '../core/refusal';
@@ -14,8 +16,6 @@ import { biddersAndInvitees } from '../tenderChange/audience';
 import type { TenderChange } from '../tenderChange/change';
 import { changeTenderAs } from '../tenderChange/changeTender';
 import { winnerOf } from '../tenderChange/seal';
-import { ownTenderDetail } from './detail';
-import { termsOf } from './terms';
 
 /** A change by the owner, who gets the tender back. */
 export function changeOwnTender(

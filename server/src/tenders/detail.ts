@@ -7,6 +7,7 @@ import {
   type TenderDetail,
 } from '@tender/models';
 
+import { ownTenderView, sharedTenderView } from './views';
 import { userById } from '../accounts/queries';
 import { attachmentsOf } from '../attachments/queries';
 import { bidDetail, liveBidOf } from '../bids/queries';
@@ -19,7 +20,6 @@ import { reviewOfTender } from '../reviews/queries';
 import { visibleTender } from '../tenderChange/access';
 import type { TenderRow } from '../tenderChange/change';
 import { openedBids } from '../tenderChange/seal';
-import { ownTenderView, sharedTenderView } from './views';
 
 type PartyDetails = Pick<TenderDetail, 'contactEmail' | 'expectedDelivery' | 'review'>;
 

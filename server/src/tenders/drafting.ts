@@ -2,6 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { blankTerms, fieldMessages, publishedTerms, type OwnTenderDetail, type Terms } from '@tender/models';
 
+import { requireKnownCurrency } from './currencies';
+import { ownTenderDetail } from './detail';
+import { requireEditable, storedTerms, termsChanged, termsOf } from './terms';
 import { withNewFiles } from '../attachments/looseFiles';
 import { attachmentRowsOf } from '../attachments/queries';
 import { insertAttachment, type StoredFile } from '../attachments/rows';
@@ -10,9 +13,6 @@ import { invalid, requireValid } from '../core/refusal';
 import { write } from '../core/write';
 import { visibleTender } from '../tenderChange/access';
 import { changeTenderAs } from '../tenderChange/changeTender';
-import { requireKnownCurrency } from './currencies';
-import { ownTenderDetail } from './detail';
-import { requireEditable, storedTerms, termsChanged, termsOf } from './terms';
 
 interface Original {
   id: string;

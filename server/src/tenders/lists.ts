@@ -1,13 +1,13 @@
 import type { BrowsedTender, Need, OwnTenderPage, Page, TenderFilter } from '@tender/models';
 import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
 
+import { ownColumns, ownTenderView, sharedColumns, sharedTenderView } from './views';
 import type { Context } from '../core/context';
 import { readPage, type ListOrder } from '../core/paging';
 import { needlesOf } from '../database/searchText';
 import type { Db, Tables } from '../database/tables';
 import { WITHDRAWN } from '../tenderChange/audience';
 import { openDueTenders } from '../tenderChange/opening';
-import { ownColumns, ownTenderView, sharedColumns, sharedTenderView } from './views';
 
 const byStatus: ListOrder = { direction: 'asc', columns: { 'tenders.listOrder': 'number', 'tenders.id': 'text' } };
 const soonestFirst: ListOrder = { direction: 'asc', columns: { 'tenders.deadline': 'number', 'tenders.id': 'text' } };

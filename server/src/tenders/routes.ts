@@ -17,13 +17,13 @@ import {
 } from '@tender/models';
 import { z } from 'zod';
 
-import { endpoint, type Call, type Endpoint } from '../core/endpoint';
 import { cancelTender, completeTender, extendDeadline, publishTender } from './actions';
 import { currencies } from './currencies';
 import { readOwnTender, readTender } from './detail';
 import { createTender, duplicateTender, editTender } from './drafting';
 import { readHistory } from './history';
 import { browseTenders, listOwnTenders } from './lists';
+import { endpoint, type Call, type Endpoint } from '../core/endpoint';
 
 /** What every POST by which a buyer gets a tender back has in common. */
 export const buyersStep = {

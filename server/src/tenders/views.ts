@@ -1,7 +1,7 @@
 import { referenceText, toTimestamp, type OwnTender, type SharedTender, type Terms } from '@tender/models';
 
-import type { TenderRow } from '../tenderChange/change';
 import { termsOf } from './terms';
+import type { TenderRow } from '../tenderChange/change';
 
 export const sharedColumns = [
   'tenders.id',

@@ -2,16 +2,16 @@ import { readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { problemSchema } from '@tender/models';
-import { afterAll, beforeAll, expect } from 'vitest';
+import { afterAll, beforeAll, expect, inject } from 'vitest';
 
-import { endpoints } from '../../src/http/endpoints';
-import { sweep } from '../../src/jobs/sweep';
-import { startServer } from '../../src/server';
-import { readSettings } from '../../src/settings';
 import { Client } from './client';
 import { scratchDir } from './files';
 import { scratchDatabase } from './postgres';
 import { scenesOn } from './scenes';
+import { endpoints } from '../../src/http/endpoints';
+import { sweep } from '../../src/jobs/sweep';
+import { startServer } from '../../src/server';
+import { readSettings } from '../../src/settings';
 
 const routes = Object.values(endpoints)
   .flat()
@@ -24,7 +24,7 @@ function checkAgainstSchema(method, path, { status, body }) {
   if (schema) expect(schema.parse(body)).toEqual(body);
 }
 
-/** A real server with a clock of its own, on SQLite or, with TEST_POSTGRES_URL set, on PostgreSQL. */
+/** A real server with a clock of its own, on SQLite or, in the postgres project, on PostgreSQL. */
 export function createWorld(environment = {}) {
   let time = Date.parse('2027-03-01T09:00:00Z');
   let server;
@@ -56,7 +56,7 @@ export function createWorld(environment = {}) {
       ),
     async start() {
       world.dataDir = scratchDir();
-      database = process.env.TEST_POSTGRES_URL && (await scratchDatabase(process.env.TEST_POSTGRES_URL));
+      database = inject('postgresUrl') && (await scratchDatabase(inject('postgresUrl')));
       await launch();
     },
     async restart() {

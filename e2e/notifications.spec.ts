@@ -1,0 +1,65 @@
+import { expect, test } from './support/fixtures';
+
+test('a bid sent in one browser changes the count and the unread mark in the other, with no tap', async ({
+  server,
+  open,
+}) => {
+  const account = await server.buyer();
+  const tender = await server.publish(account);
+  const buyer = await open(account);
+  await buyer.sees('0 bids');
+  await (await open(await server.supplier(), `/tenders/${tender.id}`)).bid('1500', '10');
+  await buyer.sees('1 sealed bid');
+
+  await server.bid(await server.supplier(), tender);
+  await buyer.tab('2 Notifications unread');
+  await buyer
+    .button(/A sealed bid arrived/)
+    .first()
+    .click();
+  await buyer.sees('2 sealed bids', 'History');
+  await buyer.page.goBack();
+  await buyer.tab('1 Notifications unread');
+  await buyer.tap('Mark all read');
+  await buyer.lacks(/^New$/);
+});
+
+test('with permission and the toggle on, a notification raises a system alert', async ({ server, open }) => {
+  const account = await server.buyer();
+  const tender = await server.publish(account);
+  const app = await open(account, '/profile');
+  await app.page.evaluate(() => {
+    window.alerts = [];
+    window.Notification = class {
+      static permission = 'default';
+      static requestPermission = async () => (this.permission = 'granted');
+      constructor(_title, { body }) {
+        window.alerts.push(body);
+      }
+    };
+  });
+  await app.page.getByRole('switch', { name: 'Push alerts' }).click();
+  await server.bid(await server.supplier(), tender);
+  await expect
+    .poll(() => app.page.evaluate(() => window.alerts))
+    .toEqual([expect.stringContaining('A sealed bid arrived')]);
+});
+
+test('a list already seen is drawn from the cache, and costs one request', async ({ server, open }) => {
+  const buyer = await server.buyer();
+  await server.publish(buyer);
+  const app = await open(buyer);
+  await app.sees('Steel tube');
+  await app.tab('Profile');
+  const held = [];
+  await app.page.route(
+    (url) => url.pathname === '/tenders',
+    (route) => held.push(route),
+  );
+  await app.tab('My Tenders');
+  await app.sees('Steel tube');
+  await expect.poll(() => held.length).toBe(1);
+  await held[0].continue();
+  await app.tab('Profile');
+  expect(held).toHaveLength(1);
+});

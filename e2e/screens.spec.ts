@@ -1,0 +1,131 @@
+// Every screen, with long and non-Latin text. SCREENSHOTS names a folder to save a picture of each in.
+import AxeBuilder from '@axe-core/playwright';
+
+import { expect, test } from './support/fixtures';
+import { pdf } from '../server/test/support/files';
+
+const TITLE = 'Feuerverzinkte Rechteckhohlprofile 钢管采购 для нового склада, '.repeat(2).slice(0, 118);
+const NAME = 'Rheinische Stahlhandelsgesellschaft 上海宝山钢铁 Ελληνικά mbH & Co. KG';
+
+async function scene(server) {
+  const [buyer, supplier] = [
+    await server.buyer({ orgName: NAME }),
+    await server.supplier({ orgName: NAME, categories: ['Metals', 'Building materials', 'Logistics'] }),
+  ];
+  const review = await server.reviewed(buyer, supplier, { stars: 4, comment: TITLE }, { onTime: true });
+  const completed = await server.completed(buyer, supplier);
+  const { tender: opened, bids } = await server.opened(
+    buyer,
+    [{ orgName: NAME, price: 999_999_999_999.99, note: TITLE }, { price: 900, validityDays: 2 }, {}],
+    { title: TITLE, budget: 2000 },
+  );
+  const running = await server.publish(buyer, { title: TITLE, deliveryPlace: TITLE });
+  await buyer.upload('tender', running.id, `${'Zeichnung_'.repeat(8)}报价.pdf`, pdf());
+  await server.invite(buyer, running, supplier);
+  await server.bid(supplier, running, { note: TITLE });
+  await supplier.post(`/tenders/${running.id}/questions`, { text: TITLE });
+  const { token } = await buyer.post(`/tenders/${running.id}/invite-links`, { label: NAME });
+
+  // Each screen: its address, text that shows that it has loaded, and buttons that open its dialogs.
+  return [
+    [
+      null,
+      [
+        ['/', 'Fair prices'],
+        ['/sign-in', 'Lost your password'],
+        ['/sign-up', 'One account holds', /^Categories/],
+        [`/join#${token}`, 'Sign up to bid'],
+        ['/reset#x', 'Choose a new'],
+      ],
+    ],
+    [
+      buyer,
+      [
+        ['/tenders', 'sealed bid'],
+        ['/tenders/new', 'What you need', /^Currency/],
+        [`/tenders/${running.id}`, 'Unclaimed', 'Extend', 'Cancel', 'Answer'],
+        [`/tenders/${running.id}/edit`, 'The terms are locked'],
+        [`/tenders/${running.id}/invite`, 'Suggested for', 'Invite by link', /same suppliers/],
+        [`/tenders/${opened.id}/compare`, 'Lowest first', /^Award to Rhein/],
+        [`/tenders/${opened.id}/compare/${bids.map(({ id }) => id).join()}`, 'Best of these'],
+        [`/tenders/${opened.id}/bids/${bids[0].id}`, 'Fingerprint'],
+        [`/tenders/${review.tenderId}`, 'Your review'],
+        [`/tenders/${completed.id}/review`, 'public and final'],
+        ['/suppliers', 'No reviews'],
+        [`/suppliers/${supplier.id}`, 'Very good'],
+        ['/notifications', 'Mark all read'],
+        ['/profile', 'Push alerts', 'Request data deletion'],
+        ['/profile/edit', 'Description'],
+        ['/profile/password', 'Current password'],
+      ],
+    ],
+    [
+      supplier,
+      [
+        ['/browse', 'Bid sent'],
+        ['/bids', 'Delivery in'],
+        [`/tenders/${running.id}`, 'Private until', 'Receipts', 'Ask a question'],
+        [`/tenders/${running.id}/bid`, 'Who sees what'],
+      ],
+    ],
+  ];
+}
+
+/** Text that reaches past the window's edge, outside anything that scrolls sideways. */
+function overflowingText() {
+  const scrollsSideways = (element) =>
+    element && (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
+  return [...document.querySelectorAll('[dir="auto"]')]
+    .filter((text) => text.getBoundingClientRect().right > innerWidth + 1 && !scrollsSideways(text))
+    .map((text) => text.textContent);
+}
+
+/** As a phone's large type does: the text grows, and the screen does not. */
+function enlargeText() {
+  for (const rule of [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules])) {
+    for (const property of ['font-size', 'line-height']) {
+      const value = rule.style?.getPropertyValue(property);
+      if (value?.endsWith('px')) rule.style.setProperty(property, `${parseFloat(value) * 1.4}px`);
+    }
+  }
+}
+
+for (const [width, largeType] of [[360], [390], [1280], [360, true]]) {
+  const name = `${width}${largeType ? '-large' : ''}`;
+  test(`every screen fits and has no serious accessibility fault at ${name}`, async ({ server, open }) => {
+    test.slow();
+    let count = 0;
+    for (const [account, screens] of await scene(server)) {
+      const app = await open(account, '/', { viewport: { width, height: 844 } });
+      const check = async (what) => {
+        const { violations } = await new AxeBuilder({ page: app.page })
+          .options({ resultTypes: ['violations'] })
+          .analyze();
+        const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+        expect
+          .soft(
+            serious.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html)}`),
+            what,
+          )
+          .toEqual([]);
+        expect.soft(await app.page.evaluate(overflowingText), what).toEqual([]);
+        if (process.env.SCREENSHOTS)
+          await app.page.screenshot({
+            path: `${process.env.SCREENSHOTS}/${name}-${String(++count).padStart(2, '0')}.png`,
+          });
+      };
+      for (const [path, loaded, ...dialogs] of screens) {
+        await app.goTo(path);
+        await app.sees(loaded);
+        if (largeType) await app.page.evaluate(enlargeText);
+        await check(path);
+        for (const button of dialogs) {
+          await app.tap(button);
+          await expect(app.page.getByRole('dialog')).toBeVisible();
+          await check(`${path} ${button}`);
+          await app.page.keyboard.press('Escape');
+        }
+      }
+    }
+  });
+}

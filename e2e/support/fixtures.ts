@@ -1,0 +1,46 @@
+import { test as base, expect } from '@playwright/test';
+
+import { App } from './app';
+import { tlsSettings } from './certificate';
+import { launchServer } from '../../server/test/support/launch';
+
+/** The browser itself notes each refused or failed request, which many tests bring about on purpose. */
+const BROWSER_NOTE = /^Failed to load resource/;
+
+export { expect };
+
+export const test = base.extend({
+  /** A real server with an empty database, over HTTPS. */
+  server: async ({ baseURL: _unused }, provide) => {
+    const server = await launchServer(tlsSettings);
+    await provide(server);
+    await server.dispose();
+    expect(server.log).not.toContain('Error');
+  },
+
+  /** Opens the app in a new browser, signed in as `account` if one is given. Its console must stay clean. */
+  open: async ({ browser, server }, provide) => {
+    const [contexts, complaints] = [[], []];
+    await provide(async (account = null, path = '/', options = {}) => {
+      const session =
+        account && JSON.stringify({ version: 0, state: { session: { token: account.token, user: account.user } } });
+      const origins = session ? [{ origin: server.url, localStorage: [{ name: 'session', value: session }] }] : [];
+      const context = await browser.newContext({ storageState: { cookies: [], origins }, ...options });
+      contexts.push(context);
+      const page = await context.newPage();
+      page.on('pageerror', (error) => complaints.push(error.stack));
+      page.on(
+        'console',
+        (line) =>
+          ['error', 'warning'].includes(line.type()) && !BROWSER_NOTE.test(line.text()) && complaints.push(line.text()),
+      );
+      const app = new App(page, server);
+      await app.goTo(path);
+      // Tests that cut the network must not cut off the icons' font as it loads.
+      await page.waitForFunction(() => [...document.fonts].some(({ status }) => status === 'loaded'));
+      return app;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(complaints).toEqual([]);
+  },
+});

@@ -1,0 +1,90 @@
+import { defineConfig, globalIgnores } from 'eslint/config';
+import expo from 'eslint-config-expo/flat.js';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['**/test/**', 'e2e/**', '*.config.ts'];
+
+/** Each folder may import only from those that its list does not name. */
+const forbid = (base, rules) =>
+  Object.entries(rules).flatMap(([target, others]) =>
+    others.map((from) => ({ target: `${base}/${target}`, from: `${base}/${from}` })),
+  );
+
+const appLayers = forbid('mobile', {
+  components: ['screens', 'navigation', 'stores', 'services'],
+  hooks: ['screens', 'navigation', 'components'],
+  stores: ['screens', 'navigation', 'components', 'hooks'],
+  services: ['screens', 'navigation', 'components', 'hooks', 'stores'],
+  utils: ['screens', 'navigation', 'components', 'hooks', 'stores', 'services'],
+  screens: ['stores', 'services'],
+});
+// Components take props and fetch nothing; only the ticking clock is theirs to read.
+const componentHooks = { target: 'mobile/components', from: 'mobile/hooks', except: ['./core/useClock.ts'] };
+
+const features = [
+  'accounts',
+  'attachments',
+  'bids',
+  'comparison',
+  'invitations',
+  'notifications',
+  'questions',
+  'record',
+  'reviews',
+  'suppliers',
+  'tenders',
+];
+const above = ['http', 'jobs', 'commands'];
+const serverLayers = forbid('server/src', {
+  ...Object.fromEntries(features.map((feature) => [feature, above])),
+  ...Object.fromEntries(['tenderChange', 'core', 'database', 'storage'].map((base) => [base, [...features, ...above]])),
+});
+
+export default defineConfig(
+  globalIgnores(['dist', '.cache', '**/.expo', 'data', 'demo-data', 'test-results']),
+  expo,
+  {
+    settings: {
+      'import/resolver': {
+        typescript: { project: ['tsconfig.json', 'mobile/tsconfig.json'], noWarnOnMultipleProjects: true },
+      },
+    },
+    languageOptions: { globals: { __dirname: 'readonly' } },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { zones: [...appLayers, componentHooks, ...serverLayers] }],
+      'import/order': [
+        'error',
+        {
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          pathGroups: [
+            { pattern: '@tender/*', group: 'external' },
+            { pattern: '@/**', group: 'internal' },
+          ],
+          distinctGroup: false,
+        },
+      ],
+      // The compiler checks these better.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    languageOptions: { parser: typescript.parser, parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/await-thenable': 'error',
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-unnecessary-type-assertion': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_' }],
+    },
+  },
+  // A jest mock's factory cannot use imports.
+  { files: ['mobile/test/support/device.ts'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+);

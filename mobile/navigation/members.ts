@@ -1,0 +1,1 @@
+export { MemberNavigation } from './MemberNavigation';

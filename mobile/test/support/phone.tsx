@@ -1,0 +1,84 @@
+import { rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
+
+import { App } from '@/App';
+import { useCache } from '@/stores/cache';
+import { useConnection } from '@/stores/connection';
+import { switchSession, useSession } from '@/stores/session';
+
+import { Paths } from './fileSystem';
+import { launchServer } from '../../../server/test/support/launch';
+
+/** A real server for each test of the file. */
+export function serverForEachTest() {
+  const current = { server: undefined };
+  beforeEach(async () => {
+    current.server = await launchServer();
+    process.env.EXPO_PUBLIC_API_URL = current.server.url;
+  });
+  afterEach(async () => {
+    cleanup();
+    switchSession(null);
+    await current.server.dispose();
+  });
+  afterAll(() => rmSync(Paths.cache, { recursive: true }));
+  return current;
+}
+
+/** Starts the app afresh, with only what the device has stored. */
+export async function coldStart(link = null) {
+  cleanup();
+  useCache.setState({ answers: new Map() });
+  useConnection.setState({ offline: false });
+  const stored = await AsyncStorage.getItem('session');
+  useSession.setState({ session: null, destination: undefined });
+  await AsyncStorage.setItem('session', stored ?? '{}');
+  Linking.getInitialURL.mockResolvedValue(link);
+  render(<App />);
+}
+
+/** Opens the app at a path, signed in as `account`. */
+export async function openAs(account, path = '') {
+  cleanup();
+  switchSession(account && { token: account.token, user: account.user });
+  await coldStart(path && `tendermanagement://app${path}`);
+}
+
+export const sees = (text) => screen.findAllByText(text, { exact: false });
+export const lacks = (text) => waitFor(() => expect(screen.queryAllByText(text, { exact: false }).length).toBe(0));
+
+/** The last match, which is the one in a dialog if one is open. */
+export async function tap(name, role = 'button') {
+  const target = (await screen.findAllByRole(role, { name })).at(-1);
+  await act(async () => fireEvent.press(target));
+}
+
+export async function fill(values) {
+  for (const [label, text] of Object.entries(values)) {
+    const field = await screen.findByLabelText(label);
+    await act(async () => fireEvent.changeText(field, text));
+  }
+}
+
+export async function pickDeadline(timestamp) {
+  const moment = new Date(timestamp);
+  await tap(/^Deadline/);
+  if (Platform.OS === 'ios')
+    return act(async () => fireEvent(screen.getByTestId('moment-wheel'), 'valueChange', {}, moment));
+  for (const mode of ['date', 'time']) {
+    const [picker] = DateTimePickerAndroid.open.mock.lastCall;
+    expect(picker.mode).toBe(mode);
+    await act(async () => picker.onValueChange({}, moment));
+  }
+}
+
+export function fileOnDevice(bytes) {
+  const uri = join(Paths.cache, crypto.randomUUID());
+  writeFileSync(uri, bytes);
+  return uri;
+}

@@ -1,0 +1,22 @@
+import { defineConfig } from '@playwright/test';
+
+import { quietBrowser, systemChromium } from './scripts/chromium';
+
+export default defineConfig({
+  testDir: 'e2e',
+  globalSetup: './e2e/support/certificate.ts',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'UTC',
+    actionTimeout: 20_000,
+    // The certificate comes from an authority that the tests make for themselves.
+    ignoreHTTPSErrors: true,
+    launchOptions: { executablePath: systemChromium(), args: quietBrowser },
+  },
+});
