@@ -1,11 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
-import { Suspense } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CrashGuard } from '@/components/layout/CrashGuard';
 import { EmptyNotice } from '@/components/layout/EmptyNotice';
-import { Spinner } from '@/components/ui/Spinner';
-import { Toasts } from '@/components/ui/Toasts';
 import { useStartUp } from '@/hooks/core/useStartUp';
 import { GuestNavigation } from '@/navigation/GuestNavigation';
 import { MemberNavigation } from '@/navigation/members';
@@ -25,11 +22,8 @@ export function App() {
     <SafeAreaProvider>
       <StatusBar style="dark" />
       <CrashGuard onRestart={restartApp}>
-        <Suspense fallback={<Spinner />}>
-          <Root />
-        </Suspense>
+        <Root />
       </CrashGuard>
-      <Toasts />
     </SafeAreaProvider>
   );
 }

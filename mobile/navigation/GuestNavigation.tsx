@@ -6,10 +6,9 @@ import { useSession } from '@/stores/session';
 import { linkingFor } from './linking';
 import { Navigator, Stack } from './Navigator';
 
-const signIn = (params?: { next: string }) => ({ routes: [{ name: 'Welcome' }, { name: 'SignIn', params }] });
+const signIn = (params?: { next: string }) => ({ routes: [{ name: 'SignIn', params }] });
 
 const linking = linkingFor({
-  first: 'Welcome',
   paths: { Welcome: '', SignIn: 'sign-in', SignUp: 'sign-up' },
   // Any other address is for members, and is opened after signing in.
   otherwise: (next) => (/app\/./.test(next) ? signIn({ next }) : undefined),

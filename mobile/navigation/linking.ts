@@ -14,7 +14,7 @@ export type LinkedState = ReturnType<typeof getStateFromPath>;
 
 interface Links {
   /** The screen under any other that a link opens. */
-  first: keyof StackRoutes;
+  first?: keyof StackRoutes;
   paths: PathConfigMap<StackRoutes>;
   /** For a path that none of the screens has. */
   otherwise?: (path: string) => LinkedState;

@@ -57,9 +57,11 @@ export function remembered<Answer>(source: Source<Answer>): Answer | undefined {
 }
 
 export function remember<Answer>(source: Source<Answer>, answer: Answer): void {
+  // An unchanged answer keeps its identity, so that nothing is drawn again.
+  const known = remembered(source);
   change((answers) => {
     answers.delete(source);
-    answers.set(source, answer);
+    answers.set(source, JSON.stringify(known) === JSON.stringify(answer) ? known : answer);
     for (const key of [...answers.keys()].slice(0, -MAX_ENTRIES)) answers.delete(key);
   });
 }

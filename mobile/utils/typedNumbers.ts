@@ -1,5 +1,5 @@
 import { readTypedNumber } from '@tender/models';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { decimalMark } from './numberText';
 

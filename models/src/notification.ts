@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { identifier, MAX_PAGE, pageOf, timestamp } from './wire';
 

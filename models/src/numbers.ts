@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const MAX_MONEY = 999_999_999_999.99;
 export const MAX_QUANTITY = 999_999_999_999.999;

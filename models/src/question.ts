@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { boundedText, textLimits } from './text';
 import { timestamp } from './wire';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { wholeNumber } from './numbers';
 import { boundedText } from './text';

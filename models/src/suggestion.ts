@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { Category } from './category';
 import { byRating, ratingTenths } from './rating';

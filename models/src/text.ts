@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const textLimits = { name: 120, place: 300, prose: 2000 } as const;
 

@@ -84,3 +84,11 @@ test('a rating is rounded half up, and is never 0.0', () => {
 test('ranks are written as in English', () => {
   expect([1, 2, 3, 4, 11, 12, 21, 113].map(ordinal).join()).toBe('1st,2nd,3rd,4th,11th,12th,21st,113th');
 });
+
+test('a timestamp is written exactly as Date writes it', () => {
+  const property = fc.property(
+    fc.date({ noInvalidDate: true }),
+    (date) => void expect(toTimestamp(date.getTime())).toBe(date.toISOString()),
+  );
+  fc.assert(property, { seed: 4, numRuns: 5000 });
+});

@@ -2,7 +2,7 @@ import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 
 import { isLoopback } from '@tender/models';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { StartupError } from './core/startupError';
 import type { S3Settings } from './storage/s3';

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 
+import { LinkButton } from '@/components/buttons/LinkButton';
 import { Lines } from '@/components/layout/Lines';
 import { Pending, StaleNote } from '@/components/layout/Loaded';
 import { AppText } from '@/components/ui/AppText';
@@ -54,7 +55,16 @@ export function CardFeed<Item extends { id: string }>({
         </Lines>
       }
       ListEmptyComponent={<>{source.data === undefined ? <Pending remote={source} /> : empty}</>}
-      ListFooterComponent={source.hasMore && !source.failure ? <Spinner /> : null}
+      ListFooterComponent={
+        source.hasMore ? (
+          source.failure ? (
+            <LinkButton centred label="Show more" icon="expand-more" onPress={source.loadMore} />
+          ) : (
+            <Spinner />
+          )
+        ) : null
+      }
+      windowSize={7}
       onEndReached={source.loadMore}
       refreshControl={
         <RefreshControl

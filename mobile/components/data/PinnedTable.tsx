@@ -1,11 +1,13 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { memo, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { shared } from '@/styles/shared';
 import { palette, size, space } from '@/styles/tokens';
 
 import { offscreenRow, PinnedCell, SidewaysScroll, usePinning, type Pinning } from './pinning';
+
+const FIRST_ROWS = 7;
 
 export interface TableColumn<Row> {
   key: string;
@@ -101,6 +103,18 @@ export function PinnedTable<Row extends { id: string }>({
 }: PinnedTableProps<Row>) {
   const { onScroll, pinned } = usePinning();
   const isNarrow = useWindowDimensions().width < size.column;
+  // The first rows are redrawn in place and at once. The rest, which are out of view, follow when there is time.
+  const laterRows = useDeferredValue(rows, []);
+  const bodyRow = (row: Row, key: string | number) => (
+    <BodyRow
+      key={key}
+      row={row}
+      columns={columns}
+      pinned={pinned}
+      highlighted={isHighlighted?.(row) ?? false}
+      onRowPress={onRowPress}
+    />
+  );
   return (
     <View style={[shared.card, styles.frame, isNarrow && styles.bleeding]}>
       <SidewaysScroll
@@ -114,16 +128,8 @@ export function PinnedTable<Row extends { id: string }>({
           <View role="row" style={styles.headings}>
             <Cells columns={columns} pinned={pinned} role="columnheader" background={palette.card} content={heading} />
           </View>
-          {rows.map((row) => (
-            <BodyRow
-              key={row.id}
-              row={row}
-              columns={columns}
-              pinned={pinned}
-              highlighted={isHighlighted?.(row) ?? false}
-              onRowPress={onRowPress}
-            />
-          ))}
+          {rows.slice(0, FIRST_ROWS).map(bodyRow)}
+          {laterRows.slice(FIRST_ROWS).map((row) => bodyRow(row, row.id))}
         </View>
       </SidewaysScroll>
     </View>

@@ -15,19 +15,11 @@ type AppTextProps = ComponentProps<typeof Text> & {
 const headingLevels: Partial<Record<TextKind, number>> = { title: 1, heading: 2 };
 
 export function AppText({ kind = 'body', tone, bold, centred, style, ...text }: AppTextProps) {
-  const color =
-    tone === 'secondary'
-      ? palette.secondaryText
-      : tone === 'inverse'
-        ? palette.card
-        : tone
-          ? tones[tone].text
-          : palette.text;
   const level = headingLevels[kind];
   return (
     <Text
       {...(level && { role: 'heading', 'aria-level': level })}
-      style={[kinds[kind], { color }, bold && styles.bold, centred && styles.centred, style]}
+      style={[kinds[kind], colors[tone ?? 'plain'], bold && styles.bold, centred && styles.centred, style]}
       {...text}
     />
   );
@@ -43,6 +35,16 @@ const kinds = StyleSheet.create({
   body: sized(typeSize.md),
   small: sized(typeSize.sm),
   tiny: sized(typeSize.xs),
+});
+
+const colors = StyleSheet.create({
+  plain: { color: palette.text },
+  secondary: { color: palette.secondaryText },
+  inverse: { color: palette.card },
+  ...(Object.fromEntries(Object.entries(tones).map(([name, { text }]) => [name, { color: text }])) as Record<
+    Tone,
+    { color: string }
+  >),
 });
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
 import { DEFAULT_VALIDITY_DAYS, isSameOffer, offerSchema, writeTypedNumber, type OfferedTender } from '@tender/models';
 import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { useFileQueue, type FileQueue } from '@/hooks/attachments/useFileQueue';
 import { useEntry, type Entry } from '@/hooks/core/useEntry';

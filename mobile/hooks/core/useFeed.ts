@@ -44,6 +44,7 @@ export function useFeed<List extends Page<object>>(source: Source<List> | null):
     const cursor = list?.nextCursor;
     if (!source || !cursor || loading.current) return;
     loading.current = true;
+    setStuck(undefined);
     try {
       const next = await read(source, { cursor });
       const current = remembered(source);
@@ -59,6 +60,10 @@ export function useFeed<List extends Page<object>>(source: Source<List> | null):
     ...remote,
     failure: remote.failure ?? (stuck?.list === list ? stuck?.failure : undefined),
     items: list?.items ?? NO_ITEMS,
+    reload() {
+      setStuck(undefined);
+      remote.reload();
+    },
     hasMore: Boolean(list?.nextCursor),
     loadMore: () => void loadMore(),
   };

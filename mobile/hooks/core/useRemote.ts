@@ -1,9 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 
 import { read, type Source } from '@/services/core/calls';
-import { forget, remember, useCache } from '@/stores/cache';
-import { asFailure, type Failure } from '@/utils/failure';
+import { forget, refreshAll, remember, useCache } from '@/stores/cache';
+import { asFailure, Failure } from '@/utils/failure';
 import type { Remote } from '@/utils/viewState';
 
 /** After these, what was read before must not be shown any more. */
@@ -18,38 +18,42 @@ export function useRemote<Answer>(
   load: (source: Source<Answer>) => Promise<Answer> = read,
 ): Remote<Answer> {
   const data = useCache((state) => (source === null ? undefined : (state.answers.get(source) as Answer | undefined)));
-  const inView = useIsFocused();
-  const revision = useCache((state) => (inView ? state.revision : null));
-  const [asked, setAsked] = useState(0);
-  const [outcome, setOutcome] = useState<{ source: string | null; asked: number; failure?: Failure }>({
-    source,
-    asked,
-  });
+  const [reloading, setReloading] = useState(false);
+  const [failed, setFailed] = useState<{ source: string; failure: Failure }>();
 
-  useEffect(() => {
-    if (source === null || revision === null) return;
-    let isLatest = true;
-    load(source).then(
-      (answer) => {
-        if (!isLatest) return;
-        remember(source, answer);
-        setOutcome({ source, asked });
-      },
-      (error: unknown) => {
-        if (!isLatest) return;
-        const failure = asFailure(error);
-        if (GONE.includes(failure.problem?.code ?? '')) forget(source);
-        setOutcome({ source, asked, failure });
-      },
-    );
-    return () => void (isLatest = false);
-  }, [source, load, revision, asked]);
+  useFocusEffect(
+    useCallback(() => {
+      if (source === null) return;
+      let latest = 0;
+      async function refresh(wanted: Source<Answer>): Promise<void> {
+        const turn = ++latest;
+        const outcome = await load(wanted).then((answer) => ({ answer }), asFailure);
+        // Something has changed since this was asked for, or the screen has been left.
+        if (turn !== latest) return;
+        if (!(outcome instanceof Failure)) remember(wanted, outcome.answer);
+        else if (GONE.includes(outcome.problem?.code ?? '')) forget(wanted);
+        setFailed(outcome instanceof Failure ? { source: wanted, failure: outcome } : undefined);
+        setReloading(false);
+      }
 
-  const reloading = outcome.asked !== asked;
+      void refresh(source);
+      const stopWatching = useCache.subscribe(({ revision }, earlier) => {
+        if (revision !== earlier.revision) void refresh(source);
+      });
+      return () => {
+        latest++;
+        stopWatching();
+      };
+    }, [source, load]),
+  );
+
   return {
     data,
-    failure: outcome.source === source && !reloading ? outcome.failure : undefined,
+    failure: failed?.source === source && !reloading ? failed.failure : undefined,
     reloading,
-    reload: () => setAsked(asked + 1),
+    reload() {
+      setReloading(true);
+      refreshAll();
+    },
   };
 }

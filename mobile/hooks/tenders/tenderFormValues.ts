@@ -1,5 +1,5 @@
 import { blankTerms, deadlineRefusal, draftTerms, publishedTerms, writeTypedNumber, type Terms } from '@tender/models';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { serverNow } from '@/services/core/serverClock';
 import { deviceCurrency } from '@/services/device/locale';

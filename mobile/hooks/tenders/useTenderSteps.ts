@@ -1,5 +1,5 @@
 import { extensionInput, extensionRefusal, type OwnTenderDetail } from '@tender/models';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { useEntry, type Entry } from '@/hooks/core/useEntry';
 import { useTask } from '@/hooks/core/useTask';

@@ -1,6 +1,6 @@
 import { attachmentSchema, uploadInput } from '@tender/models';
 import { create as contentDisposition } from 'content-disposition';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { visibleAttachment } from './access';
 import { attachFile, removeFile } from './actions';

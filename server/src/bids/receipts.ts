@@ -16,6 +16,7 @@ import { attachmentRowsOf } from '../attachments/queries';
 import type { Context, SupplierActor } from '../core/context';
 import { readCountedPage } from '../core/paging';
 import { sha256 } from '../core/secrets';
+import { prepared } from '../database/prepared';
 import type { Row } from '../database/tables';
 import type { TenderChange } from '../tenderChange/change';
 
@@ -59,10 +60,12 @@ export function versionOf(
   };
 }
 
+export const storeReceipt = prepared((db, receipt: BidVersion['receipt']) => db.insertInto('receipts').values(receipt));
+
 /** Stores the offer, with the files that the bid has now, as its new version. */
 export async function reviseBid(change: TenderChange, bidId: string, offer: Offer): Promise<BidRow> {
   const { values, receipt } = versionOf(change, bidId, offer, await attachmentRowsOf(change.db, bidId));
-  await change.db.insertInto('receipts').values(receipt).execute();
+  await storeReceipt(change.db, receipt);
   return change.db.updateTable('bids').set(values).where('id', '=', bidId).returningAll().executeTakeFirstOrThrow();
 }
 

@@ -1,6 +1,6 @@
 import type { Page, PageRequest } from '@tender/models';
-import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import { z } from 'zod';
+import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import * as z from 'zod';
 
 import { invalid } from './refusal';
 
@@ -23,27 +23,48 @@ function readCursor(cursor: string, kinds: (keyof typeof keySchemas)[]): (string
   }
 }
 
-/** One page, found by its keys rather than by an offset, so the last page costs what the first does. */
-export async function readPage<DB, Table extends keyof DB, Row extends object, Item>(
+/** The rows after a cursor. A page is found by its keys rather than by an offset, so the last costs what the first does. */
+export function afterCursor({ direction, columns }: ListOrder, cursor: string): Expression<SqlBool> {
+  const keys = sql.join(readCursor(cursor, Object.values(columns)));
+  return sql`(${sql.join(Object.keys(columns).map(sql.ref))}) ${sql.raw(direction === 'asc' ? '>' : '<')} (${keys})`;
+}
+
+export function inOrder<DB, Table extends keyof DB, Row>(
   query: SelectQueryBuilder<DB, Table, Row>,
   { direction, columns }: ListOrder,
-  { cursor, limit }: PageRequest,
+): SelectQueryBuilder<DB, Table, Row> {
+  return Object.keys(columns).reduce((ordered, name) => ordered.orderBy(sql.ref(name), direction), query);
+}
+
+/** `rows` holds one more than `limit` if there is another page. */
+export function pageFrom<Row extends object, Item>(
+  rows: Row[],
+  { columns }: ListOrder,
+  limit: number,
   view: (row: Row) => Item,
-): Promise<Page<Item>> {
-  const names = Object.keys(columns);
-  let page = names.reduce((ordered, name) => ordered.orderBy(sql.ref(name), direction), query);
-  if (cursor) {
-    const keys = sql.join(readCursor(cursor, Object.values(columns)));
-    page = page.where(
-      sql<SqlBool>`(${sql.join(names.map(sql.ref))}) ${sql.raw(direction === 'asc' ? '>' : '<')} (${keys})`,
-    );
-  }
-  const rows = await page.limit(limit + 1).execute();
+): Page<Item> {
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     items: rows.slice(0, limit).map(view),
-    nextCursor: last ? writeCursor(names.map((name) => last[name.split('.')[1] as keyof Row])) : null,
+    nextCursor: last ? writeCursor(Object.keys(columns).map((name) => last[name.split('.')[1] as keyof Row])) : null,
   };
+}
+
+export async function readPage<DB, Table extends keyof DB, Row extends object, Item>(
+  query: SelectQueryBuilder<DB, Table, Row>,
+  order: ListOrder,
+  { cursor, limit }: PageRequest,
+  view: (row: Row) => Item,
+): Promise<Page<Item>> {
+  const rest = cursor ? query.where(afterCursor(order, cursor)) : query;
+  return pageFrom(
+    await inOrder(rest, order)
+      .limit(limit + 1)
+      .execute(),
+    order,
+    limit,
+    view,
+  );
 }
 
 /** One page of a short, already ordered list. Its cursor is a count, where a row number would betray hidden rows. */

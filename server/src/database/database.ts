@@ -7,6 +7,8 @@ export type SearchedTable = 'tenders' | 'directory';
 /** Everything that differs between SQLite and PostgreSQL. */
 export interface Database {
   db: Db;
+  /** Runs `work` all or nothing, and resolves once it is safe on disk. `work` must wait for nothing but `trx`. */
+  transact<Result>(work: (trx: Db) => Promise<Result>): Promise<Result>;
   /** Makes a select hold its rows against other writers until the transaction ends. */
   locking<DB, Table extends keyof DB, Selected>(
     query: SelectQueryBuilder<DB, Table, Selected>,

@@ -66,6 +66,7 @@ export async function openPostgres(connectionString: string): Promise<Database> 
 
   return {
     db,
+    transact: (work) => db.transaction().execute(work),
     // Unlike FOR UPDATE, this does not block other transactions' foreign key checks.
     locking: (query) => query.forNoKeyUpdate(),
     containing(table, needles) {

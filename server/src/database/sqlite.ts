@@ -1,69 +1,16 @@
 import Sqlite from 'better-sqlite3';
-import {
-  CompiledQuery,
-  Kysely,
-  sql,
-  SqliteAdapter,
-  SqliteDialect,
-  SqliteDriver,
-  type DatabaseConnection,
-  type Dialect,
-  type Expression,
-  type SqlBool,
-  type SqliteDatabase,
-} from 'kysely';
+import { Kysely, sql, type Expression, type SqlBool } from 'kysely';
 
 import type { Database, SearchedTable } from './database';
+import { groupCommits } from './groupCommit';
 import { migrate } from './migrate';
 import type { SchemaDialect } from './migrations/schemaDialect';
+import { sqliteDialect } from './sqliteDialect';
 import type { Db, Tables } from './tables';
 import { StartupError } from '../core/startupError';
 
-const CACHED_STATEMENTS = 500;
 /** Past this many matches, walking a list in its own order fills a page sooner than sorting the matches would. */
 const FEW_MATCHES = 400;
-
-/** Takes the write lock at once, so that a transaction's reads cannot go stale. */
-class ImmediateDriver extends SqliteDriver {
-  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
-  }
-}
-
-/** Without this, a failed migration would stay half applied. */
-class TransactionalDdlAdapter extends SqliteAdapter {
-  override get supportsTransactionalDdl(): boolean {
-    return true;
-  }
-}
-
-function cachingStatements(file: Sqlite.Database): SqliteDatabase {
-  const statements = new Map<string, Sqlite.Statement>();
-  return {
-    close: () => file.close(),
-    get inTransaction() {
-      return file.inTransaction;
-    },
-    prepare(text) {
-      let statement = statements.get(text);
-      if (!statement) {
-        if (statements.size >= CACHED_STATEMENTS) statements.clear();
-        statements.set(text, (statement = file.prepare(text)));
-      }
-      return statement;
-    },
-  };
-}
-
-function dialectFor(database: SqliteDatabase): Dialect {
-  const standard = new SqliteDialect({ database });
-  return {
-    createDriver: () => new ImmediateDriver({ database }),
-    createAdapter: () => new TransactionalDdlAdapter(),
-    createQueryCompiler: () => standard.createQueryCompiler(),
-    createIntrospector: (db) => standard.createIntrospector(db),
-  };
-}
 
 const schemaDialect: SchemaDialect = {
   rowNumber: 'integer primary key',
@@ -99,8 +46,16 @@ async function containing(db: Db, table: SearchedTable, needles: string[]): Prom
 function openFile(path: string): Sqlite.Database {
   try {
     const file = new Sqlite(path);
-    // In WAL mode, SQLite syncs a commit only under synchronous=FULL.
-    for (const pragma of ['journal_mode=WAL', 'synchronous=FULL', 'foreign_keys=ON', 'secure_delete=ON'])
+    // In WAL mode, SQLite syncs a commit only under synchronous=FULL. Savepoints keep their pages in the temp store.
+    for (const pragma of [
+      'journal_mode=WAL',
+      'synchronous=FULL',
+      'foreign_keys=ON',
+      'secure_delete=ON',
+      'temp_store=MEMORY',
+      'cache_size=-8000',
+      'wal_autocheckpoint=4000',
+    ])
       file.pragma(pragma);
     return file;
   } catch (error) {
@@ -110,11 +65,12 @@ function openFile(path: string): Sqlite.Database {
 
 export async function openSqlite(path: string): Promise<Database> {
   const file = openFile(path);
-  const db = new Kysely<Tables>({ dialect: dialectFor(cachingStatements(file)) });
+  const db = new Kysely<Tables>({ dialect: sqliteDialect(file) });
   await migrate(db, schemaDialect);
 
   return {
     db,
+    transact: groupCommits(db),
     // `begin immediate` has already locked the whole database, and one process serves it.
     locking: (query) => query,
     announce: () => Promise.resolve(),

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { accountRoutes } from '../accounts/routes';
 import { attachmentRoutes } from '../attachments/routes';

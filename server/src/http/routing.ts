@@ -1,6 +1,6 @@
 import { identifier, problemSchema } from '@tender/models';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { endpoints } from './endpoints';
 import type { RateLimiter } from './rateLimits';
@@ -96,6 +96,9 @@ async function answer(
 
 export function addRoutes(app: FastifyInstance, context: Context, limiter: RateLimiter): void {
   app.decorateRequest('actor', null);
+  // A handler runs on after its client has gone, and must end before the database closes.
+  const running = new Set<Promise<unknown>>();
+  app.addHook('onClose', () => Promise.allSettled(running));
   for (const [tag, group] of Object.entries(endpoints)) {
     for (const endpoint of group) {
       const [method = '', url = ''] = endpoint.route.split(' ');
@@ -110,12 +113,17 @@ export function addRoutes(app: FastifyInstance, context: Context, limiter: RateL
           request.body ??= {};
           done();
         },
-        onSend(_request, reply, _payload, done) {
+        onSend(_request, reply, payload, done) {
           // Countdowns follow this clock. It is read last, as a poll answers long after it arrives.
           void reply.headers({ 'cache-control': 'no-store', 'server-time': context.now() });
-          done();
+          // Text would be encoded twice: once to measure it, and once to send it.
+          done(null, typeof payload === 'string' ? Buffer.from(payload) : payload);
         },
-        handler: (request, reply) => answer(context, limiter, endpoint, request, reply),
+        handler(request, reply) {
+          const answering = answer(context, limiter, endpoint, request, reply).finally(() => running.delete(answering));
+          running.add(answering);
+          return answering;
+        },
       });
     }
   }

@@ -1,12 +1,13 @@
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 
 import { forbidden } from '../core/refusal';
 import type { Settings } from '../settings';
 import { speaksHttps } from './address';
 
 export async function addSecurity(app: FastifyInstance, settings: Settings): Promise<void> {
-  await app.register(helmet, {
+  // Built once here; helmet's Fastify plug-in builds it again for every request.
+  const addHeaders = helmet({
     strictTransportSecurity: (speaksHttps(settings) || settings.trustedProxies !== undefined) && {
       includeSubDomains: false,
     },
@@ -26,6 +27,7 @@ export async function addSecurity(app: FastifyInstance, settings: Settings): Pro
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) => addHeaders(request.raw, reply.raw, () => done()));
 
   if (settings.trustedProxies) {
     app.addHook('onRequest', (request, _reply, done) => {

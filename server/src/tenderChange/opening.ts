@@ -1,6 +1,7 @@
 import { bidders } from './audience';
 import { withLockedTender, type TenderRow } from './change';
 import type { Context } from '../core/context';
+import { prepared } from '../database/prepared';
 
 export function isDueToOpen({ status, deadline }: Pick<TenderRow, 'status' | 'deadline'>, now: number): boolean {
   return status === 'published' && deadline !== null && deadline <= now;
@@ -17,13 +18,11 @@ export function openTender(context: Context, tenderId: string): Promise<TenderRo
   });
 }
 
+const dueTenders = prepared((db, { now }: { now: number }) =>
+  db.selectFrom('tenders').select('id').where('status', '=', 'published').where('deadline', '<=', now),
+);
+
 /** Opens every tender whose deadline has passed. The sweep calls it, and so does each list that shows a status. */
 export async function openDueTenders(context: Context): Promise<void> {
-  const due = await context.db
-    .selectFrom('tenders')
-    .select('id')
-    .where('status', '=', 'published')
-    .where('deadline', '<=', context.now())
-    .execute();
-  for (const { id } of due) await openTender(context, id);
+  for (const { id } of await dueTenders(context.db, { now: context.now() })) await openTender(context, id);
 }

@@ -3,7 +3,8 @@ import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
 
 import { ownColumns, ownTenderView, sharedColumns, sharedTenderView } from './views';
 import type { Context } from '../core/context';
-import { readPage, type ListOrder } from '../core/paging';
+import { afterCursor, inOrder, pageFrom, type ListOrder } from '../core/paging';
+import { prepared } from '../database/prepared';
 import { needlesOf } from '../database/searchText';
 import type { Db, Tables } from '../database/tables';
 import { WITHDRAWN } from '../tenderChange/audience';
@@ -16,63 +17,68 @@ const latestInvitation: ListOrder = {
   columns: { 'invitations.sentAt': 'number', 'invitations.tenderId': 'text' },
 };
 
-/** The filters that both roles have. */
-async function matching(
-  { database }: Context,
-  { q = '', status, category, deadlineBefore }: TenderFilter,
-): Promise<Expression<SqlBool>> {
+interface Listing {
+  userId: string;
+  take: number;
+  /** The filters and the cursor, if there are any. */
+  narrowing: Expression<SqlBool> | undefined;
+}
+
+async function listingFor(context: Context, userId: string, filter: TenderFilter, order: ListOrder): Promise<Listing> {
+  const { q, status, category, deadlineBefore, need, cursor, limit } = filter;
   const eb = expressionBuilder<Tables, 'tenders'>();
-  const needles = needlesOf(q);
+  const needles = q ? needlesOf(q) : [];
   const conditions: Expression<SqlBool>[] = [];
-  if (needles.length > 0) conditions.push(await database.containing('tenders', needles));
+  if (needles.length > 0) conditions.push(await context.database.containing('tenders', needles));
   if (status) conditions.push(eb('tenders.status', '=', status));
   if (category) conditions.push(eb('tenders.category', '=', category));
   if (deadlineBefore) conditions.push(eb('tenders.deadline', '<', Date.parse(deadlineBefore)));
-  return eb.and(conditions);
+  // What a tender waits for tells whether it has bids, so only its buyer can ask.
+  if (need) conditions.push(eb('tenders.need', '=', need), eb('tenders.buyerId', '=', userId));
+  if (cursor) conditions.push(afterCursor(order, cursor));
+  return { userId, take: limit + 1, narrowing: conditions.length > 0 ? eb.and(conditions) : undefined };
 }
 
-async function countNeeds(db: Db, buyerId: string): Promise<Record<Need, number>> {
-  const rows = await db
+const needCounts = prepared((db, { buyerId }: { buyerId: string }) =>
+  db
     .selectFrom('tenders')
     .select(({ fn }) => ['need', fn.countAll<number>().as('count')])
     .where('buyerId', '=', buyerId)
     .where('need', 'is not', null)
     .$narrowType<{ need: Need }>()
-    .groupBy('need')
-    .execute();
-  const needs = { award: 0, complete: 0, review: 0 };
-  for (const { need, count } of rows) needs[need] = count;
-  return needs;
-}
+    .groupBy('need'),
+);
+
+const ownTenders = prepared((db, { userId, narrowing, take }: Listing) => {
+  const own = db
+    .selectFrom('tenders')
+    .select([...ownColumns, 'listOrder'])
+    .where('buyerId', '=', userId);
+  return inOrder(narrowing ? own.where(narrowing) : own, byStatus).limit(take);
+});
 
 export async function listOwnTenders(context: Context, buyerId: string, filter: TenderFilter): Promise<OwnTenderPage> {
   await openDueTenders(context);
-  let query = context.db
-    .selectFrom('tenders')
-    .select([...ownColumns, 'listOrder'])
-    .where('buyerId', '=', buyerId)
-    .where(await matching(context, filter));
-  if (filter.need) query = query.where('need', '=', filter.need);
-  const page = await readPage(query, byStatus, filter, ownTenderView);
-  return filter.cursor ? page : { ...page, needs: await countNeeds(context.db, buyerId) };
+  const rows = await ownTenders(context.db, await listingFor(context, buyerId, filter, byStatus));
+  const page = pageFrom(rows, byStatus, filter.limit, ownTenderView);
+  if (filter.cursor) return page;
+  const needs = { award: 0, complete: 0, review: 0 };
+  for (const { need, count } of await needCounts(context.db, { buyerId })) needs[need] = count;
+  return { needs, ...page };
 }
 
-export async function browseTenders(
-  context: Context,
-  supplierId: string,
-  filter: TenderFilter,
-): Promise<Page<BrowsedTender>> {
-  await openDueTenders(context);
-  const tenders = context.db
+/** Tenders with the supplier's own invitation and bid. Its two users below say which of them the supplier may see. */
+function asSupplierSees(db: Db, { userId, narrowing, take }: Listing) {
+  const tenders = db
     .selectFrom('tenders')
     .innerJoin('users', 'users.id', 'tenders.buyerId')
     .leftJoin('invitations', (join) =>
-      join.onRef('invitations.tenderId', '=', 'tenders.id').on('invitations.supplierId', '=', supplierId),
+      join.onRef('invitations.tenderId', '=', 'tenders.id').on('invitations.supplierId', '=', userId),
     )
     .leftJoin('bids', (join) =>
       join
         .onRef('bids.tenderId', '=', 'tenders.id')
-        .on('bids.supplierId', '=', supplierId)
+        .on('bids.supplierId', '=', userId)
         .on('bids.status', '<>', WITHDRAWN),
     )
     .select([
@@ -82,25 +88,39 @@ export async function browseTenders(
       'bids.status as bidStatus',
       'invitations.status as invitationStatus',
     ])
-    .where(await matching(context, filter));
+    .limit(take);
+  return narrowing ? tenders.where(narrowing) : tenders;
+}
 
-  const [query, order] = filter.invited
-    ? [
-        tenders.select(['invitations.sentAt', 'invitations.tenderId']).where('invitations.supplierId', '=', supplierId),
-        latestInvitation,
-      ]
-    : [
-        tenders
-          .where('tenders.status', '=', 'published')
-          .where((eb) => eb.or([eb('tenders.visibility', '=', 'open'), eb('invitations.status', 'is not', null)])),
-        soonestFirst,
-      ];
-  return readPage(query, order, filter, (row) =>
-    Object.assign(sharedTenderView(row), {
-      viewer: 'supplier' as const,
-      buyer: { orgName: row.orgName, city: row.city },
-      myBidStatus: row.bidStatus,
-      myInvitationStatus: row.invitationStatus,
-    }),
+const biddableTenders = prepared((db, listing: Listing) =>
+  inOrder(asSupplierSees(db, listing), soonestFirst)
+    .where('tenders.status', '=', 'published')
+    .where((eb) => eb.or([eb('tenders.visibility', '=', 'open'), eb('invitations.status', 'is not', null)])),
+);
+
+const invitedTenders = prepared((db, listing: Listing) =>
+  inOrder(asSupplierSees(db, listing), latestInvitation)
+    .select(['invitations.sentAt', 'invitations.tenderId'])
+    .where('invitations.supplierId', '=', listing.userId),
+);
+
+export async function browseTenders(
+  context: Context,
+  supplierId: string,
+  filter: TenderFilter,
+): Promise<Page<BrowsedTender>> {
+  await openDueTenders(context);
+  const [tenders, order] = filter.invited ? [invitedTenders, latestInvitation] : [biddableTenders, soonestFirst];
+  return pageFrom(
+    await tenders(context.db, await listingFor(context, supplierId, filter, order)),
+    order,
+    filter.limit,
+    (row) =>
+      Object.assign(sharedTenderView(row), {
+        viewer: 'supplier' as const,
+        buyer: { orgName: row.orgName, city: row.city },
+        myBidStatus: row.bidStatus,
+        myInvitationStatus: row.invitationStatus,
+      }),
   );
 }

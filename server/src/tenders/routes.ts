@@ -15,7 +15,7 @@ import {
   tenderFilter,
   type OwnTenderDetail,
 } from '@tender/models';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { cancelTender, completeTender, extendDeadline, publishTender } from './actions';
 import { currencies } from './currencies';

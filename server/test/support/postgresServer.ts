@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { chownSync, readdirSync, rmSync } from 'node:fs';
-import { createServer } from 'node:net';
+import { createServer, type AddressInfo } from 'node:net';
 import { join } from 'node:path';
 
 import { scratchDir } from './files';
@@ -11,7 +11,7 @@ const DEBIAN_POSTGRES = '/usr/lib/postgresql';
 export async function freePort() {
   const listener = createServer().listen(0, '127.0.0.1');
   await once(listener, 'listening');
-  const { port } = listener.address();
+  const { port } = listener.address() as AddressInfo;
   await once(listener.close(), 'close');
   return port;
 }
@@ -21,10 +21,10 @@ export async function startPostgres() {
   const [dir, port] = [scratchDir(), await freePort()];
   // PostgreSQL refuses to run as root.
   const [uid, gid] =
-    process.getuid() === 0 ? ['-u', '-g'].map((flag) => Number(execFileSync('id', [flag, 'postgres']))) : [];
-  if (uid) chownSync(dir, uid, gid);
-  const bin = join(DEBIAN_POSTGRES, readdirSync(DEBIAN_POSTGRES).sort().at(-1), 'bin');
-  const run = (tool, ...args) =>
+    process.getuid?.() === 0 ? ['-u', '-g'].map((flag) => Number(execFileSync('id', [flag, 'postgres']))) : [];
+  if (uid && gid) chownSync(dir, uid, gid);
+  const bin = join(DEBIAN_POSTGRES, readdirSync(DEBIAN_POSTGRES).sort().at(-1)!, 'bin');
+  const run = (tool: string, ...args: string[]) =>
     execFileSync(join(bin, tool), ['-D', dir, ...args], { uid, gid, cwd: dir, stdio: 'ignore' });
 
   const postgres = {
