@@ -13,6 +13,8 @@ const CHANNEL = 'tender_news';
 
 const schemaDialect: SchemaDialect = {
   rowNumber: 'bigint generated always as identity primary key',
+  // An index entry here holds less than the longest text.
+  searched: '',
   searchIndex: (table) => [
     'create extension if not exists pg_trgm',
     `create index "${table}Search" on ${table} using gin ("searchText" gin_trgm_ops)`,

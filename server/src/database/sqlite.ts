@@ -14,6 +14,7 @@ const FEW_MATCHES = 400;
 
 const schemaDialect: SchemaDialect = {
   rowNumber: 'integer primary key',
+  searched: ', "searchText"',
   searchIndex(table) {
     const index = `"${table}Search"`;
     const add = `insert into ${index} (rowid, "searchText") values (new.num, new."searchText");`;

@@ -1,8 +1,11 @@
-import { foldText, meanRating, ratingTenths } from '@tender/models';
+import { foldText, meanRating, ratingTenths, textLimits } from '@tender/models';
 
 import { categoriesOf } from '../accounts/views';
 import { searchTextOf } from '../database/searchText';
 import type { Db, Row } from '../database/tables';
+
+/** Folding can lengthen a text past what an index entry holds, so it is cut again. */
+export const indexKeyOf = (text: string): string => Array.from(foldText(text)).slice(0, textLimits.name).join('');
 
 /** Makes the directory agree with an account. Whatever changes a profile or a rating calls it in the same transaction. */
 export async function relist(db: Db, user: Row<'users'>): Promise<void> {
@@ -17,13 +20,13 @@ export async function relist(db: Db, user: Row<'users'>): Promise<void> {
     .insertInto('directory')
     .values({
       supplierId,
-      sortName: foldText(user.orgName),
+      sortName: indexKeyOf(user.orgName),
       ratingTenths: ratingTenths(rating),
       searchText: searchTextOf([user.orgName, user.city, ...categories]),
     })
     .execute();
   await db
     .insertInto('directoryCategories')
-    .values(categories.map((category) => ({ supplierId, category, cityKey: foldText(user.city), ...rating })))
+    .values(categories.map((category) => ({ supplierId, category, cityKey: indexKeyOf(user.city), ...rating })))
     .execute();
 }

@@ -42,7 +42,7 @@ const accounts = (): string[] => [
   `create index "retryKeysByAge" on "retryKeys" ("createdAt")`,
 ];
 
-const directory = ({ rowNumber, searchIndex }: SchemaDialect): string[] => [
+const directory = ({ rowNumber, searched, searchIndex }: SchemaDialect): string[] => [
   `create table directory (
     num ${rowNumber},
     "supplierId" text not null unique references users,
@@ -50,7 +50,7 @@ const directory = ({ rowNumber, searchIndex }: SchemaDialect): string[] => [
     "ratingTenths" integer not null,
     "searchText" text not null
   )`,
-  `create index "directoryByName" on directory ("sortName", "supplierId", "ratingTenths")`,
+  `create index "directoryByName" on directory ("sortName", "supplierId", "ratingTenths"${searched})`,
   ...searchIndex('directory'),
   `create table "directoryCategories" (
     "supplierId" text not null references directory ("supplierId") on delete cascade,
@@ -64,7 +64,7 @@ const directory = ({ rowNumber, searchIndex }: SchemaDialect): string[] => [
   `create index "bestInCity" on "directoryCategories" (category, "cityKey", "ratingAvg", "ratingCount")`,
 ];
 
-const tenders = ({ rowNumber, searchIndex }: SchemaDialect): string[] => [
+const tenders = ({ rowNumber, searched, searchIndex }: SchemaDialect): string[] => [
   `create table tenders (
     num ${rowNumber},
     id text not null unique,
@@ -111,10 +111,10 @@ const tenders = ({ rowNumber, searchIndex }: SchemaDialect): string[] => [
     "messageToOthers" text,
     description text not null
   )`,
-  `create index "tendersOfBuyer" on tenders ("buyerId", "listOrder", id)`,
+  `create index "tendersOfBuyer" on tenders ("buyerId", "listOrder", id${searched})`,
   `create index "tendersOfBuyerByStatus" on tenders ("buyerId", status, "listOrder", id)`,
   `create index "tendersOfBuyerByNeed" on tenders ("buyerId", need, "listOrder", id) where need is not null`,
-  `create index "tendersByDeadline" on tenders (status, deadline, id)`,
+  `create index "tendersByDeadline" on tenders (status, deadline, id${searched})`,
   `create index "tendersByCategory" on tenders (status, category, deadline, id)`,
   `create index "tendersToRemind" on tenders ("remindAt") where "remindAt" is not null`,
   ...searchIndex('tenders'),
