@@ -1,5 +1,5 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { useUser } from '@/hooks/account/useUser';
@@ -27,13 +27,17 @@ function tab(title: string, icon: IconName, unread = 0): BottomTabNavigationOpti
 }
 
 export function HomeTabs() {
-  const [user, unread, { bottom }] = [useUser(), useUnreadCount(), useSafeAreaInsets()];
+  const [user, unread, insets] = [useUser(), useUnreadCount(), useSafeAreaInsets()];
   return (
     <Tabs.Navigator
       backBehavior="history"
+      // The tab bar already keeps the screens clear of the home bar.
+      screenLayout={({ children }) => (
+        <SafeAreaInsetsContext value={{ ...insets, bottom: 0 }}>{children}</SafeAreaInsetsContext>
+      )}
       screenOptions={{
         tabBarInactiveTintColor: palette.secondaryText,
-        tabBarStyle: { height: size.tabBar + bottom },
+        tabBarStyle: { height: size.tabBar + insets.bottom },
         tabBarLabelStyle: { fontSize: typeSize.xs },
         tabBarHideOnKeyboard: true,
       }}

@@ -1,32 +1,35 @@
-import type { DecimalMark } from '@tender/models';
+import { unitPriceDecimals, type DecimalMark } from '@tender/models';
 import { getLocales } from 'expo-localization';
 
 const [{ languageTag, decimalSeparator }] = getLocales();
+/** Chromium on Linux can report en-US@posix, which Intl refuses. */
+const [locale] = languageTag.split('@');
 
 export const decimalMark: DecimalMark = decimalSeparator === ',' ? ',' : '.';
 
 function writer(options: Intl.NumberFormatOptions): (value: number) => string {
   let format: Intl.NumberFormat | undefined;
-  return (value) => (format ??= new Intl.NumberFormat(languageTag, options)).format(value);
+  return (value) => (format ??= new Intl.NumberFormat(locale, options)).format(value);
 }
 
 const twoDecimals = writer({ minimumFractionDigits: 2, maximumFractionDigits: 2 });
-const upToFourDecimals = writer({ minimumFractionDigits: 2, maximumFractionDigits: 4 });
 const threeDigits = writer({ maximumSignificantDigits: 3 });
 
 export const plainNumber = writer({ maximumFractionDigits: 3 });
 export const amountText = twoDecimals;
 /** A median of two prices may end in half a hundredth. */
-export const medianText = upToFourDecimals;
+export const medianText = writer({ minimumFractionDigits: 2, maximumFractionDigits: 3 });
 
 /** The no-break space keeps an amount and its currency on one line. */
 export function moneyText(amount: number, currency: string | null): string {
   return currency ? `${twoDecimals(amount)}\u00a0${currency}` : twoDecimals(amount);
 }
 
+const unitPriceWriters: ((value: number) => string)[] = [];
+
 export function unitPriceText(value: number): string {
-  if (value >= 100) return twoDecimals(value);
-  return value >= 0.01 ? upToFourDecimals(value) : threeDigits(value);
+  const decimals = unitPriceDecimals(value);
+  return (unitPriceWriters[decimals] ??= writer({ minimumFractionDigits: 2, maximumFractionDigits: decimals }))(value);
 }
 
 export function percentText(share: number): string {

@@ -6,10 +6,10 @@ import { linkToken, timestamp } from './wire';
 
 export const DELETION_GRACE_DAYS = 14;
 
-export const roleSchema = z.enum(['buyer', 'supplier'], { error: 'Choose Buyer or Supplier.' });
+const roleSchema = z.enum(['buyer', 'supplier'], { error: 'Choose Buyer or Supplier.' });
 export type Role = z.infer<typeof roleSchema>;
 
-export const emailAddress = boundedText('Email', { min: 1, max: 254 })
+const emailAddress = boundedText('Email', { min: 1, max: 254 })
   .toLowerCase()
   .regex(/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/, 'Enter an email address, such as name@company.com.');
 

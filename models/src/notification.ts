@@ -42,7 +42,7 @@ const notices = {
 } as const satisfies Record<string, NoticeWording>;
 export type NoticeKind = keyof typeof notices;
 
-export const notificationSchema = z.object({
+const notificationSchema = z.object({
   id: z.string(),
   userId: z.string(),
   type: typeSchema,

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-export const MAX_MONEY = 999_999_999_999.99;
+const MAX_MONEY = 999_999_999_999.99;
 export const MAX_QUANTITY = 999_999_999_999.999;
 
 export const toHundredths = (amount: number): number => Math.round(amount * 100);
@@ -32,6 +32,12 @@ export function moneyDifference(a: number, b: number): number {
 
 export function unitPrice(price: number, quantity: number): number {
   return price / quantity;
+}
+
+/** The most decimals to show of a unit price: the smaller it is, the more it needs for bids to differ. */
+export function unitPriceDecimals(value: number): number {
+  if (value >= 100) return 2;
+  return Math.min(12, Math.max(4, 2 - Math.floor(Math.log10(value))));
 }
 
 /** "1st", "2nd", "11th". */

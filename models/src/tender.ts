@@ -70,7 +70,7 @@ const details = {
   review: reviewSchema.optional().describe('For the two parties to a review.'),
 };
 
-export const ownTenderSchema = sharedTender.extend({
+const ownTenderSchema = sharedTender.extend({
   viewer: z.literal('buyer'),
   bidCount: z.number(),
   awardedBidId: z.string().nullable(),
@@ -105,7 +105,7 @@ export const browsedTenderSchema = sharedTender.extend({
 });
 export type BrowsedTender = z.infer<typeof browsedTenderSchema>;
 
-export const offeredTenderSchema = sharedTender.extend({
+const offeredTenderSchema = sharedTender.extend({
   ...details,
   viewer: z.literal('supplier'),
   myBid: bidDetailSchema.nullable().describe('The live bid; null after a withdrawal.'),

@@ -21,7 +21,7 @@ export function canMove(status: TenderStatus, move: TenderMove): boolean {
   return (tenderMoves[move] as Move).from.includes(status);
 }
 
-export const TERMS_LOCKED =
+const TERMS_LOCKED =
   'The terms and files are locked, because a bid has answered them. Only the deadline can be extended.';
 
 /** Why the terms and files can no longer change, if they cannot. */
@@ -39,8 +39,8 @@ export function biddingRefusal(status: TenderStatus): { code: string; message: s
   return { code: 'deadline_passed', message: 'The deadline has passed, so bidding has ended.' };
 }
 
-export const MIN_NOTICE = HOUR;
-export const MAX_NOTICE = 180 * DAY;
+const MIN_NOTICE = HOUR;
+const MAX_NOTICE = 180 * DAY;
 const TOO_FAR = 'The deadline is too far away. It can be at most 180 days ahead.';
 
 export function deadlineRefusal(deadline: number, now: number): string | null {

@@ -6,7 +6,7 @@ import { deadlineRefusal } from './tenderRules';
 import { boundedText, textLimits } from './text';
 import { fieldMessages, timestamp, type FieldMessages } from './wire';
 
-export const MAX_TITLE = 120;
+const MAX_TITLE = 120;
 export const MAX_DESCRIPTION = 5000;
 
 export const visibilitySchema = z.enum(['open', 'closed'], { error: 'Choose open or closed.' });

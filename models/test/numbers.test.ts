@@ -62,7 +62,7 @@ test('any amount survives storage, the schema, and being written into a field an
   fc.assert(property, { seed: 1, numRuns: 2000 });
 });
 
-test('an amount as any locale prints it is read the same on any device', () => {
+test('an amount in the form that each locale prints is read the same on every device', () => {
   const property = fc.property(
     hundredths,
     fc.constantFrom('en', 'de', 'fr', 'de-CH', 'en-IN', 'ar-EG'),

@@ -8,7 +8,7 @@ export function PriceSummary({ bids, budget }: { bids: ComparedBid[]; budget: nu
   return (
     <SummaryStrip
       figures={[
-        { label: 'Bids', value: String(bids.length) },
+        { label: bids.length === 1 ? 'Bid' : 'Bids', value: String(bids.length) },
         { label: 'Lowest', value: amountText(lowest) },
         { label: 'Median', value: medianText(median) },
         ...(saving === null

@@ -7,7 +7,7 @@ import { palette, size, space } from '@/styles/tokens';
 
 import { offscreenRow, PinnedCell, SidewaysScroll, usePinning, type Pinning } from './pinning';
 
-const FIRST_ROWS = 7;
+const FIRST_ROWS = 6;
 
 export interface TableColumn<Row> {
   key: string;

@@ -1,7 +1,7 @@
 import { HeaderHeightContext } from '@react-navigation/elements';
 import { createContext, use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -24,10 +24,21 @@ interface ScreenShellProps {
 /** The frame of every screen: the Offline banner, a centred column, and room for the keyboard and the home bar. */
 export function ScreenShell({ children, footer, fixed, width = 'normal' }: ScreenShellProps) {
   const headerHeight = use(HeaderHeightContext) ?? 0;
+  const { top, left, right, bottom } = useSafeAreaInsets();
   const column = [shared.column, { maxWidth: widths[width] }];
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={headerHeight} style={styles.page}>
-      <SafeAreaView edges={headerHeight > 0 ? ['left', 'right', 'bottom'] : undefined} style={shared.fill}>
+      <View
+        style={[
+          shared.fill,
+          {
+            paddingTop: headerHeight > 0 ? 0 : top,
+            paddingLeft: left,
+            paddingRight: right,
+            paddingBottom: footer ? 0 : bottom,
+          },
+        ]}
+      >
         {use(OfflineContext) && (
           <View role="alert" style={styles.offline}>
             <Icon name="cloud-off" size="sm" color={tones.amber.text} />
@@ -48,11 +59,11 @@ export function ScreenShell({ children, footer, fixed, width = 'normal' }: Scree
           </ScrollView>
         )}
         {footer ? (
-          <View style={styles.footer}>
+          <View style={[styles.footer, { paddingBottom: bottom }]}>
             <View style={[column, styles.footerContent]}>{footer}</View>
           </View>
         ) : null}
-      </SafeAreaView>
+      </View>
     </KeyboardAvoidingView>
   );
 }

@@ -91,7 +91,7 @@ function Comparison({ tender, bids, navigation }: Opened & { navigation: Navigat
           actions={actions}
         />
         <AppText kind="tiny" tone="secondary">
-          Totals before tax, delivered. Validity, documents and rating are to the right. Tap a row for the bid and its
+          Totals before tax, delivered. The table scrolls sideways where it does not fit. Tap a row for the bid and its
           files
           {tender.status === 'evaluating' && ', and to award it'}.
         </AppText>

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { PushButton } from '@/components/buttons/PushButton';
+import { Fact } from '@/components/data/Fact';
 import { Across } from '@/components/layout/Lines';
 import { ReviewCard } from '@/components/reviews/ReviewCard';
 import { AwardPanel } from '@/components/tenders/AwardPanel';
@@ -70,6 +71,9 @@ export function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; nav
   return (
     <>
       <TenderHeading tender={tender}>
+        {tender.openedAt !== null && status !== 'evaluating' && (
+          <Fact icon="inbox" text={counted(tender.bidCount, 'bid')} />
+        )}
         <Standing tender={tender} />
         {isPublished && tender.visibility === 'closed' && inviteList.isEmpty && (
           <Callout

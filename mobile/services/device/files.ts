@@ -8,6 +8,9 @@ import { Failure } from '@/utils/failure';
 import { serverAddress } from './serverAddress';
 import type { DeviceFiles } from './types';
 
+/** Where Expo's modules leave their copies of printed records and picked files. */
+const LIBRARY_FOLDERS = ['Print', 'DocumentPicker', 'ImagePicker', 'ImageManipulator'];
+
 const downloads = (): Directory => new Directory(Paths.cache, 'downloads');
 
 /** Characters such as # and % break a file URI, and a name has at most 255 bytes. */
@@ -40,6 +43,8 @@ export const deviceFiles: DeviceFiles = {
   },
 
   clearDownloads() {
-    if (downloads().exists) downloads().delete();
+    for (const folder of [downloads(), ...LIBRARY_FOLDERS.map((name) => new Directory(Paths.cache, name))]) {
+      if (folder.exists) folder.delete();
+    }
   },
 };

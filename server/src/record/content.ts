@@ -5,6 +5,7 @@ import {
   marksOf,
   ratingTenths,
   unitPrice,
+  unitPriceDecimals,
   validUntil,
   valueCost,
   type BidOrder,
@@ -13,7 +14,7 @@ import {
   type RecordRequest,
 } from '@tender/models';
 
-import type { Cell, NumberFormat, RecordDocument, Section } from './document';
+import type { Cell, Decimals, RecordDocument, Section } from './document';
 import { bidsOn, openedTender, ranked } from '../comparison/queries';
 import type { BuyerActor, Context } from '../core/context';
 import { invalid } from '../core/refusal';
@@ -21,7 +22,15 @@ import { sentInvitations } from '../invitations/queries';
 import { ownTenderDetail } from '../tenders/detail';
 import { historyOf } from '../tenders/history';
 
-const number = (value: number | null, format: NumberFormat): Cell => (value === null ? '' : { number: value, format });
+const [WHOLE, MONEY, QUANTITY, RATING] = [
+  [0, 0],
+  [2, 2],
+  [0, 3],
+  [1, 1],
+] as const;
+
+const number = (value: number | null, decimals: Decimals): Cell => (value === null ? '' : { number: value, decimals });
+const perUnit = (value: number): Cell => number(value, [2, unitPriceDecimals(value)]);
 const time = (timestamp: string | null | undefined): Cell => (timestamp ? { time: Date.parse(timestamp) } : '');
 const filled = (rows: Cell[][]): Cell[][] => rows.filter(([, value]) => value !== '');
 
@@ -34,10 +43,10 @@ function termsSection(tender: OwnTenderDetail): Section {
     ['Description', tender.description],
     ['Category', tender.category ?? ''],
     ['Visibility', tender.visibility],
-    ['Quantity', number(tender.quantity, 'quantity')],
+    ['Quantity', number(tender.quantity, QUANTITY)],
     ['Unit', tender.unit],
     ['Currency', tender.currency ?? ''],
-    ['Budget', number(tender.budget, 'money')],
+    ['Budget', number(tender.budget, MONEY)],
     ['Delivery place', tender.deliveryPlace],
     ['Deadline', time(tender.deadline)],
     ['Files', tender.attachments.map(({ fileName }) => fileName).join('\n')],
@@ -45,16 +54,19 @@ function termsSection(tender: OwnTenderDetail): Section {
   return { title: 'Terms', rows: filled(rows) };
 }
 
-function decisionSection({ award, expectedDelivery }: OwnTenderDetail, { sort, dayValue }: BidOrder): Section {
+function decisionSection(
+  { award, currency, expectedDelivery }: OwnTenderDetail,
+  { sort, dayValue }: BidOrder,
+): Section {
   const rows: Cell[][] = [
     ['Awarded to', award?.supplierName ?? 'No award'],
-    ['Price', number(award?.price ?? null, 'money')],
+    [`Price (${currency})`, number(award?.price ?? null, MONEY)],
     ['Awarded at', time(award?.awardedAt)],
     ['Expected delivery', time(expectedDelivery)],
     ['Reason', award?.reason ?? ''],
     ['Message to the others', award?.messageToOthers ?? ''],
     ['Bids sorted by', bidSortLabels[sort]],
-    ['Worth of a day of delivery', number(sort === 'value' ? dayValue : null, 'money')],
+    ['Worth of a day of delivery', number(sort === 'value' ? dayValue : null, MONEY)],
   ];
   return { title: 'Decision', rows: filled(rows) };
 }
@@ -67,16 +79,16 @@ function bidSections(tender: OwnTenderDetail, bids: ComparedBid[], order: BidOrd
   });
   return [
     table('Bids', {
-      [`Price (${tender.currency})`]: (bid) => number(bid.price, 'money'),
-      'Unit price': (bid) => number(unitPrice(bid.price, tender.quantity!), 'unitPrice'),
-      'Above lowest': (bid) => number(bid.gapToLowest, 'money'),
-      'Delivery days': (bid) => number(bid.deliveryDays, 'whole'),
-      ...(order.sort === 'value' && { 'With delivery time': (bid) => number(valueCost(bid, order.dayValue), 'money') }),
+      [`Price (${tender.currency})`]: (bid) => number(bid.price, MONEY),
+      'Unit price': (bid) => perUnit(unitPrice(bid.price, tender.quantity!)),
+      'Above lowest': (bid) => number(bid.gapToLowest, MONEY),
+      'Delivery days': (bid) => number(bid.deliveryDays, WHOLE),
+      ...(order.sort === 'value' && { 'With delivery time': (bid) => number(valueCost(bid, order.dayValue), MONEY) }),
       'Valid until': (bid) => ({ time: validUntil(Date.parse(tender.deadline!), bid.validityDays) }),
-      Documents: (bid) => number(bid.documentCount, 'whole'),
+      Documents: (bid) => number(bid.documentCount, WHOLE),
       [tender.award ? 'Rating at award' : 'Rating']: ({ supplier }) =>
-        supplier.ratingCount > 0 ? number(ratingTenths(supplier) / 10, 'rating') : 'No reviews',
-      Reviews: (bid) => number(bid.supplier.ratingCount, 'whole'),
+        supplier.ratingCount > 0 ? number(ratingTenths(supplier) / 10, RATING) : 'No reviews',
+      Reviews: (bid) => number(bid.supplier.ratingCount, WHOLE),
       Marks: (bid) =>
         marksOf(bid)
           .map((mark) => bidMarks[mark])

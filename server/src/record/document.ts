@@ -1,16 +1,8 @@
+/** The fewest and the most decimals that a number shows. */
+export type Decimals = readonly [number, number];
+
 /** A value that each format writes in its own way. A string is always plain text. */
-export type Cell = string | { number: number; format: NumberFormat } | { time: number };
-
-export type NumberFormat = 'whole' | 'money' | 'unitPrice' | 'quantity' | 'rating';
-
-/** The fewest and most decimals that each kind of number shows. */
-export const decimalsOf: Record<NumberFormat, [number, number]> = {
-  whole: [0, 0],
-  money: [2, 2],
-  unitPrice: [2, 4],
-  quantity: [0, 3],
-  rating: [1, 1],
-};
+export type Cell = string | { number: number; decimals: Decimals } | { time: number };
 
 export interface Section {
   title: string;

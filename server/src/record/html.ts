@@ -1,6 +1,6 @@
 import escapeHtml from 'escape-html';
 
-import { decimalsOf, type Cell, type NumberFormat, type RecordDocument, type Section } from './document';
+import type { Cell, Decimals, RecordDocument, Section } from './document';
 
 const STYLE = `
   @page { size: landscape; margin: 14mm }
@@ -15,15 +15,16 @@ const STYLE = `
   thead th { background: #f5f5f5 }
   tbody th { width: 200px }
   thead + tbody .number { text-align: right }
-  .number, .time { white-space: nowrap; font-variant-numeric: tabular-nums }`;
+  .time { min-width: 7.5em }
+  .number { white-space: nowrap; font-variant-numeric: tabular-nums }`;
 
-const numberFormats = new Map<NumberFormat, Intl.NumberFormat>();
+const numberFormats = new Map<string, Intl.NumberFormat>();
 
-function writeNumber(value: number, kind: NumberFormat): string {
-  const [minimumFractionDigits, maximumFractionDigits] = decimalsOf[kind];
+function writeNumber(value: number, decimals: Decimals): string {
+  const [minimumFractionDigits, maximumFractionDigits] = decimals;
   const format =
-    numberFormats.get(kind) ?? new Intl.NumberFormat('en', { minimumFractionDigits, maximumFractionDigits });
-  numberFormats.set(kind, format);
+    numberFormats.get(decimals.join()) ?? new Intl.NumberFormat('en', { minimumFractionDigits, maximumFractionDigits });
+  numberFormats.set(decimals.join(), format);
   return format.format(value);
 }
 
@@ -33,7 +34,7 @@ export function recordAsHtml({ title, sections, writeTime }: RecordDocument): st
     if (typeof cell === 'string') return `<td>${escapeHtml(cell)}</td>`;
     return 'time' in cell
       ? `<td class="time">${writeTime(cell.time)}</td>`
-      : `<td class="number">${writeNumber(cell.number, cell.format)}</td>`;
+      : `<td class="number">${writeNumber(cell.number, cell.decimals)}</td>`;
   };
   const headingHtml = (cell: Cell): string =>
     typeof cell === 'string' ? `<th>${escapeHtml(cell)}</th>` : cellHtml(cell);

@@ -1,6 +1,6 @@
 import writeXlsxFile, { type Cell as SheetCell } from 'write-excel-file/node';
 
-import { decimalsOf, type Cell, type RecordDocument, type Section } from './document';
+import type { Cell, RecordDocument, Section } from './document';
 
 const MAX_COLUMN_WIDTH = 70;
 
@@ -12,7 +12,7 @@ export function recordAsXlsx({ sections, writeTime }: RecordDocument): Promise<B
     if (typeof cell === 'string') return { value: cell, type: String, wrap: true, alignVertical: 'top' };
     // A spreadsheet's dates have no zone, so a time is written out with its own.
     if ('time' in cell) return sheetCell(writeTime(cell.time));
-    const [fewest, most] = decimalsOf[cell.format];
+    const [fewest, most] = cell.decimals;
     const decimals = Number.isInteger(cell.number) ? '0'.repeat(fewest) : '0'.repeat(fewest).padEnd(most, '#');
     return { value: cell.number, type: Number, format: decimals ? `#,##0.${decimals}` : '#,##0', alignVertical: 'top' };
   };
