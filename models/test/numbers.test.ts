@@ -8,6 +8,7 @@ import {
   ratingText,
   readTypedNumber,
   toHundredths,
+  toTimestamp,
   writeTypedNumber,
 } from '../src';
 

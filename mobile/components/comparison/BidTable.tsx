@@ -32,9 +32,7 @@ interface BidTableProps {
   actions: BidTableActions;
 }
 
-const SUPPLIER_WIDTH = { least: 108, ample: 170, most: 280 };
-/** Where there is room, this much of the fourth column shows that the table goes on. */
-const PEEK = 40;
+const SUPPLIER_WIDTH = { least: 108, most: 280 };
 const isLowest = (bid: ComparedBid): boolean => bid.isLowest;
 const sortOfColumn: Partial<Record<string, BidSort>> = { Price: 'price', Delivery: 'delivery', Rating: 'rating' };
 
@@ -49,10 +47,7 @@ export function BidTable({ bids, tender, order, onSort, picked, actions }: BidTa
     const [priceWidth, deliveryWidth] = [fit(amountText(dearest), 'Lowest price'), fit('365 days')];
     // The supplier gets what the price and the delivery leave, so that all three show on a phone.
     const room = Math.min(width, size.wideColumn) - 2 * (space.lg - TABLE_BLEED) - priceWidth - deliveryWidth;
-    const nameWidth = Math.min(
-      SUPPLIER_WIDTH.most,
-      Math.max(SUPPLIER_WIDTH.least, room > SUPPLIER_WIDTH.ample ? room - PEEK : room),
-    );
+    const nameWidth = Math.min(SUPPLIER_WIDTH.most, Math.max(SUPPLIER_WIDTH.least, room));
     const supplierCell = (bid: ComparedBid) => (
       <SupplierCell
         bid={bid}
