@@ -3,7 +3,8 @@ import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 20_000 });
 // A real server's answers arrive when they will, not inside act().
-beforeEach(() => void (global.IS_REACT_ACT_ENVIRONMENT = false));
+const logError = console.error;
+console.error = (message, ...rest) => String(message).includes('not wrapped in act') || logError(message, ...rest);
 
 // Hermes lacks these, so the app must not need them.
 delete Intl.RelativeTimeFormat;

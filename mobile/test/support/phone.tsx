@@ -3,8 +3,8 @@ import { join } from 'node:path';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Linking, Platform } from 'react-native';
+import { act, cleanup, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { Linking, Modal, Platform } from 'react-native';
 
 import { App } from '@/App';
 import { useCache } from '@/stores/cache';
@@ -52,9 +52,13 @@ export async function openAs(account, path = '') {
 export const sees = (text) => screen.findAllByText(text, { exact: false });
 export const lacks = (text) => waitFor(() => expect(screen.queryAllByText(text, { exact: false }).length).toBe(0));
 
-/** The last match, which is the one in a dialog if one is open. */
+/** An open dialog takes every tap. */
 export async function tap(name, role = 'button') {
-  const target = (await screen.findAllByRole(role, { name })).at(-1);
+  const target = await waitFor(() =>
+    within(screen.UNSAFE_queryByType(Modal) ?? screen.UNSAFE_root)
+      .getAllByRole(role, { name })
+      .at(-1),
+  );
   await act(async () => fireEvent.press(target));
 }
 
