@@ -87,7 +87,7 @@ test('the comparison opens by itself, sorts, shows bids side by side, awards a d
     { price: 51_300, deliveryDays: 21 },
   ];
   for (const [index, offer] of offers.entries()) await server.bid(suppliers[index], tender, offer);
-  await server.advance(Date.parse(tender.deadline) - server.now() - 8000);
+  await server.advance(Date.parse(tender.deadline) - server.now() - 12_000);
   await openAs(buyer, `/tenders/${tender.id}/compare`);
   await sees('3 sealed bids');
   await sees('Lowest price');

@@ -36,8 +36,10 @@ export async function sendBid(
     onChecking();
     const held = await heldBid(tender.id, left);
     if (held && isSameOffer(held, input)) return held;
-    throw failure.isUncertain
-      ? new Failure('refused', 'Your bid did not arrive. Send it again: it cannot be counted twice.')
-      : failure;
+    if (!failure.isUncertain) throw failure;
+    throw new Failure(
+      'refused',
+      `Your bid did not arrive. ${failure.problem?.message ?? 'Send it again: it cannot be counted twice.'}`,
+    );
   }
 }
