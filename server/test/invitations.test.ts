@@ -8,7 +8,7 @@ import { createAccount } from '../src/accounts/actions';
 const world = sharedWorld();
 
 /** Many suppliers, without the cost of hashing a password for each. */
-async function manySuppliers(count) {
+async function manySuppliers(count, city = 'Hull') {
   const suppliers = [];
   for (let index = 0; index < count; index++) {
     const account = {
@@ -16,7 +16,7 @@ async function manySuppliers(count) {
       role: 'supplier',
       orgName: `Mill ${index}`,
       categories: ['Other'],
-      city: 'Hull',
+      city,
     };
     suppliers.push(new Client(world, await createAccount(world.context, account, '')));
   }
@@ -57,13 +57,13 @@ describe('inviting', () => {
   });
 
   test('stops at 1,000 a tender', async () => {
-    const [buyer, suppliers] = [await world.buyer(), await manySuppliers(1001)];
+    const [buyer, suppliers] = [await world.buyer(), await manySuppliers(1202, 'Goole')];
     const tender = await world.publish(buyer);
     for (let start = 0; start < 1000; start += 200)
       await world.invite(buyer, tender, ...suppliers.slice(start, start + 200));
     await expect(world.invite(buyer, tender, suppliers[1000])).rejects.toThrow('at most 1000');
     // So many matches take the other search plan.
-    expect(await buyer.all('/suppliers?q=mil+hull')).toHaveLength(1202);
+    expect(await buyer.all('/suppliers?q=mil+goole')).toHaveLength(1202);
   });
 
   test('is only for a published tender', async () => {
