@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { cpSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { readdirSync, rmSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
@@ -8,7 +8,6 @@ import { beforeEach, expect, onTestFinished, test } from 'vitest';
 
 import { sqliteFile } from '../../src/database/open';
 import { createBidStream } from '../support/bidStream';
-import { Client, PASSWORD } from '../support/client';
 import { scratchDir } from '../support/files';
 import { launchServer, runCli } from '../support/launch';
 
@@ -63,19 +62,4 @@ test('a database from a newer release is refused', async () => {
     status: 1,
     stderr: expect.stringContaining('newer release'),
   });
-});
-
-// A format's folder is never changed. A release that adds a migration adds a folder of its own beside it.
-test.each(readdirSync('server/test/fixtures'))('the data of %s opens whole', async (format) => {
-  const fixture = join('server/test/fixtures', format);
-  const { savedAt, answers } = JSON.parse(readFileSync(join(fixture, 'answers.json'), 'utf8'));
-  cpSync(join(fixture, 'data'), scratch, { recursive: true });
-  const server = await launch({ DATA_DIR: scratch }, { shift: Date.parse(savedAt) - Date.now() });
-  for (const [email, reads] of Object.entries(answers)) {
-    const account = new Client(server, await server.stranger.post('/auth/login', { email, password: PASSWORD }));
-    for (const [path, expected] of Object.entries(reads)) {
-      const { body, text } = await account.call('GET', path);
-      expect({ path, answer: body ?? text }).toMatchObject({ path, answer: expected });
-    }
-  }
 });

@@ -31,6 +31,11 @@ export async function startPostgres() {
     url: `postgres://tests@127.0.0.1:${port}/postgres`,
     start: () => run('pg_ctl', 'start', '-l', 'log', '-o', `-h 127.0.0.1 -p ${port} -k ${dir}`),
     stop: (mode = 'immediate') => run('pg_ctl', 'stop', '-m', mode),
+    /** Plain SQL that any client can run, so without the lines that only psql reads. */
+    dump: () =>
+      execFileSync(join(bin, 'pg_dump'), ['--inserts', '--no-owner', '--no-privileges', postgres.url])
+        .toString()
+        .replace(/^\\(un)?restrict .*\n/gm, ''),
     dispose() {
       postgres.stop();
       rmSync(dir, { recursive: true });
