@@ -80,6 +80,16 @@ test('a gallery photo is shrunk and turned into a JPG', async ({ server, open })
   expect((await buyer.get(`/tenders/${id}`)).attachments).toMatchObject([
     { fileName: 'site.jpg', mimeType: 'image/jpeg' },
   ]);
+
+  const { bytes } = await app.download(/^site\.jpg/);
+  const size = await app.page.evaluate(
+    async (stored) => {
+      const { width, height } = await createImageBitmap(new Blob([Uint8Array.from(stored)]));
+      return { width, height };
+    },
+    [...bytes],
+  );
+  expect(size).toEqual({ width: 2560, height: 1920 });
 });
 
 test('editing, the lock, extension and cancellation', async ({ server, open }) => {
