@@ -4,7 +4,7 @@ import { quietBrowser, systemChromium } from './scripts/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
-  globalSetup: './e2e/support/certificate.ts',
+  globalSetup: ['./scripts/builds/server.ts', './scripts/builds/webApp.ts', './e2e/support/certificate.ts'],
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',

@@ -1,9 +1,10 @@
 import { defineConfig } from 'vitest/config';
 
-const project = (name, folder, options = {}) => ({
-  extends: true,
-  test: { name, include: [`${folder}/*.test.ts`], ...options },
-});
+const [SERVER, WEB_APP] = ['scripts/builds/server.ts', 'scripts/builds/webApp.ts'];
+/** The one file that loads the web app has a project of its own, so that no other waits for the export. */
+const TRANSPORT = 'server/test/operations/transport.test.ts';
+
+const project = (name, files, options = {}) => ({ extends: true, test: { name, include: [files], ...options } });
 
 export default defineConfig({
   test: {
@@ -11,12 +12,13 @@ export default defineConfig({
     hookTimeout: 120_000,
     expect: { poll: { timeout: 30_000 } },
     projects: [
-      project('models', 'models/test'),
-      project('server', 'server/test'),
-      project('operations', 'server/test/operations'),
+      project('models', 'models/test/*.test.ts'),
+      project('server', 'server/test/*.test.ts'),
+      project('operations', 'server/test/operations/*.test.ts', { exclude: [TRANSPORT], globalSetup: SERVER }),
+      project('transport', TRANSPORT, { globalSetup: [SERVER, WEB_APP] }),
       // These two need what .ci/run installs.
-      project('postgres', 'server/test', { globalSetup: 'server/test/support/postgresForAll.ts' }),
-      project('services', 'server/test/services'),
+      project('postgres', 'server/test/*.test.ts', { globalSetup: 'server/test/support/postgresForAll.ts' }),
+      project('services', 'server/test/services/*.test.ts', { globalSetup: SERVER }),
     ],
   },
 });

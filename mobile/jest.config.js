@@ -3,10 +3,12 @@ const path = require('node:path');
 const project = (platform) => {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   return {
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     rootDir: __dirname,
     testMatch: ['<rootDir>/test/*.test.tsx'],
     testEnvironment: '<rootDir>/test/support/environment.js',
+    globalSetup: '<rootDir>/../scripts/builds/server.ts',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/device.ts'],
     transform: {

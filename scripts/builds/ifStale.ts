@@ -1,0 +1,32 @@
+import { createHash } from 'node:crypto';
+import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+const NOT_SOURCE = /^(node_modules|test|\.expo)$/;
+const SHARED_SOURCES = ['package.json', 'package-lock.json', 'tsconfig.base.json'];
+
+export function filesUnder(dir: string): string[] {
+  return readdirSync(dir, { withFileTypes: true })
+    .filter(({ name }) => !NOT_SOURCE.test(name))
+    .flatMap((entry) => (entry.isDirectory() ? filesUnder(join(dir, entry.name)) : [join(dir, entry.name)]));
+}
+
+/** Makes dist/`name` afresh, unless it was made from these very sources. */
+export async function buildIfStale(
+  name: string,
+  sourceDirs: string[],
+  make: (outDir: string) => Promise<void>,
+): Promise<void> {
+  const hash = createHash('sha256');
+  for (const file of [...SHARED_SOURCES, ...['scripts/builds', ...sourceDirs].flatMap(filesUnder)].sort())
+    hash.update(file).update(readFileSync(file));
+  const fingerprint = hash.digest('hex');
+  const [outDir, stamp] = [join('dist', name), join('.cache', `${name}.built`)];
+  if (existsSync(outDir) && existsSync(stamp) && readFileSync(stamp, 'utf8') === fingerprint) return;
+
+  console.error(`Building ${outDir}…`);
+  for (const path of [stamp, outDir]) rmSync(path, { recursive: true, force: true });
+  await make(outDir);
+  mkdirSync('.cache', { recursive: true });
+  writeFileSync(stamp, fingerprint);
+}

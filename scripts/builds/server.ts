@@ -1,0 +1,34 @@
+import { chmodSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { build } from 'esbuild';
+
+import { buildIfStale } from './ifStale';
+
+/** One bundle starts far sooner than a tree of modules. Only what has binaries or assets of its own stays outside. */
+async function bundle(outdir: string): Promise<void> {
+  const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8')) as { dependencies: object };
+  await build({
+    entryPoints: ['server/src/cli.ts'],
+    outdir,
+    bundle: true,
+    splitting: true,
+    format: 'esm',
+    platform: 'node',
+    target: 'node20',
+    // Node keeps a script's text in memory. Names stay, for stack traces.
+    minifyWhitespace: true,
+    lineLimit: 200,
+    legalComments: 'linked',
+    external: [...Object.keys(dependencies), 'pg-native'],
+    banner: {
+      js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
+    },
+  });
+  chmodSync(join(outdir, 'cli.js'), 0o755);
+}
+
+/** Also the global set-up of every test runner that launches the built server. */
+export default function buildServer(): Promise<void> {
+  return buildIfStale('server', ['models', 'server/src'], bundle);
+}
