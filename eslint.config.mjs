@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+
 import { defineConfig, globalIgnores } from 'eslint/config';
 import expo from 'eslint-config-expo/flat.js';
 import typescript from 'typescript-eslint';
@@ -21,24 +23,37 @@ const appLayers = forbid('mobile', {
 // Components take props and fetch nothing; only the ticking clock is theirs to read.
 const componentHooks = { target: 'mobile/components', from: 'mobile/hooks', except: ['./core/useClock.ts'] };
 
-const features = [
+/** The server's folders, lowest first. Each imports only from those before it, so no two depend on each other. */
+const serverFolders = [
+  'database',
+  'storage',
+  'core',
+  'tenderChange',
   'accounts',
-  'attachments',
-  'bids',
-  'comparison',
-  'invitations',
+  'files',
   'notifications',
-  'questions',
-  'record',
-  'reviews',
   'suppliers',
+  'awards',
+  'reviews',
+  'invitations',
+  'questions',
+  'bids',
   'tenders',
+  'comparison',
+  'attachments',
+  'record',
+  'jobs',
+  'http',
+  'commands',
 ];
-const above = ['http', 'jobs', 'commands'];
-const serverLayers = forbid('server/src', {
-  ...Object.fromEntries(features.map((feature) => [feature, above])),
-  ...Object.fromEntries(['tenderChange', 'core', 'database', 'storage'].map((base) => [base, [...features, ...above]])),
-});
+const serverLayers = forbid(
+  'server/src',
+  Object.fromEntries(serverFolders.map((folder, index) => [folder, serverFolders.slice(index + 1)])),
+);
+const unplaced = readdirSync(new URL('server/src', import.meta.url), { withFileTypes: true }).find(
+  (entry) => entry.isDirectory() && !serverFolders.includes(entry.name),
+);
+if (unplaced) throw new Error(`Give server/src/${unplaced.name} its place in serverFolders.`);
 
 export default defineConfig(
   globalIgnores(['dist', '.cache', '**/.expo', 'data', 'demo-data', 'test-results']),

@@ -44,6 +44,7 @@ export type UploadInput = z.infer<typeof uploadInput>;
 
 export const attachmentSchema = fileOwnerSchema.extend({
   id: z.string(),
+  ownerId: z.string(),
   uploaderId: z.string(),
   fileName: z.string(),
   mimeType: z.string(),

@@ -1,3 +1,4 @@
+import { dequal } from 'dequal/lite';
 import * as z from 'zod';
 
 import { attachmentSchema } from './attachment';
@@ -20,7 +21,7 @@ export const offerSchema = z.object({
 export type Offer = z.infer<typeof offerSchema>;
 
 export function isSameOffer(a: Offer, b: Offer): boolean {
-  return offerSchema.keyof().options.every((field) => a[field] === b[field]);
+  return offerSchema.keyof().options.every((field) => dequal(a[field], b[field]));
 }
 
 export const bidInput = offerSchema.partial({ note: true }).extend({
@@ -37,6 +38,7 @@ export type BidFilter = z.output<typeof bidFilter>;
 const receiptStamp = z.object({ receivedAt: timestamp, fingerprint: z.string() });
 
 export const receiptSchema = receiptStamp.extend({
+  termsVersion: z.number(),
   statement: z.string().describe('The offer, its files and a salt, as JSON. Its SHA-256 is the fingerprint.'),
 });
 export type Receipt = z.infer<typeof receiptSchema>;
@@ -46,6 +48,8 @@ export interface ReceiptStatement extends Offer {
   tenderId: string;
   bidId: string;
   receivedAt: string;
+  /** Absent from a statement that release 0.1.0 made. */
+  termsVersion?: number;
   currency: string;
   files: { fileName: string; sizeBytes: number; sha256: string }[];
   salt: string;
@@ -60,6 +64,7 @@ export const bidSchema = z.object({
   validityDays: z.number(),
   note: z.string(),
   status: bidStatusSchema,
+  termsVersion: z.number().describe('The version of the terms that it answers.'),
   submittedAt: timestamp,
   updatedAt: timestamp,
   receipt: receiptStamp,

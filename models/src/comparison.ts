@@ -84,14 +84,13 @@ export function assessBids(bids: readonly OpenedBid[], budget: number | null): C
     const farUnderMean = BigInt(price) * otherCount * 10n <= (total - BigInt(price)) * 6n;
     const farUnderNext = price === lowest && price * 10 <= nextLowest * 7;
     return {
+      ...bid,
       gapToLowest: fromHundredths(price - lowest),
       isLowest: price === lowest,
       isFastest: bid.deliveryDays === fastest,
       isBestRated: bestRating > 0 && bid.supplier.ratingAvg === bestRating,
       overBudget: budget !== null && bid.price > budget,
       unusuallyLow: bids.length > 1 && (farUnderMean || farUnderNext),
-      // Last, as V8 is many times slower at adding fields after a spread.
-      ...bid,
     };
   });
 }

@@ -6,9 +6,9 @@ import { categorySchema } from './category';
 import { invitationSchema, invitationStatusSchema } from './invitation';
 import { reviewSchema } from './review';
 import { tenderStatuses } from './tenderRules';
-import { visibilitySchema } from './tenderTerms';
+import { visibilitySchema, type Published } from './tenderTerms';
 import { boundedText, textLimits } from './text';
-import { identifier, pageOf, pageRequest, searchWords, timestamp } from './wire';
+import { identifier, pageOf, pageRequest, searchWords, timestamp, type Page } from './wire';
 
 const statusSchema = z.enum(tenderStatuses);
 
@@ -61,6 +61,15 @@ const sharedTender = z.object({
 });
 export type SharedTender = z.infer<typeof sharedTender>;
 
+/** A supplier only ever sees a tender that has been published. */
+const publishedTender = sharedTender.extend({
+  category: categorySchema,
+  currency: z.string(),
+  quantity: z.number(),
+  deadline: timestamp,
+});
+export type PublishedTender = z.infer<typeof publishedTender>;
+
 const buyerName = z.object({ orgName: z.string(), city: z.string() });
 const details = {
   buyer: buyerName,
@@ -96,8 +105,9 @@ export const ownTenderDetailSchema = ownTenderSchema.extend({
   award: awardSchema.nullable(),
 });
 export type OwnTenderDetail = z.infer<typeof ownTenderDetailSchema>;
+export type PublishedTenderDetail = Published<OwnTenderDetail>;
 
-export const browsedTenderSchema = sharedTender.extend({
+const browsedTenderSchema = publishedTender.extend({
   viewer: z.literal('supplier'),
   buyer: buyerName,
   myBidStatus: bidStatusSchema.nullable(),
@@ -105,7 +115,7 @@ export const browsedTenderSchema = sharedTender.extend({
 });
 export type BrowsedTender = z.infer<typeof browsedTenderSchema>;
 
-const offeredTenderSchema = sharedTender.extend({
+const offeredTenderSchema = publishedTender.extend({
   ...details,
   viewer: z.literal('supplier'),
   myBid: bidDetailSchema.nullable().describe('The live bid; null after a withdrawal.'),
@@ -116,10 +126,10 @@ export type OfferedTender = z.infer<typeof offeredTenderSchema>;
 export const tenderDetailSchema = z.discriminatedUnion('viewer', [ownTenderDetailSchema, offeredTenderSchema]);
 export type TenderDetail = z.infer<typeof tenderDetailSchema>;
 
-export const ownTenderPageSchema = pageOf(ownTenderSchema).extend({
+export const tenderPageSchema = pageOf(z.discriminatedUnion('viewer', [ownTenderSchema, browsedTenderSchema])).extend({
   needs: z
     .record(needSchema, z.number())
     .optional()
-    .describe('On the first page: how many tenders wait for each step.'),
+    .describe("On a buyer's first page: how many tenders wait for each step."),
 });
-export type OwnTenderPage = z.infer<typeof ownTenderPageSchema>;
+export type OwnTenderPage = Page<OwnTender> & Pick<z.infer<typeof tenderPageSchema>, 'needs'>;

@@ -60,9 +60,22 @@ export const publishedTerms = draftTerms.extend({
   deadline: z.string({ error: 'Choose a deadline.' }),
 });
 
+const requiredTerms = ['category', 'currency', 'quantity', 'deadline'] as const;
+
+/** The terms that a draft may leave null, and a published tender cannot. */
+export type RequiredTerms = Record<(typeof requiredTerms)[number], unknown>;
+export type Published<Tender extends RequiredTerms> = Tender & {
+  [Term in keyof RequiredTerms]: NonNullable<Tender[Term]>;
+};
+
+/** True of every tender that has been published, whatever became of it. */
+export function hasPublishedTerms<Tender extends RequiredTerms>(tender: Tender): tender is Published<Tender> {
+  return requiredTerms.every((term) => tender[term] !== null);
+}
+
 /** Everything that stands between these terms and Publish, by field. */
 export function publishingProblems(terms: Terms, now: number): FieldMessages {
-  const problems = fieldMessages(publishedTerms.safeParse(terms).error);
+  const problems = fieldMessages(publishedTerms.safeParse(terms).error?.issues);
   const deadline = terms.deadline && deadlineRefusal(Date.parse(terms.deadline), now);
   return deadline ? { ...problems, deadline } : problems;
 }

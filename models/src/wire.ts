@@ -44,10 +44,17 @@ export const problemSchema = z.object({
 });
 export type Problem = z.infer<typeof problemSchema>;
 
-/** The first message for each top-level field that a schema refused. */
-export function fieldMessages(error: z.ZodError | undefined): FieldMessages {
+/** A field's name is its whole path, as in `prices.3.unitPrice`. A list of plain values is one field. */
+function fieldName(path: readonly PropertyKey[]): string {
+  return path.join('.').replace(/\.\d+$/, '') || 'body';
+}
+
+/** The first message for each field that a schema refused. */
+export function fieldMessages(
+  issues: readonly { path: readonly PropertyKey[]; message: string }[] = [],
+): FieldMessages {
   const fields: FieldMessages = {};
-  for (const { path, message } of error?.issues ?? []) fields[String(path[0] ?? 'body')] ??= message;
+  for (const { path, message } of issues) fields[fieldName(path)] ??= message;
   return fields;
 }
 

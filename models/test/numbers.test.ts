@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import * as z from 'zod';
 
 import {
   fromHundredths,
@@ -8,6 +9,7 @@ import {
   ratingText,
   readTypedNumber,
   toHundredths,
+  fieldMessages,
   toTimestamp,
   writeTypedNumber,
 } from '../src';
@@ -92,4 +94,13 @@ test('a timestamp is written exactly as Date writes it', () => {
     (date) => void expect(toTimestamp(date.getTime())).toBe(date.toISOString()),
   );
   fc.assert(property, { seed: 4, numRuns: 5000 });
+});
+
+test('a field error keeps its whole path, and a list of plain values is one field', () => {
+  const schema = z.object({
+    prices: z.array(z.object({ unitPrice: z.number('No price.') })),
+    ids: z.array(z.string('No id.')),
+  });
+  const { error } = schema.safeParse({ prices: [{ unitPrice: 1 }, {}], ids: ['a', 2] });
+  expect(fieldMessages(error.issues)).toEqual({ 'prices.1.unitPrice': 'No price.', ids: 'No id.' });
 });

@@ -3,9 +3,9 @@ import { fileURLToPath } from 'node:url';
 
 import { program } from 'commander';
 
-import { description, version } from '../../package.json';
-import { StartupError } from './core/startupError';
 import { readSettings, type Settings } from './settings';
+import { StartupError } from './startupError';
+import { description, version } from '../../package.json';
 
 const SETTINGS_HELP = `
 Settings, as environment variables:

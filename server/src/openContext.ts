@@ -3,10 +3,10 @@ import { join } from 'node:path';
 
 import type { Context } from './core/context';
 import { News } from './core/news';
-import { StartupError } from './core/startupError';
 import { openDatabase } from './database/open';
 import { ownUrl } from './http/address';
 import type { Settings } from './settings';
+import { StartupError } from './startupError';
 import { openDiskStore } from './storage/disk';
 
 export type ContextOverrides = Partial<Pick<Context, 'now' | 'publicUrl' | 'reportError'>>;

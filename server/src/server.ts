@@ -3,12 +3,12 @@ import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 
 import type { Context } from './core/context';
-import { StartupError } from './core/startupError';
 import { ownUrl } from './http/address';
 import { createApp } from './http/app';
 import { keepSweeping } from './jobs/sweep';
 import { openContext, type ContextOverrides } from './openContext';
 import type { Settings } from './settings';
+import { StartupError } from './startupError';
 
 export interface ServerOptions extends ContextOverrides {
   /** The web build of the app. Without it, only the API is served. */

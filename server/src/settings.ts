@@ -4,7 +4,7 @@ import { resolve } from 'node:path';
 import { isLoopback } from '@tender/models';
 import * as z from 'zod';
 
-import { StartupError } from './core/startupError';
+import { StartupError } from './startupError';
 import type { S3Settings } from './storage/s3';
 
 export interface Settings {

@@ -1,4 +1,4 @@
-import { counted, unitPrice, validUntil, type Attachment, type BidDetail, type SharedTender } from '@tender/models';
+import { counted, unitPrice, validUntil, type Attachment, type BidDetail, type PublishedTender } from '@tender/models';
 
 import { FileRow } from '@/components/attachments/FileRow';
 import { LabelValue } from '@/components/data/LabelValue';
@@ -6,8 +6,8 @@ import { AppText } from '@/components/ui/AppText';
 import { moneyText, unitPriceText } from '@/utils/numberText';
 import { dayText } from '@/utils/timeText';
 
-export function perUnitText(price: number, { quantity, unit }: SharedTender): string {
-  return `${unitPriceText(unitPrice(price, quantity ?? 1))} per ${unit}`;
+export function perUnitText(price: number, { quantity, unit }: PublishedTender): string {
+  return `${unitPriceText(unitPrice(price, quantity))} per ${unit}`;
 }
 
 export function OfferList({
@@ -16,7 +16,7 @@ export function OfferList({
   onOpenFile,
 }: {
   bid: BidDetail;
-  tender: SharedTender;
+  tender: PublishedTender;
   onOpenFile: (file: Attachment) => void;
 }) {
   const until = validUntil(Date.parse(bid.tender.deadline), bid.validityDays);

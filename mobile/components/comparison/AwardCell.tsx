@@ -1,10 +1,10 @@
-import type { ComparedBid, SharedTender } from '@tender/models';
+import type { ComparedBid, PublishedTender } from '@tender/models';
 
 import { bidPills } from '@/components/bids/bidPills';
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { Pill } from '@/components/ui/Pill';
 
-export const canBeAwarded = (bid: ComparedBid, tender: SharedTender): boolean =>
+export const canBeAwarded = (bid: ComparedBid, tender: PublishedTender): boolean =>
   tender.status === 'evaluating' && !bid.supplier.deleted;
 
 /** The Award button while the choice is open, and the result afterwards. */
@@ -14,7 +14,7 @@ export function AwardCell({
   onAward,
 }: {
   bid: ComparedBid;
-  tender: SharedTender;
+  tender: PublishedTender;
   onAward: (bid: ComparedBid) => void;
 }) {
   if (canBeAwarded(bid, tender))

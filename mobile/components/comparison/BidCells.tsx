@@ -1,4 +1,4 @@
-import { bidMarks, counted, unitPrice, type BidMark, type ComparedBid, type SharedTender } from '@tender/models';
+import { bidMarks, counted, unitPrice, type BidMark, type ComparedBid, type PublishedTender } from '@tender/models';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -13,7 +13,7 @@ import { markTones, useValidity, validityPills } from './marks';
 
 interface BidCellProps {
   bid: ComparedBid;
-  tender: SharedTender;
+  tender: PublishedTender;
 }
 
 export function Detail({ children }: { children: ReactNode }) {
@@ -41,7 +41,7 @@ export function PriceCell({ bid, tender }: BidCellProps) {
       </AppText>
       {bid.isLowest ? <Mark bid={bid} mark="isLowest" /> : <Detail>+{amountText(bid.gapToLowest)}</Detail>}
       <Detail>
-        {unitPriceText(unitPrice(bid.price, tender.quantity ?? 1))}/{tender.unit}
+        {unitPriceText(unitPrice(bid.price, tender.quantity))}/{tender.unit}
       </Detail>
     </>
   );

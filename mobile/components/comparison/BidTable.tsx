@@ -1,4 +1,4 @@
-import { valueCost, type BidOrder, type BidSort, type ComparedBid, type SharedTender } from '@tender/models';
+import { valueCost, type BidOrder, type BidSort, type ComparedBid, type PublishedTender } from '@tender/models';
 import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -23,7 +23,7 @@ export interface BidTableActions {
 
 interface BidTableProps {
   bids: ComparedBid[];
-  tender: SharedTender;
+  tender: PublishedTender;
   order: BidOrder;
   onSort: (sort: BidSort) => void;
   /** The ids picked for reading side by side, while picking. */

@@ -1,4 +1,4 @@
-import { bidMarks, moneyDifference, type ComparedBid, type SharedTender } from '@tender/models';
+import { bidMarks, moneyDifference, type ComparedBid, type PublishedTender } from '@tender/models';
 
 import { Callout } from '@/components/ui/Callout';
 import { moneyText } from '@/utils/numberText';
@@ -7,7 +7,7 @@ import { momentText } from '@/utils/timeText';
 import { useValidity, validityPills } from './marks';
 
 /** What each of a bid's flags means. */
-export function FlagNotes({ bid, tender }: { bid: ComparedBid; tender: SharedTender }) {
+export function FlagNotes({ bid, tender }: { bid: ComparedBid; tender: PublishedTender }) {
   const { until, state } = useValidity(bid, tender);
   const validity = tender.status === 'evaluating' ? validityPills[state] : null;
   const { budget, currency } = tender;

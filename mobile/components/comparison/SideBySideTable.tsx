@@ -1,4 +1,4 @@
-import { counted, type Attachment, type ComparedBid, type SharedTender } from '@tender/models';
+import { counted, type Attachment, type ComparedBid, type PublishedTender } from '@tender/models';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -23,7 +23,7 @@ interface Aspect {
 
 interface SideBySideTableProps {
   bids: BidWithFiles[];
-  tender: SharedTender;
+  tender: PublishedTender;
   onOpenFile: (file: Attachment) => void;
   onAward: (bid: ComparedBid) => void;
 }
@@ -101,7 +101,7 @@ export function SideBySideTable({ bids, tender, onOpenFile, onAward }: SideBySid
   ];
   const heading = ({ key }: TableColumn<Aspect>) => (
     <AppText kind="small" bold style={styles.wide}>
-      {fitWords(bids.find(({ id }) => id === key)?.supplier.orgName ?? tender.currency ?? '', textWidth, fontScale)}
+      {fitWords(bids.find(({ id }) => id === key)?.supplier.orgName ?? tender.currency, textWidth, fontScale)}
     </AppText>
   );
 

@@ -1,4 +1,4 @@
-import { bidMarks, type ComparedBid, type SharedTender } from '@tender/models';
+import { bidMarks, type ComparedBid, type PublishedTender } from '@tender/models';
 import { StyleSheet } from 'react-native';
 
 import { bidPills } from '@/components/bids/bidPills';
@@ -12,7 +12,7 @@ import { useValidity, validityPills } from './marks';
 
 interface SupplierCellProps {
   bid: ComparedBid;
-  tender: SharedTender;
+  tender: PublishedTender;
   /** The supplier's name, fitted to the cell. */
   name: string;
   /** While bids are being picked, the name is a checkbox. */

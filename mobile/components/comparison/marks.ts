@@ -3,7 +3,7 @@ import {
   validUntil,
   type BidMark,
   type ComparedBid,
-  type SharedTender,
+  type PublishedTender,
   type ValidityState,
 } from '@tender/models';
 
@@ -25,7 +25,7 @@ export const validityPills: Record<ValidityState, PillProps | null> = {
   expired: { label: 'Expired', tone: 'red' },
 };
 
-export function useValidity(bid: ComparedBid, tender: SharedTender): { until: number; state: ValidityState } {
-  const until = validUntil(Date.parse(tender.deadline ?? ''), bid.validityDays);
+export function useValidity(bid: ComparedBid, tender: PublishedTender): { until: number; state: ValidityState } {
+  const until = validUntil(Date.parse(tender.deadline), bid.validityDays);
   return { until, state: useClock((now) => validityState(until, now)) };
 }

@@ -1,12 +1,12 @@
-import { counted, type OwnTender } from '@tender/models';
+import { counted, type PublishedTenderDetail } from '@tender/models';
 
 import { Callout } from '@/components/ui/Callout';
 import { useClock } from '@/hooks/core/useClock';
 import { timeLeftText } from '@/utils/timeText';
 
 /** All that a buyer may know of the bids before they are opened. */
-export function SealedPanel({ tender: { bidCount, status, deadline } }: { tender: OwnTender }) {
-  const left = useClock((now) => timeLeftText(Date.parse(deadline ?? '') - now));
+export function SealedPanel({ tender: { bidCount, status, deadline } }: { tender: PublishedTenderDetail }) {
+  const left = useClock((now) => timeLeftText(Date.parse(deadline) - now));
   const text =
     status === 'cancelled'
       ? 'The tender was cancelled before its deadline, so they are never opened.'

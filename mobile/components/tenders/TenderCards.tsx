@@ -49,7 +49,7 @@ export function BrowsedTenderCard({ tender, onPress }: { tender: BrowsedTender; 
     <ItemCard title={tender.title} aside={pills} onPress={onPress}>
       <Fact icon="business" text={[buyer.orgName, buyer.city].filter(Boolean).join(', ')} />
       <Across wrap gap="md">
-        <Fact icon="category" text={tender.category ?? ''} />
+        <Fact icon="category" text={tender.category} />
         <Fact icon="inventory-2" text={quantityText(tender) ?? ''} />
       </Across>
       <DeadlineFact tender={tender} />

@@ -55,7 +55,8 @@ export function useEntry<Values extends FieldValues, Output>({
       if (keepAs) keepForm(keepAs);
     } catch (error) {
       const fields = Object.entries(asFailure(error).problem?.fields ?? {});
-      if (fields.length === 0 || fields.some(([name]) => !(name in form.getValues()))) throw error;
+      if (fields.length === 0 || fields.some(([name]) => form.getValues(name as Path<Values>) === undefined))
+        throw error;
       for (const [name, message] of fields) form.setError(name as Path<Values>, { message }, { shouldFocus: true });
       throw new Failure('refused', MARKED_FIELDS);
     }

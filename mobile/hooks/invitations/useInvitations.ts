@@ -7,6 +7,7 @@ import {
   type InviteLinkInput,
   type NewInviteLink,
   type OwnTenderDetail,
+  type PublishedTenderDetail,
   type SentInvitation,
 } from '@tender/models';
 import { useState } from 'react';
@@ -59,7 +60,7 @@ interface LinkMaking {
   startAnother: () => void;
 }
 
-export function useLinkMaking(tender: OwnTenderDetail): LinkMaking {
+export function useLinkMaking(tender: PublishedTenderDetail): LinkMaking {
   const [link, setLink] = useState<NewInviteLink>();
   const entry = useEntry({
     schema: inviteLinkInput,
@@ -67,7 +68,7 @@ export function useLinkMaking(tender: OwnTenderDetail): LinkMaking {
     send: async (input) => setLink(await invitationCalls.createLink(tender.id, input)),
   });
   const message =
-    `${tender.buyer.orgName} invites you to bid on “${tender.title}”. Bids stay sealed until ${momentText(tender.deadline ?? '')}. ` +
+    `${tender.buyer.orgName} invites you to bid on “${tender.title}”. Bids stay sealed until ${momentText(tender.deadline)}. ` +
     `This link is for you only, and needs nothing installed:\n${link?.url}`;
   const share = shareText;
   return {

@@ -1,4 +1,4 @@
-import type { ComparedBid, OwnTenderDetail } from '@tender/models';
+import { hasPublishedTerms, type ComparedBid, type OwnTenderDetail, type PublishedTenderDetail } from '@tender/models';
 import type { ReactNode } from 'react';
 
 import { EmptyNotice } from '@/components/layout/EmptyNotice';
@@ -10,7 +10,7 @@ import { useOpenedBids } from '@/hooks/comparison/useComparison';
 import { useTender } from '@/hooks/tenders/useTender';
 
 export interface Opened {
-  tender: OwnTenderDetail;
+  tender: PublishedTenderDetail;
   bids: ComparedBid[];
 }
 
@@ -18,7 +18,7 @@ export interface Opened {
 export function OpenedBids({ tenderId, children }: { tenderId: string; children: (opened: Opened) => ReactNode }) {
   const remoteTender = useTender<OwnTenderDetail>(tenderId);
   const remoteBids = useOpenedBids(remoteTender.data);
-  const whenOpened = (tender: OwnTenderDetail, bids: ComparedBid[]): ReactNode =>
+  const whenOpened = (tender: PublishedTenderDetail, bids: ComparedBid[]): ReactNode =>
     bids.length > 0 ? (
       children({ tender, bids })
     ) : (
@@ -30,10 +30,10 @@ export function OpenedBids({ tenderId, children }: { tenderId: string; children:
   return (
     <Loaded remote={remoteTender}>
       {(tender) =>
-        tender.openedAt === null ? (
+        !hasPublishedTerms(tender) || tender.openedAt === null ? (
           <ScreenShell>
             <TenderHeading tender={tender}>
-              {tender.status !== 'draft' && <SealedPanel tender={tender} />}
+              {hasPublishedTerms(tender) && tender.status !== 'draft' && <SealedPanel tender={tender} />}
             </TenderHeading>
           </ScreenShell>
         ) : (

@@ -1,4 +1,4 @@
-import type { OwnTenderDetail } from '@tender/models';
+import type { PublishedTenderDetail } from '@tender/models';
 
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { PushButton } from '@/components/buttons/PushButton';
@@ -9,7 +9,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Callout } from '@/components/ui/Callout';
 import { useLinkMaking } from '@/hooks/invitations/useInvitations';
 
-export function InviteLinkDialog({ tender, onClose }: { tender: OwnTenderDetail; onClose: () => void }) {
+export function InviteLinkDialog({ tender, onClose }: { tender: PublishedTenderDetail; onClose: () => void }) {
   const { entry, link, message, copied, copy, share, startAnother } = useLinkMaking(tender);
   if (!link) {
     const text = 'For a supplier with or without an account. You send the link yourself, and it works once.';

@@ -1,4 +1,4 @@
-import { biddingRefusal, counted, type ListedSupplier, type OwnTenderDetail } from '@tender/models';
+import { biddingRefusal, counted, hasPublishedTerms, type ListedSupplier, type OwnTenderDetail } from '@tender/models';
 import { useState } from 'react';
 
 import { ButtonRow } from '@/components/buttons/ButtonRow';
@@ -120,7 +120,7 @@ function Inviting({ tender, navigation }: { tender: OwnTenderDetail; navigation:
           )
         }
       />
-      {dialog === 'link' && <InviteLinkDialog tender={tender} onClose={close} />}
+      {dialog === 'link' && hasPublishedTerms(tender) && <InviteLinkDialog tender={tender} onClose={close} />}
       {dialog === 'earlier' && <EarlierTenderDialog exceptId={id} onChoose={pickFrom.run} onClose={close} />}
     </ScreenShell>
   );

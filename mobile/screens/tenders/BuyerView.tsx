@@ -1,4 +1,4 @@
-import { canMove, counted, editRefusal, type OwnTenderDetail } from '@tender/models';
+import { canMove, counted, editRefusal, hasPublishedTerms, type OwnTenderDetail } from '@tender/models';
 import { useState } from 'react';
 
 import { ButtonRow } from '@/components/buttons/ButtonRow';
@@ -30,7 +30,8 @@ function Standing({ tender }: { tender: OwnTenderDetail }) {
         text="Next: finish the terms and publish it."
       />
     );
-  if (status === 'published' || (bidCount > 0 && openedAt === null)) return <SealedPanel tender={tender} />;
+  if (hasPublishedTerms(tender) && (status === 'published' || (bidCount > 0 && openedAt === null)))
+    return <SealedPanel tender={tender} />;
   if (need === 'award')
     return (
       <Callout
@@ -124,7 +125,7 @@ export function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; nav
       )}
 
       {dialog === 'cancel' && <CancelDialog tender={tender} onClose={close} />}
-      {dialog === 'extend' && <ExtendDialog tender={tender} onClose={close} />}
+      {dialog === 'extend' && hasPublishedTerms(tender) && <ExtendDialog tender={tender} onClose={close} />}
       {dialog === 'complete' && <CompleteDialog tender={tender} onClose={close} onCompleted={go('Review')} />}
     </>
   );

@@ -1,4 +1,4 @@
-import type { OwnTenderDetail, TenderStatus } from '@tender/models';
+import type { OwnTenderDetail, PublishedTenderDetail, TenderStatus } from '@tender/models';
 
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { DeadlineField } from '@/components/form/DeadlineField';
@@ -32,8 +32,8 @@ export function CancelDialog({ tender, onClose }: TenderDialogProps) {
   );
 }
 
-export function ExtendDialog({ tender, onClose }: TenderDialogProps) {
-  const current = tender.deadline ?? '';
+export function ExtendDialog({ tender, onClose }: TenderDialogProps & { tender: PublishedTenderDetail }) {
+  const current = tender.deadline;
   const entry = useExtension(tender.id, current, onClose);
   return (
     <ConfirmDialog

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { ProfileInput, Session, SignInInput, SignUpInput, User } from '@tender/models';
 import { sql, type UpdateObject } from 'kysely';
 
+import { relist } from './listing';
 import { hashPassword, isPasswordOf, WRONG_CREDENTIALS } from './passwords';
 import { userByEmail, userById } from './queries';
 import { startSession } from './sessions';
@@ -11,7 +12,6 @@ import type { Actor, Context } from '../core/context';
 import { conflict, found, Refusal } from '../core/refusal';
 import { write } from '../core/write';
 import type { Tables } from '../database/tables';
-import { relist } from '../suppliers/listing';
 
 const EMAIL_TAKEN = 'This email is already used. Sign in instead.';
 

@@ -3,7 +3,6 @@ import { DAY, HOUR } from '@tender/models';
 import type { Actor, Context } from '../core/context';
 import { Refusal } from '../core/refusal';
 import { newSecret, sha256 } from '../core/secrets';
-import { prepared } from '../database/prepared';
 import type { Db } from '../database/tables';
 
 const IDLE_LIMIT = 30 * DAY;
@@ -20,17 +19,14 @@ export async function startSession(db: Db, userId: string, now: number): Promise
   return token;
 }
 
-const sessionOf = prepared((db, { tokenHash }: { tokenHash: string }) =>
-  db
+export async function authenticate(context: Context, tokenHash: string): Promise<Actor> {
+  const now = context.now();
+  const session = await context.db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select(['users.id', 'users.role', 'users.deletionRequestedAt', 'sessions.usedAt'])
-    .where('tokenHash', '=', tokenHash),
-);
-
-export async function authenticate(context: Context, tokenHash: string): Promise<Actor> {
-  const now = context.now();
-  const [session] = await sessionOf(context.db, { tokenHash });
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
   if (!session || session.usedAt <= now - IDLE_LIMIT)
     throw new Refusal(401, 'signed_out', 'You are signed out. Sign in again.');
 

@@ -1,7 +1,7 @@
-import type { AttachmentRow } from './queries';
 import { findVisibleBid } from '../bids/queries';
 import type { Actor, Context } from '../core/context';
 import { found, notFound } from '../core/refusal';
+import type { AttachmentRow } from '../files/queries';
 import { canSee, currentTender } from '../tenderChange/access';
 
 /** A file can be seen by exactly those who can see its tender or its bid. */

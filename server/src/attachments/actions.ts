@@ -1,15 +1,15 @@
 import { fileRefusals, MAX_FILES, type Attachment, type FileOwner } from '@tender/models';
 
 import { visibleAttachment } from './access';
-import { removeLooseFiles, withNewFiles } from './looseFiles';
-import { attachmentRowsOf, attachmentView } from './queries';
-import { deleteAttachments, insertAttachment } from './rows';
 import type { StagedUpload } from './staging';
 import { changeBid } from '../bids/actions';
 import { reviseBid } from '../bids/receipts';
 import { offerOf } from '../bids/views';
 import { hasRole, type Actor, type Context } from '../core/context';
 import { conflict, forbidden, notFound } from '../core/refusal';
+import { removeLooseFiles, withNewFiles } from '../files/looseFiles';
+import { attachmentRowsOf, attachmentView } from '../files/queries';
+import { deleteAttachments, insertAttachment } from '../files/rows';
 import type { TenderChange } from '../tenderChange/change';
 import { changeTenderAs } from '../tenderChange/changeTender';
 import { requireEditable, termsChanged } from '../tenders/terms';
@@ -59,7 +59,7 @@ export function attachFile(context: Context, actor: Actor, { path, owner, file }
 
 export async function removeFile(context: Context, actor: Actor, id: string): Promise<void> {
   await changeFiles(context, actor, await visibleAttachment(context, actor, id), async ({ db }) => {
-    if ((await deleteAttachments(db, 'id', id)) === 0) throw notFound('file');
+    if ((await deleteAttachments(db, { id })) === 0) throw notFound('file');
   });
   // The attachment is gone either way; the sweep retries a file that would not go.
   await removeLooseFiles(context).catch(context.reportError);

@@ -4,10 +4,10 @@ import * as z from 'zod';
 
 import { visibleAttachment } from './access';
 import { attachFile, removeFile } from './actions';
-import { attachmentView } from './queries';
 import { withUpload } from './staging';
 import { endpoint, type Endpoint } from '../core/endpoint';
 import { repeatable } from '../core/repeatable';
+import { attachmentView } from '../files/queries';
 
 export const attachmentRoutes: Endpoint[] = [
   endpoint({

@@ -16,9 +16,9 @@ import {
 } from '@tender/models';
 import type { FastifyRequest } from 'fastify';
 
-import type { StoredFile } from './rows';
 import type { Context } from '../core/context';
 import { invalid, Refusal } from '../core/refusal';
+import type { StoredFile } from '../files/rows';
 
 /** Far longer than a connection may stay silent. */
 const ABANDONED_AFTER = 10 * MINUTE;
@@ -42,7 +42,7 @@ function fieldsOf(part: MultipartFile): UploadInput {
     ownerId: text('ownerId'),
     fileName: text('fileName') ?? part.filename,
   });
-  if (!parsed.success) throw invalid(fieldMessages(parsed.error));
+  if (!parsed.success) throw invalid(fieldMessages(parsed.error.issues));
   return parsed.data;
 }
 

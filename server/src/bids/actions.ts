@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import { isSameOffer, type BidDetail, type BidInput } from '@tender/models';
-import type { Insertable } from 'kysely';
 
 import { bidDetail, visibleBid } from './queries';
 import { reviseBid, storeReceipt, versionOf } from './receipts';
@@ -9,8 +8,6 @@ import { offerOf, type BidRow } from './views';
 import { requireStaying } from '../accounts/queries';
 import type { Context, SupplierActor } from '../core/context';
 import { conflict } from '../core/refusal';
-import { prepared } from '../database/prepared';
-import type { Tables } from '../database/tables';
 import { requireBiddingOpen } from '../tenderChange/access';
 import type { TenderChange, TenderRow } from '../tenderChange/change';
 import { changeTender, changeTenderAs } from '../tenderChange/changeTender';
@@ -23,15 +20,6 @@ function requireSameTerms(tender: TenderRow, termsVersion = tender.termsVersion)
     );
   }
 }
-
-/** Gives nothing if the supplier has a live bid already, which the database's own index decides. */
-const insertBid = prepared((db, bid: Insertable<Tables['bids']>) =>
-  db
-    .insertInto('bids')
-    .values(bid)
-    .onConflict((clash) => clash.doNothing())
-    .returningAll(),
-);
 
 export function submitBid(
   context: Context,
@@ -47,14 +35,13 @@ export function submitBid(
 
     const id = randomUUID();
     const { values, receipt } = versionOf(change, id, { note: '', ...input }, []);
-    const [bid] = await insertBid(db, {
-      id,
-      tenderId,
-      supplierId: supplier.id,
-      status: 'submitted',
-      submittedAt: now,
-      ...values,
-    });
+    // The database's own index decides whether the supplier has a live bid already.
+    const bid = await db
+      .insertInto('bids')
+      .values({ id, tenderId, supplierId: supplier.id, status: 'submitted', submittedAt: now, ...values })
+      .onConflict((clash) => clash.doNothing())
+      .returningAll()
+      .executeTakeFirst();
     if (!bid) throw conflict('already_bid', 'You already have a bid on this tender. Edit it instead.');
 
     await storeReceipt(db, receipt);

@@ -1,11 +1,11 @@
 import type { BidDetail, BidFilter, Page, TenderBid } from '@tender/models';
 
 import { bidColumns, tenderBidView, type BidRow } from './views';
-import { attachmentsOf } from '../attachments/queries';
 import type { Actor, Context, SupplierActor } from '../core/context';
 import { readPage, type ListOrder } from '../core/paging';
 import { found } from '../core/refusal';
 import type { Db } from '../database/tables';
+import { attachmentsOf } from '../files/queries';
 import { currentTender } from '../tenderChange/access';
 import { WITHDRAWN } from '../tenderChange/audience';
 import type { TenderRow } from '../tenderChange/change';
@@ -58,7 +58,9 @@ export async function listOwnBids(
       ...bidColumns,
       'sharedRank',
       'title',
+      'category',
       'currency',
+      'quantity',
       'deadline',
       'messageToOthers',
       'tenders.status as tenderStatus',

@@ -12,17 +12,17 @@ import {
 
 import { visibleBid } from './queries';
 import type { BidRow } from './views';
-import { attachmentRowsOf } from '../attachments/queries';
 import type { Context, SupplierActor } from '../core/context';
 import { readCountedPage } from '../core/paging';
 import { sha256 } from '../core/secrets';
-import { prepared } from '../database/prepared';
-import type { Row } from '../database/tables';
+import type { Db, Row } from '../database/tables';
+import { attachmentRowsOf } from '../files/queries';
 import type { TenderChange } from '../tenderChange/change';
+import { published } from '../tenderChange/published';
 
 interface BidVersion {
   /** The bid's columns for this version. */
-  values: Pick<BidRow, keyof Offer | 'documentCount' | 'fingerprint' | 'updatedAt'>;
+  values: Pick<BidRow, keyof Offer | 'termsVersion' | 'documentCount' | 'fingerprint' | 'updatedAt'>;
   receipt: Omit<Row<'receipts'>, 'num'>;
 }
 
@@ -38,7 +38,8 @@ export function versionOf(
     tenderId: tender.id,
     bidId,
     receivedAt: toTimestamp(now),
-    currency: tender.currency!,
+    termsVersion: tender.termsVersion,
+    currency: published(tender).currency,
     price,
     deliveryDays,
     validityDays,
@@ -52,6 +53,7 @@ export function versionOf(
       deliveryDays,
       validityDays,
       note,
+      termsVersion: tender.termsVersion,
       documentCount: files.length,
       fingerprint: sha256(statement),
       updatedAt: now,
@@ -60,7 +62,9 @@ export function versionOf(
   };
 }
 
-export const storeReceipt = prepared((db, receipt: BidVersion['receipt']) => db.insertInto('receipts').values(receipt));
+export async function storeReceipt(db: Db, receipt: BidVersion['receipt']): Promise<void> {
+  await db.insertInto('receipts').values(receipt).execute();
+}
 
 /** Stores the offer, with the files that the bid has now, as its new version. */
 export async function reviseBid(change: TenderChange, bidId: string, offer: Offer): Promise<BidRow> {
@@ -75,7 +79,8 @@ export async function listReceipts(
   bidId: string,
   request: PageRequest,
 ): Promise<Page<Receipt>> {
-  await visibleBid(db, supplier, bidId);
+  // Terms lock with the first bid, so all of a bid's receipts answer the same version.
+  const { termsVersion } = await visibleBid(db, supplier, bidId);
   const receipts = db
     .selectFrom('receipts')
     .select(['receivedAt', 'statement'])
@@ -84,6 +89,7 @@ export async function listReceipts(
   return readCountedPage(receipts, request, ({ receivedAt, statement }) => ({
     receivedAt: toTimestamp(receivedAt),
     fingerprint: sha256(statement),
+    termsVersion,
     statement,
   }));
 }

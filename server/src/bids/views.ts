@@ -1,7 +1,8 @@
-import { fromHundredths, toTimestamp, type Bid, type Offer, type TenderBid } from '@tender/models';
+import { fromHundredths, toTimestamp, type Bid, type Offer, type RequiredTerms, type TenderBid } from '@tender/models';
 
 import type { Row } from '../database/tables';
 import type { TenderRow } from '../tenderChange/change';
+import { published } from '../tenderChange/published';
 
 export type BidRow = Row<'bids'>;
 
@@ -14,6 +15,7 @@ export const bidColumns = [
   'bids.validityDays',
   'bids.note',
   'bids.status',
+  'bids.termsVersion',
   'bids.fingerprint',
   'bids.submittedAt',
   'bids.updatedAt',
@@ -41,6 +43,7 @@ export function bidView(bid: ViewedBid): Bid {
     validityDays: bid.validityDays,
     note: bid.note,
     status: bid.status,
+    termsVersion: bid.termsVersion,
     submittedAt: toTimestamp(bid.submittedAt),
     updatedAt,
     receipt: { receivedAt: updatedAt, fingerprint: bid.fingerprint },
@@ -49,17 +52,13 @@ export function bidView(bid: ViewedBid): Bid {
 
 export function tenderBidView(
   bid: ViewedBid & Pick<BidRow, 'sharedRank'>,
-  tender: Pick<TenderRow, 'title' | 'status' | 'currency' | 'deadline' | 'messageToOthers'>,
+  tender: Pick<TenderRow, keyof RequiredTerms | 'title' | 'status' | 'messageToOthers'>,
 ): TenderBid {
-  return Object.assign(bidView(bid), {
-    // A tender with a bid was published, and so has both.
-    tender: {
-      title: tender.title,
-      status: tender.status,
-      currency: tender.currency!,
-      deadline: toTimestamp(tender.deadline!),
-    },
+  const { currency, deadline } = published(tender);
+  return {
+    ...bidView(bid),
+    tender: { title: tender.title, status: tender.status, currency, deadline: toTimestamp(deadline) },
     message: (bid.status === 'lost' && tender.messageToOthers) || undefined,
     rank: bid.sharedRank ?? undefined,
-  });
+  };
 }

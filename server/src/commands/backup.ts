@@ -4,10 +4,10 @@ import { join } from 'node:path';
 
 import { counted } from '@tender/models';
 
-import { StartupError } from '../core/startupError';
 import { sqliteFile } from '../database/open';
 import { snapshotSqlite } from '../database/sqlite';
 import type { Settings } from '../settings';
+import { StartupError } from '../startupError';
 import { filesDir, syncPath } from '../storage/disk';
 
 const ATTEMPTS = 5;

@@ -1,8 +1,8 @@
 import { createResetLink, RESET_LINK_HOURS } from '../accounts/passwords';
 import { userByEmail } from '../accounts/queries';
-import { StartupError } from '../core/startupError';
 import { openContext } from '../openContext';
 import type { Settings } from '../settings';
+import { StartupError } from '../startupError';
 
 export async function printResetLink(settings: Settings, email: string): Promise<void> {
   const context = await openContext(settings);

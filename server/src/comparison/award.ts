@@ -1,6 +1,7 @@
 import {
   priceRanks,
   starSumOf,
+  toHundredths,
   validityState,
   validUntil,
   type AwardInput,
@@ -11,6 +12,7 @@ import {
 import { bidsOn } from './queries';
 import type { BuyerActor, Context } from '../core/context';
 import { conflict, found } from '../core/refusal';
+import { published } from '../tenderChange/published';
 import { changeOwnTender } from '../tenders/actions';
 
 function requireAwardable(bid: OpenedBid, deadline: number, now: number, acceptExpired = false): void {
@@ -38,7 +40,7 @@ export function awardTender(
       bids.find((bid) => bid.id === input.bidId),
       'bid',
     );
-    requireAwardable(winner, tender.deadline!, now, input.acceptExpired);
+    requireAwardable(winner, published(tender).deadline, now, input.acceptExpired);
 
     const ranks = priceRanks(bids);
     for (const bid of bids) {
@@ -55,11 +57,16 @@ export function awardTender(
         .execute();
       change.notify([bid.supplierId], won ? 'awarded' : 'lost');
     }
-    await change.move('award', {
-      awardedBidId: winner.id,
-      awardedAt: now,
-      awardReason: input.reason || null,
-      messageToOthers: input.messageToOthers || null,
-    });
+    await db
+      .insertInto('awards')
+      .values({
+        bidId: winner.id,
+        tenderId: id,
+        amount: toHundredths(winner.price),
+        reason: input.reason || null,
+        awardedAt: now,
+      })
+      .execute();
+    await change.move('award', { awardedBidId: winner.id, messageToOthers: input.messageToOthers || null });
   });
 }

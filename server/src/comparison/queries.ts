@@ -3,7 +3,6 @@ import { assessBids, meanRating, sortBids, type BidOrder, type ComparedBid, type
 import { bidColumns, bidView } from '../bids/views';
 import type { BuyerActor, Context } from '../core/context';
 import { forbidden } from '../core/refusal';
-import { prepared } from '../database/prepared';
 import type { Db } from '../database/tables';
 import { onTimeShareOf } from '../suppliers/views';
 import { visibleTender } from '../tenderChange/access';
@@ -11,39 +10,32 @@ import type { TenderRow } from '../tenderChange/change';
 import { openedBids } from '../tenderChange/seal';
 import { termsOf } from '../tenders/terms';
 
-const bidsWithSuppliers = prepared(
-  (db, { buyerId, tenderId, asAtAward }: { buyerId: string; tenderId: string; asAtAward?: true }) =>
-    openedBids(db, buyerId)
-      .innerJoin('users', 'users.id', 'bids.supplierId')
-      .select([...bidColumns, 'documentCount', 'orgName', 'onTimeCount', 'lateCount', 'deletedAt'])
-      .select(
-        asAtAward ? ['starSumAtAward as starSum', 'ratingCountAtAward as ratingCount'] : ['starSum', 'ratingCount'],
-      )
-      .$narrowType<{ starSum: number; ratingCount: number }>()
-      .where('tenders.id', '=', tenderId),
-);
-
 /** `ratings: 'atAward'` gives the ratings that the buyer saw when choosing, once there is an award. */
 export async function bidsOn(
   db: Db,
   tender: TenderRow,
   ratings: 'current' | 'atAward' = 'current',
 ): Promise<OpenedBid[]> {
-  const asAtAward = (ratings === 'atAward' && tender.awardedAt !== null) || undefined;
-  const rows = await bidsWithSuppliers(db, { buyerId: tender.buyerId, tenderId: tender.id, asAtAward });
-  return rows.map((row) =>
-    Object.assign(bidView(row), {
-      documentCount: row.documentCount,
-      supplier: {
-        id: row.supplierId,
-        orgName: row.orgName,
-        ratingAvg: meanRating(row.starSum, row.ratingCount),
-        ratingCount: row.ratingCount,
-        onTimeShare: onTimeShareOf(row),
-        deleted: row.deletedAt !== null,
-      },
-    }),
-  );
+  const asAtAward = ratings === 'atAward' && tender.awardedBidId !== null;
+  const rows = await openedBids(db, tender.buyerId)
+    .innerJoin('users', 'users.id', 'bids.supplierId')
+    .select([...bidColumns, 'documentCount', 'orgName', 'onTimeCount', 'lateCount', 'deletedAt'])
+    .select(asAtAward ? ['starSumAtAward as starSum', 'ratingCountAtAward as ratingCount'] : ['starSum', 'ratingCount'])
+    .$narrowType<{ starSum: number; ratingCount: number }>()
+    .where('tenders.id', '=', tender.id)
+    .execute();
+  return rows.map((row) => ({
+    ...bidView(row),
+    documentCount: row.documentCount,
+    supplier: {
+      id: row.supplierId,
+      orgName: row.orgName,
+      ratingAvg: meanRating(row.starSum, row.ratingCount),
+      ratingCount: row.ratingCount,
+      onTimeShare: onTimeShareOf(row),
+      deleted: row.deletedAt !== null,
+    },
+  }));
 }
 
 export async function openedTender(context: Context, buyer: BuyerActor, tenderId: string): Promise<TenderRow> {

@@ -24,30 +24,9 @@ function readCursor(cursor: string, kinds: (keyof typeof keySchemas)[]): (string
 }
 
 /** The rows after a cursor. A page is found by its keys rather than by an offset, so the last costs what the first does. */
-export function afterCursor({ direction, columns }: ListOrder, cursor: string): Expression<SqlBool> {
+function afterCursor({ direction, columns }: ListOrder, cursor: string): Expression<SqlBool> {
   const keys = sql.join(readCursor(cursor, Object.values(columns)));
   return sql`(${sql.join(Object.keys(columns).map(sql.ref))}) ${sql.raw(direction === 'asc' ? '>' : '<')} (${keys})`;
-}
-
-export function inOrder<DB, Table extends keyof DB, Row>(
-  query: SelectQueryBuilder<DB, Table, Row>,
-  { direction, columns }: ListOrder,
-): SelectQueryBuilder<DB, Table, Row> {
-  return Object.keys(columns).reduce((ordered, name) => ordered.orderBy(sql.ref(name), direction), query);
-}
-
-/** `rows` holds one more than `limit` if there is another page. */
-export function pageFrom<Row extends object, Item>(
-  rows: Row[],
-  { columns }: ListOrder,
-  limit: number,
-  view: (row: Row) => Item,
-): Page<Item> {
-  const last = rows.length > limit ? rows[limit - 1] : undefined;
-  return {
-    items: rows.slice(0, limit).map(view),
-    nextCursor: last ? writeCursor(Object.keys(columns).map((name) => last[name.split('.')[1] as keyof Row])) : null,
-  };
 }
 
 export async function readPage<DB, Table extends keyof DB, Row extends object, Item>(
@@ -56,15 +35,16 @@ export async function readPage<DB, Table extends keyof DB, Row extends object, I
   { cursor, limit }: PageRequest,
   view: (row: Row) => Item,
 ): Promise<Page<Item>> {
-  const rest = cursor ? query.where(afterCursor(order, cursor)) : query;
-  return pageFrom(
-    await inOrder(rest, order)
-      .limit(limit + 1)
-      .execute(),
-    order,
-    limit,
-    view,
-  );
+  const columns = Object.keys(order.columns);
+  let rest = cursor ? query.where(afterCursor(order, cursor)) : query;
+  for (const column of columns) rest = rest.orderBy(sql.ref(column), order.direction);
+  // One row more than asked for tells that there is another page.
+  const rows = await rest.limit(limit + 1).execute();
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows.slice(0, limit).map(view),
+    nextCursor: last ? writeCursor(columns.map((column) => last[column.split('.')[1] as keyof Row])) : null,
+  };
 }
 
 /** One page of a short, already ordered list. Its cursor is a count, where a row number would betray hidden rows. */

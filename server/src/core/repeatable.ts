@@ -1,8 +1,11 @@
+import { createHmac } from 'node:crypto';
+
 import type { FastifyRequest } from 'fastify';
 
 import type { Actor, Context } from './context';
 import { conflict, invalid } from './refusal';
 import { sha256 } from './secrets';
+import type { Db } from '../database/tables';
 
 const MAX_KEY_LENGTH = 255;
 
@@ -27,20 +30,33 @@ export async function repeatable<Result>(
   const retryKey = {
     userId: actor.id,
     keyHash: sha256(JSON.stringify([request.routeOptions.url, key])),
-    bodyHash: sha256(JSON.stringify([request.params, payload])),
+    // A plain hash would give a bid's price to whoever tried amounts. The key itself is never stored.
+    bodyMac: createHmac('sha256', String(key))
+      .update(JSON.stringify([request.params, payload]))
+      .digest('hex'),
   };
   try {
     return await run({ ...context, retryKey });
   } catch (error) {
     const first = await context.db
       .selectFrom('retryKeys')
-      .select(['bodyHash', 'entityId'])
+      .select(['bodyMac', 'entityId'])
       .where('userId', '=', actor.id)
       .where('keyHash', '=', retryKey.keyHash)
       .executeTakeFirst();
     if (!first) throw error;
-    if (first.bodyHash !== retryKey.bodyHash)
+    if (first.bodyMac !== null && first.bodyMac !== retryKey.bodyMac)
       throw conflict('key_reused', 'This Idempotency-Key was already used for a different request.');
     return replay(first.entityId);
   }
+}
+
+/** A key that is already stored fails here and undoes its transaction; `repeatable` then answers for the first call. */
+export async function storeRetryKey({ retryKey, now }: Context, db: Db, result: unknown): Promise<void> {
+  if (!retryKey) return;
+  const entityId = result instanceof Object && 'id' in result ? String(result.id) : '';
+  await db
+    .insertInto('retryKeys')
+    .values({ ...retryKey, entityId, createdAt: now() })
+    .execute();
 }

@@ -1,13 +1,15 @@
 import { Migrator, sql, type Migration } from 'kysely';
 
-import { StartupError } from '../core/startupError';
+import { StartupError } from '../startupError';
 import { firstTables } from './migrations/0001-firstTables';
+import { awardRows } from './migrations/0002-awards';
 import type { SchemaDialect } from './migrations/schemaDialect';
 import type { Db } from './tables';
 
 /** A released migration never changes; the next one is added below it. */
 const migrations: Record<string, (dialect: SchemaDialect) => string[]> = {
   '0001-firstTables': firstTables,
+  '0002-awards': awardRows,
 };
 
 /** Applies what is missing in one transaction. Kysely's lock makes servers that start together take turns. */

@@ -7,7 +7,7 @@ import { migrate } from './migrate';
 import type { SchemaDialect } from './migrations/schemaDialect';
 import { sqliteDialect } from './sqliteDialect';
 import type { Db, Tables } from './tables';
-import { StartupError } from '../core/startupError';
+import { StartupError } from '../startupError';
 
 /** Past this many matches, walking a list in its own order fills a page sooner than sorting the matches would. */
 const FEW_MATCHES = 400;

@@ -26,27 +26,6 @@ class TransactionalDdlAdapter extends SqliteAdapter {
   }
 }
 
-/** The library looks up every column's name again for every row. Naming them here takes little more than half the time. */
-function withNamedColumns(statement: Sqlite.Statement): SqliteStatement {
-  if (!statement.reader) return statement;
-  const names = statement
-    .raw()
-    .columns()
-    .map(({ name }) => name);
-  const blank: Record<string, unknown> = Object.fromEntries(names.map((name) => [name, null]));
-  const toRow = (values: unknown): object => {
-    const row = { ...blank };
-    for (let index = 0; index < names.length; index++) row[names[index]!] = (values as unknown[])[index];
-    return row;
-  };
-  return {
-    reader: true,
-    run: (parameters) => statement.run(parameters),
-    all: (parameters) => statement.all(parameters).map(toRow),
-    iterate: (parameters) => statement.all(parameters).map(toRow).values(),
-  };
-}
-
 function cachingStatements(file: Sqlite.Database): SqliteDatabase {
   const statements = new Map<string, SqliteStatement>();
   return {
@@ -58,7 +37,7 @@ function cachingStatements(file: Sqlite.Database): SqliteDatabase {
       let statement = statements.get(text);
       if (!statement) {
         if (statements.size >= CACHED_STATEMENTS) statements.clear();
-        statements.set(text, (statement = withNamedColumns(file.prepare(text))));
+        statements.set(text, (statement = file.prepare(text)));
       }
       return statement;
     },

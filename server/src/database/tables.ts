@@ -67,11 +67,10 @@ interface Tenders {
   lockedAt: number | null;
   remindAt: number | null;
   openedAt: number | null;
+  /** Of the largest award that stands. */
   awardedBidId: string | null;
-  awardedAt: number | null;
-  awardReason: string | null;
   messageToOthers: string | null;
-  delivery: 'on_time' | 'late' | null;
+  /** Set once no award is left to review. */
   reviewedAt: number | null;
   searchText: string;
   need: GeneratedAlways<Need | null>;
@@ -90,6 +89,7 @@ interface Bids {
   validityDays: number;
   note: string;
   status: BidStatus;
+  termsVersion: number;
   documentCount: number;
   /** Of the latest receipt, as is `updatedAt`. */
   fingerprint: string;
@@ -98,6 +98,19 @@ interface Bids {
   ratingCountAtAward: number | null;
   submittedAt: number;
   updatedAt: number;
+}
+
+interface Awards {
+  bidId: string;
+  tenderId: string;
+  amount: number;
+  reason: string | null;
+  awardedAt: number;
+  deliveredAt: number | null;
+  /** Null until delivered, and if the buyer did not say. */
+  delivery: 'on_time' | 'late' | null;
+  /** A struck award stays as a record, and counts for nothing. */
+  struckAt: number | null;
 }
 
 interface Attachments extends FileOwner {
@@ -144,6 +157,8 @@ interface Questions {
 
 interface Reviews {
   id: string;
+  /** Of the award that it reviews. */
+  bidId: string;
   tenderId: string;
   buyerId: string;
   supplierId: string;
@@ -162,6 +177,15 @@ interface Notifications {
   kind: NoticeKind;
   tenderId: string;
   readAt: number | null;
+  createdAt: number;
+}
+
+interface RetryKeys {
+  userId: string;
+  keyHash: string;
+  /** Null for a key of format 1, which therefore replays for any body. */
+  bodyMac: string | null;
+  entityId: string;
   createdAt: number;
 }
 
@@ -188,6 +212,7 @@ export interface Tables {
   history: { num: GeneratedAlways<number>; tenderId: string; event: HistoryEvent; at: number };
   bids: Bids;
   receipts: { num: GeneratedAlways<number>; bidId: string; receivedAt: number; statement: string };
+  awards: Awards;
   attachments: Attachments;
   /** Stored files that no attachment names: on their way in, or on their way out. */
   looseFiles: { storageKey: string; removeAt: number };
@@ -197,7 +222,7 @@ export interface Tables {
   reviews: Reviews;
   inboxes: { userId: string; lastSeq: number };
   notifications: Notifications;
-  retryKeys: { userId: string; keyHash: string; bodyHash: string; entityId: string; createdAt: number };
+  retryKeys: RetryKeys;
 }
 
 export type Db = Kysely<Tables>;

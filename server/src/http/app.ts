@@ -1,7 +1,7 @@
 import multipart from '@fastify/multipart';
 import { MAX_FILE_BYTES, MAX_JSON_BYTES, MINUTE } from '@tender/models';
 import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
-import { validatorCompiler } from 'fastify-type-provider-zod';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
 import type { Context } from '../core/context';
 import { notFound } from '../core/refusal';
@@ -47,8 +47,8 @@ export async function createApp(
     frameworkErrors: (error, _request, reply) => sendError(context, error, reply),
   });
   app.setValidatorCompiler(validatorCompiler);
-  // Views already list the fields that they give, and the tests hold every answer against its schema.
-  app.setSerializerCompiler(() => JSON.stringify);
+  // An answer leaves through its schema, which strips any field that it does not name.
+  app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler<FastifyError>((error, _request, reply) => sendError(context, error, reply));
   app.setNotFoundHandler((_request, reply) => sendError(context, notFound('page'), reply));
   acceptEmptyJson(app);

@@ -1,7 +1,7 @@
 import { createSecureContext } from 'node:tls';
 
-import { StartupError } from '../core/startupError';
 import type { Settings } from '../settings';
+import { StartupError } from '../startupError';
 import { readKeyPair, type KeyPair } from './keyPair';
 
 export async function serverCertificate(settings: Settings): Promise<KeyPair> {

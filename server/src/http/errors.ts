@@ -1,4 +1,4 @@
-import { MAX_JSON_BYTES, type FieldMessages } from '@tender/models';
+import { fieldMessages, MAX_JSON_BYTES } from '@tender/models';
 import type { FastifyError, FastifyReply } from 'fastify';
 
 import type { Context } from '../core/context';
@@ -10,10 +10,11 @@ const UNREACHABLE = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EAI_AGAIN)$/;
 /** What the client did wrong, if Fastify found it out before a handler ran. */
 function requestFault(error: FastifyError): Refusal | undefined {
   if (error.validation) {
-    const fields: FieldMessages = {};
-    for (const { instancePath, message = 'This is not valid.' } of error.validation)
-      fields[instancePath.split('/')[1] || 'body'] ??= message;
-    return invalid(fields);
+    const issues = error.validation.map(({ instancePath, message = 'This is not valid.' }) => ({
+      path: instancePath.split('/').slice(1),
+      message,
+    }));
+    return invalid(fieldMessages(issues));
   }
   if (error.statusCode === 413)
     return new Refusal(413, 'body_too_large', `A request body can have at most ${MAX_JSON_BYTES} bytes.`);

@@ -116,8 +116,7 @@ export function addRoutes(app: FastifyInstance, context: Context, limiter: RateL
         onSend(_request, reply, payload, done) {
           // Countdowns follow this clock. It is read last, as a poll answers long after it arrives.
           void reply.headers({ 'cache-control': 'no-store', 'server-time': context.now() });
-          // Text would be encoded twice: once to measure it, and once to send it.
-          done(null, typeof payload === 'string' ? Buffer.from(payload) : payload);
+          done(null, payload);
         },
         handler(request, reply) {
           const answering = answer(context, limiter, endpoint, request, reply).finally(() => running.delete(answering));

@@ -20,6 +20,7 @@ import type { Db, Row } from '../database/tables';
 import { currentTender, requireBiddingOpen } from '../tenderChange/access';
 import type { TenderRow } from '../tenderChange/change';
 import { changeTender, changeTenderAs } from '../tenderChange/changeTender';
+import { published } from '../tenderChange/published';
 
 type LinkRow = Row<'inviteLinks'>;
 
@@ -103,7 +104,7 @@ export async function previewLink(context: Context, token: string): Promise<Invi
   const tender = await currentTender(context, link.tenderId);
   requireUnclaimed(link, tender);
   const { orgName } = await userById(context.db, tender.buyerId);
-  return { title: tender.title, buyerName: orgName, deadline: toTimestamp(tender.deadline!) };
+  return { title: tender.title, buyerName: orgName, deadline: toTimestamp(published(tender).deadline) };
 }
 
 /** The supplier that used a link may use it again, and gets the same invitation. */

@@ -18,6 +18,7 @@ import { claimLink, createLink, previewLink, revokeLink } from './links';
 import { invitationsTo, listInvitations, listLinks, ownInvitation } from './queries';
 import { invitationView } from './views';
 import { endpoint, type Endpoint } from '../core/endpoint';
+import { visibleTender } from '../tenderChange/access';
 
 export const invitationRoutes: Endpoint[] = [
   endpoint({
@@ -35,7 +36,8 @@ export const invitationRoutes: Endpoint[] = [
     body: invitationsInput,
     gives: pageOf(sentInvitationSchema),
     handle: ({ context, actor, id, body }) => inviteSuppliers(context, actor, id, body.supplierIds),
-    replay: ({ context, id, body }) => invitationsTo(context.db, id, body.supplierIds),
+    replay: async ({ context, actor, id, body }) =>
+      invitationsTo(context.db, (await visibleTender(context, actor, id)).id, body.supplierIds),
   }),
   endpoint({
     route: 'POST /invitations/:id/decline',

@@ -3,9 +3,9 @@ import { DAY, SECOND } from '@tender/models';
 import { purgeAccounts } from './purge';
 import { sendReminders } from './reminders';
 import { endIdleSessions } from '../accounts/sessions';
-import { removeLooseFiles } from '../attachments/looseFiles';
 import { removeAbandonedUploads } from '../attachments/staging';
 import type { Context } from '../core/context';
+import { removeLooseFiles } from '../files/looseFiles';
 import { openDueTenders } from '../tenderChange/opening';
 
 const PAUSE = 10 * SECOND;

@@ -10,7 +10,7 @@ import {
   valueCost,
   type BidOrder,
   type ComparedBid,
-  type OwnTenderDetail,
+  type PublishedTenderDetail,
   type RecordRequest,
 } from '@tender/models';
 
@@ -19,6 +19,7 @@ import { bidsOn, openedTender, ranked } from '../comparison/queries';
 import type { BuyerActor, Context } from '../core/context';
 import { invalid } from '../core/refusal';
 import { sentInvitations } from '../invitations/queries';
+import { published } from '../tenderChange/published';
 import { ownTenderDetail } from '../tenders/detail';
 import { historyOf } from '../tenders/history';
 
@@ -34,18 +35,18 @@ const perUnit = (value: number): Cell => number(value, [2, unitPriceDecimals(val
 const time = (timestamp: string | null | undefined): Cell => (timestamp ? { time: Date.parse(timestamp) } : '');
 const filled = (rows: Cell[][]): Cell[][] => rows.filter(([, value]) => value !== '');
 
-function termsSection(tender: OwnTenderDetail): Section {
+function termsSection(tender: PublishedTenderDetail): Section {
   const rows: Cell[][] = [
     ['Reference', tender.reference],
     ['Title', tender.title],
     ['Buyer', `${tender.buyer.orgName}, ${tender.buyer.city}`],
     ['Status', tender.status],
     ['Description', tender.description],
-    ['Category', tender.category ?? ''],
+    ['Category', tender.category],
     ['Visibility', tender.visibility],
     ['Quantity', number(tender.quantity, QUANTITY)],
     ['Unit', tender.unit],
-    ['Currency', tender.currency ?? ''],
+    ['Currency', tender.currency],
     ['Budget', number(tender.budget, MONEY)],
     ['Delivery place', tender.deliveryPlace],
     ['Deadline', time(tender.deadline)],
@@ -55,7 +56,7 @@ function termsSection(tender: OwnTenderDetail): Section {
 }
 
 function decisionSection(
-  { award, currency, expectedDelivery }: OwnTenderDetail,
+  { award, currency, expectedDelivery }: PublishedTenderDetail,
   { sort, dayValue }: BidOrder,
 ): Section {
   const rows: Cell[][] = [
@@ -71,7 +72,7 @@ function decisionSection(
   return { title: 'Decision', rows: filled(rows) };
 }
 
-function bidSections(tender: OwnTenderDetail, bids: ComparedBid[], order: BidOrder): Section[] {
+function bidSections(tender: PublishedTenderDetail, bids: ComparedBid[], order: BidOrder): Section[] {
   const table = (title: string, columns: Record<string, (bid: ComparedBid) => Cell>): Section => ({
     title,
     header: ['Supplier', ...Object.keys(columns)],
@@ -80,11 +81,11 @@ function bidSections(tender: OwnTenderDetail, bids: ComparedBid[], order: BidOrd
   return [
     table('Bids', {
       [`Price (${tender.currency})`]: (bid) => number(bid.price, MONEY),
-      'Unit price': (bid) => perUnit(unitPrice(bid.price, tender.quantity!)),
+      'Unit price': (bid) => perUnit(unitPrice(bid.price, tender.quantity)),
       'Above lowest': (bid) => number(bid.gapToLowest, MONEY),
       'Delivery days': (bid) => number(bid.deliveryDays, WHOLE),
       ...(order.sort === 'value' && { 'With delivery time': (bid) => number(valueCost(bid, order.dayValue), MONEY) }),
-      'Valid until': (bid) => ({ time: validUntil(Date.parse(tender.deadline!), bid.validityDays) }),
+      'Valid until': (bid) => ({ time: validUntil(Date.parse(tender.deadline), bid.validityDays) }),
       Documents: (bid) => number(bid.documentCount, WHOLE),
       [tender.award ? 'Rating at award' : 'Rating']: ({ supplier }) =>
         supplier.ratingCount > 0 ? number(ratingTenths(supplier) / 10, RATING) : 'No reviews',
@@ -121,7 +122,7 @@ export async function recordOf(
 ): Promise<RecordDocument> {
   const { db } = context;
   const row = await openedTender(context, buyer, tenderId);
-  const tender = await ownTenderDetail(db, row);
+  const tender = published(await ownTenderDetail(db, row));
   const bids = ranked(await bidsOn(db, row, 'atAward'), row, request);
   const invitations = await sentInvitations(db, tenderId).orderBy('sentAt').orderBy('orgName').execute();
   const history = await historyOf(db, buyer, tenderId).execute();

@@ -4,12 +4,12 @@ import type { Review, ReviewInput } from '@tender/models';
 
 import { receivedReview } from './queries';
 import { partyReviewView } from './views';
+import { relist } from '../accounts/listing';
+import { awardsOf } from '../awards/queries';
 import type { BuyerActor, Context, SupplierActor } from '../core/context';
 import { conflict } from '../core/refusal';
 import type { Db, Row } from '../database/tables';
-import { relist } from '../suppliers/listing';
 import { changeTender, changeTenderAs } from '../tenderChange/changeTender';
-import { winnerOf } from '../tenderChange/seal';
 
 type StarColumn = `stars${1 | 2 | 3 | 4 | 5}`;
 
@@ -46,17 +46,18 @@ export function reviewSupplier(
 ): Promise<Review> {
   return changeTenderAs(context, buyer, tenderId, async (change) => {
     const { db, tender, now } = change;
-    if (tender.status !== 'completed')
-      throw conflict('wrong_status', 'A supplier can be reviewed once the tender is completed.');
-    if (tender.reviewedAt !== null)
+    const [award] = await awardsOf(db, tender);
+    if (!award?.deliveredAt) throw conflict('wrong_status', 'A supplier can be reviewed once the tender is completed.');
+    if (award.reviewId !== null)
       throw conflict('already_reviewed', 'You have already reviewed this tender. A review is final.');
 
-    const supplierId = await winnerOf(change);
+    const { bidId, supplierId } = award;
     const { ratingCount } = await addStars(db, supplierId, buyer.id, stars);
     const review = await db
       .insertInto('reviews')
       .values({
         id: randomUUID(),
+        bidId,
         tenderId,
         buyerId: buyer.id,
         supplierId,

@@ -10,10 +10,8 @@ import { supplierById } from '../suppliers/profile';
 const newestFirst: ListOrder = { direction: 'desc', columns: { 'reviews.seq': 'number' } };
 
 /** For the review's two parties only. */
-export async function reviewOfTender(db: Db, tenderId: string): Promise<Review> {
-  return partyReviewView(
-    await db.selectFrom('reviews').selectAll().where('tenderId', '=', tenderId).executeTakeFirstOrThrow(),
-  );
+export async function reviewById(db: Db, id: string): Promise<Review> {
+  return partyReviewView(await db.selectFrom('reviews').selectAll().where('id', '=', id).executeTakeFirstOrThrow());
 }
 
 export async function receivedReview(db: Db, supplier: SupplierActor, id: string): Promise<Row<'reviews'>> {

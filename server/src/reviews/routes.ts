@@ -1,7 +1,7 @@
 import { pageOf, replyInput, reviewFilter, reviewInput, reviewSchema } from '@tender/models';
 
 import { replyToReview, reviewSupplier } from './actions';
-import { listReviews, receivedReview, reviewOfTender } from './queries';
+import { listReviews, receivedReview, reviewById } from './queries';
 import { partyReviewView } from './views';
 import { endpoint, type Endpoint } from '../core/endpoint';
 
@@ -21,7 +21,7 @@ export const reviewRoutes: Endpoint[] = [
     body: reviewInput,
     gives: reviewSchema,
     handle: ({ context, actor, id, body }) => reviewSupplier(context, actor, id, body),
-    replay: ({ context, id }) => reviewOfTender(context.db, id),
+    replay: ({ context }, reviewId) => reviewById(context.db, reviewId),
   }),
   endpoint({
     route: 'POST /reviews/:id/reply',

@@ -1,7 +1,7 @@
 import { Client } from 'minio';
 
 import type { FileStore } from './fileStore';
-import { StartupError } from '../core/startupError';
+import { StartupError } from '../startupError';
 
 export interface S3Settings {
   /** The store's address, with the bucket as its path. */

@@ -1,13 +1,13 @@
 import { MAX_SUGGESTIONS, rankSuggestions, type Category, type Suggestion } from '@tender/models';
 import { sql } from 'kysely';
 
-import { indexKeyOf } from './listing';
 import { supplierColumns, supplierView } from './views';
+import { indexKeyOf } from '../accounts/listing';
 import { userById } from '../accounts/queries';
 import type { BuyerActor, Context } from '../core/context';
 import type { Db } from '../database/tables';
 import { visibleTender } from '../tenderChange/access';
-import { openedBids } from '../tenderChange/seal';
+import { openedBids, standingAwards } from '../tenderChange/seal';
 
 /** Of the awarded tenders, and again of the completed ones. */
 const RECENT_AWARDS = 25;
@@ -16,11 +16,7 @@ const invitedTo = (db: Db, tenderId: string) =>
   db.selectFrom('invitations').select('supplierId').where('tenderId', '=', tenderId);
 
 async function recentWinners(db: Db, buyerId: string): Promise<string[]> {
-  const winners = openedBids(db, buyerId)
-    .select('bids.supplierId')
-    .whereRef('bids.id', '=', 'tenders.awardedBidId')
-    .orderBy('listOrder')
-    .limit(RECENT_AWARDS);
+  const winners = standingAwards(db, buyerId).select('bids.supplierId').orderBy('listOrder').limit(RECENT_AWARDS);
   const rows = [
     ...(await winners.where('tenders.status', '=', 'awarded').execute()),
     ...(await winners.where('tenders.status', '=', 'completed').execute()),

@@ -4,7 +4,6 @@ import type { TenderRow } from './change';
 import { isDueToOpen, openTender } from './opening';
 import type { Actor, Context } from '../core/context';
 import { conflict, found, notFound } from '../core/refusal';
-import { prepared } from '../database/prepared';
 import type { Db } from '../database/tables';
 
 /** The owner; any supplier once an open tender is published; invitees once a closed one is. */
@@ -24,11 +23,10 @@ export async function requireVisible(db: Db, actor: Actor, tender: TenderRow): P
   if (!(await canSee(db, actor, tender))) throw notFound('tender');
 }
 
-const tenderById = prepared((db, { id }: { id: string }) => db.selectFrom('tenders').selectAll().where('id', '=', id));
-
 /** The tender as it stands now: opened, if its deadline has passed. It checks no one's right to see it. */
 export async function currentTender(context: Context, tenderId: string): Promise<TenderRow> {
-  const tender = found((await tenderById(context.db, { id: tenderId }))[0], 'tender');
+  const stored = context.db.selectFrom('tenders').selectAll().where('id', '=', tenderId);
+  const tender = found(await stored.executeTakeFirst(), 'tender');
   return isDueToOpen(tender, context.now()) ? openTender(context, tenderId) : tender;
 }
 

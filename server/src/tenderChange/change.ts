@@ -1,10 +1,9 @@
 import { canMove, tenderMoves, type HistoryEvent, type NoticeKind, type TenderMove } from '@tender/models';
-import type { Insertable, Updateable } from 'kysely';
+import type { Updateable } from 'kysely';
 
 import type { Context } from '../core/context';
 import { conflict, found } from '../core/refusal';
 import { write, type Write } from '../core/write';
-import { prepared } from '../database/prepared';
 import type { Db, Row, Tables } from '../database/tables';
 
 export type TenderRow = Row<'tenders'>;
@@ -17,11 +16,6 @@ const moveEvents: Record<TenderMove, HistoryEvent> = {
   complete: 'completed',
   cancel: 'cancelled',
 };
-
-const updateTender = prepared((db, { num, ...values }: TenderValues & { num: number }) =>
-  db.updateTable('tenders').set(values).where('num', '=', num).returningAll(),
-);
-const appendHistory = prepared((db, entry: Insertable<Tables['history']>) => db.insertInto('history').values(entry));
 
 /** A write in progress on one locked tender, or on something under it. */
 export class TenderChange {
@@ -38,7 +32,12 @@ export class TenderChange {
   }
 
   async update(values: TenderValues): Promise<void> {
-    this.tender = (await updateTender(this.db, { num: this.tender.num, ...values }))[0]!;
+    this.tender = await this.db
+      .updateTable('tenders')
+      .set(values)
+      .where('num', '=', this.tender.num)
+      .returningAll()
+      .executeTakeFirstOrThrow();
   }
 
   requireMove(move: TenderMove): void {
@@ -55,7 +54,7 @@ export class TenderChange {
   }
 
   async record(event: HistoryEvent): Promise<void> {
-    await appendHistory(this.db, { tenderId: this.tender.id, event, at: this.now });
+    await this.db.insertInto('history').values({ tenderId: this.tender.id, event, at: this.now }).execute();
   }
 
   /** A change tells each user one thing, however often the user is named. */

@@ -1,7 +1,6 @@
 import { bidders } from './audience';
 import { withLockedTender, type TenderRow } from './change';
 import type { Context } from '../core/context';
-import { prepared } from '../database/prepared';
 
 export function isDueToOpen({ status, deadline }: Pick<TenderRow, 'status' | 'deadline'>, now: number): boolean {
   return status === 'published' && deadline !== null && deadline <= now;
@@ -18,11 +17,12 @@ export function openTender(context: Context, tenderId: string): Promise<TenderRo
   });
 }
 
-const dueTenders = prepared((db, { now }: { now: number }) =>
-  db.selectFrom('tenders').select('id').where('status', '=', 'published').where('deadline', '<=', now),
-);
-
 /** Opens every tender whose deadline has passed. The sweep calls it, and so does each list that shows a status. */
 export async function openDueTenders(context: Context): Promise<void> {
-  for (const { id } of await dueTenders(context.db, { now: context.now() })) await openTender(context, id);
+  const due = context.db
+    .selectFrom('tenders')
+    .select('id')
+    .where('status', '=', 'published')
+    .where('deadline', '<=', context.now());
+  for (const { id } of await due.execute()) await openTender(context, id);
 }

@@ -1,7 +1,6 @@
 import type { SelectQueryBuilder } from 'kysely';
 
 import { WITHDRAWN } from './audience';
-import type { TenderChange } from './change';
 import type { Db, Tables } from '../database/tables';
 
 /**
@@ -17,8 +16,10 @@ export function openedBids(db: Db, buyerId: string): SelectQueryBuilder<Tables, 
     .where('bids.status', '<>', WITHDRAWN);
 }
 
-/** The supplier of an awarded or completed tender. */
-export async function winnerOf({ db, tender }: TenderChange): Promise<string> {
-  const winner = openedBids(db, tender.buyerId).select('bids.supplierId').where('bids.id', '=', tender.awardedBidId);
-  return (await winner.executeTakeFirstOrThrow()).supplierId;
+/** The awards that stand on a buyer's tenders, each with its bid. */
+export function standingAwards(
+  db: Db,
+  buyerId: string,
+): SelectQueryBuilder<Tables, 'tenders' | 'bids' | 'awards', object> {
+  return openedBids(db, buyerId).innerJoin('awards', 'awards.bidId', 'bids.id').where('awards.struckAt', 'is', null);
 }

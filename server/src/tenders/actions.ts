@@ -9,13 +9,14 @@ import {
 import { ownTenderDetail } from './detail';
 import { termsOf } from './terms';
 import { requireStaying } from '../accounts/queries';
+import { confirmDelivery } from '../awards/delivery';
 import type { BuyerActor, Context } from '../core/context';
 import { invalid, requireValid } from '../core/refusal';
 import { requireBiddingOpen } from '../tenderChange/access';
 import { biddersAndInvitees } from '../tenderChange/audience';
 import type { TenderChange } from '../tenderChange/change';
 import { changeTenderAs } from '../tenderChange/changeTender';
-import { winnerOf } from '../tenderChange/seal';
+import { published } from '../tenderChange/published';
 
 /** A change by the owner, who gets the tender back. */
 export function changeOwnTender(
@@ -36,7 +37,7 @@ export function publishTender(context: Context, buyer: BuyerActor, id: string): 
     change.requireMove('publish');
     requireStaying(buyer);
     requireValid(publishingProblems(termsOf(tender), now));
-    await change.move('publish', { publishedAt: now, remindAt: nextReminder(tender.deadline!, now) });
+    await change.move('publish', { publishedAt: now, remindAt: nextReminder(published(tender).deadline, now) });
   });
 }
 
@@ -50,7 +51,7 @@ export function extendDeadline(
     const { tender, now } = change;
     requireBiddingOpen(tender);
     const deadline = Date.parse(newDeadline);
-    const refusal = extensionRefusal(deadline, tender.deadline!, now);
+    const refusal = extensionRefusal(deadline, published(tender).deadline, now);
     if (refusal) throw invalid({ deadline: refusal });
     await change.update({ deadline, remindAt: nextReminder(deadline, now), updatedAt: now });
     await change.record('extended');
@@ -71,20 +72,7 @@ export function completeTender(
   context: Context,
   buyer: BuyerActor,
   id: string,
-  { onTime }: CompletionInput,
+  input: CompletionInput,
 ): Promise<OwnTenderDetail> {
-  return changeOwnTender(context, buyer, id, async (change) => {
-    await change.move('complete', { delivery: onTime === undefined ? null : onTime ? 'on_time' : 'late' });
-    const supplierId = await winnerOf(change);
-    await change.db
-      .updateTable('users')
-      .set((eb) => ({
-        completedCount: eb('completedCount', '+', 1),
-        onTimeCount: eb('onTimeCount', '+', Number(onTime === true)),
-        lateCount: eb('lateCount', '+', Number(onTime === false)),
-      }))
-      .where('id', '=', supplierId)
-      .execute();
-    change.notify([supplierId], 'completed');
-  });
+  return changeOwnTender(context, buyer, id, (change) => confirmDelivery(change, input));
 }

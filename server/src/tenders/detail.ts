@@ -9,52 +9,44 @@ import {
 
 import { ownTenderView, sharedTenderView } from './views';
 import { userById } from '../accounts/queries';
-import { attachmentsOf } from '../attachments/queries';
+import { awardsOf, type AwardRow } from '../awards/queries';
 import { bidDetail, liveBidOf } from '../bids/queries';
 import { hasRole, type Actor, type BuyerActor, type Context, type SupplierActor } from '../core/context';
 import type { Db } from '../database/tables';
+import { attachmentsOf } from '../files/queries';
 import { markViewed } from '../invitations/actions';
 import { invitationOf } from '../invitations/queries';
 import { invitationView } from '../invitations/views';
-import { reviewOfTender } from '../reviews/queries';
+import { reviewById } from '../reviews/queries';
 import { visibleTender } from '../tenderChange/access';
 import type { TenderRow } from '../tenderChange/change';
-import { openedBids } from '../tenderChange/seal';
+import { published } from '../tenderChange/published';
 
 type PartyDetails = Pick<TenderDetail, 'contactEmail' | 'expectedDelivery' | 'review'>;
 
 /** What the two parties to an award learn, and nobody else. */
-async function partyDetails(
-  db: Db,
-  tender: TenderRow,
-  deliveryDays: number,
-  otherEmail: string | null,
-): Promise<PartyDetails> {
+async function partyDetails(db: Db, award: AwardRow, otherEmail: string | null): Promise<PartyDetails> {
   return {
     contactEmail: otherEmail ?? undefined,
-    expectedDelivery: tender.awardedAt === null ? undefined : toTimestamp(tender.awardedAt + deliveryDays * DAY),
-    review: tender.reviewedAt === null ? undefined : await reviewOfTender(db, tender.id),
+    expectedDelivery: toTimestamp(award.awardedAt + award.deliveryDays * DAY),
+    review: award.reviewId === null ? undefined : await reviewById(db, award.reviewId),
   };
 }
 
 async function awardDetails(db: Db, tender: TenderRow): Promise<Pick<OwnTenderDetail, 'award'> & PartyDetails> {
-  if (tender.awardedAt === null) return { award: null };
-  const winner = await openedBids(db, tender.buyerId)
-    .innerJoin('users', 'users.id', 'bids.supplierId')
-    .select(['users.id', 'users.orgName', 'users.email', 'bids.price', 'bids.deliveryDays'])
-    .where('bids.id', '=', tender.awardedBidId)
-    .executeTakeFirstOrThrow();
+  const [award] = await awardsOf(db, tender);
+  if (!award) return { award: null };
   return {
     award: {
-      supplierId: winner.id,
-      supplierName: winner.orgName,
-      price: fromHundredths(winner.price),
-      awardedAt: toTimestamp(tender.awardedAt),
-      reason: tender.awardReason,
+      supplierId: award.supplierId,
+      supplierName: award.orgName,
+      price: fromHundredths(award.amount),
+      awardedAt: toTimestamp(award.awardedAt),
+      reason: award.reason,
       messageToOthers: tender.messageToOthers,
-      onTime: tender.delivery && tender.delivery === 'on_time',
+      onTime: award.delivery && award.delivery === 'on_time',
     },
-    ...(await partyDetails(db, tender, winner.deliveryDays, winner.email)),
+    ...(await partyDetails(db, award, award.email)),
   };
 }
 
@@ -80,14 +72,15 @@ async function readOfferedTender(context: Context, supplier: SupplierActor, id: 
   const bid = await liveBidOf(db, supplier, id);
   let invitation = await invitationOf(db, id, supplier.id);
   if (invitation?.status === 'sent') invitation = await markViewed(context, invitation);
+  const award = (await awardsOf(db, tender)).find(({ supplierId }) => supplierId === supplier.id);
   return {
-    ...sharedTenderView(tender),
+    ...published(sharedTenderView(tender)),
     viewer: 'supplier',
     buyer: { orgName, city },
     attachments: await attachmentsOf(db, id),
     myBid: bid ? await bidDetail(db, bid, tender) : null,
     myInvitation: invitation ? invitationView(invitation) : null,
-    ...(bid?.status === 'awarded' && (await partyDetails(db, tender, bid.deliveryDays, email))),
+    ...(award && (await partyDetails(db, award, email))),
   };
 }
 

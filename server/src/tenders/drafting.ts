@@ -5,12 +5,12 @@ import { blankTerms, fieldMessages, publishedTerms, type OwnTenderDetail, type T
 import { requireKnownCurrency } from './currencies';
 import { ownTenderDetail } from './detail';
 import { requireEditable, storedTerms, termsChanged, termsOf } from './terms';
-import { withNewFiles } from '../attachments/looseFiles';
-import { attachmentRowsOf } from '../attachments/queries';
-import { insertAttachment, type StoredFile } from '../attachments/rows';
 import type { BuyerActor, Context } from '../core/context';
 import { invalid, requireValid } from '../core/refusal';
 import { write } from '../core/write';
+import { withNewFiles } from '../files/looseFiles';
+import { attachmentRowsOf } from '../files/queries';
+import { insertAttachment, type StoredFile } from '../files/rows';
 import { visibleTender } from '../tenderChange/access';
 import { changeTenderAs } from '../tenderChange/changeTender';
 
@@ -93,7 +93,7 @@ export async function editTender(
     if (tender.status === 'published') {
       if (values.deadline !== tender.deadline)
         throw invalid({ deadline: 'The deadline of a published tender changes only by extension.' });
-      requireValid(fieldMessages(publishedTerms.safeParse(terms).error));
+      requireValid(fieldMessages(publishedTerms.safeParse(terms).error?.issues));
     }
     if (JSON.stringify(termsOf(values)) !== JSON.stringify(termsOf(tender))) {
       await change.update(values);

@@ -1,5 +1,4 @@
 import {
-  browsedTenderSchema,
   categories,
   categorySchema,
   completionInput,
@@ -8,11 +7,11 @@ import {
   extensionInput,
   historyEntrySchema,
   ownTenderDetailSchema,
-  ownTenderPageSchema,
   pageOf,
   pageRequest,
   tenderDetailSchema,
   tenderFilter,
+  tenderPageSchema,
   type OwnTenderDetail,
 } from '@tender/models';
 import * as z from 'zod';
@@ -53,7 +52,7 @@ export const tenderRoutes: Endpoint[] = [
     summary: "List a buyer's own tenders by status, or those that a supplier can bid on, soonest first",
     access: 'account',
     query: tenderFilter,
-    gives: z.union([ownTenderPageSchema, pageOf(browsedTenderSchema)]),
+    gives: tenderPageSchema,
     handle: ({ context, actor, query }) =>
       (actor.role === 'buyer' ? listOwnTenders : browseTenders)(context, actor.id, query),
   }),

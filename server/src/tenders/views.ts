@@ -32,7 +32,8 @@ type OwnRow = SharedRow & Pick<TenderRow, 'bidCount' | 'awardedBidId' | 'lockedA
 
 /** Nothing here changes when a bid arrives, so a supplier learns nothing of its rivals from it. */
 export function sharedTenderView(tender: SharedRow): SharedTender {
-  return Object.assign(termsOf(tender), {
+  return {
+    ...termsOf(tender),
     id: tender.id,
     buyerId: tender.buyerId,
     reference: referenceText(tender.reference),
@@ -40,16 +41,17 @@ export function sharedTenderView(tender: SharedRow): SharedTender {
     termsVersion: tender.termsVersion,
     createdAt: toTimestamp(tender.createdAt),
     updatedAt: toTimestamp(tender.updatedAt),
-  });
+  };
 }
 
 export function ownTenderView(tender: OwnRow): OwnTender {
-  return Object.assign(sharedTenderView(tender), {
-    viewer: 'buyer' as const,
+  return {
+    ...sharedTenderView(tender),
+    viewer: 'buyer',
     bidCount: tender.bidCount,
     awardedBidId: tender.awardedBidId,
     termsLocked: tender.lockedAt !== null,
     openedAt: toTimestamp(tender.openedAt),
     need: tender.need,
-  });
+  };
 }

@@ -1,6 +1,6 @@
 import { foldText, meanRating, ratingTenths, textLimits } from '@tender/models';
 
-import { categoriesOf } from '../accounts/views';
+import { categoriesOf } from './views';
 import { searchTextOf } from '../database/searchText';
 import type { Db, Row } from '../database/tables';
 

@@ -17,9 +17,16 @@ export async function insertAttachment(db: Db, file: StoredFile, placement: Plac
     .executeTakeFirstOrThrow();
 }
 
-/** Removes one attachment, or all of an uploader's, and says how many there were. */
-export async function deleteAttachments(db: Db, column: 'id' | 'uploaderId', value: string): Promise<number> {
-  const removed = await db.deleteFrom('attachments').where(column, '=', value).returning('storageKey').execute();
+/** Removes one attachment, or all of a tender's or a bid's, and says how many there were. */
+export async function deleteAttachments(
+  db: Db,
+  match: Pick<AttachmentRow, 'id'> | Pick<AttachmentRow, 'ownerId'>,
+): Promise<number> {
+  const removed = await db
+    .deleteFrom('attachments')
+    .where((eb) => eb.and(match))
+    .returning('storageKey')
+    .execute();
   await releaseFiles(
     db,
     removed.map(({ storageKey }) => storageKey),

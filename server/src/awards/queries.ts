@@ -1,0 +1,21 @@
+import type { Db, Row } from '../database/tables';
+import type { TenderRow } from '../tenderChange/change';
+import { standingAwards } from '../tenderChange/seal';
+
+export type AwardRow = Row<'awards'> &
+  Pick<Row<'bids'>, 'supplierId' | 'deliveryDays'> &
+  Pick<Row<'users'>, 'orgName' | 'email'> & { reviewId: string | null };
+
+/** A tender's standing awards with their suppliers, the largest first. */
+export async function awardsOf(db: Db, tender: TenderRow): Promise<AwardRow[]> {
+  if (tender.awardedBidId === null) return [];
+  return standingAwards(db, tender.buyerId)
+    .innerJoin('users', 'users.id', 'bids.supplierId')
+    .leftJoin('reviews', 'reviews.bidId', 'awards.bidId')
+    .selectAll('awards')
+    .select(['bids.supplierId', 'bids.deliveryDays', 'users.orgName', 'users.email', 'reviews.id as reviewId'])
+    .where('tenders.id', '=', tender.id)
+    .orderBy('awards.amount', 'desc')
+    .orderBy('awards.bidId')
+    .execute();
+}

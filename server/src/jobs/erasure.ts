@@ -1,0 +1,98 @@
+import { canMove } from '@tender/models';
+
+import { withdraw } from '../bids/actions';
+import type { Db } from '../database/tables';
+import { deleteAttachments } from '../files/rows';
+import type { TenderChange } from '../tenderChange/change';
+import { cancel } from '../tenders/actions';
+
+/** How a deleted account of one role is taken out of the tenders. Erasing a tender twice changes nothing more. */
+export interface Erasure {
+  tendersOf(db: Db, userId: string): Promise<{ tenderId: string }[]>;
+  erase(change: TenderChange, userId: string): Promise<void>;
+}
+
+export const buyerErasure: Erasure = {
+  tendersOf: (db, buyerId) =>
+    db.selectFrom('tenders').select('id as tenderId').where('buyerId', '=', buyerId).execute(),
+
+  async erase(change) {
+    const { db, tender } = change;
+    const tenderId = tender.id;
+    await deleteAttachments(db, { ownerId: tenderId });
+    if (tender.publishedAt === null) {
+      await db.deleteFrom('tenders').where('id', '=', tenderId).execute();
+      return;
+    }
+    if (canMove(tender.status, 'cancel')) await cancel(change);
+    await db.deleteFrom('questions').where('tenderId', '=', tenderId).execute();
+    await db.deleteFrom('inviteLinks').where('tenderId', '=', tenderId).execute();
+    await db.updateTable('awards').set({ reason: null }).where('tenderId', '=', tenderId).execute();
+    await db.updateTable('reviews').set({ comment: '' }).where('tenderId', '=', tenderId).execute();
+    await change.update({
+      title: 'Tender of a deleted buyer',
+      description: '',
+      unit: 'units',
+      deliveryPlace: '',
+      searchText: '',
+      messageToOthers: null,
+    });
+  },
+};
+
+async function eraseBids(change: TenderChange, supplierId: string): Promise<void> {
+  const { db, tender } = change;
+  const bids = await db
+    .updateTable('bids')
+    .set({ note: '', documentCount: 0 })
+    .where('supplierId', '=', supplierId)
+    .where('tenderId', '=', tender.id)
+    .returning(['id', 'status'])
+    .execute();
+  for (const { id, status } of bids) {
+    if (tender.status === 'published' && status === 'submitted') await withdraw(change, id);
+    await deleteAttachments(db, { ownerId: id });
+    await db.deleteFrom('receipts').where('bidId', '=', id).execute();
+    await db.updateTable('reviews').set({ reply: null }).where('bidId', '=', id).execute();
+  }
+}
+
+export const supplierErasure: Erasure = {
+  // A claimed link always comes with an invitation.
+  tendersOf: (db, supplierId) =>
+    db
+      .selectFrom('bids')
+      .select('tenderId')
+      .where('supplierId', '=', supplierId)
+      .union(db.selectFrom('invitations').select('tenderId').where('supplierId', '=', supplierId))
+      .union(db.selectFrom('questions').select('tenderId').where('askerId', '=', supplierId))
+      .execute(),
+
+  async erase(change, supplierId) {
+    const { db } = change;
+    const tenderId = change.tender.id;
+    await eraseBids(change, supplierId);
+    const asked = { tenderId, askerId: supplierId };
+    await db
+      .deleteFrom('questions')
+      .where((eb) => eb.and(asked))
+      .where('answeredAt', 'is', null)
+      .execute();
+    await db
+      .updateTable('questions')
+      .set({ text: 'This question was removed.' })
+      .where((eb) => eb.and(asked))
+      .execute();
+    await db
+      .updateTable('invitations')
+      .set({ reason: null })
+      .where((eb) => eb.and({ tenderId, supplierId }))
+      .execute();
+    // A buyer's label for a link is usually the supplier's name.
+    await db
+      .updateTable('inviteLinks')
+      .set({ label: 'Deleted supplier' })
+      .where((eb) => eb.and({ tenderId, claimedBy: supplierId }))
+      .execute();
+  },
+};
