@@ -1,146 +1,98 @@
-// Two worlds differ only in who bid and what. Every read in the OpenAPI document must answer alike in both.
-import readXlsxFile from 'read-excel-file/node';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+// Two worlds differ only in who bid and what. Every route in the OpenAPI document must answer alike in both.
+import { HOUR } from '@tender/models';
+import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
-import { pdf } from './support/files';
-import { createWorld } from './support/world';
+import { operationsOf, readEverything, writeEverything } from './support/seal/probes';
+import { buildScene, MARKERS, outsiders, secrets } from './support/seal/scene';
+import { comparable, secretTraces, tracesIn } from './support/seal/traces';
+import { writes } from './support/seal/writes';
 
-const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
-const secrets = [
-  {
-    bidder: 'Alder',
-    price: 1234.56,
-    deliveryDays: 11,
-    validityDays: 12,
-    note: '1234.56 net',
-    files: ['offer-1234.56.pdf'],
-    edits: 0,
-  },
-  {
-    bidder: 'Birch',
-    price: 98_765.43,
-    deliveryDays: 300,
-    validityDays: 200,
-    note: 'Marker note',
-    files: ['marker-a.pdf', 'marker-b.pdf'],
-    edits: 2,
-  },
-];
-
-/** Three tenders with a secret bid each: one left running, one cancelled early, and one where the bid is withdrawn. */
-async function build({ bidder, files, edits, ...offer }) {
-  const world = createWorld();
-  await world.start();
-  const people = { buyer: await world.buyer(), otherBuyer: await world.buyer(), stranger: world.stranger };
-  for (const orgName of ['rival', 'Alder', 'Birch'])
-    people[orgName] = await world.supplier({ orgName, email: `${orgName}@example.com` });
-  const { buyer, rival, Alder, Birch } = people;
-  for (const supplier of [Alder, Birch]) await world.reviewed(buyer, supplier, { stars: 4 });
-
-  const ids = { tenders: [], bids: [], attachments: [], suppliers: [rival.id, Alder.id, Birch.id] };
-  const secretBids = [];
-  for (const hours of [2, 3, 4]) {
-    world.advance(1000);
-    const tender = await world.publish(buyer, { deadline: world.inHours(hours) });
-    await world.invite(buyer, tender, Alder, Birch, rival);
-    const [own, secret] = [await world.bid(rival, tender), await world.bid(people[bidder], tender, offer)];
-    const uploads = [await rival.upload('bid', own.id, 'own.pdf', pdf())];
-    for (const name of files) uploads.push(await people[bidder].upload('bid', secret.id, name, pdf(name)));
-    for (let edit = edits; edit > 0; edit--)
-      await people[bidder].patch(`/bids/${secret.id}`, { price: offer.price + edit - 1 });
-    ids.tenders.push(tender.id);
-    ids.bids.push(own.id, secret.id);
-    ids.attachments.push(uploads[0].id, uploads[1].id);
-    secretBids.push(secret);
-  }
-  return { world, people, ids, secretBids, bidder: people[bidder] };
-}
-
-/** One request for each id that fits the path, and for each value of each parameter that has few. */
-function requestsFor(path, { parameters = [] }, ids) {
-  const paths = path.includes('{id}') ? ids[path.split('/')[1]].map((id) => path.replace('{id}', id)) : [path];
-  const queries = parameters
-    .filter((parameter) => parameter.in === 'query')
-    .flatMap(({ name, schema }) => {
-      const values =
-        schema.enum ??
-        { q: ['1234', 'marker', 'alder'], invited: [true], tenderId: ids.tenders, invitedTo: ids.tenders }[name] ??
-        [];
-      return values.map((value) => `?${name}=${encodeURIComponent(value)}`);
-    });
-  return paths.flatMap((each) => ['', ...queries].map((query) => each + query));
-}
-
-async function readEverything({ world, people, ids }, readers) {
-  const { paths } = await world.stranger.get('/openapi.json');
-  const answers = [];
-  for (const [route, { get }] of Object.entries(paths).filter(([, operations]) => operations.get)) {
-    for (const path of requestsFor(route, get, ids)) {
-      for (const reader of readers) {
-        const { status, text, bytes } = await people[reader].call('GET', path);
-        answers.push({
-          route,
-          reader,
-          path,
-          status,
-          text: text.startsWith('PK') ? JSON.stringify(await readXlsxFile(bytes)) : text,
-        });
-      }
-    }
-  }
-  return answers;
-}
-
-/** Ids are numbered as they first appear, so who is named where still counts. Salts and random addresses are blanked. */
-function withoutIds(answers) {
-  const names = new Map();
-  const rename = (id) => names.get(id) ?? names.set(id, `id${names.size}`).get(id);
-  return answers.map((answer) =>
-    JSON.stringify(answer)
-      .replace(UUID, rename)
-      .replace(/[0-9a-f]{32,64}/g, 'hash'),
-  );
-}
-
-const readers = ['buyer', 'rival', 'otherBuyer', 'stranger'];
-let worlds;
-beforeAll(async () => void (worlds = await Promise.all(secrets.map(build))));
-afterAll(() => Promise.all(worlds.map(({ world }) => world.stop())));
-
-async function expectAlikeAfter(step) {
-  for (const each of worlds) await step(each);
-  const [first, second] = await Promise.all(worlds.map((each) => readEverything(each, readers)));
-  const expected = withoutIds(first);
-  withoutIds(second).forEach((answer, index) => expect(answer).toBe(expected[index]));
-  expect(second).toHaveLength(first.length);
-}
-
-test('before the deadline, the worlds cannot be told apart', () => expectAlikeAfter(() => undefined));
-
-test('nor after an early cancel', () =>
-  expectAlikeAfter(({ people, ids }) => people.buyer.post(`/tenders/${ids.tenders[1]}/cancel`)));
-
-test('nor after a withdrawal', () =>
-  expectAlikeAfter(({ bidder, secretBids }) => bidder.post(`/bids/${secretBids[2].id}/withdraw`)));
-
-test('nor once the deadlines of the cancelled tender and the withdrawn bid have passed', () =>
-  expectAlikeAfter(async ({ world, people, ids }) => {
-    await people.buyer.post(`/tenders/${ids.tenders[0]}/extend`, { deadline: world.inHours(48) });
-    world.advance(5 * 3_600_000);
+/** Each follows those before it. */
+const stages = {
+  'before the deadline': () => undefined,
+  'after an early cancel': ({ people, sealed }) => people.buyer.post(`/tenders/${sealed.cancelled.tender.id}/cancel`),
+  'after a withdrawal': ({ bidder, sealed }) => bidder.post(`/bids/${sealed.withdrawn.bid.id}/withdraw`),
+  async 'once the deadlines of the cancelled tender and the withdrawn bid have passed'({ world, people, sealed }) {
+    await people.buyer.post(`/tenders/${sealed.extended.tender.id}/extend`, { deadline: world.inHours(48) });
+    world.advance(5 * HOUR);
     await world.sweep();
-  }));
+  },
+};
 
-test('after the award, a bid reaches its buyer and its supplier alone, and every route has answered someone', async () => {
-  const [, scene] = worlds;
-  const { world, people, ids, secretBids } = scene;
-  await world.passDeadline(await people.buyer.get(`/tenders/${ids.tenders[0]}`));
-  await people.buyer.post(`/tenders/${ids.tenders[0]}/award`, { bidId: secretBids[0].id, shareRank: true });
+/** A world of its own for each test, as the writes use it up. */
+async function sceneAfter(steps, secret) {
+  const scene = await buildScene(secret);
+  onTestFinished(scene.world.stop);
+  for (const step of steps) await step(scene);
+  return scene;
+}
 
-  const answers = await readEverything(scene, [...readers, 'Alder', 'Birch']);
-  const marked = answers.filter(({ text }) => /98,?765|marker/i.test(text));
-  expect([...new Set(marked.map(({ reader }) => reader))].sort()).toEqual(['Birch', 'buyer']);
-  expect(world.errors).toEqual([]);
+const tracesAmong = (answers, traces) =>
+  answers.flatMap(({ caller, route, content }) =>
+    tracesIn(content)
+      .filter((trace) => traces.has(trace))
+      .map((trace) => ({ caller, route, trace })),
+  );
 
-  const answered = new Set(answers.filter(({ status }) => status === 200).map(({ route }) => route));
-  expect(answers.map(({ route }) => route).filter((route) => !answered.has(route))).toEqual([]);
+const routesNeverAnswered = (answers) => {
+  const answered = new Set(answers.filter(({ status }) => status < 300).map(({ route }) => route));
+  return [...new Set(answers.map(({ route }) => route))].filter((route) => !answered.has(route));
+};
+
+test('every write in the OpenAPI document is tried', async () => {
+  const routes = Object.keys(await operationsOf(await sceneAfter([], secrets[0])));
+  expect(Object.keys(writes).sort()).toEqual(routes.filter((route) => !route.startsWith('GET')).sort());
+});
+
+test.each(Object.keys(stages).map((name, index) => [name, Object.values(stages).slice(0, index + 1)]))(
+  '%s, no read, write or refusal tells the worlds apart or holds a real id or fingerprint',
+  async (_name, steps) => {
+    const [first, second] = await Promise.all(
+      secrets.map(async (secret) => {
+        const scene = await sceneAfter(steps, secret);
+        const traces = await secretTraces(scene);
+        const before = await readEverything(scene, outsiders);
+        const written = await writeEverything(scene, outsiders);
+        const answers = [...before, ...written, ...(await readEverything(scene, outsiders))];
+        return { written, leaks: tracesAmong(answers, traces), lines: await comparable(scene, answers) };
+      }),
+    );
+    expect([...first.leaks, ...second.leaks]).toEqual([]);
+    second.lines.forEach((line, index) => expect(line).toBe(first.lines[index]));
+    expect(second.lines).toHaveLength(first.lines.length);
+    expect(routesNeverAnswered(first.written)).toEqual([]);
+  },
+);
+
+describe('after the award', () => {
+  let scene;
+  let answers;
+  const givenTo = (name) => answers.filter(({ caller }) => caller === name);
+
+  beforeAll(async () => {
+    scene = await buildScene(secrets[1]);
+    for (const step of Object.values(stages)) await step(scene);
+    const { world, people, sealed } = scene;
+    const path = `/tenders/${sealed.extended.tender.id}`;
+    await world.passDeadline(await people.buyer.get(path));
+    await people.buyer.post(`${path}/award`, { bidId: sealed.extended.bid.id, shareRank: true });
+    answers = await readEverything(scene, Object.keys(people));
+    return world.stop;
+  });
+
+  test('a bid reaches its buyer and its supplier alone', async () => {
+    const callersOf = (found) => [...new Set(found.map(({ caller }) => caller))].sort();
+    expect(callersOf(answers.filter(({ content }) => MARKERS.test(content)))).toEqual(['Birch', 'buyer']);
+    expect(callersOf(tracesAmong(answers, await secretTraces(scene)))).toEqual(['Birch', 'buyer']);
+  });
+
+  test("the buyer gets the opened bid's last version, and no trace of an earlier one or of a bid still sealed", async () => {
+    const traces = await secretTraces(scene);
+    const seenBy = (name) => new Set(tracesAmong(givenTo(name), traces).map(({ trace }) => trace));
+    const { id, receipt, attachments } = await scene.bidder.get(`/bids/${scene.sealed.extended.bid.id}`);
+    expect(seenBy('buyer')).toEqual(new Set([id, receipt.fingerprint, ...attachments.map((file) => file.id)]));
+    expect(seenBy('Birch')).toEqual(traces);
+  });
+
+  test('every read has answered someone', () => expect(routesNeverAnswered(answers)).toEqual([]));
 });

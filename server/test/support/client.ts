@@ -2,6 +2,14 @@ import { randomUUID } from 'node:crypto';
 
 export const PASSWORD = 'correct horse battery';
 
+/** The fields come before the file, as the server asks. */
+export function formWithFile(fields: Record<string, string>, name, bytes) {
+  const form = new FormData();
+  for (const [field, value] of Object.entries(fields)) form.set(field, value);
+  form.set('file', new Blob([bytes]), name);
+  return form;
+}
+
 /** A caller of the real API. `get`, `post` and the rest fail on a refusal; `call` hands any answer back. */
 export class Client {
   token;
@@ -76,11 +84,7 @@ export class Client {
   }
 
   tryUpload(ownerType, ownerId, name, bytes, headers?) {
-    const form = new FormData();
-    form.set('ownerType', ownerType);
-    form.set('ownerId', ownerId);
-    form.set('file', new Blob([bytes]), name);
-    return this.call('POST', '/attachments', form, headers);
+    return this.call('POST', '/attachments', formWithFile({ ownerType, ownerId }, name, bytes), headers);
   }
 
   async upload(ownerType, ownerId, name, bytes) {

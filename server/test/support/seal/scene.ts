@@ -1,0 +1,99 @@
+// The two worlds. Anything new in a bid gets a different value in each of `secrets`.
+import { createResetLink } from '../../../src/accounts/passwords';
+import { pdf } from '../files';
+import { createWorld } from '../world';
+
+export const secrets = [
+  {
+    bidder: 'Alder',
+    offer: { price: 1234.56, deliveryDays: 11, validityDays: 12, note: '1234.56 net' },
+    files: ['offer-1234.56.pdf'],
+    edits: [],
+  },
+  {
+    bidder: 'Birch',
+    offer: { price: 98_765.43, deliveryDays: 300, validityDays: 200, note: 'Marker note' },
+    files: ['marker-a.pdf', 'marker-b.pdf'],
+    edits: [{ price: 98_766.43 }, { price: 98_765.43 }],
+  },
+];
+
+/** What the second world's bid can be recognised by. */
+export const MARKERS = /98,?765|marker/i;
+
+/** Those from whom the bids are sealed. */
+export const outsiders = ['buyer', 'rival', 'otherBuyer', 'stranger'];
+
+/** Each gets a secret bid. The first three are named for what becomes of them. */
+const sealedTenders = {
+  extended: { hours: 2, invited: true },
+  cancelled: { hours: 3, invited: true },
+  withdrawn: { hours: 4, invited: true },
+  uninvited: { hours: 200, invited: false },
+};
+
+async function addSealedTender({ world, people, ids, bidder }, { offer, files, edits }, { hours, invited }) {
+  const { buyer, rival, Alder, Birch } = people;
+  const tender = await world.publish(buyer, { deadline: world.inHours(hours) });
+  if (invited) {
+    const { items } = await world.invite(buyer, tender, Alder, Birch, rival);
+    ids.invitations.push(...items.map(({ id }) => id));
+  }
+  const [own, bid] = [await world.bid(rival, tender), await world.bid(bidder, tender, offer)];
+  const uploads = [await rival.upload('bid', own.id, 'own.pdf', pdf())];
+  for (const name of files) uploads.push(await bidder.upload('bid', bid.id, name, pdf(name)));
+  for (const edit of edits) await bidder.patch(`/bids/${bid.id}`, edit);
+  ids.tenders.push(tender.id);
+  ids.bids.push(own.id, bid.id);
+  ids.attachments.push(uploads[0].id, uploads[1].id);
+  return { tender, bid };
+}
+
+/** Alike in both worlds, and there so that every write has something to succeed on. */
+async function addUnsealed({ world, people: { buyer, rival, Alder, Birch }, ids }) {
+  for (const supplier of [Alder, Birch, rival])
+    ids.reviews.push((await world.reviewed(buyer, supplier, { stars: 4 })).id);
+  const opened = await world.publish(buyer);
+  ids.bids.push((await world.bid(rival, opened)).id);
+  await world.passDeadline(opened);
+  await world.sweep();
+  ids.tenders.push(opened.id, (await world.draft(buyer, { deadline: world.inHours(300) })).id);
+}
+
+export async function buildScene(secret) {
+  const world = createWorld({ PUBLIC_URL: 'https://tenders.example.com' });
+  await world.start();
+  const people = { stranger: world.stranger };
+  const roles = { buyer: 'buyer', otherBuyer: 'buyer', rival: 'supplier', Alder: 'supplier', Birch: 'supplier' };
+  for (const [orgName, role] of Object.entries(roles))
+    people[orgName] = await world[role]({ orgName, email: `${orgName}@example.com` });
+  const { buyer, otherBuyer, rival, Alder, Birch } = people;
+
+  /** What is tried in a path, by the segment before the parameter. */
+  const ids = {
+    suppliers: [rival.id, Alder.id, Birch.id],
+    tenders: [],
+    bids: [],
+    attachments: [],
+    invitations: [],
+    'invite-links': [],
+    questions: [],
+    reviews: [],
+  };
+  const scene = { world, people, ids, bidder: people[secret.bidder], sealed: {} };
+  await addUnsealed(scene);
+  for (const [name, plan] of Object.entries(sealedTenders)) {
+    world.advance(1000);
+    scene.sealed[name] = await addSealedTender(scene, secret, plan);
+  }
+
+  const path = `/tenders/${scene.sealed.uninvited.tender.id}`;
+  ids.questions.push((await Alder.post(`${path}/questions`, { text: 'Is there a crane?' })).id);
+  ids['invite-links'].push((await buyer.post(`${path}/invite-links`, { label: 'To revoke' })).id);
+  world.advance(1000);
+  const tokens = {
+    invite: (await buyer.post(`${path}/invite-links`, { label: 'To claim' })).token,
+    reset: (await createResetLink(world.context, otherBuyer.id)).split('#')[1],
+  };
+  return { ...scene, tokens };
+}

@@ -1,0 +1,38 @@
+// Ids, fingerprints and salts are random, so two worlds never share them. They are checked by value instead.
+const UUID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
+const HASH = /[0-9a-f]{32,}/g;
+
+export const tracesIn = (text): string[] => [...(text.match(UUID) ?? []), ...(text.match(HASH) ?? [])];
+
+async function tracesOfBid(supplier, id) {
+  return tracesIn(JSON.stringify([await supplier.get(`/bids/${id}`), await supplier.all(`/bids/${id}/receipts`)]));
+}
+
+/** Every id and hash that the bidder sees in a secret bid and its receipts, but for its own id and the tender's. */
+export async function secretTraces({ bidder, sealed }) {
+  const traces = new Set();
+  for (const { tender, bid } of Object.values(sealed)) {
+    const known = [bidder.id, ...tracesIn(JSON.stringify(tender))];
+    for (const trace of await tracesOfBid(bidder, bid.id)) if (!known.includes(trace)) traces.add(trace);
+  }
+  return traces;
+}
+
+/**
+ * The answers as lines to compare. An account's id becomes its name. Other ids, and the hashes of the rival's own bids,
+ * are numbered as they first appear. Any other hash stays, so one that is made from a secret differs between the worlds.
+ */
+export async function comparable({ people }, answers) {
+  const accounts = Object.entries(people).filter(([, { user }]) => user);
+  const names = new Map(accounts.map(([name, { id }]) => [id, name]));
+  const rename = (trace) => names.get(trace) ?? names.set(trace, `#${names.size}`).get(trace);
+  const rivals = new Set();
+  for (const { id } of await people.rival.all('/bids'))
+    for (const trace of await tracesOfBid(people.rival, id)) rivals.add(trace);
+
+  return answers.map(({ caller, route, path, status, content }) =>
+    `${caller}: ${route} at ${path} gave ${status}\n${content}`
+      .replace(UUID, rename)
+      .replace(HASH, (hash) => (rivals.has(hash) ? rename(hash) : hash)),
+  );
+}

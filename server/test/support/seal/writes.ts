@@ -1,0 +1,62 @@
+import { secrets } from './scene';
+import { formWithFile, PASSWORD } from '../client';
+import { pdf } from '../files';
+
+const NO_BODY = () => [undefined];
+
+/** Right in one world and wrong in the other, so an answer that confirms a guess tells them apart. */
+const [{ offer: guess, files }] = secrets;
+const upload = (ownerType) => (ownerId) => formWithFile({ ownerType, ownerId }, files[0], pdf());
+
+/**
+ * The bodies to send to each route that is not a GET, as JSON or as FormData. The seal's test fails until a new route is here.
+ * They are sent in this order, so a write stands after those that make it possible and before those that end its chance.
+ */
+export const writes = {
+  'POST /auth/signup': () => [
+    {
+      email: 'new@example.com',
+      password: PASSWORD,
+      role: 'supplier',
+      orgName: 'New',
+      categories: ['Metals'],
+      city: 'Hull',
+    },
+  ],
+  'POST /auth/login': () => [{ email: 'rival@example.com', password: PASSWORD }],
+  'PATCH /account': () => [{ city: 'York' }],
+
+  'POST /tenders': ({ world }) => [world.terms()],
+  'PATCH /tenders/{id}': () => [{ budget: 5000 }],
+  'POST /attachments': ({ ids }) => [...ids.tenders.map(upload('tender')), ...ids.bids.map(upload('bid'))],
+  'POST /tenders/{id}/publish': NO_BODY,
+  'POST /tenders/{id}/duplicate': NO_BODY,
+
+  'POST /tenders/{id}/invite-links': () => [{ label: 'Alder' }],
+  'POST /invite-links/preview': ({ tokens }) => [{ token: tokens.invite }],
+  'POST /invite-links/claim': ({ tokens }) => [{ token: tokens.invite }],
+  'DELETE /invite-links/{id}': NO_BODY,
+  'POST /tenders/{id}/invitations': ({ ids }) => ids.suppliers.map((id) => ({ supplierIds: [id] })),
+  'POST /invitations/{id}/decline': () => [{ reason: 'Fully booked' }],
+  'POST /tenders/{id}/questions': () => [{ text: 'Who else is bidding?' }],
+  'POST /questions/{id}/answer': () => [{ text: 'Yes.' }],
+
+  'POST /tenders/{id}/bids': () => [guess],
+  'PATCH /bids/{id}': () => [guess],
+  'DELETE /attachments/{id}': NO_BODY,
+  'POST /tenders/{id}/extend': ({ world }) => [{ deadline: world.inHours(400) }],
+
+  'POST /tenders/{id}/award': ({ ids }) => ids.bids.toReversed().map((bidId) => ({ bidId, shareRank: true })),
+  'POST /tenders/{id}/complete': () => [{ onTime: true }],
+  'POST /tenders/{id}/review': () => [{ stars: 5 }],
+  'POST /reviews/{id}/reply': () => [{ text: 'Thank you.' }],
+
+  'POST /bids/{id}/withdraw': NO_BODY,
+  'POST /tenders/{id}/cancel': NO_BODY,
+  'POST /notifications/read': () => [{}],
+  'POST /account/deletion': NO_BODY,
+  'DELETE /account/deletion': NO_BODY,
+  'POST /auth/reset': ({ tokens }) => [{ token: tokens.reset, newPassword: PASSWORD }],
+  'POST /auth/password': () => [{ currentPassword: PASSWORD, newPassword: PASSWORD }],
+  'POST /auth/logout': NO_BODY,
+};
