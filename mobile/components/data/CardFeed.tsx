@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 
 import { LinkButton } from '@/components/buttons/LinkButton';
@@ -13,7 +13,7 @@ import type { Feed } from '@/utils/viewState';
 interface CardFeedProps<Item> {
   source: Feed<Item>;
   renderItem: (item: Item) => ReactNode;
-  empty: ReactNode;
+  empty: ReactElement;
   /** Scrolls away with the list. */
   header?: ReactNode;
   /** A heading is shown wherever this changes from one item to the next. */
@@ -54,7 +54,7 @@ export function CardFeed<Item extends { id: string }>({
           <StaleNote remote={source} />
         </Lines>
       }
-      ListEmptyComponent={<>{source.data === undefined ? <Pending remote={source} /> : empty}</>}
+      ListEmptyComponent={source.data === undefined ? <Pending remote={source} /> : empty}
       ListFooterComponent={
         source.hasMore ? (
           source.failure ? (
