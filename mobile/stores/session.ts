@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
 import { deviceFiles } from '@/services/device/files';
+import { restartApp } from '@/services/device/restart';
 
 import { loadCache, resetCache } from './cache';
 import { setUnreadCount } from './inbox';
@@ -29,6 +30,10 @@ export const useSession = create<SessionState>()(
     skipHydration: true,
   }),
 );
+
+// Fast refresh would make the stores anew, empty, under screens that are still open. Such an edit restarts the app.
+declare const module: { hot?: { dispose: (callback: () => void) => void } };
+if (__DEV__) module.hot?.dispose(restartApp);
 
 /** Signs in, or with null signs out. Either way, nothing of the last person stays on the device. */
 export function switchSession(session: Session | null, destination: Destination = {}): void {
