@@ -39,6 +39,7 @@ const receiptStamp = z.object({ receivedAt: timestamp, fingerprint: z.string() }
 
 export const receiptSchema = receiptStamp.extend({
   termsVersion: z.number(),
+  saveId: z.string().nullable().describe('The Save-Id of the call that made it.'),
   statement: z.string().describe('The offer, its files and a salt, as JSON. Its SHA-256 is the fingerprint.'),
 });
 export type Receipt = z.infer<typeof receiptSchema>;
@@ -79,10 +80,14 @@ export const tenderBidSchema = bidSchema.extend({
     currency: z.string(),
     deadline: timestamp,
   }),
+  withdrawnAt: timestamp.optional(),
   message: z.string().optional().describe('On a losing bid, if the buyer wrote one.'),
   rank: z.number().optional().describe('On a losing bid, if the buyer shared it: 1 is the lowest price.'),
 });
 export type TenderBid = z.infer<typeof tenderBidSchema>;
 
-export const bidDetailSchema = tenderBidSchema.extend({ attachments: z.array(attachmentSchema) });
+export const bidDetailSchema = tenderBidSchema.extend({
+  attachments: z.array(attachmentSchema),
+  version: z.number().optional().describe('For its supplier: what to name as Replaces-Version.'),
+});
 export type BidDetail = z.infer<typeof bidDetailSchema>;

@@ -37,6 +37,7 @@ const notices = {
   link_claimed: { type: 'tender_updated', sentence: (title) => `A supplier accepted your link to ${title}.` },
   asked: { type: 'tender_updated', sentence: (title) => `A supplier asked a question about ${title}.` },
   answered: { type: 'tender_updated', sentence: (title) => `The buyer answered a question about ${title}.` },
+  answer_corrected: { type: 'tender_updated', sentence: (title) => `The buyer corrected an answer about ${title}.` },
   completed: { type: 'tender_updated', sentence: (title) => `The buyer confirmed delivery of ${title}.` },
   replied: { type: 'tender_updated', sentence: (title) => `The supplier replied to your review of ${title}.` },
 } as const satisfies Record<string, NoticeWording>;

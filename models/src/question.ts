@@ -22,5 +22,6 @@ export const questionSchema = z.object({
   mine: z.boolean(),
   createdAt: timestamp,
   answeredAt: timestamp.nullable(),
+  correctedAt: timestamp.nullable(),
 });
 export type Question = z.infer<typeof questionSchema>;

@@ -101,6 +101,7 @@ const awardSchema = z.object({
 
 export const ownTenderDetailSchema = ownTenderSchema.extend({
   ...details,
+  version: z.number().describe('What to name as Replaces-Version.'),
   duplicatedFrom: z.string().nullable(),
   award: awardSchema.nullable(),
 });
@@ -119,6 +120,7 @@ const offeredTenderSchema = publishedTender.extend({
   ...details,
   viewer: z.literal('supplier'),
   myBid: bidDetailSchema.nullable().describe('The live bid; null after a withdrawal.'),
+  bidVersion: z.number().describe('What a bid, edit or withdrawal names as Replaces-Version; 0 before any bid.'),
   myInvitation: invitationSchema.nullable(),
 });
 export type OfferedTender = z.infer<typeof offeredTenderSchema>;

@@ -35,6 +35,23 @@ export function pageOf<Item extends z.ZodType>(
   return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 }
 
+const NO_VERSION = 'Replaces-Version must be the version that an earlier answer gave.';
+
+export const writeHeaders = z.object({
+  'Idempotency-Key': z.string().optional().describe('Makes the call safe to repeat: a retry gives the same entity.'),
+  'Replaces-Version': z.coerce
+    .number({ error: NO_VERSION })
+    .int(NO_VERSION)
+    .optional()
+    .describe('On a write to a bid, a tender or their files: refused if that is no longer its version.'),
+  'Save-Id': boundedText('Save-Id', { max: 64 })
+    .optional()
+    .describe('The same on all the calls of one save, which is then told to invitees once.'),
+});
+
+export const writeOutcomeSchema = z.object({ taken: z.boolean() });
+export type WriteOutcome = z.infer<typeof writeOutcomeSchema>;
+
 export type FieldMessages = Record<string, string>;
 
 export const problemSchema = z.object({

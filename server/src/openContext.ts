@@ -1,6 +1,8 @@
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import { Arrivals } from './core/arrivals';
+import { Lanes } from './database/lanes';
 import type { Context } from './core/context';
 import { News } from './core/news';
 import { openDatabase } from './database/open';
@@ -26,13 +28,17 @@ export async function openContext(settings: Settings, overrides: ContextOverride
     ? await (await import('./storage/s3')).openS3Store(settings.s3)
     : await openDiskStore(settings.dataDir);
   const database = await openDatabase(settings);
+  const { now = () => Date.now() } = overrides;
   return {
     database,
     db: database.db,
     files,
     stagingDir,
     news: new News(),
-    now: () => Date.now(),
+    arrivals: new Arrivals(database),
+    writers: new Lanes(),
+    now,
+    startedAt: now(),
     publicUrl: () => settings.publicUrl ?? ownUrl(settings, settings.port),
     reportError: logError,
     ...overrides,

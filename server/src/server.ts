@@ -37,10 +37,11 @@ export async function startServer(
   const context = await openContext(settings, { publicUrl: () => settings.publicUrl ?? url, ...overrides });
   const { database, news } = context;
   try {
-    await database.listen(
-      (userId) => news.wake(userId),
-      () => news.wakeAll(),
-    );
+    await database.listen({
+      onNews: (userId) => news.wake(userId),
+      onGap: () => news.wakeAll(),
+      settle: (time) => context.arrivals.settleOwn(time),
+    });
     const app = await createApp(context, settings, webDir);
     url = ownUrl(settings, await listen(app, settings));
     const stopSweeping = keepSweeping(context);

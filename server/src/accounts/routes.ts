@@ -14,9 +14,9 @@ import { changePassword, resetPassword } from './passwords';
 import { userById } from './queries';
 import { endSession, tokenHashOf } from './sessions';
 import { userView } from './views';
-import { endpoint, type Call, type Endpoint } from '../core/endpoint';
+import { alreadyDone, endpoint, type Call, type Endpoint } from '../core/endpoint';
 
-const ownAccount = async ({ context, actor }: Call<'account'>): Promise<User> =>
+const ownAccount = async ({ context, actor }: Pick<Call<'account'>, 'context' | 'actor'>): Promise<User> =>
   userView(await userById(context.db, actor.id));
 
 export const accountRoutes: Endpoint[] = [
@@ -52,6 +52,8 @@ export const accountRoutes: Endpoint[] = [
     body: passwordChangeInput,
     handle: ({ context, actor, request, body }) =>
       changePassword(context, actor, tokenHashOf(request.headers.authorization), body),
+    replay: alreadyDone,
+    secretBody: true,
   }),
   endpoint({
     route: 'POST /auth/reset',
@@ -76,6 +78,7 @@ export const accountRoutes: Endpoint[] = [
     body: profileInput.partial(),
     gives: userSchema,
     handle: ({ context, actor, body }) => editProfile(context, actor, body),
+    replay: ownAccount,
   }),
   endpoint({
     route: 'POST /account/deletion',
@@ -91,5 +94,6 @@ export const accountRoutes: Endpoint[] = [
     access: 'account',
     gives: userSchema,
     handle: ({ context, actor }) => withdrawDeletion(context, actor),
+    replay: ownAccount,
   }),
 ];

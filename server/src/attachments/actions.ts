@@ -32,6 +32,7 @@ async function changeFiles<Result>(
   if (!hasRole(actor, 'buyer')) throw forbidden('wrong_role', "Only its buyer can change a tender's files.");
   return changeTenderAs(context, actor, owner.ownerId, async (change) => {
     requireEditable(change.tender);
+    change.requireVersion(change.tender.version, 'tender');
     const result = await work(change);
     await termsChanged(change);
     return result;

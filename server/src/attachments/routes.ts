@@ -5,7 +5,7 @@ import * as z from 'zod';
 import { visibleAttachment } from './access';
 import { attachFile, removeFile } from './actions';
 import { withUpload } from './staging';
-import { endpoint, type Endpoint } from '../core/endpoint';
+import { alreadyDone, endpoint, type Endpoint } from '../core/endpoint';
 import { repeatable } from '../core/repeatable';
 import { attachmentView } from '../files/queries';
 
@@ -44,5 +44,6 @@ export const attachmentRoutes: Endpoint[] = [
     summary: 'Remove a file from your tender or bid',
     access: 'account',
     handle: ({ context, actor, id }) => removeFile(context, actor, id),
+    replay: alreadyDone,
   }),
 ];

@@ -9,7 +9,7 @@ import { attachmentsOf } from '../files/queries';
 import { currentTender } from '../tenderChange/access';
 import { WITHDRAWN } from '../tenderChange/audience';
 import type { TenderRow } from '../tenderChange/change';
-import { openDueTenders } from '../tenderChange/opening';
+import { openDueTenders, statusAt } from '../tenderChange/opening';
 import { openedBids } from '../tenderChange/seal';
 
 const newestFirst: ListOrder = { direction: 'desc', columns: { 'bids.submittedAt': 'number', 'bids.id': 'text' } };
@@ -24,6 +24,17 @@ export function liveBidOf(db: Db, supplier: SupplierActor, tenderId: string): Pr
     .executeTakeFirst();
 }
 
+/** 0 for a supplier that has never bid on the tender. */
+export async function bidVersionOf(db: Db, supplier: SupplierActor, tenderId: string): Promise<number> {
+  const { version } = await db
+    .selectFrom('bids')
+    .select(({ fn }) => fn.max<number | null>('version').as('version'))
+    .where('tenderId', '=', tenderId)
+    .where('supplierId', '=', supplier.id)
+    .executeTakeFirstOrThrow();
+  return version ?? 0;
+}
+
 /** A supplier's own bid, or an opened bid on a buyer's own tender. */
 export function findVisibleBid(db: Db, actor: Actor, id: string): Promise<BidRow | undefined> {
   return actor.role === 'buyer'
@@ -35,14 +46,21 @@ export async function visibleBid(db: Db, actor: Actor, id: string): Promise<BidR
   return found(await findVisibleBid(db, actor, id), 'bid');
 }
 
-export async function bidDetail(db: Db, bid: BidRow, tender: TenderRow): Promise<BidDetail> {
+async function bidDetail(db: Db, bid: BidRow, tender: TenderRow): Promise<BidDetail> {
   return { ...tenderBidView(bid, tender), attachments: bid.documentCount > 0 ? await attachmentsOf(db, bid.id) : [] };
 }
 
+/** Its version tells how often a bid was edited, which is for its supplier alone to know. */
+export async function ownBidDetail(db: Db, bid: BidRow, tender: TenderRow): Promise<BidDetail> {
+  return { ...(await bidDetail(db, bid, tender)), version: bid.version };
+}
+
 export async function readBid(context: Context, actor: Actor, id: string): Promise<BidDetail> {
-  await openDueTenders(context);
-  const bid = await visibleBid(context.db, actor, id);
-  return bidDetail(context.db, bid, await currentTender(context, bid.tenderId));
+  const { db } = context;
+  if (actor.role === 'buyer') await openDueTenders(context, (eb) => eb('buyerId', '=', actor.id));
+  const tender = await currentTender(context, (await visibleBid(db, actor, id)).tenderId);
+  // Read again, as the opening may have waited for a last edit.
+  return (actor.role === 'buyer' ? bidDetail : ownBidDetail)(db, await visibleBid(db, actor, id), tender);
 }
 
 export async function listOwnBids(
@@ -50,13 +68,16 @@ export async function listOwnBids(
   supplier: SupplierActor,
   filter: BidFilter,
 ): Promise<Page<TenderBid>> {
-  await openDueTenders(context);
+  const now = context.now();
+  const bidOn = context.db.selectFrom('bids').select('tenderId').where('supplierId', '=', supplier.id);
+  await openDueTenders(context, (eb) => eb('id', 'in', bidOn));
   let query = context.db
     .selectFrom('bids')
     .innerJoin('tenders', 'tenders.id', 'bids.tenderId')
     .select([
       ...bidColumns,
       'sharedRank',
+      'withdrawnAt',
       'title',
       'category',
       'currency',
@@ -67,5 +88,7 @@ export async function listOwnBids(
     ])
     .where('supplierId', '=', supplier.id);
   if (filter.status) query = query.where('bids.status', '=', filter.status);
-  return readPage(query, newestFirst, filter, (row) => tenderBidView(row, { ...row, status: row.tenderStatus }));
+  return readPage(query, newestFirst, filter, (row) =>
+    tenderBidView(row, { ...row, status: statusAt({ status: row.tenderStatus, deadline: row.deadline }, now) }),
+  );
 }

@@ -28,7 +28,7 @@ interface BidVersion {
 
 /** The salt keeps anyone who sees a fingerprint from finding the price by trying amounts. */
 export function versionOf(
-  { tender, now }: TenderChange,
+  { tender, now, sending }: TenderChange,
   bidId: string,
   offer: Offer,
   files: Row<'attachments'>[],
@@ -58,7 +58,7 @@ export function versionOf(
       fingerprint: sha256(statement),
       updatedAt: now,
     },
-    receipt: { bidId, receivedAt: now, statement },
+    receipt: { bidId, receivedAt: now, statement, saveId: sending?.saveId ?? null },
   };
 }
 
@@ -67,10 +67,10 @@ export async function storeReceipt(db: Db, receipt: BidVersion['receipt']): Prom
 }
 
 /** Stores the offer, with the files that the bid has now, as its new version. */
-export async function reviseBid(change: TenderChange, bidId: string, offer: Offer): Promise<BidRow> {
+export async function reviseBid(change: TenderChange, bidId: string, offer: Offer): Promise<void> {
   const { values, receipt } = versionOf(change, bidId, offer, await attachmentRowsOf(change.db, bidId));
   await storeReceipt(change.db, receipt);
-  return change.db.updateTable('bids').set(values).where('id', '=', bidId).returningAll().executeTakeFirstOrThrow();
+  await change.db.updateTable('bids').set(values).where('id', '=', bidId).execute();
 }
 
 export async function listReceipts(
@@ -83,13 +83,14 @@ export async function listReceipts(
   const { termsVersion } = await visibleBid(db, supplier, bidId);
   const receipts = db
     .selectFrom('receipts')
-    .select(['receivedAt', 'statement'])
+    .select(['receivedAt', 'statement', 'saveId'])
     .where('bidId', '=', bidId)
     .orderBy('num', 'desc');
-  return readCountedPage(receipts, request, ({ receivedAt, statement }) => ({
+  return readCountedPage(receipts, request, ({ receivedAt, statement, saveId }) => ({
     receivedAt: toTimestamp(receivedAt),
     fingerprint: sha256(statement),
     termsVersion,
+    saveId,
     statement,
   }));
 }

@@ -53,6 +53,7 @@ export const bidRoutes: Endpoint[] = [
     body: bidInput.partial(),
     gives: bidDetailSchema,
     handle: ({ context, actor, id, body }) => editBid(context, actor, id, body),
+    replay: ({ context, actor }, bidId) => readBid(context, actor, bidId),
   }),
   endpoint({
     route: 'POST /bids/:id/withdraw',

@@ -20,7 +20,10 @@ export const bidColumns = [
   'bids.submittedAt',
   'bids.updatedAt',
 ] as const;
-type ViewedBid = Omit<BidRow, 'documentCount' | 'sharedRank' | 'starSumAtAward' | 'ratingCountAtAward'>;
+type ViewedBid = Omit<
+  BidRow,
+  'version' | 'withdrawnAt' | 'documentCount' | 'sharedRank' | 'starSumAtAward' | 'ratingCountAtAward'
+>;
 
 export function offerOf(bid: Pick<BidRow, keyof Offer>): Offer {
   return {
@@ -51,7 +54,7 @@ export function bidView(bid: ViewedBid): Bid {
 }
 
 export function tenderBidView(
-  bid: ViewedBid & Pick<BidRow, 'sharedRank'>,
+  bid: ViewedBid & Pick<BidRow, 'sharedRank' | 'withdrawnAt'>,
   tender: Pick<TenderRow, keyof RequiredTerms | 'title' | 'status' | 'messageToOthers'>,
 ): TenderBid {
   const { currency, deadline } = published(tender);
@@ -59,6 +62,7 @@ export function tenderBidView(
     ...bidView(bid),
     tender: { title: tender.title, status: tender.status, currency, deadline: toTimestamp(deadline) },
     message: (bid.status === 'lost' && tender.messageToOthers) || undefined,
+    withdrawnAt: toTimestamp(bid.withdrawnAt) ?? undefined,
     rank: bid.sharedRank ?? undefined,
   };
 }

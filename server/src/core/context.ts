@@ -1,9 +1,24 @@
 import type { Role } from '@tender/models';
 
+import type { Arrivals } from './arrivals';
+import type { Lanes } from '../database/lanes';
 import type { News } from './news';
 import type { Database } from '../database/database';
 import type { Db, Row } from '../database/tables';
 import type { FileStore } from '../storage/fileStore';
+
+/** What a request that writes says about itself. */
+export interface Sending {
+  senderId: string;
+  /** When its last byte came, once it has. */
+  arrivedAt: () => number | undefined;
+  /** The version of the bid or tender that the sender believes to be the current one. */
+  replaces?: number;
+  /** The same for all the requests of one Save. */
+  saveId?: string;
+  /** Its Idempotency-Key, which its write then stores. */
+  retryKey?: Omit<Row<'retryKeys'>, 'entityId' | 'createdAt'>;
+}
 
 /** What actions and queries work with. */
 export interface Context {
@@ -14,11 +29,15 @@ export interface Context {
   stagingDir: string;
   news: News;
   now: () => number;
+  startedAt: number;
   /** The base of links, without a closing slash. */
   publicUrl: () => string;
   reportError: (error: unknown) => void;
-  /** Set for a request with an Idempotency-Key, which its write then stores. */
-  retryKey?: Omit<Row<'retryKeys'>, 'entityId' | 'createdAt'>;
+  arrivals: Arrivals;
+  /** One lane for each account, so that its writes queue behind each other and not in front of everyone else's. */
+  writers: Lanes;
+  /** Set while a request that writes is being answered. */
+  sending?: Sending;
 }
 
 /** The signed-in account behind a request. */
@@ -34,3 +53,6 @@ export type SupplierActor = Actor<'supplier'>;
 export function hasRole<R extends Role>(actor: Actor, role: R): actor is Actor<R> {
   return actor.role === role;
 }
+
+/** The time by which work is judged: a write's arrival, however long it has waited since, and otherwise the present. */
+export const timeOf = (context: Context): number => context.sending?.arrivedAt() ?? context.now();

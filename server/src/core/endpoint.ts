@@ -35,6 +35,8 @@ export interface Endpoint<A extends Access = Access, Body = unknown, Query = unk
   handle(call: Call<A, Body, Query>): Promise<NoInfer<Result>>;
   /** Lets the route take an Idempotency-Key: this answers a retry, given the id of what the first call gave. */
   replay?(call: Call<A, Body, Query>, entityId: string): Promise<NoInfer<Result>>;
+  /** The body holds a password, so nothing derived from it is stored with the key. */
+  secretBody?: true;
 }
 
 /** Checks a handler against its schemas. */
@@ -43,3 +45,8 @@ export function endpoint<A extends Access, Body, Query, Result>(
 ): Endpoint {
   return definition;
 }
+
+export const isAccountWrite = ({ route, access }: Endpoint): boolean => access !== 'anyone' && !route.startsWith('GET');
+
+/** The `replay` of a route that gives nothing back. */
+export const alreadyDone = (): Promise<void> => Promise.resolve();

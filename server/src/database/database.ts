@@ -4,11 +4,23 @@ import type { Db } from './tables';
 
 export type SearchedTable = 'tenders' | 'directory';
 
+/** What one server process does for the others. */
+export interface PeerListener {
+  onNews(userId: string): void;
+  /** Some news may have been missed. */
+  onGap(): void;
+  /** Resolves once the writes that reached this process before `time` have been dealt with. */
+  settle(time: number): Promise<void>;
+}
+
 /** Everything that differs between SQLite and PostgreSQL. */
 export interface Database {
   db: Db;
-  /** Runs `work` all or nothing, and resolves once it is safe on disk. `work` must wait for nothing but `trx`. */
-  transact<Result>(work: (trx: Db) => Promise<Result>): Promise<Result>;
+  /**
+   * Runs `work` all or nothing, and resolves once it is safe on disk. `work` must wait for nothing but `trx`.
+   * `contested` names a row that many may want to lock at once.
+   */
+  transact<Result>(work: (trx: Db) => Promise<Result>, contested?: string): Promise<Result>;
   /** Makes a select hold its rows against other writers until the transaction ends. */
   locking<DB, Table extends keyof DB, Selected>(
     query: SelectQueryBuilder<DB, Table, Selected>,
@@ -17,8 +29,10 @@ export interface Database {
   containing(table: SearchedTable, needles: string[]): Promise<Expression<SqlBool>>;
   /** Tells the other server processes, when `trx` commits, that these users have news. */
   announce(trx: Db, userIds: string[]): Promise<void>;
-  /** Hears other processes' announcements. `onGap` means that some may have been missed. */
-  listen(onNews: (userId: string) => void, onGap: () => void): Promise<void>;
+  /** Joins the other server processes: from now on this one hears them, and they wait for it. */
+  listen(listener: PeerListener): Promise<void>;
+  /** Resolves once every other process has dealt with what reached it before `time`, or is gone, or `giveUp` aborts. */
+  awaitPeers(time: number, giveUp: AbortSignal): Promise<void>;
   /** Drops the copies of deleted rows that the database's own files still hold, as far as it can. */
   scrub(): Promise<void>;
   /** Whether an error says that the database is away, busy or full, rather than that the code is wrong. */

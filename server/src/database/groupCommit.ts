@@ -7,6 +7,9 @@ const [BEGIN, UNDO, END] = ['savepoint job', 'rollback to job', 'release job'].m
   CompiledQuery.raw(text),
 ) as [CompiledQuery, CompiledQuery, CompiledQuery];
 
+/** In milliseconds. SQLite works on the event loop, so the rest of a long queue waits for the next turn. */
+const LONGEST_GROUP = 10;
+
 interface Job {
   /** Does the work, and gives what settles the caller's promise. */
   run: (trx: Db) => Promise<() => void>;
@@ -18,21 +21,35 @@ interface Job {
  * commit. Each runs alone, in a savepoint that is undone if it fails, and none is answered before the commit is synced.
  */
 export function groupCommits(db: Db): Database['transact'] {
-  let waiting: Job[] = [];
+  const waiting: Job[] = [];
+  let isScheduled = false;
 
-  async function commitWaiting(): Promise<void> {
-    const jobs = waiting;
-    waiting = [];
+  async function commitSome(): Promise<void> {
+    const jobs: Job[] = [];
     try {
       const answers = await db.transaction().execute(async (trx) => {
         const settlers: (() => void)[] = [];
-        for (const job of jobs) settlers.push(await job.run(trx));
+        const until = performance.now() + LONGEST_GROUP;
+        while (waiting.length > 0 && performance.now() < until) {
+          const job = waiting.shift()!;
+          jobs.push(job);
+          settlers.push(await job.run(trx));
+        }
         return settlers;
       });
       for (const answer of answers) answer();
     } catch (error) {
-      for (const job of jobs) job.fail(error);
+      // If the transaction could not even begin, it failed for all who wait.
+      for (const job of jobs.length > 0 ? jobs : waiting.splice(0)) job.fail(error);
     }
+    isScheduled = false;
+    schedule();
+  }
+
+  function schedule(): void {
+    if (isScheduled || waiting.length === 0) return;
+    isScheduled = true;
+    setImmediate(() => void commitSome());
   }
 
   return (work) =>
@@ -50,6 +67,7 @@ export function groupCommits(db: Db): Database['transact'] {
         await trx.executeQuery(END);
         return answer;
       }
-      if (waiting.push({ run, fail: reject }) === 1) setImmediate(() => void commitWaiting());
+      waiting.push({ run, fail: reject });
+      schedule();
     });
 }

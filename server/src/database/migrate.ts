@@ -3,6 +3,7 @@ import { Migrator, sql, type Migration } from 'kysely';
 import { StartupError } from '../startupError';
 import { firstTables } from './migrations/0001-firstTables';
 import { awardRows } from './migrations/0002-awards';
+import { versionedWrites } from './migrations/0003-versions';
 import type { SchemaDialect } from './migrations/schemaDialect';
 import type { Db } from './tables';
 
@@ -10,6 +11,7 @@ import type { Db } from './tables';
 const migrations: Record<string, (dialect: SchemaDialect) => string[]> = {
   '0001-firstTables': firstTables,
   '0002-awards': awardRows,
+  '0003-versions': versionedWrites,
 };
 
 /** Applies what is missing in one transaction. Kysely's lock makes servers that start together take turns. */

@@ -1,5 +1,3 @@
-import { setTimeout as delay } from 'node:timers/promises';
-
 import { SECOND } from '@tender/models';
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
@@ -7,9 +5,9 @@ import pg from 'pg';
 import type { Database } from './database';
 import { migrate } from './migrate';
 import type { SchemaDialect } from './migrations/schemaDialect';
+import { Lanes } from './lanes';
+import { ignoreError, postgresPeers } from './postgresPeers';
 import type { Tables } from './tables';
-
-const CHANNEL = 'tender_news';
 
 const schemaDialect: SchemaDialect = {
   rowNumber: 'bigint generated always as identity primary key',
@@ -21,9 +19,6 @@ const schemaDialect: SchemaDialect = {
   ],
 };
 
-/** A broken connection also fails the query that is using it, which is where it is reported. */
-const ignoreError = (): void => undefined;
-
 function isOutage(error: unknown): boolean {
   // SQLSTATE classes: connection, rolled back (a deadlock), out of resources, and operator intervention.
   if (error instanceof pg.DatabaseError) return /^(08|40|53|57)/.test(error.code ?? '');
@@ -32,28 +27,6 @@ function isOutage(error: unknown): boolean {
     error instanceof Error &&
     /connection (terminated|error)|timeout exceeded when trying to connect/i.test(error.message)
   );
-}
-
-/** Listens on a connection of its own, and makes a new one whenever it is lost. Resolves once first listening. */
-async function listen(
-  config: pg.ClientConfig,
-  closed: AbortSignal,
-  onNews: (userId: string) => void,
-  onGap: () => void,
-): Promise<void> {
-  const client = new pg.Client(config)
-    .on('error', ignoreError)
-    .on('notification', ({ payload = '' }) => onNews(payload));
-  const end = (): void => void client.end();
-  const ended = new Promise((resolve) => client.once('end', resolve));
-  closed.addEventListener('abort', end);
-  void ended.then(async () => {
-    closed.removeEventListener('abort', end);
-    await delay(SECOND, null, { ref: false });
-    if (!closed.aborted) await listen(config, closed, onNews, onGap).then(onGap, ignoreError);
-  });
-  await client.connect();
-  await client.query(`listen ${CHANNEL}`);
 }
 
 export async function openPostgres(connectionString: string): Promise<Database> {
@@ -65,10 +38,12 @@ export async function openPostgres(connectionString: string): Promise<Database> 
   const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
   await migrate(db, schemaDialect);
   const closing = new AbortController();
+  const contests = new Lanes();
 
   return {
     db,
-    transact: (work) => db.transaction().execute(work),
+    // Waiting for a row's lock would take up a connection, so a rush on one tender waits here instead.
+    transact: (work, contested) => contests.run(contested, () => db.transaction().execute(work)),
     // Unlike FOR UPDATE, this does not block other transactions' foreign key checks.
     locking: (query) => query.forNoKeyUpdate(),
     containing(table, needles) {
@@ -76,9 +51,7 @@ export async function openPostgres(connectionString: string): Promise<Database> 
       const tests = patterns.map((pattern) => sql`${sql.ref(`${table}.searchText`)} like ${pattern}`);
       return Promise.resolve(sql`${sql.join(tests, sql` and `)}`);
     },
-    announce: async (trx, userIds) =>
-      void (await sql`select pg_notify(${CHANNEL}, id) from unnest(${userIds}::text[]) as id`.execute(trx)),
-    listen: (onNews, onGap) => listen(config, closing.signal, onNews, onGap),
+    ...postgresPeers(config, closing.signal),
     // Autovacuum does it.
     scrub: () => Promise.resolve(),
     isOutage,

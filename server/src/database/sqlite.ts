@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import Sqlite from 'better-sqlite3';
 import { Kysely, sql, type Expression, type SqlBool } from 'kysely';
 
@@ -58,7 +60,8 @@ function openFile(path: string): Sqlite.Database {
       'wal_autocheckpoint=4000',
     ])
       file.pragma(pragma);
-    return file;
+    // As PostgreSQL has it.
+    return file.function('gen_random_uuid', () => randomUUID());
   } catch (error) {
     throw new StartupError('The database in DATA_DIR cannot be opened', error);
   }
@@ -76,6 +79,7 @@ export async function openSqlite(path: string): Promise<Database> {
     locking: (query) => query,
     announce: () => Promise.resolve(),
     listen: () => Promise.resolve(),
+    awaitPeers: () => Promise.resolve(),
     containing: (table, needles) => containing(db, table, needles),
     scrub: async () => void (await sql`pragma wal_checkpoint(truncate)`.execute(db)),
     isOutage: (error) => error instanceof Sqlite.SqliteError && /^SQLITE_(FULL|IOERR|BUSY|CANTOPEN)/.test(error.code),

@@ -61,6 +61,10 @@ interface Tenders {
   deadline: number | null;
   status: TenderStatus;
   termsVersion: Generated<number>;
+  /** Rises with each step that the buyer takes. */
+  version: Generated<number>;
+  /** Of the save that invitees were last told of. */
+  lastSaveId: string | null;
   bidCount: Generated<number>;
   duplicatedFrom: string | null;
   publishedAt: number | null;
@@ -89,6 +93,9 @@ interface Bids {
   validityDays: number;
   note: string;
   status: BidStatus;
+  /** Rises with each bid, edit and withdrawal of this supplier on this tender. */
+  version: number;
+  withdrawnAt: number | null;
   termsVersion: number;
   documentCount: number;
   /** Of the latest receipt, as is `updatedAt`. */
@@ -152,6 +159,7 @@ interface Questions {
   text: string;
   answer: string | null;
   answeredAt: number | null;
+  correctedAt: number | null;
   createdAt: number;
 }
 
@@ -211,7 +219,13 @@ export interface Tables {
   tenders: Tenders;
   history: { num: GeneratedAlways<number>; tenderId: string; event: HistoryEvent; at: number };
   bids: Bids;
-  receipts: { num: GeneratedAlways<number>; bidId: string; receivedAt: number; statement: string };
+  receipts: {
+    num: GeneratedAlways<number>;
+    bidId: string;
+    receivedAt: number;
+    statement: string;
+    saveId: string | null;
+  };
   awards: Awards;
   attachments: Attachments;
   /** Stored files that no attachment names: on their way in, or on their way out. */

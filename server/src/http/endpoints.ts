@@ -1,10 +1,12 @@
+import { writeOutcomeSchema } from '@tender/models';
 import * as z from 'zod';
 
 import { accountRoutes } from '../accounts/routes';
 import { attachmentRoutes } from '../attachments/routes';
 import { bidRoutes } from '../bids/routes';
 import { comparisonRoutes } from '../comparison/routes';
-import { endpoint, type Endpoint } from '../core/endpoint';
+import { endpoint, isAccountWrite, type Endpoint } from '../core/endpoint';
+import { idempotencyKeyOf, wasTaken } from '../core/repeatable';
 import { invitationRoutes } from '../invitations/routes';
 import { notificationRoutes } from '../notifications/routes';
 import { questionRoutes } from '../questions/routes';
@@ -24,6 +26,21 @@ const health = endpoint({
   },
 });
 
+const writeOutcome: Endpoint = endpoint({
+  route: 'GET /write-outcome',
+  summary: "Ask whether your write with this request's Idempotency-Key has been taken; it changes nothing",
+  access: 'account',
+  gives: writeOutcomeSchema,
+  async handle({ context, actor, request }) {
+    const key = idempotencyKeyOf(request);
+    const writes = Object.values(endpoints)
+      .flat()
+      .filter(isAccountWrite)
+      .map(({ route }) => route);
+    return { taken: key !== undefined && (await wasTaken(context.db, actor, writes, key)) };
+  },
+});
+
 /** Every route of the API, under its heading in the documentation. */
 export const endpoints: Record<string, Endpoint[]> = {
   Accounts: accountRoutes,
@@ -36,5 +53,5 @@ export const endpoints: Record<string, Endpoint[]> = {
   Reviews: reviewRoutes,
   Attachments: attachmentRoutes,
   Notifications: notificationRoutes,
-  Server: [health],
+  Server: [health, writeOutcome],
 };

@@ -1,16 +1,13 @@
 import swagger, { type SwaggerTransform } from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
+import { writeHeaders } from '@tender/models';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 
 import { version } from '../../../package.json';
 
-const retryHeader = z.object({
-  'Idempotency-Key': z.string().optional().describe('Makes the call safe to repeat: a retry gives the same entity.'),
-});
-
-/** Adds what a route's handler checks by itself: a multipart body, and the Idempotency-Key. */
+/** Adds what a route's handler checks by itself: a multipart body, and a write's headers. */
 const describeRoute: SwaggerTransform = (input) => {
   const { endpoint } = input.route.config ?? {};
   if (!endpoint) return { url: input.url, schema: { hide: true } };
@@ -21,7 +18,7 @@ const describeRoute: SwaggerTransform = (input) => {
   const schema = {
     ...input.schema,
     ...(form && { body: form, consumes: ['multipart/form-data'] }),
-    ...((form || endpoint.replay) && { headers: retryHeader }),
+    ...((form || endpoint.replay) && { headers: writeHeaders }),
     ...(!gives && { response: { ...plainAnswer, ...(input.schema.response as object) } }),
   };
   return jsonSchemaTransform({ ...input, schema });

@@ -1,18 +1,24 @@
+import { PassThrough } from 'node:stream';
+
 import { identifier, problemSchema } from '@tender/models';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import * as z from 'zod';
 
 import { endpoints } from './endpoints';
 import type { RateLimiter } from './rateLimits';
+import { sendingOf, watchArrival, type Arrival } from './sending';
+import { takingTurns } from './turns';
 import { authenticate, tokenHashOf } from '../accounts/sessions';
 import type { Actor, Context } from '../core/context';
-import type { Call, Endpoint } from '../core/endpoint';
+import { isAccountWrite, type Call, type Endpoint } from '../core/endpoint';
 import { forbidden, notFound } from '../core/refusal';
 import { repeatable } from '../core/repeatable';
 
 declare module 'fastify' {
   interface FastifyRequest {
     actor: Actor | null;
+    /** Set for a signed-in account's write. */
+    arrival: Arrival | null;
   }
   interface FastifyContextConfig {
     endpoint?: Endpoint;
@@ -39,7 +45,7 @@ function schemaOf(tag: string, { route, summary, access, body, query, gives }: E
   };
 }
 
-/** Runs before the body is read, so a stranger cannot make the server take one in. */
+/** Runs before the body is parsed, so a stranger's costs the server next to nothing. */
 async function admit(
   context: Context,
   limiter: RateLimiter,
@@ -62,7 +68,7 @@ function run(endpoint: Endpoint, call: Call): Promise<unknown> {
   return repeatable(
     { ...call, actor },
     {
-      payload: call.body,
+      payload: endpoint.secretBody ? undefined : call.body,
       run: (context) => endpoint.handle({ ...call, context }),
       replay: (entityId) => endpoint.replay!(call, entityId),
     },
@@ -80,9 +86,10 @@ async function answer(
   if (id && !identifier.safeParse(id).success) throw notFound('item');
   if (endpoint.limit) await limiter.charge(endpoint.limit, request, reply);
 
+  const { actor, arrival } = request;
   const result = await run(endpoint, {
-    context,
-    actor: request.actor,
+    context: actor && arrival ? { ...context, sending: sendingOf(request, actor.id, arrival) } : context,
+    actor,
     id,
     body: request.body,
     query: request.query,
@@ -95,7 +102,8 @@ async function answer(
 }
 
 export function addRoutes(app: FastifyInstance, context: Context, limiter: RateLimiter): void {
-  app.decorateRequest('actor', null);
+  app.decorateRequest('actor', null).decorateRequest('arrival', null);
+  const nextTurn = takingTurns(app.server);
   // A handler runs on after its client has gone, and must end before the database closes.
   const running = new Set<Promise<unknown>>();
   app.addHook('onClose', () => Promise.allSettled(running));
@@ -107,13 +115,24 @@ export function addRoutes(app: FastifyInstance, context: Context, limiter: RateL
         url,
         config: { endpoint },
         schema: schemaOf(tag, endpoint),
-        onRequest: (request, reply) => admit(context, limiter, endpoint, request, reply),
+        async preParsing(request, reply, payload) {
+          if (isAccountWrite(endpoint)) request.arrival = watchArrival(context, request);
+          // A JSON body keeps coming in while its request waits, so that the wait does not make it late.
+          const body =
+            request.arrival && !endpoint.form
+              ? payload.pipe(new PassThrough({ highWaterMark: request.routeOptions.bodyLimit }))
+              : payload;
+          await nextTurn();
+          await admit(context, limiter, endpoint, request, reply);
+          return body;
+        },
         preValidation(request, _reply, done) {
           // A body whose fields are all optional may be left out.
           request.body ??= {};
           done();
         },
-        onSend(_request, reply, payload, done) {
+        onSend(request, reply, payload, done) {
+          request.arrival?.answered();
           // Countdowns follow this clock. It is read last, as a poll answers long after it arrives.
           void reply.headers({ 'cache-control': 'no-store', 'server-time': context.now() });
           done(null, payload);

@@ -1,16 +1,17 @@
-import { randomUUID } from 'node:crypto';
+import { createHmac, randomUUID } from 'node:crypto';
 
 import {
   isLoopback,
   MAX_INVITATIONS_PER_TENDER,
   toTimestamp,
   type Invitation,
+  type InviteLink,
   type InvitePreview,
   type NewInviteLink,
 } from '@tender/models';
 
 import { addInvitations } from './actions';
-import { invitationOf } from './queries';
+import { invitationOf, linksWithClaimers } from './queries';
 import { invitationView, linkStatus, linkView } from './views';
 import { requireStaying, userById } from '../accounts/queries';
 import type { Actor, BuyerActor, Context } from '../core/context';
@@ -46,11 +47,22 @@ function requireUnclaimed(link: LinkRow, tender: TenderRow): void {
   }
 }
 
+/** Made from the link's random id and a key that is not stored, so that a retry can be given it again. */
+const tokenOf = (linkId: string, key: string): string => createHmac('sha256', key).update(linkId).digest('base64url');
+
+function withToken(context: Context, link: InviteLink, key: string): NewInviteLink {
+  const token = tokenOf(link.id, key);
+  // The token is in the fragment, which no server or proxy logs.
+  const url = new URL(`${context.publicUrl()}/app/join#${token}`);
+  return { ...link, token, url: url.href, reachable: url.protocol === 'https:' && !isLoopback(url.hostname) };
+}
+
 export function createLink(
   context: Context,
   buyer: BuyerActor,
   tenderId: string,
   label: string,
+  key: string = newSecret().token,
 ): Promise<NewInviteLink> {
   return changeTenderAs(context, buyer, tenderId, async ({ db, tender, now }) => {
     requireBiddingOpen(tender);
@@ -62,21 +74,20 @@ export function createLink(
     if (count >= MAX_INVITATIONS_PER_TENDER)
       throw conflict('too_many_invitations', `A tender can have at most ${MAX_INVITATIONS_PER_TENDER} links.`);
 
-    const { token, tokenHash } = newSecret();
+    const id = randomUUID();
     const link = await db
       .insertInto('inviteLinks')
-      .values({ id: randomUUID(), tenderId, label, tokenHash, createdAt: now })
+      .values({ id, tenderId, label, tokenHash: sha256(tokenOf(id, key)), createdAt: now })
       .returningAll()
       .executeTakeFirstOrThrow();
-    // The token is in the fragment, which no server or proxy logs.
-    const url = new URL(`${context.publicUrl()}/app/join#${token}`);
-    return {
-      ...linkView(link, tender, null),
-      token,
-      url: url.href,
-      reachable: url.protocol === 'https:' && !isLoopback(url.hostname),
-    };
+    return withToken(context, linkView(link, tender, null), key);
   });
+}
+
+/** For the answer to a retry, whose first call has already been allowed. */
+export async function recallLink(context: Context, id: string, key: string): Promise<NewInviteLink> {
+  const link = found(await linksWithClaimers(context.db).where('inviteLinks.id', '=', id).executeTakeFirst(), 'link');
+  return withToken(context, linkView(link, await currentTender(context, link.tenderId), link.orgName), key);
 }
 
 export async function revokeLink(context: Context, buyer: BuyerActor, id: string): Promise<void> {

@@ -64,6 +64,13 @@ export async function listInvitations(
   return { ...(await readPage(sentInvitations(context.db, tenderId), byName, request, sentInvitationView)), totals };
 }
 
+export const linksWithClaimers = (db: Db) =>
+  db
+    .selectFrom('inviteLinks')
+    .leftJoin('users', 'users.id', 'inviteLinks.claimedBy')
+    .selectAll('inviteLinks')
+    .select('users.orgName');
+
 export async function listLinks(
   context: Context,
   buyer: BuyerActor,
@@ -71,11 +78,6 @@ export async function listLinks(
   request: PageRequest,
 ): Promise<Page<InviteLink>> {
   const tender = await visibleTender(context, buyer, tenderId);
-  const links = context.db
-    .selectFrom('inviteLinks')
-    .leftJoin('users', 'users.id', 'inviteLinks.claimedBy')
-    .selectAll('inviteLinks')
-    .select('users.orgName')
-    .where('tenderId', '=', tenderId);
+  const links = linksWithClaimers(context.db).where('tenderId', '=', tenderId);
   return readPage(links, newestLink, request, (link) => linkView(link, tender, link.orgName));
 }

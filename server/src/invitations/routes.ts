@@ -14,10 +14,11 @@ import {
 } from '@tender/models';
 
 import { declineInvitation, inviteSuppliers } from './actions';
-import { claimLink, createLink, previewLink, revokeLink } from './links';
+import { claimLink, createLink, previewLink, recallLink, revokeLink } from './links';
 import { invitationsTo, listInvitations, listLinks, ownInvitation } from './queries';
 import { invitationView } from './views';
-import { endpoint, type Endpoint } from '../core/endpoint';
+import { alreadyDone, endpoint, type Endpoint } from '../core/endpoint';
+import { idempotencyKeyOf } from '../core/repeatable';
 import { visibleTender } from '../tenderChange/access';
 
 export const invitationRoutes: Endpoint[] = [
@@ -58,17 +59,20 @@ export const invitationRoutes: Endpoint[] = [
   }),
   endpoint({
     route: 'POST /tenders/:id/invite-links',
-    summary: 'Make a single-use invite link; its token is given only now',
+    summary: 'Make a single-use invite link; its token is given only now, and to a retry',
     access: 'buyer',
     body: inviteLinkInput,
     gives: newInviteLinkSchema,
-    handle: ({ context, actor, id, body }) => createLink(context, actor, id, body.label),
+    handle: ({ context, actor, id, body, request }) =>
+      createLink(context, actor, id, body.label, idempotencyKeyOf(request)),
+    replay: ({ context, request }, linkId) => recallLink(context, linkId, idempotencyKeyOf(request) ?? ''),
   }),
   endpoint({
     route: 'DELETE /invite-links/:id',
     summary: 'Revoke an unused link',
     access: 'buyer',
     handle: ({ context, actor, id }) => revokeLink(context, actor, id),
+    replay: alreadyDone,
   }),
   endpoint({
     route: 'POST /invite-links/preview',
@@ -85,5 +89,6 @@ export const invitationRoutes: Endpoint[] = [
     body: linkToken,
     gives: invitationSchema,
     handle: ({ context, actor, body }) => claimLink(context, actor, body.token),
+    replay: ({ context, actor, body }) => claimLink(context, actor, body.token),
   }),
 ];

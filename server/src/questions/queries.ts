@@ -20,6 +20,7 @@ export function questionView(question: Row<'questions'>, reader: Actor): Questio
     mine: question.askerId === reader.id,
     createdAt: toTimestamp(question.createdAt),
     answeredAt: toTimestamp(question.answeredAt),
+    correctedAt: toTimestamp(question.correctedAt),
   };
 }
 

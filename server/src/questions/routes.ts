@@ -1,6 +1,6 @@
 import { answerInput, pageOf, pageRequest, questionInput, questionSchema } from '@tender/models';
 
-import { answerQuestion, askQuestion } from './actions';
+import { answerQuestion, askQuestion, correctAnswer } from './actions';
 import { listQuestions, questionById } from './queries';
 import { endpoint, type Endpoint } from '../core/endpoint';
 
@@ -29,6 +29,15 @@ export const questionRoutes: Endpoint[] = [
     body: answerInput,
     gives: questionSchema,
     handle: ({ context, actor, id, body }) => answerQuestion(context, actor, id, body),
+    replay: ({ context, actor }, questionId) => questionById(context.db, actor, questionId),
+  }),
+  endpoint({
+    route: 'PATCH /questions/:id/answer',
+    summary: 'Correct an answer; it is marked as corrected, and suppliers are told',
+    access: 'buyer',
+    body: answerInput,
+    gives: questionSchema,
+    handle: ({ context, actor, id, body }) => correctAnswer(context, actor, id, body),
     replay: ({ context, actor }, questionId) => questionById(context.db, actor, questionId),
   }),
 ];

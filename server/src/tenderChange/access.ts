@@ -1,8 +1,8 @@
 import { biddingRefusal } from '@tender/models';
 
 import type { TenderRow } from './change';
-import { isDueToOpen, openTender } from './opening';
-import type { Actor, Context } from '../core/context';
+import { isDueToOpen, tryToOpen } from './opening';
+import { timeOf, type Actor, type Context } from '../core/context';
 import { conflict, found, notFound } from '../core/refusal';
 import type { Db } from '../database/tables';
 
@@ -27,7 +27,8 @@ export async function requireVisible(db: Db, actor: Actor, tender: TenderRow): P
 export async function currentTender(context: Context, tenderId: string): Promise<TenderRow> {
   const stored = context.db.selectFrom('tenders').selectAll().where('id', '=', tenderId);
   const tender = found(await stored.executeTakeFirst(), 'tender');
-  return isDueToOpen(tender, context.now()) ? openTender(context, tenderId) : tender;
+  if (!isDueToOpen(tender, timeOf(context))) return tender;
+  return (await tryToOpen(context, tender)) ?? { ...tender, status: 'evaluating' };
 }
 
 export async function visibleTender(context: Context, actor: Actor, tenderId: string): Promise<TenderRow> {
@@ -36,7 +37,7 @@ export async function visibleTender(context: Context, actor: Actor, tenderId: st
   return tender;
 }
 
-/** Within a change, published means that `now < deadline`: a tender that is due has been opened first. */
+/** Within a change, published means that the write arrived before the deadline, and that no price has been shown. */
 export function requireBiddingOpen({ status }: TenderRow): void {
   const refusal = biddingRefusal(status);
   if (refusal) throw conflict(refusal.code, refusal.message);

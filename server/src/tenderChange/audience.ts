@@ -25,6 +25,16 @@ export async function invitees({ db, tender }: TenderChange, { unlessDeclined = 
   return rows.filter(({ status }) => !unlessDeclined || status !== 'declined').map(({ supplierId }) => supplierId);
 }
 
-export async function biddersAndInvitees(change: TenderChange): Promise<string[]> {
-  return [...(await bidders(change)), ...(await invitees(change))];
+/** Every supplier with an interest in the tender that can still see it: invitees, and whoever has bid, withdrawn or asked. */
+export async function followers(change: TenderChange): Promise<string[]> {
+  const { db, tender } = change;
+  if (tender.visibility === 'closed') return invitees(change);
+  const rows = await db
+    .selectFrom('invitations')
+    .select('supplierId')
+    .where('tenderId', '=', tender.id)
+    .union(db.selectFrom('bids').select('supplierId').where('tenderId', '=', tender.id))
+    .union(db.selectFrom('questions').select('askerId as supplierId').where('tenderId', '=', tender.id))
+    .execute();
+  return rows.map(({ supplierId }) => supplierId);
 }

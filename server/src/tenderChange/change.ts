@@ -1,7 +1,7 @@
 import { canMove, tenderMoves, type HistoryEvent, type NoticeKind, type TenderMove } from '@tender/models';
 import type { Updateable } from 'kysely';
 
-import type { Context } from '../core/context';
+import { timeOf, type Context, type Sending } from '../core/context';
 import { conflict, found } from '../core/refusal';
 import { write, type Write } from '../core/write';
 import type { Db, Row, Tables } from '../database/tables';
@@ -25,8 +25,9 @@ export class TenderChange {
     private readonly write: Write,
     /** Kept up to date by `update`. */
     public tender: TenderRow,
-    /** Read after the lock was taken. */
+    /** When the write arrived; for the server's own work, when it got the lock. */
     readonly now: number,
+    readonly sending: Sending | undefined,
   ) {
     this.db = write.db;
   }
@@ -46,6 +47,15 @@ export class TenderChange {
     }
   }
 
+  /** A write that names the version it replaces is refused once another has come between, so a late one undoes nothing. */
+  requireVersion(current: number, what: 'bid' | 'tender'): void {
+    if ((this.sending?.replaces ?? current) !== current)
+      throw conflict(
+        'changed_meanwhile',
+        `This ${what} has been changed since. Look at it as it is now, then try again.`,
+      );
+  }
+
   /** Changes the status, if the rules allow it, and adds the move to the history. */
   async move(move: TenderMove, values: TenderValues = {}): Promise<void> {
     this.requireMove(move);
@@ -59,21 +69,23 @@ export class TenderChange {
 
   /** A change tells each user one thing, however often the user is named. */
   notify(userIds: readonly string[], kind: NoticeKind): void {
-    for (const userId of userIds)
-      this.write.notices.set(userId, { kind, tenderId: this.tender.id, createdAt: this.now });
+    const notice = { kind, tenderId: this.tender.id, createdAt: this.now };
+    for (const userId of userIds) this.write.notices.set(userId, notice);
   }
 }
 
-/** Locks the tender, then reads the clock. Features go through `changeTender`, which also applies the deadline. */
+/** Features go through `changeTender`, which also applies the deadline. */
 export function withLockedTender<Result>(
   context: Context,
   tenderId: string,
   work: (change: TenderChange) => Promise<Result>,
 ): Promise<Result> {
-  return write(context, async (current) => {
-    const tender = await context.database
-      .locking(current.db.selectFrom('tenders').selectAll().where('id', '=', tenderId))
-      .executeTakeFirst();
-    return work(new TenderChange(current, found(tender, 'tender'), context.now()));
-  });
+  async function locked(current: Write): Promise<Result> {
+    const stored = context.database.locking(current.db.selectFrom('tenders').selectAll().where('id', '=', tenderId));
+    const tender = found(await stored.executeTakeFirst(), 'tender');
+    // A write that had to wait for the opening must not seem to come before it.
+    const now = Math.max(timeOf(context), tender.openedAt ?? 0);
+    return work(new TenderChange(current, tender, now, context.sending));
+  }
+  return write(context, locked, tenderId);
 }

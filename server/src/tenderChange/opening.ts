@@ -1,15 +1,40 @@
+import type { TenderStatus } from '@tender/models';
+import type { ExpressionOrFactory, SqlBool } from 'kysely';
+import pLimit from 'p-limit';
+
 import { bidders } from './audience';
 import { withLockedTender, type TenderRow } from './change';
-import type { Context } from '../core/context';
+import { timeOf, type Context } from '../core/context';
+import type { Tables } from '../database/tables';
 
-export function isDueToOpen({ status, deadline }: Pick<TenderRow, 'status' | 'deadline'>, now: number): boolean {
-  return status === 'published' && deadline !== null && deadline <= now;
+/** Enough to share a commit on SQLite, and few enough to leave PostgreSQL's connections to others. */
+const OPENINGS_AT_ONCE = 4;
+
+type Timed = Pick<TenderRow, 'status' | 'deadline'>;
+
+export function isDueToOpen<Tender extends Timed>(
+  tender: Tender,
+  now: number,
+): tender is Tender & { deadline: number } {
+  return tender.status === 'published' && tender.deadline !== null && tender.deadline <= now;
 }
 
-/** The one place where a tender is opened. It commits by itself, and does nothing unless the tender is due. */
-export function openTender(context: Context, tenderId: string): Promise<TenderRow> {
-  return withLockedTender({ ...context, retryKey: undefined }, tenderId, async (change) => {
-    if (isDueToOpen(change.tender, change.now)) {
+/** A tender whose opening could not be stored, as on a full disk, reads as ended. Its bids stay sealed. */
+export const statusAt = (tender: Timed, now: number): TenderStatus =>
+  isDueToOpen(tender, now) ? 'evaluating' : tender.status;
+
+/**
+ * The one place where a tender is opened. It first waits for the writes that arrived before the deadline. It commits
+ * by itself, and does nothing unless the tender is still due.
+ */
+export async function openTender(
+  context: Context,
+  { id, deadline }: { id: string; deadline: number },
+): Promise<TenderRow> {
+  await context.arrivals.settle(deadline);
+  return withLockedTender({ ...context, sending: undefined }, id, async (change) => {
+    // An extension that was waited for brings a deadline of its own to wait for.
+    if (isDueToOpen(change.tender, change.now) && change.tender.deadline === deadline) {
       await change.move('open', { openedAt: change.now });
       change.notify([change.tender.buyerId, ...(await bidders(change))], 'opened');
     }
@@ -17,12 +42,26 @@ export function openTender(context: Context, tenderId: string): Promise<TenderRo
   });
 }
 
-/** Opens every tender whose deadline has passed. The sweep calls it, and so does each list that shows a status. */
-export async function openDueTenders(context: Context): Promise<void> {
-  const due = context.db
+/** Reading must not depend on writing, so a failed opening is reported and left to the next try. */
+export async function tryToOpen(context: Context, tender: { id: string; deadline: number }): Promise<TenderRow | void> {
+  return openTender(context, tender).catch(context.reportError);
+}
+
+/** Opens the tenders whose deadline has passed: all of them for the sweep, and for a list those `among` its own. */
+export async function openDueTenders(
+  context: Context,
+  among: ExpressionOrFactory<Tables, 'tenders', SqlBool> = (eb) => eb.and([]),
+): Promise<void> {
+  const due = await context.db
     .selectFrom('tenders')
-    .select('id')
+    .select(['id', 'deadline'])
     .where('status', '=', 'published')
-    .where('deadline', '<=', context.now());
-  for (const { id } of await due.execute()) await openTender(context, id);
+    .where('deadline', '<=', timeOf(context))
+    .where(among)
+    .$narrowType<{ deadline: number }>()
+    // Once the latest deadline has been waited for, so have the others.
+    .orderBy('deadline', 'desc')
+    .execute();
+  const fewAtOnce = pLimit(OPENINGS_AT_ONCE);
+  await Promise.all(due.map((tender) => fewAtOnce(tryToOpen, context, tender)));
 }

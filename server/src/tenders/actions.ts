@@ -13,12 +13,12 @@ import { confirmDelivery } from '../awards/delivery';
 import type { BuyerActor, Context } from '../core/context';
 import { invalid, requireValid } from '../core/refusal';
 import { requireBiddingOpen } from '../tenderChange/access';
-import { biddersAndInvitees } from '../tenderChange/audience';
+import { followers } from '../tenderChange/audience';
 import type { TenderChange } from '../tenderChange/change';
 import { changeTenderAs } from '../tenderChange/changeTender';
 import { published } from '../tenderChange/published';
 
-/** A change by the owner, who gets the tender back. */
+/** A step by the owner, who gets the tender back as its next version. */
 export function changeOwnTender(
   context: Context,
   buyer: BuyerActor,
@@ -26,7 +26,10 @@ export function changeOwnTender(
   work: (change: TenderChange) => Promise<void>,
 ): Promise<OwnTenderDetail> {
   return changeTenderAs(context, buyer, id, async (change) => {
+    const { version } = change.tender;
+    change.requireVersion(version, 'tender');
     await work(change);
+    await change.update({ version: version + 1 });
     return ownTenderDetail(change.db, change.tender);
   });
 }
@@ -55,13 +58,13 @@ export function extendDeadline(
     if (refusal) throw invalid({ deadline: refusal });
     await change.update({ deadline, remindAt: nextReminder(deadline, now), updatedAt: now });
     await change.record('extended');
-    change.notify(await biddersAndInvitees(change), 'extended');
+    change.notify(await followers(change), 'extended');
   });
 }
 
 export async function cancel(change: TenderChange): Promise<void> {
   await change.move('cancel');
-  change.notify(await biddersAndInvitees(change), 'cancelled');
+  change.notify(await followers(change), 'cancelled');
 }
 
 export function cancelTender(context: Context, buyer: BuyerActor, id: string): Promise<OwnTenderDetail> {

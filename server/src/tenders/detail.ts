@@ -10,7 +10,7 @@ import {
 import { ownTenderView, sharedTenderView } from './views';
 import { userById } from '../accounts/queries';
 import { awardsOf, type AwardRow } from '../awards/queries';
-import { bidDetail, liveBidOf } from '../bids/queries';
+import { bidVersionOf, liveBidOf, ownBidDetail } from '../bids/queries';
 import { hasRole, type Actor, type BuyerActor, type Context, type SupplierActor } from '../core/context';
 import type { Db } from '../database/tables';
 import { attachmentsOf } from '../files/queries';
@@ -56,6 +56,7 @@ export async function ownTenderDetail(db: Db, tender: TenderRow): Promise<OwnTen
     ...ownTenderView(tender),
     buyer: { orgName, city },
     attachments: await attachmentsOf(db, tender.id),
+    version: tender.version,
     duplicatedFrom: tender.duplicatedFrom,
     ...(await awardDetails(db, tender)),
   };
@@ -78,7 +79,8 @@ async function readOfferedTender(context: Context, supplier: SupplierActor, id: 
     viewer: 'supplier',
     buyer: { orgName, city },
     attachments: await attachmentsOf(db, id),
-    myBid: bid ? await bidDetail(db, bid, tender) : null,
+    myBid: bid ? await ownBidDetail(db, bid, tender) : null,
+    bidVersion: bid?.version ?? (await bidVersionOf(db, supplier, id)),
     myInvitation: invitation ? invitationView(invitation) : null,
     ...(award && (await partyDetails(db, award, email))),
   };

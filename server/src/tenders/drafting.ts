@@ -12,7 +12,7 @@ import { withNewFiles } from '../files/looseFiles';
 import { attachmentRowsOf } from '../files/queries';
 import { insertAttachment, type StoredFile } from '../files/rows';
 import { visibleTender } from '../tenderChange/access';
-import { changeTenderAs } from '../tenderChange/changeTender';
+import { changeOwnTender } from './actions';
 
 interface Original {
   id: string;
@@ -85,7 +85,7 @@ export async function editTender(
   edits: Partial<Terms>,
 ): Promise<OwnTenderDetail> {
   requireKnownCurrency(edits.currency);
-  return changeTenderAs(context, buyer, id, async (change) => {
+  return changeOwnTender(context, buyer, id, async (change) => {
     const { tender } = change;
     requireEditable(tender);
     const terms = { ...termsOf(tender), ...edits };
@@ -99,6 +99,5 @@ export async function editTender(
       await change.update(values);
       await termsChanged(change);
     }
-    return ownTenderDetail(change.db, change.tender);
   });
 }

@@ -7,7 +7,7 @@ import { readPage, type ListOrder } from '../core/paging';
 import { needlesOf } from '../database/searchText';
 import type { Db, Tables } from '../database/tables';
 import { WITHDRAWN } from '../tenderChange/audience';
-import { openDueTenders } from '../tenderChange/opening';
+import { openDueTenders, statusAt } from '../tenderChange/opening';
 import { published } from '../tenderChange/published';
 
 const byStatus: ListOrder = { direction: 'asc', columns: { 'tenders.listOrder': 'number', 'tenders.id': 'text' } };
@@ -46,13 +46,14 @@ async function countNeeds(db: Db, buyerId: string): Promise<Record<Need, number>
 }
 
 export async function listOwnTenders(context: Context, buyerId: string, filter: TenderFilter): Promise<OwnTenderPage> {
-  await openDueTenders(context);
+  await openDueTenders(context, (eb) => eb('buyerId', '=', buyerId));
+  const now = context.now();
   const own = context.db
     .selectFrom('tenders')
     .select([...ownColumns, 'listOrder'])
     .where('buyerId', '=', buyerId)
     .where(await matching(context, buyerId, filter));
-  const page = await readPage(own, byStatus, filter, ownTenderView);
+  const page = await readPage(own, byStatus, filter, (row) => ownTenderView({ ...row, status: statusAt(row, now) }));
   return filter.cursor ? page : { ...page, needs: await countNeeds(context.db, buyerId) };
 }
 
@@ -61,7 +62,9 @@ export async function browseTenders(
   supplierId: string,
   filter: TenderFilter,
 ): Promise<Page<BrowsedTender>> {
-  await openDueTenders(context);
+  const now = context.now();
+  const invitedTo = context.db.selectFrom('invitations').select('tenderId').where('supplierId', '=', supplierId);
+  if (filter.invited) await openDueTenders(context, (eb) => eb('id', 'in', invitedTo));
   const tenders = context.db
     .selectFrom('tenders')
     .innerJoin('users', 'users.id', 'tenders.buyerId')
@@ -88,10 +91,12 @@ export async function browseTenders(
     ? tenders.where('invitations.supplierId', '=', supplierId)
     : tenders
         .where('tenders.status', '=', 'published')
+        .where('tenders.deadline', '>', now)
         .where((eb) => eb.or([eb('tenders.visibility', '=', 'open'), eb('invitations.status', 'is not', null)]));
 
   return readPage(visible, filter.invited ? latestInvitation : soonestFirst, filter, (row) => ({
     ...published(sharedTenderView(row)),
+    status: statusAt(row, now),
     viewer: 'supplier',
     buyer: { orgName: row.orgName, city: row.city },
     myBidStatus: row.bidStatus,

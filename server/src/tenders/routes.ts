@@ -24,7 +24,7 @@ import { readHistory } from './history';
 import { browseTenders, listOwnTenders } from './lists';
 import { endpoint, type Call, type Endpoint } from '../core/endpoint';
 
-/** What every POST by which a buyer gets a tender back has in common. */
+/** What every write by which a buyer gets a tender back has in common. */
 export const buyersStep = {
   access: 'buyer',
   gives: ownTenderDetailSchema,
@@ -72,11 +72,10 @@ export const tenderRoutes: Endpoint[] = [
     handle: ({ context, actor, id, query }) => readHistory(context, actor, id, query),
   }),
   endpoint({
+    ...buyersStep,
     route: 'PATCH /tenders/:id',
     summary: 'Edit the terms, until the first bid',
-    access: 'buyer',
     body: draftTerms.partial(),
-    gives: ownTenderDetailSchema,
     handle: ({ context, actor, id, body }) => editTender(context, actor, id, body),
   }),
   endpoint({

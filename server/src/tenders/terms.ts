@@ -11,7 +11,7 @@ import {
 
 import { conflict } from '../core/refusal';
 import { searchTextOf } from '../database/searchText';
-import { invitees } from '../tenderChange/audience';
+import { followers } from '../tenderChange/audience';
 import type { TenderChange, TenderRow } from '../tenderChange/change';
 
 type StoredTerms = Pick<TenderRow, keyof Terms>;
@@ -48,8 +48,11 @@ export function requireEditable({ status, lockedAt }: TenderRow): void {
 
 /** Follows any change to the terms or files. Once published, a bid written for the old version is refused. */
 export async function termsChanged(change: TenderChange): Promise<void> {
-  if (change.tender.status === 'draft') return change.update({ updatedAt: change.now });
-  await change.update({ updatedAt: change.now, termsVersion: change.tender.termsVersion + 1 });
+  const { tender, now, sending } = change;
+  if (tender.status === 'draft') return change.update({ updatedAt: now });
+  await change.update({ updatedAt: now, termsVersion: tender.termsVersion + 1, lastSaveId: sending?.saveId ?? null });
+  // A save of the terms and two files is three writes, and one piece of news.
+  if (sending?.saveId === tender.lastSaveId) return;
   await change.record('edited');
-  change.notify(await invitees(change), 'edited');
+  change.notify(await followers(change), 'edited');
 }

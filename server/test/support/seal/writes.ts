@@ -40,6 +40,7 @@ export const writes = {
   'POST /invitations/{id}/decline': () => [{ reason: 'Fully booked' }],
   'POST /tenders/{id}/questions': () => [{ text: 'Who else is bidding?' }],
   'POST /questions/{id}/answer': () => [{ text: 'Yes.' }],
+  'PATCH /questions/{id}/answer': () => [{ text: 'No.' }],
 
   'POST /tenders/{id}/bids': () => [guess],
   'PATCH /bids/{id}': () => [guess],
