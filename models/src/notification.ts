@@ -68,9 +68,20 @@ export const pollRequest = z.object({
     .string()
     .regex(/^\d{1,15}$/, 'Pass the cursor of an earlier poll.')
     .optional(),
+  revision: z
+    .string()
+    .max(20)
+    .optional()
+    .describe('Of an earlier poll: also answer when your own account has written.'),
 });
+export type PollRequest = z.infer<typeof pollRequest>;
 
-export const pollSchema = z.object({ items: z.array(notificationSchema), cursor: z.string(), unreadCount: z.number() });
+export const pollSchema = z.object({
+  items: z.array(notificationSchema),
+  cursor: z.string(),
+  revision: z.string(),
+  unreadCount: z.number(),
+});
 export type Poll = z.infer<typeof pollSchema>;
 
 export const markReadInput = z.object({

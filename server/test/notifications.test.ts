@@ -70,6 +70,29 @@ describe('the poll', () => {
     const waiting = buyer.get('/notifications/poll?after=0');
     await expect.poll(() => world.context.news.waiting.has(buyer.id)).toBe(true);
     await world.restart();
-    expect(await waiting).toEqual({ items: [], cursor: '0', unreadCount: 0 });
+    expect(await waiting).toEqual({ items: [], cursor: '0', revision: '0', unreadCount: 0 });
+  });
+
+  test("wakes for the account's own write on another device, if it is asked to", async () => {
+    const buyer = await world.buyer();
+    const { cursor, revision } = await buyer.get('/notifications/poll');
+    const waiting = buyer.get(`/notifications/poll?after=${cursor}&revision=${revision}`);
+    await expect.poll(() => world.context.news.waiting.has(buyer.id)).toBe(true);
+    await world.draft(buyer);
+    expect(await waiting).toEqual({ items: [], cursor, revision: '1', unreadCount: 0 });
+  });
+
+  test('starts afresh from a cursor that a restored backup has not reached, with the news since the start', async () => {
+    const [buyer, supplier] = [await world.buyer(), await world.supplier()];
+    await world.invite(buyer, await world.publish(buyer), supplier);
+    world.advance(1000);
+    await world.restart();
+    expect(await supplier.get('/notifications/poll?after=50')).toMatchObject({ items: [], cursor: '1' });
+    const tender = await world.publish(buyer);
+    await world.invite(buyer, tender, supplier);
+    expect(await supplier.get('/notifications/poll?after=50')).toMatchObject({
+      items: [{ tenderId: tender.id }],
+      cursor: '2',
+    });
   });
 });

@@ -3,6 +3,7 @@ import { DAY, HOUR } from '@tender/models';
 import type { Actor, Context } from '../core/context';
 import { Refusal } from '../core/refusal';
 import { newSecret, sha256 } from '../core/secrets';
+import { deleteInSlices } from '../database/slices';
 import type { Db } from '../database/tables';
 
 const IDLE_LIMIT = 30 * DAY;
@@ -46,9 +47,6 @@ export async function endSession({ db }: Context, tokenHash: string): Promise<vo
   await db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
 }
 
-export async function endIdleSessions({ db, now }: Context): Promise<void> {
-  await db
-    .deleteFrom('sessions')
-    .where('usedAt', '<=', now() - IDLE_LIMIT)
-    .execute();
+export function endIdleSessions({ db, now }: Context): Promise<void> {
+  return deleteInSlices(db, 'sessions', 'usedAt', '<=', now() - IDLE_LIMIT);
 }

@@ -15,14 +15,13 @@ export async function write<Result>(
   contestedRow?: string,
 ): Promise<Result> {
   const { database, writers, sending } = context;
-  const notices: Notices = new Map();
-  async function transaction(db: Db): Promise<Result> {
-    const outcome = await work({ db, notices });
-    await storeRetryKey(context, db, outcome);
-    await deliverNotices(database, db, notices);
-    return outcome;
+  async function transaction(db: Db): Promise<{ result: Result; woken: string[] }> {
+    const notices: Notices = new Map();
+    const result = await work({ db, notices });
+    await storeRetryKey(context, db, result);
+    return { result, woken: await deliverNotices(database, db, notices, sending?.senderId) };
   }
-  const result = await writers.run(sending?.senderId, () => database.transact(transaction, contestedRow));
-  for (const userId of notices.keys()) context.news.wake(userId);
+  const { result, woken } = await writers.run(sending?.senderId, () => database.transact(transaction, contestedRow));
+  for (const userId of woken) context.news.wake(userId);
   return result;
 }

@@ -234,7 +234,8 @@ export interface Tables {
   inviteLinks: InviteLinks;
   questions: Questions;
   reviews: Reviews;
-  inboxes: { userId: string; lastSeq: number };
+  /** `revision` counts the account's own writes, of which it gets no notification. */
+  inboxes: { userId: string; lastSeq: number; revision: Generated<number> };
   notifications: Notifications;
   retryKeys: RetryKeys;
 }

@@ -54,6 +54,8 @@ async function eraseBids(change: TenderChange, supplierId: string): Promise<void
     await deleteAttachments(db, { ownerId: id });
     await db.deleteFrom('receipts').where('bidId', '=', id).execute();
     await db.updateTable('reviews').set({ reply: null }).where('bidId', '=', id).execute();
+    // Only a price that was opened belongs to the buyer's record.
+    if (status === 'withdrawn' || tender.openedAt === null) await db.deleteFrom('bids').where('id', '=', id).execute();
   }
 }
 

@@ -4,6 +4,7 @@ import { buyerErasure, supplierErasure, type Erasure } from './erasure';
 import type { Context } from '../core/context';
 import { Refusal } from '../core/refusal';
 import { write } from '../core/write';
+import { deleteInSlices } from '../database/slices';
 import { changeTender } from '../tenderChange/changeTender';
 
 const erasures: Record<Role, Erasure> = { buyer: buyerErasure, supplier: supplierErasure };
@@ -26,7 +27,7 @@ function closeAccount(context: Context, id: string, role: string, requestedBy: n
       .where('deletionRequestedAt', '<=', requestedBy)
       .executeTakeFirst();
     if (numUpdatedRows === 0n) return false;
-    for (const table of ['sessions', 'resetLinks', 'retryKeys', 'inboxes'] as const)
+    for (const table of ['sessions', 'resetLinks'] as const)
       await db.deleteFrom(table).where('userId', '=', id).execute();
     return true;
   });
@@ -53,6 +54,9 @@ export async function purgeAccounts(context: Context): Promise<void> {
   for (const { id, role } of leaving) {
     if (!(await closeAccount(context, id, role, requestedBy))) continue;
     await eraseFromTenders(context, id, erasures[role]);
+    for (const table of ['retryKeys', 'notifications'] as const)
+      await deleteInSlices(context.db, table, 'userId', '=', id);
+    await context.db.deleteFrom('inboxes').where('userId', '=', id).execute();
     await context.db.updateTable('users').set({ deletionRequestedAt: null }).where('id', '=', id).execute();
   }
   if (leaving.length > 0) await context.database.scrub();

@@ -1,3 +1,5 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
 import { DAY, SECOND } from '@tender/models';
 
 import { purgeAccounts } from './purge';
@@ -5,18 +7,15 @@ import { sendReminders } from './reminders';
 import { endIdleSessions } from '../accounts/sessions';
 import { removeAbandonedUploads } from '../attachments/staging';
 import type { Context } from '../core/context';
+import { deleteInSlices } from '../database/slices';
 import { removeLooseFiles } from '../files/looseFiles';
 import { openDueTenders } from '../tenderChange/opening';
 
 const PAUSE = 10 * SECOND;
 const RETRY_KEY_LIFE = 30 * DAY;
 
-async function forgetOldRetryKeys({ db, now }: Context): Promise<void> {
-  await db
-    .deleteFrom('retryKeys')
-    .where('createdAt', '<', now() - RETRY_KEY_LIFE)
-    .execute();
-}
+const forgetOldRetryKeys = ({ db, now }: Context): Promise<void> =>
+  deleteInSlices(db, 'retryKeys', 'createdAt', '<=', now() - RETRY_KEY_LIFE);
 
 const jobs: ((context: Context) => Promise<void>)[] = [
   openDueTenders,
@@ -33,12 +32,20 @@ export async function sweep(context: Context): Promise<void> {
   for (const job of jobs) await job(context).catch(context.reportError);
 }
 
-/** Sweeps now and from then on. The returned function stops it, once the sweep under way has ended. */
+/**
+ * Runs each job now and from then on, by itself, so that a long purge delays no opening or reminder.
+ * The returned function stops them, once those under way have ended.
+ */
 export function keepSweeping(context: Context): () => Promise<void> {
-  let running = sweep(context);
-  const timer = setInterval(() => (running = running.then(() => sweep(context))), PAUSE);
-  return () => {
-    clearInterval(timer);
-    return running;
+  const stopped = new AbortController();
+  const loops = jobs.map(async (job) => {
+    while (!stopped.signal.aborted) {
+      await job(context).catch(context.reportError);
+      await delay(PAUSE, null, { signal: stopped.signal }).catch(() => undefined);
+    }
+  });
+  return async () => {
+    stopped.abort();
+    await Promise.all(loops);
   };
 }

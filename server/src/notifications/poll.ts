@@ -1,15 +1,30 @@
-import { SECOND, type Poll } from '@tender/models';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import { countUnread, latestCursor, notificationsAfter } from './queries';
+import { SECOND, type Poll, type PollRequest } from '@tender/models';
+import pLimit from 'p-limit';
+
+import { countUnread, cursorBefore, inboxOf, notificationsAfter } from './queries';
 import type { Context } from '../core/context';
 
 const LONGEST_WAIT = 10 * SECOND;
 
-async function waitForNews(
-  { db, news }: Context,
-  userId: string,
-  after: string,
-): Promise<Pick<Poll, 'items' | 'cursor'>> {
+/** One write can wake a thousand polls. They read a few at a time, with everyone else's work let in between. */
+const fewAtOnce = pLimit(4);
+
+async function lookForNews({ db, startedAt }: Context, userId: string, { after }: PollRequest): Promise<Poll> {
+  const { lastSeq, revision } = await inboxOf(db, userId);
+  let cursor = Number(after ?? lastSeq);
+  // A cursor from beyond the inbox was given before a backup was restored, and so before this server started.
+  if (cursor > lastSeq) cursor = await cursorBefore(db, userId, startedAt);
+  const news = cursor < lastSeq ? await notificationsAfter(db, userId, cursor) : { items: [], cursor: String(cursor) };
+  return { ...news, revision: String(revision), unreadCount: await countUnread(db, userId) };
+}
+
+/** Answers when there is something that the request does not know yet, or after the longest wait. */
+export async function pollNotifications(context: Context, userId: string, request: PollRequest): Promise<Poll> {
+  const { news } = context;
+  const isNews = ({ cursor, revision }: Poll): boolean =>
+    cursor !== request.after || revision !== (request.revision ?? revision);
   let timedOut = false;
   let wake = (): void => undefined;
   const unwatch = news.watch(userId, () => wake());
@@ -22,21 +37,12 @@ async function waitForNews(
     for (;;) {
       // Armed before the read, so a commit that the read just misses still wakes this.
       const woken = new Promise<void>((resolve) => (wake = resolve));
-      const result = await notificationsAfter(db, userId, after);
-      if (result.items.length > 0 || news.closed) return result;
-      if (!timedOut) await woken;
-      if (timedOut) return result;
+      const poll = await fewAtOnce(() => nextTurn().then(() => lookForNews(context, userId, request)));
+      if (isNews(poll) || timedOut || news.closed) return poll;
+      await woken;
     }
   } finally {
     clearTimeout(timer);
     unwatch();
   }
-}
-
-export async function pollNotifications(context: Context, userId: string, after: string | undefined): Promise<Poll> {
-  const result =
-    after === undefined
-      ? { items: [], cursor: await latestCursor(context.db, userId) }
-      : await waitForNews(context, userId, after);
-  return { ...result, unreadCount: await countUnread(context.db, userId) };
 }

@@ -55,22 +55,30 @@ export async function listNotifications(
   return { ...page, unreadCount: await countUnread(db, userId) };
 }
 
-/** Where a poll starts: after everything so far. */
-export async function latestCursor(db: Db, userId: string): Promise<string> {
-  const inbox = await db.selectFrom('inboxes').select('lastSeq').where('userId', '=', userId).executeTakeFirst();
-  return String(inbox?.lastSeq ?? 0);
+export async function inboxOf(db: Db, userId: string): Promise<Omit<Row<'inboxes'>, 'userId'>> {
+  const inbox = db.selectFrom('inboxes').select(['lastSeq', 'revision']).where('userId', '=', userId);
+  return (await inbox.executeTakeFirst()) ?? { lastSeq: 0, revision: 0 };
+}
+
+/** The cursor that a poll would have had at that time. */
+export async function cursorBefore(db: Db, userId: string, time: number): Promise<number> {
+  const last = await db
+    .selectFrom('notifications')
+    .select('seq')
+    .where('userId', '=', userId)
+    .where('createdAt', '<', time)
+    .orderBy('seq', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return last?.seq ?? 0;
 }
 
 /** Oldest first. */
 export async function notificationsAfter(
   db: Db,
   userId: string,
-  cursor: string,
+  cursor: number,
 ): Promise<Pick<Poll, 'items' | 'cursor'>> {
-  const rows = await notificationsOf(db, userId)
-    .where('seq', '>', Number(cursor))
-    .orderBy('seq')
-    .limit(MAX_PAGE)
-    .execute();
+  const rows = await notificationsOf(db, userId).where('seq', '>', cursor).orderBy('seq').limit(MAX_PAGE).execute();
   return { items: rows.map(notificationView), cursor: String(rows.at(-1)?.seq ?? cursor) };
 }

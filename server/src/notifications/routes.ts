@@ -20,7 +20,7 @@ export const notificationRoutes: Endpoint[] = [
     access: 'account',
     query: pollRequest,
     gives: pollSchema,
-    handle: ({ context, actor, query }) => pollNotifications(context, actor.id, query.after),
+    handle: ({ context, actor, query }) => pollNotifications(context, actor.id, query),
   }),
   endpoint({
     route: 'POST /notifications/read',

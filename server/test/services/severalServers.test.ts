@@ -6,6 +6,7 @@ import { resolve } from 'node:path';
 
 import { HOUR, MINUTE } from '@tender/models';
 import { Client as S3Client } from 'minio';
+import pg from 'pg';
 import { beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 
 import { createBidStream } from '../support/bidStream';
@@ -13,6 +14,7 @@ import { MB, pdf, scratchDir } from '../support/files';
 import { launchServer } from '../support/launch';
 import { scratchDatabase } from '../support/postgres';
 import { freePort, startPostgres } from '../support/postgresServer';
+import { expectRushJudgedByArrival } from '../support/rush';
 
 const keys = { accessKey: 'tests', secretKey: 'tests-secret' };
 let postgres;
@@ -74,7 +76,7 @@ async function twoServers() {
   const settings = { DATABASE_URL: (await scratchDatabase(postgres.url)).url, ...store.settings };
   const servers = await Promise.all([launchServer(settings), launchServer(settings)]);
   for (const server of servers) onTestFinished(server.dispose);
-  return servers;
+  return servers.map((server) => Object.assign(server, { databaseUrl: settings.DATABASE_URL }));
 }
 
 /** A poll that is not woken ends empty, so finding the bid in it shows that it was. */
@@ -155,4 +157,31 @@ test('a restart of PostgreSQL under load gives a clear error, and then all works
   ]);
   await stream.expectWhole(second);
   await expectPollWoken(first, second);
+});
+
+test('an opening on one waits for the bids that reached the other in time, and for no others', async () => {
+  const [taker, opener] = await twoServers();
+  await expectRushJudgedByArrival({
+    taker,
+    opener,
+    async hold({ id }) {
+      const other = new pg.Client(taker.databaseUrl);
+      await other.connect();
+      await other.query('begin');
+      await other.query('select from tenders where id = $1 for update', [id]);
+      return () => other.end();
+    },
+  });
+});
+
+test('an opening does not wait for a server that has died', async () => {
+  const [first, second] = await twoServers();
+  const buyer = await first.buyer();
+  const tender = await first.publish(buyer);
+  await first.passDeadline(tender);
+  second.process.kill('SIGSTOP');
+  const reading = buyer.get(`/tenders/${tender.id}`);
+  await first.stranger.get('/health');
+  await second.stop('SIGKILL');
+  expect(await reading).toMatchObject({ status: 'evaluating', openedAt: expect.any(String) });
 });

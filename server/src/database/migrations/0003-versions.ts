@@ -3,6 +3,7 @@ const versions = [
   `alter table tenders add column "lastSaveId" text`,
   `alter table bids add column version integer not null default 1`,
   `alter table receipts add column "saveId" text`,
+  `alter table inboxes add column revision bigint not null default 0`,
   `alter table questions add column "correctedAt" bigint`,
 ];
 
