@@ -6,6 +6,7 @@ import { useLiveUpdates } from '@/hooks/notifications/useLiveUpdates';
 import { ChangePasswordScreen } from '@/screens/account/ChangePasswordScreen';
 import { EditProfileScreen } from '@/screens/account/EditProfileScreen';
 import { BidFormScreen } from '@/screens/bids/BidFormScreen';
+import { WithdrawnBidScreen } from '@/screens/bids/WithdrawnBidScreen';
 import { CompareScreen } from '@/screens/comparison/CompareScreen';
 import { OpenedBidScreen } from '@/screens/comparison/OpenedBidScreen';
 import { SideBySideScreen } from '@/screens/comparison/SideBySideScreen';
@@ -43,6 +44,7 @@ const linking = linkingFor({
     OpenedBid: 'tenders/:id/bids/:bidId',
     Review: 'tenders/:id/review',
     BidForm: 'tenders/:id/bid',
+    WithdrawnBid: 'bids/:id',
     Supplier: 'suppliers/:id',
     EditProfile: 'profile/edit',
     ChangePassword: 'profile/password',
@@ -87,7 +89,10 @@ export function MemberNavigation() {
             <Stack.Screen name="Review" component={ReviewScreen} getId={byId} options={{ title: 'Review' }} />
           </>
         ) : (
-          <Stack.Screen name="BidForm" component={BidFormScreen} getId={byId} options={{ title: 'Submit Bid' }} />
+          <>
+            <Stack.Screen name="BidForm" component={BidFormScreen} getId={byId} options={{ title: 'Submit Bid' }} />
+            <Stack.Screen name="WithdrawnBid" component={WithdrawnBidScreen} getId={byId} options={{ title: 'Bid' }} />
+          </>
         )}
       </Navigator>
       <Toasts />

@@ -31,6 +31,7 @@ export type StackRoutes = {
   OpenedBid: { id: string; bidId: string };
   Review: { id: string };
   BidForm: { id: string };
+  WithdrawnBid: { id: string };
   Supplier: { id: string };
   EditProfile: undefined;
   ChangePassword: undefined;

@@ -44,6 +44,7 @@ export const size = {
   mark: 88,
   textArea: 112,
   chart: 150,
+  chipLabel: 200,
   narrowColumn: 440,
   column: 720,
   wideColumn: 1120,

@@ -62,3 +62,6 @@ export function nextReminder(deadline: number, now: number): number | null {
 export function referenceText(number: number): string {
   return `T-${String(number).padStart(4, '0')}`;
 }
+
+/** Why an account that has asked for deletion cannot bid or publish. */
+export const DELETION_PENDING = 'Your account is waiting to be deleted. Withdraw that request in Profile first.';

@@ -3,9 +3,11 @@ import type { ReactNode } from 'react';
 
 import { Across, Lines } from '@/components/layout/Lines';
 import { AppText } from '@/components/ui/AppText';
+import { Bar } from '@/components/ui/Bar';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { shared } from '@/styles/shared';
+import type { FileOpening } from '@/utils/fileState';
 import { fileSizeText } from '@/utils/numberText';
 
 export function FileLabel({ name, note }: { name: string; note: string }) {
@@ -24,22 +26,22 @@ export function FileLabel({ name, note }: { name: string; note: string }) {
   );
 }
 
+export function OpeningBar({ file, opening }: { file: Attachment; opening: FileOpening }) {
+  const progress = opening.progressOf(file);
+  return progress !== undefined && <Bar share={progress} label={`Opening ${file.fileName}`} />;
+}
+
 /** An attached file, which a tap opens. */
-export function FileRow({
-  file,
-  onOpen,
-  end,
-}: {
-  file: Attachment;
-  onOpen: (file: Attachment) => void;
-  end?: ReactNode;
-}) {
+export function FileRow({ file, opening, end }: { file: Attachment; opening: FileOpening; end?: ReactNode }) {
   return (
-    <Across>
-      <Tappable accessibilityHint="Opens the file" onPress={() => onOpen(file)} style={shared.fill}>
-        <FileLabel name={file.fileName} note={fileSizeText(file.sizeBytes)} />
-      </Tappable>
-      {end}
-    </Across>
+    <Lines gap="xs">
+      <Across>
+        <Tappable accessibilityHint="Opens the file" onPress={() => opening.open(file)} style={shared.fill}>
+          <FileLabel name={file.fileName} note={fileSizeText(file.sizeBytes)} />
+        </Tappable>
+        {end}
+      </Across>
+      <OpeningBar file={file} opening={opening} />
+    </Lines>
   );
 }

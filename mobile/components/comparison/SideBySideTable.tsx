@@ -2,10 +2,12 @@ import { counted, type Attachment, type ComparedBid, type PublishedTender } from
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { OpeningBar } from '@/components/attachments/FileRow';
 import { CELL_PADDING, PinnedTable, type TableColumn } from '@/components/data/PinnedTable';
 import { AppText } from '@/components/ui/AppText';
 import { Pill } from '@/components/ui/Pill';
 import { Tappable } from '@/components/ui/Tappable';
+import type { FileOpening } from '@/utils/fileState';
 import { amountText } from '@/utils/numberText';
 
 import { AwardCell } from './AwardCell';
@@ -24,14 +26,14 @@ interface Aspect {
 interface SideBySideTableProps {
   bids: BidWithFiles[];
   tender: PublishedTender;
-  onOpenFile: (file: Attachment) => void;
+  opening: FileOpening;
   onAward: (bid: ComparedBid) => void;
 }
 
 /** Only the marks that compare these few bids are shown, so that "best" has one meaning here. */
 const unmarked = (bid: ComparedBid): ComparedBid => ({ ...bid, isFastest: false, isBestRated: false });
 
-export function SideBySideTable({ bids, tender, onOpenFile, onAward }: SideBySideTableProps) {
+export function SideBySideTable({ bids, tender, opening, onAward }: SideBySideTableProps) {
   const { fontScale } = useWindowDimensions();
   const textWidth = Math.max(
     ...[...bids.map(({ price }) => amountText(price)), 'to 28 May 2027'].map((text) => widthOf(text, fontScale)),
@@ -43,12 +45,13 @@ export function SideBySideTable({ bids, tender, onOpenFile, onAward }: SideBySid
         <Tappable
           key={file.id}
           aria-label={`Open ${file.fileName}`}
-          onPress={() => onOpenFile(file)}
+          onPress={() => opening.open(file)}
           style={styles.wide}
         >
           <AppText kind="small" tone="teal" bold>
             {file.fileName}
           </AppText>
+          <OpeningBar file={file} opening={opening} />
         </Tappable>
       ))
     ) : (

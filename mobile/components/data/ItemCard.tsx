@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Across } from '@/components/layout/Lines';
 import { AppText } from '@/components/ui/AppText';
@@ -14,30 +14,38 @@ interface ItemCardProps {
   onPress: () => void;
   /** Makes the card a checkbox. */
   checked?: boolean;
+  /** A button of its own at the foot of the card. */
+  action?: ReactNode;
   children: ReactNode;
 }
 
 /** One item of a list: a bold title, a pill at top right, and facts below. */
-export function ItemCard({ title, aside, onPress, checked, children }: ItemCardProps) {
+export function ItemCard({ title, aside, onPress, checked, action, children }: ItemCardProps) {
   return (
-    <Tappable
-      role={checked === undefined ? 'button' : 'checkbox'}
-      aria-checked={checked}
-      onPress={onPress}
-      style={[shared.card, styles.card, checked && styles.checked]}
-    >
-      <Across spread top>
-        <AppText kind="large" numberOfLines={3} style={shared.fill}>
-          {title}
-        </AppText>
-        {aside}
-      </Across>
-      {children}
-    </Tappable>
+    <View style={[shared.card, styles.card, checked && styles.checked]}>
+      <Tappable
+        role={checked === undefined ? 'button' : 'checkbox'}
+        aria-checked={checked}
+        onPress={onPress}
+        style={[styles.facts, action ? styles.aboveAction : null]}
+      >
+        <Across spread top>
+          <AppText kind="large" numberOfLines={3} style={shared.fill}>
+            {title}
+          </AppText>
+          {aside}
+        </Across>
+        {children}
+      </Tappable>
+      {action ? <View style={styles.action}>{action}</View> : null}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.sm, padding: space.lg, borderWidth: size.line, borderColor: palette.card },
+  facts: { gap: space.sm, padding: space.lg },
+  aboveAction: { paddingBottom: 0 },
+  action: { paddingHorizontal: space.lg },
+  card: { borderWidth: size.line, borderColor: palette.card },
   checked: { borderColor: palette.teal },
 });

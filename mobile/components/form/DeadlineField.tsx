@@ -25,6 +25,7 @@ export function DeadlineField<Values extends FieldValues, Output>({
   return (
     <Labelled
       {...label}
+      ref={field.ref}
       hint={value ? `Bidding ends ${momentText(value)}.` : label.hint}
       error={fieldState.error?.message}
     >

@@ -1,8 +1,10 @@
-import type { ReactNode } from 'react';
+import { use, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
-import { Lines } from '@/components/layout/Lines';
+import { RevealContext } from '@/components/layout/RevealingScroll';
 import { AppText } from '@/components/ui/AppText';
+import { space } from '@/styles/tokens';
 
 export interface LabelProps {
   label: string;
@@ -16,16 +18,20 @@ export interface Bound<Values extends FieldValues, Output> {
   name: Path<Values>;
 }
 
+interface LabelledProps extends LabelProps {
+  error?: string;
+  /** A form focuses its first field with an error. One that is no text box gives its ref here, and is scrolled to. */
+  ref?: Ref<{ focus: () => void }>;
+  children: ReactNode;
+}
+
 /** A control with its label above, and its error or hint below. */
-export function Labelled({
-  label,
-  required,
-  hint,
-  error,
-  children,
-}: LabelProps & { error?: string; children: ReactNode }) {
+export function Labelled({ label, required, hint, error, ref, children }: LabelledProps) {
+  const view = useRef<View>(null);
+  const reveal = use(RevealContext);
+  useImperativeHandle(ref, () => ({ focus: () => view.current && reveal?.(view.current) }), [reveal]);
   return (
-    <Lines gap="xs">
+    <View ref={view} style={styles.field}>
       <AppText bold>
         {label}
         {required && <AppText tone="red"> *</AppText>}
@@ -41,6 +47,10 @@ export function Labelled({
           {hint}
         </AppText>
       ) : null}
-    </Lines>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs },
+});

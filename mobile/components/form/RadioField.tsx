@@ -22,6 +22,7 @@ export function RadioField<Values extends FieldValues, Output>({
   return (
     <Labelled
       {...label}
+      ref={field.ref}
       hint={choices.find(({ value }) => value === field.value)?.hint ?? hint}
       error={fieldState.error?.message}
     >

@@ -25,7 +25,7 @@ export function SelectField<Values extends FieldValues, Output>({
   const shown = chosen.map((value) => choices.find((choice) => choice.value === value)?.label ?? value).join(', ');
 
   return (
-    <Labelled {...label} error={fieldState.error?.message}>
+    <Labelled {...label} ref={field.ref} error={fieldState.error?.message}>
       <PickerButton
         label={label.label}
         value={shown}

@@ -12,7 +12,7 @@ export function StarsField<Values extends FieldValues, Output>({ control, name }
   const { field, fieldState } = useController({ control, name });
   const chosen: number = field.value;
   return (
-    <Labelled label="Rating" required error={fieldState.error && 'Choose from 1 to 5 stars.'}>
+    <Labelled ref={field.ref} label="Rating" required error={fieldState.error && 'Choose from 1 to 5 stars.'}>
       <View role="radiogroup" aria-label="Rating" style={styles.stars}>
         {starWords.map((word, index) => {
           const stars = index + 1;

@@ -1,13 +1,14 @@
-import type { Attachment, TenderDetail } from '@tender/models';
+import type { TenderDetail } from '@tender/models';
 
 import { FileRow } from '@/components/attachments/FileRow';
 import { LabelValue } from '@/components/data/LabelValue';
 import { AppText } from '@/components/ui/AppText';
+import type { FileOpening } from '@/utils/fileState';
 import { moneyText } from '@/utils/numberText';
 
 import { quantityText, visibilityWords } from './wording';
 
-export function TermsList({ tender, onOpenFile }: { tender: TenderDetail; onOpenFile: (file: Attachment) => void }) {
+export function TermsList({ tender, opening }: { tender: TenderDetail; opening: FileOpening }) {
   return (
     <>
       {tender.description ? <AppText selectable>{tender.description}</AppText> : null}
@@ -18,7 +19,7 @@ export function TermsList({ tender, onOpenFile }: { tender: TenderDetail; onOpen
       <LabelValue label="Deliver to" value={tender.deliveryPlace} />
       <LabelValue label="Visibility" value={visibilityWords[tender.visibility]} />
       {tender.attachments.map((file) => (
-        <FileRow key={file.id} file={file} onOpen={onOpenFile} />
+        <FileRow key={file.id} file={file} opening={opening} />
       ))}
     </>
   );

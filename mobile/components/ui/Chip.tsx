@@ -26,7 +26,13 @@ export function Chip({ label, onPress, selected = false, role = 'checkbox', icon
     >
       <View style={[styles.chip, selected && styles.selected]}>
         {selected && !icon && <Icon name="check" size="sm" color={color} />}
-        <AppText kind="small" bold tone={selected ? 'inverse' : 'teal'} numberOfLines={1}>
+        <AppText
+          kind="small"
+          bold
+          tone={selected ? 'inverse' : 'teal'}
+          numberOfLines={1}
+          style={icon && styles.beforeIcon}
+        >
           {label}
         </AppText>
         {icon && <Icon name={icon} size="sm" color={color} />}
@@ -37,6 +43,8 @@ export function Chip({ label, onPress, selected = false, role = 'checkbox', icon
 
 const styles = StyleSheet.create({
   target: { maxWidth: '100%' },
+  // A row that scrolls gives no width to stay within, and a long label would push the icon off the screen.
+  beforeIcon: { maxWidth: size.chipLabel },
   chip: {
     minHeight: size.chip,
     flexDirection: 'row',

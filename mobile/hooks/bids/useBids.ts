@@ -17,6 +17,15 @@ export function useMyBids(): {
 }
 
 export const useBid = (id: string | undefined): Remote<BidDetail> => useRemote(id ? bidCalls.one(id) : null);
-export const useReceipts = (bidId: string): Feed<Receipt> => useFeed(bidCalls.receipts(bidId));
+
+/** Newest first. A send with files is several writes, of which only the last one's receipt is shown. */
+export function useReceipts(bidId: string): Feed<Receipt> {
+  const feed = useFeed(bidCalls.receipts(bidId));
+  return {
+    ...feed,
+    items: feed.items.filter(({ saveId }, index) => !saveId || saveId !== feed.items[index - 1]?.saveId),
+  };
+}
+
 export const useWithdrawal = (id: string, onDone: () => void): Task =>
   useTask(() => bidCalls.withdraw(id).then(onDone));

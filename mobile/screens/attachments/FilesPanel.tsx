@@ -46,7 +46,7 @@ export function FilesPanel({ files, sending }: { files: FileQueue; sending: Task
         <FileRow
           key={file.id}
           file={file}
-          onOpen={opening.run}
+          opening={opening}
           end={<IconButton icon="delete-outline" label={`Remove ${file.fileName}`} onPress={() => setRemoving(file)} />}
         />
       ))}

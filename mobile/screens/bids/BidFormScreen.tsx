@@ -43,7 +43,7 @@ function ChangedTerms({ tender, onRead }: { tender: OfferedTender; onRead: () =>
           onClose={() => setReading(false)}
           buttons={<PushButton label="I have read them" onPress={onRead} />}
         >
-          <TermsList tender={tender} onOpenFile={opening.run} />
+          <TermsList tender={tender} opening={opening} />
         </Dialog>
       )}
     </Callout>

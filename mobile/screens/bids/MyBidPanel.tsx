@@ -1,7 +1,7 @@
 import { counted, type BidDetail, type OfferedTender, type Receipt, type ReceiptStatement } from '@tender/models';
 import { useState } from 'react';
 
-import { bidPillOf } from '@/components/bids/bidPills';
+import { bidPillOf, bidPills } from '@/components/bids/bidPills';
 import { OfferList } from '@/components/bids/OfferList';
 import { ReceiptStamp } from '@/components/bids/ReceiptStamp';
 import { LinkButton } from '@/components/buttons/LinkButton';
@@ -10,22 +10,24 @@ import { Panel } from '@/components/data/Panel';
 import { ShortFeed } from '@/components/data/ShortFeed';
 import { Dialog } from '@/components/dialogs/Dialog';
 import { AppText } from '@/components/ui/AppText';
-import { Pill } from '@/components/ui/Pill';
+import { Pill, type PillProps } from '@/components/ui/Pill';
 import { useOpenFile } from '@/hooks/attachments/useOpenFile';
 import { useReceipts } from '@/hooks/bids/useBids';
 import { useCopy } from '@/hooks/core/useCopy';
 import { moneyText } from '@/utils/numberText';
 
-function ReceiptCard({ receipt, isCurrent }: { receipt: Receipt; isCurrent: boolean }) {
+function receiptPill(receipt: Receipt, bid: BidDetail): PillProps {
+  if (receipt.fingerprint !== bid.receipt.fingerprint) return { label: 'Replaced', tone: 'grey' };
+  return bid.status === 'withdrawn' ? bidPills.withdrawn : { label: 'Current', tone: 'green' };
+}
+
+function ReceiptCard({ receipt, bid }: { receipt: Receipt; bid: BidDetail }) {
   const { price, currency, deliveryDays, validityDays, note, files } = JSON.parse(
     receipt.statement,
   ) as ReceiptStatement;
   const { copied, copy } = useCopy(receipt.statement);
   return (
-    <Panel
-      title={moneyText(price, currency)}
-      aside={isCurrent ? <Pill label="Current" tone="green" /> : <Pill label="Replaced" tone="grey" />}
-    >
+    <Panel title={moneyText(price, currency)} aside={<Pill {...receiptPill(receipt, bid)} />}>
       <LabelValue small label="Delivery" value={counted(deliveryDays, 'day')} />
       <LabelValue small label="Valid" value={counted(validityDays, 'day')} />
       <LabelValue small label="Note" value={note} />
@@ -47,12 +49,7 @@ function ReceiptsDialog({ bid, onClose }: { bid: BidDetail; onClose: () => void 
         Each version of your bid has one. Its fingerprint is the SHA-256 of its statement. After the deadline, the buyer
         sees the current one only.
       </AppText>
-      <ShortFeed
-        source={useReceipts(bid.id)}
-        renderItem={(receipt) => (
-          <ReceiptCard receipt={receipt} isCurrent={receipt.fingerprint === bid.receipt.fingerprint} />
-        )}
-      />
+      <ShortFeed source={useReceipts(bid.id)} renderItem={(receipt) => <ReceiptCard receipt={receipt} bid={bid} />} />
     </Dialog>
   );
 }
@@ -62,7 +59,7 @@ export function MyBidPanel({ bid, tender }: { bid: BidDetail; tender: OfferedTen
   const opening = useOpenFile();
   return (
     <Panel title="Your bid" aside={<Pill {...bidPillOf(bid)} />}>
-      <OfferList bid={bid} tender={tender} onOpenFile={opening.run} />
+      <OfferList bid={bid} tender={tender} opening={opening} />
       <ReceiptStamp receipt={bid.receipt} />
       <LinkButton icon="receipt-long" label="Receipts" onPress={() => setShowsReceipts(true)} />
       {showsReceipts && <ReceiptsDialog bid={bid} onClose={() => setShowsReceipts(false)} />}

@@ -60,7 +60,7 @@ function OpenedBid({ tender, bids, bidId, navigation }: Opened & { bidId: string
               <Across wrap gap="xs">
                 {merits.map((mark) => bid[mark] && <Pill key={mark} label={bidMarks[mark]} tone={markTones[mark]} />)}
               </Across>
-              <OfferList bid={detail} tender={tender} onOpenFile={opening.run} />
+              <OfferList bid={detail} tender={tender} opening={opening} />
               <LabelValue
                 label="Above the lowest"
                 value={!bid.isLowest && moneyText(bid.gapToLowest, tender.currency)}

@@ -23,7 +23,7 @@ function SideBySide({ tender, bids, ids, navigation }: Opened & { ids: string[];
       <AppText kind="heading" numberOfLines={2}>
         {tender.title}
       </AppText>
-      <SideBySideTable bids={picked} tender={tender} onOpenFile={opening.run} onAward={setAwarding} />
+      <SideBySideTable bids={picked} tender={tender} opening={opening} onAward={setAwarding} />
       {awarding && (
         <AwardDialog
           tender={tender}

@@ -34,6 +34,7 @@ function Inviting({ tender, navigation }: { tender: OwnTenderDetail; navigation:
   const [dialog, setDialog] = useState<'link' | 'earlier'>();
   const offline = useOfflineBlock();
   const close = (): void => setDialog(undefined);
+  const openProfile = (supplier: ListedSupplier) => () => navigation.navigate('Supplier', { id: supplier.id });
 
   const suggested = directory.isFiltered ? [] : suggestions;
   const isSuggested = (supplier: ListedSupplier): boolean =>
@@ -114,9 +115,14 @@ function Inviting({ tender, navigation }: { tender: OwnTenderDetail; navigation:
         }
         renderItem={(supplier) =>
           supplier.invited ? (
-            <SupplierCard supplier={supplier} onPress={() => navigation.navigate('Supplier', { id: supplier.id })} />
+            <SupplierCard supplier={supplier} onPress={openProfile(supplier)} />
           ) : (
-            <SupplierCard supplier={supplier} picked={picked.has(supplier.id)} onPress={() => toggle(supplier)} />
+            <SupplierCard
+              supplier={supplier}
+              picked={picked.has(supplier.id)}
+              onPress={() => toggle(supplier)}
+              onProfile={openProfile(supplier)}
+            />
           )
         }
       />

@@ -41,7 +41,7 @@ export function TenderScreen({ navigation, route }: StackProps<'Tender'>) {
             <SupplierView tender={tender} navigation={navigation} />
           )}
           <Panel title="Terms">
-            <TermsList tender={tender} onOpenFile={opening.run} />
+            <TermsList tender={tender} opening={opening} />
           </Panel>
           {tender.status !== 'draft' && <QuestionsPanel tender={tender} />}
           {tender.status !== 'draft' && <HistoryPanel id={tender.id} />}

@@ -26,14 +26,17 @@ export const deviceFiles: DeviceFiles = {
     return Promise.resolve({ name, size: new File(uri).size, part });
   },
 
-  async open({ path, name, mimeType }) {
+  async open({ path, name, mimeType }, onBytes) {
     downloads().create({ idempotent: true });
-    const file = await untilStalled((signal, onProgress) =>
+    const file = await untilStalled((signal, keepAlive) =>
       File.downloadFileAsync(serverAddress() + path, new File(downloads(), cacheName(name)), {
         headers: authHeaders(),
         idempotent: true,
         signal,
-        onProgress,
+        onProgress({ bytesWritten }) {
+          keepAlive();
+          onBytes?.(bytesWritten);
+        },
       }),
     ).catch((error: unknown) => {
       throw error instanceof Failure ? error : new Failure('server', 'The file could not be downloaded. Try again.');

@@ -31,6 +31,6 @@ export interface DeviceFiles {
   /** Measures the real file, as pickers may report the original's size. */
   describe(uri: string, name: string): Promise<LocalFile>;
   /** Downloads a file and hands it to the system. */
-  open(file: RemoteFile): Promise<void>;
+  open(file: RemoteFile, onBytes?: (received: number) => void): Promise<void>;
   clearDownloads(): void;
 }

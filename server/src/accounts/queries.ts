@@ -1,3 +1,5 @@
+import { DELETION_PENDING } from '@tender/models';
+
 import type { Actor } from '../core/context';
 import { conflict } from '../core/refusal';
 import type { Db, Row } from '../database/tables';
@@ -11,10 +13,5 @@ export function userByEmail(db: Db, email: string): Promise<Row<'users'> | undef
 }
 
 export function requireStaying(actor: Actor): void {
-  if (actor.deletionRequestedAt !== null) {
-    throw conflict(
-      'deletion_pending',
-      'Your account is waiting to be deleted. Withdraw that request in Profile first.',
-    );
-  }
+  if (actor.deletionRequestedAt !== null) throw conflict('deletion_pending', DELETION_PENDING);
 }
