@@ -1,8 +1,9 @@
 import * as z from 'zod';
 
-import { bidSchema } from './bid';
+import { bidSchema, type BidStatus } from './bid';
 import { decimalNumber, fromHundredths, moneyDifference, toHundredths } from './numbers';
 import { byRating } from './rating';
+import type { TenderStatus } from './tenderRules';
 import { DAY } from './time';
 
 export const bidSortSchema = z.enum(['price', 'delivery', 'rating', 'value']);
@@ -31,10 +32,12 @@ export type BidOrder = z.output<typeof bidOrderSchema>;
 const openedBidSchema = bidSchema.extend({
   supplier: z.object({
     id: z.string(),
-    orgName: z.string(),
-    ratingAvg: z.number(),
+    orgName: z.string().describe('As at the opening, as is the city.'),
+    city: z.string(),
+    ratingAvg: z.number().describe('As at the award once there is one, as are the count and the on-time share.'),
     ratingCount: z.number(),
     onTimeShare: z.number().nullable(),
+    leaving: z.boolean().describe('It has asked for its account to be deleted.'),
     deleted: z.boolean(),
   }),
   documentCount: z.number(),
@@ -65,23 +68,47 @@ export function marksOf(bid: ComparedBid): BidMark[] {
   return (Object.keys(bidMarks) as BidMark[]).filter((mark) => bid[mark]);
 }
 
+export const bidResults = {
+  submitted: 'Submitted',
+  awarded: 'Awarded',
+  lost: 'Lost',
+  withdrawn: 'Withdrawn',
+  cancelled: 'Tender cancelled',
+} as const;
+export type BidResult = keyof typeof bidResults;
+
+/** A cancellation leaves its bids `submitted`, though they wait for nothing any more. */
+export function resultOf(bid: BidStatus, tender: TenderStatus): BidResult {
+  return bid === 'submitted' && tender === 'cancelled' ? 'cancelled' : bid;
+}
+
+/** Two firms may share a name, so the city goes with it. A deleted account has none. */
+export function nameAndCity({ orgName, city }: { orgName: string; city: string }): string {
+  return city ? `${orgName}, ${city}` : orgName;
+}
+
 const ascending = (a: number, b: number): number => a - b;
 const sortedPrices = (bids: readonly OpenedBid[]): number[] =>
   bids.map((bid) => toHundredths(bid.price)).sort(ascending);
+
+/** Twice the median of sorted prices, which is always a whole number of hundredths. */
+function doubleMedian(prices: readonly number[]): number {
+  const middle = (prices.length - 1) / 2;
+  return (prices[Math.floor(middle)] ?? 0) + (prices[Math.ceil(middle)] ?? 0);
+}
 
 /** Each bid with how it stands among the others and against the budget. */
 export function assessBids(bids: readonly OpenedBid[], budget: number | null): ComparedBid[] {
   const prices = sortedPrices(bids);
   const [lowest = 0, nextLowest = 0] = prices;
-  const total = prices.reduce((sum, price) => sum + BigInt(price), 0n);
-  const otherCount = BigInt(bids.length - 1);
   const fastest = bids.reduce((days, bid) => Math.min(days, bid.deliveryDays), Infinity);
   const bestRating = bids.reduce((rating, bid) => Math.max(rating, bid.supplier.ratingAvg), 0);
 
   return bids.map((bid) => {
     const price = toHundredths(bid.price);
-    // 40% under the mean of the others, or 30% under the next: the thresholds of Ukraine's Prozorro.
-    const farUnderMean = BigInt(price) * otherCount * 10n <= (total - BigInt(price)) * 6n;
+    // 40% under the median, or 30% under the next: the thresholds of Ukraine's Prozorro. It takes the mean, which
+    // lets one dear bid flag all the rest.
+    const farUnderMedian = price * 20 <= doubleMedian(prices) * 6;
     const farUnderNext = price === lowest && price * 10 <= nextLowest * 7;
     return {
       ...bid,
@@ -90,7 +117,7 @@ export function assessBids(bids: readonly OpenedBid[], budget: number | null): C
       isFastest: bid.deliveryDays === fastest,
       isBestRated: bestRating > 0 && bid.supplier.ratingAvg === bestRating,
       overBudget: budget !== null && bid.price > budget,
-      unusuallyLow: bids.length > 1 && (farUnderMean || farUnderNext),
+      unusuallyLow: bids.length > 1 && (farUnderMedian || farUnderNext),
     };
   });
 }
@@ -112,18 +139,9 @@ export function sortBids<Sorted extends OpenedBid>(bids: readonly Sorted[], { so
       orders[sort](a, b) ||
       orders.price(a, b) ||
       orders.delivery(a, b) ||
-      Date.parse(a.submittedAt) - Date.parse(b.submittedAt) ||
+      Date.parse(a.receipt.receivedAt) - Date.parse(b.receipt.receivedAt) ||
       (a.id < b.id ? -1 : 1),
   );
-}
-
-/** 1 for the lowest price. Equal prices share a rank. */
-export function priceRanks(bids: readonly OpenedBid[]): Map<number, number> {
-  const ranks = new Map<number, number>();
-  sortedPrices(bids).forEach((price, index) => {
-    if (!ranks.has(fromHundredths(price))) ranks.set(fromHundredths(price), index + 1);
-  });
-  return ranks;
 }
 
 export interface PriceSummary {
@@ -136,12 +154,10 @@ export interface PriceSummary {
 
 export function summarisePrices(bids: readonly OpenedBid[], budget: number | null): PriceSummary {
   const prices = sortedPrices(bids);
-  const priceAt = (index: number): number => prices[index] ?? 0;
-  const middle = (prices.length - 1) / 2;
-  const lowest = fromHundredths(priceAt(0));
+  const lowest = fromHundredths(prices[0] ?? 0);
   return {
     lowest,
-    median: fromHundredths((priceAt(Math.floor(middle)) + priceAt(Math.ceil(middle))) / 2),
+    median: fromHundredths(doubleMedian(prices) / 2),
     saving: budget === null ? null : moneyDifference(budget, lowest),
   };
 }
@@ -152,6 +168,8 @@ export function validUntil(deadline: number, validityDays: number): number {
 }
 
 export type ValidityState = 'valid' | 'expiring' | 'expired';
+
+export const validityLabels = { expiring: 'Expires soon', expired: 'Expired' } as const;
 
 export function validityState(until: number, now: number): ValidityState {
   if (now > until) return 'expired';

@@ -31,6 +31,7 @@ export type Invitation = z.infer<typeof invitationSchema>;
 
 export const sentInvitationSchema = invitationSchema.extend({
   supplier: z.object({ orgName: z.string(), city: z.string() }),
+  hasBid: z.boolean().optional().describe('Absent until the bids are opened.'),
 });
 export type SentInvitation = z.infer<typeof sentInvitationSchema>;
 

@@ -26,5 +26,6 @@ export const reviewSchema = z.object({
   createdAt: timestamp.describe('For anyone but its two parties, the first of its month.'),
   tenderId: z.string().optional().describe('For its two parties only.'),
   buyerId: z.string().optional().describe('For its two parties only.'),
+  tender: z.object({ title: z.string(), buyerName: z.string() }).optional().describe('For its two parties only.'),
 });
 export type Review = z.infer<typeof reviewSchema>;

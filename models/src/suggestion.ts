@@ -6,6 +6,8 @@ import { supplierSchema, type Supplier } from './supplier';
 import { foldText } from './text';
 
 export const MAX_SUGGESTIONS = 8;
+/** A supplier whose latest review from a buyer gives fewer stars is never suggested to that buyer. */
+export const FEWEST_STARS_TO_SUGGEST = 3;
 
 const reasonSchema = z.enum(['same_category', 'worked_with', 'well_rated', 'same_city']);
 export type SuggestionReason = z.infer<typeof reasonSchema>;

@@ -72,7 +72,7 @@ export type PublishedTender = z.infer<typeof publishedTender>;
 
 const buyerName = z.object({ orgName: z.string(), city: z.string() });
 const details = {
-  buyer: buyerName,
+  buyer: buyerName.extend({ deleted: z.boolean() }).describe('Once the bids are opened, named as it was then.'),
   attachments: z.array(attachmentSchema),
   contactEmail: z.string().optional().describe("For the two parties to an award: the other's address."),
   expectedDelivery: timestamp.optional().describe('For the two parties to an award.'),
@@ -91,9 +91,12 @@ export type OwnTender = z.infer<typeof ownTenderSchema>;
 
 const awardSchema = z.object({
   supplierId: z.string(),
-  supplierName: z.string(),
+  supplierName: z.string().describe('As at the opening, as is the city.'),
+  supplierCity: z.string(),
+  supplierDeleted: z.boolean(),
   price: z.number(),
   awardedAt: timestamp,
+  acceptedExpired: z.boolean().describe("The bid's validity had run out when it was awarded."),
   reason: z.string().nullable(),
   messageToOthers: z.string().nullable(),
   onTime: z.boolean().nullable(),

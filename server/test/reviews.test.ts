@@ -57,6 +57,7 @@ test("no third party learns a review's tender, buyer or day", async () => {
       ...review,
       tenderId: undefined,
       buyerId: undefined,
+      tender: undefined,
       createdAt: '2027-03-01T00:00:00.000Z',
     });
     expect(Buffer.from((await other.get(`${path}?limit=1`)).nextCursor, 'base64url').toString()).toBe('[2]');

@@ -1,10 +1,11 @@
 import type { Db, Row } from '../database/tables';
 import type { TenderRow } from '../tenderChange/change';
+import { partyColumns } from '../tenderChange/parties';
 import { standingAwards } from '../tenderChange/seal';
 
 export type AwardRow = Row<'awards'> &
-  Pick<Row<'bids'>, 'supplierId' | 'deliveryDays'> &
-  Pick<Row<'users'>, 'orgName' | 'email'> & { reviewId: string | null };
+  Pick<Row<'bids'>, 'supplierId' | 'deliveryDays' | 'validityDays'> &
+  Pick<Row<'users'>, 'orgName' | 'city' | 'email' | 'deletedAt'> & { reviewId: string | null };
 
 /** A tender's standing awards with their suppliers, the largest first. */
 export async function awardsOf(db: Db, tender: TenderRow): Promise<AwardRow[]> {
@@ -13,7 +14,8 @@ export async function awardsOf(db: Db, tender: TenderRow): Promise<AwardRow[]> {
     .innerJoin('users', 'users.id', 'bids.supplierId')
     .leftJoin('reviews', 'reviews.bidId', 'awards.bidId')
     .selectAll('awards')
-    .select(['bids.supplierId', 'bids.deliveryDays', 'users.orgName', 'users.email', 'reviews.id as reviewId'])
+    .select(['bids.supplierId', 'bids.deliveryDays', 'bids.validityDays', 'reviews.id as reviewId'])
+    .select([...partyColumns, 'users.email', 'users.deletedAt'])
     .where('tenders.id', '=', tender.id)
     .orderBy('awards.amount', 'desc')
     .orderBy('awards.bidId')

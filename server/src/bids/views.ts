@@ -20,10 +20,7 @@ export const bidColumns = [
   'bids.submittedAt',
   'bids.updatedAt',
 ] as const;
-type ViewedBid = Omit<
-  BidRow,
-  'version' | 'withdrawnAt' | 'documentCount' | 'sharedRank' | 'starSumAtAward' | 'ratingCountAtAward'
->;
+type ViewedBid = Omit<BidRow, 'version' | 'withdrawnAt' | 'documentCount' | 'sharedRank' | `${string}AtAward`>;
 
 export function offerOf(bid: Pick<BidRow, keyof Offer>): Offer {
   return {

@@ -7,21 +7,19 @@ import type { Db } from '../database/tables';
 import { onTimeShareOf } from '../suppliers/views';
 import { visibleTender } from '../tenderChange/access';
 import type { TenderRow } from '../tenderChange/change';
+import { partyColumns } from '../tenderChange/parties';
 import { openedBids } from '../tenderChange/seal';
 import { termsOf } from '../tenders/terms';
 
-/** `ratings: 'atAward'` gives the ratings that the buyer saw when choosing, once there is an award. */
-export async function bidsOn(
-  db: Db,
-  tender: TenderRow,
-  ratings: 'current' | 'atAward' = 'current',
-): Promise<OpenedBid[]> {
-  const asAtAward = ratings === 'atAward' && tender.awardedBidId !== null;
+const presentStanding = ['starSum', 'ratingCount', 'onTimeCount', 'lateCount'] as const;
+const standingAtAward = presentStanding.map((column) => `${column}AtAward as ${column}` as const);
+
+async function bidsOn(db: Db, tender: TenderRow): Promise<OpenedBid[]> {
   const rows = await openedBids(db, tender.buyerId)
     .innerJoin('users', 'users.id', 'bids.supplierId')
-    .select([...bidColumns, 'documentCount', 'orgName', 'onTimeCount', 'lateCount', 'deletedAt'])
-    .select(asAtAward ? ['starSumAtAward as starSum', 'ratingCountAtAward as ratingCount'] : ['starSum', 'ratingCount'])
-    .$narrowType<{ starSum: number; ratingCount: number }>()
+    .select([...bidColumns, ...partyColumns, 'documentCount', 'deletionRequestedAt', 'deletedAt'])
+    .select(tender.awardedBidId === null ? presentStanding : standingAtAward)
+    .$narrowType<Record<(typeof presentStanding)[number], number>>()
     .where('tenders.id', '=', tender.id)
     .execute();
   return rows.map((row) => ({
@@ -30,9 +28,11 @@ export async function bidsOn(
     supplier: {
       id: row.supplierId,
       orgName: row.orgName,
+      city: row.city,
       ratingAvg: meanRating(row.starSum, row.ratingCount),
       ratingCount: row.ratingCount,
       onTimeShare: onTimeShareOf(row),
+      leaving: row.deletionRequestedAt !== null && row.deletedAt === null,
       deleted: row.deletedAt !== null,
     },
   }));
@@ -49,16 +49,7 @@ export async function openedTender(context: Context, buyer: BuyerActor, tenderId
   );
 }
 
-export function ranked(bids: OpenedBid[], tender: TenderRow, order: BidOrder): ComparedBid[] {
-  return sortBids(assessBids(bids, termsOf(tender).budget), order);
-}
-
-export async function compareBids(
-  context: Context,
-  buyer: BuyerActor,
-  tenderId: string,
-  order: BidOrder,
-): Promise<ComparedBid[]> {
-  const tender = await openedTender(context, buyer, tenderId);
-  return ranked(await bidsOn(context.db, tender), tender, order);
+/** The comparison, for the screen and the record alike. */
+export async function comparedBids(db: Db, tender: TenderRow, order: BidOrder): Promise<ComparedBid[]> {
+  return sortBids(assessBids(await bidsOn(db, tender), termsOf(tender).budget), order);
 }

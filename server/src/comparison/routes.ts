@@ -1,7 +1,7 @@
 import { awardInput, bidOrderSchema, comparedBidSchema, pageOf } from '@tender/models';
 
 import { awardTender } from './award';
-import { compareBids } from './queries';
+import { comparedBids, openedTender } from './queries';
 import { endpoint, type Endpoint } from '../core/endpoint';
 import { buyersStep } from '../tenders/routes';
 
@@ -13,7 +13,7 @@ export const comparisonRoutes: Endpoint[] = [
     query: bidOrderSchema,
     gives: pageOf(comparedBidSchema),
     handle: async ({ context, actor, id, query }) => ({
-      items: await compareBids(context, actor, id, query),
+      items: await comparedBids(context.db, await openedTender(context, actor, id), query),
       nextCursor: null,
     }),
   }),

@@ -4,6 +4,7 @@ import { StartupError } from '../startupError';
 import { firstTables } from './migrations/0001-firstTables';
 import { awardRows } from './migrations/0002-awards';
 import { versionedWrites } from './migrations/0003-versions';
+import { snapshots } from './migrations/0004-snapshots';
 import type { SchemaDialect } from './migrations/schemaDialect';
 import type { Db } from './tables';
 
@@ -12,6 +13,7 @@ const migrations: Record<string, (dialect: SchemaDialect) => string[]> = {
   '0001-firstTables': firstTables,
   '0002-awards': awardRows,
   '0003-versions': versionedWrites,
+  '0004-snapshots': snapshots,
 };
 
 /** Applies what is missing in one transaction. Kysely's lock makes servers that start together take turns. */

@@ -103,6 +103,8 @@ interface Bids {
   sharedRank: number | null;
   starSumAtAward: number | null;
   ratingCountAtAward: number | null;
+  onTimeCountAtAward: number | null;
+  lateCountAtAward: number | null;
   submittedAt: number;
   updatedAt: number;
 }
@@ -218,6 +220,8 @@ export interface Tables {
   };
   tenders: Tenders;
   history: { num: GeneratedAlways<number>; tenderId: string; event: HistoryEvent; at: number };
+  /** A tender's buyer, bidders and invitees, as they were named at its opening. */
+  parties: { tenderId: string; userId: string; orgName: string; city: string };
   bids: Bids;
   receipts: {
     num: GeneratedAlways<number>;

@@ -1,4 +1,11 @@
-import type { InvitationPage, InviteLink, Page, PageRequest, SentInvitation } from '@tender/models';
+import {
+  MAX_INVITATIONS_PER_TENDER,
+  type InvitationPage,
+  type InviteLink,
+  type Page,
+  type PageRequest,
+  type SentInvitation,
+} from '@tender/models';
 import type { SelectQueryBuilder } from 'kysely';
 
 import { linkView, sentInvitationView, type InvitationRow, type SentInvitationRow } from './views';
@@ -7,6 +14,9 @@ import { readPage, type ListOrder } from '../core/paging';
 import { found } from '../core/refusal';
 import type { Db, Tables } from '../database/tables';
 import { visibleTender } from '../tenderChange/access';
+import type { TenderRow } from '../tenderChange/change';
+import { partyColumns } from '../tenderChange/parties';
+import { openedBids } from '../tenderChange/seal';
 
 const byName: ListOrder = { direction: 'asc', columns: { 'users.orgName': 'text', 'invitations.id': 'text' } };
 const newestLink: ListOrder = {
@@ -28,22 +38,31 @@ export async function ownInvitation(db: Db, supplier: SupplierActor, id: string)
   return found(await query.executeTakeFirst(), 'invitation');
 }
 
-/** The invite list. It never joins bids, so it cannot tell who has bid. */
-export function sentInvitations(
+/** The invite list. It says who has bid only once the bids are opened. */
+function sentInvitations(
   db: Db,
-  tenderId: string,
-): SelectQueryBuilder<Tables, 'invitations' | 'users', SentInvitationRow> {
+  tender: TenderRow,
+): SelectQueryBuilder<Tables, 'invitations' | 'tenders' | 'users', SentInvitationRow> {
+  const bidders = openedBids(db, tender.buyerId).select('bids.supplierId').where('tenders.id', '=', tender.id);
   return db
     .selectFrom('invitations')
+    .innerJoin('tenders', 'tenders.id', 'invitations.tenderId')
     .innerJoin('users', 'users.id', 'invitations.supplierId')
     .selectAll('invitations')
-    .select(['users.orgName', 'users.city'])
-    .where('tenderId', '=', tenderId);
+    .select(partyColumns)
+    .$if(tender.openedAt !== null, (opened) => opened.select((eb) => eb('users.id', 'in', bidders).as('hasBid')))
+    .where('tenderId', '=', tender.id);
 }
 
-export async function invitationsTo(db: Db, tenderId: string, supplierIds: string[]): Promise<Page<SentInvitation>> {
-  const rows = await sentInvitations(db, tenderId).where('supplierId', 'in', supplierIds).orderBy('orgName').execute();
+export async function invitationsTo(db: Db, tender: TenderRow, supplierIds: string[]): Promise<Page<SentInvitation>> {
+  const rows = await sentInvitations(db, tender).where('supplierId', 'in', supplierIds).orderBy('orgName').execute();
   return { items: rows.map(sentInvitationView), nextCursor: null };
+}
+
+/** In the order of the screen's list. */
+export async function allInvitations(db: Db, tender: TenderRow): Promise<SentInvitation[]> {
+  const whole = { limit: MAX_INVITATIONS_PER_TENDER };
+  return (await readPage(sentInvitations(db, tender), byName, whole, sentInvitationView)).items;
 }
 
 export async function listInvitations(
@@ -52,7 +71,7 @@ export async function listInvitations(
   tenderId: string,
   request: PageRequest,
 ): Promise<InvitationPage> {
-  await visibleTender(context, buyer, tenderId);
+  const tender = await visibleTender(context, buyer, tenderId);
   const counts = await context.db
     .selectFrom('invitations')
     .select(({ fn }) => ['status', fn.countAll<number>().as('count')])
@@ -61,7 +80,7 @@ export async function listInvitations(
     .execute();
   const totals = { sent: 0, viewed: 0, declined: 0 };
   for (const { status, count } of counts) totals[status] = count;
-  return { ...(await readPage(sentInvitations(context.db, tenderId), byName, request, sentInvitationView)), totals };
+  return { ...(await readPage(sentInvitations(context.db, tender), byName, request, sentInvitationView)), totals };
 }
 
 export const linksWithClaimers = (db: Db) =>

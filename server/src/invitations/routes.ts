@@ -38,7 +38,7 @@ export const invitationRoutes: Endpoint[] = [
     gives: pageOf(sentInvitationSchema),
     handle: ({ context, actor, id, body }) => inviteSuppliers(context, actor, id, body.supplierIds),
     replay: async ({ context, actor, id, body }) =>
-      invitationsTo(context.db, (await visibleTender(context, actor, id)).id, body.supplierIds),
+      invitationsTo(context.db, await visibleTender(context, actor, id), body.supplierIds),
   }),
   endpoint({
     route: 'POST /invitations/:id/decline',

@@ -1,10 +1,11 @@
 import { toTimestamp, type Invitation, type InviteLink, type SentInvitation } from '@tender/models';
+import type { SqlBool } from 'kysely';
 
 import type { Row } from '../database/tables';
 import type { TenderRow } from '../tenderChange/change';
 
 export type InvitationRow = Row<'invitations'>;
-export type SentInvitationRow = InvitationRow & Pick<Row<'users'>, 'orgName' | 'city'>;
+export type SentInvitationRow = InvitationRow & Pick<Row<'users'>, 'orgName' | 'city'> & { hasBid?: SqlBool };
 
 export function invitationView(invitation: InvitationRow): Invitation {
   return {
@@ -18,7 +19,11 @@ export function invitationView(invitation: InvitationRow): Invitation {
 }
 
 export function sentInvitationView(row: SentInvitationRow): SentInvitation {
-  return { ...invitationView(row), supplier: { orgName: row.orgName, city: row.city } };
+  return {
+    ...invitationView(row),
+    supplier: { orgName: row.orgName, city: row.city },
+    hasBid: row.hasBid === undefined ? undefined : Boolean(row.hasBid),
+  };
 }
 
 export function linkStatus(link: Row<'inviteLinks'>, tender: TenderRow): InviteLink['status'] {

@@ -4,6 +4,7 @@ import { withdraw } from '../bids/actions';
 import type { Db } from '../database/tables';
 import { deleteAttachments } from '../files/rows';
 import type { TenderChange } from '../tenderChange/change';
+import { forgetParty } from '../tenderChange/parties';
 import { cancel } from '../tenders/actions';
 
 /** How a deleted account of one role is taken out of the tenders. Erasing a tender twice changes nothing more. */
@@ -25,6 +26,7 @@ export const buyerErasure: Erasure = {
       return;
     }
     if (canMove(tender.status, 'cancel')) await cancel(change);
+    await forgetParty(change, tender.buyerId);
     await db.deleteFrom('questions').where('tenderId', '=', tenderId).execute();
     await db.deleteFrom('inviteLinks').where('tenderId', '=', tenderId).execute();
     await db.updateTable('awards').set({ reason: null }).where('tenderId', '=', tenderId).execute();
@@ -74,6 +76,7 @@ export const supplierErasure: Erasure = {
     const { db } = change;
     const tenderId = change.tender.id;
     await eraseBids(change, supplierId);
+    await forgetParty(change, supplierId);
     const asked = { tenderId, askerId: supplierId };
     await db
       .deleteFrom('questions')

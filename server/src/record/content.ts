@@ -15,10 +15,10 @@ import {
 } from '@tender/models';
 
 import type { Cell, Decimals, RecordDocument, Section } from './document';
-import { bidsOn, openedTender, ranked } from '../comparison/queries';
+import { comparedBids, openedTender } from '../comparison/queries';
 import type { BuyerActor, Context } from '../core/context';
 import { invalid } from '../core/refusal';
-import { sentInvitations } from '../invitations/queries';
+import { allInvitations } from '../invitations/queries';
 import { published } from '../tenderChange/published';
 import { ownTenderDetail } from '../tenders/detail';
 import { historyOf } from '../tenders/history';
@@ -123,8 +123,8 @@ export async function recordOf(
   const { db } = context;
   const row = await openedTender(context, buyer, tenderId);
   const tender = published(await ownTenderDetail(db, row));
-  const bids = ranked(await bidsOn(db, row, 'atAward'), row, request);
-  const invitations = await sentInvitations(db, tenderId).orderBy('sentAt').orderBy('orgName').execute();
+  const bids = await comparedBids(db, row, request);
+  const invitations = await allInvitations(db, row);
   const history = await historyOf(db, buyer, tenderId).execute();
   return {
     title: `${tender.reference} ${tender.title}`,
@@ -136,10 +136,10 @@ export async function recordOf(
       {
         title: 'Invitees',
         header: ['Supplier', 'City', 'Invited', 'Status', 'Reason'],
-        rows: invitations.map(({ orgName, city, sentAt, status, reason }) => [
+        rows: invitations.map(({ supplier: { orgName, city }, sentAt, status, reason }) => [
           orgName,
           city,
-          { time: sentAt },
+          time(sentAt),
           status,
           reason ?? '',
         ]),

@@ -2,8 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Review, ReviewInput } from '@tender/models';
 
-import { receivedReview } from './queries';
-import { partyReviewView } from './views';
+import { receivedReview, reviewById } from './queries';
 import { relist } from '../accounts/listing';
 import { awardsOf } from '../awards/queries';
 import type { BuyerActor, Context, SupplierActor } from '../core/context';
@@ -66,11 +65,11 @@ export function reviewSupplier(
         comment,
         createdAt: now,
       })
-      .returningAll()
+      .returning('id')
       .executeTakeFirstOrThrow();
     await change.update({ reviewedAt: now });
     change.notify([supplierId], 'reviewed');
-    return partyReviewView(review);
+    return reviewById(db, review.id);
   });
 }
 
@@ -87,10 +86,10 @@ export async function replyToReview(
       .set({ reply })
       .where('id', '=', id)
       .where('reply', 'is', null)
-      .returningAll()
+      .returning('buyerId')
       .executeTakeFirst();
     if (!review) throw conflict('already_replied', 'You have already replied to this review.');
     change.notify([review.buyerId], 'replied');
-    return partyReviewView(review);
+    return reviewById(change.db, id);
   });
 }

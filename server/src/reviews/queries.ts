@@ -1,29 +1,31 @@
 import type { Page, Review, ReviewFilter } from '@tender/models';
 
-import { partyReviewView, publicReviewView } from './views';
+import { partyReviewView, publicReviewView, type ReviewRow } from './views';
 import type { Actor, Context, SupplierActor } from '../core/context';
 import { readPage, type ListOrder } from '../core/paging';
 import { found } from '../core/refusal';
-import type { Db, Row } from '../database/tables';
+import type { Db } from '../database/tables';
 import { supplierById } from '../suppliers/profile';
+import { partyColumns } from '../tenderChange/parties';
 
 const newestFirst: ListOrder = { direction: 'desc', columns: { 'reviews.seq': 'number' } };
 
+const reviewsWithTenders = (db: Db) =>
+  db
+    .selectFrom('reviews')
+    .innerJoin('tenders', 'tenders.id', 'reviews.tenderId')
+    .innerJoin('users', 'users.id', 'reviews.buyerId')
+    .selectAll('reviews')
+    .select(['title', ...partyColumns]);
+
 /** For the review's two parties only. */
 export async function reviewById(db: Db, id: string): Promise<Review> {
-  return partyReviewView(await db.selectFrom('reviews').selectAll().where('id', '=', id).executeTakeFirstOrThrow());
+  return partyReviewView(await reviewsWithTenders(db).where('reviews.id', '=', id).executeTakeFirstOrThrow());
 }
 
-export async function receivedReview(db: Db, supplier: SupplierActor, id: string): Promise<Row<'reviews'>> {
-  return found(
-    await db
-      .selectFrom('reviews')
-      .selectAll()
-      .where('id', '=', id)
-      .where('supplierId', '=', supplier.id)
-      .executeTakeFirst(),
-    'review',
-  );
+export async function receivedReview(db: Db, supplier: SupplierActor, id: string): Promise<ReviewRow> {
+  const received = reviewsWithTenders(db).where('reviews.id', '=', id).where('supplierId', '=', supplier.id);
+  return found(await received.executeTakeFirst(), 'review');
 }
 
 export async function listReviews(
@@ -33,7 +35,7 @@ export async function listReviews(
   filter: ReviewFilter,
 ): Promise<Page<Review>> {
   await supplierById(db, supplierId);
-  let query = db.selectFrom('reviews').selectAll().where('supplierId', '=', supplierId);
+  let query = reviewsWithTenders(db).where('supplierId', '=', supplierId);
   if (filter.stars) query = query.where('stars', '=', filter.stars);
   return readPage(query, newestFirst, filter, (review) =>
     actor.id === review.buyerId || actor.id === review.supplierId ? partyReviewView(review) : publicReviewView(review),

@@ -2,6 +2,8 @@ import { toTimestamp, type Review } from '@tender/models';
 
 import type { Row } from '../database/tables';
 
+export type ReviewRow = Row<'reviews'> & Pick<Row<'tenders'>, 'title'> & Pick<Row<'users'>, 'orgName'>;
+
 /** Without the tender, the buyer or the day, any of which could tell who wrote it. */
 export function publicReviewView(review: Row<'reviews'>): Review {
   return {
@@ -14,11 +16,12 @@ export function publicReviewView(review: Row<'reviews'>): Review {
   };
 }
 
-export function partyReviewView(review: Row<'reviews'>): Review {
+export function partyReviewView(review: ReviewRow): Review {
   return {
     ...publicReviewView(review),
     tenderId: review.tenderId,
     buyerId: review.buyerId,
+    tender: { title: review.title, buyerName: review.orgName },
     createdAt: toTimestamp(review.createdAt),
   };
 }

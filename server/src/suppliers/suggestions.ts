@@ -1,4 +1,10 @@
-import { MAX_SUGGESTIONS, rankSuggestions, type Category, type Suggestion } from '@tender/models';
+import {
+  FEWEST_STARS_TO_SUGGEST,
+  MAX_SUGGESTIONS,
+  rankSuggestions,
+  type Category,
+  type Suggestion,
+} from '@tender/models';
 import { sql } from 'kysely';
 
 import { supplierColumns, supplierView } from './views';
@@ -7,13 +13,27 @@ import { userById } from '../accounts/queries';
 import type { BuyerActor, Context } from '../core/context';
 import type { Db } from '../database/tables';
 import { visibleTender } from '../tenderChange/access';
+import type { TenderRow } from '../tenderChange/change';
 import { openedBids, standingAwards } from '../tenderChange/seal';
 
 /** Of the awarded tenders, and again of the completed ones. */
 const RECENT_AWARDS = 25;
 
-const invitedTo = (db: Db, tenderId: string) =>
-  db.selectFrom('invitations').select('supplierId').where('tenderId', '=', tenderId);
+/** The suppliers that are invited already, and those whose latest review from this buyer is poor. */
+function passedOver(db: Db, { id, buyerId }: TenderRow) {
+  const poorlyReviewed = db
+    .selectFrom('reviews')
+    .select('supplierId')
+    .where('buyerId', '=', buyerId)
+    .where('stars', '<', FEWEST_STARS_TO_SUGGEST)
+    .where('seq', '=', ({ selectFrom }) =>
+      selectFrom('reviews as theirs')
+        .select(({ fn }) => fn.max('theirs.seq').as('latest'))
+        .where('theirs.buyerId', '=', buyerId)
+        .whereRef('theirs.supplierId', '=', 'reviews.supplierId'),
+    );
+  return db.selectFrom('invitations').select('supplierId').where('tenderId', '=', id).unionAll(poorlyReviewed);
+}
 
 async function recentWinners(db: Db, buyerId: string): Promise<string[]> {
   const winners = standingAwards(db, buyerId).select('bids.supplierId').orderBy('listOrder').limit(RECENT_AWARDS);
@@ -24,13 +44,13 @@ async function recentWinners(db: Db, buyerId: string): Promise<string[]> {
   return rows.map(({ supplierId }) => supplierId);
 }
 
-/** The category's best rated, and its best rated in one city, that are not invited yet. */
-async function bestRated(db: Db, tenderId: string, category: Category, city: string): Promise<string[]> {
+/** The category's best rated, and its best rated in one city, that are not passed over. */
+async function bestRated(db: Db, tender: TenderRow, category: Category, city: string): Promise<string[]> {
   const best = db
     .selectFrom('directoryCategories')
     .select('supplierId')
     .where('category', '=', category)
-    .where('supplierId', 'not in', invitedTo(db, tenderId))
+    .where('supplierId', 'not in', passedOver(db, tender))
     .orderBy('ratingAvg', 'desc')
     .orderBy('ratingCount', 'desc')
     .limit(MAX_SUGGESTIONS);
@@ -41,10 +61,11 @@ async function bestRated(db: Db, tenderId: string, category: Category, city: str
 /** Ranks a short list of candidates, so its cost grows neither with the directory nor with the buyer's past. */
 export async function suggestSuppliers(context: Context, buyer: BuyerActor, tenderId: string): Promise<Suggestion[]> {
   const { db } = context;
-  const { category } = await visibleTender(context, buyer, tenderId);
+  const tender = await visibleTender(context, buyer, tenderId);
+  const { category } = tender;
   if (category === null) return [];
   const { city } = await userById(db, buyer.id);
-  const shortList = [...(await recentWinners(db, buyer.id)), ...(await bestRated(db, tenderId, category, city))];
+  const shortList = [...(await recentWinners(db, buyer.id)), ...(await bestRated(db, tender, category, city))];
   if (shortList.length === 0) return [];
 
   const wins = openedBids(db, buyer.id)
@@ -56,7 +77,7 @@ export async function suggestSuppliers(context: Context, buyer: BuyerActor, tend
     .innerJoin('users', 'users.id', 'directory.supplierId')
     .select(({ exists }) => [...supplierColumns, exists(wins).as('hasWon')])
     .where('supplierId', 'in', shortList)
-    .where('supplierId', 'not in', invitedTo(db, tenderId))
+    .where('supplierId', 'not in', passedOver(db, tender))
     .execute();
   const pastWinners = new Set(candidates.filter(({ hasWon }) => hasWon).map(({ id }) => id));
   return rankSuggestions(candidates.map(supplierView), { category, buyerCity: city, pastWinners });

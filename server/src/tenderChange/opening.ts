@@ -4,6 +4,7 @@ import pLimit from 'p-limit';
 
 import { bidders } from './audience';
 import { withLockedTender, type TenderRow } from './change';
+import { keepParties } from './parties';
 import { timeOf, type Context } from '../core/context';
 import type { Tables } from '../database/tables';
 
@@ -36,6 +37,7 @@ export async function openTender(
     // An extension that was waited for brings a deadline of its own to wait for.
     if (isDueToOpen(change.tender, change.now) && change.tender.deadline === deadline) {
       await change.move('open', { openedAt: change.now });
+      await keepParties(change);
       change.notify([change.tender.buyerId, ...(await bidders(change))], 'opened');
     }
     return change.tender;

@@ -2,6 +2,8 @@ import {
   DAY,
   fromHundredths,
   toTimestamp,
+  validityState,
+  validUntil,
   type OfferedTender,
   type OwnTenderDetail,
   type TenderDetail,
@@ -20,9 +22,20 @@ import { invitationView } from '../invitations/views';
 import { reviewById } from '../reviews/queries';
 import { visibleTender } from '../tenderChange/access';
 import type { TenderRow } from '../tenderChange/change';
+import { partyColumns } from '../tenderChange/parties';
 import { published } from '../tenderChange/published';
 
 type PartyDetails = Pick<TenderDetail, 'contactEmail' | 'expectedDelivery' | 'review'>;
+
+async function buyerOf(db: Db, tender: TenderRow): Promise<TenderDetail['buyer']> {
+  const { orgName, city, deletedAt } = await db
+    .selectFrom('tenders')
+    .innerJoin('users', 'users.id', 'tenders.buyerId')
+    .select([...partyColumns, 'deletedAt'])
+    .where('tenders.id', '=', tender.id)
+    .executeTakeFirstOrThrow();
+  return { orgName, city, deleted: deletedAt !== null };
+}
 
 /** What the two parties to an award learn, and nobody else. */
 async function partyDetails(db: Db, award: AwardRow, otherEmail: string | null): Promise<PartyDetails> {
@@ -36,12 +49,16 @@ async function partyDetails(db: Db, award: AwardRow, otherEmail: string | null):
 async function awardDetails(db: Db, tender: TenderRow): Promise<Pick<OwnTenderDetail, 'award'> & PartyDetails> {
   const [award] = await awardsOf(db, tender);
   if (!award) return { award: null };
+  const validity = validityState(validUntil(published(tender).deadline, award.validityDays), award.awardedAt);
   return {
     award: {
       supplierId: award.supplierId,
       supplierName: award.orgName,
+      supplierCity: award.city,
+      supplierDeleted: award.deletedAt !== null,
       price: fromHundredths(award.amount),
       awardedAt: toTimestamp(award.awardedAt),
+      acceptedExpired: validity === 'expired',
       reason: award.reason,
       messageToOthers: tender.messageToOthers,
       onTime: award.delivery && award.delivery === 'on_time',
@@ -51,10 +68,9 @@ async function awardDetails(db: Db, tender: TenderRow): Promise<Pick<OwnTenderDe
 }
 
 export async function ownTenderDetail(db: Db, tender: TenderRow): Promise<OwnTenderDetail> {
-  const { orgName, city } = await userById(db, tender.buyerId);
   return {
     ...ownTenderView(tender),
-    buyer: { orgName, city },
+    buyer: await buyerOf(db, tender),
     attachments: await attachmentsOf(db, tender.id),
     version: tender.version,
     duplicatedFrom: tender.duplicatedFrom,
@@ -69,7 +85,6 @@ export async function readOwnTender(context: Context, buyer: BuyerActor, id: str
 async function readOfferedTender(context: Context, supplier: SupplierActor, id: string): Promise<OfferedTender> {
   const { db } = context;
   const tender = await visibleTender(context, supplier, id);
-  const { orgName, city, email } = await userById(db, tender.buyerId);
   const bid = await liveBidOf(db, supplier, id);
   let invitation = await invitationOf(db, id, supplier.id);
   if (invitation?.status === 'sent') invitation = await markViewed(context, invitation);
@@ -77,12 +92,12 @@ async function readOfferedTender(context: Context, supplier: SupplierActor, id: 
   return {
     ...published(sharedTenderView(tender)),
     viewer: 'supplier',
-    buyer: { orgName, city },
+    buyer: await buyerOf(db, tender),
     attachments: await attachmentsOf(db, id),
     myBid: bid ? await ownBidDetail(db, bid, tender) : null,
     bidVersion: bid?.version ?? (await bidVersionOf(db, supplier, id)),
     myInvitation: invitation ? invitationView(invitation) : null,
-    ...(award && (await partyDetails(db, award, email))),
+    ...(award && (await partyDetails(db, award, (await userById(db, tender.buyerId)).email))),
   };
 }
 

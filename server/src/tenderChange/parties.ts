@@ -1,0 +1,42 @@
+import { sql, type AliasedRawBuilder } from 'kysely';
+
+import { WITHDRAWN } from './audience';
+import type { TenderChange } from './change';
+
+/** Keeps the names and cities of the buyer, the bidders and the invitees, so that none can rewrite the record later. */
+export async function keepParties({ db, tender }: TenderChange): Promise<void> {
+  const userIds = db
+    .selectFrom('tenders')
+    .select('buyerId as userId')
+    .where('id', '=', tender.id)
+    .union(db.selectFrom('invitations').select('supplierId as userId').where('tenderId', '=', tender.id))
+    .union(
+      db
+        .selectFrom('bids')
+        .select('supplierId as userId')
+        .where('tenderId', '=', tender.id)
+        .where('status', '<>', WITHDRAWN),
+    );
+  const parties = db
+    .selectFrom('users')
+    .select(({ val }) => [val(tender.id).as('tenderId'), 'id', 'orgName', 'city'])
+    .where('id', 'in', userIds)
+    .where('deletedAt', 'is', null);
+  await db.insertInto('parties').columns(['tenderId', 'userId', 'orgName', 'city']).expression(parties).execute();
+}
+
+export async function forgetParty({ db, tender }: TenderChange, userId: string): Promise<void> {
+  await db.deleteFrom('parties').where('tenderId', '=', tender.id).where('userId', '=', userId).execute();
+}
+
+function asAtOpening<Column extends 'orgName' | 'city'>(column: Column): AliasedRawBuilder<string, Column> {
+  const kept = sql`select ${sql.ref(`parties.${column}`)} from parties
+    where parties."tenderId" = tenders.id and parties."userId" = users.id`;
+  return sql<string>`coalesce((${kept}), ${sql.ref(`users.${column}`)})`.as(column);
+}
+
+/**
+ * For a query that joins `tenders` and `users`: the user's name and city as at that tender's opening. Before it, and
+ * once the account is deleted, they are those of the profile.
+ */
+export const partyColumns = [asAtOpening('orgName'), asAtOpening('city')] as const;
