@@ -1,11 +1,12 @@
 import { unitPriceDecimals, type DecimalMark } from '@tender/models';
 import { getLocales } from 'expo-localization';
 
-const [{ languageTag, decimalSeparator }] = getLocales();
+const [{ languageTag, decimalSeparator, digitGroupingSeparator }] = getLocales();
 /** Chromium on Linux can report en-US@posix, which Intl refuses. */
 const [locale] = languageTag.split('@');
 
 export const decimalMark: DecimalMark = decimalSeparator === ',' ? ',' : '.';
+export const groupMark = digitGroupingSeparator ?? '';
 
 function writer(options: Intl.NumberFormatOptions): (value: number) => string {
   let format: Intl.NumberFormat | undefined;

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { categorySchema } from './category';
+import { knownEmail, newEmail } from './email';
 import { boundedText, textLimits } from './text';
 import { linkToken, timestamp } from './wire';
 
@@ -8,10 +9,6 @@ export const DELETION_GRACE_DAYS = 14;
 
 const roleSchema = z.enum(['buyer', 'supplier'], { error: 'Choose Buyer or Supplier.' });
 export type Role = z.infer<typeof roleSchema>;
-
-const emailAddress = boundedText('Email', { min: 1, max: 254 })
-  .toLowerCase()
-  .regex(/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/, 'Enter an email address, such as name@company.com.');
 
 /** Spaces count in a password, so it is never trimmed. */
 const newPassword = z
@@ -36,10 +33,10 @@ export type ProfileInput = z.infer<typeof profileInput>;
 
 export const signUpInput = profileInput
   .omit({ description: true })
-  .extend({ email: emailAddress, password: newPassword, role: roleSchema });
+  .extend({ email: newEmail, password: newPassword, role: roleSchema });
 export type SignUpInput = z.infer<typeof signUpInput>;
 
-export const signInInput = z.object({ email: emailAddress, password: knownPassword });
+export const signInInput = z.object({ email: knownEmail, password: knownPassword });
 export type SignInInput = z.infer<typeof signInInput>;
 
 export const passwordChangeInput = z.object({ currentPassword: knownPassword, newPassword });

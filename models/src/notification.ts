@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { quoted } from './text';
 import { identifier, MAX_PAGE, pageOf, timestamp } from './wire';
 
 const typeSchema = z.enum([
@@ -57,7 +58,7 @@ export type Notification = z.infer<typeof notificationSchema>;
 
 export function wordNotice(kind: NoticeKind, tenderTitle: string): Pick<Notification, 'type' | 'detail' | 'message'> {
   const { type, sentence } = notices[kind];
-  return { type, detail: kind === type ? null : kind, message: sentence(`“${tenderTitle}”`) };
+  return { type, detail: kind === type ? null : kind, message: sentence(quoted(tenderTitle)) };
 }
 
 export const notificationPageSchema = pageOf(notificationSchema).extend({ unreadCount: z.number() });

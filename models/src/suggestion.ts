@@ -1,9 +1,9 @@
 import * as z from 'zod';
 
 import type { Category } from './category';
+import { foldText } from './folding';
 import { byRating, ratingTenths } from './rating';
 import { supplierSchema, type Supplier } from './supplier';
-import { foldText } from './text';
 
 export const MAX_SUGGESTIONS = 8;
 /** A supplier whose latest review from a buyer gives fewer stars is never suggested to that buyer. */

@@ -15,7 +15,8 @@ import {
 } from '../src';
 
 const marks = ['.', ','];
-const read = (typed, decimalMark, places = 2) => readTypedNumber(typed, { decimalMark, places });
+const read = (typed, decimalMark, places = 2, rules = {}) =>
+  readTypedNumber(typed, { decimalMark, groupMark: decimalMark === '.' ? ',' : '.', places, ...rules });
 const hundredths = fc.integer({ min: 1, max: 99_999_999_999_999 });
 
 test.each([
@@ -35,6 +36,13 @@ test.each([
   ['12,34,567.50', 1_234_567.5],
   ['１５００．５', 1500.5],
   ['١٥٠٠٫٥', 1500.5],
+  ['২৭৫০', 2750],
+  ['२७५०', 2750],
+  ['๒๗๕๐.๙', 2750.9],
+  ['\u202d2750.40\u202c', 2750.4],
+  ['2750,-', 2750],
+  ['2.750,--', 2750],
+  ["2'750.–", 2750],
 ])('%s is %d in every locale', (typed, value) => {
   for (const mark of marks) expect(read(typed, mark)).toEqual({ value });
 });
@@ -52,7 +60,40 @@ test("one mark before three digits follows the device's locale, and shows both r
     { value: 1500 },
     { value: 1.5 },
   ]);
-  expect(read('1,500', ',').problem).toMatch(/1500, or 1,500 with three decimals/);
+  expect(read('1,505', ',').problem).toMatch(/1,505 with three decimals, or 1505/);
+});
+
+test.each(['750,500', '750.500'])('where spaces group, %s gets both readings and no advice to take one', (typed) => {
+  expect(read(typed, ',', 2, { groupMark: '\u202f' })).toEqual({
+    problem: `${typed} could mean 750,5, or 750500. Write it so that it can mean only one.`,
+  });
+});
+
+test.each([
+  ['€ 2.750,40', 'EUR', 2750.4],
+  ['2.750,40\u00a0€', 'EUR', 2750.4],
+  ['EUR 2750', 'EUR', 2750],
+  ['2750eur', 'EUR', 2750],
+  ['€ 2750,- EUR', 'EUR', 2750],
+  ["Fr. 2'750.–", 'CHF', 2750],
+  ['$.50', 'CAD', 0.5],
+  ['2 750,40 kr.', 'DKK', 2750.4],
+  ['￥2750', 'JPY', 2750],
+])('%s is read on a tender in %s', (typed, currency, value) => {
+  for (const mark of marks) expect(read(typed, mark, 2, { currency })).toEqual({ value });
+});
+
+test.each([
+  ['$2750', '$'],
+  ['2750 USD', 'USD'],
+  ['2750 zł', 'zł'],
+  ['€ 2750 GBP', 'GBP'],
+])('%s is refused by name on a tender in EUR', (typed, sign) => {
+  expect(read(typed, '.', 2, { currency: 'EUR' }).problem).toContain(`in EUR, not ${sign}.`);
+});
+
+test.each(['15k', '2 Mio. €', '€ -5', '-€5', '€', '5-', '1e3'])('%s is no amount in EUR', (typed) => {
+  expect(read(typed, '.', 2, { currency: 'EUR' }).problem).toMatch(/^Type a number/);
 });
 
 test('any amount survives storage, the schema, and being written into a field and read back', () => {

@@ -25,7 +25,7 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-font', () => ({ isLoaded: () => true }));
 jest.mock('expo-localization', () => ({
-  getLocales: () => [{ languageTag: 'en-GB', decimalSeparator: '.', currencyCode: 'GBP' }],
+  getLocales: () => [{ languageTag: 'en-GB', decimalSeparator: '.', digitGroupingSeparator: ',', currencyCode: 'GBP' }],
   getCalendars: () => [{ timeZone: 'UTC' }],
 }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: () => undefined }) }));
