@@ -16,8 +16,11 @@ export const fileTypes = {
   png: 'image/png',
 } as const;
 
+const ALLOWED_TYPES = 'Only PDF, DOCX, XLSX, JPG and PNG files are allowed.';
+
 export const fileRefusals = {
-  type: 'Only PDF, DOCX, XLSX, JPG and PNG files are allowed.',
+  type: ALLOWED_TYPES,
+  password: `This file probably has a password, or is an older DOC or XLS. Save a copy without a password. ${ALLOWED_TYPES}`,
   size: 'This file is too large. A file can be at most 20 MB.',
   count: `At most ${MAX_FILES} files can be attached.`,
 } as const;

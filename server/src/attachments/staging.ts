@@ -8,6 +8,7 @@ import type { MultipartFile } from '@fastify/multipart';
 import {
   fieldMessages,
   fileRefusals,
+  fileTypes,
   mimeTypeOfName,
   MINUTE,
   uploadInput,
@@ -16,6 +17,7 @@ import {
 } from '@tender/models';
 import type { FastifyRequest } from 'fastify';
 
+import { trueExtension } from './fileType';
 import type { Context } from '../core/context';
 import { invalid, Refusal } from '../core/refusal';
 import type { StoredFile } from '../files/rows';
@@ -70,12 +72,9 @@ async function saveTo(path: string, part: MultipartFile): Promise<Pick<StoredFil
 
 /** The content decides the type. A name that claims no allowed type gets the true extension, so it cannot run as a program. */
 async function identify(path: string, givenName: string): Promise<Pick<StoredFile, 'fileName' | 'mimeType'>> {
-  const { fileTypeFromFile } = await import('file-type');
-  const type = await fileTypeFromFile(path).catch(() => undefined);
-  const mimeType = type && mimeTypeOfName(`.${type.ext}`);
-  if (!mimeType) throw new Refusal(415, 'wrong_file_type', fileRefusals.type);
+  const extension = await trueExtension(path, givenName);
   const fileName = givenName.replace(/[\\/\p{Cc}\p{Bidi_Control}]/gu, '_');
-  return { fileName: mimeTypeOfName(fileName) ? fileName : `${fileName}.${type.ext}`, mimeType };
+  return { fileName: mimeTypeOfName(fileName) ? fileName : `${fileName}.${extension}`, mimeType: fileTypes[extension] };
 }
 
 /** Receives and checks a request's file, hands it to `work`, and leaves nothing behind. */
