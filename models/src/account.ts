@@ -33,7 +33,14 @@ export type ProfileInput = z.infer<typeof profileInput>;
 
 export const signUpInput = profileInput
   .omit({ description: true })
-  .extend({ email: newEmail, password: newPassword, role: roleSchema });
+  .extend({
+    email: newEmail,
+    password: newPassword,
+    role: roleSchema,
+    token: linkToken.shape.token
+      .optional()
+      .describe("Of an invite link, or of the operator's link for a buyer; needed under SIGNUP=invited."),
+  });
 export type SignUpInput = z.infer<typeof signUpInput>;
 
 export const signInInput = z.object({ email: knownEmail, password: knownPassword });
@@ -44,6 +51,9 @@ export type PasswordChangeInput = z.infer<typeof passwordChangeInput>;
 
 export const passwordResetInput = linkToken.extend({ newPassword });
 export type PasswordResetInput = z.infer<typeof passwordResetInput>;
+
+export const resetPreviewSchema = z.object({ email: z.string() });
+export type ResetPreview = z.infer<typeof resetPreviewSchema>;
 
 export const userSchema = z.object({
   id: z.string(),
@@ -57,6 +67,7 @@ export const userSchema = z.object({
   ratingAvg: z.number(),
   ratingCount: z.number(),
   deletionRequestedAt: timestamp.nullable(),
+  passwordResetAt: timestamp.nullable().describe("When the operator's reset link was last used."),
   createdAt: timestamp,
 });
 export type User = z.infer<typeof userSchema>;

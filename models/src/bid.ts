@@ -35,7 +35,15 @@ export type BidInput = z.infer<typeof bidInput>;
 export const bidFilter = pageRequest.extend({ status: bidStatusSchema.optional() });
 export type BidFilter = z.output<typeof bidFilter>;
 
-const receiptStamp = z.object({ receivedAt: timestamp, fingerprint: z.string() });
+const receiptStamp = z.object({
+  receivedAt: timestamp,
+  fingerprint: z.string(),
+  passwordResetAt: timestamp
+    .optional()
+    .describe(
+      "Present if the supplier's password was reset by the operator's link between publication and this receipt.",
+    ),
+});
 
 export const receiptSchema = receiptStamp.extend({
   termsVersion: z.number(),
@@ -53,6 +61,7 @@ export interface ReceiptStatement extends Offer {
   termsVersion?: number;
   currency: string;
   files: { fileName: string; sizeBytes: number; sha256: string }[];
+  passwordResetAt?: string;
   salt: string;
 }
 

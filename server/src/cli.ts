@@ -16,6 +16,8 @@ Settings, as environment variables:
   TRUST_PROXY        the addresses or CIDR ranges of the proxy that ends TLS
   PUBLIC_URL         the base of invite and reset links
   CORS_ORIGINS       other web origins that may call the API
+  SIGNUP             open, or invited: only by a link
+  ACCOUNT_QUOTA_MB   the files that one account may add in 30 days (2000)
   RATE_LIMITS        off, for benchmarks
   S3_URL, S3_ACCESS_KEY, S3_SECRET_KEY, S3_REGION
                      an S3-compatible bucket to keep files in`;
@@ -43,7 +45,19 @@ program
 program
   .command('reset-link <email>')
   .description('print a single-use link for choosing a new password')
-  .action(async (email: string) => (await import('./commands/resetLink')).printResetLink(settings(), email));
+  .action(async (email: string) => (await import('./commands/accounts')).printResetLink(settings(), email));
+program
+  .command('buyer-link')
+  .description('print a single-use link with which a buyer signs up under SIGNUP=invited')
+  .action(async () => (await import('./commands/accounts')).printBuyerLink(settings()));
+program
+  .command('suspend <email>')
+  .description('sign an account out, keep it out, and take it from the directory')
+  .action(async (email: string) => (await import('./commands/accounts')).suspend(settings(), email, true));
+program
+  .command('unsuspend <email>')
+  .description('let a suspended account in again')
+  .action(async (email: string) => (await import('./commands/accounts')).suspend(settings(), email, false));
 
 try {
   await program.parseAsync();

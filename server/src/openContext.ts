@@ -10,6 +10,7 @@ import { ownUrl } from './http/address';
 import type { Settings } from './settings';
 import { StartupError } from './startupError';
 import { openDiskStore } from './storage/disk';
+import { Room } from './storage/room';
 
 export type ContextOverrides = Partial<Pick<Context, 'now' | 'publicUrl' | 'reportError'>>;
 
@@ -34,6 +35,10 @@ export async function openContext(settings: Settings, overrides: ContextOverride
     db: database.db,
     files,
     stagingDir,
+    room: new Room(settings.dataDir),
+    quotaBytes: settings.quotaBytes,
+    signUp: settings.signUp,
+    waitingSessions: new Map(),
     news: new News(),
     arrivals: new Arrivals(database),
     writers: new Lanes(),

@@ -5,6 +5,7 @@ import { isLoopback } from '@tender/models';
 import * as z from 'zod';
 
 import { StartupError } from './startupError';
+import { MB } from './storage/room';
 import type { S3Settings } from './storage/s3';
 
 export interface Settings {
@@ -17,10 +18,13 @@ export interface Settings {
   publicUrl?: string;
   corsOrigins?: string[];
   rateLimits: boolean;
+  quotaBytes: number;
+  signUp: 'open' | 'invited';
   s3?: S3Settings;
 }
 
 const PORT_RANGE = 'must be a number from 0 to 65535';
+const MEGABYTES = 'must be a whole number of megabytes, such as 2000';
 
 /** A range so wide that it trusts strangers would let anyone claim to have come by HTTPS. */
 function isProxyRange(range: string): boolean {
@@ -61,6 +65,8 @@ const variables = z.object({
   PUBLIC_URL: origin.optional(),
   CORS_ORIGINS: commaList.pipe(z.array(origin)).optional(),
   RATE_LIMITS: z.enum(['on', 'off'], { error: 'must be on or off' }).default('on'),
+  ACCOUNT_QUOTA_MB: z.coerce.number({ error: MEGABYTES }).int(MEGABYTES).min(1, MEGABYTES).default(2000),
+  SIGNUP: z.enum(['open', 'invited'], { error: 'must be open or invited' }).default('open'),
   S3_URL: encryptedUrl
     .refine(
       (url) => /^\/[^/]+\/?$/.test(url.pathname),
@@ -104,6 +110,8 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     publicUrl: values.PUBLIC_URL,
     corsOrigins: values.CORS_ORIGINS,
     rateLimits: values.RATE_LIMITS === 'on',
+    quotaBytes: values.ACCOUNT_QUOTA_MB * MB,
+    signUp: values.SIGNUP,
     s3: s3 && { url: s3.S3_URL, accessKey: s3.S3_ACCESS_KEY, secretKey: s3.S3_SECRET_KEY, region: values.S3_REGION },
   };
 }

@@ -13,6 +13,12 @@ export function ReceiptStamp({ receipt }: { receipt: Bid['receipt'] }) {
       <AppText kind="tiny" tone="secondary" selectable>
         Fingerprint {receipt.fingerprint.replace(/.{8}(?!$)/g, '$& ')}
       </AppText>
+      {receipt.passwordResetAt && (
+        <Fact
+          icon="lock-reset"
+          text={`Made after the supplier's password was reset on ${exactMomentText(receipt.passwordResetAt)}`}
+        />
+      )}
     </Lines>
   );
 }

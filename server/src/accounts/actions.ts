@@ -3,26 +3,29 @@ import { randomUUID } from 'node:crypto';
 import type { ProfileInput, Session, SignInInput, SignUpInput, User } from '@tender/models';
 import { sql, type UpdateObject } from 'kysely';
 
+import { admissionFor, type Admit } from './admission';
 import { relist } from './listing';
 import { hashPassword, isPasswordOf, WRONG_CREDENTIALS } from './passwords';
 import { userByEmail, userById } from './queries';
-import { startSession } from './sessions';
+import { endMessages, startCheckedSession, startSession } from './sessions';
 import { userView } from './views';
 import type { Actor, Context } from '../core/context';
-import { conflict, found, Refusal } from '../core/refusal';
+import { conflict, forbidden, found, Refusal } from '../core/refusal';
 import { write } from '../core/write';
 import type { Tables } from '../database/tables';
 
 const EMAIL_TAKEN = 'This email is already used. Sign in instead.';
 
-export async function signUp(context: Context, { password, ...account }: SignUpInput): Promise<Session> {
-  return createAccount(context, account, await hashPassword(password));
+export async function signUp(context: Context, { password, token, ...account }: SignUpInput): Promise<Session> {
+  const admit = await admissionFor(context, { role: account.role, token });
+  return createAccount(context, account, await hashPassword(password), admit);
 }
 
 export function createAccount(
   context: Context,
-  account: Omit<SignUpInput, 'password'>,
+  account: Omit<SignUpInput, 'password' | 'token'>,
   passwordHash: string,
+  admit?: Admit,
 ): Promise<Session> {
   return write(context, async ({ db }) => {
     const user = await db
@@ -39,6 +42,7 @@ export function createAccount(
       .returningAll()
       .executeTakeFirst();
     if (!user) throw conflict('email_taken', EMAIL_TAKEN, { email: EMAIL_TAKEN });
+    await admit?.(db);
     await db.insertInto('inboxes').values({ userId: user.id, lastSeq: 0 }).execute();
     await relist(db, user);
     return { token: await startSession(db, user.id, context.now()), user: userView(user) };
@@ -49,17 +53,10 @@ export async function signIn(context: Context, { email, password }: SignInInput)
   const wrong = (): Refusal => new Refusal(400, WRONG_CREDENTIALS, 'Wrong email or password.');
   const user = await userByEmail(context.db, email);
   if (!user || !(await isPasswordOf(user, password))) throw wrong();
-
-  return write(context, async ({ db }) => {
-    // Checking a password is slow. If it was changed meanwhile, this sign-in would outlive the others that ended.
-    const unchanged = db
-      .selectFrom('users')
-      .select('id')
-      .where('id', '=', user.id)
-      .where('passwordHash', '=', user.passwordHash);
-    if (!(await context.database.locking(unchanged).executeTakeFirst())) throw wrong();
-    return { token: await startSession(db, user.id, context.now()), user: userView(user) };
-  });
+  if (user.suspendedAt !== null) throw forbidden('suspended', endMessages.suspension);
+  const token = await startCheckedSession(context, user);
+  if (!token) throw wrong();
+  return { token, user: userView(user) };
 }
 
 function updateAccount(context: Context, actor: Actor, values: UpdateObject<Tables, 'users'>): Promise<User> {

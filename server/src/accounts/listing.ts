@@ -12,7 +12,7 @@ export async function relist(db: Db, user: Row<'users'>): Promise<void> {
   if (user.role !== 'supplier') return;
   const supplierId = user.id;
   await db.deleteFrom('directory').where('supplierId', '=', supplierId).execute();
-  if (user.deletionRequestedAt !== null || user.deletedAt !== null) return;
+  if (user.deletionRequestedAt !== null || user.deletedAt !== null || user.suspendedAt !== null) return;
 
   const categories = categoriesOf(user);
   const rating = { ratingAvg: meanRating(user.starSum, user.ratingCount), ratingCount: user.ratingCount };

@@ -1,30 +1,36 @@
 import { hash, verify } from '@node-rs/argon2';
-import { HOUR, type PasswordChangeInput, type PasswordResetInput, type Session } from '@tender/models';
+import {
+  HOUR,
+  type PasswordChangeInput,
+  type PasswordResetInput,
+  type ResetPreview,
+  type Session,
+} from '@tender/models';
+import pLimit from 'p-limit';
 
 import { userById } from './queries';
-import { startSession } from './sessions';
+import { endAccess, startSession } from './sessions';
 import { userView } from './views';
 import type { Actor, Context } from '../core/context';
-import { conflict, invalid } from '../core/refusal';
+import { conflict, invalid, type Refusal } from '../core/refusal';
 import { newSecret, sha256 } from '../core/secrets';
 import { write } from '../core/write';
-import type { Db, Row } from '../database/tables';
+import type { Row } from '../database/tables';
 
 export const RESET_LINK_HOURS = 24;
 export const WRONG_CREDENTIALS = 'wrong_credentials';
 
+/** Hashing shares Node's four worker threads with every file read and write, so it may take only half. */
+const fewAtOnce = pLimit(2);
+
+export const deadLink = (): Refusal =>
+  conflict('link_dead', 'This link was already used or has expired. Ask whoever runs the server for a new one.');
+
 /** argon2id, the library's default. Keyboards differ in how they compose accents, so the text is normalised. */
-export const hashPassword = (password: string): Promise<string> => hash(password.normalize());
+export const hashPassword = (password: string): Promise<string> => fewAtOnce(() => hash(password.normalize()));
 
 export async function isPasswordOf({ passwordHash }: Row<'users'>, password: string): Promise<boolean> {
-  return passwordHash !== null && verify(passwordHash, password.normalize());
-}
-
-/** Stores a new password, and ends every other way in. */
-async function replacePassword(db: Db, userId: string, passwordHash: string, keptTokenHash = ''): Promise<void> {
-  await db.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
-  await db.deleteFrom('sessions').where('userId', '=', userId).where('tokenHash', '<>', keptTokenHash).execute();
-  await db.deleteFrom('resetLinks').where('userId', '=', userId).execute();
+  return passwordHash !== null && fewAtOnce(() => verify(passwordHash, password.normalize()));
 }
 
 export async function changePassword(
@@ -37,7 +43,10 @@ export async function changePassword(
     throw invalid({ currentPassword: 'This is not your current password.' }, WRONG_CREDENTIALS);
   }
   const passwordHash = await hashPassword(input.newPassword);
-  await write(context, ({ db }) => replacePassword(db, actor.id, passwordHash, tokenHash));
+  await write(context, async ({ db }) => {
+    await db.updateTable('users').set({ passwordHash }).where('id', '=', actor.id).execute();
+    await endAccess(db, actor.id, 'password_change', tokenHash);
+  });
 }
 
 /** A new link replaces the account's earlier one. The token is in the fragment, which no server or proxy logs. */
@@ -52,6 +61,19 @@ export async function createResetLink(context: Context, userId: string): Promise
   return `${context.publicUrl()}/app/reset#${token}`;
 }
 
+/** Looking does not use the link up. */
+export async function previewReset({ db, now }: Context, token: string): Promise<ResetPreview> {
+  const owner = await db
+    .selectFrom('resetLinks')
+    .innerJoin('users', 'users.id', 'resetLinks.userId')
+    .select('email')
+    .where('tokenHash', '=', sha256(token))
+    .where('expiresAt', '>', now())
+    .executeTakeFirst();
+  if (!owner?.email) throw deadLink();
+  return { email: owner.email };
+}
+
 export async function resetPassword(context: Context, { token, newPassword }: PasswordResetInput): Promise<Session> {
   const passwordHash = await hashPassword(newPassword);
   return write(context, async ({ db }) => {
@@ -61,15 +83,14 @@ export async function resetPassword(context: Context, { token, newPassword }: Pa
       .where('expiresAt', '>', context.now())
       .returning('userId')
       .executeTakeFirst();
-    if (!link)
-      throw conflict(
-        'link_dead',
-        'This link was already used or has expired. Ask whoever runs the server for a new one.',
-      );
-    await replacePassword(db, link.userId, passwordHash);
-    return {
-      token: await startSession(db, link.userId, context.now()),
-      user: userView(await userById(db, link.userId)),
-    };
+    if (!link) throw deadLink();
+    const user = await db
+      .updateTable('users')
+      .set({ passwordHash, passwordResetAt: context.now() })
+      .where('id', '=', link.userId)
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    await endAccess(db, user.id, 'password_reset');
+    return { token: await startSession(db, user.id, context.now()), user: userView(user) };
   });
 }

@@ -1,7 +1,9 @@
 import {
+  linkToken,
   passwordChangeInput,
   passwordResetInput,
   profileInput,
+  resetPreviewSchema,
   sessionSchema,
   signInInput,
   signUpInput,
@@ -10,7 +12,7 @@ import {
 } from '@tender/models';
 
 import { editProfile, requestDeletion, signIn, signUp, withdrawDeletion } from './actions';
-import { changePassword, resetPassword } from './passwords';
+import { changePassword, previewReset, resetPassword } from './passwords';
 import { userById } from './queries';
 import { endSession, tokenHashOf } from './sessions';
 import { userView } from './views';
@@ -54,6 +56,14 @@ export const accountRoutes: Endpoint[] = [
       changePassword(context, actor, tokenHashOf(request.headers.authorization), body),
     replay: alreadyDone,
     secretBody: true,
+  }),
+  endpoint({
+    route: 'POST /auth/reset/preview',
+    summary: 'See whose password a reset link sets, without using it',
+    access: 'anyone',
+    body: linkToken,
+    gives: resetPreviewSchema,
+    handle: ({ context, body }) => previewReset(context, body.token),
   }),
   endpoint({
     route: 'POST /auth/reset',

@@ -20,6 +20,7 @@ export function userView(user: Row<'users'>): User {
     ratingAvg: meanRating(user.starSum, user.ratingCount),
     ratingCount: user.ratingCount,
     deletionRequestedAt: toTimestamp(user.deletionRequestedAt),
+    passwordResetAt: toTimestamp(user.passwordResetAt),
     createdAt: toTimestamp(user.createdAt),
   };
 }

@@ -9,6 +9,7 @@ import { hasRole, type Actor, type Context } from '../core/context';
 import { conflict, forbidden, notFound } from '../core/refusal';
 import { removeLooseFiles, withNewFiles } from '../files/looseFiles';
 import { attachmentRowsOf, attachmentView } from '../files/queries';
+import { requireQuota } from '../files/quota';
 import { deleteAttachments, insertAttachment } from '../files/rows';
 import type { TenderChange } from '../tenderChange/change';
 import { changeTenderAs } from '../tenderChange/changeTender';
@@ -25,7 +26,7 @@ async function changeFiles<Result>(
     if (!hasRole(actor, 'supplier')) throw forbidden('wrong_role', "Only its supplier can change a bid's files.");
     return changeBid(context, actor, owner.ownerId, async (change, bid) => {
       const result = await work(change);
-      await reviseBid(change, bid.id, offerOf(bid));
+      await reviseBid(change, actor, bid.id, offerOf(bid));
       return result;
     });
   }
@@ -42,11 +43,14 @@ async function changeFiles<Result>(
 /** The bytes are safe in the store before the row commits. */
 export function attachFile(context: Context, actor: Actor, { path, owner, file }: StagedUpload): Promise<Attachment> {
   return withNewFiles(context, async (newKey) => {
+    // The file is on the disk already, where it waits.
+    await context.room.requireFor(owner.ownerType, 0);
     const storageKey = await newKey();
     await context.files.put(storageKey, path);
     return changeFiles(context, actor, owner, async ({ db, tender, now }) => {
       if ((await attachmentRowsOf(db, owner.ownerId)).length >= MAX_FILES)
         throw conflict('too_many_files', fileRefusals.count);
+      await requireQuota(context, db, actor.id, file.sizeBytes);
       return attachmentView(
         await insertAttachment(
           db,
@@ -59,9 +63,12 @@ export function attachFile(context: Context, actor: Actor, { path, owner, file }
 }
 
 export async function removeFile(context: Context, actor: Actor, id: string): Promise<void> {
-  await changeFiles(context, actor, await visibleAttachment(context, actor, id), async ({ db }) => {
-    if ((await deleteAttachments(db, { id })) === 0) throw notFound('file');
-  });
+  const file = await visibleAttachment(context, actor, id);
+  await context.room.freeing(() =>
+    changeFiles(context, actor, file, async ({ db }) => {
+      if ((await deleteAttachments(db, { id })) === 0) throw notFound('file');
+    }),
+  );
   // The attachment is gone either way; the sweep retries a file that would not go.
   await removeLooseFiles(context).catch(context.reportError);
 }

@@ -1,4 +1,4 @@
-import { attachmentSchema, uploadInput } from '@tender/models';
+import { attachmentSchema, MAX_FILE_BYTES, uploadInput } from '@tender/models';
 import { create as contentDisposition } from 'content-disposition';
 import * as z from 'zod';
 
@@ -17,14 +17,18 @@ export const attachmentRoutes: Endpoint[] = [
     limit: 'uploads',
     form: uploadInput.partial({ fileName: true }).extend({ file: z.file() }),
     gives: attachmentSchema,
-    handle: (call) =>
-      withUpload(call.context, call.request, (upload) =>
+    async handle(call) {
+      // Not even while it is being checked may a file take the database's room.
+      const declaredBytes = Number(call.request.headers['content-length'] ?? 0);
+      await call.context.room.requireFor('bid', Math.min(declaredBytes, MAX_FILE_BYTES));
+      return withUpload(call.context, call.request, (upload) =>
         repeatable(call, {
           payload: [upload.owner, upload.file],
           run: (context) => attachFile(context, call.actor, upload),
           replay: async (id) => attachmentView(await visibleAttachment(call.context, call.actor, id)),
         }),
-      ),
+      );
+    },
   }),
   endpoint({
     route: 'GET /attachments/:id',

@@ -36,7 +36,7 @@ export function submitBid(
     change.requireVersion(version, 'bid');
 
     const id = randomUUID();
-    const { values, receipt } = versionOf(change, id, { note: '', ...input }, []);
+    const { values, receipt } = versionOf(change, supplier, id, { note: '', ...input }, []);
     // The database's own index decides whether the supplier has a live bid already.
     const bid = await db
       .insertInto('bids')
@@ -99,7 +99,7 @@ export function editBid(
     requireStaying(supplier);
     requireSameTerms(change.tender, edits.termsVersion);
     const offer = { ...offerOf(bid), ...edits };
-    if (!isSameOffer(offer, offerOf(bid))) await reviseBid(change, bidId, offer);
+    if (!isSameOffer(offer, offerOf(bid))) await reviseBid(change, supplier, bidId, offer);
     // An unchanged offer is a new version too: it overrules an earlier edit that is still on its way.
     return ownBidDetail(change.db, await nextVersion(change, bidId), change.tender);
   });

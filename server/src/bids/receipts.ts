@@ -22,18 +22,25 @@ import { published } from '../tenderChange/published';
 
 interface BidVersion {
   /** The bid's columns for this version. */
-  values: Pick<BidRow, keyof Offer | 'termsVersion' | 'documentCount' | 'fingerprint' | 'updatedAt'>;
+  values: Pick<
+    BidRow,
+    keyof Offer | 'termsVersion' | 'documentCount' | 'fingerprint' | 'passwordResetAt' | 'updatedAt'
+  >;
   receipt: Omit<Row<'receipts'>, 'num'>;
 }
 
 /** The salt keeps anyone who sees a fingerprint from finding the price by trying amounts. */
 export function versionOf(
   { tender, now, sending }: TenderChange,
+  supplier: SupplierActor,
   bidId: string,
   offer: Offer,
   files: Row<'attachments'>[],
 ): BidVersion {
   const { price, deliveryDays, validityDays, note } = offer;
+  // Whoever made the reset link could have used it, so both sides are told that the bid may not be the supplier's alone.
+  const passwordResetAt =
+    (supplier.passwordResetAt ?? -Infinity) >= (tender.publishedAt ?? now) ? supplier.passwordResetAt : null;
   const statement = JSON.stringify({
     tenderId: tender.id,
     bidId,
@@ -45,6 +52,7 @@ export function versionOf(
     validityDays,
     note,
     files: files.map((file) => ({ fileName: file.fileName, sizeBytes: file.sizeBytes, sha256: file.sha256 })),
+    passwordResetAt: toTimestamp(passwordResetAt) ?? undefined,
     salt: randomBytes(16).toString('hex'),
   } satisfies ReceiptStatement);
   return {
@@ -56,6 +64,7 @@ export function versionOf(
       termsVersion: tender.termsVersion,
       documentCount: files.length,
       fingerprint: sha256(statement),
+      passwordResetAt,
       updatedAt: now,
     },
     receipt: { bidId, receivedAt: now, statement, saveId: sending?.saveId ?? null },
@@ -67,8 +76,13 @@ export async function storeReceipt(db: Db, receipt: BidVersion['receipt']): Prom
 }
 
 /** Stores the offer, with the files that the bid has now, as its new version. */
-export async function reviseBid(change: TenderChange, bidId: string, offer: Offer): Promise<void> {
-  const { values, receipt } = versionOf(change, bidId, offer, await attachmentRowsOf(change.db, bidId));
+export async function reviseBid(
+  change: TenderChange,
+  supplier: SupplierActor,
+  bidId: string,
+  offer: Offer,
+): Promise<void> {
+  const { values, receipt } = versionOf(change, supplier, bidId, offer, await attachmentRowsOf(change.db, bidId));
   await storeReceipt(change.db, receipt);
   await change.db.updateTable('bids').set(values).where('id', '=', bidId).execute();
 }
@@ -89,6 +103,7 @@ export async function listReceipts(
   return readCountedPage(receipts, request, ({ receivedAt, statement, saveId }) => ({
     receivedAt: toTimestamp(receivedAt),
     fingerprint: sha256(statement),
+    passwordResetAt: (JSON.parse(statement) as ReceiptStatement).passwordResetAt,
     termsVersion,
     saveId,
     statement,

@@ -9,7 +9,8 @@ import {
 } from '@tender/models';
 
 import { editBid, submitBid, withdrawBid } from './actions';
-import { listOwnBids, readBid } from './queries';
+import { isInLastMinutes } from './lastMinutes';
+import { listOwnBids, readBid, visibleBid } from './queries';
 import { listReceipts } from './receipts';
 import { endpoint, type Endpoint } from '../core/endpoint';
 
@@ -18,6 +19,8 @@ export const bidRoutes: Endpoint[] = [
     route: 'POST /tenders/:id/bids',
     summary: 'Submit a sealed bid',
     access: 'supplier',
+    limit: 'bidVersions',
+    isUrgent: ({ context, actor, id }) => isInLastMinutes(context, actor, id),
     body: bidInput,
     gives: bidDetailSchema,
     handle: ({ context, actor, id, body }) => submitBid(context, actor, id, body),
@@ -50,6 +53,9 @@ export const bidRoutes: Endpoint[] = [
     route: 'PATCH /bids/:id',
     summary: 'Edit your bid before the deadline',
     access: 'supplier',
+    limit: 'bidVersions',
+    isUrgent: async ({ context, actor, id }) =>
+      isInLastMinutes(context, actor, (await visibleBid(context.db, actor, id)).tenderId),
     body: bidInput.partial(),
     gives: bidDetailSchema,
     handle: ({ context, actor, id, body }) => editBid(context, actor, id, body),

@@ -17,6 +17,7 @@ export const bidColumns = [
   'bids.status',
   'bids.termsVersion',
   'bids.fingerprint',
+  'bids.passwordResetAt',
   'bids.submittedAt',
   'bids.updatedAt',
 ] as const;
@@ -46,7 +47,11 @@ export function bidView(bid: ViewedBid): Bid {
     termsVersion: bid.termsVersion,
     submittedAt: toTimestamp(bid.submittedAt),
     updatedAt,
-    receipt: { receivedAt: updatedAt, fingerprint: bid.fingerprint },
+    receipt: {
+      receivedAt: updatedAt,
+      fingerprint: bid.fingerprint,
+      passwordResetAt: toTimestamp(bid.passwordResetAt) ?? undefined,
+    },
   };
 }
 

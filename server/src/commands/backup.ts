@@ -5,59 +5,83 @@ import { join } from 'node:path';
 import { counted } from '@tender/models';
 
 import { sqliteFile } from '../database/open';
-import { snapshotSqlite } from '../database/sqlite';
+import { snapshotSqlite, type NamedFile } from '../database/sqliteSnapshot';
 import type { Settings } from '../settings';
 import { StartupError } from '../startupError';
 import { filesDir, syncPath } from '../storage/disk';
 
-const ATTEMPTS = 5;
+const keysOf = (files: NamedFile[]): Set<string> => new Set(files.map(({ storageKey }) => storageKey));
 
 function requireDefaultSetUp({ databaseUrl, s3 }: Settings): void {
   if (databaseUrl || s3)
     throw new StartupError('With DATABASE_URL or S3_URL set, back up with pg_dump and the tools of your file store.');
 }
 
-/** Copies the named files that `to` lacks, and says whether all of them were there to copy. */
-async function copyFiles(storageKeys: string[], from: string, to: string): Promise<boolean> {
-  for (const key of storageKeys) {
-    const target = join(filesDir(to), key);
+/** Copies the files that `to` lacks, and lists those that were not there to copy. */
+async function copyFiles(files: NamedFile[], from: string, to: string): Promise<NamedFile[]> {
+  const missing: NamedFile[] = [];
+  for (const file of files) {
+    const target = join(filesDir(to), file.storageKey);
     if (existsSync(target)) continue;
     try {
-      await copyFile(join(filesDir(from), key), target);
+      await copyFile(join(filesDir(from), file.storageKey), target);
+      await syncPath(target);
     } catch (error) {
-      if ((error as NodeJS.ErrnoException).code === 'ENOENT') return false;
-      throw error;
+      if ((error as NodeJS.ErrnoException).code !== 'ENOENT') throw error;
+      missing.push(file);
     }
-    await syncPath(target);
   }
-  return true;
+  return missing;
+}
+
+interface Copy {
+  files: NamedFile[];
+  missing: NamedFile[];
 }
 
 /**
- * Makes `to` a data folder with what `from` holds, even while a server uses `from`. The database comes into place
- * last, so a copy that was cut short is never taken for a whole one.
+ * A file that a snapshot names may be removed before it is copied, and a newer snapshot then no longer names it.
+ * One that two snapshots in a row name is really missing.
  */
+async function copySnapshot(from: string, to: string, target: string, earlier: NamedFile[] = []): Promise<Copy> {
+  await rm(target, { force: true });
+  const files = snapshotSqlite(sqliteFile(from), target);
+  const missing = await copyFiles(files, from, to);
+  const missedBefore = keysOf(earlier);
+  return missing.every(({ storageKey }) => missedBefore.has(storageKey))
+    ? { files, missing }
+    : copySnapshot(from, to, target, missing);
+}
+
+/** The database comes into place last, so a copy that was cut short is never taken for a whole one. */
+async function fill(from: string, to: string): Promise<Copy> {
+  const partial = `${sqliteFile(to)}.partial`;
+  const copy = await copySnapshot(from, to, partial);
+  const named = keysOf(copy.files);
+  for (const key of await readdir(filesDir(to))) if (!named.has(key)) await rm(join(filesDir(to), key));
+  await Promise.all([partial, filesDir(to)].map(syncPath));
+  await rename(partial, sqliteFile(to));
+  await syncPath(to);
+  return copy;
+}
+
+/** Makes `to` a data folder with what `from` holds, even while a server uses `from`. Says how many files it copied. */
 async function copyData(from: string, to: string): Promise<number> {
   if (!existsSync(sqliteFile(from))) throw new StartupError(`${from} holds no Tender Management data.`);
   await mkdir(to, { recursive: true, mode: 0o700 });
   if ((await readdir(to)).length > 0)
     throw new StartupError(`${to} is not empty. Name a new folder, or move what it holds away.`);
+  // Of two commands that found the folder empty, only one gets past this.
   await mkdir(filesDir(to), { mode: 0o700 });
 
-  const partial = `${sqliteFile(to)}.partial`;
-  // A file that the snapshot names may be removed before it is copied. A newer snapshot no longer names it.
-  for (let attempt = 0; attempt < ATTEMPTS; attempt++) {
-    await rm(partial, { force: true });
-    const storageKeys = new Set(snapshotSqlite(sqliteFile(from), partial));
-    if (!(await copyFiles([...storageKeys], from, to))) continue;
-
-    for (const key of await readdir(filesDir(to))) if (!storageKeys.has(key)) await rm(join(filesDir(to), key));
-    await Promise.all([partial, filesDir(to)].map(syncPath));
-    await rename(partial, sqliteFile(to));
-    await syncPath(to);
-    return storageKeys.size;
-  }
-  throw new StartupError(`Files that the database names are missing from ${filesDir(from)}.`);
+  const { files, missing } = await fill(from, to).catch(async (error: unknown) => {
+    // Half a copy would be in the way of the next try.
+    for (const name of await readdir(to)) await rm(join(to, name), { recursive: true });
+    throw new StartupError(`Nothing was copied to ${to}`, error);
+  });
+  for (const { storageKey, fileName } of missing)
+    console.error(`Missing, so not copied: ${join(filesDir(from), storageKey)} (${fileName})`);
+  return files.length - missing.length;
 }
 
 export async function backUp(settings: Settings, folder: string): Promise<void> {

@@ -1,13 +1,19 @@
+import { SECOND } from '@tender/models';
+
 import { speaksHttps } from '../http/address';
 import { authorityFile } from '../http/keyPair';
 import { startServer } from '../server';
 import type { Settings } from '../settings';
+
+const LONGEST_DRAIN = 10 * SECOND;
 
 export async function serve(settings: Settings, webDir: string): Promise<void> {
   const server = await startServer(settings, { webDir });
   // A second signal finds no handler, and so ends the process at once.
   const stop = (): void => {
     process.off('SIGINT', stop).off('SIGTERM', stop);
+    // Whatever was acknowledged is on the disk already, so ending at any moment loses nothing.
+    setTimeout(() => process.exit(), LONGEST_DRAIN).unref();
     void server.stop();
   };
   process.on('SIGINT', stop).on('SIGTERM', stop);

@@ -6,6 +6,7 @@ import type { News } from './news';
 import type { Database } from '../database/database';
 import type { Db, Row } from '../database/tables';
 import type { FileStore } from '../storage/fileStore';
+import type { Room } from '../storage/room';
 
 /** What a request that writes says about itself. */
 export interface Sending {
@@ -27,6 +28,12 @@ export interface Context {
   files: FileStore;
   /** Where uploads wait while they are checked. */
   stagingDir: string;
+  room: Room;
+  /** How much in files each account may add. */
+  quotaBytes: number;
+  signUp: 'open' | 'invited';
+  /** Sign-ins that a full disk could not store yet, by the hash of their token. */
+  waitingSessions: Map<string, Pick<Row<'users'>, 'id' | 'passwordHash'>>;
   news: News;
   now: () => number;
   startedAt: number;
@@ -45,6 +52,7 @@ export interface Actor<R extends Role = Role> {
   id: string;
   role: R;
   deletionRequestedAt: number | null;
+  passwordResetAt: number | null;
 }
 
 export type BuyerActor = Actor<'buyer'>;

@@ -29,7 +29,7 @@ export interface Database {
   containing(table: SearchedTable, needles: string[]): Promise<Expression<SqlBool>>;
   /** Tells the other server processes, when `trx` commits, that these users have news. */
   announce(trx: Db, userIds: string[]): Promise<void>;
-  /** Joins the other server processes: from now on this one hears them, and they wait for it. */
+  /** Joins the other server processes: from now on this one hears them, and they wait for it. SQLite allows no others. */
   listen(listener: PeerListener): Promise<void>;
   /** Resolves once every other process has dealt with what reached it before `time`, or is gone, or `giveUp` aborts. */
   awaitPeers(time: number, giveUp: AbortSignal): Promise<void>;

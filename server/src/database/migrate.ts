@@ -5,6 +5,7 @@ import { firstTables } from './migrations/0001-firstTables';
 import { awardRows } from './migrations/0002-awards';
 import { versionedWrites } from './migrations/0003-versions';
 import { snapshots } from './migrations/0004-snapshots';
+import { operations } from './migrations/0006-operations';
 import type { SchemaDialect } from './migrations/schemaDialect';
 import type { Db } from './tables';
 
@@ -14,6 +15,7 @@ const migrations: Record<string, (dialect: SchemaDialect) => string[]> = {
   '0002-awards': awardRows,
   '0003-versions': versionedWrites,
   '0004-snapshots': snapshots,
+  '0006-operations': operations,
 };
 
 /** Applies what is missing in one transaction. Kysely's lock makes servers that start together take turns. */

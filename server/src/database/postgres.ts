@@ -1,5 +1,7 @@
+import { Socket } from 'node:net';
+
 import { SECOND } from '@tender/models';
-import { Kysely, PostgresDialect, sql } from 'kysely';
+import { CompiledQuery, Kysely, PostgresDialect, sql, type PostgresDialectConfig } from 'kysely';
 import pg from 'pg';
 
 import type { Database } from './database';
@@ -7,7 +9,7 @@ import { migrate } from './migrate';
 import type { SchemaDialect } from './migrations/schemaDialect';
 import { Lanes } from './lanes';
 import { ignoreError, postgresPeers } from './postgresPeers';
-import type { Tables } from './tables';
+import type { Db, Tables } from './tables';
 
 const schemaDialect: SchemaDialect = {
   rowNumber: 'bigint generated always as identity primary key',
@@ -29,14 +31,35 @@ function isOutage(error: unknown): boolean {
   );
 }
 
-export async function openPostgres(connectionString: string): Promise<Database> {
+function connect(config: pg.PoolConfig, options: Omit<PostgresDialectConfig, 'pool'> = {}): Db {
+  const pool = new pg.Pool(config).on('error', ignoreError).on('connect', (client) => client.on('error', ignoreError));
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool, ...options }) });
+}
+
+/** The database ends a statement that takes too long, and a connection on which even that news fails to come is cut. */
+function connectImpatiently(config: pg.PoolConfig, timeout: number): Db {
+  function stream(): Socket {
+    const socket = new Socket();
+    return socket.setTimeout(2 * timeout, () => socket.destroy());
+  }
+  // A pooler would refuse this as a parameter of the connection.
+  const limit = CompiledQuery.raw(`set statement_timeout = ${timeout}`);
+  return connect(
+    { ...config, stream },
+    { onCreateConnection: async (connection) => void (await connection.executeQuery(limit)) },
+  );
+}
+
+export async function openPostgres(connectionString: string, timeout = 15 * SECOND): Promise<Database> {
   const types = new pg.TypeOverrides();
   // Every bigint here is within a double's exact range.
   types.setTypeParser(pg.types.builtins.INT8, Number);
   const config = { connectionString, types, connectionTimeoutMillis: 10 * SECOND, keepAlive: true };
-  const pool = new pg.Pool(config).on('error', ignoreError).on('connect', (client) => client.on('error', ignoreError));
-  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
-  await migrate(db, schemaDialect);
+  // A migration takes as long as it needs.
+  const migrating = connect(config);
+  await migrate(migrating, schemaDialect);
+  await migrating.destroy();
+  const db = connectImpatiently(config, timeout);
   const closing = new AbortController();
   const contests = new Lanes();
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { SECOND } from '@tender/models';
 import Sqlite from 'better-sqlite3';
 import { Kysely, sql, type Expression, type SqlBool } from 'kysely';
 
@@ -8,11 +9,14 @@ import { groupCommits } from './groupCommit';
 import { migrate } from './migrate';
 import type { SchemaDialect } from './migrations/schemaDialect';
 import { sqliteDialect } from './sqliteDialect';
+import { lockForServing } from './sqliteLock';
 import type { Db, Tables } from './tables';
 import { StartupError } from '../startupError';
 
 /** Past this many matches, walking a list in its own order fills a page sooner than sorting the matches would. */
 const FEW_MATCHES = 400;
+/** How long a write waits for a command that is writing too. */
+const BUSY_TIMEOUT = 5 * SECOND;
 
 const schemaDialect: SchemaDialect = {
   rowNumber: 'integer primary key',
@@ -48,7 +52,7 @@ async function containing(db: Db, table: SearchedTable, needles: string[]): Prom
 
 function openFile(path: string): Sqlite.Database {
   try {
-    const file = new Sqlite(path);
+    const file = new Sqlite(path, { timeout: BUSY_TIMEOUT });
     // In WAL mode, SQLite syncs a commit only under synchronous=FULL. Savepoints keep their pages in the temp store.
     for (const pragma of [
       'journal_mode=WAL',
@@ -67,10 +71,31 @@ function openFile(path: string): Sqlite.Database {
   }
 }
 
+/** Empties the log into the database file, unless a backup is reading. Waiting for that would stop the event loop. */
+function checkpoint(db: Db, file: Sqlite.Database): Promise<boolean> {
+  return db.connection().execute(() => {
+    file.pragma('busy_timeout=0');
+    try {
+      return Promise.resolve(file.pragma('wal_checkpoint(truncate)', { simple: true }) === 0);
+    } finally {
+      file.pragma(`busy_timeout=${BUSY_TIMEOUT}`);
+    }
+  });
+}
+
 export async function openSqlite(path: string): Promise<Database> {
   const file = openFile(path);
   const db = new Kysely<Tables>({ dialect: sqliteDialect(file) });
   await migrate(db, schemaDialect);
+  let unlock: (() => void) | undefined;
+  let nextScrub: NodeJS.Timeout | undefined;
+
+  /** Tries until it succeeds: a backup ends, and a full disk gets room. */
+  async function scrub(): Promise<void> {
+    const isDone = await checkpoint(db, file).catch(() => false);
+    clearTimeout(nextScrub);
+    if (!isDone && file.open) nextScrub = setTimeout(() => void scrub(), SECOND).unref();
+  }
 
   return {
     db,
@@ -78,31 +103,19 @@ export async function openSqlite(path: string): Promise<Database> {
     // `begin immediate` has already locked the whole database, and one process serves it.
     locking: (query) => query,
     announce: () => Promise.resolve(),
-    listen: () => Promise.resolve(),
+    async listen() {
+      unlock = lockForServing(path);
+      // The last server may have ended with a scrub still to do.
+      await scrub();
+    },
     awaitPeers: () => Promise.resolve(),
     containing: (table, needles) => containing(db, table, needles),
-    scrub: async () => void (await sql`pragma wal_checkpoint(truncate)`.execute(db)),
+    scrub,
     isOutage: (error) => error instanceof Sqlite.SqliteError && /^SQLITE_(FULL|IOERR|BUSY|CANTOPEN)/.test(error.code),
-    close: () => db.destroy(),
+    async close() {
+      clearTimeout(nextScrub);
+      await db.destroy();
+      unlock?.();
+    },
   };
-}
-
-/** Writes a consistent copy of a database that may be in use, and names the stored files that the copy refers to. */
-export function snapshotSqlite(path: string, target: string): string[] {
-  const source = new Sqlite(path, { fileMustExist: true });
-  try {
-    source.prepare('vacuum into ?').run(target);
-  } finally {
-    source.close();
-  }
-  return storageKeysIn(target);
-}
-
-function storageKeysIn(path: string): string[] {
-  const file = new Sqlite(path, { readonly: true });
-  try {
-    return file.prepare<[], string>('select "storageKey" from attachments').pluck().all();
-  } finally {
-    file.close();
-  }
 }

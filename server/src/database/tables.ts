@@ -37,6 +37,9 @@ interface Users {
   completedCount: Generated<number>;
   onTimeCount: Generated<number>;
   lateCount: Generated<number>;
+  /** When the operator's reset link was last used. */
+  passwordResetAt: number | null;
+  suspendedAt: number | null;
   /** Cleared once the purge has finished. */
   deletionRequestedAt: number | null;
   /** Set as the purge begins. */
@@ -100,6 +103,8 @@ interface Bids {
   documentCount: number;
   /** Of the latest receipt, as is `updatedAt`. */
   fingerprint: string;
+  /** The supplier's, if it lay between the tender's publication and the latest receipt. */
+  passwordResetAt: number | null;
   sharedRank: number | null;
   starSumAtAward: number | null;
   ratingCountAtAward: number | null;
@@ -150,6 +155,8 @@ interface InviteLinks {
   label: string;
   tokenHash: string;
   claimedBy: string | null;
+  /** When an account was made with it, under SIGNUP=invited. */
+  signedUpAt: number | null;
   revokedAt: number | null;
   createdAt: number;
 }
@@ -199,9 +206,12 @@ interface RetryKeys {
   createdAt: number;
 }
 
+export type SessionEnd = 'password_change' | 'password_reset' | 'suspension';
+
 export interface Tables {
   users: Users;
-  sessions: { tokenHash: string; userId: string; usedAt: number };
+  sessions: { tokenHash: string; userId: string; usedAt: number; endedBy: SessionEnd | null };
+  buyerLinks: { tokenHash: string; expiresAt: number };
   resetLinks: { userId: string; tokenHash: string; expiresAt: number };
   /** The suppliers that can be found, derived from `users`. */
   directory: {

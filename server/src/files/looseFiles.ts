@@ -27,8 +27,7 @@ export async function keepFile(db: Db, storageKey: string): Promise<void> {
   if (kept.numDeletedRows === 0n) throw new Refusal(503, 'unavailable', 'The file took too long to store. Try again.');
 }
 
-/** Removes the loose files that are due, and those named. */
-export async function removeLooseFiles({ db, files, now }: Context, storageKeys: string[] = []): Promise<void> {
+async function removeDue({ db, files, now }: Context, storageKeys: string[]): Promise<void> {
   const due = await db
     .updateTable('looseFiles')
     .set({ removeAt: DUE })
@@ -39,6 +38,11 @@ export async function removeLooseFiles({ db, files, now }: Context, storageKeys:
     await files.remove(storageKey);
     await db.deleteFrom('looseFiles').where('storageKey', '=', storageKey).execute();
   }
+}
+
+/** Removes the loose files that are due, and those named. */
+export function removeLooseFiles(context: Context, storageKeys: string[] = []): Promise<void> {
+  return context.room.freeing(() => removeDue(context, storageKeys));
 }
 
 /** Hands `work` keys to store files under. If it fails, whatever it stored is removed. */

@@ -19,10 +19,10 @@ const health = endpoint({
   route: 'GET /health',
   summary: 'Check that the server and its database answer',
   access: 'anyone',
-  gives: z.object({ ok: z.boolean() }),
+  gives: z.object({ ok: z.boolean(), writable: z.boolean().describe('False while the disk is full.') }),
   async handle({ context }) {
     await context.db.selectFrom('users').select('id').limit(1).execute();
-    return { ok: true };
+    return { ok: true, writable: await context.room.isWritable() };
   },
 });
 

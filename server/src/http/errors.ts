@@ -3,8 +3,8 @@ import type { FastifyError, FastifyReply } from 'fastify';
 
 import type { Context } from '../core/context';
 import { invalid, Refusal } from '../core/refusal';
+import { isFullDisk, storageFull } from '../storage/room';
 
-const FULL_DISK = /^(ENOSPC|EDQUOT|EFBIG|SQLITE_FULL|53100)$/;
 const UNREACHABLE = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EAI_AGAIN)$/;
 
 /** What the client did wrong, if Fastify found it out before a handler ran. */
@@ -26,8 +26,7 @@ function requestFault(error: FastifyError): Refusal | undefined {
 
 function serverFault(context: Context, error: FastifyError): Refusal {
   context.reportError(error);
-  if (FULL_DISK.test(error.code))
-    return new Refusal(507, 'storage_full', "The server's disk is full, so this was not saved. Tell whoever runs it.");
+  if (isFullDisk(error)) return storageFull();
   if (UNREACHABLE.test(error.code) || context.database.isOutage(error)) {
     return new Refusal(503, 'unavailable', 'The server cannot reach its storage just now. Try again in a moment.');
   }
@@ -37,5 +36,7 @@ function serverFault(context: Context, error: FastifyError): Refusal {
 /** Every error leaves as a Problem, and only a Refusal's own words reach the client. */
 export function sendError(context: Context, error: FastifyError | Refusal, reply: FastifyReply): void {
   const refusal = error instanceof Refusal ? error : (requestFault(error) ?? serverFault(context, error));
+  // The rest of a half-read body is dropped, or it would stand in the way of the connection's next request.
+  reply.request.raw.unpipe().resume();
   void reply.status(refusal.status).type('application/json').send(refusal.problem);
 }

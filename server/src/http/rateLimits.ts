@@ -2,6 +2,8 @@ import rateLimit from '@fastify/rate-limit';
 import { HOUR, MINUTE } from '@tender/models';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
+import { clientAddress } from './clientAddress';
+import { LAST_MINUTES } from '../bids/lastMinutes';
 import type { Endpoint } from '../core/endpoint';
 import { Refusal } from '../core/refusal';
 
@@ -13,7 +15,7 @@ interface Limit {
 }
 
 // A signed-in request counts against its account, so an office behind one address shares no allowance.
-const byCaller = (request: FastifyRequest): string => request.actor?.id ?? request.ip;
+const byCaller = (request: FastifyRequest): string => request.actor?.id ?? clientAddress(request);
 // With the address in the key, a stranger's wrong guesses never lock the account's owner out.
 const byCallerAndEmail = (request: FastifyRequest): string =>
   `${byCaller(request)} ${(request.body as { email?: string }).email}`;
@@ -22,6 +24,10 @@ const limits: Record<NonNullable<Endpoint['limit']> | 'requests', Limit[]> = {
   requests: [{ what: 'requests', max: 3000, timeWindow: MINUTE, keyGenerator: byCaller }],
   signUps: [{ what: 'sign-ups', max: 300, timeWindow: HOUR, keyGenerator: byCaller }],
   uploads: [{ what: 'uploads', max: 300, timeWindow: 10 * MINUTE, keyGenerator: byCaller }],
+  drafts: [{ what: 'new tenders', max: 300, timeWindow: 10 * MINUTE, keyGenerator: byCaller }],
+  questions: [{ what: 'questions', max: 100, timeWindow: HOUR, keyGenerator: byCaller }],
+  // No longer than the minutes in which it is waived, so whoever is told to wait is still in time.
+  bidVersions: [{ what: 'bids and edits', max: 300, timeWindow: LAST_MINUTES, keyGenerator: byCaller }],
   passwordGuesses: [
     { what: 'wrong passwords', max: 10, timeWindow: 10 * MINUTE, keyGenerator: byCallerAndEmail },
     { what: 'wrong passwords', max: 500, timeWindow: 10 * MINUTE, keyGenerator: byCaller },
@@ -30,8 +36,13 @@ const limits: Record<NonNullable<Endpoint['limit']> | 'requests', Limit[]> = {
 export type LimitName = keyof typeof limits;
 
 export interface RateLimiter {
-  /** Counts the request, and refuses it if it is one too many. */
-  charge(name: LimitName, request: FastifyRequest, reply: FastifyReply): Promise<void>;
+  /** Counts the request, and refuses it if it is one too many, unless the limit is waived for it. */
+  charge(
+    name: LimitName,
+    request: FastifyRequest,
+    reply: FastifyReply,
+    isWaived?: () => Promise<boolean> | undefined,
+  ): Promise<void>;
   refund(name: LimitName, request: FastifyRequest): Promise<void>;
 }
 
@@ -46,10 +57,10 @@ export async function createRateLimiter(app: FastifyInstance): Promise<RateLimit
   );
 
   return {
-    async charge(name, request, reply) {
+    async charge(name, request, reply, isWaived) {
       for (const limit of limits[name]) {
         const count = await counters.get(limit)!(request);
-        if (count.isAllowed || !count.isExceeded) continue;
+        if (count.isAllowed || !count.isExceeded || (await isWaived?.())) continue;
         reply.header('retry-after', count.ttlInSeconds);
         const allowance = `at most ${limit.max} in ${limit.timeWindow / MINUTE} min`;
         throw new Refusal(

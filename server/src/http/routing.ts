@@ -84,10 +84,9 @@ async function answer(
 ): Promise<unknown> {
   const { id = '' } = request.params as { id?: string };
   if (id && !identifier.safeParse(id).success) throw notFound('item');
-  if (endpoint.limit) await limiter.charge(endpoint.limit, request, reply);
 
   const { actor, arrival } = request;
-  const result = await run(endpoint, {
+  const call: Call = {
     context: actor && arrival ? { ...context, sending: sendingOf(request, actor.id, arrival) } : context,
     actor,
     id,
@@ -95,7 +94,9 @@ async function answer(
     query: request.query,
     request,
     reply,
-  });
+  };
+  if (endpoint.limit) await limiter.charge(endpoint.limit, request, reply, () => endpoint.isUrgent?.(call));
+  const result = await run(endpoint, call);
   // A guess is counted first and forgiven if right, so that many sent at once cannot slip past the limit.
   if (endpoint.limit === 'passwordGuesses') await limiter.refund(endpoint.limit, request);
   return result ?? (reply.sent ? reply : reply.status(204).send());

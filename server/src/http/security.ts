@@ -1,9 +1,16 @@
-import type { FastifyInstance } from 'fastify';
+import { isLoopback } from '@tender/models';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import helmet from 'helmet';
 
 import { forbidden } from '../core/refusal';
 import type { Settings } from '../settings';
 import { speaksHttps } from './address';
+
+const FORWARDING_HEADERS = ['forwarded', 'x-forwarded-for', 'x-forwarded-proto', 'x-real-ip'];
+
+/** From further away, these headers may be the work of the client's own office proxy. */
+const isFromLocalProxy = (request: FastifyRequest): boolean =>
+  FORWARDING_HEADERS.some((name) => name in request.headers) && isLoopback(request.ip.replace(/^::ffff:/, ''));
 
 export async function addSecurity(app: FastifyInstance, settings: Settings): Promise<void> {
   // Built once here; helmet's Fastify plug-in builds it again for every request.
@@ -36,6 +43,18 @@ export async function addSecurity(app: FastifyInstance, settings: Settings): Pro
         request.protocol === 'https'
           ? undefined
           : forbidden('https_required', 'This server can only be used over HTTPS.'),
+      );
+    });
+  } else {
+    // Everyone would share the proxy's address, and so one stranger's guesses would lock an account's owner out.
+    app.addHook('onRequest', (request, _reply, done) => {
+      done(
+        isFromLocalProxy(request)
+          ? forbidden(
+              'proxy_not_trusted',
+              "This server is behind a proxy, so TRUST_PROXY must name the proxy's address.",
+            )
+          : undefined,
       );
     });
   }

@@ -4,7 +4,7 @@ import { DAY, SECOND } from '@tender/models';
 
 import { purgeAccounts } from './purge';
 import { sendReminders } from './reminders';
-import { endIdleSessions } from '../accounts/sessions';
+import { endIdleSessions, storeWaitingSessions } from '../accounts/sessions';
 import { removeAbandonedUploads } from '../attachments/staging';
 import type { Context } from '../core/context';
 import { deleteInSlices } from '../database/slices';
@@ -20,9 +20,11 @@ const forgetOldRetryKeys = ({ db, now }: Context): Promise<void> =>
 const jobs: ((context: Context) => Promise<void>)[] = [
   openDueTenders,
   sendReminders,
-  purgeAccounts,
+  (context) => context.room.freeing(() => purgeAccounts(context)),
   removeLooseFiles,
   removeAbandonedUploads,
+  ({ room }) => room.keepReserve(),
+  storeWaitingSessions,
   endIdleSessions,
   forgetOldRetryKeys,
 ];

@@ -17,6 +17,7 @@ export const questionRoutes: Endpoint[] = [
     route: 'POST /tenders/:id/questions',
     summary: 'Ask the buyer a question, without your name',
     access: 'supplier',
+    limit: 'questions',
     body: questionInput,
     gives: questionSchema,
     handle: ({ context, actor, id, body }) => askQuestion(context, actor, id, body.text),

@@ -10,6 +10,7 @@ import { invalid, requireValid } from '../core/refusal';
 import { write } from '../core/write';
 import { withNewFiles } from '../files/looseFiles';
 import { attachmentRowsOf } from '../files/queries';
+import { requireQuota } from '../files/quota';
 import { insertAttachment, type StoredFile } from '../files/rows';
 import { visibleTender } from '../tenderChange/access';
 import { changeOwnTender } from './actions';
@@ -67,15 +68,22 @@ export async function createTender(
 /** A new draft with the same terms, its own copies of the files, and no deadline. */
 export async function duplicateTender(context: Context, buyer: BuyerActor, id: string): Promise<OwnTenderDetail> {
   const original = await visibleTender(context, buyer, id);
-  return withNewFiles(context, async (newKey) => {
+  const originals = await attachmentRowsOf(context.db, id);
+  const bytes = originals.reduce((sum, file) => sum + file.sizeBytes, 0);
+
+  async function copy(newKey: () => Promise<string>): Promise<OwnTenderDetail> {
+    await requireQuota(context, context.db, buyer.id, bytes);
     const files: StoredFile[] = [];
-    for (const file of await attachmentRowsOf(context.db, id)) {
+    for (const file of originals) {
+      await context.room.requireFor('tender', file.sizeBytes);
       const storageKey = await newKey();
       await context.files.copy(file.storageKey, storageKey);
       files.push({ ...file, storageKey });
     }
     return insertDraft(context, buyer, { ...termsOf(original), deadline: null }, { id, files });
-  });
+  }
+  // One at a time, or many could each find room for themselves and together overrun it.
+  return context.writers.run(`copies of ${buyer.id}`, () => withNewFiles(context, copy));
 }
 
 export async function editTender(

@@ -82,6 +82,7 @@ export const tenderRoutes: Endpoint[] = [
     ...buyersStep,
     route: 'POST /tenders',
     summary: 'Create a draft, which may be incomplete',
+    limit: 'drafts',
     body: draftTerms.partial(),
     handle: ({ context, actor, body }) => createTender(context, actor, body),
   }),

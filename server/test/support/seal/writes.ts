@@ -57,6 +57,7 @@ export const writes = {
   'POST /notifications/read': () => [{}],
   'POST /account/deletion': NO_BODY,
   'DELETE /account/deletion': NO_BODY,
+  'POST /auth/reset/preview': ({ tokens }) => [{ token: tokens.reset }],
   'POST /auth/reset': ({ tokens }) => [{ token: tokens.reset, newPassword: PASSWORD }],
   'POST /auth/password': () => [{ currentPassword: PASSWORD, newPassword: PASSWORD }],
   'POST /auth/logout': NO_BODY,

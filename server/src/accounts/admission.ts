@@ -1,0 +1,58 @@
+import { DAY, type SignUpInput } from '@tender/models';
+
+import { deadLink } from './passwords';
+import type { Context } from '../core/context';
+import { conflict, forbidden } from '../core/refusal';
+import { newSecret, sha256 } from '../core/secrets';
+import type { Db } from '../database/tables';
+import { previewLink } from '../invitations/links';
+
+export const BUYER_LINK_DAYS = 7;
+
+/** Uses up a link, in the transaction that creates its account. */
+export type Admit = (db: Db) => Promise<void>;
+
+export async function createBuyerLink(context: Context): Promise<string> {
+  const { token, tokenHash } = newSecret();
+  const expiresAt = context.now() + BUYER_LINK_DAYS * DAY;
+  await context.db.insertInto('buyerLinks').values({ tokenHash, expiresAt }).execute();
+  return `${context.publicUrl()}/app/sign-up?role=buyer#${token}`;
+}
+
+async function admitBuyer(db: Db, token: string, now: number): Promise<void> {
+  const { numDeletedRows } = await db
+    .deleteFrom('buyerLinks')
+    .where('tokenHash', '=', sha256(token))
+    .where('expiresAt', '>', now)
+    .executeTakeFirst();
+  if (numDeletedRows === 0n) throw deadLink();
+}
+
+/** An invite link makes one account, which then claims it as any supplier does. */
+async function admitSupplier(db: Db, token: string, now: number): Promise<void> {
+  const { numUpdatedRows } = await db
+    .updateTable('inviteLinks')
+    .set({ signedUpAt: now })
+    .where('tokenHash', '=', sha256(token))
+    .where('signedUpAt', 'is', null)
+    .executeTakeFirst();
+  if (numUpdatedRows === 0n)
+    throw conflict('link_used', 'An account was already made with this link. Sign in, or ask the buyer for a new one.');
+}
+
+/** Under SIGNUP=invited, a supplier needs a live invite link, and a buyer a link from the operator. */
+export async function admissionFor(
+  context: Context,
+  { role, token }: Pick<SignUpInput, 'role' | 'token'>,
+): Promise<Admit | undefined> {
+  if (context.signUp === 'open') return undefined;
+  if (!token) {
+    throw forbidden(
+      'invitation_required',
+      `Accounts here are by invitation. Ask ${role === 'buyer' ? 'whoever runs the server' : 'the buyer'} for a link.`,
+    );
+  }
+  if (role === 'buyer') return (db) => admitBuyer(db, token, context.now());
+  await previewLink(context, token);
+  return (db) => admitSupplier(db, token, context.now());
+}
