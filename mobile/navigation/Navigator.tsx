@@ -8,7 +8,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode, Ref } from 'react';
 
 import { OfflineContext } from '@/components/layout/ScreenShell';
+import { UnconfirmedContext } from '@/components/ui/UnconfirmedNotes';
 import { useOffline } from '@/hooks/core/useOffline';
+import { useUnconfirmedWrites } from '@/hooks/core/useUnconfirmed';
 import { ResetPasswordScreen } from '@/screens/account/ResetPasswordScreen';
 import { JoinScreen } from '@/screens/invitations/JoinScreen';
 import { fonts, palette, tones } from '@/styles/tokens';
@@ -43,17 +45,19 @@ interface NavigatorProps extends Pick<NavigationContainerProps, 'initialState'> 
 export function Navigator({ children, ...container }: NavigatorProps) {
   return (
     <OfflineContext value={useOffline()}>
-      <NavigationContainer
-        theme={theme}
-        documentTitle={{ formatter: (options) => [options?.title, 'Tender Management'].filter(Boolean).join(' · ') }}
-        {...container}
-      >
-        <Stack.Navigator screenOptions={{ headerBackButtonDisplayMode: 'minimal' }}>
-          {children}
-          <Stack.Screen name="Join" component={JoinScreen} options={{ title: 'Invitation' }} />
-          <Stack.Screen name="Reset" component={ResetPasswordScreen} options={{ title: 'New password' }} />
-        </Stack.Navigator>
-      </NavigationContainer>
+      <UnconfirmedContext value={useUnconfirmedWrites()}>
+        <NavigationContainer
+          theme={theme}
+          documentTitle={{ formatter: (options) => [options?.title, 'Tender Management'].filter(Boolean).join(' · ') }}
+          {...container}
+        >
+          <Stack.Navigator screenOptions={{ headerBackButtonDisplayMode: 'minimal' }}>
+            {children}
+            <Stack.Screen name="Join" component={JoinScreen} options={{ title: 'Invitation' }} />
+            <Stack.Screen name="Reset" component={ResetPasswordScreen} options={{ title: 'New password' }} />
+          </Stack.Navigator>
+        </NavigationContainer>
+      </UnconfirmedContext>
     </OfflineContext>
   );
 }

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
-import { deviceStorage } from './storage';
+import { deviceStorage } from '@/services/device/storage';
 
 export const useUnread = create<{ unreadCount: number }>(() => ({ unreadCount: 0 }));
 

@@ -2,12 +2,14 @@ import type { Session, User } from '@tender/models';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
+import { useAttempts } from '@/services/core/attempts';
+import { abandonWrites } from '@/services/core/writes';
 import { deviceFiles } from '@/services/device/files';
 import { restartApp } from '@/services/device/restart';
+import { deviceStorage } from '@/services/device/storage';
 
 import { loadCache, resetCache } from './cache';
 import { setUnreadCount } from './inbox';
-import { deviceStorage } from './storage';
 import { useUnsentForms } from './unsentForms';
 
 /** Where someone was going when they had to sign in: a path in the app, or an invite link's token. */
@@ -20,6 +22,8 @@ interface SessionState {
   session: Session | null;
   /** Set once the user has signed in or out; from then on, the address that the app was opened at no longer counts. */
   destination?: Destination;
+  /** Why the server ended the last session. */
+  endedBecause?: string;
 }
 
 export const useSession = create<SessionState>()(
@@ -35,13 +39,27 @@ export const useSession = create<SessionState>()(
 declare const module: { hot?: { dispose: (callback: () => void) => void } };
 if (__DEV__) module.hot?.dispose(restartApp);
 
-/** Signs in, or with null signs out. Either way, nothing of the last person stays on the device. */
-export function switchSession(session: Session | null, destination: Destination = {}): void {
-  useSession.setState({ session, destination });
-  resetCache(session?.user.id);
-  useUnsentForms.setState({ forms: {} });
+function replaceSession(state: SessionState): void {
+  abandonWrites();
+  useSession.setState({ endedBecause: undefined, ...state });
+  resetCache(state.session?.user.id);
   setUnreadCount(0);
   deviceFiles.clearDownloads();
+}
+
+/** Signs in, or with null signs out. Either way, nothing of another person stays on the device. */
+export function switchSession(session: Session | null, destination: Destination = {}): void {
+  const ownerId = session?.user.id;
+  replaceSession({ session, destination });
+  if (ownerId && ownerId === useUnsentForms.getState().ownerId) return;
+  useUnsentForms.setState({ ownerId, forms: {} });
+  useAttempts.setState({ attempts: [] });
+}
+
+/** The server has ended the session. What is unsent or unconfirmed waits for the same account to sign in again. */
+export function loseSession(endedBecause: string): void {
+  useUnsentForms.setState({ ownerId: useSession.getState().session?.user.id });
+  replaceSession({ session: null, destination: {}, endedBecause });
 }
 
 export function setUser(user: User): void {
@@ -51,5 +69,9 @@ export function setUser(user: User): void {
 export async function restoreSession(): Promise<void> {
   await useSession.persist.rehydrate();
   const { session } = useSession.getState();
-  if (session) await Promise.allSettled([loadCache(session.user.id), useUnsentForms.persist.rehydrate()]);
+  await Promise.allSettled([
+    session && loadCache(session.user.id),
+    useUnsentForms.persist.rehydrate(),
+    useAttempts.persist.rehydrate(),
+  ]);
 }

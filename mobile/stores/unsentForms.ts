@@ -1,12 +1,12 @@
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
-import { deviceStorage } from './storage';
+import { deviceStorage } from '@/services/device/storage';
 
 const MAX_FORMS = 20;
 
 /** What has been typed and not yet sent, so that neither an error nor a restart loses it. */
-export const useUnsentForms = create<{ forms: Record<string, object> }>()(
+export const useUnsentForms = create<{ ownerId?: string; forms: Record<string, object> }>()(
   persist(() => ({ forms: {} }), { name: 'unsent-forms', storage: deviceStorage(), skipHydration: true }),
 );
 

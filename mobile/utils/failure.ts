@@ -1,6 +1,7 @@
 import type { Problem } from '@tender/models';
 
-export type FailureKind = 'refused' | 'offline' | 'timeout' | 'server' | 'dropped';
+/** `offline` is no answer from the server itself; `blocked` is a write that the app held back because of that. */
+export type FailureKind = 'refused' | 'offline' | 'timeout' | 'server' | 'blocked' | 'dropped';
 
 /** Why something that the user asked for did not happen. Its message is fit to show. */
 export class Failure extends Error {
@@ -13,11 +14,23 @@ export class Failure extends Error {
     super(message);
   }
 
+  get isUnanswered(): boolean {
+    return this.kind === 'offline' || this.kind === 'timeout';
+  }
+
   /** True when a write may have been taken although no success came back. */
   get isUncertain(): boolean {
-    return this.kind === 'offline' || this.kind === 'timeout' || this.kind === 'server';
+    return this.isUnanswered || (this.kind === 'server' && (this.problem?.code ?? 'server_error') === 'server_error');
+  }
+
+  /** True when the same call may well succeed later. */
+  get isPassing(): boolean {
+    return this.isUnanswered || this.kind === 'server';
   }
 }
+
+/** For what nobody needs to be told of. */
+export const interrupted = (): Failure => new Failure('dropped', 'This was interrupted.');
 
 export function asFailure(error: unknown): Failure {
   return error instanceof Failure

@@ -24,6 +24,15 @@ export interface Task<Input extends unknown[] = []> {
   failure: Failure | undefined;
 }
 
+/** A write that has had no answer: the server may or may not hold it. */
+export interface UnconfirmedWrite {
+  id: string;
+  name: string;
+  busy: boolean;
+  retry: () => void;
+  dismiss: () => void;
+}
+
 export interface QueuedFile {
   key: string;
   name: string;

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { PushButton } from '@/components/buttons/PushButton';
+import { RestoredNote } from '@/components/form/RestoredNote';
 import { AppText } from '@/components/ui/AppText';
 import { FailureNote } from '@/components/ui/FailureNote';
 import { tones } from '@/styles/tokens';
@@ -11,7 +12,8 @@ import { Dialog, type DialogProps } from './Dialog';
 interface ConfirmDialogProps extends Pick<DialogProps, 'title' | 'icon' | 'onClose' | 'closeLabel'> {
   text?: string;
   confirmLabel: string;
-  task: Task;
+  /** A form's task has `discard` while it holds what was typed earlier. */
+  task: Task & { discard?: () => void };
   danger?: boolean;
   children?: ReactNode;
 }
@@ -37,6 +39,7 @@ export function ConfirmDialog({
       }
     >
       {text ? <AppText centred>{text}</AppText> : null}
+      <RestoredNote onDiscard={task.discard} />
       {children}
     </Dialog>
   );

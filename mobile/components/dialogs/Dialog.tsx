@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { PushButton } from '@/components/buttons/PushButton';
+import { RevealingScroll } from '@/components/layout/RevealingScroll';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { UnconfirmedNotes } from '@/components/ui/UnconfirmedNotes';
 import { palette, radius, shadow, size, space } from '@/styles/tokens';
 
 import { Overlay } from './Overlay';
@@ -38,7 +40,7 @@ export function Dialog({
   return (
     <Overlay label={title} onClose={onClose}>
       <View style={[styles.dialog, top ? styles.tall : null]}>
-        <ScrollView
+        <RevealingScroll
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           stickyHeaderIndices={top ? [0] : undefined}
@@ -56,8 +58,9 @@ export function Dialog({
             {top}
           </View>
           {children}
-        </ScrollView>
+        </RevealingScroll>
         <View style={styles.foot}>
+          <UnconfirmedNotes />
           {notice}
           <ButtonRow>
             <PushButton kind="secondary" label={closeLabel} onPress={onClose} />

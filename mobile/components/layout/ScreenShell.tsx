@@ -1,12 +1,15 @@
 import { HeaderHeightContext } from '@react-navigation/elements';
 import { createContext, use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { UnconfirmedNotes } from '@/components/ui/UnconfirmedNotes';
 import { shared } from '@/styles/shared';
 import { palette, size, space, tones } from '@/styles/tokens';
+
+import { RevealingScroll } from './RevealingScroll';
 
 export const OfflineContext = createContext(false);
 
@@ -50,14 +53,15 @@ export function ScreenShell({ children, footer, fixed, width = 'normal' }: Scree
         {fixed ? (
           children
         ) : (
-          <ScrollView
+          <RevealingScroll
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[column, styles.content, width === 'narrow' && styles.centred]}
           >
             {children}
-          </ScrollView>
+          </RevealingScroll>
         )}
+        <UnconfirmedNotes style={[column, styles.footerContent]} />
         {footer ? (
           <View style={[styles.footer, { paddingBottom: bottom }]}>
             <View style={[column, styles.footerContent]}>{footer}</View>

@@ -8,9 +8,7 @@ export function FailureNote({ failure, onRetry }: { failure: Failure | undefined
   if (!failure || failure.kind === 'dropped') return null;
   return (
     <Callout tone="red" text={failure.message}>
-      {onRetry && (failure.kind === 'timeout' || failure.kind === 'server') && (
-        <LinkButton label="Retry" icon="refresh" tone="red" onPress={onRetry} />
-      )}
+      {onRetry && failure.isPassing && <LinkButton label="Retry" icon="refresh" tone="red" onPress={onRetry} />}
     </Callout>
   );
 }

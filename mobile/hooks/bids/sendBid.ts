@@ -29,7 +29,7 @@ export async function sendBid(
   left: AbortSignal,
 ): Promise<BidDetail> {
   try {
-    return await (tender.myBid ? bidCalls.edit(tender.myBid.id, input) : bidCalls.submit(tender.id, input));
+    return await (tender.myBid ? bidCalls.edit(tender, tender.myBid.id, input) : bidCalls.submit(tender, input));
   } catch (error) {
     const failure = asFailure(error);
     if (!failure.isUncertain && failure.problem?.code !== 'already_bid') throw failure;

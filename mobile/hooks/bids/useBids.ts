@@ -1,4 +1,4 @@
-import type { BidDetail, BidStatus, Receipt, TenderBid } from '@tender/models';
+import type { BidDetail, BidStatus, OfferedTender, Receipt, TenderBid } from '@tender/models';
 import { useState } from 'react';
 
 import { useFeed } from '@/hooks/core/useFeed';
@@ -27,5 +27,5 @@ export function useReceipts(bidId: string): Feed<Receipt> {
   };
 }
 
-export const useWithdrawal = (id: string, onDone: () => void): Task =>
-  useTask(() => bidCalls.withdraw(id).then(onDone));
+export const useWithdrawal = (tender: OfferedTender, id: string, onDone: () => void): Task =>
+  useTask(() => bidCalls.withdraw(tender, id), { done: 'Bid withdrawn', onDone });

@@ -2,24 +2,21 @@ import { SECOND } from '@tender/models';
 import { addNetworkStateListener } from 'expo-network';
 import { useEffect, useState } from 'react';
 
-import { addressProblem, linkHttp, request } from '@/services/core/http';
+import { addressProblem, linkHttp, probe } from '@/services/core/http';
 import { setReachable, useConnection } from '@/stores/connection';
-import { restoreSession, switchSession, useSession } from '@/stores/session';
+import { loseSession, restoreSession, useSession } from '@/stores/session';
 
-const PROBE_EVERY = 3 * SECOND;
-
-/** Any answer at all tells the client that the server can be reached. */
-const probe = (): void => void request({ url: '/health' }).catch(() => undefined);
+const PROBE_EVERY = 2 * SECOND;
 
 function useOfflineWatch(): void {
   const offline = useConnection((state) => state.offline);
   useEffect(() => {
-    const changes = addNetworkStateListener(({ isConnected }) => (isConnected ? probe() : setReachable(false)));
+    const changes = addNetworkStateListener(({ isConnected }) => (isConnected ? void probe() : setReachable(false)));
     return () => changes.remove();
   }, []);
   useEffect(() => {
     if (!offline) return;
-    const timer = setInterval(probe, PROBE_EVERY);
+    const timer = setInterval(() => void probe(), PROBE_EVERY);
     return () => clearInterval(timer);
   }, [offline]);
 }
@@ -33,7 +30,7 @@ export function useStartUp(): { ready: boolean; problem: string | null } {
     if (problem) return;
     linkHttp({
       token: () => useSession.getState().session?.token,
-      onDeadToken: () => switchSession(null),
+      onDeadToken: loseSession,
       onReachable: setReachable,
     });
     void restoreSession().then(() => setReady(true));

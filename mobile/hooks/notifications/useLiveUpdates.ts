@@ -2,6 +2,7 @@ import type { Notification } from '@tender/models';
 import { useEffect, useState } from 'react';
 
 import { useOffline } from '@/hooks/core/useOffline';
+import { useWriteChecks } from '@/hooks/core/useUnconfirmed';
 import { systemAlerts } from '@/services/device/alerts';
 import { createPoll } from '@/services/push/poll';
 import { pushChannel } from '@/services/push/pushChannel';
@@ -19,6 +20,7 @@ async function raiseAlert(notification: Notification): Promise<void> {
 export function useLiveUpdates(onOpen: (tenderId: string) => void): void {
   const [poll] = useState(() => createPoll(setUnreadCount));
   const [foreground, offline] = [useForeground(), useOffline()];
+  useWriteChecks();
 
   useEffect(() => {
     if (!foreground || offline) return;

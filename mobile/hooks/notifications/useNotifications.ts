@@ -9,8 +9,11 @@ import type { Feed, Task } from '@/utils/viewState';
 
 export const useUnreadCount = (): number => useUnread((state) => state.unreadCount);
 
-async function markRead(ids?: string[]): Promise<void> {
-  setUnreadCount((await notificationCalls.markRead(ids)).unreadCount);
+const showUnread = ({ unreadCount }: { unreadCount: number }): void => setUnreadCount(unreadCount);
+
+/** The tender opens even when this fails; the notification then simply stays unread. */
+export function markRead(id: string): void {
+  notificationCalls.markRead(id).then(showUnread, () => undefined);
 }
 
 interface Inbox {
@@ -25,8 +28,7 @@ export function useNotifications(): Inbox {
   useEffect(() => data && setUnreadCount(data.unreadCount), [data]);
   return {
     feed,
-    markAll: useTask(() => markRead(), { toast: true }),
-    // The tender opens even when this fails; the item then simply stays unread.
-    markOne: ({ id, read }) => void (read || markRead([id]).catch(() => undefined)),
+    markAll: useTask(() => notificationCalls.markAllRead().then(showUnread), { toast: true }),
+    markOne: ({ id, read }) => (read ? undefined : markRead(id)),
   };
 }

@@ -34,7 +34,7 @@ export function useTenderForm(
 
   async function store({ deadline, ...terms }: Terms): Promise<OwnTenderDetail> {
     if (id) return tenderCalls.edit(id, saved?.status === 'published' ? terms : { ...terms, deadline });
-    const draft = await tenderCalls.create({ ...terms, deadline });
+    const draft = await tenderCalls.create(formName(), { ...terms, deadline });
     keepForm(formName());
     setId(draft.id);
     return draft;

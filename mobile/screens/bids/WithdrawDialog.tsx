@@ -1,7 +1,17 @@
+import type { OfferedTender } from '@tender/models';
+
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { useWithdrawal } from '@/hooks/bids/useBids';
 
-export function WithdrawDialog({ bidId, onClose }: { bidId: string; onClose: () => void }) {
+export function WithdrawDialog({
+  tender,
+  bidId,
+  onClose,
+}: {
+  tender: OfferedTender;
+  bidId: string;
+  onClose: () => void;
+}) {
   return (
     <ConfirmDialog
       danger
@@ -10,7 +20,7 @@ export function WithdrawDialog({ bidId, onClose }: { bidId: string; onClose: () 
       text="The buyer never sees it or its files. You can bid again until the deadline."
       confirmLabel="Withdraw bid"
       closeLabel="Keep it"
-      task={useWithdrawal(bidId, onClose)}
+      task={useWithdrawal(tender, bidId, onClose)}
       onClose={onClose}
     />
   );

@@ -90,7 +90,7 @@ export function SupplierView({ tender, navigation }: { tender: OfferedTender; na
       {tender.review && <ReceivedReview title="The buyer's review" review={tender.review} />}
       {myBid && <MyBidPanel bid={myBid} tender={tender} />}
 
-      {dialog === 'withdraw' && myBid && <WithdrawDialog bidId={myBid.id} onClose={close} />}
+      {dialog === 'withdraw' && myBid && <WithdrawDialog tender={tender} bidId={myBid.id} onClose={close} />}
       {dialog === 'decline' && myInvitation && <DeclineDialog invitationId={myInvitation.id} onClose={close} />}
     </>
   );

@@ -1,5 +1,3 @@
-import { randomUUID } from 'expo-crypto';
-
 import { request } from './http';
 
 /** The address of something to read, typed by its answer. It is also that answer's key in the cache. */
@@ -21,20 +19,4 @@ export function at(parts: TemplateStringsArray, ...ids: string[]): string {
 
 export function read<Answer>(url: Source<Answer>, params?: { cursor?: string; limit?: number }): Promise<Answer> {
   return request({ url, params });
-}
-
-let unconfirmed: { call: string; key: string } | undefined;
-
-/** A write that is repeated before it has succeeded keeps its Idempotency-Key, so it cannot happen twice. */
-export async function send<Answer>(method: 'POST' | 'PATCH' | 'DELETE', url: string, data?: object): Promise<Answer> {
-  const call = JSON.stringify([method, url, data]);
-  if (unconfirmed?.call !== call) unconfirmed = { call, key: randomUUID() };
-  const answer = await request<Answer>({
-    method,
-    url,
-    data: data ?? (method === 'POST' ? {} : undefined),
-    headers: { 'Idempotency-Key': unconfirmed.key },
-  });
-  unconfirmed = undefined;
-  return answer;
 }

@@ -2,7 +2,7 @@ import { isLoopback, problemSchema, SECOND } from '@tender/models';
 import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 
 import { serverAddress } from '@/services/device/serverAddress';
-import { Failure } from '@/utils/failure';
+import { asFailure, Failure, interrupted } from '@/utils/failure';
 
 import { setServerTime } from './serverClock';
 
@@ -10,7 +10,7 @@ const TIMEOUT = 15 * SECOND;
 
 interface HttpLinks {
   token: () => string | undefined;
-  onDeadToken: () => void;
+  onDeadToken: (reason: string) => void;
   onReachable: (reachable: boolean) => void;
 }
 
@@ -40,7 +40,7 @@ const client = create({ timeout: TIMEOUT, validateStatus: null });
 client.interceptors.request.use(
   (config) => {
     config.baseURL = serverAddress();
-    config.headers.set(authHeaders());
+    config.headers.set(authHeaders(), false);
     return config;
   },
   null,
@@ -48,22 +48,31 @@ client.interceptors.request.use(
   { synchronous: true },
 );
 
-const tooSlow = (): Failure => new Failure('timeout', 'The server is taking too long to answer.');
-const dropped = (): Failure => new Failure('dropped', 'This was interrupted.');
+/** What a proxy answers when the server behind it does not. */
+const GATEWAY_STATUSES = [502, 503, 504];
+
+function outOfReach(kind: 'offline' | 'timeout'): Failure {
+  links?.onReachable(false);
+  return new Failure(
+    kind,
+    kind === 'timeout'
+      ? 'The server is taking too long to answer.'
+      : 'No connection to the server. Check your network and try again.',
+  );
+}
 
 function unanswered(error: unknown): Failure {
   const code = isAxiosError(error) ? error.code : undefined;
-  if (code === 'ERR_CANCELED') return dropped();
-  if (code === 'ECONNABORTED' || code === 'ETIMEDOUT') return tooSlow();
-  links?.onReachable(false);
-  return new Failure('offline', 'No connection to the server. Check your network and try again.');
+  if (code === 'ERR_CANCELED') return interrupted();
+  return outOfReach(code === 'ECONNABORTED' || code === 'ETIMEDOUT' ? 'timeout' : 'offline');
 }
 
 async function refusalIn({ status, data }: AxiosResponse<unknown>, responseType?: string): Promise<Failure> {
   const text = responseType === 'blob' ? await (data as Blob).text() : undefined;
   const problem = problemSchema.safeParse(text?.startsWith('{') ? JSON.parse(text) : data).data;
+  if (!problem && GATEWAY_STATUSES.includes(status)) return outOfReach('offline');
   return new Failure(
-    status >= 500 ? 'server' : 'refused',
+    status >= 500 || status === 429 ? 'server' : 'refused',
     problem?.message ?? 'The server is not available just now. Try again.',
     problem,
   );
@@ -76,13 +85,20 @@ export async function request<Answer>(config: AxiosRequestConfig): Promise<Answe
     throw unanswered(error);
   });
   // A reply to someone who has signed out since must reach nobody.
-  if (links?.token() !== token) throw dropped();
+  if (links?.token() !== token) throw interrupted();
 
-  links?.onReachable(true);
   if (response.headers['server-time']) setServerTime(Number(response.headers['server-time']));
-  if (response.status === 401) links?.onDeadToken();
-  if (response.status >= 400) throw await refusalIn(response, config.responseType);
-  return response.data;
+  if (response.status < 400) return response.data;
+  const failure = await refusalIn(response, config.responseType);
+  if (response.status !== 401 || config.headers?.Authorization) throw failure;
+  links?.onDeadToken(failure.message);
+  throw interrupted();
+}
+
+/** Only this ends Offline. If any answer did, one call that keeps failing would have the screen read again without pause. */
+export async function probe(): Promise<void> {
+  const failure = await request({ url: '/health' }).then(() => undefined, asFailure);
+  if (!failure?.isUnanswered) links?.onReachable(true);
 }
 
 /** Runs a transfer, for which the timeout means that long without progress. */
@@ -99,14 +115,23 @@ export async function untilStalled<Result>(
   try {
     return await transfer(stalled.signal, onProgress);
   } catch (error) {
-    throw stalled.signal.aborted ? tooSlow() : error;
+    throw stalled.signal.aborted ? outOfReach('timeout') : error;
   } finally {
     clearTimeout(timer);
   }
 }
 
-export function download(url: string): Promise<Blob> {
-  return untilStalled((signal, onDownloadProgress) =>
-    request({ url, responseType: 'blob', timeout: 0, signal, onDownloadProgress }),
+export function download(url: string, onBytes?: (received: number) => void): Promise<Blob> {
+  return untilStalled((signal, keepAlive) =>
+    request({
+      url,
+      responseType: 'blob',
+      timeout: 0,
+      signal,
+      onDownloadProgress({ loaded }) {
+        keepAlive();
+        onBytes?.(loaded);
+      },
+    }),
   );
 }

@@ -8,17 +8,20 @@ import type {
   User,
 } from '@tender/models';
 
-import { send, source } from '@/services/core/calls';
+import { source } from '@/services/core/calls';
 import { request } from '@/services/core/http';
+import { send } from '@/services/core/writes';
 
 export const accountCalls = {
   signUp: (data: SignUpInput) => request<Session>({ method: 'POST', url: '/auth/signup', data }),
   signIn: (data: SignInInput) => request<Session>({ method: 'POST', url: '/auth/login', data }),
   signOut: () => request<void>({ method: 'POST', url: '/auth/logout', data: {} }),
-  changePassword: (data: PasswordChangeInput) => request<void>({ method: 'POST', url: '/auth/password', data }),
+  changePassword: (data: PasswordChangeInput) =>
+    send<void>({ name: 'The password change', method: 'POST', url: '/auth/password', data, secret: true }),
   resetPassword: (data: PasswordResetInput) => request<Session>({ method: 'POST', url: '/auth/reset', data }),
   own: source<User>('/account'),
-  edit: (profile: ProfileInput) => send<User>('PATCH', '/account', profile),
-  requestDeletion: () => send<User>('POST', '/account/deletion'),
-  withdrawDeletion: () => send<User>('DELETE', '/account/deletion'),
+  edit: (data: Partial<ProfileInput>) =>
+    send<User>({ name: 'The profile change', method: 'PATCH', url: '/account', data }),
+  requestDeletion: () => send<User>({ name: 'The deletion request', method: 'POST', url: '/account/deletion' }),
+  withdrawDeletion: () => send<User>({ name: 'Withdrawing the request', method: 'DELETE', url: '/account/deletion' }),
 };

@@ -1,31 +1,45 @@
 import type { Attachment, FileOwner } from '@tender/models';
+import type { AxiosRequestConfig } from 'axios';
 
-import { at, send } from '@/services/core/calls';
+import { at } from '@/services/core/calls';
 import { request, untilStalled } from '@/services/core/http';
+import { send, type WriteOptions } from '@/services/core/writes';
 import type { LocalFile, RemoteFile } from '@/services/device/types';
 
+/** `pickId` names this pick of the file: however often it is uploaded, it is attached once. */
 function upload(
   owner: FileOwner,
   file: LocalFile,
-  retryKey: string,
+  pickId: string,
   onProgress: (share: number) => void,
+  options?: WriteOptions,
 ): Promise<Attachment> {
   const data = new FormData();
   for (const [name, value] of Object.entries({ ...owner, fileName: file.name })) data.append(name, value);
   data.append('file', file.part);
-  return untilStalled((signal, keepAlive) =>
-    request({
+  const carry = (config: AxiosRequestConfig): Promise<Attachment> =>
+    untilStalled((signal, keepAlive) =>
+      request({
+        ...config,
+        data,
+        timeout: 0,
+        signal,
+        onUploadProgress({ progress = 0 }) {
+          keepAlive();
+          onProgress(progress);
+        },
+      }),
+    );
+  return send(
+    {
+      name: `“${file.name}”`,
       method: 'POST',
       url: '/attachments',
-      data,
-      headers: { 'Idempotency-Key': retryKey },
-      timeout: 0,
-      signal,
-      onUploadProgress({ progress = 0 }) {
-        keepAlive();
-        onProgress(progress);
-      },
-    }),
+      subject: `file ${pickId}`,
+      secret: true,
+      ...options,
+    },
+    { carry },
   );
 }
 
@@ -36,5 +50,6 @@ export const attachmentCalls = {
     name: fileName,
     mimeType,
   }),
-  remove: (id: string) => send<void>('DELETE', at`/attachments/${id}`),
+  remove: (id: string, options?: WriteOptions) =>
+    send<void>({ name: 'Removing the file', method: 'DELETE', url: at`/attachments/${id}`, ...options }),
 };

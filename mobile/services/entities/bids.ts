@@ -1,13 +1,43 @@
-import type { BidDetail, BidInput, BidStatus, ComparedBid, Page, Receipt, TenderBid } from '@tender/models';
+import type {
+  BidDetail,
+  BidInput,
+  BidStatus,
+  ComparedBid,
+  OfferedTender,
+  Page,
+  Receipt,
+  TenderBid,
+} from '@tender/models';
 
-import { at, send, source } from '@/services/core/calls';
+import { at, source } from '@/services/core/calls';
+import { send, type WriteOptions } from '@/services/core/writes';
+
+/** A bid, its edits and its withdrawal overrule one another. */
+export const bidSubject = (tenderId: string): string => `bid ${tenderId}`;
+
+type BidTender = Pick<OfferedTender, 'id' | 'deadline' | 'bidVersion'>;
+
+const about = ({ id, deadline, bidVersion }: BidTender) => ({
+  subject: bidSubject(id),
+  replaces: bidVersion,
+  until: { id, deadline },
+});
+
+function edit(tender: BidTender, id: string, data: BidInput, options?: WriteOptions): Promise<BidDetail> {
+  return send({ name: 'Your bid', method: 'PATCH', url: at`/bids/${id}`, data, ...about(tender), ...options });
+}
 
 export const bidCalls = {
   own: (status?: BidStatus) => source<Page<TenderBid>>('/bids', { status }),
   one: (id: string) => source<BidDetail>(at`/bids/${id}`),
   receipts: (id: string) => source<Page<Receipt>>(at`/bids/${id}/receipts`),
   compared: (tenderId: string) => source<{ items: ComparedBid[] }>(at`/tenders/${tenderId}/bids`),
-  submit: (tenderId: string, input: BidInput) => send<BidDetail>('POST', at`/tenders/${tenderId}/bids`, input),
-  edit: (id: string, input: BidInput) => send<BidDetail>('PATCH', at`/bids/${id}`, input),
-  withdraw: (id: string) => send<BidDetail>('POST', at`/bids/${id}/withdraw`),
+  submit: (tender: BidTender, data: BidInput, options?: WriteOptions) =>
+    send<BidDetail>(
+      { name: 'Your bid', method: 'POST', url: at`/tenders/${tender.id}/bids`, data, ...about(tender), ...options },
+      { amend: ({ id, version }) => edit(tender, id, data, { ...options, replaces: version }) },
+    ),
+  edit,
+  withdraw: (tender: BidTender, id: string) =>
+    send<BidDetail>({ name: 'Your withdrawal', method: 'POST', url: at`/bids/${id}/withdraw`, ...about(tender) }),
 };

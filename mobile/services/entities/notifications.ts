@@ -1,11 +1,16 @@
 import type { NotificationPage, Poll } from '@tender/models';
 
-import { send, source } from '@/services/core/calls';
+import { source } from '@/services/core/calls';
 import { request } from '@/services/core/http';
+import { send } from '@/services/core/writes';
+
+type UnreadCount = Pick<Poll, 'unreadCount'>;
 
 export const notificationCalls = {
   list: source<NotificationPage>('/notifications'),
   poll: (after: string | undefined, signal: AbortSignal) =>
     request<Poll>({ url: '/notifications/poll', params: { after }, signal }),
-  markRead: (ids?: string[]) => send<{ unreadCount: number }>('POST', '/notifications/read', { ids }),
+  markAllRead: () => send<UnreadCount>({ name: 'Marking all read', method: 'POST', url: '/notifications/read' }),
+  /** Comes with opening a notification. Nobody asked for it, so its outcome is not followed up. */
+  markRead: (id: string) => request<UnreadCount>({ method: 'POST', url: '/notifications/read', data: { ids: [id] } }),
 };

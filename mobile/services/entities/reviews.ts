@@ -1,9 +1,12 @@
 import type { Page, ReplyInput, Review, ReviewInput } from '@tender/models';
 
-import { at, send, source } from '@/services/core/calls';
+import { at, source } from '@/services/core/calls';
+import { send } from '@/services/core/writes';
 
 export const reviewCalls = {
   of: (supplierId: string, stars?: number) => source<Page<Review>>(at`/suppliers/${supplierId}/reviews`, { stars }),
-  give: (tenderId: string, input: ReviewInput) => send<Review>('POST', at`/tenders/${tenderId}/review`, input),
-  reply: (id: string, input: ReplyInput) => send<Review>('POST', at`/reviews/${id}/reply`, input),
+  give: (tenderId: string, data: ReviewInput) =>
+    send<Review>({ name: 'Your review', method: 'POST', url: at`/tenders/${tenderId}/review`, data }),
+  reply: (id: string, data: ReplyInput) =>
+    send<Review>({ name: 'Your reply', method: 'POST', url: at`/reviews/${id}/reply`, data }),
 };

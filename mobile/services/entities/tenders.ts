@@ -13,10 +13,14 @@ import type {
   Terms,
 } from '@tender/models';
 
-import { at, send, source } from '@/services/core/calls';
+import { at, source } from '@/services/core/calls';
+import { send, type WriteOptions } from '@/services/core/writes';
 
-const step = (id: string, name: string, input?: object) =>
-  send<OwnTenderDetail>('POST', at`/tenders/${id}/${name}`, input);
+const step = (name: string, id: string, move: string, data?: object) =>
+  send<OwnTenderDetail>({ name, method: 'POST', url: at`/tenders/${id}/${move}`, data });
+
+const edit = (id: string, data: Partial<Terms>, options?: WriteOptions) =>
+  send<OwnTenderDetail>({ name: 'Saving the tender', method: 'PATCH', url: at`/tenders/${id}`, data, ...options });
 
 export const tenderCalls = {
   own: (filter: Partial<TenderFilter>) => source<OwnTenderPage>('/tenders', filter),
@@ -25,12 +29,17 @@ export const tenderCalls = {
   history: (id: string) => source<Page<HistoryEntry>>(at`/tenders/${id}/history`),
   record: (id: string, options: RecordRequest) => source<string>(at`/tenders/${id}/record`, options),
   currencies: source<{ items: Currency[] }>('/currencies'),
-  create: (terms: Terms) => send<OwnTenderDetail>('POST', '/tenders', terms),
-  edit: (id: string, terms: Partial<Terms>) => send<OwnTenderDetail>('PATCH', at`/tenders/${id}`, terms),
-  publish: (id: string) => step(id, 'publish'),
-  extend: (id: string, deadline: string) => step(id, 'extend', { deadline }),
-  cancel: (id: string) => step(id, 'cancel'),
-  award: (id: string, input: AwardInput) => step(id, 'award', input),
-  complete: (id: string, input: CompletionInput) => step(id, 'complete', input),
-  duplicate: (id: string) => step(id, 'duplicate'),
+  /** `formId` names one filling-in of the form: however often it is saved, it makes one draft. */
+  create: (formId: string, data: Terms, options?: WriteOptions) =>
+    send<OwnTenderDetail>(
+      { name: 'Saving the tender', method: 'POST', url: '/tenders', data, subject: `draft ${formId}`, ...options },
+      { amend: ({ id, version }) => edit(id, data, { ...options, replaces: version }) },
+    ),
+  edit,
+  publish: (id: string) => step('Publishing', id, 'publish'),
+  extend: (id: string, deadline: string) => step('The extension', id, 'extend', { deadline }),
+  cancel: (id: string) => step('The cancellation', id, 'cancel'),
+  award: (id: string, input: AwardInput) => step('The award', id, 'award', input),
+  complete: (id: string, input: CompletionInput) => step('Completing the tender', id, 'complete', input),
+  duplicate: (id: string) => step('Duplicating', id, 'duplicate'),
 };
