@@ -57,7 +57,7 @@ test('a HEIC photo is shrunk and sent as a JPG', async () => {
   ImageManipulator.manipulate.mockReturnValue(edit);
   ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: true });
   ImagePicker.launchImageLibraryAsync.mockResolvedValue({
-    assets: [{ uri: 'original', fileName: 'IMG_1.HEIC', width: 3000, height: 4000, fileSize: 30 * MB }],
+    assets: [{ uri: fileOnDevice('ftypheic'), fileName: 'IMG_1.HEIC', width: 3000, height: 4000, fileSize: 30 * MB }],
   });
   await tap('Attach from the gallery');
   await sees('IMG_1.jpg');

@@ -2,7 +2,7 @@ import type { TenderDetail } from '@tender/models';
 
 import { FileRow } from '@/components/attachments/FileRow';
 import { LabelValue } from '@/components/data/LabelValue';
-import { AppText } from '@/components/ui/AppText';
+import { LinkedText } from '@/components/ui/LinkedText';
 import type { FileOpening } from '@/utils/fileState';
 import { moneyText } from '@/utils/numberText';
 
@@ -11,7 +11,7 @@ import { quantityText, visibilityWords } from './wording';
 export function TermsList({ tender, opening }: { tender: TenderDetail; opening: FileOpening }) {
   return (
     <>
-      {tender.description ? <AppText selectable>{tender.description}</AppText> : null}
+      {tender.description ? <LinkedText text={tender.description} /> : null}
       <LabelValue label="Category" value={tender.category} />
       <LabelValue label="Quantity" value={quantityText(tender)} />
       <LabelValue label="Budget" value={tender.budget !== null && moneyText(tender.budget, tender.currency)} />

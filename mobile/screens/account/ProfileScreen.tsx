@@ -6,7 +6,7 @@ import { Panel } from '@/components/data/Panel';
 import { Across } from '@/components/layout/Lines';
 import { ScreenShell } from '@/components/layout/ScreenShell';
 import { RatingLabel } from '@/components/suppliers/RatingLabel';
-import { AppText } from '@/components/ui/AppText';
+import { LinkedText } from '@/components/ui/LinkedText';
 import { Pill } from '@/components/ui/Pill';
 import { signOut, useAccount } from '@/hooks/account/useAccount';
 import type { TabProps } from '@/navigation/routes';
@@ -21,7 +21,7 @@ export function ProfileScreen({ navigation }: TabProps<'Profile'>) {
   return (
     <ScreenShell>
       <Panel title={user.orgName} aside={<Pill label={isSupplier ? 'Supplier' : 'Buyer'} tone="teal" />}>
-        {user.description ? <AppText>{user.description}</AppText> : null}
+        {user.description ? <LinkedText text={user.description} /> : null}
         <Fact icon="mail" text={user.email} />
         <Fact icon="place" text={user.city} />
         <Fact icon="category" text={user.categories.join(', ')} />

@@ -11,6 +11,7 @@ import { ReviewCard } from '@/components/reviews/ReviewCard';
 import { DealingsPanel } from '@/components/suppliers/DealingsPanel';
 import { ReputationPanel } from '@/components/suppliers/ReputationPanel';
 import { AppText } from '@/components/ui/AppText';
+import { LinkedText } from '@/components/ui/LinkedText';
 import { Callout } from '@/components/ui/Callout';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { useUser } from '@/hooks/account/useUser';
@@ -42,7 +43,7 @@ export function SupplierScreen({ navigation, route }: StackProps<'Supplier'>) {
                   />
                 )}
                 <Panel title={profile.orgName}>
-                  {profile.description ? <AppText>{profile.description}</AppText> : null}
+                  {profile.description ? <LinkedText text={profile.description} /> : null}
                   <Fact icon="category" text={profile.categories.join(', ')} />
                   <Fact icon="place" text={profile.city} />
                   <Fact icon="event" text={`Member since ${monthText(profile.createdAt)}`} />

@@ -26,6 +26,8 @@ export const deviceFiles: DeviceFiles = {
     return Promise.resolve({ name, size: new File(uri).size, part });
   },
 
+  read: (uri) => new File(uri).bytes(),
+
   async open({ path, name, mimeType }, onBytes) {
     downloads().create({ idempotent: true });
     const file = await untilStalled((signal, keepAlive) =>

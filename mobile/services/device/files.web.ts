@@ -10,6 +10,8 @@ export const deviceFiles: DeviceFiles = {
     return { name, size: part.size, part };
   },
 
+  read: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
+
   async open({ path, name }) {
     const href = URL.createObjectURL(await download(path));
     Object.assign(document.createElement('a'), { href, download: name }).click();

@@ -30,6 +30,7 @@ export interface RemoteFile {
 export interface DeviceFiles {
   /** Measures the real file, as pickers may report the original's size. */
   describe(uri: string, name: string): Promise<LocalFile>;
+  read(uri: string): Promise<Uint8Array>;
   /** Downloads a file and hands it to the system. */
   open(file: RemoteFile, onBytes?: (received: number) => void): Promise<void>;
   clearDownloads(): void;

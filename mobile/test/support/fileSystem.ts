@@ -29,6 +29,8 @@ export class File extends Entry {
     return fs.statSync(this.uri).size;
   }
 
+  bytes = async () => new Uint8Array(fs.readFileSync(this.uri));
+
   static async downloadFileAsync(url, file, { headers, idempotent, signal }) {
     if (/[#%]/.test(file.uri) || (file.exists && !idempotent)) throw new Error('Unable to download');
     const response = await fetch(url, { headers, signal });
