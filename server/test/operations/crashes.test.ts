@@ -1,6 +1,5 @@
 import { once } from 'node:events';
 import { readdirSync, utimesSync } from 'node:fs';
-import { request } from 'node:http';
 import { join } from 'node:path';
 
 import { HOUR } from '@tender/models';
@@ -9,6 +8,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { createBidStream } from '../support/bidStream';
 import { pdf } from '../support/files';
 import { launchServer } from '../support/launch';
+import { finishUpload, startUpload } from '../support/slowUpload';
 
 test('kill -9 during bids and uploads, 30 times, loses nothing and leaves nothing', { timeout: 400_000 }, async () => {
   const server = await launchServer();
@@ -29,27 +29,32 @@ test('kill -9 during bids and uploads, 30 times, loses nothing and leaves nothin
   await expect.poll(() => [listed('files').length, listed('staging')]).toEqual([attached, []]);
 });
 
-test('SIGTERM finishes an upload in flight, ends the polls, and exits cleanly', async () => {
+async function uploadInFlight() {
   const server = await launchServer();
   onTestFinished(server.dispose);
   const buyer = await server.buyer();
   const draft = await server.draft(buyer);
   const polling = buyer.get('/notifications/poll?after=0');
-  const upload = request(`${server.url}/attachments`, {
-    method: 'POST',
-    headers: { authorization: `Bearer ${buyer.token}`, 'content-type': 'multipart/form-data; boundary=b' },
-  });
-  const part = (name) => `--b\r\nContent-Disposition: form-data; name="${name}"`;
-  upload.write(
-    `${part('ownerType')}\r\n\r\ntender\r\n${part('ownerId')}\r\n\r\n${draft.id}\r\n${part('file')}; filename="a.pdf"\r\n\r\n${pdf('', 1000)}`,
-  );
+  const upload = startUpload(buyer, draft);
+  upload.write(pdf('', 1000));
   await expect.poll(() => readdirSync(join(server.dataDir, 'staging'))).toHaveLength(1);
+  return { server, buyer, draft, polling, upload };
+}
 
+test('SIGTERM finishes an upload in flight, ends the polls, and exits cleanly', async () => {
+  const { server, buyer, draft, polling, upload } = await uploadInFlight();
   const exit = server.stop('SIGTERM');
   await polling;
-  upload.end('\r\n--b--\r\n');
-  const [response] = await once(upload, 'response');
-  expect([response.resume().statusCode, await exit]).toEqual([200, 0]);
+  expect([await finishUpload(upload), await exit]).toEqual([200, 0]);
   await server.start();
   expect((await buyer.get(`/tenders/${draft.id}`)).attachments).toMatchObject([{ sizeBytes: 1000 }]);
+});
+
+test('SIGTERM does not wait for ever for an upload that drags on', async () => {
+  const { server, upload } = await uploadInFlight();
+  const cut = once(upload, 'error');
+  const trickle = setInterval(() => upload.write(' '), 500);
+  onTestFinished(() => clearInterval(trickle));
+  expect(await server.stop('SIGTERM')).toBe(0);
+  await cut;
 });

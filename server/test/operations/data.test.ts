@@ -1,15 +1,18 @@
-import { execFile } from 'node:child_process';
-import { readdirSync, rmSync, statSync } from 'node:fs';
+import { execFile, spawnSync } from 'node:child_process';
+import { readdirSync, rmSync, writeFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
+import { DAY } from '@tender/models';
 import Sqlite from 'better-sqlite3';
 import { beforeEach, expect, onTestFinished, test } from 'vitest';
 
 import { sqliteFile } from '../../src/database/open';
 import { createBidStream } from '../support/bidStream';
-import { scratchDir } from '../support/files';
+import { PASSWORD } from '../support/client';
+import { pdf, scratchDir } from '../support/files';
 import { launchServer, runCli } from '../support/launch';
+import { createWorld } from '../support/world';
 
 let scratch;
 beforeEach(() => {
@@ -44,6 +47,73 @@ test('a backup taken under load restores whole, and neither command overwrites a
       status: 1,
       stderr: expect.stringContaining('is not empty'),
     });
+});
+
+test('a backup is made although a stored file is missing, and names it', async () => {
+  const server = await launch();
+  const buyer = await server.buyer();
+  const draft = await server.draft(buyer);
+  await buyer.upload('tender', draft.id, 'lost.pdf', pdf());
+  const [lost] = readdirSync(join(server.dataDir, 'files'));
+  rmSync(join(server.dataDir, 'files', lost));
+  const kept = await buyer.upload('tender', draft.id, 'kept.pdf', pdf('kept'));
+
+  const [backup, DATA_DIR] = [join(scratch, 'backup'), join(scratch, 'restored')];
+  const named = { status: 0, stderr: expect.stringContaining(`${lost} (lost.pdf)`) };
+  expect(runCli(['backup', backup], { DATA_DIR: server.dataDir })).toMatchObject(named);
+  expect(runCli(['restore', backup], { DATA_DIR })).toMatchObject(named);
+  expect((await buyer.at(await launch({ DATA_DIR })).call('GET', `/attachments/${kept.id}`)).text).toContain('kept');
+});
+
+test('a backup that fails leaves nothing in the way of the next', () => {
+  const backup = join(scratch, 'backup');
+  writeFileSync(sqliteFile(scratch), 'Not a database at all');
+  expect(runCli(['backup', backup], { DATA_DIR: scratch }).status).toBe(1);
+  expect(readdirSync(backup)).toEqual([]);
+});
+
+test('what a purge removes during a backup leaves the database files once the backup ends', async () => {
+  const world = createWorld();
+  await world.start();
+  onTestFinished(world.stop);
+  const path = sqliteFile(world.dataDir);
+  // Another process reads the files, since closing one here would drop this process's locks on it.
+  const isStored = () => spawnSync('grep', ['-q', 'Vanishing', path, `${path}-wal`]).status === 0;
+  await (await world.supplier({ orgName: 'Vanishing Steel' })).post('/account/deletion');
+
+  const backup = new Sqlite(path).exec('begin; select count(*) from users');
+  world.advance(14 * DAY);
+  await world.sweep();
+  expect(isStored()).toBe(true);
+  backup.close();
+  await expect.poll(isStored).toBe(false);
+});
+
+test('a second server on one SQLite folder is refused, until the first is killed', async () => {
+  const first = await launch({ DATA_DIR: scratch });
+  expect(runCli(['serve'], { DATA_DIR: scratch, PORT: '0' })).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('Another server is using this DATA_DIR'),
+  });
+  await first.stop('SIGKILL');
+  expect(await (await launch({ DATA_DIR: scratch })).stranger.get('/health')).toEqual({ ok: true, writable: true });
+});
+
+test("the operator's commands for accounts work beside a running server", async () => {
+  const server = await launch({ SIGNUP: 'invited' });
+  const run = (...args) => runCli(args, { DATA_DIR: server.dataDir });
+  const buyer = await server.buyer({ token: run('buyer-link').stdout.trim().split('#')[1] });
+  const { email } = buyer.user;
+  const signIn = async () => (await server.stranger.call('POST', '/auth/login', { email, password: PASSWORD })).status;
+
+  expect([run('suspend', email.toUpperCase()).status, await signIn(), run('reset-link', email).status]).toEqual([
+    0, 403, 1,
+  ]);
+  expect([run('unsuspend', email).status, await signIn(), run('reset-link', email).status]).toEqual([0, 200, 0]);
+  expect(run('suspend', 'nobody@example.com')).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('No account'),
+  });
 });
 
 test('data files are readable by their owner only', async () => {
