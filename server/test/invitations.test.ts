@@ -1,27 +1,10 @@
 import { describe, expect, test } from 'vitest';
 
-import { Client } from './support/client';
+import { manySuppliers } from './support/crowd';
 import { pdf } from './support/files';
 import { refusal, sharedWorld, statusesOf } from './support/world';
-import { createAccount } from '../src/accounts/actions';
 
 const world = sharedWorld();
-
-/** Many suppliers, without the cost of hashing a password for each. */
-async function manySuppliers(count, city = 'Hull') {
-  const suppliers = [];
-  for (let index = 0; index < count; index++) {
-    const account = {
-      email: `${crypto.randomUUID()}@example.com`,
-      role: 'supplier',
-      orgName: `Mill ${index}`,
-      categories: ['Other'],
-      city,
-    };
-    suppliers.push(new Client(world, await createAccount(world.context, account, '')));
-  }
-  return suppliers;
-}
 
 describe('inviting', () => {
   test('opens a closed tender, its files and its questions to the invitee alone', async () => {
@@ -43,7 +26,7 @@ describe('inviting', () => {
   });
 
   test('200 suppliers is all or nothing, and repeats add nothing', async () => {
-    const [buyer, suppliers] = [await world.buyer(), await manySuppliers(201)];
+    const [buyer, suppliers] = [await world.buyer(), await manySuppliers(world, 201)];
     const tender = await world.publish(buyer);
     const invited = () => buyer.all(`/tenders/${tender.id}/invitations`);
     await expect(world.invite(buyer, tender, ...suppliers)).rejects.toThrow('At most 200');
@@ -57,7 +40,7 @@ describe('inviting', () => {
   });
 
   test('stops at 1,000 a tender', async () => {
-    const [buyer, suppliers] = [await world.buyer(), await manySuppliers(1202, 'Goole')];
+    const [buyer, suppliers] = [await world.buyer(), await manySuppliers(world, 1202, 'Goole')];
     const tender = await world.publish(buyer);
     for (let start = 0; start < 1000; start += 200)
       await world.invite(buyer, tender, ...suppliers.slice(start, start + 200));

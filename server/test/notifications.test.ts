@@ -1,6 +1,7 @@
 import { HOUR } from '@tender/models';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
+import { manySuppliers } from './support/crowd';
 import { sharedWorld } from './support/world';
 
 const world = sharedWorld();
@@ -95,4 +96,34 @@ describe('the poll', () => {
       cursor: '2',
     });
   });
+});
+
+test('a large audience is told in slices, and the sweep tells whoever a fault left out', async () => {
+  const buyer = await world.buyer();
+  const tender = await world.publish(buyer);
+  const suppliers = await manySuppliers(world, 450);
+  for (let start = 0; start < 450; start += 150)
+    await world.invite(buyer, tender, ...suppliers.slice(start, start + 150));
+  const countTold = async (kind) =>
+    (
+      await world.context.db
+        .selectFrom('notifications')
+        .select('userId')
+        .where((eb) => eb.and({ tenderId: tender.id, kind }))
+        .execute()
+    ).length;
+  await buyer.post(`/tenders/${tender.id}/extend`, { deadline: world.inHours(9) });
+  expect(await countTold('extended')).toBe(450);
+
+  const { database } = world.context;
+  const { transact } = database;
+  const fault = new Error('The disk is full.');
+  vi.spyOn(database, 'transact')
+    .mockImplementationOnce(transact)
+    .mockImplementationOnce(transact)
+    .mockRejectedValueOnce(fault);
+  await buyer.post(`/tenders/${tender.id}/cancel`);
+  expect([await countTold('cancelled'), world.errors.splice(0)]).toEqual([200, [fault]]);
+  await world.sweep();
+  expect(await countTold('cancelled')).toBe(450);
 });

@@ -13,7 +13,34 @@ export interface Notice {
 /** What each user is told when a write commits. Users who share one `Notice` are told by one statement. */
 export type Notices = Map<string, Notice>;
 
-const USERS_PER_STATEMENT = 1000;
+/** Each inbox lies elsewhere on the disk, so telling many more at once would hold others up. */
+const USERS_AT_ONCE = 200;
+
+function audiencesOf(notices: Notices): Map<Notice, string[]> {
+  const audiences = new Map([...new Set(notices.values())].map((notice): [Notice, string[]] => [notice, []]));
+  for (const [userId, notice] of notices) audiences.get(notice)?.push(userId);
+  return audiences;
+}
+
+/** Moves the notices of large audiences into the queue, in slices, and gives the slices' numbers. */
+export async function queueLargeAudiences(db: Db, notices: Notices): Promise<number[]> {
+  const slices = [];
+  for (const [notice, userIds] of audiencesOf(notices)) {
+    if (userIds.length <= USERS_AT_ONCE) continue;
+    for (const userId of userIds) notices.delete(userId);
+    for (let start = 0; start < userIds.length; start += USERS_AT_ONCE)
+      slices.push({ ...notice, userIds: JSON.stringify(userIds.slice(start, start + USERS_AT_ONCE)) });
+  }
+  if (slices.length === 0) return [];
+  return (await db.insertInto('queuedNotices').values(slices).returning('num').execute()).map(({ num }) => num);
+}
+
+/** Takes a slice out of the queue and adds it to `notices`, unless another server has been quicker. */
+export async function takeQueued(db: Db, num: number, notices: Notices): Promise<void> {
+  const slice = await db.deleteFrom('queuedNotices').where('num', '=', num).returningAll().executeTakeFirst();
+  if (!slice) return;
+  for (const userId of JSON.parse(slice.userIds) as string[]) notices.set(userId, slice);
+}
 
 async function insertFor(db: Db, userIds: string[], { kind, tenderId, createdAt }: Notice): Promise<void> {
   await db
@@ -41,23 +68,17 @@ async function insertFor(db: Db, userIds: string[], { kind, tenderId, createdAt 
  * The writer is told nothing, but its revision rises, by which its other devices follow. Names all whose polls should wake.
  */
 export async function deliverNotices(database: Database, db: Db, notices: Notices, writerId = ''): Promise<string[]> {
-  notices.delete(writerId);
-  const userIds = [...notices.keys(), writerId].filter(Boolean).sort();
+  const userIds = [...notices.keys(), writerId].filter(Boolean);
+  if (userIds.length === 0) return [];
   const ifWriter = sql<number>`case when ${sql.ref('userId')} = ${writerId} then 1 else 0 end`;
   // Inboxes are locked last and in one order, so no two writes wait for each other. A deleted account has none.
-  for (let start = 0; start < userIds.length; start += USERS_PER_STATEMENT) {
-    const some = userIds.slice(start, start + USERS_PER_STATEMENT);
-    const inOrder = db.selectFrom('inboxes').select('userId').where('userId', 'in', some).orderBy('userId');
-    await db
-      .updateTable('inboxes')
-      .set({ lastSeq: sql`${sql.ref('lastSeq')} + 1 - ${ifWriter}`, revision: sql`revision + ${ifWriter}` })
-      .where('userId', 'in', database.locking(inOrder))
-      .execute();
-    for (const notice of new Set(some.flatMap((userId) => notices.get(userId) ?? []))) {
-      const told = some.filter((userId) => notices.get(userId) === notice);
-      await insertFor(db, told, notice);
-    }
-  }
-  if (userIds.length > 0) await database.announce(db, userIds);
+  const inOrder = db.selectFrom('inboxes').select('userId').where('userId', 'in', userIds).orderBy('userId');
+  await db
+    .updateTable('inboxes')
+    .set({ lastSeq: sql`${sql.ref('lastSeq')} + 1 - ${ifWriter}`, revision: sql`revision + ${ifWriter}` })
+    .where('userId', 'in', database.locking(inOrder))
+    .execute();
+  for (const [notice, audience] of audiencesOf(notices)) await insertFor(db, audience, notice);
+  await database.announce(db, userIds);
   return userIds;
 }

@@ -1,5 +1,5 @@
 import type { Context } from './context';
-import { deliverNotices, type Notices } from './notices';
+import { deliverNotices, queueLargeAudiences, takeQueued, type Notices } from './notices';
 import { storeRetryKey } from './repeatable';
 import type { Db } from '../database/tables';
 
@@ -8,20 +8,35 @@ export interface Write {
   notices: Notices;
 }
 
-/** One transaction: the work, its notifications and its Idempotency-Key commit together or not at all. */
-export async function write<Result>(
+/**
+ * One transaction: the work, its notifications and its Idempotency-Key commit together or not at all.
+ * A large audience is queued in that transaction, and told slice by slice before this resolves.
+ */
+export function write<Result>(
   context: Context,
   work: (write: Write) => Promise<Result>,
   contestedRow?: string,
 ): Promise<Result> {
   const { database, writers, sending } = context;
-  async function transaction(db: Db): Promise<{ result: Result; woken: string[] }> {
+  async function transaction(db: Db): Promise<{ result: Result; queued: number[]; woken: string[] }> {
     const notices: Notices = new Map();
     const result = await work({ db, notices });
     await storeRetryKey(context, db, result);
-    return { result, woken: await deliverNotices(database, db, notices, sending?.senderId) };
+    if (sending) notices.delete(sending.senderId);
+    const queued = await queueLargeAudiences(db, notices);
+    return { result, queued, woken: await deliverNotices(database, db, notices, sending?.senderId) };
   }
-  const { result, woken } = await writers.run(sending?.senderId, () => database.transact(transaction, contestedRow));
-  for (const userId of woken) context.news.wake(userId);
-  return result;
+
+  return writers.run(sending?.senderId, async () => {
+    const { result, queued, woken } = await database.transact(transaction, contestedRow);
+    for (const userId of woken) context.news.wake(userId);
+    // The write stands either way, and the sweep delivers what is left.
+    await deliverQueued(context, queued).catch(context.reportError);
+    return result;
+  });
+}
+
+export async function deliverQueued(context: Context, slices: number[]): Promise<void> {
+  for (const num of slices)
+    await write({ ...context, sending: undefined }, ({ db, notices }) => takeQueued(db, num, notices));
 }

@@ -251,6 +251,11 @@ export interface Tables {
   /** `revision` counts the account's own writes, of which it gets no notification. */
   inboxes: { userId: string; lastSeq: number; revision: Generated<number> };
   notifications: Notifications;
+  /** A slice of a large audience that has yet to be told. `userIds` is a JSON array. */
+  queuedNotices: Pick<Notifications, 'kind' | 'tenderId' | 'createdAt'> & {
+    num: GeneratedAlways<number>;
+    userIds: string;
+  };
   retryKeys: RetryKeys;
 }
 

@@ -7,6 +7,7 @@ import { sendReminders } from './reminders';
 import { endIdleSessions, storeWaitingSessions } from '../accounts/sessions';
 import { removeAbandonedUploads } from '../attachments/staging';
 import type { Context } from '../core/context';
+import { deliverQueued } from '../core/write';
 import { deleteInSlices } from '../database/slices';
 import { removeLooseFiles } from '../files/looseFiles';
 import { openDueTenders } from '../tenderChange/opening';
@@ -17,9 +18,19 @@ const RETRY_KEY_LIFE = 30 * DAY;
 const forgetOldRetryKeys = ({ db, now }: Context): Promise<void> =>
   deleteInSlices(db, 'retryKeys', 'createdAt', '<=', now() - RETRY_KEY_LIFE);
 
+/** What a crash or a full disk left in the queue. */
+async function deliverLeftNotices(context: Context): Promise<void> {
+  const left = await context.db.selectFrom('queuedNotices').select('num').orderBy('num').execute();
+  await deliverQueued(
+    context,
+    left.map(({ num }) => num),
+  );
+}
+
 const jobs: ((context: Context) => Promise<void>)[] = [
   openDueTenders,
   sendReminders,
+  deliverLeftNotices,
   (context) => context.room.freeing(() => purgeAccounts(context)),
   removeLooseFiles,
   removeAbandonedUploads,

@@ -8,8 +8,8 @@ import { keepParties } from './parties';
 import { timeOf, type Context } from '../core/context';
 import type { Tables } from '../database/tables';
 
-/** Enough to share a commit on SQLite, and few enough to leave PostgreSQL's connections to others. */
-const OPENINGS_AT_ONCE = 4;
+/** For all readers and the sweep together: enough to share a commit, and few enough that no bid queues behind them. */
+const fewAtOnce = pLimit(4);
 
 type Timed = Pick<TenderRow, 'status' | 'deadline'>;
 
@@ -33,7 +33,7 @@ export async function openTender(
   { id, deadline }: { id: string; deadline: number },
 ): Promise<TenderRow> {
   await context.arrivals.settle(deadline);
-  return withLockedTender({ ...context, sending: undefined }, id, async (change) => {
+  return fewAtOnce(withLockedTender<TenderRow>, { ...context, sending: undefined }, id, async (change) => {
     // An extension that was waited for brings a deadline of its own to wait for.
     if (isDueToOpen(change.tender, change.now) && change.tender.deadline === deadline) {
       await change.move('open', { openedAt: change.now });
@@ -64,6 +64,5 @@ export async function openDueTenders(
     // Once the latest deadline has been waited for, so have the others.
     .orderBy('deadline', 'desc')
     .execute();
-  const fewAtOnce = pLimit(OPENINGS_AT_ONCE);
-  await Promise.all(due.map((tender) => fewAtOnce(tryToOpen, context, tender)));
+  for (const tender of due) await tryToOpen(context, tender);
 }

@@ -33,7 +33,6 @@ type OwnRow = SharedRow & Pick<TenderRow, 'bidCount' | 'awardedBidId' | 'lockedA
 /** Nothing here changes when a bid arrives, so a supplier learns nothing of its rivals from it. */
 export function sharedTenderView(tender: SharedRow): SharedTender {
   return {
-    ...termsOf(tender),
     id: tender.id,
     buyerId: tender.buyerId,
     reference: referenceText(tender.reference),
@@ -41,17 +40,18 @@ export function sharedTenderView(tender: SharedRow): SharedTender {
     termsVersion: tender.termsVersion,
     createdAt: toTimestamp(tender.createdAt),
     updatedAt: toTimestamp(tender.updatedAt),
+    ...termsOf(tender),
   };
 }
 
 export function ownTenderView(tender: OwnRow): OwnTender {
   return {
-    ...sharedTenderView(tender),
     viewer: 'buyer',
     bidCount: tender.bidCount,
     awardedBidId: tender.awardedBidId,
     termsLocked: tender.lockedAt !== null,
     openedAt: toTimestamp(tender.openedAt),
     need: tender.need,
+    ...sharedTenderView(tender),
   };
 }

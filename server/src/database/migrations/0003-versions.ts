@@ -1,3 +1,5 @@
+import type { SchemaDialect } from './schemaDialect';
+
 const versions = [
   `alter table tenders add column version integer not null default 1`,
   `alter table tenders add column "lastSaveId" text`,
@@ -23,4 +25,15 @@ const indexes = [
   `create index "questionsOfAsker" on questions ("askerId")`,
 ];
 
-export const versionedWrites = (): string[] => [...versions, ...withdrawals, ...indexes];
+const queuedNotices = ({ rowNumber }: SchemaDialect): string =>
+  `create table "queuedNotices" (
+    num ${rowNumber},
+    kind text not null,
+    "tenderId" text not null references tenders (id),
+    "createdAt" bigint not null,
+    "userIds" text not null
+  )`;
+
+export function versionedWrites(dialect: SchemaDialect): string[] {
+  return [...versions, ...withdrawals, ...indexes, queuedNotices(dialect)];
+}
