@@ -56,7 +56,11 @@ test('a new tender keeps its fields and files through a deadline too soon and a 
   await app.sees('The deadline is too soon');
 
   await app.tap('1 week');
-  await app.page.route('**/attachments', (route) => route.fulfill({ status: 502 }), { times: 1 });
+  await app.page.route(
+    '**/attachments',
+    (route) => route.fulfill({ status: 507, json: { code: 'storage_full', message: 'The disk is full.' } }),
+    { times: 1 },
+  );
   await app.tap('Publish');
   await app.sees('a file did not upload');
   expect(await buyer.all('/tenders')).toMatchObject([{ status: 'draft' }]);
@@ -99,11 +103,10 @@ test('editing, the lock, extension and cancellation', async ({ server, open }) =
   const app = await open(buyer, `/tenders/${tender.id}`);
   await app.tap('Edit');
   await app.tap('Remove old.pdf');
-  await app.tap('Remove');
-  await app.lacks('old.pdf');
-  await app.fill({ Budget: '48.000,50' });
+  await app.fill({ Budget: '€ 48.000,50' });
   await app.tap('Save changes');
   await app.sees('48,000.50 EUR', 'Terms edited');
+  await app.lacks('old.pdf');
 
   await server.bid(supplier, tender);
   await app.sees('1 sealed bid');
@@ -148,6 +151,12 @@ test('a question is asked without a name, reworded, and answered for all', async
   await buyer.tap('Publish answer');
   for (const app of [asker, await open(await server.supplier(), path)])
     await app.sees('Are two lots allowed?', 'Yes, a week apart.');
+
+  await buyer.tap('Correct the answer');
+  await expect(buyer.field('Answer')).toHaveValue('Yes, a week apart.');
+  await buyer.fill({ Answer: 'Yes, two weeks apart.' });
+  await buyer.tap('Publish correction');
+  await asker.sees('Yes, two weeks apart.', /^Corrected /);
 });
 
 test('lists narrow by the summary strip, by category and by deadline', async ({ server, open }) => {
@@ -190,7 +199,28 @@ test('a 19 MB file at 2 Mbit/s completes, with a progress bar', async ({ server,
     /^[1-9]\d$/,
     { timeout: 60_000 },
   );
-  await app.sees('Received. The server holds this offer.');
+  await app.sees('Your offer is received. Its files are on their way.');
   await expect(app.text('Your bid was received')).toBeVisible({ timeout: 180_000 });
   await app.sees('catalogue.pdf', '19 MB');
+});
+
+test('after Duplicate, the first Publish brings the missing deadline into view', async ({ server, open }) => {
+  const buyer = await server.buyer();
+  const app = await open(buyer, `/tenders/${(await server.publish(buyer)).id}`);
+  await app.tap('Duplicate');
+  await app.tap('Publish');
+  await expect(app.page.getByLabel('Deadline', { exact: true })).toBeInViewport({ ratio: 1 });
+});
+
+test('the tender form sends only what was changed in it, also after a restart', async ({ server, open }) => {
+  const buyer = await server.buyer();
+  const { id } = await server.publish(buyer);
+  const app = await open(buyer, `/tenders/${id}/edit`);
+  await app.fill({ Quantity: '50' });
+  await buyer.patch(`/tenders/${id}`, { title: 'Changed at the desk' });
+  await Promise.all([app.page.waitForResponse(`${server.url}/tenders/${id}`), app.page.reload()]);
+  await expect(app.field('Quantity')).toHaveValue('50');
+  await app.tap('Save changes');
+  await app.sees('0 sealed bids');
+  expect(await buyer.get(`/tenders/${id}`)).toMatchObject({ title: 'Changed at the desk', quantity: 50 });
 });

@@ -1,5 +1,6 @@
 import type { Attachment } from '@tender/models';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Across, Lines } from '@/components/layout/Lines';
 import { AppText } from '@/components/ui/AppText';
@@ -10,12 +11,12 @@ import { shared } from '@/styles/shared';
 import type { FileOpening } from '@/utils/fileState';
 import { fileSizeText } from '@/utils/numberText';
 
-export function FileLabel({ name, note }: { name: string; note: string }) {
+export function FileLabel({ name, note, struck }: { name: string; note: string; struck?: boolean }) {
   return (
     <Across>
       <Icon name={/\.(jpe?g|png)$/i.test(name) ? 'image' : 'description'} />
       <Lines gap="xs" fill>
-        <AppText kind="small" tone="teal" bold>
+        <AppText kind="small" tone={struck ? 'secondary' : 'teal'} bold style={struck && styles.struck}>
           {name}
         </AppText>
         <AppText kind="tiny" tone="secondary">
@@ -45,3 +46,7 @@ export function FileRow({ file, opening, end }: { file: Attachment; opening: Fil
     </Lines>
   );
 }
+
+const styles = StyleSheet.create({
+  struck: { textDecorationLine: 'line-through' },
+});

@@ -3,8 +3,8 @@ import { LinkButton } from '@/components/buttons/LinkButton';
 import { Across, Lines } from '@/components/layout/Lines';
 import { Bar } from '@/components/ui/Bar';
 import { Callout } from '@/components/ui/Callout';
+import type { QueuedFile } from '@/utils/fileState';
 import { fileSizeText } from '@/utils/numberText';
-import type { QueuedFile } from '@/utils/viewState';
 
 import { FileLabel } from './FileRow';
 
@@ -15,7 +15,8 @@ interface QueuedFileRowProps {
   onRemove: (() => void) | undefined;
 }
 
-export function QueuedFileRow({ file: { name, size, progress, failure }, onRetry, onRemove }: QueuedFileRowProps) {
+export function QueuedFileRow({ file, onRetry, onRemove }: QueuedFileRowProps) {
+  const { name, size, progress, failure, isMissing } = file;
   const state = progress === undefined ? 'not attached yet' : 'uploading';
   return (
     <Lines gap="xs">
@@ -26,11 +27,16 @@ export function QueuedFileRow({ file: { name, size, progress, failure }, onRetry
         {onRemove && progress === undefined && <IconButton icon="close" label={`Remove ${name}`} onPress={onRemove} />}
       </Across>
       {progress !== undefined && <Bar share={progress} label={`Uploading ${name}`} />}
-      {failure ? (
-        <Callout tone="red" text={failure}>
-          <LinkButton label="Retry" spokenLabel={`Retry ${name}`} icon="refresh" tone="red" onPress={onRetry} />
+      {isMissing && (
+        <Callout tone="amber" text="The app was closed before this file was sent. Pick it again, or remove it." />
+      )}
+      {failure && (
+        <Callout tone="red" text={failure.message}>
+          {failure.isPassing && (
+            <LinkButton label="Retry" spokenLabel={`Retry ${name}`} icon="refresh" tone="red" onPress={onRetry} />
+          )}
         </Callout>
-      ) : null}
+      )}
     </Lines>
   );
 }

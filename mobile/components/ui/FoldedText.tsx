@@ -1,3 +1,4 @@
+import { quoted } from '@tender/models';
 import { useState } from 'react';
 
 import { LinkButton } from '@/components/buttons/LinkButton';
@@ -15,7 +16,7 @@ export function FoldedText({ text }: { text: string }) {
   return (
     <>
       <AppText kind="small" tone="secondary">
-        “{isLong && !unfolded ? `${start.trimEnd()}…` : text}”
+        {quoted(isLong && !unfolded ? `${start.trimEnd()}…` : text)}
       </AppText>
       {isLong && <LinkButton label={unfolded ? 'Show less' : 'Read all'} onPress={() => setUnfolded(!unfolded)} />}
     </>

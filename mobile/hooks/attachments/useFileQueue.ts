@@ -1,85 +1,102 @@
-import { pickedFileRefusal, type Attachment, type FileOwner } from '@tender/models';
-import { randomUUID } from 'expo-crypto';
+import { counted, isolated, pickedFileRefusal, type Attachment } from '@tender/models';
 import { useState } from 'react';
 
-import { requireOnline, useTask } from '@/hooks/core/useTask';
+import { useTask } from '@/hooks/core/useTask';
 import { pickFiles, type FileSource } from '@/services/device/pickers';
 import type { LocalFile } from '@/services/device/types';
-import { attachmentCalls } from '@/services/entities/attachments';
-import { asFailure } from '@/utils/failure';
-import type { QueuedFile, Task } from '@/utils/viewState';
+import {
+  changeFiles,
+  contentOf,
+  countOf,
+  fileChangesOf,
+  forgetFiles,
+  pickedFile,
+  stillToDo,
+  type FileChanges,
+} from '@/stores/unsentFiles';
+import { useUnsentForms } from '@/stores/unsentForms';
+import type { QueuedFile } from '@/utils/fileState';
+import type { Task } from '@/utils/viewState';
 
-type Waiting = QueuedFile & LocalFile & { attachmentId?: string };
+import { useFileSaving, type FileSave } from './useFileSaving';
+
+type Discard = (() => void) | undefined;
 
 export interface FileQueue {
   attached: Attachment[];
-  /** Picked, and not attached yet. */
   queued: QueuedFile[];
+  /** The attached files that the next Send or Save removes. */
+  removedIds: string[];
+  /** "2 files to add, 1 file to remove", or nothing. */
+  summary: string;
   /** Why the last picked files were not taken. */
   refusals: string[];
   /** The source for which permission was just refused. */
   forbidden: FileSource | null;
   pick: Task<[FileSource]>;
   drop: (key: string) => void;
-  /** Uploads what waits, one file after another, and says whether all of it went. */
-  uploadAll: (owner: FileOwner) => Promise<boolean>;
-  remove: (attachment: Attachment) => Promise<void>;
+  toggleRemoval: (id: string) => void;
+  /** Extends a form's `discard` to the files that it opened with. */
+  discardWith: (discardTyped: Discard) => Discard;
+  beginSave: () => FileSave;
 }
 
-/** The files of a form. They wait here until the tender or the bid that they belong to exists. */
-export function useFileQueue(attached: Attachment[]): FileQueue {
-  const [files, setFiles] = useState<Waiting[]>([]);
+function summaryOf({ picked, removedIds }: FileChanges): string {
+  return Object.entries({ add: picked, remove: removedIds })
+    .flatMap(([verb, { length }]) => (length > 0 ? [`${counted(length, 'file')} to ${verb}`] : []))
+    .join(', ');
+}
+
+/** The files of a tender's form, or of the bid on it. Nothing changes on the server until the form is sent. */
+export function useFileQueue(tenderId: string | undefined, attached: Attachment[]): FileQueue {
+  const kept = useUnsentForms((state) => fileChangesOf(tenderId, state));
+  const changes = stillToDo(kept, attached);
+  const [wasRestored, setWasRestored] = useState(countOf(changes) > 0);
   const [refusals, setRefusals] = useState<string[]>([]);
   const [forbidden, setForbidden] = useState<FileSource | null>(null);
-  // An uploaded file stays in view until the server's own list has it.
-  const queued = files.filter(({ attachmentId }) => !attached.some(({ id }) => id === attachmentId));
-  const update = (key: string, change: Partial<Waiting>): void =>
-    setFiles((all) => all.map((file) => (file.key === key ? { ...file, ...change } : file)));
+  const { transfers, beginSave } = useFileSaving(tenderId);
+  const change = (edit: (now: FileChanges) => Partial<FileChanges>): void => changeFiles(tenderId, edit);
+
+  /** Gives the reason if it is not taken. */
+  function add(file: LocalFile): string[] {
+    const { picked, removedIds } = stillToDo(fileChangesOf(tenderId), attached);
+    const others = picked.filter((other) => contentOf(other) || other.name !== file.name);
+    const refusal = pickedFileRefusal(file, attached.length - removedIds.length + others.length);
+    if (refusal) return [`${isolated(file.name)}: ${refusal}`];
+    change(() => ({ picked: [...others, pickedFile(file)] }));
+    return [];
+  }
 
   const pick = useTask(
     async (source: FileSource) => {
-      const picked = await pickFiles(source);
-      setForbidden(picked ? null : source);
-      const [taken, refused]: [Waiting[], string[]] = [[], []];
-      for (const file of picked ?? []) {
-        const refusal = pickedFileRefusal(file, attached.length + queued.length + taken.length);
-        if (refusal) refused.push(`${file.name}: ${refusal}`);
-        else taken.push({ ...file, key: randomUUID() });
-      }
-      setRefusals(refused);
-      setFiles((all) => [...all, ...taken]);
+      const files = await pickFiles(source);
+      setForbidden(files ? null : source);
+      setRefusals((files ?? []).flatMap(add));
     },
     { readOnly: true },
   );
 
-  async function upload(owner: FileOwner, file: Waiting): Promise<boolean> {
-    update(file.key, { progress: 0, failure: undefined });
-    try {
-      requireOnline();
-      const { id } = await attachmentCalls.upload(owner, file, file.key, (progress) => update(file.key, { progress }));
-      update(file.key, { progress: 1, attachmentId: id });
-      return true;
-    } catch (error) {
-      update(file.key, { progress: undefined, failure: asFailure(error).message });
-      return false;
-    }
-  }
-
   return {
     attached,
-    queued,
+    queued: changes.picked.map((file) => ({ ...file, ...transfers[file.key], isMissing: !contentOf(file) })),
+    removedIds: changes.removedIds,
+    summary: summaryOf(changes),
     refusals,
     forbidden,
     pick,
-    drop: (key) => setFiles((all) => all.filter((file) => file.key !== key)),
-    async uploadAll(owner) {
-      let allWent = true;
-      for (const file of files) if (!file.attachmentId) allWent = (await upload(owner, file)) && allWent;
-      return allWent;
+    drop: (key) => change(({ picked }) => ({ picked: picked.filter((file) => file.key !== key) })),
+    toggleRemoval: (id) =>
+      change(({ removedIds }) => ({
+        removedIds: removedIds.includes(id) ? removedIds.filter((other) => other !== id) : [...removedIds, id],
+      })),
+    discardWith(discardTyped) {
+      if (!discardTyped && !wasRestored) return undefined;
+      return () => {
+        discardTyped?.();
+        forgetFiles(tenderId);
+        setWasRestored(false);
+      };
     },
-    async remove({ id }) {
-      await attachmentCalls.remove(id);
-      setFiles((all) => all.filter(({ attachmentId }) => attachmentId !== id));
-    },
+    beginSave,
   };
 }

@@ -1,30 +1,25 @@
-import { DEFAULT_VALIDITY_DAYS, isSameOffer, offerSchema, writeTypedNumber, type OfferedTender } from '@tender/models';
-import { useEffect, useRef, useState } from 'react';
-import { useWatch } from 'react-hook-form';
-import * as z from 'zod';
+import { isSameOffer, type OfferedTender } from '@tender/models';
+import { useMemo, useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
 
 import { useFileQueue, type FileQueue } from '@/hooks/attachments/useFileQueue';
 import { useEntry, type Entry } from '@/hooks/core/useEntry';
-import { keepTender } from '@/hooks/tenders/useTender';
+import { useIsUnconfirmed } from '@/hooks/core/useUnconfirmed';
+import { bidCalls, bidSubject } from '@/services/entities/bids';
 import { Failure } from '@/utils/failure';
-import { decimalMark } from '@/utils/numberText';
-import { numberIn, typedNumber } from '@/utils/typedNumbers';
+import { numberIn } from '@/utils/typedNumbers';
 
-import { sendBid } from './sendBid';
+import { bidFormSchema, bidFormValues, type BidFormOutput, type BidFormValues } from './bidFormValues';
+import { keepBid } from './useBids';
 
-const bidForm = offerSchema.extend({
-  price: typedNumber(2, offerSchema.shape.price),
-  deliveryDays: typedNumber(0, offerSchema.shape.deliveryDays),
-  validityDays: typedNumber(0, offerSchema.shape.validityDays),
-  termsVersion: z.number(),
-});
+type SendingState = 'unsent' | 'changed' | 'sending' | 'unconfirmed' | 'uploading' | 'received';
 
-export type SendingState = 'unsent' | 'changed' | 'sending' | 'checking' | 'received';
-
-interface BidForm {
-  entry: Entry<z.input<typeof bidForm>, z.output<typeof bidForm>>;
+export interface BidFormState {
+  entry: Entry<BidFormValues, BidFormOutput>;
   files: FileQueue;
   state: SendingState;
+  /** Whether the server holds exactly what the form shows, files included. */
+  isHeld: boolean;
   /** The price as it was understood. */
   total: number | null;
   termsChanged: boolean;
@@ -32,47 +27,66 @@ interface BidForm {
 }
 
 /** The bid goes first and its files after, so it stands even if a file fails. */
-export function useBidForm(tender: OfferedTender, onSent: () => void): BidForm {
-  const { myBid } = tender;
-  const files = useFileQueue(myBid?.attachments ?? []);
-  const [transit, setTransit] = useState<'sending' | 'checking' | null>(null);
-  const leaving = useRef(new AbortController());
-  useEffect(() => {
-    const left = (leaving.current = new AbortController());
-    return () => left.abort();
-  }, []);
-
-  const entry = useEntry({
-    schema: bidForm,
-    keepAs: `bid ${tender.id}`,
-    initial: {
-      price: writeTypedNumber(myBid?.price ?? null, decimalMark, 2),
-      deliveryDays: String(myBid?.deliveryDays ?? ''),
-      validityDays: String(myBid?.validityDays ?? DEFAULT_VALIDITY_DAYS),
-      note: myBid?.note ?? '',
-      termsVersion: tender.termsVersion,
-    },
-    async send(input) {
-      const { signal } = leaving.current;
-      setTransit('sending');
-      const bid = await sendBid(tender, input, () => setTransit('checking'), signal).finally(() => setTransit(null));
-      keepTender({ ...tender, myBid: bid });
-      if (!(await files.uploadAll({ ownerType: 'bid', ownerId: bid.id }))) {
-        throw new Failure('refused', 'Your bid stands, but a file did not upload. Retry or remove it.');
-      }
-      if (!signal.aborted) onSent();
-    },
+async function sendBid(tender: OfferedTender, input: BidFormOutput, files: FileQueue): Promise<void> {
+  const { saveId, finish } = files.beginSave();
+  const bid = await (tender.myBid
+    ? bidCalls.edit(tender, tender.myBid.id, input, { saveId })
+    : bidCalls.submit(tender, input, { saveId }));
+  const undone = await finish({
+    tenderId: tender.id,
+    owner: { ownerType: 'bid', ownerId: bid.id },
+    attached: bid.attachments,
+    onAttached: (attachments) => keepBid({ ...bid, attachments }),
+    replaces: bid.version,
+    until: { id: tender.id, deadline: tender.deadline },
   });
+  if (undone) throw new Failure('refused', `Your bid stands, but ${undone}`);
+}
 
-  const values = useWatch({ control: entry.form.control });
-  const offer = bidForm.safeParse(values).data;
-  const held = myBid && (offer && isSameOffer(myBid, offer) ? 'received' : 'changed');
+export function useBidForm(tender: OfferedTender, onSent: () => void): BidFormState {
+  const { id, myBid, currency } = tender;
+  const files = useFileQueue(id, myBid?.attachments ?? []);
+  const schema = useMemo(() => bidFormSchema(currency), [currency]);
+  const entry = useEntry({
+    schema,
+    keepAs: `bid ${id}`,
+    initial: bidFormValues(tender),
+    staysForMore: true,
+    send: (input) => sendBid(tender, input, files),
+    done: 'Bid received',
+    onDone: onSent,
+  });
+  const { control } = entry.form;
+  const values = useWatch({ control });
+  const { field: answered } = useController({ control, name: 'termsVersion' });
+  const [heeded, setHeeded] = useState<Failure>();
+  const isUnconfirmed = useIsUnconfirmed(bidSubject(id));
+
+  const offer = schema.safeParse(values).data;
+  const isHeld = Boolean(myBid && offer && isSameOffer(myBid, offer) && !files.summary);
+
+  function stateNow(): SendingState {
+    if (files.queued.some(({ progress }) => progress !== undefined)) return 'uploading';
+    if (isUnconfirmed) return 'unconfirmed';
+    if (entry.busy) return 'sending';
+    if (isHeld) return 'received';
+    return myBid ? 'changed' : 'unsent';
+  }
+
   return {
-    entry,
+    entry: {
+      ...entry,
+      failure: entry.failure === heeded ? undefined : entry.failure,
+      discard: files.discardWith(entry.discard),
+    },
     files,
-    state: transit ?? held ?? 'unsent',
-    total: numberIn(values.price ?? '', 2),
-    termsChanged: values.termsVersion !== tender.termsVersion,
-    acceptTerms: () => entry.form.setValue('termsVersion', tender.termsVersion),
+    state: stateNow(),
+    isHeld,
+    total: numberIn(values.price ?? '', 2, currency),
+    termsChanged: answered.value !== tender.termsVersion,
+    acceptTerms() {
+      answered.onChange(tender.termsVersion);
+      if (entry.failure?.problem?.code === 'terms_changed') setHeeded(entry.failure);
+    },
   };
 }

@@ -4,7 +4,10 @@ import { useState } from 'react';
 import { useFeed } from '@/hooks/core/useFeed';
 import { useRemote } from '@/hooks/core/useRemote';
 import { useTask } from '@/hooks/core/useTask';
+import { keepTender } from '@/hooks/tenders/useTender';
 import { bidCalls } from '@/services/entities/bids';
+import { tenderCalls } from '@/services/entities/tenders';
+import { remembered } from '@/stores/cache';
 import type { Feed, Remote, Task } from '@/utils/viewState';
 
 export function useMyBids(): {
@@ -27,5 +30,13 @@ export function useReceipts(bidId: string): Feed<Receipt> {
   };
 }
 
-export const useWithdrawal = (tender: OfferedTender, id: string, onDone: () => void): Task =>
-  useTask(() => bidCalls.withdraw(tender, id), { done: 'Bid withdrawn', onDone });
+/** Shows what a write gave back, without waiting for the next read. */
+export function keepBid(bid: BidDetail): void {
+  const tender = remembered(tenderCalls.one<OfferedTender>(bid.tenderId));
+  const myBid = bid.status === 'withdrawn' ? null : bid;
+  if (tender) keepTender({ ...tender, myBid, bidVersion: bid.version ?? tender.bidVersion });
+}
+
+export function useWithdrawal(tender: OfferedTender, bidId: string, onDone: () => void): Task {
+  return useTask(() => bidCalls.withdraw(tender, bidId).then(keepBid), { done: 'Bid withdrawn', onDone });
+}

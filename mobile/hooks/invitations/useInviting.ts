@@ -23,7 +23,7 @@ export interface Inviting {
   send: Task;
 }
 
-export function useInviting(tenderId: string, onSent: (count: number) => void): Inviting {
+export function useInviting(tenderId: string, onSent: () => void): Inviting {
   const [picked, setPicked] = useState<ReadonlyMap<string, string>>(new Map());
 
   async function pickFrom(invitedTo: string): Promise<void> {
@@ -39,13 +39,13 @@ export function useInviting(tenderId: string, onSent: (count: number) => void): 
     toastSuccess(`Picked ${counted(earlier.length, 'supplier')}`);
   }
 
-  async function send(): Promise<void> {
+  async function send(): Promise<number> {
     const ids = [...picked.keys()];
     for (let start = 0; start < ids.length; start += MAX_INVITATIONS_PER_CALL) {
       await invitationCalls.invite(tenderId, ids.slice(start, start + MAX_INVITATIONS_PER_CALL));
     }
-    setPicked(new Map());
-    onSent(ids.length);
+    setPicked((current) => new Map([...current].filter(([id]) => !picked.has(id))));
+    return ids.length;
   }
 
   return {
@@ -57,7 +57,7 @@ export function useInviting(tenderId: string, onSent: (count: number) => void): 
         return next.delete(id) ? next : next.set(id, orgName);
       }),
     pickFrom: useTask(pickFrom, { toast: true, readOnly: true }),
-    send: useTask(send, { toast: true }),
+    send: useTask(send, { toast: true, done: (count) => `Invited ${counted(count, 'supplier')}`, onDone: onSent }),
   };
 }
 

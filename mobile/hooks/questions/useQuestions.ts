@@ -12,15 +12,20 @@ export function useQuestionForm(tenderId: string, onDone: () => void): Entry<Que
     schema: questionInput,
     initial: { text: '' },
     keepAs: `question ${tenderId}`,
-    send: (input) => questionCalls.ask(tenderId, input).then(onDone),
+    send: (input) => questionCalls.ask(tenderId, input),
+    done: 'Question sent',
+    onDone,
   });
 }
 
-export function useAnswerForm({ id, text }: Question, onDone: () => void): Entry<AnswerInput> {
+/** Answers a question, or corrects the answer that it has. */
+export function useAnswerForm({ id, text, answer }: Question, onDone: () => void): Entry<AnswerInput> {
   return useEntry({
     schema: answerInput,
-    initial: { question: text, text: '' },
+    initial: { question: text, text: answer ?? '' },
     keepAs: `answer ${id}`,
-    send: (input) => questionCalls.answer(id, input).then(onDone),
+    send: (input) => (answer === null ? questionCalls.answer : questionCalls.correct)(id, input),
+    done: answer === null ? 'Answer published' : 'Answer corrected',
+    onDone,
   });
 }

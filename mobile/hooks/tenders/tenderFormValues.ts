@@ -13,6 +13,8 @@ export type TenderFormValues = Omit<Terms, 'budget' | 'quantity'> & {
   budget: string;
   quantity: string;
   intent: Intent;
+  /** Names one filling-in of a new tender's form, which makes one draft however often it is saved. */
+  formId: string;
 };
 
 const timelyDeadline = publishedTerms.shape.deadline.superRefine((deadline, context) => {
@@ -20,17 +22,25 @@ const timelyDeadline = publishedTerms.shape.deadline.superRefine((deadline, cont
   if (refusal) context.addIssue(refusal);
 });
 
-const budget = typedNumber(2, draftTerms.shape.budget);
-const complete = publishedTerms.extend({ budget, quantity: typedNumber(3, publishedTerms.shape.quantity) });
+function termsIn(currency: string | null): z.ZodType<Terms & { intent: Intent }> {
+  const budget = typedNumber(2, draftTerms.shape.budget, currency);
+  const complete = publishedTerms.extend({ budget, quantity: typedNumber(3, publishedTerms.shape.quantity) });
+  return z.discriminatedUnion('intent', [
+    draftTerms.extend({ intent: z.literal('draft'), budget, quantity: typedNumber(3, draftTerms.shape.quantity) }),
+    complete.extend({ intent: z.literal('publish'), deadline: timelyDeadline }),
+    complete.extend({ intent: z.literal('edit') }),
+  ]);
+}
 
-// A form holds nulls that the stricter schemas are there to refuse, so their input type is widened to the form's.
-export const tenderFormSchema = z.discriminatedUnion('intent', [
-  draftTerms.extend({ intent: z.literal('draft'), budget, quantity: typedNumber(3, draftTerms.shape.quantity) }),
-  complete.extend({ intent: z.literal('publish'), deadline: timelyDeadline }),
-  complete.extend({ intent: z.literal('edit') }),
-]) as z.ZodType<Terms & { intent: Intent }, TenderFormValues>;
+/** A typed amount may carry the sign of the currency that is chosen in the same form. */
+export const tenderFormSchema = z.custom<TenderFormValues>().transform((values, context) => {
+  const { data, error } = termsIn(values.currency).safeParse(values);
+  for (const { path, message } of error?.issues ?? []) context.addIssue({ code: 'custom', path, message });
+  return data ?? z.NEVER;
+});
 
 export function tenderFormValues(
+  formId: string,
   terms: Terms = { ...blankTerms, visibility: 'open', currency: deviceCurrency() },
 ): TenderFormValues {
   const { title, description, category, visibility, currency, unit, deliveryPlace, deadline } = terms;
@@ -49,5 +59,6 @@ export function tenderFormValues(
     deadline,
     ...numbers,
     intent: 'draft',
+    formId,
   };
 }

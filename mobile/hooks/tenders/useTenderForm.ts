@@ -1,4 +1,5 @@
 import type { Currency, OwnTenderDetail, Terms } from '@tender/models';
+import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
@@ -6,64 +7,95 @@ import { useFileQueue, type FileQueue } from '@/hooks/attachments/useFileQueue';
 import { useEntry, type Entry } from '@/hooks/core/useEntry';
 import { useRemote } from '@/hooks/core/useRemote';
 import { tenderCalls } from '@/services/entities/tenders';
-import { keepForm } from '@/stores/unsentForms';
+import { moveNewFilesTo } from '@/stores/unsentFiles';
+import { keepForm, useUnsentForms } from '@/stores/unsentForms';
 import { Failure } from '@/utils/failure';
 
 import { tenderFormSchema, tenderFormValues, type Intent, type TenderFormValues } from './tenderFormValues';
 import { keepTender, useTender } from './useTender';
 
+type Output = Terms & { intent: Intent };
+
 interface TenderForm {
-  entry: Entry<TenderFormValues, Terms & { intent: Intent }>;
+  entry: Entry<TenderFormValues, Output>;
   files: FileQueue;
   currencies: Currency[];
+  isPublished: boolean;
   save: (intent: Intent) => void;
   /** That of the last `save`. */
   intent: Intent;
 }
 
+interface Saved {
+  tender: OwnTenderDetail;
+  intent: Intent;
+}
+
+const confirmations = { draft: 'Draft saved', publish: 'Tender published', edit: 'Changes saved' };
+
 const formName = (id = 'new'): string => `tender ${id}`;
 
-/** The tender is saved, then its files go up, and only then is it published. A retry carries on with the same draft. */
-export function useTenderForm(
-  existing: OwnTenderDetail | undefined,
-  onSaved: (tender: OwnTenderDetail, intent: Intent) => void,
-): TenderForm {
-  const [id, setId] = useState(existing?.id);
-  const saved = useTender<OwnTenderDetail>(existing ? undefined : id).data ?? existing;
-  const files = useFileQueue(saved?.attachments ?? []);
+/** What the form of a new tender still holds unsent goes on under the draft's id. */
+async function createDraft(formId: string, terms: Terms, saveId: string): Promise<OwnTenderDetail> {
+  const typed = (): object | undefined => useUnsentForms.getState().forms[formName()];
+  const sent = typed();
+  const draft = await tenderCalls.create(formId, terms, { saveId });
+  if (typed() !== sent) keepForm(formName(draft.id), typed());
+  keepForm(formName());
+  moveNewFilesTo(draft.id);
+  return draft;
+}
 
-  async function store({ deadline, ...terms }: Terms): Promise<OwnTenderDetail> {
-    if (id) return tenderCalls.edit(id, saved?.status === 'published' ? terms : { ...terms, deadline });
-    const draft = await tenderCalls.create(formName(), { ...terms, deadline });
-    keepForm(formName());
-    setId(draft.id);
-    return draft;
+function editTender(tender: OwnTenderDetail, changed: Partial<Output>, saveId: string): Promise<OwnTenderDetail> {
+  const { intent: _intent, deadline, ...terms } = changed;
+  const edits = tender.status === 'draft' ? { ...terms, deadline } : terms;
+  return tenderCalls.edit(tender.id, edits, { saveId, replaces: tender.version });
+}
+
+/** The tender is saved, then its files change, and only then is it published. A retry carries on with the same draft. */
+export function useTenderForm(existing: OwnTenderDetail | undefined, onSaved: (saved: Saved) => void): TenderForm {
+  const [id, setId] = useState(existing?.id);
+  const [formId] = useState(randomUUID);
+  const stored = useTender<OwnTenderDetail>(existing ? undefined : id).data ?? existing;
+  const files = useFileQueue(id, stored?.attachments ?? []);
+
+  async function send({ intent, ...terms }: Output, changed: Partial<Output>): Promise<Saved> {
+    const { saveId, finish } = files.beginSave();
+    const tender = keepTender(
+      await (stored ? editTender(stored, changed, saveId) : createDraft(entry.form.getValues('formId'), terms, saveId)),
+    );
+    setId(tender.id);
+    const isDraft = tender.status === 'draft';
+    const undone = await finish({
+      tenderId: tender.id,
+      owner: { ownerType: 'tender', ownerId: tender.id },
+      attached: tender.attachments,
+      onAttached: (attachments) => keepTender({ ...tender, attachments }),
+      replaces: tender.version,
+    });
+    if (undone) throw new Failure('refused', `The terms are saved${isDraft ? ' as a draft' : ''}, but ${undone}`);
+    // It is published already if only the answer to an earlier try was lost.
+    if (intent !== 'publish' || !isDraft) return { tender, intent };
+    return { tender: keepTender(await tenderCalls.publish(tender)), intent };
   }
 
-  const entry = useEntry({
+  const entry: TenderForm['entry'] = useEntry({
     schema: tenderFormSchema,
-    initial: tenderFormValues(existing),
+    initial: tenderFormValues(formId, existing),
     keepAs: formName(id),
-    async send({ intent, ...terms }) {
-      const tender = keepTender(await store(terms));
-      if (!(await files.uploadAll({ ownerType: 'tender', ownerId: tender.id }))) {
-        throw new Failure(
-          'refused',
-          `The terms are saved${tender.status === 'draft' ? ' as a draft' : ''}, but a file did not upload. Retry or remove it.`,
-        );
-      }
-      // It is published already if only the reply to an earlier try was lost.
-      onSaved(
-        intent === 'publish' && tender.status === 'draft' ? keepTender(await tenderCalls.publish(tender.id)) : tender,
-        intent,
-      );
-    },
+    keepOnlyChanged: id !== undefined,
+    neverKeep: ['intent'],
+    staysForMore: true,
+    send,
+    done: ({ intent }) => confirmations[intent],
+    onDone: onSaved,
   });
 
   return {
-    entry,
+    entry: { ...entry, discard: files.discardWith(entry.discard) },
     files,
     currencies: useRemote(tenderCalls.currencies).data?.items ?? [],
+    isPublished: stored?.status === 'published',
     intent: useWatch({ control: entry.form.control, name: 'intent' }),
     save(intent) {
       entry.form.setValue('intent', intent);

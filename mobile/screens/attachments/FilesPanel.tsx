@@ -1,40 +1,20 @@
-import { MAX_FILES, type Attachment } from '@tender/models';
-import { useState } from 'react';
+import { MAX_FILES } from '@tender/models';
 import { Linking } from 'react-native';
 
-import { FileRow } from '@/components/attachments/FileRow';
+import { AttachedFileRow } from '@/components/attachments/AttachedFileRow';
 import { QueuedFileRow } from '@/components/attachments/QueuedFileRow';
-import { IconButton } from '@/components/buttons/IconButton';
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { Panel } from '@/components/data/Panel';
-import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { Across } from '@/components/layout/Lines';
 import { AppText } from '@/components/ui/AppText';
 import { Callout } from '@/components/ui/Callout';
 import { FailureNote } from '@/components/ui/FailureNote';
 import type { FileQueue } from '@/hooks/attachments/useFileQueue';
 import { useOpenFile } from '@/hooks/attachments/useOpenFile';
-import { useTask } from '@/hooks/core/useTask';
 import type { Task } from '@/utils/viewState';
 
-function RemovalDialog({ file, files, onClose }: { file: Attachment; files: FileQueue; onClose: () => void }) {
-  const removal = useTask(() => files.remove(file).then(onClose));
-  return (
-    <ConfirmDialog
-      danger
-      icon="delete-outline"
-      title="Remove this file?"
-      text={file.fileName}
-      confirmLabel="Remove"
-      task={removal}
-      onClose={onClose}
-    />
-  );
-}
-
-/** The files of a form. `sending` is the form's own task, which uploads whatever waits. */
+/** The files of a form. `sending` is the form's own task, which makes the changes. */
 export function FilesPanel({ files, sending }: { files: FileQueue; sending: Task }) {
-  const [removing, setRemoving] = useState<Attachment>();
   const opening = useOpenFile();
   const { pick, forbidden } = files;
   return (
@@ -43,11 +23,12 @@ export function FilesPanel({ files, sending }: { files: FileQueue; sending: Task
         PDF, DOCX, XLSX, JPG or PNG. Up to {MAX_FILES} files of 20 MB each.
       </AppText>
       {files.attached.map((file) => (
-        <FileRow
+        <AttachedFileRow
           key={file.id}
           file={file}
           opening={opening}
-          end={<IconButton icon="delete-outline" label={`Remove ${file.fileName}`} onPress={() => setRemoving(file)} />}
+          isRemoved={files.removedIds.includes(file.id)}
+          onToggle={sending.busy ? undefined : () => files.toggleRemoval(file.id)}
         />
       ))}
       {files.queued.map((file) => (
@@ -90,7 +71,6 @@ export function FilesPanel({ files, sending }: { files: FileQueue; sending: Task
           />
         </Across>
       )}
-      {removing && <RemovalDialog file={removing} files={files} onClose={() => setRemoving(undefined)} />}
     </Panel>
   );
 }

@@ -1,7 +1,7 @@
-import { biddingRefusal, textLimits, type OfferedTender } from '@tender/models';
+import { biddingRefusal, type OfferedTender } from '@tender/models';
 import { useState } from 'react';
 
-import { perUnitText } from '@/components/bids/OfferList';
+import { LastWord } from '@/components/bids/LastWord';
 import { SendingNote } from '@/components/bids/SendingNote';
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { PushButton } from '@/components/buttons/PushButton';
@@ -9,23 +9,21 @@ import { Panel } from '@/components/data/Panel';
 import { Dialog } from '@/components/dialogs/Dialog';
 import { FormFooter } from '@/components/form/FormFooter';
 import { RestoredNote } from '@/components/form/RestoredNote';
-import { TextField } from '@/components/form/TextField';
-import { Across, Lines } from '@/components/layout/Lines';
 import { Loaded } from '@/components/layout/Loaded';
 import { ScreenShell } from '@/components/layout/ScreenShell';
 import { DeadlineFact } from '@/components/tenders/DeadlineFact';
 import { TermsList } from '@/components/tenders/TermsList';
-import { quantityText } from '@/components/tenders/wording';
-import { AppText } from '@/components/ui/AppText';
 import { Callout } from '@/components/ui/Callout';
+import { useDeletionBlock } from '@/hooks/account/useDeletionBlock';
 import { useOpenFile } from '@/hooks/attachments/useOpenFile';
-import { useBidForm } from '@/hooks/bids/useBidForm';
+import { useBidForm, type BidFormState } from '@/hooks/bids/useBidForm';
 import { useOfflineBlock } from '@/hooks/core/useOffline';
+import { useUnconfirmedWrites } from '@/hooks/core/useUnconfirmed';
 import { useTender } from '@/hooks/tenders/useTender';
 import type { StackProps } from '@/navigation/routes';
 import { FilesPanel } from '@/screens/attachments/FilesPanel';
-import { moneyText } from '@/utils/numberText';
-import { toastSuccess } from '@/utils/toast';
+
+import { ConditionFields, PriceField } from './OfferFields';
 
 function ChangedTerms({ tender, onRead }: { tender: OfferedTender; onRead: () => void }) {
   const [reading, setReading] = useState(false);
@@ -50,71 +48,42 @@ function ChangedTerms({ tender, onRead }: { tender: OfferedTender; onRead: () =>
   );
 }
 
-function BidForm({ tender, onSent }: { tender: OfferedTender; onSent: () => void }) {
-  const { entry, files, state, total, termsChanged, acceptTerms } = useBidForm(tender, onSent);
-  const { control } = entry.form;
-  const offline = useOfflineBlock();
-  const closed = biddingRefusal(tender.status)?.message;
-  const isOverBudget = total !== null && tender.budget !== null && total > tender.budget;
-
-  const footer = (
+function BidFooter({ tender, form: { entry, files, state, isHeld } }: { tender: OfferedTender; form: BidFormState }) {
+  const [leaving, offline] = [useDeletionBlock(), useOfflineBlock()];
+  // The screen's own note on an unconfirmed write stands just above, and says more.
+  const isNoted = useUnconfirmedWrites().length > 0;
+  if (tender.status === 'cancelled') return <Callout tone="red" text={biddingRefusal(tender.status)?.message} />;
+  if (tender.status !== 'published') return <LastWord tender={tender} isHeld={isHeld} />;
+  return (
     <>
-      <SendingNote state={state} />
+      {!(isNoted && (state === 'unconfirmed' || state === 'uploading')) && (
+        <SendingNote state={state} files={files.summary} />
+      )}
       <FormFooter task={entry}>
         <PushButton
           icon="send"
           label={tender.myBid ? 'Save bid' : 'Send bid'}
           busy={entry.busy}
-          blocked={closed ?? offline}
+          blocked={leaving ?? offline}
           onPress={entry.run}
         />
       </FormFooter>
     </>
   );
+}
+
+function BidForm({ tender, onSent }: { tender: OfferedTender; onSent: () => void }) {
+  const form = useBidForm(tender, onSent);
+  const { entry, files, total, termsChanged, acceptTerms } = form;
+  const { control } = entry.form;
   return (
-    <ScreenShell footer={footer}>
+    <ScreenShell footer={<BidFooter tender={tender} form={form} />}>
       <RestoredNote onDiscard={entry.discard} />
-      {closed && <Callout tone="red" text={closed} />}
       {termsChanged && <ChangedTerms tender={tender} onRead={acceptTerms} />}
       <Panel title={tender.title}>
         <DeadlineFact tender={tender} />
-        <TextField
-          control={control}
-          name="price"
-          label={`Price in ${tender.currency}`}
-          required
-          inputMode="decimal"
-          hint={`The total for ${quantityText(tender)}, before tax, delivered.`}
-        />
-        {total !== null && (
-          <AppText aria-live="polite" tone={isOverBudget ? 'amber' : 'teal'} bold>
-            Total {moneyText(total, tender.currency)}, which is {perUnitText(total, tender)}.
-            {isOverBudget && ' That is above the budget.'}
-          </AppText>
-        )}
-        <Across top gap="md">
-          <Lines fill>
-            <TextField
-              control={control}
-              name="deliveryDays"
-              label="Delivery days"
-              required
-              inputMode="numeric"
-              hint="From the award."
-            />
-          </Lines>
-          <Lines fill>
-            <TextField
-              control={control}
-              name="validityDays"
-              label="Validity days"
-              required
-              inputMode="numeric"
-              hint="From the deadline."
-            />
-          </Lines>
-        </Across>
-        <TextField control={control} name="note" label="Note" multiline countTo={textLimits.prose} />
+        <PriceField control={control} tender={tender} total={total} />
+        <ConditionFields control={control} />
       </Panel>
       <FilesPanel files={files} sending={entry} />
       <Callout
@@ -128,10 +97,7 @@ function BidForm({ tender, onSent }: { tender: OfferedTender; onSent: () => void
 
 export function BidFormScreen({ navigation, route }: StackProps<'BidForm'>) {
   const { id } = route.params;
-  const onSent = (): void => {
-    toastSuccess('Bid received');
-    navigation.popTo('Tender', { id });
-  };
+  const onSent = (): void => navigation.popTo('Tender', { id });
   return (
     <Loaded remote={useTender<OfferedTender>(id)}>{(tender) => <BidForm tender={tender} onSent={onSent} />}</Loaded>
   );

@@ -1,4 +1,4 @@
-import type { InvitationStatus, InviteLink } from '@tender/models';
+import { isolated, type InvitationStatus, type InviteLink } from '@tender/models';
 import { useState, type ReactNode } from 'react';
 
 import { LinkButton } from '@/components/buttons/LinkButton';
@@ -7,14 +7,16 @@ import { ShortFeed } from '@/components/data/ShortFeed';
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { Across, Lines } from '@/components/layout/Lines';
 import { AppText } from '@/components/ui/AppText';
+import { FoldedText } from '@/components/ui/FoldedText';
 import { Pill, type PillProps } from '@/components/ui/Pill';
 import { Tappable } from '@/components/ui/Tappable';
 import { useRevocation, type InviteList } from '@/hooks/invitations/useInvitations';
 
-const pills: Record<InvitationStatus | InviteLink['status'], PillProps> = {
+const pills: Record<InvitationStatus | 'bid' | InviteLink['status'], PillProps> = {
   sent: { label: 'Sent', tone: 'blue' },
   viewed: { label: 'Viewed', tone: 'green' },
   declined: { label: 'Declined', tone: 'red' },
+  bid: { label: 'Bid', tone: 'teal' },
   unclaimed: { label: 'Unclaimed', tone: 'amber' },
   claimed: { label: 'Claimed', tone: 'green' },
   revoked: { label: 'Revoked', tone: 'grey' },
@@ -51,7 +53,7 @@ function Invitee({
 }
 
 function RevokeDialog({ link, onClose }: { link: InviteLink; onClose: () => void }) {
-  const text = `The link for ${link.label} will stop working.`;
+  const text = `The link for ${isolated(link.label)} will stop working.`;
   return (
     <ConfirmDialog
       danger
@@ -85,10 +87,13 @@ export function InviteListPanel({
       <ShortFeed
         source={invitations}
         empty="No supplier has been invited."
-        renderItem={({ supplier, supplierId, status, reason }) => (
-          <Tappable onPress={() => onSupplier(supplierId)}>
-            <Invitee name={supplier.orgName} note={reason ? `“${reason}”` : supplier.city} status={status} />
-          </Tappable>
+        renderItem={({ supplier, supplierId, status, reason, hasBid }) => (
+          <Lines gap="xs">
+            <Tappable onPress={() => onSupplier(supplierId)}>
+              <Invitee name={supplier.orgName} note={supplier.city} status={hasBid ? 'bid' : status} />
+            </Tappable>
+            {reason && !hasBid ? <FoldedText text={reason} /> : null}
+          </Lines>
         )}
       />
       {links.items.length > 0 && (
@@ -99,7 +104,7 @@ export function InviteListPanel({
             renderItem={(link) => (
               <Invitee
                 name={link.label}
-                note={link.claimedBy && `Claimed by ${link.claimedBy.orgName}`}
+                note={link.claimedBy && `Claimed by ${isolated(link.claimedBy.orgName)}`}
                 status={link.status}
               >
                 {link.status === 'unclaimed' && (

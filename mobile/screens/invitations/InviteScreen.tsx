@@ -19,7 +19,6 @@ import { useDirectory } from '@/hooks/suppliers/useSuppliers';
 import { useTender } from '@/hooks/tenders/useTender';
 import type { Navigation, StackProps } from '@/navigation/routes';
 import { DirectoryFilters } from '@/screens/suppliers/DirectoryFilters';
-import { toastSuccess } from '@/utils/toast';
 
 import { EarlierTenderDialog } from './EarlierTenderDialog';
 import { InviteLinkDialog } from './InviteLinkDialog';
@@ -27,10 +26,7 @@ import { InviteLinkDialog } from './InviteLinkDialog';
 function Inviting({ tender, navigation }: { tender: OwnTenderDetail; navigation: Navigation }) {
   const { id, duplicatedFrom } = tender;
   const directory = useDirectory(id);
-  const { suggestions, picked, toggle, pickFrom, send } = useInviting(id, (count) => {
-    toastSuccess(`Invited ${counted(count, 'supplier')}`);
-    navigation.popTo('Tender', { id });
-  });
+  const { suggestions, picked, toggle, pickFrom, send } = useInviting(id, () => navigation.popTo('Tender', { id }));
   const [dialog, setDialog] = useState<'link' | 'earlier'>();
   const offline = useOfflineBlock();
   const close = (): void => setDialog(undefined);

@@ -10,6 +10,7 @@ import { Lines } from '@/components/layout/Lines';
 import { AppText } from '@/components/ui/AppText';
 import { Pill } from '@/components/ui/Pill';
 import { useAnswerForm, useQuestionForm, useQuestions } from '@/hooks/questions/useQuestions';
+import { momentText } from '@/utils/timeText';
 
 function AskDialog({ tenderId, onClose }: { tenderId: string; onClose: () => void }) {
   const entry = useQuestionForm(tenderId, onClose);
@@ -36,17 +37,22 @@ function AskDialog({ tenderId, onClose }: { tenderId: string; onClose: () => voi
   );
 }
 
+const answerWords = {
+  title: 'Answer the question',
+  text: 'Everyone who can see the tender reads both.',
+  confirmLabel: 'Publish answer',
+};
+const correctionWords = {
+  title: 'Correct the answer',
+  text: 'It is marked as corrected, and the suppliers are told.',
+  confirmLabel: 'Publish correction',
+};
+
 function AnswerDialog({ question, onClose }: { question: Question; onClose: () => void }) {
   const entry = useAnswerForm(question, onClose);
   const { control } = entry.form;
   return (
-    <ConfirmDialog
-      title="Answer the question"
-      text="Everyone who can see the tender reads both."
-      confirmLabel="Publish answer"
-      task={entry}
-      onClose={onClose}
-    >
+    <ConfirmDialog {...(question.answer === null ? answerWords : correctionWords)} task={entry} onClose={onClose}>
       <TextField
         control={control}
         name="question"
@@ -64,16 +70,25 @@ export function QuestionsPanel({ tender: { id, status, viewer } }: { tender: Ten
   const [asking, setAsking] = useState(false);
   const [answering, setAnswering] = useState<Question>();
   const isOpen = status === 'published';
+  const canAnswer = viewer === 'buyer' && isOpen;
 
   const renderQuestion = (question: Question) => (
     <Lines gap="xs">
       <AppText bold>{question.text}</AppText>
-      {question.answer !== null ? (
-        <AppText>{question.answer}</AppText>
-      ) : viewer === 'buyer' && isOpen ? (
-        <LinkButton icon="reply" label="Answer" onPress={() => setAnswering(question)} />
+      {question.answer !== null && <AppText>{question.answer}</AppText>}
+      {question.correctedAt && (
+        <AppText kind="small" tone="secondary">
+          Corrected {momentText(question.correctedAt)}
+        </AppText>
+      )}
+      {canAnswer ? (
+        <LinkButton
+          icon={question.answer === null ? 'reply' : 'edit'}
+          label={question.answer === null ? 'Answer' : 'Correct the answer'}
+          onPress={() => setAnswering(question)}
+        />
       ) : (
-        <Pill label={isOpen ? 'Private until answered' : 'Not answered'} tone="grey" />
+        question.answer === null && <Pill label={isOpen ? 'Private until answered' : 'Not answered'} tone="grey" />
       )}
     </Lines>
   );

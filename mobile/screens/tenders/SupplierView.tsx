@@ -1,4 +1,4 @@
-import { ordinal, type OfferedTender } from '@tender/models';
+import { ordinal, quoted, type OfferedTender } from '@tender/models';
 import { useState } from 'react';
 
 import { ButtonRow } from '@/components/buttons/ButtonRow';
@@ -7,6 +7,7 @@ import { Fact } from '@/components/data/Fact';
 import { ContactDetails } from '@/components/tenders/ContactDetails';
 import { TenderHeading } from '@/components/tenders/TenderHeading';
 import { Callout } from '@/components/ui/Callout';
+import { useDeletionBlock } from '@/hooks/account/useDeletionBlock';
 import type { Navigation } from '@/navigation/routes';
 import { MyBidPanel } from '@/screens/bids/MyBidPanel';
 import { WithdrawDialog } from '@/screens/bids/WithdrawDialog';
@@ -14,22 +15,25 @@ import { DeclineDialog } from '@/screens/invitations/DeclineDialog';
 import { ReceivedReview } from '@/screens/reviews/ReceivedReview';
 
 /** Where the tender stands for this supplier. */
-function Standing({ tender: { status, myBid, myInvitation } }: { tender: OfferedTender }) {
+function Standing({ tender: { status, buyer, myBid, myInvitation } }: { tender: OfferedTender }) {
   if (status === 'cancelled')
     return <Callout tone="grey" icon="cancel" title="Tender cancelled" text="The buyer will award no bid." />;
   if (myBid?.status === 'awarded') {
+    const next = buyer.deleted
+      ? "The buyer's account has since been deleted, so it cannot be reached here."
+      : 'Next: contact the buyer and deliver.';
     return (
       <Callout
         tone="green"
         icon="emoji-events"
         title="Your bid won"
-        text={status === 'completed' ? 'The buyer has confirmed delivery.' : 'Next: contact the buyer and deliver.'}
+        text={status === 'completed' ? 'The buyer has confirmed delivery.' : next}
       />
     );
   }
   if (myBid?.status === 'lost') {
     const rank = myBid.rank === undefined ? null : `Your price was ${ordinal(myBid.rank)}.`;
-    const message = myBid.message && `The buyer writes: “${myBid.message}”`;
+    const message = myBid.message && `The buyer writes: ${quoted(myBid.message)}`;
     return (
       <Callout
         tone="grey"
@@ -65,8 +69,10 @@ function Standing({ tender: { status, myBid, myInvitation } }: { tender: Offered
 
 export function SupplierView({ tender, navigation }: { tender: OfferedTender; navigation: Navigation }) {
   const { id, buyer, myBid, myInvitation } = tender;
-  const [dialog, setDialog] = useState<'withdraw' | 'decline'>();
-  const close = (): void => setDialog(undefined);
+  // A dialog is about one bid or invitation, so it cannot come back over a later one.
+  const [askedAbout, setAskedAbout] = useState<string>();
+  const close = (): void => setAskedAbout(undefined);
+  const leaving = useDeletionBlock();
   return (
     <>
       <TenderHeading tender={tender}>
@@ -75,13 +81,14 @@ export function SupplierView({ tender, navigation }: { tender: OfferedTender; na
         <ContactDetails tender={tender} />
         {tender.status === 'published' && (
           <ButtonRow>
-            {myBid && <PushButton kind="secondary" label="Withdraw" onPress={() => setDialog('withdraw')} />}
+            {myBid && <PushButton kind="secondary" label="Withdraw" onPress={() => setAskedAbout(myBid.id)} />}
             {!myBid && myInvitation && myInvitation.status !== 'declined' && (
-              <PushButton kind="secondary" label="Decline" onPress={() => setDialog('decline')} />
+              <PushButton kind="secondary" label="Decline" onPress={() => setAskedAbout(myInvitation.id)} />
             )}
             <PushButton
               icon={myBid ? 'edit' : 'send'}
               label={myBid ? 'Edit Bid' : 'Bid'}
+              blocked={leaving}
               onPress={() => navigation.navigate('BidForm', { id })}
             />
           </ButtonRow>
@@ -90,8 +97,10 @@ export function SupplierView({ tender, navigation }: { tender: OfferedTender; na
       {tender.review && <ReceivedReview title="The buyer's review" review={tender.review} />}
       {myBid && <MyBidPanel bid={myBid} tender={tender} />}
 
-      {dialog === 'withdraw' && myBid && <WithdrawDialog tender={tender} bidId={myBid.id} onClose={close} />}
-      {dialog === 'decline' && myInvitation && <DeclineDialog invitationId={myInvitation.id} onClose={close} />}
+      {myBid && askedAbout === myBid.id && <WithdrawDialog tender={tender} bidId={myBid.id} onClose={close} />}
+      {myInvitation && askedAbout === myInvitation.id && (
+        <DeclineDialog invitationId={myInvitation.id} onClose={close} />
+      )}
     </>
   );
 }

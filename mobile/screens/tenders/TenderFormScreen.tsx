@@ -7,42 +7,42 @@ import { EmptyNotice } from '@/components/layout/EmptyNotice';
 import { Loaded } from '@/components/layout/Loaded';
 import { ScreenShell } from '@/components/layout/ScreenShell';
 import { Callout } from '@/components/ui/Callout';
+import { useDeletionBlock } from '@/hooks/account/useDeletionBlock';
 import { useOfflineBlock } from '@/hooks/core/useOffline';
 import { useTender } from '@/hooks/tenders/useTender';
 import { useTenderForm } from '@/hooks/tenders/useTenderForm';
 import type { Navigation, StackProps } from '@/navigation/routes';
 import { FilesPanel } from '@/screens/attachments/FilesPanel';
-import { toastSuccess } from '@/utils/toast';
 
 import { TermsFields } from './TermsFields';
 
-const confirmations = { draft: 'Draft saved', publish: 'Tender published', edit: 'Changes saved' };
-
 function TenderForm({ tender, navigation }: { tender?: OwnTenderDetail; navigation: Navigation }) {
-  const { entry, files, currencies, save, intent } = useTenderForm(tender, ({ id, visibility }, done) => {
-    toastSuccess(confirmations[done]);
+  const { entry, files, currencies, isPublished, save, intent } = useTenderForm(tender, (saved) => {
+    const { id, visibility } = saved.tender;
     if (!navigation.isFocused()) return;
     // Without that tender below it, this screen is replaced by it.
     navigation.popTo('Tender', { id });
-    if (done === 'publish' && visibility === 'closed') navigation.navigate('Invite', { id });
+    if (saved.intent === 'publish' && visibility === 'closed') navigation.navigate('Invite', { id });
   });
-  const blocked = useOfflineBlock();
-  const isPublished = tender?.status === 'published';
+  const [leaving, offline] = [useDeletionBlock(), useOfflineBlock()];
   const button = (purpose: typeof intent) => ({
-    blocked,
+    blocked: (purpose === 'publish' && leaving) || offline,
     busy: entry.busy && intent === purpose,
     onPress: () => save(purpose),
   });
 
   const footer = (
-    <FormFooter task={entry}>
-      {!isPublished && <PushButton kind="secondary" label="Save draft" {...button('draft')} />}
-      {isPublished ? (
-        <PushButton label="Save changes" {...button('edit')} />
-      ) : (
-        <PushButton icon="campaign" label="Publish" {...button('publish')} />
-      )}
-    </FormFooter>
+    <>
+      {files.summary ? <Callout live tone="grey" icon="attach-file" text={`${files.summary}.`} /> : null}
+      <FormFooter task={entry}>
+        {!isPublished && <PushButton kind="secondary" label="Save draft" {...button('draft')} />}
+        {isPublished ? (
+          <PushButton label="Save changes" {...button('edit')} />
+        ) : (
+          <PushButton icon="campaign" label="Publish" {...button('publish')} />
+        )}
+      </FormFooter>
+    </>
   );
   return (
     <ScreenShell footer={footer}>

@@ -28,7 +28,7 @@ interface TermsFieldsProps<Output> {
 export function TermsFields<Output>({ control, currencies, withDeadline }: TermsFieldsProps<Output>) {
   const [quantity, unit, budget, currency] = useWatch({ control, name: ['quantity', 'unit', 'budget', 'currency'] });
   const thisMinute = useClock((now) => now - (now % MINUTE));
-  const budgetAmount = numberIn(budget, 2);
+  const budgetAmount = numberIn(budget, 2, currency);
   const currencyChoices = currencies.map(({ code, name }) => ({ value: code, label: `${code} · ${name}` }));
   return (
     <>

@@ -12,8 +12,8 @@ export const deviceFiles: DeviceFiles = {
 
   read: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
 
-  async open({ path, name }) {
-    const href = URL.createObjectURL(await download(path));
+  async open({ path, name }, onBytes) {
+    const href = URL.createObjectURL(await download(path, onBytes));
     Object.assign(document.createElement('a'), { href, download: name }).click();
     setTimeout(() => URL.revokeObjectURL(href), MINUTE);
   },

@@ -19,8 +19,18 @@ import { send, type WriteOptions } from '@/services/core/writes';
 const step = (name: string, id: string, move: string, data?: object) =>
   send<OwnTenderDetail>({ name, method: 'POST', url: at`/tenders/${id}/${move}`, data });
 
+/** A tender's edits and its publishing overrule one another. */
+const subjectOf = (id: string): string => `tender ${id}`;
+
 const edit = (id: string, data: Partial<Terms>, options?: WriteOptions) =>
-  send<OwnTenderDetail>({ name: 'Saving the tender', method: 'PATCH', url: at`/tenders/${id}`, data, ...options });
+  send<OwnTenderDetail>({
+    name: 'Saving the tender',
+    method: 'PATCH',
+    url: at`/tenders/${id}`,
+    data,
+    subject: subjectOf(id),
+    ...options,
+  });
 
 export const tenderCalls = {
   own: (filter: Partial<TenderFilter>) => source<OwnTenderPage>('/tenders', filter),
@@ -36,7 +46,14 @@ export const tenderCalls = {
       { amend: ({ id, version }) => edit(id, data, { ...options, replaces: version }) },
     ),
   edit,
-  publish: (id: string) => step('Publishing', id, 'publish'),
+  publish: ({ id, version }: OwnTenderDetail) =>
+    send<OwnTenderDetail>({
+      name: 'Publishing',
+      method: 'POST',
+      url: at`/tenders/${id}/publish`,
+      subject: subjectOf(id),
+      replaces: version,
+    }),
   extend: (id: string, deadline: string) => step('The extension', id, 'extend', { deadline }),
   cancel: (id: string) => step('The cancellation', id, 'cancel'),
   award: (id: string, input: AwardInput) => step('The award', id, 'award', input),

@@ -1,0 +1,124 @@
+import { MAX_FILES, type Attachment, type FileOwner } from '@tender/models';
+import { randomUUID } from 'expo-crypto';
+import { useRef, useState } from 'react';
+
+import type { WriteOptions } from '@/services/core/writes';
+import { attachmentCalls } from '@/services/entities/attachments';
+import {
+  changeFiles,
+  contentOf,
+  countOf,
+  fileChangesOf,
+  stillToDo,
+  type FileChanges,
+  type PickedFile,
+} from '@/stores/unsentFiles';
+import { asFailure, interrupted } from '@/utils/failure';
+import type { QueuedFile } from '@/utils/fileState';
+
+type Transfer = Pick<QueuedFile, 'progress' | 'failure'>;
+
+/** The bid or tender whose files change, as the first call of the Save left it. */
+interface Target extends Omit<WriteOptions, 'saveId'> {
+  tenderId: string;
+  owner: FileOwner;
+  attached: Attachment[];
+  onAttached: (attached: Attachment[]) => void;
+}
+
+export interface FileSave {
+  saveId: string;
+  /** Makes the changes that the form showed at the start. Says what is left undone, as words to follow "but". */
+  finish: (target: Target) => Promise<string | null>;
+}
+
+interface Save {
+  saveId: string;
+  wanted: FileChanges;
+  /** False once a later Save has taken over. */
+  isLatest: () => boolean;
+  show: (key: string, transfer: Transfer) => void;
+}
+
+async function finishSave({ saveId, wanted, isLatest, show }: Save, target: Target): Promise<string | null> {
+  const { tenderId, owner, replaces, until } = target;
+  const options = { replaces, until, saveId };
+  let { attached } = target;
+  const settle = (now: Attachment[]): void => {
+    target.onAttached((attached = now));
+    changeFiles(tenderId, (changes) => stillToDo(changes, attached));
+  };
+  settle(attached);
+  const left = fileChangesOf(tenderId);
+  const uploads = left.picked.filter((file) => wanted.picked.includes(file));
+  const removals = left.removedIds.filter((id) => wanted.removedIds.includes(id));
+
+  async function upload(file: PickedFile): Promise<boolean> {
+    const { key } = file;
+    const content = contentOf(file);
+    if (!content) return false;
+    changeFiles(tenderId, ({ triedBeside }) => ({
+      triedBeside: { ...triedBeside, [key]: attached.map(({ id }) => id) },
+    }));
+    show(key, { progress: 0 });
+    try {
+      const added = await attachmentCalls.upload(owner, content, key, (progress) => show(key, { progress }), options);
+      changeFiles(tenderId, ({ picked }) => ({ picked: picked.filter((other) => other !== file) }));
+      if (isLatest()) settle([...attached, added]);
+      return true;
+    } catch (error) {
+      const failure = asFailure(error);
+      show(key, failure.kind === 'dropped' ? {} : { failure });
+      if (failure.kind === 'dropped') throw failure;
+      return false;
+    }
+  }
+
+  async function uploadAll(): Promise<string | null> {
+    let allWent = true;
+    for (const file of uploads) {
+      if (!isLatest()) throw interrupted();
+      if (fileChangesOf(tenderId).picked.includes(file)) allWent = (await upload(file)) && allWent;
+    }
+    return allWent ? null : 'a file did not upload.';
+  }
+
+  async function removeAll(): Promise<string | null> {
+    for (const id of removals) {
+      if (!isLatest()) throw interrupted();
+      if (!fileChangesOf(tenderId).removedIds.includes(id)) continue;
+      const failure = await attachmentCalls.remove(id, options).then(() => null, asFailure);
+      if (failure?.kind === 'dropped') throw failure;
+      if (failure) return `a file was not removed. ${failure.message}`;
+      if (isLatest()) settle(attached.filter((file) => file.id !== id));
+    }
+    return null;
+  }
+
+  // Where there is room, an old file goes only once its replacement is there.
+  const [first, second] =
+    attached.length + uploads.length > MAX_FILES ? [removeAll, uploadAll] : [uploadAll, removeAll];
+  const undone = (await first()) ?? (await second());
+  if (!isLatest()) throw interrupted();
+  return undone ?? (countOf(fileChangesOf(tenderId)) > 0 ? 'your later changes to the files are not sent yet.' : null);
+}
+
+/** The files' part of a Send or Save, which follows the write of the bid or tender itself. */
+export function useFileSaving(tenderId: string | undefined): {
+  transfers: Record<string, Transfer | undefined>;
+  beginSave: () => FileSave;
+} {
+  const [transfers, setTransfers] = useState<Record<string, Transfer>>({});
+  const latest = useRef<string>(undefined);
+
+  function beginSave(): FileSave {
+    const saveId = (latest.current = randomUUID());
+    const isLatest = (): boolean => latest.current === saveId;
+    const show: Save['show'] = (key, transfer) => isLatest() && setTransfers((all) => ({ ...all, [key]: transfer }));
+    const save = { saveId, wanted: fileChangesOf(tenderId), isLatest, show };
+    setTransfers({});
+    return { saveId, finish: (target) => finishSave(save, target) };
+  }
+
+  return { transfers, beginSave };
+}
