@@ -77,11 +77,13 @@ export function InviteListPanel({
   const [revoking, setRevoking] = useState<InviteLink>();
   const { sent = 0, viewed = 0, declined = 0 } = invitations.data?.totals ?? {};
   const total = sent + viewed + declined;
+  // The totals know nothing of bids, so from the opening they would contradict the rows.
+  const isOpened = invitations.items.some(({ hasBid }) => hasBid !== undefined);
   return (
     <Panel title="Invitations">
       {total > 0 && (
         <AppText kind="small" tone="secondary">
-          {total} invited: {sent} not yet viewed, {viewed} viewed, {declined} declined.
+          {total} invited{isOpened ? '' : `: ${sent} not yet viewed, ${viewed} viewed, ${declined} declined`}.
         </AppText>
       )}
       <ShortFeed
