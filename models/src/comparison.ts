@@ -4,6 +4,7 @@ import { bidSchema, type BidStatus } from './bid';
 import { decimalNumber, fromHundredths, moneyDifference, toHundredths } from './numbers';
 import { byRating } from './rating';
 import type { TenderStatus } from './tenderRules';
+import { isolated } from './text';
 import { DAY } from './time';
 
 export const bidSortSchema = z.enum(['price', 'delivery', 'rating', 'value']);
@@ -84,7 +85,7 @@ export function resultOf(bid: BidStatus, tender: TenderStatus): BidResult {
 
 /** Two firms may share a name, so the city goes with it. A deleted account has none. */
 export function nameAndCity({ orgName, city }: { orgName: string; city: string }): string {
-  return city ? `${orgName}, ${city}` : orgName;
+  return city ? `${isolated(orgName)}, ${isolated(city)}` : isolated(orgName);
 }
 
 const ascending = (a: number, b: number): number => a - b;
@@ -176,8 +177,21 @@ export function validityState(until: number, now: number): ValidityState {
   return until - now <= 7 * DAY ? 'expiring' : 'valid';
 }
 
+function isTimeZone(timeZone: string): boolean {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+  } catch {
+    return false;
+  }
+}
+
 export const recordRequest = bidOrderSchema.extend({
   format: z.enum(['html', 'xlsx'], { error: 'The format is html or xlsx.' }).default('html'),
-  timeZone: z.string().max(64).default('UTC').describe('An IANA name, such as Europe/Berlin.'),
+  timeZone: z
+    .string()
+    .max(64)
+    .refine(isTimeZone, 'Name a time zone such as Europe/Berlin.')
+    .default('UTC')
+    .describe('An IANA name, such as Europe/Berlin.'),
 });
 export type RecordRequest = z.output<typeof recordRequest>;

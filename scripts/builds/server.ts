@@ -9,7 +9,7 @@ import { buildIfStale } from './ifStale';
 async function bundle(outdir: string): Promise<void> {
   const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8')) as { dependencies: object };
   await build({
-    entryPoints: ['server/src/cli.ts'],
+    entryPoints: { cli: 'server/src/cli.ts', thread: 'server/src/threadJobs.ts' },
     outdir,
     bundle: true,
     splitting: true,

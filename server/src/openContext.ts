@@ -5,6 +5,7 @@ import { Arrivals } from './core/arrivals';
 import { Lanes } from './database/lanes';
 import type { Context } from './core/context';
 import { News } from './core/news';
+import { Threads } from './core/threads';
 import { openDatabase } from './database/open';
 import { ownUrl } from './http/address';
 import type { Settings } from './settings';
@@ -42,6 +43,7 @@ export async function openContext(settings: Settings, overrides: ContextOverride
     news: new News(),
     arrivals: new Arrivals(database),
     writers: new Lanes(),
+    threads: new Threads(new URL('thread.js', import.meta.url)),
     now,
     startedAt: now(),
     publicUrl: () => settings.publicUrl ?? ownUrl(settings, settings.port),

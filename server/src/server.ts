@@ -51,6 +51,7 @@ export async function startServer(
       async stop() {
         news.close();
         await Promise.all([app.close(), stopSweeping()]);
+        context.threads.close();
         await database.close();
       },
     };

@@ -1,5 +1,4 @@
 import { DAY } from '@tender/models';
-import readXlsxFile from 'read-excel-file/node';
 import { describe, expect, test } from 'vitest';
 
 import { refusal, sharedWorld } from './support/world';
@@ -39,7 +38,30 @@ test('ties for lowest are all marked, and a withdrawn bid is absent and never lo
   expect(await suppliers[3].told()).toEqual([]);
 });
 
+test('of two equal bids, the one that last changed earlier comes first', async () => {
+  const [buyer, [early, late]] = [await world.buyer(), await world.suppliers(2)];
+  const tender = await world.publish(buyer);
+  const edited = await world.bid(early, tender, { price: 9000 });
+  world.advance(1000);
+  const standing = await world.bid(late, tender, { price: 600 });
+  world.advance(1000);
+  await early.patch(`/bids/${edited.id}`, { price: 600 });
+  await world.passDeadline(tender);
+  expect((await buyer.get(`/tenders/${tender.id}/bids`)).items).toMatchObject([{ id: standing.id }, { id: edited.id }]);
+});
+
 describe('an award', () => {
+  test('gives equal prices one rank, and its winner none', async () => {
+    const buyer = await world.buyer();
+    const { tender, suppliers, bids } = await world.opened(
+      buyer,
+      [100, 300, 100, 400].map((price) => ({ price })),
+    );
+    await buyer.post(`/tenders/${tender.id}/award`, { bidId: bids[3].id, shareRank: true });
+    const read = await Promise.all(bids.map(({ id }, index) => suppliers[index].get(`/bids/${id}`)));
+    expect(read.map(({ rank }) => rank)).toEqual([1, 3, 1, undefined]);
+  });
+
   test('gives the two parties each other, and the others only what the buyer chose', async () => {
     const buyer = await world.buyer();
     const { tender, suppliers, bids } = await world.opened(buyer, [
@@ -83,51 +105,5 @@ describe('an award', () => {
     expect(await award()).toMatchObject(refusal(409, 'bid_expired'));
     expect((await award({ acceptExpired: true })).status).toBe(200);
     expect(await suppliers[1].get(`/bids/${bids[1].id}`)).not.toHaveProperty('rank');
-  });
-});
-
-describe('the record', () => {
-  test("holds real numbers, the ratings as at the award, and users' text as text", async () => {
-    const buyer = await world.buyer();
-    const offers = [
-      { orgName: '=1+1', price: 999_999_999_999.99 },
-      { orgName: '<b>Acme</b>', price: 1234.56, note: '<script>\u0001' },
-    ];
-    const { tender, bids } = await world.opened(buyer, offers);
-    await buyer.post(`/tenders/${tender.id}/award`, { bidId: bids[0].id, reason: '@SUM(A1) & more' });
-    await buyer.post(`/tenders/${tender.id}/complete`);
-    await buyer.post(`/tenders/${tender.id}/review`, { stars: 5 });
-
-    const { bytes } = await buyer.call('GET', `/tenders/${tender.id}/record?format=xlsx`);
-    const sheets = Object.fromEntries((await readXlsxFile(bytes)).map(({ sheet, data }) => [sheet, data]));
-    const [header, ...rows] = sheets.Bids;
-    expect(rows.map((row) => [row[0], row[1], row[header.indexOf('Rating at award')]])).toEqual([
-      ['<b>Acme</b>', 1234.56, 'No reviews'],
-      ['=1+1', 999_999_999_999.99, 'No reviews'],
-    ]);
-    expect(sheets.Decision).toContainEqual(['Reason', '@SUM(A1) & more']);
-    expect(sheets.Receipts[1][2]).toBe(bids[1].receipt.fingerprint);
-
-    const { text } = await buyer.call('GET', `/tenders/${tender.id}/record?format=html&timeZone=Asia/Tokyo`);
-    expect(text).not.toMatch(/<b>|<script/);
-    for (const part of [
-      '&lt;b&gt;Acme&lt;/b&gt;',
-      '999,999,999,999.99',
-      bids[0].receipt.fingerprint,
-      'GMT+9',
-      'Bids opened',
-    ])
-      expect(text).toContain(part);
-  });
-
-  test('is refused while sealed, and for ever after an early cancel', async () => {
-    const buyer = await world.buyer();
-    const tender = await world.publish(buyer);
-    const record = () => buyer.call('GET', `/tenders/${tender.id}/record?format=html`);
-    expect(await record()).toMatchObject(refusal(403, 'sealed'));
-    await buyer.post(`/tenders/${tender.id}/cancel`);
-    await world.passDeadline(tender);
-    await world.sweep();
-    expect(await record()).toMatchObject(refusal(403, 'sealed'));
   });
 });

@@ -74,3 +74,27 @@ test('the supplier may reply once, and the buyer is told', async () => {
   expect(await reply(supplier)).toMatchObject(refusal(409, 'already_replied'));
   expect((await buyer.told()).at(-1)).toBe('replied');
 });
+
+test('a supplier reads which tender and buyer each of its reviews is from', async () => {
+  const [buyer, supplier] = [await world.buyer({ orgName: 'Hall Works' }), await world.supplier()];
+  const { tenderId } = await world.reviewed(buyer, supplier, { stars: 2 });
+  expect(await supplier.all(`/suppliers/${supplier.id}/reviews`)).toMatchObject([
+    { tenderId, tender: { title: 'Steel tube for the new hall', buyerName: 'Hall Works' } },
+  ]);
+});
+
+test("a supplier is not suggested to a buyer while that buyer's latest review of it is poor", async () => {
+  const [buyer, other] = [await world.buyer(), await world.buyer()];
+  const supplier = await world.supplier({ categories: ['Packaging'] });
+  const isSuggested = async (to, category) => {
+    const { items } = await to.get(`/tenders/${(await world.draft(to, { category })).id}/suggestions`);
+    return items.some(({ id }) => id === supplier.id);
+  };
+  await world.reviewed(buyer, supplier, { stars: 5 });
+  await world.reviewed(buyer, supplier, { stars: 2 });
+  await world.reviewed(other, supplier, { stars: 4 });
+  expect([await isSuggested(buyer, 'Chemicals'), await isSuggested(buyer, 'Packaging')]).toEqual([false, false]);
+  expect(await isSuggested(other, 'Chemicals')).toBe(true);
+  await world.reviewed(buyer, supplier, { stars: 3 });
+  expect(await isSuggested(buyer, 'Chemicals')).toBe(true);
+});

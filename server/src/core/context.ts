@@ -3,9 +3,11 @@ import type { Role } from '@tender/models';
 import type { Arrivals } from './arrivals';
 import type { Lanes } from '../database/lanes';
 import type { News } from './news';
+import type { Threads } from './threads';
 import type { Database } from '../database/database';
 import type { Db, Row } from '../database/tables';
 import type { FileStore } from '../storage/fileStore';
+import type { ThreadJobs } from '../threadJobs';
 import type { Room } from '../storage/room';
 
 /** What a request that writes says about itself. */
@@ -43,6 +45,7 @@ export interface Context {
   arrivals: Arrivals;
   /** One lane for each account, so that its writes queue behind each other and not in front of everyone else's. */
   writers: Lanes;
+  threads: Threads<ThreadJobs>;
   /** Set while a request that writes is being answered. */
   sending?: Sending;
 }

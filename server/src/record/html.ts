@@ -1,3 +1,6 @@
+import { buffer } from 'node:stream/consumers';
+
+import { isolated } from '@tender/models';
 import escapeHtml from 'escape-html';
 
 import type { Cell, Decimals, RecordDocument, Section } from './document';
@@ -10,8 +13,9 @@ const STYLE = `
   p { margin: 0; color: #4a5257 }
   table { border-collapse: collapse; width: 100% }
   tr { break-inside: avoid }
-  th, td { border-bottom: 1px solid #e1e3e5; padding: 5px 8px; text-align: left; vertical-align: top }
-  td { white-space: pre-wrap; overflow-wrap: break-word; max-width: 42em }
+  th, td { border-bottom: 1px solid #e1e3e5; padding: 5px 6px; text-align: left; vertical-align: top }
+  td { white-space: pre-wrap; overflow-wrap: anywhere; max-width: 42em; unicode-bidi: plaintext }
+  .text { min-width: 6em }
   thead th { background: #f5f5f5 }
   tbody th { width: 200px }
   thead + tbody .number { text-align: right }
@@ -29,31 +33,42 @@ function writeNumber(value: number, decimals: Decimals): string {
 }
 
 /** A page with no script and nothing to fetch, laid out for printing. */
-export function recordAsHtml({ title, sections, writeTime }: RecordDocument): string {
+export async function recordAsHtml({ reference, title, sections, writeTime }: RecordDocument): Promise<Buffer> {
   const cellHtml = (cell: Cell): string => {
-    if (typeof cell === 'string') return `<td>${escapeHtml(cell)}</td>`;
+    if (typeof cell === 'string') return `<td class="text">${escapeHtml(cell)}</td>`;
     return 'time' in cell
       ? `<td class="time">${writeTime(cell.time)}</td>`
       : `<td class="number">${writeNumber(cell.number, cell.decimals)}</td>`;
   };
   const headingHtml = (cell: Cell): string =>
     typeof cell === 'string' ? `<th>${escapeHtml(cell)}</th>` : cellHtml(cell);
-  const tableHtml = ({ header, rows }: Section): string => {
-    if (rows.length === 0) return '<p>None.</p>';
-    const head = header ? `<thead><tr>${header.map(headingHtml).join('')}</tr></thead>` : '';
-    const body = rows.map(
-      (row) => `<tr>${row.map((cell, index) => (!header && index === 0 ? headingHtml : cellHtml)(cell)).join('')}</tr>`,
-    );
-    return `<table>${head}<tbody>${body.join('\n')}</tbody></table>`;
-  };
 
-  return `<!doctype html>
+  async function* tableHtml({ header, slices }: Section): AsyncIterable<string> {
+    const rowHtml = (row: Cell[]): string =>
+      `<tr>${row.map((cell, index) => (!header && index === 0 ? headingHtml : cellHtml)(cell)).join('')}</tr>\n`;
+    const start = `<table>${header ? `<thead><tr>${header.map(headingHtml).join('')}</tr></thead>` : ''}<tbody>`;
+    let isEmpty = true;
+    for await (const rows of slices) {
+      if (rows.length === 0) continue;
+      yield (isEmpty ? start : '') + rows.map(rowHtml).join('');
+      isEmpty = false;
+    }
+    yield isEmpty ? '<p>None.</p>' : '</tbody></table>';
+  }
+
+  async function* pageHtml(): AsyncIterable<string> {
+    const heading = escapeHtml(`${reference} ${isolated(title)}`);
+    yield `<!doctype html>
 <html lang="en">
-<head><meta charset="utf-8"><meta name="viewport" content="width=device-width"><title>${escapeHtml(title)}</title><style>${STYLE}</style></head>
+<head><meta charset="utf-8"><meta name="viewport" content="width=device-width"><title>${heading}</title><style>${STYLE}</style></head>
 <body>
 <p>Tender record</p>
-<h1>${escapeHtml(title)}</h1>
-${sections.map((section) => `<h2>${section.title}</h2>\n${tableHtml(section)}`).join('\n')}
-</body>
-</html>`;
+<h1>${heading}</h1>`;
+    for (const section of sections) {
+      yield `\n<h2>${section.title}</h2>\n`;
+      yield* tableHtml(section);
+    }
+    yield '\n</body>\n</html>';
+  }
+  return buffer(pageHtml());
 }

@@ -1,8 +1,7 @@
 import { fileTypes, recordRequest } from '@tender/models';
 import { create as contentDisposition } from 'content-disposition';
 
-import { recordOf } from './content';
-import { recordAsHtml } from './html';
+import { recordFacts } from './facts';
 import { endpoint, type Endpoint } from '../core/endpoint';
 
 export const recordRoutes: Endpoint[] = [
@@ -12,13 +11,12 @@ export const recordRoutes: Endpoint[] = [
     access: 'buyer',
     query: recordRequest,
     async handle({ context, actor, id, query, reply }) {
-      const record = await recordOf(context, actor, id, query);
-      if (query.format === 'html') return reply.type('text/html; charset=utf-8').send(recordAsHtml(record));
-      const { recordAsXlsx } = await import('./xlsx');
+      const bytes = await context.threads.run(actor.id, 'writeRecord', () => recordFacts(context, actor, id, query));
+      if (query.format === 'html') return reply.type('text/html; charset=utf-8').send(bytes);
       return reply
         .type(fileTypes.xlsx)
         .header('content-disposition', contentDisposition('tender-record.xlsx'))
-        .send(await recordAsXlsx(record));
+        .send(bytes);
     },
   }),
 ];

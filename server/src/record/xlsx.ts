@@ -1,35 +1,69 @@
-import writeXlsxFile, { type Cell as SheetCell } from 'write-excel-file/node';
+import { PassThrough } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+
+import excel, { type Style, type Workbook } from 'exceljs';
 
 import type { Cell, RecordDocument, Section } from './document';
 
 const MAX_COLUMN_WIDTH = 70;
 
-const heading = (value: string): SheetCell => ({ value, type: String, fontWeight: 'bold' });
+// The library knows a style by its identity, so cells that look alike share one.
+const headingStyle: Partial<Style> = { font: { bold: true } };
+const textStyle: Partial<Style> = { alignment: { wrapText: true, vertical: 'top' } };
+
+function styleOf(cell: Cell): Partial<Style> {
+  if (typeof cell === 'string' || 'time' in cell) return textStyle;
+  const [fewest, most] = cell.decimals;
+  const decimals = Number.isInteger(cell.number) ? '0'.repeat(fewest) : '0'.repeat(fewest).padEnd(most, '#');
+  return { numFmt: decimals ? `#,##0.${decimals}` : '#,##0', alignment: { vertical: 'top' } };
+}
+
+function widthsOf(rows: Cell[][]): number[] {
+  const widths: number[] = [];
+  for (const row of rows) {
+    row.forEach((cell, column) => {
+      const length = typeof cell === 'string' ? cell.length : 'time' in cell ? 28 : cell.number.toFixed(2).length * 1.3;
+      widths[column] = Math.min(MAX_COLUMN_WIDTH, Math.max(widths[column] ?? 0, length + 2));
+    });
+  }
+  return widths;
+}
+
+async function addSheet(
+  workbook: Workbook,
+  { title, header, slices }: Section,
+  writeTime: RecordDocument['writeTime'],
+): Promise<void> {
+  const sheet = workbook.addWorksheet(title, { views: header && [{ state: 'frozen', ySplit: 1 }] });
+  function addRow(cells: Cell[], style?: Partial<Style>): void {
+    const row = sheet.addRow([]);
+    cells.forEach((cell, index) => {
+      // A spreadsheet's dates have no zone, so a time is written out with its own.
+      const value = typeof cell === 'string' ? cell : 'time' in cell ? writeTime(cell.time) : cell.number;
+      Object.assign(row.getCell(index + 1), { value: value === '' ? null : value, style: style ?? styleOf(cell) });
+    });
+    row.commit();
+  }
+
+  for await (const rows of slices) {
+    // The widths are written before any row, so the first slice decides them.
+    if (!sheet.columns) {
+      sheet.columns = widthsOf([header ?? [], ...rows]).map((width) => ({ width }));
+      if (header) addRow(header, headingStyle);
+    }
+    for (const cells of rows) addRow(cells);
+  }
+  sheet.commit();
+}
 
 /** One sheet for each section, the bids first. Text is always a string cell, so `=1+1` is never a formula. */
-export function recordAsXlsx({ sections, writeTime }: RecordDocument): Promise<Buffer> {
-  const sheetCell = (cell: Cell): SheetCell => {
-    if (typeof cell === 'string') return { value: cell, type: String, wrap: true, alignVertical: 'top' };
-    // A spreadsheet's dates have no zone, so a time is written out with its own.
-    if ('time' in cell) return sheetCell(writeTime(cell.time));
-    const [fewest, most] = cell.decimals;
-    const decimals = Number.isInteger(cell.number) ? '0'.repeat(fewest) : '0'.repeat(fewest).padEnd(most, '#');
-    return { value: cell.number, type: Number, format: decimals ? `#,##0.${decimals}` : '#,##0', alignVertical: 'top' };
-  };
-
-  const sheetOf = ({ title, header, rows }: Section) => {
-    const data = [...(header ? [header.map(heading)] : []), ...rows.map((row) => row.map(sheetCell))];
-    const widths: number[] = [];
-    for (const row of [header ?? [], ...rows]) {
-      row.forEach((cell, column) => {
-        const length =
-          typeof cell === 'string' ? cell.length : 'time' in cell ? 28 : cell.number.toFixed(2).length * 1.3;
-        widths[column] = Math.min(MAX_COLUMN_WIDTH, Math.max(widths[column] ?? 0, length + 2));
-      });
-    }
-    return { sheet: title, data, columns: widths.map((width) => ({ width })), stickyRowsCount: header ? 1 : undefined };
-  };
-
+export async function recordAsXlsx({ sections, writeTime }: RecordDocument): Promise<Buffer> {
+  const stream = new PassThrough();
+  const bytes = buffer(stream);
+  const workbook = new excel.stream.xlsx.WorkbookWriter({ stream, useStyles: true, useSharedStrings: true });
+  workbook.creator = workbook.lastModifiedBy = 'Tender Management';
   const bidsFirst = sections.toSorted((a, b) => Number(b.title === 'Bids') - Number(a.title === 'Bids'));
-  return writeXlsxFile(bidsFirst.map(sheetOf)).toBuffer();
+  for (const section of bidsFirst) await addSheet(workbook, section, writeTime);
+  await workbook.commit();
+  return bytes;
 }

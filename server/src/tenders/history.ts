@@ -6,13 +6,31 @@ import { readCountedPage } from '../core/paging';
 import type { Db, Row, Tables } from '../database/tables';
 import { visibleTender } from '../tenderChange/access';
 
-export function historyOf(
-  db: Db,
-  reader: Actor,
-  tenderId: string,
-): SelectQueryBuilder<Tables, 'history', Pick<Row<'history'>, 'event' | 'at'>> {
-  const entries = db.selectFrom('history').select(['event', 'at']).where('tenderId', '=', tenderId).orderBy('num');
+const SLICE_ROWS = 1000;
+
+export type HistoryRow = Pick<Row<'history'>, 'num' | 'event' | 'at'>;
+
+function historyOf(db: Db, reader: Actor, tenderId: string): SelectQueryBuilder<Tables, 'history', HistoryRow> {
+  const entries = db
+    .selectFrom('history')
+    .select(['num', 'event', 'at'])
+    .where('tenderId', '=', tenderId)
+    .orderBy('num');
   return reader.role === 'buyer' ? entries : entries.where('event', 'not in', buyerOnlyEvents);
+}
+
+/** The whole history, which can be very long. Each slice is read only when it is asked for. */
+export function historySlices(db: Db, reader: Actor, tenderId: string): ReadableStream<HistoryRow[]> {
+  let after = 0;
+  return new ReadableStream({
+    async pull(stream) {
+      const slice = await historyOf(db, reader, tenderId).where('num', '>', after).limit(SLICE_ROWS).execute();
+      const last = slice.at(-1);
+      if (!last) return stream.close();
+      after = last.num;
+      stream.enqueue(slice);
+    },
+  });
 }
 
 export async function readHistory(

@@ -1,0 +1,65 @@
+import { once } from 'node:events';
+import { ReadableStream } from 'node:stream/web';
+import { Worker } from 'node:worker_threads';
+
+import { MINUTE } from '@tender/models';
+import pLimit from 'p-limit';
+
+import { Refusal } from './refusal';
+import { Lanes } from '../database/lanes';
+
+const THREADS_AT_ONCE = 2;
+const DEFAULT_LIMITS = { heapMegabytes: 256, milliseconds: MINUTE };
+
+type JobTable = Record<string, (input: never) => Promise<unknown>>;
+
+/**
+ * Runs work that would hold up the event loop. Each job gets a thread of its own, which ends with it, so an idle server
+ * keeps none. A user's jobs run one at a time, which leaves a thread for everyone else.
+ */
+export class Threads<Jobs extends JobTable> {
+  private readonly users = new Lanes();
+  private readonly fewAtOnce = pLimit(THREADS_AT_ONCE);
+  private readonly closing = new AbortController();
+
+  constructor(
+    /** A module that answers the message `{ name, input }` with that job's result. */
+    private readonly entry: URL,
+    private readonly limits = DEFAULT_LIMITS,
+  ) {}
+
+  /**
+   * `gather` is called once it is the job's turn, so a waiting job holds no data. What it gives is copied to the thread,
+   * except that a field that is a stream is handed over, and read at the job's own pace.
+   */
+  run<Name extends keyof Jobs>(
+    userId: string,
+    name: Name,
+    gather: () => Promise<Parameters<Jobs[Name]>[0] & object>,
+  ): Promise<Awaited<ReturnType<Jobs[Name]>>> {
+    const work = async () => (await this.inThread(name, await gather())) as Awaited<ReturnType<Jobs[Name]>>;
+    return this.users.run(userId, () => this.fewAtOnce(work));
+  }
+
+  /** Ends the jobs that still run. */
+  close(): void {
+    this.closing.abort();
+  }
+
+  private async inThread(name: keyof Jobs, input: object): Promise<unknown> {
+    const thread = new Worker(this.entry, { resourceLimits: { maxOldGenerationSizeMb: this.limits.heapMegabytes } });
+    const timeLimit = AbortSignal.timeout(this.limits.milliseconds);
+    try {
+      const streams = Object.values(input).filter((value) => value instanceof ReadableStream);
+      thread.postMessage({ name, input }, streams);
+      const [result] = await once(thread, 'message', { signal: AbortSignal.any([timeLimit, this.closing.signal]) });
+      return result;
+    } catch (error) {
+      if (timeLimit.aborted || (error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY')
+        throw new Refusal(422, 'too_much_work', 'This needs more time or memory than the server gives to one request.');
+      throw error;
+    } finally {
+      await thread.terminate();
+    }
+  }
+}

@@ -1,0 +1,91 @@
+import {
+  bidMarks,
+  bidResults,
+  marksOf,
+  ratingTenths,
+  resultOf,
+  unitPrice,
+  unitPriceDecimals,
+  validityLabels,
+  validityState,
+  validUntil,
+  valueCost,
+  type ComparedBid,
+} from '@tender/models';
+
+import { cells, type Cell, type Section } from './document';
+import type { RecordFacts } from './facts';
+
+type Columns = Record<string, (bid: ComparedBid) => Cell>;
+
+const endOfValidity = ({ tender }: RecordFacts, bid: ComparedBid): number =>
+  validUntil(Date.parse(tender.deadline), bid.validityDays);
+
+/** As on the screen, validity is flagged only while the choice is open. */
+function marksText(facts: RecordFacts, bid: ComparedBid): string {
+  const marks = marksOf(bid).map((mark) => bidMarks[mark]);
+  const validity = validityState(endOfValidity(facts, bid), facts.now);
+  const isFlagged = facts.tender.status === 'evaluating' && validity !== 'valid';
+  return (isFlagged ? [...marks, validityLabels[validity]] : marks).join(', ');
+}
+
+function offerColumns(facts: RecordFacts): Columns {
+  const { tender, request } = facts;
+  return {
+    [`Price (${tender.currency})`]: (bid) => cells.money(bid.price),
+    'Unit price'(bid) {
+      const each = unitPrice(bid.price, tender.quantity);
+      return cells.number(each, [2, unitPriceDecimals(each)]);
+    },
+    'Above lowest': (bid) => cells.money(bid.gapToLowest),
+    'Delivery days': (bid) => cells.whole(bid.deliveryDays),
+    ...(request.sort === 'value' && { 'With delivery time': (bid) => cells.money(valueCost(bid, request.dayValue)) }),
+    Marks: (bid) => marksText(facts, bid),
+    Result: (bid) => bidResults[resultOf(bid.status, tender.status)],
+  };
+}
+
+function standingColumns(facts: RecordFacts): Columns {
+  return {
+    'Validity days': (bid) => cells.whole(bid.validityDays),
+    'Valid until': (bid) => ({ time: endOfValidity(facts, bid) }),
+    Documents: (bid) => cells.whole(bid.documentCount),
+    [facts.tender.award ? 'Rating at award' : 'Rating']: ({ supplier }) =>
+      supplier.ratingCount > 0 ? cells.number(ratingTenths(supplier) / 10, [1, 1]) : 'No reviews',
+    Reviews: ({ supplier }) => cells.whole(supplier.ratingCount),
+    'On time (%)': ({ supplier: { onTimeShare } }) =>
+      cells.whole(onTimeShare === null ? null : Math.round(onTimeShare * 100)),
+  };
+}
+
+function receiptColumns({ bids }: RecordFacts): Columns {
+  return {
+    Received: ({ receipt }) => cells.time(receipt.receivedAt),
+    Fingerprint: ({ receipt }) => receipt.fingerprint,
+    Note: (bid) => bid.note,
+    ...(bids.some(({ receipt }) => receipt.passwordResetAt) && {
+      'Made after a password reset on': ({ receipt }) => cells.time(receipt.passwordResetAt),
+    }),
+  };
+}
+
+/** A sheet has room for all of a bid's columns. On paper they take two tables. */
+export function bidSections(facts: RecordFacts): Section[] {
+  const table = (title: string, columns: Columns): Section => ({
+    title,
+    header: ['Supplier', 'City', ...Object.keys(columns)],
+    slices: [
+      facts.bids.map((bid) => [
+        bid.supplier.orgName,
+        bid.supplier.city,
+        ...Object.values(columns).map((cellOf) => cellOf(bid)),
+      ]),
+    ],
+  });
+  const [offer, standing] = [offerColumns(facts), standingColumns(facts)];
+  const comparison =
+    facts.request.format === 'xlsx'
+      ? [table('Bids', { ...offer, ...standing })]
+      : [table('Bids', offer), table('Validity and ratings', standing)];
+  return [...comparison, table('Receipts', receiptColumns(facts))];
+}

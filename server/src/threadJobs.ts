@@ -1,0 +1,12 @@
+// What a worker thread runs. The build bundles this file as thread.js.
+import { parentPort } from 'node:worker_threads';
+
+import { writeRecord } from './record/write';
+
+const jobs = { writeRecord };
+export type ThreadJobs = typeof jobs;
+
+// A job that fails ends its thread with that error.
+parentPort?.on('message', async ({ name, input }: { name: keyof ThreadJobs; input: never }) =>
+  parentPort?.postMessage(await jobs[name](input)),
+);
