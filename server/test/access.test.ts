@@ -7,7 +7,9 @@ import { Client, PASSWORD, signUp } from './support/client';
 import { refusal, sharedWorld } from './support/world';
 import { createBuyerLink } from '../src/accounts/admission';
 import { createResetLink, hashPassword } from '../src/accounts/passwords';
+import { userById } from '../src/accounts/queries';
 import { setSuspended } from '../src/accounts/suspension';
+import { newSecret } from '../src/core/secrets';
 
 const world = sharedWorld();
 const tokenOf = (url) => url.split('#')[1];
@@ -36,6 +38,15 @@ test('a session ended by a new password says why', async () => {
   expect(await there.call('GET', '/account')).toMatchObject(signedOut('password was changed'));
   await reset(here);
   expect(await here.call('GET', '/account')).toMatchObject(signedOut('password was reset'));
+});
+
+test('a sign-in that waited for room on the disk is stored by the sweep, and so survives a restart', async () => {
+  const { id, passwordHash } = await userById(world.context.db, (await world.buyer()).id);
+  const { token, tokenHash } = newSecret();
+  world.context.waitingSessions.set(tokenHash, { id, passwordHash });
+  await world.sweep();
+  await world.restart();
+  expect(await new Client(world, { token }).get('/account')).toMatchObject({ id });
 });
 
 describe('a reset link', () => {

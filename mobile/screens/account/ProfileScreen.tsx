@@ -10,6 +10,7 @@ import { LinkedText } from '@/components/ui/LinkedText';
 import { Pill } from '@/components/ui/Pill';
 import { signOut, useAccount } from '@/hooks/account/useAccount';
 import type { TabProps } from '@/navigation/routes';
+import { exactMomentText } from '@/utils/timeText';
 
 import { AlertsPanel } from './AlertsPanel';
 import { DeletionPanel } from './DeletionPanel';
@@ -25,6 +26,9 @@ export function ProfileScreen({ navigation }: TabProps<'Profile'>) {
         <Fact icon="mail" text={user.email} />
         <Fact icon="place" text={user.city} />
         <Fact icon="category" text={user.categories.join(', ')} />
+        {user.passwordResetAt && (
+          <Fact icon="lock-reset" text={`Password reset by a link on ${exactMomentText(user.passwordResetAt)}`} />
+        )}
         {isSupplier && <RatingLabel rating={user} />}
         <Across wrap gap="lg">
           <LinkButton icon="edit" label="Edit profile" onPress={() => navigation.navigate('EditProfile')} />
