@@ -8,6 +8,7 @@ import { News } from './core/news';
 import { Threads } from './core/threads';
 import { openDatabase } from './database/open';
 import { ownUrl } from './http/address';
+import { refreshTextKeys } from './refreshTextKeys';
 import type { Settings } from './settings';
 import { StartupError } from './startupError';
 import { openDiskStore } from './storage/disk';
@@ -30,6 +31,7 @@ export async function openContext(settings: Settings, overrides: ContextOverride
     ? await (await import('./storage/s3')).openS3Store(settings.s3)
     : await openDiskStore(settings.dataDir);
   const database = await openDatabase(settings);
+  await refreshTextKeys(database);
   const { now = () => Date.now() } = overrides;
   return {
     database,

@@ -4,17 +4,19 @@ import type { ProfileInput, Session, SignInInput, SignUpInput, User } from '@ten
 import { sql, type UpdateObject } from 'kysely';
 
 import { admissionFor, type Admit } from './admission';
+import { emailKeyOf, usersByEmail } from './emails';
 import { relist } from './listing';
 import { hashPassword, isPasswordOf, WRONG_CREDENTIALS } from './passwords';
-import { userByEmail, userById } from './queries';
+import { userById } from './queries';
 import { endMessages, startCheckedSession, startSession } from './sessions';
 import { userView } from './views';
 import type { Actor, Context } from '../core/context';
 import { conflict, forbidden, found, Refusal } from '../core/refusal';
 import { write } from '../core/write';
-import type { Tables } from '../database/tables';
+import type { Db, Row, Tables } from '../database/tables';
 
 const EMAIL_TAKEN = 'This email is already used. Sign in instead.';
+const emailTaken = (): Refusal => conflict('email_taken', EMAIL_TAKEN, { email: EMAIL_TAKEN });
 
 export async function signUp(context: Context, { password, token, ...account }: SignUpInput): Promise<Session> {
   const admit = await admissionFor(context, { role: account.role, token });
@@ -28,11 +30,13 @@ export function createAccount(
   admit?: Admit,
 ): Promise<Session> {
   return write(context, async ({ db }) => {
+    if ((await usersByEmail(db, account.email)).length > 0) throw emailTaken();
     const user = await db
       .insertInto('users')
       .values({
         ...account,
         id: randomUUID(),
+        email: emailKeyOf(account.email),
         passwordHash,
         categories: JSON.stringify(account.categories),
         description: '',
@@ -41,7 +45,7 @@ export function createAccount(
       .onConflict((clash) => clash.column('email').doNothing())
       .returningAll()
       .executeTakeFirst();
-    if (!user) throw conflict('email_taken', EMAIL_TAKEN, { email: EMAIL_TAKEN });
+    if (!user) throw emailTaken();
     await admit?.(db);
     await db.insertInto('inboxes').values({ userId: user.id, lastSeq: 0 }).execute();
     await relist(db, user);
@@ -49,10 +53,15 @@ export function createAccount(
   });
 }
 
-export async function signIn(context: Context, { email, password }: SignInInput): Promise<Session> {
+async function ownerOf(db: Db, { email, password }: SignInInput): Promise<Row<'users'> | null> {
+  for (const user of await usersByEmail(db, email)) if (await isPasswordOf(user, password)) return user;
+  return null;
+}
+
+export async function signIn(context: Context, credentials: SignInInput): Promise<Session> {
   const wrong = (): Refusal => new Refusal(400, WRONG_CREDENTIALS, 'Wrong email or password.');
-  const user = await userByEmail(context.db, email);
-  if (!user || !(await isPasswordOf(user, password))) throw wrong();
+  const user = await ownerOf(context.db, credentials);
+  if (!user) throw wrong();
   if (user.suspendedAt !== null) throw forbidden('suspended', endMessages.suspension);
   const token = await startCheckedSession(context, user);
   if (!token) throw wrong();

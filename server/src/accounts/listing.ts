@@ -1,5 +1,6 @@
 import { foldText, meanRating, ratingTenths, textLimits } from '@tender/models';
 
+import { emailKeyOf } from './emails';
 import { categoriesOf } from './views';
 import { searchTextOf } from '../database/searchText';
 import type { Db, Row } from '../database/tables';
@@ -7,9 +8,16 @@ import type { Db, Row } from '../database/tables';
 /** Folding can lengthen a text past what an index entry holds, so it is cut again. */
 export const indexKeyOf = (text: string): string => Array.from(foldText(text)).slice(0, textLimits.name).join('');
 
-/** Makes the directory agree with an account. Whatever changes a profile or a rating calls it in the same transaction. */
-export async function relist(db: Db, user: Row<'users'>): Promise<void> {
-  if (user.role !== 'supplier') return;
+async function relistBuyer(db: Db, { id: buyerId, orgName, deletedAt }: Row<'users'>): Promise<void> {
+  await db.deleteFrom('buyerNames').where('buyerId', '=', buyerId).execute();
+  if (deletedAt !== null) return;
+  await db
+    .insertInto('buyerNames')
+    .values({ buyerId, searchText: searchTextOf([orgName]) })
+    .execute();
+}
+
+async function relistSupplier(db: Db, user: Row<'users'>): Promise<void> {
   const supplierId = user.id;
   await db.deleteFrom('directory').where('supplierId', '=', supplierId).execute();
   if (user.deletionRequestedAt !== null || user.deletedAt !== null || user.suspendedAt !== null) return;
@@ -29,4 +37,12 @@ export async function relist(db: Db, user: Row<'users'>): Promise<void> {
     .insertInto('directoryCategories')
     .values(categories.map((category) => ({ supplierId, category, cityKey: indexKeyOf(user.city), ...rating })))
     .execute();
+}
+
+/** Brings what an account is found and sorted by up to date. Whatever changes a profile or a rating calls it in the same transaction. */
+export async function relist(db: Db, user: Row<'users'>): Promise<void> {
+  const keys = { emailKey: user.email && emailKeyOf(user.email), sortName: indexKeyOf(user.orgName) };
+  if (keys.emailKey !== user.emailKey || keys.sortName !== user.sortName)
+    await db.updateTable('users').set(keys).where('id', '=', user.id).execute();
+  await (user.role === 'buyer' ? relistBuyer : relistSupplier)(db, user);
 }

@@ -8,10 +8,6 @@ export function userById(db: Db, id: string): Promise<Row<'users'>> {
   return db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
 }
 
-export function userByEmail(db: Db, email: string): Promise<Row<'users'> | undefined> {
-  return db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
-}
-
 export function requireStaying(actor: Actor): void {
   if (actor.deletionRequestedAt !== null) throw conflict('deletion_pending', DELETION_PENDING);
 }

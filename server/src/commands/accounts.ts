@@ -1,6 +1,6 @@
 import { BUYER_LINK_DAYS, createBuyerLink } from '../accounts/admission';
+import { usersByEmail } from '../accounts/emails';
 import { createResetLink, RESET_LINK_HOURS } from '../accounts/passwords';
-import { userByEmail } from '../accounts/queries';
 import { setSuspended } from '../accounts/suspension';
 import type { Context } from '../core/context';
 import type { Row } from '../database/tables';
@@ -14,7 +14,7 @@ async function withContext(settings: Settings, work: (context: Context) => Promi
 }
 
 async function accountOf({ db }: Context, email: string): Promise<Row<'users'>> {
-  const user = await userByEmail(db, email.trim().toLowerCase());
+  const [user] = await usersByEmail(db, email.trim().toLowerCase());
   if (!user) throw new StartupError(`No account has the address ${email}.`);
   return user;
 }

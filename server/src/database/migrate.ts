@@ -5,6 +5,7 @@ import { firstTables } from './migrations/0001-firstTables';
 import { awardRows } from './migrations/0002-awards';
 import { versionedWrites } from './migrations/0003-versions';
 import { snapshots } from './migrations/0004-snapshots';
+import { textKeys } from './migrations/0005-textKeys';
 import { operations } from './migrations/0006-operations';
 import type { SchemaDialect } from './migrations/schemaDialect';
 import type { Db } from './tables';
@@ -15,6 +16,7 @@ const migrations: Record<string, (dialect: SchemaDialect) => string[]> = {
   '0002-awards': awardRows,
   '0003-versions': versionedWrites,
   '0004-snapshots': snapshots,
+  '0005-textKeys': textKeys,
   '0006-operations': operations,
 };
 

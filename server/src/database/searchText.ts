@@ -10,17 +10,27 @@ const TOKEN =
  */
 const PAD = '  ';
 
+/** Dotted initials, and an apostrophe inside a word. */
+const INITIALS = /(?<![\p{L}\p{N}])\p{L}(\.\p{L})+(?![\p{L}\p{N}])\.?/gu;
+const APOSTROPHE = /(?<=\p{L})'(?=\p{L})/gu;
+
+/** People type A.B.C. and O’Brien with and without their marks. */
+const joined = (word: string): string =>
+  word.replace(INITIALS, (initials) => initials.replaceAll('.', '')).replace(APOSTROPHE, '');
+
 const tokensOf = (folded: string): string[] => folded.match(TOKEN) ?? [];
 
 /** What is stored for a row that can be found by these texts. */
 export function searchTextOf(texts: readonly string[]): string {
-  return PAD + tokensOf(foldText(texts.join(' '))).join(PAD);
+  const words = foldText(texts.join(' ')).split(' ');
+  const spellings = words.flatMap((word) => [...new Set([word, joined(word)])]);
+  return PAD + tokensOf(spellings.join(' ')).join(PAD);
 }
 
 /** One needle for each typed word. One or two letters match the start of a word; more match anywhere in it. */
 export function needlesOf(query: string): string[] {
   return [...new Set(foldText(query).split(' '))]
-    .map((word) => tokensOf(word).join(PAD))
+    .map((word) => tokensOf(joined(word)).join(PAD))
     .filter((needle) => needle !== '')
     .map((needle) => (Array.from(needle).length < 3 ? PAD + needle : needle));
 }

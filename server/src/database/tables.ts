@@ -18,9 +18,12 @@ import type { Generated, GeneratedAlways, Kysely, Selectable } from 'kysely';
 interface Users {
   id: string;
   email: string | null;
+  /** The same for addresses that read alike. */
+  emailKey: string | null;
   passwordHash: string | null;
   role: Role;
   orgName: string;
+  sortName: Generated<string>;
   /** A JSON array. */
   categories: string;
   city: string;
@@ -214,6 +217,9 @@ export interface Tables {
   buyerLinks: { tokenHash: string; expiresAt: number };
   resetLinks: { userId: string; tokenHash: string; expiresAt: number };
   /** The suppliers that can be found, derived from `users`. */
+  /** Its one row says which rules the stored keys for searching and sorting follow. */
+  textRules: { version: number };
+  buyerNames: { num: GeneratedAlways<number>; buyerId: string; searchText: string };
   directory: {
     num: GeneratedAlways<number>;
     supplierId: string;
@@ -231,7 +237,7 @@ export interface Tables {
   tenders: Tenders;
   history: { num: GeneratedAlways<number>; tenderId: string; event: HistoryEvent; at: number };
   /** A tender's buyer, bidders and invitees, as they were named at its opening. */
-  parties: { tenderId: string; userId: string; orgName: string; city: string };
+  parties: { tenderId: string; userId: string; orgName: string; city: string; sortName: string };
   bids: Bids;
   receipts: {
     num: GeneratedAlways<number>;

@@ -3,6 +3,7 @@ import { HOUR, MINUTE } from '@tender/models';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
 import { clientAddress } from './clientAddress';
+import { emailKeyOf } from '../accounts/emails';
 import { LAST_MINUTES } from '../bids/lastMinutes';
 import type { Endpoint } from '../core/endpoint';
 import { Refusal } from '../core/refusal';
@@ -18,7 +19,7 @@ interface Limit {
 const byCaller = (request: FastifyRequest): string => request.actor?.id ?? clientAddress(request);
 // With the address in the key, a stranger's wrong guesses never lock the account's owner out.
 const byCallerAndEmail = (request: FastifyRequest): string =>
-  `${byCaller(request)} ${(request.body as { email?: string }).email}`;
+  `${byCaller(request)} ${emailKeyOf((request.body as { email?: string }).email ?? '')}`;
 
 const limits: Record<NonNullable<Endpoint['limit']> | 'requests', Limit[]> = {
   requests: [{ what: 'requests', max: 3000, timeWindow: MINUTE, keyGenerator: byCaller }],

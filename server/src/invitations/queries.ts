@@ -15,10 +15,10 @@ import { found } from '../core/refusal';
 import type { Db, Tables } from '../database/tables';
 import { visibleTender } from '../tenderChange/access';
 import type { TenderRow } from '../tenderChange/change';
-import { partyColumns } from '../tenderChange/parties';
+import { asAtOpening, partyColumns } from '../tenderChange/parties';
 import { openedBids } from '../tenderChange/seal';
 
-const byName: ListOrder = { direction: 'asc', columns: { 'users.orgName': 'text', 'invitations.id': 'text' } };
+const byName: ListOrder = { direction: 'asc', columns: { 'sent.sortName': 'text', 'sent.id': 'text' } };
 const newestLink: ListOrder = {
   direction: 'desc',
   columns: { 'inviteLinks.createdAt': 'number', 'inviteLinks.id': 'text' },
@@ -38,24 +38,27 @@ export async function ownInvitation(db: Db, supplier: SupplierActor, id: string)
   return found(await query.executeTakeFirst(), 'invitation');
 }
 
+type SortedRow = SentInvitationRow & { sortName: string };
+
 /** The invite list. It says who has bid only once the bids are opened. */
 function sentInvitations(
   db: Db,
   tender: TenderRow,
-): SelectQueryBuilder<Tables, 'invitations' | 'tenders' | 'users', SentInvitationRow> {
+): SelectQueryBuilder<Tables & { sent: SortedRow }, 'sent', SortedRow> {
   const bidders = openedBids(db, tender.buyerId).select('bids.supplierId').where('tenders.id', '=', tender.id);
-  return db
+  const sent = db
     .selectFrom('invitations')
     .innerJoin('tenders', 'tenders.id', 'invitations.tenderId')
     .innerJoin('users', 'users.id', 'invitations.supplierId')
     .selectAll('invitations')
-    .select(partyColumns)
+    .select([...partyColumns, asAtOpening('sortName')])
     .$if(tender.openedAt !== null, (opened) => opened.select((eb) => eb('users.id', 'in', bidders).as('hasBid')))
     .where('tenderId', '=', tender.id);
+  return db.selectFrom(sent.as('sent')).selectAll();
 }
 
 export async function invitationsTo(db: Db, tender: TenderRow, supplierIds: string[]): Promise<Page<SentInvitation>> {
-  const rows = await sentInvitations(db, tender).where('supplierId', 'in', supplierIds).orderBy('orgName').execute();
+  const rows = await sentInvitations(db, tender).where('supplierId', 'in', supplierIds).orderBy('sortName').execute();
   return { items: rows.map(sentInvitationView), nextCursor: null };
 }
 

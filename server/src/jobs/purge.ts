@@ -1,6 +1,7 @@
 import { DAY, DELETION_GRACE_DAYS, type Role } from '@tender/models';
 
 import { buyerErasure, supplierErasure, type Erasure } from './erasure';
+import { relist } from '../accounts/listing';
 import type { Context } from '../core/context';
 import { Refusal } from '../core/refusal';
 import { write } from '../core/write';
@@ -12,7 +13,7 @@ const erasures: Record<Role, Erasure> = { buyer: buyerErasure, supplier: supplie
 /** The point of no return: the profile and every way in are gone. False if the request was withdrawn just before. */
 function closeAccount(context: Context, id: string, role: string, requestedBy: number): Promise<boolean> {
   return write(context, async ({ db }) => {
-    const { numUpdatedRows } = await db
+    const closed = await db
       .updateTable('users')
       .set({
         email: null,
@@ -25,8 +26,10 @@ function closeAccount(context: Context, id: string, role: string, requestedBy: n
       })
       .where('id', '=', id)
       .where('deletionRequestedAt', '<=', requestedBy)
+      .returningAll()
       .executeTakeFirst();
-    if (numUpdatedRows === 0n) return false;
+    if (!closed) return false;
+    await relist(db, closed);
     for (const table of ['sessions', 'resetLinks'] as const)
       await db.deleteFrom(table).where('userId', '=', id).execute();
     return true;

@@ -19,17 +19,23 @@ export async function keepParties({ db, tender }: TenderChange): Promise<void> {
     );
   const parties = db
     .selectFrom('users')
-    .select(({ val }) => [val(tender.id).as('tenderId'), 'id', 'orgName', 'city'])
+    .select(({ val }) => [val(tender.id).as('tenderId'), 'id', 'orgName', 'city', 'sortName'])
     .where('id', 'in', userIds)
     .where('deletedAt', 'is', null);
-  await db.insertInto('parties').columns(['tenderId', 'userId', 'orgName', 'city']).expression(parties).execute();
+  await db
+    .insertInto('parties')
+    .columns(['tenderId', 'userId', 'orgName', 'city', 'sortName'])
+    .expression(parties)
+    .execute();
 }
 
 export async function forgetParty({ db, tender }: TenderChange, userId: string): Promise<void> {
   await db.deleteFrom('parties').where('tenderId', '=', tender.id).where('userId', '=', userId).execute();
 }
 
-function asAtOpening<Column extends 'orgName' | 'city'>(column: Column): AliasedRawBuilder<string, Column> {
+export function asAtOpening<Column extends 'orgName' | 'city' | 'sortName'>(
+  column: Column,
+): AliasedRawBuilder<string, Column> {
   const kept = sql`select ${sql.ref(`parties.${column}`)} from parties
     where parties."tenderId" = tenders.id and parties."userId" = users.id`;
   return sql<string>`coalesce((${kept}), ${sql.ref(`users.${column}`)})`.as(column);

@@ -1,10 +1,10 @@
 import type { BrowsedTender, Need, OwnTenderPage, Page, TenderFilter } from '@tender/models';
 import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
 
+import { foundByTerms, foundByTermsOrBuyer } from './search';
 import { ownColumns, ownTenderView, sharedColumns, sharedTenderView } from './views';
 import type { Context } from '../core/context';
 import { readPage, type ListOrder } from '../core/paging';
-import { needlesOf } from '../database/searchText';
 import type { Db, Tables } from '../database/tables';
 import { WITHDRAWN } from '../tenderChange/audience';
 import { openDueTenders, statusAt } from '../tenderChange/opening';
@@ -17,12 +17,10 @@ const latestInvitation: ListOrder = {
   columns: { 'invitations.sentAt': 'number', 'invitations.tenderId': 'text' },
 };
 
-async function matching(context: Context, readerId: string, filter: TenderFilter): Promise<Expression<SqlBool>> {
-  const { q, status, category, deadlineBefore, need } = filter;
+function matching(readerId: string, filter: TenderFilter): Expression<SqlBool> {
+  const { status, category, deadlineBefore, need } = filter;
   const eb = expressionBuilder<Tables, 'tenders'>();
-  const needles = q ? needlesOf(q) : [];
   const conditions: Expression<SqlBool>[] = [];
-  if (needles.length > 0) conditions.push(await context.database.containing('tenders', needles));
   if (status) conditions.push(eb('tenders.status', '=', status));
   if (category) conditions.push(eb('tenders.category', '=', category));
   if (deadlineBefore) conditions.push(eb('tenders.deadline', '<', Date.parse(deadlineBefore)));
@@ -52,7 +50,8 @@ export async function listOwnTenders(context: Context, buyerId: string, filter: 
     .selectFrom('tenders')
     .select([...ownColumns, 'listOrder'])
     .where('buyerId', '=', buyerId)
-    .where(await matching(context, buyerId, filter));
+    .where(await foundByTerms(context.database, filter.q))
+    .where(matching(buyerId, filter));
   const page = await readPage(own, byStatus, filter, (row) => ownTenderView({ ...row, status: statusAt(row, now) }));
   return filter.cursor ? page : { ...page, needs: await countNeeds(context.db, buyerId) };
 }
@@ -86,7 +85,8 @@ export async function browseTenders(
       'invitations.sentAt',
       'invitations.tenderId',
     ])
-    .where(await matching(context, supplierId, filter));
+    .where(await foundByTermsOrBuyer(context.database, filter.q))
+    .where(matching(supplierId, filter));
   const visible = filter.invited
     ? tenders.where('invitations.supplierId', '=', supplierId)
     : tenders

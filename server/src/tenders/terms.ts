@@ -2,15 +2,14 @@ import {
   editRefusal,
   fromHundredths,
   fromThousandths,
-  referenceText,
   toHundredths,
   toThousandths,
   toTimestamp,
   type Terms,
 } from '@tender/models';
 
+import { tenderSearchText } from './search';
 import { conflict } from '../core/refusal';
-import { searchTextOf } from '../database/searchText';
 import { followers } from '../tenderChange/audience';
 import type { TenderChange, TenderRow } from '../tenderChange/change';
 
@@ -37,7 +36,7 @@ export function storedTerms(terms: Terms, reference: number): StoredTerms & Pick
     budget: terms.budget === null ? null : toHundredths(terms.budget),
     quantity: terms.quantity === null ? null : toThousandths(terms.quantity),
     deadline: terms.deadline === null ? null : Date.parse(terms.deadline),
-    searchText: searchTextOf([referenceText(reference), terms.title, terms.category ?? '', terms.deliveryPlace]),
+    searchText: tenderSearchText(terms, reference),
   };
 }
 
