@@ -58,13 +58,16 @@ function stateFor({ token, next }: Destination): LinkedState {
 }
 
 const container = createNavigationContainerRef<StackRoutes>();
-const openTender = (id: string): void => container.navigate('Tender', { id });
+const place = {
+  openTender: (id: string): void => container.navigate('Tender', { id }),
+  showsUnread: (): boolean => container.getRootState()?.routes.at(-1)?.name === 'Home',
+};
 /** Another tender is another screen, with its own state. */
 const byId = ({ params }: { params: { id: string } }): string => params.id;
 
 export function MemberNavigation() {
   const [user, destination] = [useUser(), useSession((state) => state.destination)];
-  useLiveUpdates(openTender);
+  useLiveUpdates(place);
   return (
     <>
       <Navigator ref={container} linking={linking} initialState={destination && stateFor(destination)}>

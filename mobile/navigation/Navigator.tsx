@@ -9,6 +9,7 @@ import type { ReactNode, Ref } from 'react';
 
 import { OfflineContext } from '@/components/layout/ScreenShell';
 import { UnconfirmedContext } from '@/components/ui/UnconfirmedNotes';
+import { useUser } from '@/hooks/account/useUser';
 import { useOffline } from '@/hooks/core/useOffline';
 import { useUnconfirmedWrites } from '@/hooks/core/useUnconfirmed';
 import { ResetPasswordScreen } from '@/screens/account/ResetPasswordScreen';
@@ -43,8 +44,9 @@ interface NavigatorProps extends Pick<NavigationContainerProps, 'initialState'> 
 
 /** What the stacks before and after sign-in share, the screens that links lead to included. */
 export function Navigator({ children, ...container }: NavigatorProps) {
+  const banner = useUser() ? 'Offline. Showing what was last loaded.' : 'Offline. Check your connection.';
   return (
-    <OfflineContext value={useOffline()}>
+    <OfflineContext value={useOffline() ? banner : null}>
       <UnconfirmedContext value={useUnconfirmedWrites()}>
         <NavigationContainer
           theme={theme}

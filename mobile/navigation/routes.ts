@@ -16,7 +16,7 @@ export type TabRoutes = {
 export type StackRoutes = {
   Welcome: undefined;
   SignIn: Destination | undefined;
-  SignUp: Destination | undefined;
+  SignUp: (Destination & { role?: 'buyer' }) | undefined;
   Join: { token?: string; accepted?: boolean } | undefined;
   Reset: { token?: string } | undefined;
 
@@ -25,7 +25,7 @@ export type StackRoutes = {
   CreateTender: undefined;
   EditTender: { id: string };
   Invite: { id: string };
-  Compare: { id: string };
+  Compare: { id: string; sort?: string; dayValue?: string };
   /** `bids` holds two or three ids, with commas between. */
   SideBySide: { id: string; bids: string };
   OpenedBid: { id: string; bidId: string };

@@ -3,6 +3,8 @@ import { create } from 'zustand';
 
 import type { Source } from '@/services/core/calls';
 
+import { version } from '../../package.json';
+
 const STORAGE_KEY = 'cache';
 const MAX_ENTRIES = 200;
 /** Android cannot read back a stored value of about 2 MB, and a character can take three bytes. */
@@ -29,6 +31,9 @@ function shortened(answer: unknown): unknown {
     : answer;
 }
 
+/** Another release may expect answers of another shape. */
+const stampFor = (ownerId?: string): string => `${version} ${ownerId}`;
+
 function save(): void {
   const { ownerId, answers } = useCache.getState();
   const entries: string[] = [];
@@ -39,7 +44,9 @@ function save(): void {
     room -= entry.length;
     entries.unshift(entry);
   }
-  AsyncStorage.setItem(STORAGE_KEY, `[${JSON.stringify(ownerId)},[${entries.join()}]]`).catch(() => undefined);
+  AsyncStorage.setItem(STORAGE_KEY, `[${JSON.stringify(stampFor(ownerId))},[${entries.join()}]]`).catch(
+    () => undefined,
+  );
 }
 
 let pendingSave: ReturnType<typeof setTimeout> | undefined;
@@ -82,9 +89,9 @@ export function resetCache(ownerId?: string): void {
 }
 
 export async function loadCache(ownerId: string): Promise<void> {
-  const [savedOwner, entries] = JSON.parse((await AsyncStorage.getItem(STORAGE_KEY)) ?? '[]') as [
+  const [stamp, entries] = JSON.parse((await AsyncStorage.getItem(STORAGE_KEY)) ?? '[]') as [
     string?,
     [string, unknown][]?,
   ];
-  useCache.setState({ ownerId, answers: new Map(savedOwner === ownerId ? entries : []) });
+  useCache.setState({ ownerId, answers: new Map(stamp === stampFor(ownerId) ? entries : []) });
 }

@@ -10,6 +10,7 @@ import { deviceStorage } from '@/services/device/storage';
 
 import { loadCache, resetCache } from './cache';
 import { setUnreadCount } from './inbox';
+import { restoreSignOuts } from './signOuts';
 import { useUnsentForms } from './unsentForms';
 
 /** Where someone was going when they had to sign in: a path in the app, or an invite link's token. */
@@ -73,5 +74,6 @@ export async function restoreSession(): Promise<void> {
     session && loadCache(session.user.id),
     useUnsentForms.persist.rehydrate(),
     useAttempts.persist.rehydrate(),
+    restoreSignOuts(),
   ]);
 }

@@ -8,3 +8,7 @@ export function toastSuccess(message: string): void {
 export function toastProblem(message: string): void {
   Toast.show({ type: 'error', text1: message, visibilityTime: 6 * SECOND });
 }
+
+export function toastNews(message: string): void {
+  Toast.show({ type: 'info', text1: message, visibilityTime: 6 * SECOND });
+}

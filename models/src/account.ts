@@ -31,16 +31,14 @@ export const profileInput = z.object({
 });
 export type ProfileInput = z.infer<typeof profileInput>;
 
-export const signUpInput = profileInput
-  .omit({ description: true })
-  .extend({
-    email: newEmail,
-    password: newPassword,
-    role: roleSchema,
-    token: linkToken.shape.token
-      .optional()
-      .describe("Of an invite link, or of the operator's link for a buyer; needed under SIGNUP=invited."),
-  });
+export const signUpInput = profileInput.omit({ description: true }).extend({
+  email: newEmail,
+  password: newPassword,
+  role: roleSchema,
+  token: linkToken.shape.token
+    .optional()
+    .describe("Of an invite link, or of the operator's link for a buyer; needed under SIGNUP=invited."),
+});
 export type SignUpInput = z.infer<typeof signUpInput>;
 
 export const signInInput = z.object({ email: knownEmail, password: knownPassword });
@@ -71,6 +69,10 @@ export const userSchema = z.object({
   createdAt: timestamp,
 });
 export type User = z.infer<typeof userSchema>;
+
+export const revocationInput = z.object({
+  tokenHash: z.hash('sha256', { error: 'Give the SHA-256 of the token, in hexadecimal.' }).toLowerCase(),
+});
 
 export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 export type Session = z.infer<typeof sessionSchema>;

@@ -1,5 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { PushButton } from '@/components/buttons/PushButton';
@@ -37,9 +39,13 @@ export function Dialog({
   buttons,
   children,
 }: DialogProps) {
+  // Read here, since a modal is a window of its own, in which a SafeAreaView finds no insets.
+  const insets = useSafeAreaInsets();
+  // A link, an alert or the browser's Forward can put another screen in front.
+  if (!useIsFocused()) return null;
   return (
     <Overlay label={title} onClose={onClose}>
-      <View style={[styles.dialog, top ? styles.tall : null]}>
+      <View style={[styles.dialog, top ? styles.tall : null, { marginTop: insets.top, marginBottom: insets.bottom }]}>
         <RevealingScroll
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
@@ -76,7 +82,7 @@ const styles = StyleSheet.create({
   dialog: {
     width: '100%',
     maxWidth: size.narrowColumn,
-    maxHeight: '100%',
+    flexShrink: 1,
     overflow: 'hidden',
     borderRadius: radius.md,
     backgroundColor: palette.card,

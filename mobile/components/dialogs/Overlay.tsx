@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
-import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { shared } from '@/styles/shared';
 import { space } from '@/styles/tokens';
@@ -25,9 +24,9 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
       style={styles.modal}
     >
       <KeyboardAvoidingView behavior="padding" style={shared.fill}>
-        <SafeAreaView aria-modal aria-label={label} style={styles.centre}>
+        <View aria-modal aria-label={label} style={styles.centre}>
           {children}
-        </SafeAreaView>
+        </View>
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -19,7 +19,7 @@ export function Pending({
   const retry = failure.kind === 'refused' ? undefined : { label: 'Retry', onPress: reload };
   return (
     <EmptyNotice
-      icon={failure.kind === 'offline' ? 'cloud-off' : 'error-outline'}
+      icon={failure.isUnanswered ? 'cloud-off' : 'error-outline'}
       title={title}
       text={failure.message}
       action={retry}
@@ -29,7 +29,7 @@ export function Pending({
 
 /** Says that what is shown could not be brought up to date. When offline, the banner already does. */
 export function StaleNote({ remote: { data, failure, reload } }: { remote: Remote<unknown> }) {
-  return data === undefined || failure?.kind === 'offline' ? null : <FailureNote failure={failure} onRetry={reload} />;
+  return data === undefined || failure?.isUnanswered ? null : <FailureNote failure={failure} onRetry={reload} />;
 }
 
 /** A screen that needs an answer first. */

@@ -11,7 +11,8 @@ import { palette, size, space, tones } from '@/styles/tokens';
 
 import { RevealingScroll } from './RevealingScroll';
 
-export const OfflineContext = createContext(false);
+/** What the Offline banner says, while it shows. */
+export const OfflineContext = createContext<string | null>(null);
 
 const widths = { narrow: size.narrowColumn, normal: size.column, wide: size.wideColumn };
 
@@ -27,6 +28,7 @@ interface ScreenShellProps {
 /** The frame of every screen: the Offline banner, a centred column, and room for the keyboard and the home bar. */
 export function ScreenShell({ children, footer, fixed, width = 'normal' }: ScreenShellProps) {
   const headerHeight = use(HeaderHeightContext) ?? 0;
+  const offlineText = use(OfflineContext);
   const { top, left, right, bottom } = useSafeAreaInsets();
   const column = [shared.column, { maxWidth: widths[width] }];
   return (
@@ -42,11 +44,11 @@ export function ScreenShell({ children, footer, fixed, width = 'normal' }: Scree
           },
         ]}
       >
-        {use(OfflineContext) && (
+        {offlineText !== null && (
           <View role="alert" style={styles.offline}>
             <Icon name="cloud-off" size="sm" color={tones.amber.text} />
             <AppText kind="small" tone="amber" bold>
-              Offline. Showing what was last loaded.
+              {offlineText}
             </AppText>
           </View>
         )}

@@ -17,12 +17,20 @@ function toastIn(tone: Tone) {
   };
 }
 
-const config: ToastConfig = { success: toastIn('green'), error: toastIn('red') };
+const config: ToastConfig = { success: toastIn('green'), error: toastIn('red'), info: toastIn('blue') };
 
+/** Above the tab bar or a form's buttons. At the top it would cover the title and the Offline banner. */
 export function Toasts() {
-  return <Toast config={config} topOffset={useSafeAreaInsets().top + space.sm} />;
+  const offset = useSafeAreaInsets().bottom + size.control + space.huge;
+  return <Toast config={config} position="bottom" bottomOffset={offset} />;
 }
 
 const styles = StyleSheet.create({
-  toast: { width: '72%', maxWidth: size.narrowColumn, borderRadius: radius.sm, boxShadow: shadow.raised },
+  toast: {
+    pointerEvents: 'none',
+    width: '72%',
+    maxWidth: size.narrowColumn,
+    borderRadius: radius.sm,
+    boxShadow: shadow.raised,
+  },
 });

@@ -12,7 +12,8 @@ import { useRemote } from '@/hooks/core/useRemote';
 import { useTask } from '@/hooks/core/useTask';
 import { accountCalls } from '@/services/entities/accounts';
 import { remember } from '@/stores/cache';
-import { setUser, switchSession } from '@/stores/session';
+import { setUser, switchSession, useSession } from '@/stores/session';
+import { revokeToken } from '@/stores/signOuts';
 import type { Task } from '@/utils/viewState';
 
 import { useUser } from './useUser';
@@ -29,36 +30,40 @@ export function useAccount(): User | undefined {
   return useUser();
 }
 
-/** Works offline too: the server is told if it can be, and the device forgets either way. */
+/** Works offline too: the device forgets at once, and the server is told at the next contact. */
 export function signOut(): void {
-  accountCalls.signOut().catch(() => undefined);
+  const { session } = useSession.getState();
   switchSession(null);
+  if (session) void revokeToken(session.token);
 }
 
-export function useProfileEdit(onSaved: () => void): Entry<ProfileInput> {
+export function useProfileEdit(onDone: () => void): Entry<ProfileInput> {
   const user = useUser();
   return useEntry({
     schema: profileInput,
     initial: { orgName: user?.orgName, city: user?.city, categories: user?.categories, description: user?.description },
     keepAs: 'profile',
-    async send(profile) {
-      keep(await accountCalls.edit(profile));
-      onSaved();
-    },
+    keepOnlyChanged: true,
+    staysForMore: true,
+    send: (_whole, changed) => accountCalls.edit(changed).then(keep),
+    done: 'Profile saved',
+    onDone,
   });
 }
 
-export function usePasswordChange(onChanged: () => void): Entry<PasswordChangeInput> {
+export function usePasswordChange(onDone: () => void): Entry<PasswordChangeInput> {
   return useEntry({
     schema: passwordChangeInput,
     initial: { currentPassword: '', newPassword: '' },
-    send: (input) => accountCalls.changePassword(input).then(onChanged),
+    send: accountCalls.changePassword,
+    done: 'Password changed',
+    onDone,
   });
 }
 
-export function useDeletion(onRequested: () => void): { request: Task; withdraw: Task } {
+export function useDeletion(onDone: () => void): { request: Task; withdraw: Task } {
   return {
-    request: useTask(() => accountCalls.requestDeletion().then(keep).then(onRequested)),
-    withdraw: useTask(() => accountCalls.withdrawDeletion().then(keep), { toast: true }),
+    request: useTask(() => accountCalls.requestDeletion().then(keep), { done: 'Deletion requested', onDone }),
+    withdraw: useTask(() => accountCalls.withdrawDeletion().then(keep), { done: 'Request withdrawn', toast: true }),
   };
 }

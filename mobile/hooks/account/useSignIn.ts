@@ -3,14 +3,23 @@ import {
   signInInput,
   signUpInput,
   type PasswordResetInput,
+  type ResetPreview,
+  type Session,
   type SignInInput,
   type SignUpInput,
 } from '@tender/models';
+import { useRef } from 'react';
 import type { z } from 'zod';
 
 import { useEntry, type Entry } from '@/hooks/core/useEntry';
+import { useLookup } from '@/hooks/core/useLookup';
 import { accountCalls } from '@/services/entities/accounts';
-import { switchSession, type Destination } from '@/stores/session';
+import { switchSession, useSession, type Destination } from '@/stores/session';
+import { asFailure, Failure } from '@/utils/failure';
+import type { Remote } from '@/utils/viewState';
+
+/** Why the server ended the last session, if it did. */
+export const useSignOutReason = (): string | undefined => useSession((state) => state.endedBecause);
 
 export function useSignIn(destination?: Destination): Entry<SignInInput> {
   return useEntry({
@@ -21,28 +30,57 @@ export function useSignIn(destination?: Destination): Entry<SignInInput> {
   });
 }
 
-/** Someone who came by an invite link is a supplier. */
-export function useSignUp(destination?: Destination): Entry<z.input<typeof signUpInput>, SignUpInput> {
+/**
+ * For a write that gives a session. With no account to keep a key under, the proof that an unanswered one was taken
+ * is that its password signs in.
+ */
+function useWayIn(name: string): (write: Promise<Session>, credentials: SignInInput) => Promise<Session> {
+  const isInDoubt = useRef(false);
+  return (write, credentials) =>
+    write.catch(async (error: unknown) => {
+      let failure = asFailure(error);
+      if (isInDoubt.current && failure.kind === 'refused') {
+        const outcome = await accountCalls.signIn(credentials).catch(asFailure);
+        if (!(outcome instanceof Failure)) return outcome;
+        if (outcome.isUncertain) failure = outcome;
+      }
+      if (!failure.isUncertain) throw failure;
+      isInDoubt.current = true;
+      throw new Failure(failure.kind, `${name} is not confirmed yet. Retry cannot do it twice.`);
+    });
+}
+
+/** A link is a supplier's invitation, unless it names the buyer's role: the operator's link only opens the door. */
+export function useSignUp(link?: Destination & { role?: 'buyer' }): Entry<z.input<typeof signUpInput>, SignUpInput> {
+  const wayIn = useWayIn('Your account');
   return useEntry({
     schema: signUpInput,
     initial: {
-      role: destination?.token ? 'supplier' : undefined,
+      role: link?.token ? (link.role ?? 'supplier') : undefined,
       orgName: '',
       city: '',
       categories: [],
       email: '',
       password: '',
     },
-    send: async (input) => switchSession(await accountCalls.signUp(input), destination),
+    async send(input) {
+      const { email, password } = input;
+      const session = await wayIn(accountCalls.signUp({ ...input, token: link?.token }), { email, password });
+      switchSession(session, link?.role ? undefined : link);
+    },
     readOnly: true,
   });
 }
 
-export function usePasswordReset(token = 'missing'): Entry<Omit<PasswordResetInput, 'token'>> {
+export const useResetLink = (token: string): Remote<ResetPreview> => useLookup(token, accountCalls.previewReset);
+
+export function usePasswordReset(token: string, email: string): Entry<Omit<PasswordResetInput, 'token'>> {
+  const wayIn = useWayIn('The new password');
   return useEntry({
     schema: passwordResetInput.omit({ token: true }),
     initial: { newPassword: '' },
-    send: async (input) => switchSession(await accountCalls.resetPassword({ token, ...input })),
+    send: async ({ newPassword }) =>
+      switchSession(await wayIn(accountCalls.resetPassword({ token, newPassword }), { email, password: newPassword })),
     readOnly: true,
   });
 }

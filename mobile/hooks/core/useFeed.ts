@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 
 import { read, type Source } from '@/services/core/calls';
 import { remember, remembered } from '@/stores/cache';
-import { asFailure, type Failure } from '@/utils/failure';
+import { asFailure, Failure } from '@/utils/failure';
 import type { Feed } from '@/utils/viewState';
 
 import { useRemote } from './useRemote';
@@ -33,12 +33,19 @@ async function readAsFar<List extends Page<object>>(source: Source<List>): Promi
   return list;
 }
 
+const pathOf = (source: string | null): string | undefined => source?.split('?')[0];
+const NOT_FILTERED = new Failure('blocked', 'This filter needs a connection. The list below is not filtered by it.');
+
 /** A list that grows page by page. */
 export function useFeed<List extends Page<object>>(source: Source<List> | null): Feed<List['items'][number], List> {
   const remote = useRemote(source, readAsFar);
   const loading = useRef(false);
   const [stuck, setStuck] = useState<{ list: List; failure: Failure }>();
   const list = remote.data;
+  const [lastShown, setLastShown] = useState<Source<List> | null>(null);
+  if (list && lastShown !== source) setLastShown(source);
+  const isUnreachable = !list && remote.failure?.isUnanswered && pathOf(lastShown) === pathOf(source);
+  const standIn = isUnreachable && lastShown ? remembered(lastShown) : undefined;
 
   async function loadMore(): Promise<void> {
     const cursor = list?.nextCursor;
@@ -58,8 +65,9 @@ export function useFeed<List extends Page<object>>(source: Source<List> | null):
 
   return {
     ...remote,
-    failure: remote.failure ?? (stuck?.list === list ? stuck?.failure : undefined),
-    items: list?.items ?? NO_ITEMS,
+    data: list ?? standIn,
+    failure: standIn ? NOT_FILTERED : (remote.failure ?? (stuck?.list === list ? stuck?.failure : undefined)),
+    items: (list ?? standIn)?.items ?? NO_ITEMS,
     reload() {
       setStuck(undefined);
       remote.reload();

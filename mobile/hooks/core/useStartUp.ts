@@ -3,13 +3,15 @@ import { addNetworkStateListener } from 'expo-network';
 import { useEffect, useState } from 'react';
 
 import { addressProblem, linkHttp, probe } from '@/services/core/http';
-import { setReachable, useConnection } from '@/stores/connection';
+import { setReachable } from '@/stores/connection';
 import { loseSession, restoreSession, useSession } from '@/stores/session';
+import { reportSignOuts } from '@/stores/signOuts';
+
+import { useOffline } from './useOffline';
 
 const PROBE_EVERY = 2 * SECOND;
 
-function useOfflineWatch(): void {
-  const offline = useConnection((state) => state.offline);
+function useOfflineWatch(offline: boolean): void {
   useEffect(() => {
     const changes = addNetworkStateListener(({ isConnected }) => (isConnected ? void probe() : setReachable(false)));
     return () => changes.remove();
@@ -25,7 +27,9 @@ function useOfflineWatch(): void {
 export function useStartUp(): { ready: boolean; problem: string | null } {
   const [ready, setReady] = useState(false);
   const problem = addressProblem();
-  useOfflineWatch();
+  const offline = useOffline();
+  useOfflineWatch(offline);
+  useEffect(() => void (ready && !offline && reportSignOuts()), [ready, offline]);
   useEffect(() => {
     if (problem) return;
     linkHttp({

@@ -40,13 +40,15 @@ export function useInviteList({ id, status }: OwnTenderDetail): InviteList {
 }
 
 export const useRevocation = (linkId: string, onDone: () => void): Task =>
-  useTask(() => invitationCalls.revokeLink(linkId).then(onDone));
+  useTask(() => invitationCalls.revokeLink(linkId), { done: 'Link revoked', onDone });
 
 export function useDecline(id: string, onDone: () => void): Entry<DeclineInput> {
   return useEntry({
     schema: declineInput,
     initial: { reason: '' },
-    send: (input) => invitationCalls.decline(id, input).then(onDone),
+    send: (input) => invitationCalls.decline(id, input),
+    done: 'Invitation declined',
+    onDone,
   });
 }
 
@@ -65,7 +67,9 @@ export function useLinkMaking(tender: PublishedTenderDetail): LinkMaking {
   const entry = useEntry({
     schema: inviteLinkInput,
     initial: { label: '' },
-    send: async (input) => setLink(await invitationCalls.createLink(tender.id, input)),
+    send: (input) => invitationCalls.createLink(tender.id, input),
+    done: 'Link made',
+    onDone: setLink,
   });
   const message =
     `${tender.buyer.orgName} invites you to bid on “${tender.title}”. Bids stay sealed until ${momentText(tender.deadline)}. ` +

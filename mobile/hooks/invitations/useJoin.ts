@@ -1,9 +1,10 @@
 import type { InvitePreview, Role } from '@tender/models';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
+import { useLookup } from '@/hooks/core/useLookup';
+import { useOffline } from '@/hooks/core/useOffline';
 import { useTask } from '@/hooks/core/useTask';
 import { invitationCalls } from '@/services/entities/invitations';
-import { asFailure } from '@/utils/failure';
 import type { Remote, Task } from '@/utils/viewState';
 
 interface JoinOptions {
@@ -18,28 +19,18 @@ export function useJoin({ token, role, accepted, onJoined }: JoinOptions): {
   preview: Remote<InvitePreview>;
   claim: Task;
 } {
-  const [data, setData] = useState<InvitePreview>();
-  const join = async (): Promise<void> => onJoined((await invitationCalls.claimLink(token)).tenderId);
+  const preview = useLookup(token, invitationCalls.previewLink);
+  const claim = useTask(() => invitationCalls.claimLink(token), { onDone: ({ tenderId }) => onJoined(tenderId) });
 
-  const look = useTask(
-    async () => {
-      if (!token) throw new Error('This link is incomplete. Check that you copied all of it.');
-      if (accepted && role === 'supplier') return join();
-      try {
-        setData(await invitationCalls.previewLink(token));
-      } catch (error) {
-        // The supplier that used the link may come back by it.
-        if (role === 'supplier' && asFailure(error).problem?.code === 'link_used') return join();
-        throw error;
-      }
-    },
-    { readOnly: true },
-  );
-  const start = useEffectEvent(look.run);
-  useEffect(() => void start(), [token]);
+  // The supplier that used the link may come back by it.
+  const joinsAtOnce = role === 'supplier' && (accepted || preview.failure?.problem?.code === 'link_used');
+  const offline = useOffline();
+  const join = useEffectEvent(claim.run);
+  useEffect(() => void (joinsAtOnce && !offline && join()), [joinsAtOnce, offline]);
 
+  const isJoining = joinsAtOnce && !preview.failure?.isUnanswered;
   return {
-    preview: { data, failure: look.failure, reloading: look.busy, reload: () => void look.run() },
-    claim: useTask(join),
+    preview: isJoining ? { ...preview, failure: claim.failure, reload: () => void claim.run() } : preview,
+    claim,
   };
 }

@@ -1,4 +1,4 @@
-import type { Notification } from '@tender/models';
+import { counted, type Notification } from '@tender/models';
 import { useEffect, useState } from 'react';
 
 import { useOffline } from '@/hooks/core/useOffline';
@@ -8,17 +8,42 @@ import { createPoll } from '@/services/push/poll';
 import { pushChannel } from '@/services/push/pushChannel';
 import { refreshAll } from '@/stores/cache';
 import { setUnreadCount, useAlertsWanted } from '@/stores/inbox';
+import { toastNews } from '@/utils/toast';
 
 import { useForeground } from './useForeground';
+import { markRead } from './useNotifications';
 
 async function raiseAlert(notification: Notification): Promise<void> {
   if (useAlertsWanted.getState().wanted && (await systemAlerts.permission()) === 'granted')
     await systemAlerts.show(notification);
 }
 
-/** For as long as someone is signed in: polls, refreshes the screen in view, and raises alerts. `onOpen` must keep its identity. */
-export function useLiveUpdates(onOpen: (tenderId: string) => void): void {
-  const [poll] = useState(() => createPoll(setUnreadCount));
+interface Place {
+  openTender: (tenderId: string) => void;
+  /** Whether the tab bar, with its count of unread notifications, is in view. */
+  showsUnread: () => boolean;
+}
+
+/** What arrives in one go makes one refresh and one toast. Without a notification, it is just a change. */
+function gatherer({ showsUnread }: Place): (notification?: Notification) => void {
+  let arrived: Notification[] | undefined;
+  function tell(): void {
+    const [first, ...more] = arrived ?? [];
+    arrived = undefined;
+    refreshAll();
+    if (first && !showsUnread())
+      toastNews(more.length > 0 ? counted(more.length + 1, 'new notification') : first.message);
+  }
+  return (notification) => {
+    if (!arrived) queueMicrotask(tell);
+    arrived = [...(arrived ?? []), ...(notification ? [notification] : [])];
+  };
+}
+
+/** For as long as someone is signed in: polls, refreshes the screen in view, and raises alerts. `place` must keep its identity. */
+export function useLiveUpdates(place: Place): void {
+  const [gather] = useState(() => gatherer(place));
+  const [poll] = useState(() => createPoll({ onUnreadCount: setUnreadCount, onChange: gather }));
   const [foreground, offline] = [useForeground(), useOffline()];
   useWriteChecks();
 
@@ -33,9 +58,12 @@ export function useLiveUpdates(onOpen: (tenderId: string) => void): void {
   useEffect(() => (foreground ? undefined : refreshAll), [foreground]);
 
   useEffect(() => {
-    const stopTaps = systemAlerts.onTap(onOpen);
+    const stopTaps = systemAlerts.onTap(({ id, tenderId }) => {
+      markRead(id);
+      place.openTender(tenderId);
+    });
     const stopMessages = pushChannel.onMessage((notification) => {
-      refreshAll();
+      gather(notification);
       // The list has it either way.
       raiseAlert(notification).catch(() => undefined);
     });
@@ -44,5 +72,5 @@ export function useLiveUpdates(onOpen: (tenderId: string) => void): void {
       stopMessages();
       void systemAlerts.clear();
     };
-  }, [onOpen]);
+  }, [place, gather]);
 }

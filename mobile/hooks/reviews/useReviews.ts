@@ -20,7 +20,9 @@ export function useReviewForm(tenderId: string, onDone: () => void): Entry<Revie
     schema: reviewInput,
     initial: { stars: 0, comment: '' },
     keepAs: `review ${tenderId}`,
-    send: (input) => reviewCalls.give(tenderId, input).then(onDone),
+    send: (input) => reviewCalls.give(tenderId, input),
+    done: 'Review posted',
+    onDone,
   });
 }
 
@@ -29,6 +31,8 @@ export function useReplyForm(reviewId: string, onDone: () => void): Entry<ReplyI
     schema: replyInput,
     initial: { text: '' },
     keepAs: `reply ${reviewId}`,
-    send: (input) => reviewCalls.reply(reviewId, input).then(onDone),
+    send: (input) => reviewCalls.reply(reviewId, input),
+    done: 'Reply posted',
+    onDone,
   });
 }

@@ -12,11 +12,15 @@ import { keepTender } from './useTender';
 type OnDone = (tender: OwnTenderDetail) => void;
 
 export function useCancellation(id: string, onDone: OnDone): Task {
-  return useTask(() => tenderCalls.cancel(id).then(keepTender).then(onDone));
+  return useTask(() => tenderCalls.cancel(id).then(keepTender), { done: 'Tender cancelled', onDone });
 }
 
 export function useDuplication(id: string, onDone: OnDone): Task {
-  return useTask(() => tenderCalls.duplicate(id).then(keepTender).then(onDone), { toast: true });
+  return useTask(() => tenderCalls.duplicate(id).then(keepTender), {
+    done: 'Copied to a new draft',
+    onDone,
+    toast: true,
+  });
 }
 
 export function useExtension(id: string, current: string, onDone: OnDone): Entry<{ deadline: string }> {
@@ -26,7 +30,9 @@ export function useExtension(id: string, current: string, onDone: OnDone): Entry
       if (message) context.addIssue({ code: 'custom', path: ['deadline'], message });
     }),
     initial: { deadline: current },
-    send: ({ deadline }) => tenderCalls.extend(id, deadline).then(keepTender).then(onDone),
+    send: ({ deadline }) => tenderCalls.extend(id, deadline).then(keepTender),
+    done: 'Deadline extended',
+    onDone,
   });
 }
 
@@ -37,9 +43,8 @@ export function useCompletion(id: string, onDone: OnDone): Entry<z.infer<typeof 
     schema: completionForm,
     initial: { delivery: 'unsaid' },
     send: ({ delivery }) =>
-      tenderCalls
-        .complete(id, delivery === 'unsaid' ? {} : { onTime: delivery === 'on_time' })
-        .then(keepTender)
-        .then(onDone),
+      tenderCalls.complete(id, delivery === 'unsaid' ? {} : { onTime: delivery === 'on_time' }).then(keepTender),
+    done: 'Tender completed',
+    onDone,
   });
 }

@@ -5,13 +5,9 @@ import { PasswordField } from '@/components/form/TextField';
 import { ScreenShell } from '@/components/layout/ScreenShell';
 import { usePasswordChange } from '@/hooks/account/useAccount';
 import type { StackProps } from '@/navigation/routes';
-import { toastSuccess } from '@/utils/toast';
 
 export function ChangePasswordScreen({ navigation }: StackProps<'ChangePassword'>) {
-  const entry = usePasswordChange(() => {
-    toastSuccess('Password changed');
-    navigation.goBack();
-  });
+  const entry = usePasswordChange(() => navigation.goBack());
   const { control } = entry.form;
   return (
     <ScreenShell>

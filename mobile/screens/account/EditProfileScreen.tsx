@@ -9,13 +9,9 @@ import { TextField } from '@/components/form/TextField';
 import { ScreenShell } from '@/components/layout/ScreenShell';
 import { useProfileEdit } from '@/hooks/account/useAccount';
 import type { StackProps } from '@/navigation/routes';
-import { toastSuccess } from '@/utils/toast';
 
 export function EditProfileScreen({ navigation }: StackProps<'EditProfile'>) {
-  const entry = useProfileEdit(() => {
-    toastSuccess('Profile saved');
-    navigation.goBack();
-  });
+  const entry = useProfileEdit(() => navigation.goBack());
   const { control } = entry.form;
   const footer = (
     <FormFooter task={entry}>

@@ -4,14 +4,16 @@ import { FormFooter } from '@/components/form/FormFooter';
 import { PasswordField } from '@/components/form/TextField';
 import { ScreenShell } from '@/components/layout/ScreenShell';
 import { Masthead } from '@/components/ui/Masthead';
-import { usePasswordReset } from '@/hooks/account/useSignIn';
+import { usePasswordReset, useResetLink } from '@/hooks/account/useSignIn';
 import type { StackProps } from '@/navigation/routes';
 
-export function ResetPasswordScreen({ route }: StackProps<'Reset'>) {
-  const entry = usePasswordReset(route.params?.token);
+import { PendingLink } from './PendingLink';
+
+function ResetForm({ token, email }: { token: string; email: string }) {
+  const entry = usePasswordReset(token, email);
   return (
     <ScreenShell width="narrow">
-      <Masthead title="Choose a new password" text="This signs you out everywhere else." />
+      <Masthead title="Choose a new password" text={`For ${email}. This signs you out everywhere else.`} />
       <Panel>
         <PasswordField
           control={entry.form.control}
@@ -27,5 +29,15 @@ export function ResetPasswordScreen({ route }: StackProps<'Reset'>) {
         </FormFooter>
       </Panel>
     </ScreenShell>
+  );
+}
+
+export function ResetPasswordScreen({ navigation, route }: StackProps<'Reset'>) {
+  const { token = '' } = route.params ?? {};
+  const link = useResetLink(token);
+  return link.data ? (
+    <ResetForm token={token} email={link.data.email} />
+  ) : (
+    <PendingLink link={link} navigation={navigation} />
   );
 }

@@ -5,16 +5,19 @@ import { FormFooter } from '@/components/form/FormFooter';
 import { EmailField, PasswordField } from '@/components/form/TextField';
 import { ScreenShell } from '@/components/layout/ScreenShell';
 import { AppText } from '@/components/ui/AppText';
+import { Callout } from '@/components/ui/Callout';
 import { Masthead } from '@/components/ui/Masthead';
-import { useSignIn } from '@/hooks/account/useSignIn';
+import { useSignIn, useSignOutReason } from '@/hooks/account/useSignIn';
 import type { StackProps } from '@/navigation/routes';
 
 export function SignInScreen({ navigation, route }: StackProps<'SignIn'>) {
   const entry = useSignIn(route.params);
   const { control, setFocus } = entry.form;
+  const reason = useSignOutReason();
   return (
     <ScreenShell width="narrow">
       <Masthead title="Tender Management" />
+      {reason ? <Callout live tone="amber" text={reason} /> : null}
       <Panel>
         <EmailField control={control} name="email" enterKeyHint="next" onSubmitEditing={() => setFocus('password')} />
         <PasswordField

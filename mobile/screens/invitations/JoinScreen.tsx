@@ -4,7 +4,6 @@ import { PushButton } from '@/components/buttons/PushButton';
 import { Fact } from '@/components/data/Fact';
 import { Panel } from '@/components/data/Panel';
 import { FormFooter } from '@/components/form/FormFooter';
-import { Pending } from '@/components/layout/Loaded';
 import { ScreenShell } from '@/components/layout/ScreenShell';
 import { DeadlineFact } from '@/components/tenders/DeadlineFact';
 import { Callout } from '@/components/ui/Callout';
@@ -12,6 +11,7 @@ import { Masthead } from '@/components/ui/Masthead';
 import { useUser } from '@/hooks/account/useUser';
 import { useJoin } from '@/hooks/invitations/useJoin';
 import type { StackProps } from '@/navigation/routes';
+import { PendingLink } from '@/screens/account/PendingLink';
 
 export function JoinScreen({ navigation, route }: StackProps<'Join'>) {
   const { token = '', accepted = false } = route.params ?? {};
@@ -21,12 +21,11 @@ export function JoinScreen({ navigation, route }: StackProps<'Join'>) {
 
   if (!preview.data) {
     return (
-      <ScreenShell width="narrow">
-        <Pending remote={preview} title="This link cannot be used" />
+      <PendingLink link={preview} navigation={navigation}>
         {!role && preview.failure?.problem?.code === 'link_used' && (
           <LinkButton centred label="Sign in" onPress={signIn} />
         )}
-      </ScreenShell>
+      </PendingLink>
     );
   }
   const { buyerName, title, deadline } = preview.data;

@@ -3,6 +3,7 @@ import { MAX_COMMENT, type OwnTenderDetail } from '@tender/models';
 import { PushButton } from '@/components/buttons/PushButton';
 import { Panel } from '@/components/data/Panel';
 import { FormFooter } from '@/components/form/FormFooter';
+import { RestoredNote } from '@/components/form/RestoredNote';
 import { TextField } from '@/components/form/TextField';
 import { EmptyNotice } from '@/components/layout/EmptyNotice';
 import { Loaded } from '@/components/layout/Loaded';
@@ -13,13 +14,9 @@ import { Callout } from '@/components/ui/Callout';
 import { useReviewForm } from '@/hooks/reviews/useReviews';
 import { useTender } from '@/hooks/tenders/useTender';
 import type { StackProps } from '@/navigation/routes';
-import { toastSuccess } from '@/utils/toast';
 
 function ReviewForm({ tender, onLeave }: { tender: OwnTenderDetail; onLeave: () => void }) {
-  const entry = useReviewForm(tender.id, () => {
-    toastSuccess('Review posted');
-    onLeave();
-  });
+  const entry = useReviewForm(tender.id, onLeave);
   const { control } = entry.form;
   const footer = (
     <FormFooter task={entry}>
@@ -29,6 +26,7 @@ function ReviewForm({ tender, onLeave }: { tender: OwnTenderDetail; onLeave: () 
   );
   return (
     <ScreenShell footer={footer}>
+      <RestoredNote onDiscard={entry.discard} />
       <Panel title={`How did ${tender.award?.supplierName} do?`}>
         <AppText kind="small" tone="secondary">
           {tender.title}

@@ -40,7 +40,7 @@ const client = create({ timeout: TIMEOUT, validateStatus: null });
 client.interceptors.request.use(
   (config) => {
     config.baseURL = serverAddress();
-    config.headers.set(authHeaders(), false);
+    config.headers.set(authHeaders());
     return config;
   },
   null,
@@ -90,7 +90,7 @@ export async function request<Answer>(config: AxiosRequestConfig): Promise<Answe
   if (response.headers['server-time']) setServerTime(Number(response.headers['server-time']));
   if (response.status < 400) return response.data;
   const failure = await refusalIn(response, config.responseType);
-  if (response.status !== 401 || config.headers?.Authorization) throw failure;
+  if (response.status !== 401) throw failure;
   links?.onDeadToken(failure.message);
   throw interrupted();
 }

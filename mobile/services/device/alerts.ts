@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 
-import type { AlertPermission, SystemAlerts } from './types';
+import type { AlertPermission, SystemAlerts, TappedAlert } from './types';
 
 const CHANNEL = 'tenders';
 
@@ -19,13 +19,13 @@ export const systemAlerts: SystemAlerts = {
     });
     return permissionOf(await Notifications.requestPermissionsAsync());
   },
-  async show({ message, tenderId }) {
+  async show({ id, message, tenderId }) {
     await Notifications.scheduleNotificationAsync({
-      content: { title: 'Tender Management', body: message, data: { tenderId } },
+      content: { title: 'Tender Management', body: message, data: { id, tenderId } },
       trigger: { channelId: CHANNEL },
     });
   },
-  onTap(openTender) {
+  onTap(open) {
     // Without a handler, an alert raised while the app is open is not shown.
     Notifications.setNotificationHandler({
       handleNotification: () =>
@@ -37,7 +37,7 @@ export const systemAlerts: SystemAlerts = {
         }),
     });
     const taps = Notifications.addNotificationResponseReceivedListener(({ notification }) =>
-      openTender(String(notification.request.content.data?.tenderId)),
+      open(notification.request.content.data as TappedAlert),
     );
     return () => taps.remove();
   },

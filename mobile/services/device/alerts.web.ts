@@ -1,4 +1,4 @@
-import type { AlertPermission, SystemAlerts } from './types';
+import type { AlertPermission, SystemAlerts, TappedAlert } from './types';
 
 const permissions: Record<NotificationPermission, AlertPermission> = {
   granted: 'granted',
@@ -9,7 +9,7 @@ const permissions: Record<NotificationPermission, AlertPermission> = {
 const isSupported = (): boolean => 'Notification' in window;
 
 const shown = new Set<Notification>();
-let openTender: ((tenderId: string) => void) | undefined;
+let open: ((tapped: TappedAlert) => void) | undefined;
 
 export const systemAlerts: SystemAlerts = {
   permission: () => Promise.resolve(isSupported() ? permissions[Notification.permission] : 'refused'),
@@ -21,12 +21,12 @@ export const systemAlerts: SystemAlerts = {
     alert.onclose = () => shown.delete(alert);
     alert.onclick = () => {
       window.focus();
-      openTender?.(tenderId);
+      open?.({ id, tenderId });
     };
   },
   onTap(handler) {
-    openTender = handler;
-    return () => (openTender = undefined);
+    open = handler;
+    return () => (open = undefined);
   },
   clear: async () => shown.forEach((alert) => alert.close()),
 };

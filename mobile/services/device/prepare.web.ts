@@ -6,3 +6,11 @@ config({ jitless: true });
 
 // Lists draw their further rows in an idle callback, which Chromium can withhold for good. With a deadline they use a timer.
 InteractionManager.setDeadline(10);
+
+// A second link, opened in a tab that shows the first, changes only the fragment. Navigation would take that for the
+// old screen and join the two tokens, so the page starts afresh. Navigation's own history entries all have a state.
+window.addEventListener('popstate', (event) => {
+  if (event.state !== null) return;
+  event.stopImmediatePropagation();
+  window.location.reload();
+});

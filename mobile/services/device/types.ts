@@ -4,12 +4,14 @@ import type { Notification } from '@tender/models';
 
 export type AlertPermission = 'granted' | 'refused' | 'unasked';
 
+export type TappedAlert = Pick<Notification, 'id' | 'tenderId'>;
+
 export interface SystemAlerts {
   permission(): Promise<AlertPermission>;
   request(): Promise<AlertPermission>;
   show(notification: Notification): Promise<void>;
   /** Gives a function that stops listening. */
-  onTap(openTender: (tenderId: string) => void): () => void;
+  onTap(open: (tapped: TappedAlert) => void): () => void;
   clear(): Promise<void>;
 }
 

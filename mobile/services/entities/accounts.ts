@@ -2,6 +2,7 @@ import type {
   PasswordChangeInput,
   PasswordResetInput,
   ProfileInput,
+  ResetPreview,
   Session,
   SignInInput,
   SignUpInput,
@@ -15,9 +16,11 @@ import { send } from '@/services/core/writes';
 export const accountCalls = {
   signUp: (data: SignUpInput) => request<Session>({ method: 'POST', url: '/auth/signup', data }),
   signIn: (data: SignInInput) => request<Session>({ method: 'POST', url: '/auth/login', data }),
-  signOut: () => request<void>({ method: 'POST', url: '/auth/logout', data: {} }),
+  revoke: (tokenHash: string) => request<void>({ method: 'POST', url: '/auth/revoke', data: { tokenHash } }),
   changePassword: (data: PasswordChangeInput) =>
     send<void>({ name: 'The password change', method: 'POST', url: '/auth/password', data, secret: true }),
+  previewReset: (token: string) =>
+    request<ResetPreview>({ method: 'POST', url: '/auth/reset/preview', data: { token } }),
   resetPassword: (data: PasswordResetInput) => request<Session>({ method: 'POST', url: '/auth/reset', data }),
   own: source<User>('/account'),
   edit: (data: Partial<ProfileInput>) =>

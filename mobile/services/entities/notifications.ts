@@ -1,4 +1,4 @@
-import type { NotificationPage, Poll } from '@tender/models';
+import type { NotificationPage, Poll, PollRequest } from '@tender/models';
 
 import { source } from '@/services/core/calls';
 import { request } from '@/services/core/http';
@@ -8,8 +8,7 @@ type UnreadCount = Pick<Poll, 'unreadCount'>;
 
 export const notificationCalls = {
   list: source<NotificationPage>('/notifications'),
-  poll: (after: string | undefined, signal: AbortSignal) =>
-    request<Poll>({ url: '/notifications/poll', params: { after }, signal }),
+  poll: (params: PollRequest, signal: AbortSignal) => request<Poll>({ url: '/notifications/poll', params, signal }),
   markAllRead: () => send<UnreadCount>({ name: 'Marking all read', method: 'POST', url: '/notifications/read' }),
   /** Comes with opening a notification. Nobody asked for it, so its outcome is not followed up. */
   markRead: (id: string) => request<UnreadCount>({ method: 'POST', url: '/notifications/read', data: { ids: [id] } }),

@@ -1,4 +1,4 @@
-import { SECOND } from '@tender/models';
+import { SECOND, type Poll } from '@tender/models';
 
 import { notificationCalls } from '@/services/entities/notifications';
 import { wait } from '@/utils/wait';
@@ -7,16 +7,23 @@ import { localMessages } from './pushChannel';
 
 const LONGEST_PAUSE = 30 * SECOND;
 
+interface PollListeners {
+  onUnreadCount: (count: number) => void;
+  /** Also for what raises no notification: a write on another of the user's devices, or a restored backup. */
+  onChange: () => void;
+}
+
 /** Makes a poll that runs until its signal aborts. Run again, it goes on from where it stopped, so it skips nothing. */
-export function createPoll(onUnreadCount: (count: number) => void): (signal: AbortSignal) => Promise<void> {
-  let cursor: string | undefined;
+export function createPoll({ onUnreadCount, onChange }: PollListeners): (signal: AbortSignal) => Promise<void> {
+  let last: Poll | undefined;
   return async (signal) => {
     let failures = 0;
     while (!signal.aborted) {
       try {
-        const poll = await notificationCalls.poll(cursor, signal);
+        const poll = await notificationCalls.poll({ after: last?.cursor, revision: last?.revision }, signal);
         if (signal.aborted) return;
-        cursor = poll.cursor;
+        if (last && (poll.revision !== last.revision || poll.cursor !== last.cursor)) onChange();
+        last = poll;
         failures = 0;
         onUnreadCount(poll.unreadCount);
         for (const item of poll.items) localMessages.emit('message', item);

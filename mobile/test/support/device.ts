@@ -22,7 +22,14 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
-jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('expo-crypto', () => {
+  const { hash, randomUUID } = require('node:crypto');
+  return {
+    randomUUID,
+    CryptoDigestAlgorithm: { SHA256: 'sha256' },
+    digestStringAsync: async (...input) => hash(...input),
+  };
+});
 jest.mock('expo-font', () => ({ isLoaded: () => true }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-GB', decimalSeparator: '.', digitGroupingSeparator: ',', currencyCode: 'GBP' }],

@@ -4,6 +4,7 @@ import {
   passwordResetInput,
   profileInput,
   resetPreviewSchema,
+  revocationInput,
   sessionSchema,
   signInInput,
   signUpInput,
@@ -45,6 +46,13 @@ export const accountRoutes: Endpoint[] = [
     summary: 'End this sign-in',
     access: 'account',
     handle: ({ context, request }) => endSession(context, tokenHashOf(request.headers.authorization)),
+  }),
+  endpoint({
+    route: 'POST /auth/revoke',
+    summary: "End a sign-in by its token's SHA-256, for a device that signed out offline and kept no token",
+    access: 'anyone',
+    body: revocationInput,
+    handle: ({ context, body }) => endSession(context, body.tokenHash),
   }),
   endpoint({
     route: 'POST /auth/password',

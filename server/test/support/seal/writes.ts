@@ -60,5 +60,6 @@ export const writes = {
   'POST /auth/reset/preview': ({ tokens }) => [{ token: tokens.reset }],
   'POST /auth/reset': ({ tokens }) => [{ token: tokens.reset, newPassword: PASSWORD }],
   'POST /auth/password': () => [{ currentPassword: PASSWORD, newPassword: PASSWORD }],
+  'POST /auth/revoke': () => [{ tokenHash: '0'.repeat(64) }],
   'POST /auth/logout': NO_BODY,
 };
