@@ -1,4 +1,4 @@
-import { counted, type BrowsedTender, type Need, type OwnTender } from '@tender/models';
+import { counted, nameAndCity, type BrowsedTender, type Need, type OwnTender } from '@tender/models';
 
 import { Fact } from '@/components/data/Fact';
 import { ItemCard } from '@/components/data/ItemCard';
@@ -47,7 +47,7 @@ export function BrowsedTenderCard({ tender, onPress }: { tender: BrowsedTender; 
   );
   return (
     <ItemCard title={tender.title} aside={pills} onPress={onPress}>
-      <Fact icon="business" text={[buyer.orgName, buyer.city].filter(Boolean).join(', ')} />
+      <Fact icon="business" text={nameAndCity(buyer)} />
       <Across wrap gap="md">
         <Fact icon="category" text={tender.category} />
         <Fact icon="inventory-2" text={quantityText(tender) ?? ''} />

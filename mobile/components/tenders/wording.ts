@@ -1,4 +1,4 @@
-import type { SharedTender, TenderStatus, Visibility } from '@tender/models';
+import { isolated, type SharedTender, type TenderStatus, type Visibility } from '@tender/models';
 
 import type { PillProps } from '@/components/ui/Pill';
 import { plainNumber } from '@/utils/numberText';
@@ -21,5 +21,5 @@ export const visibilityWords: Record<Visibility, string> = {
 export const titleOf = ({ title }: Pick<SharedTender, 'title'>): string => title || 'Untitled draft';
 
 export function quantityText({ quantity, unit }: Pick<SharedTender, 'quantity' | 'unit'>): string | null {
-  return quantity === null ? null : `${plainNumber(quantity)} ${unit}`;
+  return quantity === null ? null : `${plainNumber(quantity)} ${isolated(unit)}`;
 }

@@ -1,4 +1,4 @@
-import type { PublishedTenderDetail } from '@tender/models';
+import { isolated, type PublishedTenderDetail } from '@tender/models';
 
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { PushButton } from '@/components/buttons/PushButton';
@@ -47,7 +47,13 @@ export function InviteLinkDialog({ tender, onClose }: { tender: PublishedTenderD
     </>
   );
   return (
-    <Dialog icon="link" title={`Link for ${link.label}`} closeLabel="Done" buttons={buttons} onClose={onClose}>
+    <Dialog
+      icon="link"
+      title={`Link for ${isolated(link.label)}`}
+      closeLabel="Done"
+      buttons={buttons}
+      onClose={onClose}
+    >
       {!link.reachable && (
         <Callout
           tone="amber"

@@ -1,4 +1,4 @@
-import { ordinal, quoted, type OfferedTender } from '@tender/models';
+import { nameAndCity, ordinal, quoted, type OfferedTender } from '@tender/models';
 import { useState } from 'react';
 
 import { ButtonRow } from '@/components/buttons/ButtonRow';
@@ -76,7 +76,7 @@ export function SupplierView({ tender, navigation }: { tender: OfferedTender; na
   return (
     <>
       <TenderHeading tender={tender}>
-        <Fact icon="business" text={[buyer.orgName, buyer.city].filter(Boolean).join(', ')} />
+        <Fact icon="business" text={nameAndCity(buyer)} />
         <Standing tender={tender} />
         <ContactDetails tender={tender} />
         {tender.status === 'published' && (

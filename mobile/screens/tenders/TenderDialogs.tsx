@@ -1,4 +1,4 @@
-import type { OwnTenderDetail, PublishedTenderDetail, TenderStatus } from '@tender/models';
+import { isolated, type OwnTenderDetail, type PublishedTenderDetail, type TenderStatus } from '@tender/models';
 
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { DeadlineField } from '@/components/form/DeadlineField';
@@ -70,7 +70,7 @@ export function CompleteDialog({ tender, onClose, onCompleted }: TenderDialogPro
     <ConfirmDialog
       icon="done-all"
       title="Complete this tender?"
-      text={`You confirm that ${tender.award?.supplierName} has delivered.`}
+      text={`You confirm that ${isolated(tender.award?.supplierName ?? 'the supplier')} has delivered.`}
       confirmLabel="Complete"
       task={entry}
       onClose={onClose}

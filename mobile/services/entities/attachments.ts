@@ -1,4 +1,4 @@
-import type { Attachment, FileOwner } from '@tender/models';
+import { quoted, type Attachment, type FileOwner } from '@tender/models';
 import type { AxiosRequestConfig } from 'axios';
 
 import { at } from '@/services/core/calls';
@@ -32,7 +32,7 @@ function upload(
     );
   return send(
     {
-      name: `“${file.name}”`,
+      name: quoted(file.name),
       method: 'POST',
       url: '/attachments',
       subject: `file ${pickId}`,

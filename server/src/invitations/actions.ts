@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  isolated,
   MAX_INVITATIONS_PER_TENDER,
   type DeclineInput,
   type Invitation,
@@ -47,7 +48,7 @@ async function requireListed(db: Db, supplierIds: string[]): Promise<void> {
   const byId = new Map(suppliers.map((supplier) => [supplier.id, supplier]));
   const unlisted = [...new Set(supplierIds)].filter((id) => !byId.get(id)?.listedId);
   if (unlisted.length === 0) return;
-  const names = unlisted.map((id) => byId.get(id)?.orgName ?? id).join(', ');
+  const names = unlisted.map((id) => isolated(byId.get(id)?.orgName ?? id)).join(', ');
   throw invalid({ supplierIds: `Not in the directory: ${names}. Nobody was invited.` });
 }
 
