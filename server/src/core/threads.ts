@@ -37,8 +37,8 @@ export class Threads<Jobs extends JobTable> {
     name: Name,
     gather: () => Promise<Parameters<Jobs[Name]>[0] & object>,
   ): Promise<Awaited<ReturnType<Jobs[Name]>>> {
-    const work = async () => (await this.inThread(name, await gather())) as Awaited<ReturnType<Jobs[Name]>>;
-    return this.users.run(userId, () => this.fewAtOnce(work));
+    const done = this.users.run(userId, () => this.fewAtOnce(async () => this.inThread(name, await gather())));
+    return done as Promise<Awaited<ReturnType<Jobs[Name]>>>;
   }
 
   /** Ends the jobs that still run. */
@@ -47,7 +47,10 @@ export class Threads<Jobs extends JobTable> {
   }
 
   private async inThread(name: keyof Jobs, input: object): Promise<unknown> {
-    const thread = new Worker(this.entry, { resourceLimits: { maxOldGenerationSizeMb: this.limits.heapMegabytes } });
+    const thread = new Worker(this.entry, {
+      execArgv: [],
+      resourceLimits: { maxOldGenerationSizeMb: this.limits.heapMegabytes },
+    });
     const timeLimit = AbortSignal.timeout(this.limits.milliseconds);
     try {
       const streams = Object.values(input).filter((value) => value instanceof ReadableStream);
