@@ -20,6 +20,26 @@ interface Links {
   otherwise?: (path: string) => LinkedState;
 }
 
+/** The screens that lie between the first and one of a tender's, so that Back leads the same way after a reload. */
+const screensUnder: Partial<Record<string, (keyof StackRoutes)[]>> = {
+  EditTender: ['Tender'],
+  Invite: ['Tender'],
+  Review: ['Tender'],
+  BidForm: ['Tender'],
+  Compare: ['Tender'],
+  SideBySide: ['Tender', 'Compare'],
+  OpenedBid: ['Tender', 'Compare'],
+};
+
+function withScreensUnder(state: LinkedState): LinkedState {
+  if (!state) return state;
+  const routes = state.routes.flatMap((route) => {
+    const { id } = (route.params ?? {}) as { id?: string };
+    return [...(screensUnder[route.name] ?? []).map((name) => ({ name, params: { id } })), route];
+  });
+  return { ...state, routes, index: routes.length - 1 };
+}
+
 /** A link's secret is the `token` of its screen. It stays in the fragment, which is never sent to a server. */
 export function linkingFor({
   first,
@@ -29,7 +49,7 @@ export function linkingFor({
   const config = { path: 'app', initialRouteName: first, screens: { Join: 'join', Reset: 'reset', ...paths } };
   function stateAt(link: string): LinkedState {
     const [path = ''] = link.split('#');
-    const state = getStateFromPath(path, config) ?? otherwise?.(path);
+    const state = withScreensUnder(getStateFromPath(path, config)) ?? otherwise?.(path);
     const [route, token] = [state && findFocusedRoute(state), linkFragment(link)];
     if (route && token && takesToken.has(route.name)) Object.assign(route, { params: { ...route.params, token } });
     return state;

@@ -59,7 +59,7 @@ test('a buyer signs up and publishes, two suppliers bid, and the buyer awards, c
   await tap('Compare Bids');
   await tap(/^1,500\.00/);
   await tap('Award');
-  await sees('Award to Supplier 1?');
+  await sees('Award to Supplier 1, Leeds?');
   await tap('Award');
   await sees('Lost');
 

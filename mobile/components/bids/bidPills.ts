@@ -1,16 +1,15 @@
-import type { BidStatus, TenderBid } from '@tender/models';
+import { bidResults, resultOf, type BidResult, type TenderBid } from '@tender/models';
 
 import type { PillProps } from '@/components/ui/Pill';
 
-export const bidPills: Record<BidStatus, PillProps> = {
-  submitted: { label: 'Submitted', tone: 'blue' },
-  awarded: { label: 'Awarded', tone: 'green' },
-  lost: { label: 'Lost', tone: 'red' },
-  withdrawn: { label: 'Withdrawn', tone: 'grey' },
+export const bidPills: Record<BidResult, PillProps> = {
+  submitted: { label: bidResults.submitted, tone: 'blue' },
+  awarded: { label: bidResults.awarded, tone: 'green' },
+  lost: { label: bidResults.lost, tone: 'red' },
+  withdrawn: { label: bidResults.withdrawn, tone: 'grey' },
+  cancelled: { label: bidResults.cancelled, tone: 'grey' },
 };
 
 export function bidPillOf({ status, tender }: TenderBid): PillProps {
-  return status === 'submitted' && tender.status === 'cancelled'
-    ? { label: 'Tender cancelled', tone: 'grey' }
-    : bidPills[status];
+  return bidPills[resultOf(status, tender.status)];
 }

@@ -1,4 +1,4 @@
-import type { ComparedBid, PublishedTender } from '@tender/models';
+import { resultOf, type ComparedBid, type PublishedTender } from '@tender/models';
 
 import { bidPills } from '@/components/bids/bidPills';
 import { LinkButton } from '@/components/buttons/LinkButton';
@@ -26,5 +26,6 @@ export function AwardCell({
         onPress={() => onAward(bid)}
       />
     );
-  return bid.status === 'submitted' ? null : <Pill {...bidPills[bid.status]} />;
+  const result = resultOf(bid.status, tender.status);
+  return result === 'submitted' ? null : <Pill {...bidPills[result]} />;
 }

@@ -1,12 +1,21 @@
-import { bidMarks, counted, unitPrice, type BidMark, type ComparedBid, type PublishedTender } from '@tender/models';
+import {
+  bidMarks,
+  counted,
+  isolated,
+  unitPrice,
+  type BidMark,
+  type ComparedBid,
+  type PublishedTender,
+} from '@tender/models';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { RatingLabel } from '@/components/suppliers/RatingLabel';
 import { AppText } from '@/components/ui/AppText';
 import { amountText, percentText, unitPriceText } from '@/utils/numberText';
 import { dayText } from '@/utils/timeText';
 
+import { fitWords } from './fitting';
 import { markTones, useValidity, validityPills } from './marks';
 
 // The cells that the full table and the side-by-side view share.
@@ -33,6 +42,31 @@ export function Mark({ bid, mark }: { bid: ComparedBid; mark: BidMark }) {
   );
 }
 
+/** The supplier's whole name and its city, in a cell that has `width` for text. */
+export function SupplierName({
+  bid: { supplier },
+  width,
+  linked,
+}: {
+  bid: ComparedBid;
+  width: number;
+  linked?: boolean;
+}) {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <>
+      <AppText kind="small" tone={linked ? 'teal' : undefined} bold style={styles.wide}>
+        {fitWords(supplier.orgName, width, fontScale)}
+      </AppText>
+      {supplier.city ? (
+        <AppText kind="tiny" tone="grey" style={styles.wide}>
+          {fitWords(supplier.city, width, fontScale)}
+        </AppText>
+      ) : null}
+    </>
+  );
+}
+
 export function PriceCell({ bid, tender }: BidCellProps) {
   return (
     <>
@@ -41,7 +75,7 @@ export function PriceCell({ bid, tender }: BidCellProps) {
       </AppText>
       {bid.isLowest ? <Mark bid={bid} mark="isLowest" /> : <Detail>+{amountText(bid.gapToLowest)}</Detail>}
       <Detail>
-        {unitPriceText(unitPrice(bid.price, tender.quantity))}/{tender.unit}
+        {unitPriceText(unitPrice(bid.price, tender.quantity))}/{isolated(tender.unit)}
       </Detail>
     </>
   );
@@ -85,4 +119,5 @@ export function RatingCell({ bid }: { bid: ComparedBid }) {
 
 const styles = StyleSheet.create({
   detail: { maxWidth: '100%' },
+  wide: { alignSelf: 'stretch' },
 });

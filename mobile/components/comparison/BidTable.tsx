@@ -10,7 +10,7 @@ import { amountText } from '@/utils/numberText';
 
 import { AwardCell } from './AwardCell';
 import { DeliveryCell, PriceCell, RatingCell, ValidityCell } from './BidCells';
-import { fitWords, widthOf } from './fitting';
+import { widthOf } from './fitting';
 import { SupplierCell } from './SupplierCell';
 
 export interface BidTableActions {
@@ -52,7 +52,7 @@ export function BidTable({ bids, tender, order, onSort, picked, actions }: BidTa
       <SupplierCell
         bid={bid}
         tender={tender}
-        name={fitWords(bid.supplier.orgName, nameWidth - 2 * CELL_PADDING, fontScale)}
+        textWidth={nameWidth - 2 * CELL_PADDING}
         picked={picked?.includes(bid.id)}
         onName={() => (picked ? actions.pick : actions.openSupplier)(bid)}
         onFlags={() => actions.explainFlags(bid)}
@@ -91,7 +91,7 @@ export function BidTable({ bids, tender, order, onSort, picked, actions }: BidTa
       { key: 'Rating', width: fit('★ 5.0 (1000) '), alignRight: true, cell: (bid) => <RatingCell bid={bid} /> },
       {
         key: 'Result',
-        width: fit('Awarded ...'),
+        width: fit(tender.status === 'cancelled' ? 'Tender cancelled' : 'Awarded ...'),
         cell: (bid) => <AwardCell bid={bid} tender={tender} onAward={actions.award} />,
       },
     ];

@@ -1,4 +1,4 @@
-import { bidMarks, moneyDifference, type ComparedBid, type PublishedTender } from '@tender/models';
+import { bidMarks, DELETION_GRACE_DAYS, moneyDifference, type ComparedBid, type PublishedTender } from '@tender/models';
 
 import { Callout } from '@/components/ui/Callout';
 import { moneyText } from '@/utils/numberText';
@@ -13,6 +13,13 @@ export function FlagNotes({ bid, tender }: { bid: ComparedBid; tender: Published
   const { budget, currency } = tender;
   return (
     <>
+      {bid.supplier.leaving && (
+        <Callout
+          tone="amber"
+          title="This supplier is leaving"
+          text={`It has asked for its account to be deleted. Within ${DELETION_GRACE_DAYS} days its name, contact and files may be gone from here.`}
+        />
+      )}
       {bid.overBudget && budget !== null && (
         <Callout
           tone="amber"
@@ -24,7 +31,7 @@ export function FlagNotes({ bid, tender }: { bid: ComparedBid; tender: Published
         <Callout
           tone="amber"
           title={bidMarks.unusuallyLow}
-          text="At least 40% under the mean of the other bids, or 30% under the next lowest. Check that it covers everything that you asked for."
+          text="At least 40% under the median of all bids, or 30% under the next lowest. Check that it covers everything that you asked for."
         />
       )}
       {validity && (

@@ -11,8 +11,8 @@ import type { FileOpening } from '@/utils/fileState';
 import { amountText } from '@/utils/numberText';
 
 import { AwardCell } from './AwardCell';
-import { DeliveryCell, PriceCell, RatingCell, ValidityCell } from './BidCells';
-import { fitWords, widthOf } from './fitting';
+import { DeliveryCell, Mark, PriceCell, RatingCell, SupplierName, ValidityCell } from './BidCells';
+import { widthOf } from './fitting';
 
 export type BidWithFiles = ComparedBid & { attachments: Attachment[] | undefined };
 
@@ -58,8 +58,16 @@ export function SideBySideTable({ bids, tender, opening, onAward }: SideBySideTa
       <AppText kind="small">{documentCount > 0 ? counted(documentCount, 'file') : 'None'}</AppText>
     );
 
+  const priceCell = (bid: ComparedBid) => (
+    <>
+      <PriceCell bid={bid} tender={tender} />
+      <Mark bid={bid} mark="overBudget" />
+      <Mark bid={bid} mark="unusuallyLow" />
+    </>
+  );
+
   const aspects: Aspect[] = [
-    { id: 'Price', cell: (bid) => <PriceCell bid={bid} tender={tender} />, merit: (bid) => -bid.price },
+    { id: 'Price', cell: priceCell, merit: (bid) => -bid.price },
     { id: 'Delivery', cell: (bid) => <DeliveryCell bid={unmarked(bid)} />, merit: (bid) => -bid.deliveryDays },
     { id: 'Validity', cell: (bid) => <ValidityCell bid={bid} tender={tender} />, merit: (bid) => bid.validityDays },
     { id: 'Rating', cell: (bid) => <RatingCell bid={unmarked(bid)} />, merit: (bid) => bid.supplier.ratingAvg },
@@ -102,11 +110,16 @@ export function SideBySideTable({ bids, tender, opening, onAward }: SideBySideTa
       ),
     })),
   ];
-  const heading = ({ key }: TableColumn<Aspect>) => (
-    <AppText kind="small" bold style={styles.wide}>
-      {fitWords(bids.find(({ id }) => id === key)?.supplier.orgName ?? tender.currency, textWidth, fontScale)}
-    </AppText>
-  );
+  const heading = ({ key }: TableColumn<Aspect>) => {
+    const bid = bids.find(({ id }) => id === key);
+    return bid ? (
+      <SupplierName bid={bid} width={textWidth} />
+    ) : (
+      <AppText kind="small" bold>
+        {tender.currency}
+      </AppText>
+    );
+  };
 
   return <PinnedTable label="Bids side by side" rows={aspects} columns={columns} heading={heading} />;
 }

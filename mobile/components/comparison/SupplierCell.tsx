@@ -3,18 +3,17 @@ import { StyleSheet } from 'react-native';
 
 import { bidPills } from '@/components/bids/bidPills';
 import { Tick } from '@/components/form/Checkbox';
-import { AppText } from '@/components/ui/AppText';
 import { Pill } from '@/components/ui/Pill';
 import { Tappable } from '@/components/ui/Tappable';
 import { space } from '@/styles/tokens';
 
+import { SupplierName } from './BidCells';
 import { useValidity, validityPills } from './marks';
 
 interface SupplierCellProps {
   bid: ComparedBid;
   tender: PublishedTender;
-  /** The supplier's name, fitted to the cell. */
-  name: string;
+  textWidth: number;
   /** While bids are being picked, the name is a checkbox. */
   picked?: boolean;
   onName: () => void;
@@ -22,7 +21,7 @@ interface SupplierCellProps {
 }
 
 /** The pinned cell. The flags are here, so that they are in view on a phone. */
-export function SupplierCell({ bid, tender, name, picked, onName, onFlags }: SupplierCellProps) {
+export function SupplierCell({ bid, tender, textWidth, picked, onName, onFlags }: SupplierCellProps) {
   const { state } = useValidity(bid, tender);
   const flags = [
     bid.overBudget && ({ label: bidMarks.overBudget, tone: 'amber' } as const),
@@ -35,14 +34,11 @@ export function SupplierCell({ bid, tender, name, picked, onName, onFlags }: Sup
       <Tappable
         role={picked === undefined ? 'button' : 'checkbox'}
         aria-checked={picked}
-        accessibilityHint={name === bid.supplier.orgName ? undefined : bid.supplier.orgName}
         onPress={onName}
         style={styles.wide}
       >
         {picked !== undefined && <Tick checked={picked} />}
-        <AppText kind="small" tone="teal" bold numberOfLines={4}>
-          {name}
-        </AppText>
+        <SupplierName bid={bid} width={textWidth} linked={!bid.supplier.deleted} />
       </Tappable>
       {bid.status === 'awarded' && <Pill {...bidPills.awarded} />}
       {flags.length > 0 && (

@@ -4,6 +4,7 @@ import { typeSize } from '@/styles/tokens';
 
 /** Of a bold digit or an average letter, as a share of the type size. It errs on the wide side. */
 const CHARACTER_WIDTH = 0.6;
+const SOFT_HYPHEN = '\u00AD';
 const UNSPACED_SCRIPT = /[\u0E00-\u0E7F\u2E80-\uD7FF]/;
 
 export function widthOf(text: string, fontScale: number): number {
@@ -11,11 +12,13 @@ export function widthOf(text: string, fontScale: number): number {
   return Math.ceil((text.length - narrow / 2) * CHARACTER_WIDTH * typeSize.sm * fontScale);
 }
 
-/** Shortens a word that would not fit on a line, which would otherwise be broken in two. */
+/** Gives a word that would not fit on a line places to break with a hyphen, so that a name is always shown whole. */
 export function fitWords(text: string, width: number, fontScale: number): string {
   const room = Math.floor((width / widthOf('0'.repeat(100), fontScale)) * 100);
   return text.replace(/[^\s-]+/g, (word) => {
-    const letters = Array.from(word);
-    return letters.length > room && !UNSPACED_SCRIPT.test(word) ? `${letters.slice(0, room - 1).join('')}…` : word;
+    const letters = word.match(/\P{M}\p{M}*/gu) ?? [];
+    if (letters.length <= room || UNSPACED_SCRIPT.test(word)) return word;
+    const partLength = Math.ceil(letters.length / Math.ceil(letters.length / (room - 1)));
+    return letters.map((letter, index) => (index > 0 && index % partLength === 0 ? SOFT_HYPHEN : '') + letter).join('');
   });
 }

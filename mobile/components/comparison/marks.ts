@@ -1,4 +1,5 @@
 import {
+  validityLabels,
   validityState,
   validUntil,
   type BidMark,
@@ -21,8 +22,8 @@ export const markTones: Record<BidMark, Tone> = {
 
 export const validityPills: Record<ValidityState, PillProps | null> = {
   valid: null,
-  expiring: { label: 'Expires soon', tone: 'amber' },
-  expired: { label: 'Expired', tone: 'red' },
+  expiring: { label: validityLabels.expiring, tone: 'amber' },
+  expired: { label: validityLabels.expired, tone: 'red' },
 };
 
 export function useValidity(bid: ComparedBid, tender: PublishedTender): { until: number; state: ValidityState } {

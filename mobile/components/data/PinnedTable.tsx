@@ -103,18 +103,8 @@ export function PinnedTable<Row extends { id: string }>({
 }: PinnedTableProps<Row>) {
   const { onScroll, pinned } = usePinning();
   const isNarrow = useWindowDimensions().width < size.column;
-  // The first rows are redrawn in place and at once. The rest, which are out of view, follow when there is time.
-  const laterRows = useDeferredValue(rows, []);
-  const bodyRow = (row: Row, key: string | number) => (
-    <BodyRow
-      key={key}
-      row={row}
-      columns={columns}
-      pinned={pinned}
-      highlighted={isHighlighted?.(row) ?? false}
-      onRowPress={onRowPress}
-    />
-  );
+  // A long table shows its first rows at once, and the rest, which are out of view, when there is time.
+  const isWhole = useDeferredValue(true, false);
   return (
     <View style={[shared.card, styles.frame, isNarrow && styles.bleeding]}>
       <SidewaysScroll
@@ -128,8 +118,16 @@ export function PinnedTable<Row extends { id: string }>({
           <View role="row" style={styles.headings}>
             <Cells columns={columns} pinned={pinned} role="columnheader" background={palette.card} content={heading} />
           </View>
-          {rows.slice(0, FIRST_ROWS).map(bodyRow)}
-          {laterRows.slice(FIRST_ROWS).map((row) => bodyRow(row, row.id))}
+          {(isWhole ? rows : rows.slice(0, FIRST_ROWS)).map((row) => (
+            <BodyRow
+              key={row.id}
+              row={row}
+              columns={columns}
+              pinned={pinned}
+              highlighted={isHighlighted?.(row) ?? false}
+              onRowPress={onRowPress}
+            />
+          ))}
         </View>
       </SidewaysScroll>
     </View>

@@ -7,11 +7,20 @@ import { Across } from '@/components/layout/Lines';
 import { AppText } from '@/components/ui/AppText';
 import { Callout } from '@/components/ui/Callout';
 import { Icon } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
 import { palette } from '@/styles/tokens';
 import { dayText, monthText } from '@/utils/timeText';
 
-export function ReviewCard({ review, title, onReply }: { review: Review; title?: string; onReply?: () => void }) {
-  const { stars, comment, reply, createdAt, tenderId } = review;
+export interface ReviewCardProps {
+  review: Review;
+  title?: string;
+  onReply?: () => void;
+  /** With this, the card names its tender and buyer to those who may know them. */
+  onOpenTender?: (tenderId: string) => void;
+}
+
+export function ReviewCard({ review, title, onReply, onOpenTender }: ReviewCardProps) {
+  const { stars, comment, reply, createdAt, tenderId, tender } = review;
   return (
     <Panel title={title}>
       <Across spread wrap>
@@ -29,6 +38,16 @@ export function ReviewCard({ review, title, onReply }: { review: Review; title?:
           {tenderId ? dayText(createdAt) : monthText(createdAt)}
         </AppText>
       </Across>
+      {onOpenTender && tenderId && tender && (
+        <Tappable accessibilityHint="Opens the tender" onPress={() => onOpenTender(tenderId)}>
+          <AppText kind="small" tone="teal" bold>
+            {tender.title}
+          </AppText>
+          <AppText kind="small" tone="secondary">
+            {tender.buyerName}
+          </AppText>
+        </Tappable>
+      )}
       {comment ? <AppText>{comment}</AppText> : null}
       {reply !== null && <Callout tone="grey" icon="reply" title="The supplier's reply" text={reply} />}
       {reply === null && onReply && <LinkButton label="Reply" icon="reply" onPress={onReply} />}

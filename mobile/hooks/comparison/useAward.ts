@@ -9,6 +9,9 @@ export function useAward(tenderId: string, bidId: string, onDone: () => void): E
     schema: awardInput,
     initial: { bidId, reason: '', messageToOthers: '', shareRank: false, acceptExpired: false },
     keepAs: `award ${bidId}`,
-    send: (input) => tenderCalls.award(tenderId, input).then(keepTender).then(onDone),
+    neverKeep: ['acceptExpired'],
+    send: (input) => tenderCalls.award(tenderId, input).then(keepTender),
+    done: 'Awarded. The bidders have been told.',
+    onDone,
   });
 }

@@ -1,4 +1,5 @@
 import {
+  bidSortSchema,
   dayValueSchema,
   sortBids,
   type BidOrder,
@@ -6,19 +7,23 @@ import {
   type ComparedBid,
   type OwnTenderDetail,
 } from '@tender/models';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import { useRemote } from '@/hooks/core/useRemote';
 import { bidCalls } from '@/services/entities/bids';
 import { typedNumber } from '@/utils/typedNumbers';
 import type { Remote } from '@/utils/viewState';
 
-const dayValueField = typedNumber(2, dayValueSchema.nullable());
-
 /** Asks for the bids only once the tender says that they have been opened. */
 export function useOpenedBids(tender: OwnTenderDetail | undefined): Remote<ComparedBid[]> {
   const bids = useRemote(tender?.openedAt ? bidCalls.compared(tender.id) : null);
   return { ...bids, data: bids.data?.items };
+}
+
+/** As the screen's address holds it, so that a reload keeps it: unchecked, and with the worth of a day as typed. */
+export interface SortChoice {
+  sort?: string;
+  dayValue?: string;
 }
 
 export interface BidSorting {
@@ -29,16 +34,25 @@ export interface BidSorting {
 }
 
 /** Sorts on the device, with the rules that the server uses, so no request is made. */
-export function useBidSorting(bids: ComparedBid[]): BidSorting {
-  const [sort, setSort] = useState<BidSort>('price');
-  const [typed, setTyped] = useState('');
-  const reading = dayValueField.safeParse(typed);
+export function useBidSorting(
+  bids: ComparedBid[],
+  currency: string,
+  choice: SortChoice,
+  choose: (change: SortChoice) => void,
+): BidSorting {
+  const sort = bidSortSchema.catch('price').parse(choice.sort);
+  const typed = choice.dayValue ?? '';
+  const reading = typedNumber(2, dayValueSchema.nullable(), currency).safeParse(typed);
   const dayValue = reading.data ?? 0;
   const sorted = useMemo(() => sortBids(bids, { sort, dayValue }), [bids, sort, dayValue]);
   return {
     sorted,
     order: { sort, dayValue },
-    setSort,
-    dayValue: { typed, setTyped, problem: reading.error?.issues[0]?.message },
+    setSort: (chosen) => choose({ sort: chosen }),
+    dayValue: {
+      typed,
+      setTyped: (text) => choose({ dayValue: text || undefined }),
+      problem: reading.error?.issues[0]?.message,
+    },
   };
 }

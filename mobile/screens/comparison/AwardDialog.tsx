@@ -1,4 +1,4 @@
-import { counted, sortBids, type ComparedBid } from '@tender/models';
+import { counted, nameAndCity, sortBids, type ComparedBid } from '@tender/models';
 
 import { FlagNotes } from '@/components/comparison/FlagNotes';
 import { useValidity } from '@/components/comparison/marks';
@@ -10,7 +10,6 @@ import { Callout } from '@/components/ui/Callout';
 import { useAward } from '@/hooks/comparison/useAward';
 import type { Navigation } from '@/navigation/routes';
 import { amountText, moneyText } from '@/utils/numberText';
-import { toastSuccess } from '@/utils/toast';
 
 import type { Opened } from './OpenedBids';
 
@@ -31,8 +30,7 @@ export function AwardDialog({
 }: Opened & { bid: ComparedBid; navigation: Navigation; onClose: () => void }) {
   const entry = useAward(tender.id, bid.id, () => {
     onClose();
-    toastSuccess('Awarded. The bidders have been told.');
-    navigation.popTo('Compare', { id: tender.id });
+    navigation.popTo('Compare', { id: tender.id }, { merge: true });
   });
   const { control } = entry.form;
   const { state } = useValidity(bid, tender);
@@ -41,7 +39,7 @@ export function AwardDialog({
   return (
     <ConfirmDialog
       icon="emoji-events"
-      title={`Award to ${bid.supplier.orgName}?`}
+      title={`Award to ${nameAndCity(bid.supplier)}?`}
       confirmLabel="Award"
       task={entry}
       onClose={onClose}
@@ -54,7 +52,7 @@ export function AwardDialog({
         <Callout
           icon="compare-arrows"
           title={differenceText(bid, lowest)}
-          text={`Against the lowest bid, from ${lowest.supplier.orgName}.`}
+          text={`Against the lowest bid, from ${nameAndCity(lowest.supplier)}.`}
         />
       )}
       <FlagNotes bid={bid} tender={tender} />
@@ -69,11 +67,18 @@ export function AwardDialog({
         control={control}
         name="reason"
         label="Reason"
+        multiline
         hint="Optional and private. It goes into your record."
       />
       {bids.length > 1 && (
         <>
-          <TextField control={control} name="messageToOthers" label="Message to the others" hint="Optional." />
+          <TextField
+            control={control}
+            name="messageToOthers"
+            label="Message to the others"
+            multiline
+            hint="Optional."
+          />
           <CheckField control={control} name="shareRank" label="Tell each its own price rank, never a price" />
         </>
       )}

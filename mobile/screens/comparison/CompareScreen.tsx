@@ -1,4 +1,4 @@
-import type { ComparedBid } from '@tender/models';
+import { nameAndCity, type ComparedBid } from '@tender/models';
 import { useMemo, useState } from 'react';
 
 import { ButtonRow } from '@/components/buttons/ButtonRow';
@@ -12,9 +12,10 @@ import { Dialog } from '@/components/dialogs/Dialog';
 import { Across, Lines } from '@/components/layout/Lines';
 import { ScreenShell } from '@/components/layout/ScreenShell';
 import { AppText } from '@/components/ui/AppText';
+import { Callout } from '@/components/ui/Callout';
 import { useBidSorting } from '@/hooks/comparison/useComparison';
 import { useRecord } from '@/hooks/comparison/useRecord';
-import type { Navigation, StackProps } from '@/navigation/routes';
+import type { StackProps } from '@/navigation/routes';
 
 import { AwardDialog } from './AwardDialog';
 import { OpenedBids, type Opened } from './OpenedBids';
@@ -22,18 +23,21 @@ import { SortControls } from './SortControls';
 
 const MOST_PICKED = 3;
 
-function Comparison({ tender, bids, navigation }: Opened & { navigation: Navigation }) {
+function Comparison({ tender, bids, navigation, route }: Opened & StackProps<'Compare'>) {
   const { id } = tender;
-  const sorting = useBidSorting(bids);
+  const sorting = useBidSorting(bids, tender.currency, route.params, navigation.setParams);
   const record = useRecord(tender, sorting.order);
   const [picked, setPicked] = useState<string[] | null>(null);
   const [flagged, setFlagged] = useState<ComparedBid>();
   const [awarding, setAwarding] = useState<ComparedBid>();
 
-  const actions = useMemo(
-    (): BidTableActions => ({
-      openBid: (bid) => navigation.navigate('OpenedBid', { id, bidId: bid.id }),
-      openSupplier: (bid) => navigation.navigate('Supplier', { id: bid.supplierId }),
+  const actions = useMemo((): BidTableActions => {
+    const openBid = (bid: ComparedBid): void => navigation.navigate('OpenedBid', { id, bidId: bid.id });
+    return {
+      openBid,
+      // A deleted supplier has no profile.
+      openSupplier: (bid) =>
+        bid.supplier.deleted ? openBid(bid) : navigation.navigate('Supplier', { id: bid.supplierId }),
       explainFlags: setFlagged,
       award: setAwarding,
       // One more than fits takes the place of the first picked.
@@ -43,9 +47,8 @@ function Comparison({ tender, bids, navigation }: Opened & { navigation: Navigat
             ids &&
             (ids.includes(bid.id) ? ids.filter((other) => other !== bid.id) : [...ids, bid.id].slice(-MOST_PICKED)),
         ),
-    }),
-    [navigation, id],
-  );
+    };
+  }, [navigation, id]);
 
   const footer = picked && (
     <ButtonRow>
@@ -67,6 +70,9 @@ function Comparison({ tender, bids, navigation }: Opened & { navigation: Navigat
         <AppText kind="heading" numberOfLines={2}>
           {tender.title}
         </AppText>
+        {tender.status === 'cancelled' && (
+          <Callout tone="grey" icon="block" text="This tender was cancelled, so no bid can be awarded." />
+        )}
         <PriceSummary bids={bids} budget={tender.budget} />
         <Across wrap gap="lg">
           {bids.length > 1 && (
@@ -99,7 +105,7 @@ function Comparison({ tender, bids, navigation }: Opened & { navigation: Navigat
       <PriceChart bids={bids} budget={tender.budget} />
 
       {flagged && (
-        <Dialog icon="flag" title={flagged.supplier.orgName} onClose={() => setFlagged(undefined)}>
+        <Dialog icon="flag" title={nameAndCity(flagged.supplier)} onClose={() => setFlagged(undefined)}>
           <FlagNotes bid={flagged} tender={tender} />
         </Dialog>
       )}
@@ -118,6 +124,8 @@ function Comparison({ tender, bids, navigation }: Opened & { navigation: Navigat
 
 export function CompareScreen({ navigation, route }: StackProps<'Compare'>) {
   return (
-    <OpenedBids tenderId={route.params.id}>{(opened) => <Comparison {...opened} navigation={navigation} />}</OpenedBids>
+    <OpenedBids tenderId={route.params.id}>
+      {(opened) => <Comparison {...opened} navigation={navigation} route={route} />}
+    </OpenedBids>
   );
 }

@@ -1,4 +1,4 @@
-import { bidMarks } from '@tender/models';
+import { bidMarks, nameAndCity } from '@tender/models';
 import { useState } from 'react';
 
 import { bidPillOf } from '@/components/bids/bidPills';
@@ -25,6 +25,7 @@ import type { Navigation, StackProps } from '@/navigation/routes';
 import { moneyText } from '@/utils/numberText';
 
 import { AwardDialog } from './AwardDialog';
+import { NoSuchBid } from './NoSuchBid';
 import { OpenedBids, type Opened } from './OpenedBids';
 
 const merits = ['isLowest', 'isFastest', 'isBestRated'] as const;
@@ -35,56 +36,52 @@ function OpenedBid({ tender, bids, bidId, navigation }: Opened & { bidId: string
   const blocked = useOfflineBlock();
   const [awarding, setAwarding] = useState(false);
   const bid = bids.find(({ id }) => id === bidId);
+  if (!bid) return <NoSuchBid tenderId={tender.id} navigation={navigation} />;
 
-  const footer = bid && canBeAwarded(bid, tender) && (
+  const footer = canBeAwarded(bid, tender) && (
     <ButtonRow>
       <PushButton icon="emoji-events" label="Award" blocked={blocked} onPress={() => setAwarding(true)} />
     </ButtonRow>
   );
   return (
     <Loaded remote={remote}>
-      {(detail) =>
-        bid && (
-          <ScreenShell footer={footer}>
-            <Panel title={bid.supplier.orgName} aside={<Pill {...bidPillOf(detail)} />}>
-              <Across wrap spread>
-                <RatingLabel rating={bid.supplier} />
-                {!bid.supplier.deleted && (
-                  <LinkButton
-                    icon="storefront"
-                    label="Profile and reviews"
-                    onPress={() => navigation.navigate('Supplier', { id: bid.supplierId })}
-                  />
-                )}
-              </Across>
-              <Across wrap gap="xs">
-                {merits.map((mark) => bid[mark] && <Pill key={mark} label={bidMarks[mark]} tone={markTones[mark]} />)}
-              </Across>
-              <OfferList bid={detail} tender={tender} opening={opening} />
-              <LabelValue
-                label="Above the lowest"
-                value={!bid.isLowest && moneyText(bid.gapToLowest, tender.currency)}
-              />
-            </Panel>
-            <FlagNotes bid={bid} tender={tender} />
-            <Panel title="Receipt">
-              <ReceiptStamp receipt={detail.receipt} />
-              <AppText kind="small" tone="secondary">
-                The supplier holds the same time and fingerprint. If yours match, what was opened is what was sent.
-              </AppText>
-            </Panel>
-            {awarding && (
-              <AwardDialog
-                tender={tender}
-                bids={bids}
-                bid={bid}
-                navigation={navigation}
-                onClose={() => setAwarding(false)}
-              />
-            )}
-          </ScreenShell>
-        )
-      }
+      {(detail) => (
+        <ScreenShell footer={footer}>
+          <Panel title={nameAndCity(bid.supplier)} aside={<Pill {...bidPillOf(detail)} />}>
+            <Across wrap spread>
+              <RatingLabel rating={bid.supplier} />
+              {!bid.supplier.deleted && (
+                <LinkButton
+                  icon="storefront"
+                  label="Profile and reviews"
+                  onPress={() => navigation.navigate('Supplier', { id: bid.supplierId })}
+                />
+              )}
+            </Across>
+            <Across wrap gap="xs">
+              {merits.map((mark) => bid[mark] && <Pill key={mark} label={bidMarks[mark]} tone={markTones[mark]} />)}
+            </Across>
+            <OfferList bid={detail} tender={tender} opening={opening} />
+            <LabelValue label="Above the lowest" value={!bid.isLowest && moneyText(bid.gapToLowest, tender.currency)} />
+          </Panel>
+          <FlagNotes bid={bid} tender={tender} />
+          <Panel title="Receipt">
+            <ReceiptStamp receipt={detail.receipt} />
+            <AppText kind="small" tone="secondary">
+              The supplier holds the same time and fingerprint. If yours match, what was opened is what was sent.
+            </AppText>
+          </Panel>
+          {awarding && (
+            <AwardDialog
+              tender={tender}
+              bids={bids}
+              bid={bid}
+              navigation={navigation}
+              onClose={() => setAwarding(false)}
+            />
+          )}
+        </ScreenShell>
+      )}
     </Loaded>
   );
 }

@@ -9,6 +9,7 @@ import { useBid } from '@/hooks/bids/useBids';
 import type { Navigation, StackProps } from '@/navigation/routes';
 
 import { AwardDialog } from './AwardDialog';
+import { NoSuchBid } from './NoSuchBid';
 import { OpenedBids, type Opened } from './OpenedBids';
 
 function SideBySide({ tender, bids, ids, navigation }: Opened & { ids: string[]; navigation: Navigation }) {
@@ -18,6 +19,7 @@ function SideBySide({ tender, bids, ids, navigation }: Opened & { ids: string[];
   const picked = bids
     .filter(({ id }) => ids.includes(id))
     .map((bid) => ({ ...bid, attachments: details[ids.indexOf(bid.id)]?.data?.attachments }));
+  if (picked.length === 0) return <NoSuchBid tenderId={tender.id} navigation={navigation} />;
   return (
     <ScreenShell width="wide">
       <AppText kind="heading" numberOfLines={2}>

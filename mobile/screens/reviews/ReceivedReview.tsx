@@ -1,9 +1,9 @@
-import { MAX_COMMENT, type Review } from '@tender/models';
+import { MAX_COMMENT } from '@tender/models';
 import { useState } from 'react';
 
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { TextField } from '@/components/form/TextField';
-import { ReviewCard } from '@/components/reviews/ReviewCard';
+import { ReviewCard, type ReviewCardProps } from '@/components/reviews/ReviewCard';
 import { useReplyForm } from '@/hooks/reviews/useReviews';
 
 function ReplyDialog({ reviewId, onClose }: { reviewId: string; onClose: () => void }) {
@@ -23,12 +23,12 @@ function ReplyDialog({ reviewId, onClose }: { reviewId: string; onClose: () => v
 }
 
 /** A review as its supplier sees it: with the offer to reply. */
-export function ReceivedReview({ review, title }: { review: Review; title?: string }) {
+export function ReceivedReview(card: Omit<ReviewCardProps, 'onReply'>) {
   const [replying, setReplying] = useState(false);
   return (
     <>
-      <ReviewCard review={review} title={title} onReply={() => setReplying(true)} />
-      {replying && <ReplyDialog reviewId={review.id} onClose={() => setReplying(false)} />}
+      <ReviewCard {...card} onReply={() => setReplying(true)} />
+      {replying && <ReplyDialog reviewId={card.review.id} onClose={() => setReplying(false)} />}
     </>
   );
 }

@@ -27,6 +27,8 @@ export function SupplierScreen({ navigation, route }: StackProps<'Supplier'>) {
   const { id } = route.params;
   const { feed, stars, setStars } = useReviews(id);
   const isOwn = useUser()?.id === id;
+  const openTender = (tenderId: string): void => navigation.navigate('Tender', { id: tenderId });
+  const Card = isOwn ? ReceivedReview : ReviewCard;
 
   return (
     <Loaded remote={useSupplierProfile(id)}>
@@ -49,12 +51,7 @@ export function SupplierScreen({ navigation, route }: StackProps<'Supplier'>) {
                   <Fact icon="event" text={`Member since ${monthText(profile.createdAt)}`} />
                 </Panel>
                 <ReputationPanel profile={profile} />
-                {profile.dealings && (
-                  <DealingsPanel
-                    dealings={profile.dealings}
-                    onOpen={(tenderId) => navigation.navigate('Tender', { id: tenderId })}
-                  />
-                )}
+                {profile.dealings && <DealingsPanel dealings={profile.dealings} onOpen={openTender} />}
                 {profile.ratingCount > 0 && (
                   <ChipRow scrolls>
                     <FilterChips choices={starChoices} chosen={stars} onChange={setStars} />
@@ -69,7 +66,7 @@ export function SupplierScreen({ navigation, route }: StackProps<'Supplier'>) {
                   : 'Reviews appear here once a buyer completes a tender.'}
               </AppText>
             }
-            renderItem={(review) => (isOwn ? <ReceivedReview review={review} /> : <ReviewCard review={review} />)}
+            renderItem={(review) => <Card review={review} onOpenTender={openTender} />}
           />
         </ScreenShell>
       )}
