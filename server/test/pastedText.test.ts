@@ -113,7 +113,7 @@ test('a purge leaves nothing that an account was found or sorted by', async () =
   await buyer.post('/account/deletion');
   world.advance(DELETION_GRACE_DAYS * DAY);
   await world.sweep();
-  for (const table of ['users', 'buyerNames'])
+  for (const table of ['users', 'buyers'])
     expect(JSON.stringify(await world.context.db.selectFrom(table).selectAll().execute())).not.toMatch(/vanishing/i);
 });
 

@@ -9,30 +9,35 @@ import type { Db, Row } from '../database/tables';
 export const indexKeyOf = (text: string): string => Array.from(foldText(text)).slice(0, textLimits.name).join('');
 
 async function relistBuyer(db: Db, { id: buyerId, orgName, deletedAt }: Row<'users'>): Promise<void> {
-  await db.deleteFrom('buyerNames').where('buyerId', '=', buyerId).execute();
+  await db.deleteFrom('buyers').where('buyerId', '=', buyerId).execute();
   if (deletedAt !== null) return;
   await db
-    .insertInto('buyerNames')
+    .insertInto('buyers')
     .values({ buyerId, searchText: searchTextOf([orgName]) })
     .execute();
 }
 
 async function relistSupplier(db: Db, user: Row<'users'>): Promise<void> {
   const supplierId = user.id;
-  await db.deleteFrom('directory').where('supplierId', '=', supplierId).execute();
-  if (user.deletionRequestedAt !== null || user.deletedAt !== null || user.suspendedAt !== null) return;
+  if (user.deletionRequestedAt !== null || user.deletedAt !== null || user.suspendedAt !== null) {
+    await db.deleteFrom('directory').where('supplierId', '=', supplierId).execute();
+    return;
+  }
 
   const categories = categoriesOf(user);
   const rating = { ratingAvg: meanRating(user.starSum, user.ratingCount), ratingCount: user.ratingCount };
+  const entry = {
+    sortName: indexKeyOf(user.orgName),
+    ratingTenths: ratingTenths(rating),
+    searchText: searchTextOf([user.orgName, user.city, ...categories]),
+  };
+  // Updated in place, as taking a row out of the search index is slow.
   await db
     .insertInto('directory')
-    .values({
-      supplierId,
-      sortName: indexKeyOf(user.orgName),
-      ratingTenths: ratingTenths(rating),
-      searchText: searchTextOf([user.orgName, user.city, ...categories]),
-    })
+    .values({ supplierId, ...entry })
+    .onConflict((clash) => clash.column('supplierId').doUpdateSet(entry))
     .execute();
+  await db.deleteFrom('directoryCategories').where('supplierId', '=', supplierId).execute();
   await db
     .insertInto('directoryCategories')
     .values(categories.map((category) => ({ supplierId, category, cityKey: indexKeyOf(user.city), ...rating })))

@@ -219,7 +219,7 @@ export interface Tables {
   /** The suppliers that can be found, derived from `users`. */
   /** Its one row says which rules the stored keys for searching and sorting follow. */
   textRules: { version: number };
-  buyerNames: { num: GeneratedAlways<number>; buyerId: string; searchText: string };
+  buyers: { num: GeneratedAlways<number>; buyerId: string; searchText: string };
   directory: {
     num: GeneratedAlways<number>;
     supplierId: string;

@@ -24,9 +24,9 @@ async function inTerms(database: Database, needles: string[]): Promise<Expressio
 /** Null where no buyer's name holds the needle. */
 async function inBuyersName(database: Database, needle: string): Promise<Expression<SqlBool> | null> {
   const named = database.db
-    .selectFrom('buyerNames')
-    .select('buyerNames.buyerId')
-    .where(await database.containing('buyerNames', [needle]));
+    .selectFrom('buyers')
+    .select('buyers.buyerId')
+    .where(await database.containing('buyers', [needle]));
   const ids = (await named.limit(FEW_BUYERS).execute()).map(({ buyerId }) => buyerId);
   return ids.length > 0 ? eb('tenders.buyerId', 'in', ids.length < FEW_BUYERS ? ids : named) : null;
 }

@@ -6,8 +6,8 @@ export const textKeys = ({ rowNumber, searchIndex }: SchemaDialect): string[] =>
   `create index "usersByEmailKey" on users ("emailKey")`,
   `alter table users add column "sortName" text not null default ''`,
   `alter table parties add column "sortName" text not null default ''`,
-  `create table "buyerNames" (num ${rowNumber}, "buyerId" text not null unique references users, "searchText" text not null)`,
-  ...searchIndex('buyerNames'),
+  `create table buyers (num ${rowNumber}, "buyerId" text not null unique references users, "searchText" text not null)`,
+  ...searchIndex('buyers'),
   `create table "textRules" (version integer not null)`,
   `insert into "textRules" (version) values (0)`,
 ];
