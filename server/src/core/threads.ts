@@ -9,6 +9,8 @@ import { Refusal } from './refusal';
 import { Lanes } from '../database/lanes';
 
 const THREADS_AT_ONCE = 2;
+/** Left to itself, V8 lets short-lived garbage take several times this. */
+const YOUNG_MEGABYTES = 8;
 const DEFAULT_LIMITS = { heapMegabytes: 256, milliseconds: MINUTE };
 
 type JobTable = Record<string, (input: never) => Promise<unknown>>;
@@ -49,7 +51,7 @@ export class Threads<Jobs extends JobTable> {
   private async inThread(name: keyof Jobs, input: object): Promise<unknown> {
     const thread = new Worker(this.entry, {
       execArgv: [],
-      resourceLimits: { maxOldGenerationSizeMb: this.limits.heapMegabytes },
+      resourceLimits: { maxYoungGenerationSizeMb: YOUNG_MEGABYTES, maxOldGenerationSizeMb: this.limits.heapMegabytes },
     });
     const timeLimit = AbortSignal.timeout(this.limits.milliseconds);
     try {

@@ -1,7 +1,7 @@
 import { PassThrough } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 
-import excel, { type Style, type Workbook } from 'exceljs';
+import excel, { type CellValue, type Style, type Workbook } from 'exceljs';
 
 import type { Cell, RecordDocument, Section } from './document';
 
@@ -16,6 +16,13 @@ function styleOf(cell: Cell): Partial<Style> {
   const [fewest, most] = cell.decimals;
   const decimals = Number.isInteger(cell.number) ? '0'.repeat(fewest) : '0'.repeat(fewest).padEnd(most, '#');
   return { numFmt: decimals ? `#,##0.${decimals}` : '#,##0', alignment: { vertical: 'top' } };
+}
+
+function valueOf(cell: Cell, writeTime: RecordDocument['writeTime']): CellValue {
+  // As rich text, a string is written into its cell. The workbook's table of shared strings would stay in memory.
+  if (typeof cell === 'string') return cell ? { richText: [{ text: cell }] } : null;
+  // A spreadsheet's dates have no zone, so a time is written out with its own.
+  return 'time' in cell ? valueOf(writeTime(cell.time), writeTime) : cell.number;
 }
 
 function widthsOf(rows: Cell[][]): number[] {
@@ -37,11 +44,9 @@ async function addSheet(
   const sheet = workbook.addWorksheet(title, { views: header && [{ state: 'frozen', ySplit: 1 }] });
   function addRow(cells: Cell[], style?: Partial<Style>): void {
     const row = sheet.addRow([]);
-    cells.forEach((cell, index) => {
-      // A spreadsheet's dates have no zone, so a time is written out with its own.
-      const value = typeof cell === 'string' ? cell : 'time' in cell ? writeTime(cell.time) : cell.number;
-      Object.assign(row.getCell(index + 1), { value: value === '' ? null : value, style: style ?? styleOf(cell) });
-    });
+    cells.forEach((cell, index) =>
+      Object.assign(row.getCell(index + 1), { value: valueOf(cell, writeTime), style: style ?? styleOf(cell) }),
+    );
     row.commit();
   }
 
@@ -60,7 +65,7 @@ async function addSheet(
 export async function recordAsXlsx({ sections, writeTime }: RecordDocument): Promise<Buffer> {
   const stream = new PassThrough();
   const bytes = buffer(stream);
-  const workbook = new excel.stream.xlsx.WorkbookWriter({ stream, useStyles: true, useSharedStrings: true });
+  const workbook = new excel.stream.xlsx.WorkbookWriter({ stream, useStyles: true });
   workbook.creator = workbook.lastModifiedBy = 'Tender Management';
   const bidsFirst = sections.toSorted((a, b) => Number(b.title === 'Bids') - Number(a.title === 'Bids'));
   for (const section of bidsFirst) await addSheet(workbook, section, writeTime);
