@@ -20,6 +20,8 @@ async function bundle(outdir: string): Promise<void> {
     minifyWhitespace: true,
     lineLimit: 200,
     legalComments: 'linked',
+    // A mistake in a dependency's manifest is nothing that an operator can act on.
+    logOverride: { 'package.json': 'silent' },
     external: [...Object.keys(dependencies), 'pg-native'],
     banner: {
       js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
