@@ -15,7 +15,7 @@ test('the form echoes what it understood, and names what it cannot take', async 
   await app.fillBid('1.500', '400');
   await app.tap('Send bid');
   await app.sees(
-    'could mean 1500, or 1.500 with three decimals',
+    'could mean 1.5, or 1500.',
     'Delivery days must be a whole number from 1 to 365.',
     'Not sent yet.',
   );

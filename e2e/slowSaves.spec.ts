@@ -8,20 +8,19 @@ const UNCONFIRMED = /not confirmed yet/i;
  * time and gives the status. Left alone, it runs into the app's timeout.
  */
 async function catchWrite({ page, server }, path) {
-  const { promise, resolve } = Promise.withResolvers();
-  const isWanted = (url) => url.pathname === path;
-  await page.route(isWanted, async (route) => {
-    if (route.request().method() === 'GET') return route.fallback();
-    resolve(route);
+  let caught;
+  await page.route(server.url + path, (route) => {
+    if (caught || route.request().method() === 'GET') return route.fallback();
+    caught = route;
   });
-  const stop = () => page.unroute(isWanted);
+  async function held() {
+    await expect.poll(() => Boolean(caught)).toBe(true);
+    return caught;
+  }
   return {
-    async cut() {
-      await (await promise).abort();
-      await stop();
-    },
+    cut: async () => (await held()).abort(),
     async deliver() {
-      const request = (await promise).request();
+      const request = (await held()).request();
       const { host: _host, connection: _connection, ...headers } = request.headers();
       const sent = { method: request.method(), headers, body: request.postDataBuffer() };
       return (await fetch(server.url + path, sent)).status;
@@ -180,3 +179,22 @@ for (const restart of [false, true]) {
     expect(await buyer.all('/tenders')).toMatchObject([{ title: 'Steel tube' }]);
   });
 }
+
+test('a file whose upload lost its answer is attached once, also after a restart', async ({ server, open }) => {
+  const { supplier, tender, openApp } = await bidding(server, open);
+  const bid = await server.bid(supplier, tender);
+  const app = await openApp();
+  const held = await catchWrite(app, '/attachments');
+  await app.attach({ 'offer.pdf': pdf() });
+  await app.sees('1 file to add');
+  await app.tap('Save bid');
+  await held.cut();
+  await app.sees(UNCONFIRMED);
+  await supplier.upload('bid', bid.id, 'offer.pdf', pdf());
+  await app.page.reload();
+  await app.sees('The server holds this offer');
+  await app.lacks('Pick it again');
+  await app.tap('Save bid');
+  await app.sees('Your bid was received');
+  expect((await supplier.get(`/bids/${bid.id}`)).attachments).toHaveLength(1);
+});

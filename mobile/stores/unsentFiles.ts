@@ -1,4 +1,4 @@
-import type { Attachment } from '@tender/models';
+import { uploadInput, type Attachment } from '@tender/models';
 import { randomUUID } from 'expo-crypto';
 
 import type { LocalFile } from '@/services/device/types';
@@ -54,12 +54,14 @@ export function moveNewFilesTo(tenderId: string): void {
   forgetFiles(undefined);
 }
 
+const storedName = (name: string): string | undefined => uploadInput.shape.fileName.safeParse(name).data;
+
 /** Leaves out what the server has done already, although its answer never came. */
 export function stillToDo({ picked, removedIds, triedBeside }: FileChanges, attached: Attachment[]): FileChanges {
   const hasLanded = ({ key, name, size }: PickedFile): boolean =>
     attached.some(
       ({ id, fileName, sizeBytes }) =>
-        triedBeside[key]?.includes(id) === false && fileName === name && sizeBytes === size,
+        triedBeside[key]?.includes(id) === false && fileName === storedName(name) && sizeBytes === size,
     );
   return {
     picked: picked.filter((file) => !hasLanded(file)),

@@ -1,6 +1,6 @@
 import { MAX_FILES, type Attachment, type FileOwner } from '@tender/models';
 import { randomUUID } from 'expo-crypto';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import type { WriteOptions } from '@/services/core/writes';
 import { attachmentCalls } from '@/services/entities/attachments';
@@ -35,14 +35,17 @@ export interface FileSave {
 interface Save {
   saveId: string;
   wanted: FileChanges;
-  /** False once a later Save has taken over. */
-  isLatest: () => boolean;
   show: (key: string, transfer: Transfer) => void;
 }
 
-async function finishSave({ saveId, wanted, isLatest, show }: Save, target: Target): Promise<string | null> {
+/** By bid or tender. A Save that waited for an answer stops once a later one, from any form, has taken over. */
+const latestSaves = new Map<string, string>();
+
+async function finishSave({ saveId, wanted, show }: Save, target: Target): Promise<string | null> {
   const { tenderId, owner, replaces, until } = target;
   const options = { replaces, until, saveId };
+  latestSaves.set(owner.ownerId, saveId);
+  const isLatest = (): boolean => latestSaves.get(owner.ownerId) === saveId;
   let { attached } = target;
   const settle = (now: Attachment[]): void => {
     target.onAttached((attached = now));
@@ -68,7 +71,7 @@ async function finishSave({ saveId, wanted, isLatest, show }: Save, target: Targ
       return true;
     } catch (error) {
       const failure = asFailure(error);
-      show(key, failure.kind === 'dropped' ? {} : { failure });
+      if (isLatest()) show(key, failure.kind === 'dropped' ? {} : { failure });
       if (failure.kind === 'dropped') throw failure;
       return false;
     }
@@ -109,15 +112,12 @@ export function useFileSaving(tenderId: string | undefined): {
   beginSave: () => FileSave;
 } {
   const [transfers, setTransfers] = useState<Record<string, Transfer>>({});
-  const latest = useRef<string>(undefined);
+  const show: Save['show'] = (key, transfer) => setTransfers((all) => ({ ...all, [key]: transfer }));
 
   function beginSave(): FileSave {
-    const saveId = (latest.current = randomUUID());
-    const isLatest = (): boolean => latest.current === saveId;
-    const show: Save['show'] = (key, transfer) => isLatest() && setTransfers((all) => ({ ...all, [key]: transfer }));
-    const save = { saveId, wanted: fileChangesOf(tenderId), isLatest, show };
+    const save = { saveId: randomUUID(), wanted: fileChangesOf(tenderId), show };
     setTransfers({});
-    return { saveId, finish: (target) => finishSave(save, target) };
+    return { saveId: save.saveId, finish: (target) => finishSave(save, target) };
   }
 
   return { transfers, beginSave };
