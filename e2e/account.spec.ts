@@ -87,13 +87,29 @@ test("the operator's reset link sets a new password", async ({ server, open }) =
   await app.sees('No tenders yet');
 });
 
-test('a slow call shows a spinner, then Retry', async ({ server, open }) => {
+test('a slow call shows a spinner, then Offline and Retry, and recovers by itself', async ({ server, open }) => {
   const app = await open(await server.buyer());
   await server.supplier({ orgName: 'Alder' });
   await app.page.route('**/suppliers?*', () => undefined, { times: 1 });
+  await app.page.route('**/health', (route) => route.abort(), { times: 1 });
   await app.tab('Suppliers');
   await expect(app.page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
-  await app.tap('Retry');
+  await app.sees(/^Offline/, 'Retry');
   await app.sees('Alder');
   await app.lacks(/^Offline/);
+});
+
+test('the profile form sends only what was changed in it, also after a restart', async ({ server, open }) => {
+  const account = await server.buyer();
+  const app = await open(account, '/profile/edit');
+  await app.fill({ Description: 'Halls and sheds.' });
+  await app.page.reload();
+  await account.patch('/account', { orgName: 'Hall Works', city: 'Hull' });
+  await app.tap('Save');
+  await app.sees('Profile saved');
+  expect(await account.get('/account')).toMatchObject({
+    orgName: 'Hall Works',
+    city: 'Hull',
+    description: 'Halls and sheds.',
+  });
 });

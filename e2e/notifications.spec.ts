@@ -63,3 +63,22 @@ test('a list already seen is drawn from the cache, and costs one request', async
   await app.tab('Profile');
   expect(held).toHaveLength(1);
 });
+
+test('news that arrives while a tender is open is shown there', async ({ server, open }) => {
+  const buyer = await server.buyer();
+  const [shown, other] = [await server.publish(buyer), await server.publish(buyer, { title: 'Copper wire' })];
+  const app = await open(buyer, `/tenders/${shown.id}`);
+  await app.sees('History');
+  await server.bid(await server.supplier(), other);
+  await app.sees(/A sealed bid arrived.*Copper wire/);
+});
+
+test('a desk that shows Compare Bids follows an award made on the phone', async ({ server, open }) => {
+  const buyer = await server.buyer();
+  const { tender, bids } = await server.opened(buyer, [{ orgName: 'Alder' }]);
+  await buyer.get(`/tenders/${tender.id}`);
+  const desk = await open(buyer, `/tenders/${tender.id}/compare`);
+  await expect(desk.button('Award to Alder')).toBeVisible();
+  await buyer.post(`/tenders/${tender.id}/award`, { bidId: bids[0].id });
+  await expect(desk.button('Award to Alder')).toHaveCount(0);
+});

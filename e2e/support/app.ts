@@ -66,11 +66,15 @@ export class App {
     await this.tap('Sign in');
   }
 
-  async fillSignUp(orgName, email) {
+  async typeSignUp(orgName, email) {
     await this.fill({ 'Organisation name': orgName, City: 'Leeds', Email: email, Password: PASSWORD });
     await this.tap(/^Categories/);
     await this.tick('Metals');
     await this.tap('Done');
+  }
+
+  async fillSignUp(orgName, email) {
+    await this.typeSignUp(orgName, email);
     await this.tap('Create account');
   }
 

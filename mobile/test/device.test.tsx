@@ -4,7 +4,7 @@ import * as Notifications from 'expo-notifications';
 import { Modal, Share } from 'react-native';
 
 import { localMessages, pushChannel } from '@/services/push/pushChannel';
-import { remember } from '@/stores/cache';
+import { remember, useCache } from '@/stores/cache';
 
 import { coldStart, fill, lacks, openAs, sees, serverForEachTest, tap } from './support/phone';
 import { PASSWORD } from '../../server/test/support/client';
@@ -52,7 +52,7 @@ test.each(['http://tenders.example.com', 'http://127.0.0.1.example.com', 'http:/
   },
 );
 
-test('a notification raises an alert whose tap opens the tender', async () => {
+test('a notification raises an alert whose tap opens the tender and marks it read', async () => {
   const { server } = current;
   const buyer = await server.buyer();
   const tender = await server.publish(buyer);
@@ -67,7 +67,18 @@ test('a notification raises an alert whose tap opens the tender', async () => {
   expect(request.content.body).toContain('A sealed bid arrived');
   act(() => Notifications.addNotificationResponseReceivedListener.mock.lastCall[0]({ notification: { request } }));
   await sees('History');
+  await waitFor(async () => expect(await buyer.all('/notifications')).toMatchObject([{ read: true }]));
   expect(await pushChannel.getToken()).toBeNull();
+});
+
+test('fifty notifications that arrive together make one refresh', async () => {
+  await openAs(await current.server.buyer());
+  await sees('No tenders yet');
+  const before = useCache.getState().revision;
+  await act(async () => {
+    for (let id = 0; id < 50; id++) localMessages.emit('message', { id: `${id}`, message: 'News', tenderId: 'none' });
+  });
+  expect(useCache.getState().revision).toBe(before + 1);
 });
 
 test('with permission refused, Settings shows the hint and no alert is raised', async () => {

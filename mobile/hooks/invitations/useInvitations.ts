@@ -1,6 +1,8 @@
 import {
   declineInput,
   inviteLinkInput,
+  isolated,
+  quoted,
   type DeclineInput,
   type InvitationPage,
   type InviteLink,
@@ -72,7 +74,7 @@ export function useLinkMaking(tender: PublishedTenderDetail): LinkMaking {
     onDone: setLink,
   });
   const message =
-    `${tender.buyer.orgName} invites you to bid on “${tender.title}”. Bids stay sealed until ${momentText(tender.deadline)}. ` +
+    `${isolated(tender.buyer.orgName)} invites you to bid on ${quoted(tender.title)}. Bids stay sealed until ${momentText(tender.deadline)}. ` +
     `This link is for you only, and needs nothing installed:\n${link?.url}`;
   const share = shareText;
   return {

@@ -1,4 +1,4 @@
-import { MAX_COMMENT, type OwnTenderDetail } from '@tender/models';
+import { isolated, MAX_COMMENT, type OwnTenderDetail } from '@tender/models';
 
 import { PushButton } from '@/components/buttons/PushButton';
 import { Panel } from '@/components/data/Panel';
@@ -27,7 +27,7 @@ function ReviewForm({ tender, onLeave }: { tender: OwnTenderDetail; onLeave: () 
   return (
     <ScreenShell footer={footer}>
       <RestoredNote onDiscard={entry.discard} />
-      <Panel title={`How did ${tender.award?.supplierName} do?`}>
+      <Panel title={`How did ${isolated(tender.award?.supplierName ?? '')} do?`}>
         <AppText kind="small" tone="secondary">
           {tender.title}
         </AppText>

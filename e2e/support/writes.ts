@@ -1,0 +1,277 @@
+import { PASSWORD } from '../../server/test/support/client';
+import { pdf } from '../../server/test/support/files';
+import { runCli } from '../../server/test/support/launch';
+
+/** Routes that the app does not call, or whose outcome nobody needs to be told. */
+export const untold = {
+  'POST /auth/login': 'changes nothing but to give a session, and can simply be tried again',
+  'POST /auth/logout': 'the app revokes instead',
+  'POST /auth/revoke': 'repeated until it is answered',
+  'POST /auth/reset/preview': 'only reads',
+  'POST /invite-links/preview': 'only reads',
+};
+
+const NEW_PASSWORD = 'another long one';
+
+const count =
+  (account, path, counts = () => true) =>
+  async () =>
+    (await account.all(path)).filter(counts).length;
+const holds = (account, path, isSo) => async () => Number(Boolean(isSo(await account.get(path))));
+const signsIn = (server, email, password) => async () =>
+  Number((await server.stranger.call('POST', '/auth/login', { email, password })).status === 200);
+
+async function market(server) {
+  const [buyer, supplier] = [await server.buyer(), await server.supplier({ orgName: crypto.randomUUID() })];
+  const tender = await server.publish(buyer);
+  return { buyer, supplier, tender, path: `/tenders/${tender.id}` };
+}
+
+async function asked(server) {
+  const scene = await market(server);
+  return { ...scene, question: await scene.supplier.post(`${scene.path}/questions`, { text: 'Galvanised?' }) };
+}
+
+async function withBid(server) {
+  const scene = await market(server);
+  return { ...scene, bid: await server.bid(scene.supplier, scene.tender) };
+}
+
+/**
+ * Every write of the app, by its route. Each sets its scene and gives who opens which screen, how they `prepare` the
+ * write, the `button` that sends it, what the screen says once it is `done`, and how many of it the server has `held`.
+ */
+export const writes = {
+  async 'POST /auth/signup'(server) {
+    const email = `${crypto.randomUUID()}@example.com`;
+    return {
+      at: '/sign-up',
+      prepare: (app) => app.choose('Buyer').then(() => app.typeSignUp('Hall Works', email)),
+      button: 'Create account',
+      done: 'No tenders yet',
+      held: signsIn(server, email, PASSWORD),
+    };
+  },
+  async 'POST /auth/reset'(server) {
+    const { email } = (await server.buyer()).user;
+    const link = runCli(['reset-link', email], { DATA_DIR: server.dataDir, PUBLIC_URL: server.url }).stdout.trim();
+    return {
+      at: link.split('/app')[1],
+      prepare: [{ 'New password': NEW_PASSWORD }],
+      button: 'Save and sign in',
+      done: 'No tenders yet',
+      held: signsIn(server, email, NEW_PASSWORD),
+    };
+  },
+  async 'POST /auth/password'(server) {
+    const as = await server.buyer();
+    const prepare = [{ 'Current password': PASSWORD, 'New password': NEW_PASSWORD }];
+    const held = signsIn(server, as.user.email, NEW_PASSWORD);
+    return { as, at: '/profile/password', prepare, button: 'Change password', done: 'Password changed', held };
+  },
+  async 'PATCH /account'(server) {
+    const as = await server.buyer();
+    const held = holds(as, '/account', ({ city }) => city === 'Hull');
+    return { as, at: '/profile/edit', prepare: [{ City: 'Hull' }], button: 'Save', done: 'Profile saved', held };
+  },
+  async 'POST /account/deletion'(server) {
+    const as = await server.buyer();
+    const held = holds(as, '/account', (user) => user.deletionRequestedAt);
+    return {
+      as,
+      at: '/profile',
+      prepare: ['Request data deletion'],
+      button: 'Request deletion',
+      done: 'Deletion requested',
+      held,
+    };
+  },
+  async 'DELETE /account/deletion'(server) {
+    const as = await server.buyer();
+    await as.post('/account/deletion');
+    const held = holds(as, '/account', (user) => !user.deletionRequestedAt);
+    return { as, at: '/profile', button: 'Withdraw the request', done: 'Request withdrawn', held };
+  },
+  async 'POST /notifications/read'(server) {
+    const { buyer: as } = await withBid(server);
+    const held = count(as, '/notifications', ({ read }) => read);
+    return { as, at: '/notifications', button: 'Mark all read', done: 'Marking all read went through', held };
+  },
+
+  async 'POST /tenders'(server) {
+    const as = await server.buyer();
+    const prepare = [{ Title: 'Steel plate' }];
+    return { as, at: '/tenders/new', prepare, button: 'Save draft', done: 'Draft saved', held: count(as, '/tenders') };
+  },
+  async 'PATCH /tenders/:id'(server) {
+    const { buyer: as, path } = await market(server);
+    const held = holds(as, path, ({ quantity }) => quantity === 80);
+    return {
+      as,
+      at: `${path}/edit`,
+      prepare: [{ Quantity: '80' }],
+      button: 'Save changes',
+      done: 'Changes saved',
+      held,
+    };
+  },
+  async 'POST /tenders/:id/publish'(server) {
+    const as = await server.buyer();
+    const path = `/tenders/${(await server.draft(as)).id}`;
+    const held = holds(as, path, ({ status }) => status === 'published');
+    return { as, at: `${path}/edit`, button: 'Publish', done: 'Tender published', held };
+  },
+  async 'POST /tenders/:id/extend'(server) {
+    const { buyer: as, tender, path } = await market(server);
+    const prepare = (app) => app.tap('Extend').then(() => app.setDeadline(9, 'New deadline'));
+    const held = holds(as, path, ({ deadline }) => deadline !== tender.deadline);
+    return { as, at: path, prepare, button: 'Extend', done: 'Deadline extended', held };
+  },
+  async 'POST /tenders/:id/cancel'(server) {
+    const { buyer: as, path } = await market(server);
+    const held = holds(as, path, ({ status }) => status === 'cancelled');
+    return { as, at: path, prepare: ['Cancel'], button: 'Cancel tender', done: 'Tender cancelled', held };
+  },
+  async 'POST /tenders/:id/duplicate'(server) {
+    const { buyer: as, path } = await market(server);
+    const held = count(as, '/tenders', ({ status }) => status === 'draft');
+    return { as, at: path, button: 'Duplicate', done: 'Copied to a new draft', held };
+  },
+  async 'POST /tenders/:id/award'(server) {
+    const as = await server.buyer();
+    const path = `/tenders/${(await server.opened(as, [{ orgName: 'Alder' }])).tender.id}`;
+    const held = holds(as, path, ({ status }) => status === 'awarded');
+    const done = 'Awarded. The bidders have been told.';
+    return { as, at: `${path}/compare`, prepare: ['Award to Alder'], button: 'Award', done, held };
+  },
+  async 'POST /tenders/:id/complete'(server) {
+    const as = await server.buyer();
+    const path = `/tenders/${(await server.awarded(as, await server.supplier())).id}`;
+    const held = holds(as, path, ({ status }) => status === 'completed');
+    return { as, at: path, prepare: ['Complete'], button: 'Complete', done: 'Tender completed', held };
+  },
+
+  async 'POST /tenders/:id/bids'(server) {
+    const { supplier: as, path } = await market(server);
+    const prepare = (app) => app.fillBid('900', '10');
+    return { as, at: `${path}/bid`, prepare, button: 'Send bid', done: 'Bid received', held: count(as, '/bids') };
+  },
+  async 'PATCH /bids/:id'(server) {
+    const { supplier: as, bid, path } = await withBid(server);
+    const held = count(as, `/bids/${bid.id}/receipts`, ({ price }) => price === 900);
+    return {
+      as,
+      at: `${path}/bid`,
+      prepare: (app) => app.fillBid('900', '10'),
+      button: 'Save bid',
+      done: 'Bid received',
+      held,
+    };
+  },
+  async 'POST /bids/:id/withdraw'(server) {
+    const { supplier: as, path } = await withBid(server);
+    const held = count(as, '/bids', ({ status }) => status === 'withdrawn');
+    return { as, at: path, prepare: ['Withdraw'], button: 'Withdraw bid', done: 'Bid withdrawn', held };
+  },
+  async 'POST /attachments'(server) {
+    const { supplier: as, bid, path } = await withBid(server);
+    const prepare = (app) => app.attach({ 'offer.pdf': pdf() }).then(() => app.sees('1 file to add'));
+    const held = async () => (await as.get(`/bids/${bid.id}`)).attachments.length;
+    return { as, at: `${path}/bid`, prepare, button: 'Save bid', done: 'Bid received', held };
+  },
+  async 'DELETE /attachments/:id'(server) {
+    const { supplier: as, bid, path } = await withBid(server);
+    await as.upload('bid', bid.id, 'offer.pdf', pdf());
+    const held = holds(as, `/bids/${bid.id}`, ({ attachments }) => attachments.length === 0);
+    return { as, at: `${path}/bid`, prepare: ['Remove offer.pdf'], button: 'Save bid', done: 'Bid received', held };
+  },
+
+  async 'POST /tenders/:id/questions'(server) {
+    const { supplier: as, path } = await market(server);
+    const prepare = ['Ask a question', { Question: 'Galvanised?' }];
+    return {
+      as,
+      at: path,
+      prepare,
+      button: 'Send question',
+      done: 'Question sent',
+      held: count(as, `${path}/questions`),
+    };
+  },
+  async 'POST /questions/:id/answer'(server) {
+    const { buyer: as, path } = await asked(server);
+    const held = count(as, `${path}/questions`, ({ answer }) => answer === 'Yes.');
+    return {
+      as,
+      at: path,
+      prepare: ['Answer', { Answer: 'Yes.' }],
+      button: 'Publish answer',
+      done: 'Answer published',
+      held,
+    };
+  },
+  async 'PATCH /questions/:id/answer'(server) {
+    const { buyer: as, question, path } = await asked(server);
+    await as.post(`/questions/${question.id}/answer`, { text: 'Yes.' });
+    const held = count(as, `${path}/questions`, ({ answer }) => answer === 'No.');
+    const prepare = ['Correct the answer', { Answer: 'No.' }];
+    return { as, at: path, prepare, button: 'Publish correction', done: 'Answer corrected', held };
+  },
+
+  async 'POST /tenders/:id/invitations'(server) {
+    const { buyer: as, supplier, path } = await market(server);
+    const { orgName } = supplier.user;
+    const prepare = (app) =>
+      app.search(orgName).then(() => app.page.getByRole('checkbox', { name: orgName }).last().click());
+    const held = count(as, `${path}/invitations`);
+    return { as, at: `${path}/invite`, prepare, button: 'Send 1 invitation', done: 'Invited 1 supplier', held };
+  },
+  async 'POST /invitations/:id/decline'(server) {
+    const { buyer, supplier: as, tender, path } = await market(server);
+    await server.invite(buyer, tender, as);
+    const held = count(buyer, `${path}/invitations`, ({ status }) => status === 'declined');
+    return { as, at: path, prepare: ['Decline'], button: 'Decline', done: 'Invitation declined', held };
+  },
+  async 'POST /tenders/:id/invite-links'(server) {
+    const { buyer: as, path } = await market(server);
+    const prepare = ['Invite by link', { 'Who is it for?': 'The mill' }];
+    const held = count(as, `${path}/invite-links`);
+    return { as, at: `${path}/invite`, prepare, button: 'Make link', done: /\/app\/join#[\w-]{20}/, held };
+  },
+  async 'DELETE /invite-links/:id'(server) {
+    const { buyer: as, path } = await market(server);
+    await as.post(`${path}/invite-links`, { label: 'The mill' });
+    const held = count(as, `${path}/invite-links`, ({ status }) => status === 'revoked');
+    return { as, at: path, prepare: ['Revoke the link for The mill'], button: 'Revoke', done: 'Link revoked', held };
+  },
+  async 'POST /invite-links/claim'(server) {
+    const { buyer, supplier: as, path } = await market(server);
+    const { token } = await buyer.post(`${path}/invite-links`, { label: 'The mill' });
+    const held = count(buyer, `${path}/invitations`);
+    return { as, at: `/join#${token}`, button: 'Accept and open the tender', done: 'Next: send a sealed bid', held };
+  },
+
+  async 'POST /tenders/:id/review'(server) {
+    const [as, supplier] = [await server.buyer(), await server.supplier()];
+    const { id } = await server.completed(as, supplier);
+    const prepare = (app) => app.choose('3 stars, Good');
+    const held = count(as, `/suppliers/${supplier.id}/reviews`);
+    return { as, at: `/tenders/${id}/review`, prepare, button: 'Post review', done: 'Review posted', held };
+  },
+  async 'POST /reviews/:id/reply'(server) {
+    const as = await server.supplier();
+    await server.reviewed(await server.buyer(), as, { stars: 3 });
+    const held = count(as, `/suppliers/${as.id}/reviews`, ({ reply }) => reply !== null);
+    const prepare = ['Reply', { 'Your reply': 'Thank you.' }];
+    return { as, at: `/suppliers/${as.id}`, prepare, button: 'Post reply', done: 'Reply posted', held };
+  },
+};
+
+/** Sets a write's scene, and leaves the app just before the tap that sends it. */
+export async function readyToWrite(route, server, open) {
+  const { as, at, prepare = [], ...write } = await writes[route](server);
+  const app = await open(as, at);
+  if (!Array.isArray(prepare)) await prepare(app);
+  else for (const step of prepare) await (typeof step === 'string' ? app.tap(step) : app.fill(step));
+  return { ...write, as, app };
+}
