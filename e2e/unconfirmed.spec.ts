@@ -2,6 +2,7 @@ import { expect, hurryTimeout, test } from './support/relay';
 import { readyToWrite } from './support/writes';
 
 const AWARD = 'POST /tenders/:id/award';
+const WITHDRAW = 'POST /bids/:id/withdraw';
 const EDIT_BID = 'PATCH /bids/:id';
 
 /** Sends a write whose bytes the relay keeps, and waits until the app has given up on its answer and is online again. */
@@ -62,11 +63,39 @@ test('a withdrawal stands when a stalled edit lands just before it', async ({ se
   const edit = await stall(relay, write, EDIT_BID);
   await write.app.goTo(`/tenders/${(await write.as.all('/bids'))[0].tenderId}`);
   await write.app.sees('Your bid is not confirmed yet');
-  relay.trap('POST /bids/:id/withdraw', (withdrawal) => edit.deliver().then(withdrawal.pass));
+  relay.trap(WITHDRAW, (withdrawal) => edit.deliver().then(withdrawal.pass));
   await write.app.tap('Withdraw');
   await write.app.tap('Withdraw bid');
   await write.app.sees('Bid withdrawn');
   expect(await write.as.all('/bids')).toMatchObject([{ status: 'withdrawn', price: 900 }]);
+});
+
+test('an edit stands, as a new bid, when a stalled withdrawal lands just before it', async ({
+  server,
+  relay,
+  open,
+}) => {
+  const write = await readyToWrite(WITHDRAW, server, open);
+  const { app, as } = write;
+  const withdrawal = await stall(relay, write, WITHDRAW);
+  await app.tap('Keep it');
+  await app.tap('Edit Bid');
+  await app.fillBid('950', '10');
+  relay.trap(EDIT_BID, (edit) => withdrawal.deliver().then(edit.pass));
+  await app.tap('Save bid');
+  await app.sees('Bid received');
+  expect(await as.all('/bids?status=submitted')).toMatchObject([{ price: 950 }]);
+});
+
+test('a second question leaves an unconfirmed one in view, to be retried', async ({ server, relay, open }) => {
+  const route = 'POST /tenders/:id/questions';
+  const write = await readyToWrite(route, server, open);
+  await stall(relay, write, route);
+  await write.app.fill({ Question: 'And painted?' });
+  await write.app.tap(write.button);
+  await write.app.sees('Question sent', 'Your question is not confirmed yet');
+  await write.app.tap('Retry');
+  await expect.poll(write.held).toBe(2);
 });
 
 test('a write stays in view after its dialog is closed and after a restart, until it goes through', async ({

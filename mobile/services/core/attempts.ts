@@ -11,6 +11,8 @@ export interface Write {
   data?: object;
   /** Of two writes with one subject, the later stands. Without one, the method and the address are the subject. */
   subject?: string;
+  /** Another body is another thing, as a second question is: it neither replaces nor is replaced. */
+  adds?: boolean;
   /** The version that the user was looking at. */
   replaces?: number;
   /** Ties the calls of one Save together. */
@@ -34,7 +36,7 @@ export interface Attempt extends Write {
   doubted: boolean;
   /** It is no longer shown, but its key still guards against a second entity. */
   hidden?: boolean;
-  /** It made something that a later write of its subject must amend, so it is remembered after it was taken. */
+  /** No version guards what it makes, so it is remembered after it was taken, for a later write to amend. */
   amendable?: boolean;
   taken?: boolean;
 }

@@ -11,8 +11,8 @@ import { request } from './http';
 import { serverNow } from './serverClock';
 
 export interface Handling<Answer> {
-  /** For a write that creates: how to make its change if an earlier write of its subject has made the entity already. */
-  amend?: (made: Answer) => Promise<Answer>;
+  /** How to make the change once an earlier write of its subject has landed, where the same call again will not do. */
+  amend?: (held: Answer, replaces?: number) => Promise<Answer>;
   /** Makes the request, for one that needs more than `request` gives. */
   carry?: (config: AxiosRequestConfig) => Promise<Answer>;
 }
@@ -25,6 +25,9 @@ interface Caller<Answer = unknown> extends Handling<Answer> {
   reject: (failure: Failure) => void;
 }
 
+/** The refusals that a write can meet because another one came first. */
+const OVERTAKEN = ['key_reused', 'changed_meanwhile', 'bid_withdrawn'];
+
 /** Who waits for each attempt. Nobody does after a restart, or once a later write has taken over. */
 const callers = new Map<string, Caller>();
 
@@ -36,13 +39,13 @@ export const lateOutcomes = new EventEmitter<{ taken: [name: string]; refused: [
  * then it is among the attempts, where the user can see and retry it. It is never sent again unasked.
  */
 export function send<Answer>(write: Write, handling: Handling<Answer> = {}): Promise<Answer> {
-  const subject = write.subject ?? `${write.method} ${write.url}`;
+  const subject = write.subject ?? JSON.stringify([write.method, write.url, write.adds && write.data]);
   const earlier = allAttempts().filter((other) => other.subject === subject);
   const onRoute = earlier.filter(({ method, url }) => method === write.method && url === write.url);
   const twin = onRoute.find(({ data }) => JSON.stringify(data) === JSON.stringify(write.data));
   // Under one key, the server takes only one of the bodies, in whichever order they arrive.
   const key = (twin ?? (write.secret ? undefined : onRoute.at(-1)))?.key ?? randomUUID();
-  const [id, amendable] = [randomUUID(), Boolean(handling.amend)];
+  const [id, amendable] = [randomUUID(), Boolean(handling.amend) && write.replaces === undefined];
 
   for (const other of earlier) release(other)?.reject(interrupted());
   removeAttempts((other) => other === twin);
@@ -118,14 +121,14 @@ async function deliver(attempt: Attempt): Promise<void> {
   try {
     succeed(attempt, await call(attempt));
   } catch (error) {
-    await giveWayToOwn(attempt, error).catch((reason: unknown) => fail(attempt, asFailure(reason)));
+    await standOverOwn(attempt, error).catch((reason: unknown) => fail(attempt, asFailure(reason)));
   }
 }
 
 /** A write that was refused only because the user's own earlier one landed first is made again, on top of that one. */
-async function giveWayToOwn(attempt: Attempt, error: unknown): Promise<void> {
+async function standOverOwn(attempt: Attempt, error: unknown): Promise<void> {
   const caller = callers.get(attempt.id);
-  if (!caller || !(isRefusedAs(error, 'key_reused') || isRefusedAs(error, 'changed_meanwhile'))) throw error;
+  if (!caller || !OVERTAKEN.some((code) => isRefusedAs(error, code))) throw error;
 
   for (const earlier of allAttempts().filter(({ id, subject }) => subject === attempt.subject && id !== attempt.id)) {
     const landed = await replayOf(earlier);
@@ -134,10 +137,7 @@ async function giveWayToOwn(attempt: Attempt, error: unknown): Promise<void> {
     removeAttempts(({ id, key }) => id === attempt.id || key === earlier.key);
     const replaces =
       earlier.replaces === undefined ? attempt.replaces : Math.max(earlier.replaces + 1, attempt.replaces ?? 0);
-    const again =
-      caller.amend && earlier.key === attempt.key
-        ? caller.amend(landed.answer)
-        : send({ ...attempt, replaces }, caller);
+    const again = caller.amend?.(landed.answer, replaces) ?? send({ ...attempt, replaces }, caller);
     return again.then(caller.resolve, caller.reject);
   }
   throw error;

@@ -23,8 +23,18 @@ const about = ({ id, deadline, bidVersion }: BidTender) => ({
   until: { id, deadline },
 });
 
-function edit(tender: BidTender, id: string, data: BidInput, options?: WriteOptions): Promise<BidDetail> {
-  return send({ name: 'Your bid', method: 'PATCH', url: at`/bids/${id}`, data, ...about(tender), ...options });
+/** Edits the live bid or, without one, submits a new one. */
+function offer(tender: BidTender, liveId: string | null, data: BidInput, options?: WriteOptions): Promise<BidDetail> {
+  const route = liveId
+    ? ({ method: 'PATCH', url: at`/bids/${liveId}` } as const)
+    : ({ method: 'POST', url: at`/tenders/${tender.id}/bids` } as const);
+  return send<BidDetail>(
+    { name: 'Your bid', ...route, data, ...about(tender), ...options },
+    {
+      amend: ({ id, status }, replaces) =>
+        offer(tender, status === 'withdrawn' ? null : id, data, { ...options, replaces }),
+    },
+  );
 }
 
 export const bidCalls = {
@@ -32,12 +42,8 @@ export const bidCalls = {
   one: (id: string) => source<BidDetail>(at`/bids/${id}`),
   receipts: (id: string) => source<Page<Receipt>>(at`/bids/${id}/receipts`),
   compared: (tenderId: string) => source<{ items: ComparedBid[] }>(at`/tenders/${tenderId}/bids`),
-  submit: (tender: BidTender, data: BidInput, options?: WriteOptions) =>
-    send<BidDetail>(
-      { name: 'Your bid', method: 'POST', url: at`/tenders/${tender.id}/bids`, data, ...about(tender), ...options },
-      { amend: ({ id, version }) => edit(tender, id, data, { ...options, replaces: version }) },
-    ),
-  edit,
+  submit: (tender: BidTender, data: BidInput, options?: WriteOptions) => offer(tender, null, data, options),
+  edit: (tender: BidTender, id: string, data: BidInput, options?: WriteOptions) => offer(tender, id, data, options),
   withdraw: (tender: BidTender, id: string) =>
     send<BidDetail>({ name: 'Your withdrawal', method: 'POST', url: at`/bids/${id}/withdraw`, ...about(tender) }),
 };

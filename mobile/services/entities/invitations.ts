@@ -22,11 +22,18 @@ export const invitationCalls = {
       method: 'POST',
       url: at`/tenders/${tenderId}/invitations`,
       data: { supplierIds },
+      adds: true,
     }),
   decline: (id: string, data: DeclineInput) =>
     send<Invitation>({ name: 'Declining', method: 'POST', url: at`/invitations/${id}/decline`, data }),
   createLink: (tenderId: string, data: InviteLinkInput) =>
-    send<NewInviteLink>({ name: 'The new link', method: 'POST', url: at`/tenders/${tenderId}/invite-links`, data }),
+    send<NewInviteLink>({
+      name: 'The new link',
+      method: 'POST',
+      url: at`/tenders/${tenderId}/invite-links`,
+      data,
+      adds: true,
+    }),
   revokeLink: (id: string) => send<void>({ name: 'Revoking the link', method: 'DELETE', url: at`/invite-links/${id}` }),
   previewLink: (token: string) =>
     request<InvitePreview>({ method: 'POST', url: '/invite-links/preview', data: { token } }),
