@@ -54,7 +54,7 @@ for (const width of [360, 390, 1280]) {
       await expectOrder(app, 'Birch', 'Cedar', 'Alder', '=1+1');
       await app.tap('Sort by Rating');
       await expectOrder(app, 'Cedar', 'Alder', '=1+1', 'Birch');
-      await expect(app.button('Cedar')).toBeInViewport({ ratio: 1 });
+      await expect(app.button('Cedar Leeds')).toBeInViewport({ ratio: 1 });
       await expect(highlighted).toHaveCount(2);
       await app.choose('Best value');
       await app.fill({ 'What is a day of delivery worth to you?': '150' });
@@ -76,7 +76,7 @@ for (const width of [360, 390, 1280]) {
       expect((await app.download('Open quote.pdf')).bytes).toEqual(pdf('quote'));
 
       await app.tap('Award to Birch');
-      await app.sees('Award to Birch?', '44,640.00 EUR', '+1,840.00, 18 days sooner');
+      await app.sees('Award to Birch, Leeds?', '44,640.00 EUR', '+1,840.00, 18 days sooner');
       await app.fill({ Reason: 'The crane is booked', 'Message to the others': 'Thank you all' });
       await app.tick('own price rank');
       await app.tap('Award');
@@ -86,7 +86,7 @@ for (const width of [360, 390, 1280]) {
       await expectOrder(app, 'Birch', 'Cedar', 'Alder', '=1+1');
       const [{ data }] = await readXlsxFile((await app.download('Export to Excel')).bytes);
       const amount = (value) => value.toLocaleString('en-GB', { minimumFractionDigits: 2 });
-      for (const [index, [name, price, unitPrice, , days]] of data.slice(1).entries()) {
+      for (const [index, [name, , price, unitPrice, , days]] of data.slice(1).entries()) {
         await expect(app.rows.nth(index).getByRole('cell')).toContainText([name, amount(price), `${days} days`]);
         await expect(app.rows.nth(index)).toContainText(`${amount(unitPrice)}/t`);
       }
@@ -116,7 +116,8 @@ for (const width of [360, 390, 1280]) {
         while (walker.nextNode()) {
           for (const { 0: word, index } of walker.currentNode.data.matchAll(/[\w.,]+/g)) {
             const range = new Range();
-            range.setStart(walker.currentNode, index);
+            // The hyphen that ends a line is counted with the letter after it.
+            range.setStart(walker.currentNode, walker.currentNode.data[index - 1] === '\u00ad' ? index + 1 : index);
             range.setEnd(walker.currentNode, index + word.length);
             const clipped = walker.currentNode.parentElement.scrollWidth > walker.currentNode.parentElement.clientWidth;
             if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1 || clipped) broken.push(word);
@@ -140,4 +141,127 @@ test('an expired bid is awarded only once the buyer accepts that', async ({ serv
   await app.tick('still stands');
   await app.tap('Award');
   await expect(app.rows).toHaveText([/Awarded/]);
+});
+
+for (const width of [390, 1280]) {
+  test(`at ${width} px, bidders with like names are told apart, and keep their flags`, async ({ server, open }) => {
+    const buyer = await server.buyer();
+    const tender = await server.publish(buyer, { budget: 10_000 });
+    const bidders = [
+      ['Stahlhandelsgesellschaft mbH', 'Essen', 3000],
+      ['Stahlhandelskontor mbH', 'Essen', 12_000],
+      ['Harbour Steel', 'Leeds', 3000.01],
+      ['Harbour Steel', 'Hull', 9000],
+    ];
+    for (const [orgName, city, price] of bidders)
+      await server.bid(await server.supplier({ orgName, city }), tender, { price });
+    await server.passDeadline(tender);
+    const app = await open(buyer, `/tenders/${tender.id}/compare`, { viewport: { width, height: 844 } });
+    await expect(app.rows).toContainText([
+      'Stahlhandelsgesellschaft mbHEssen',
+      'Harbour SteelLeeds',
+      'Harbour SteelHull',
+      'Stahlhandelskontor mbHEssen',
+    ]);
+    await app.rows
+      .nth(2)
+      .getByRole('button', { name: /^Award to/ })
+      .click();
+    await app.sees('Award to Harbour Steel, Hull?', 'from Stahlhandelsgesellschaft mbH, Essen');
+    for (const label of ['Reason', 'Message to the others']) {
+      await app.fill({ [label]: 'One\nTwo' });
+      await expect(app.field(label)).toHaveValue('One\nTwo');
+    }
+    await app.page.keyboard.press('Escape');
+
+    await app.tap('Side by side');
+    for (const row of [0, 3]) await app.rows.nth(row).getByRole('checkbox').click();
+    await app.tap('Show 2 side by side');
+    await expect(app.page.getByRole('columnheader')).toHaveText([
+      'EUR',
+      'Stahlhandelsgesellschaft mbHEssen',
+      'Stahlhandelskontor mbHEssen',
+    ]);
+    await expect(app.rows.first().getByRole('cell')).toContainText(['Price', 'Unusually low', 'Over budget']);
+  });
+}
+
+test('while a long table is sorted, no row ever shows twice', async ({ server, open }) => {
+  const buyer = await server.buyer();
+  const offers = Array.from({ length: 12 }, (_, index) => ({ price: 1000 + index, deliveryDays: 20 - index }));
+  const { tender } = await server.opened(buyer, offers);
+  const app = await open(buyer, `/tenders/${tender.id}/compare`);
+  await expect(app.rows).toHaveCount(12);
+  const distinctRows = await app.page.getByRole('table').evaluateHandle((table) => {
+    const counts = new Set();
+    const count = () => counts.add(new Set([...table.children].slice(1).map((row) => row.textContent)).size);
+    new MutationObserver(count).observe(table, { childList: true, characterData: true, subtree: true });
+    return counts;
+  });
+  await app.choose('Delivery');
+  await expect(app.rows.last()).toContainText('20 days');
+  expect(await distinctRows.evaluate((counts) => [...counts])).toEqual([12]);
+});
+
+test('a reload keeps the sort and the worth of a day, and Back then reaches the tender', async ({ server, open }) => {
+  const { buyer, tender } = await scene(server);
+  await server.passDeadline(tender);
+  const app = await open(buyer, `/tenders/${tender.id}/compare`);
+  await app.choose('Best value');
+  await app.field(/a day of delivery/).pressSequentially('150,50');
+  await expect(app.page).toHaveURL(/dayValue=150%2C50/);
+  await app.page.reload();
+  await expectOrder(app, 'Birch', 'Alder', '=1+1', 'Cedar');
+  await expect(app.field(/a day of delivery/)).toHaveValue('150,50');
+  await app.page.getByLabel(/back$/i).filter({ visible: true }).click();
+  await expect(app.page).toHaveURL(new RegExp(`/tenders/${tender.id}$`));
+  await app.sees('Gate 2, Leeds');
+});
+
+test("a bid's address under another tender says so, and leads on", async ({ server, open }) => {
+  const buyer = await server.buyer();
+  const [{ bids }, { tender }] = [await server.opened(buyer, [{}]), await server.opened(buyer, [{ orgName: 'Alder' }])];
+  const app = await open(buyer, `/tenders/${tender.id}/bids/${bids[0].id}`);
+  await app.sees('This tender has no such bid');
+  await app.tap('Compare bids');
+  await expectOrder(app, 'Alder');
+});
+
+test('a supplier that is leaving is awarded with a warning, and has no link once gone', async ({ server, open }) => {
+  const buyer = await server.buyer();
+  const { tender, suppliers } = await server.opened(buyer, [{}]);
+  await suppliers[0].post('/account/deletion');
+  const app = await open(buyer, `/tenders/${tender.id}/compare`);
+  await app.tap('Award to Supplier 1');
+  await app.sees('This supplier is leaving');
+  await app.tap('Award');
+  await expect(app.rows).toHaveText([/Awarded/]);
+
+  await server.advance(14 * 86_400_000);
+  await expect.poll(async () => (await buyer.get(`/tenders/${tender.id}`)).award.supplierDeleted).toBe(true);
+  await app.goTo(`/tenders/${tender.id}`);
+  await app.sees('Deleted supplier');
+  await expect(app.button(/Deleted supplier/)).toHaveCount(0);
+  await app.goTo(`/tenders/${tender.id}/compare`);
+  await app.tap('Deleted supplier');
+  await app.sees('Receipt');
+});
+
+test('a cancelled comparison says so, and its largest prices fit on paper', async ({ server, open }) => {
+  const buyer = await server.buyer();
+  const offers = [
+    { orgName: 'Rheinische Stahlhandelsgesellschaft mbH & Co. KG', price: 999_999_999_999.99, note: 'x'.repeat(300) },
+    { price: 100_000_000_000.01 },
+  ];
+  const { tender } = await server.opened(buyer, offers, { quantity: 1, budget: 1000 });
+  await buyer.post(`/tenders/${tender.id}/cancel`);
+  const app = await open(buyer, `/tenders/${tender.id}/compare`);
+  await app.sees('This tender was cancelled');
+  await expect(app.rows).toHaveText([/Tender cancelled/, /Tender cancelled/]);
+
+  // US Letter, on its side and less its margins, is narrower than A4.
+  const paper = await app.page.context().newPage();
+  await paper.setViewportSize({ width: 950, height: 700 });
+  await paper.setContent((await buyer.call('GET', `/tenders/${tender.id}/record?sort=value&dayValue=1`)).text);
+  expect(await paper.evaluate(() => document.documentElement.scrollWidth)).toBe(950);
 });

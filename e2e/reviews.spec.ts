@@ -36,6 +36,8 @@ test('a profile adds up the reviews of several buyers, and shows a reply', async
   await supplier.fill({ 'Your reply': 'The port was closed.' });
   await supplier.tap('Post reply');
   await buyer.sees('The port was closed.');
+  await supplier.button('Steel tube for the new hall A buyer').first().click();
+  await expect(supplier.page).toHaveURL(new RegExp(`/tenders/${tender.id}$`));
 
   const reader = await open(first, '/suppliers');
   await reader.tap(/Alder/);

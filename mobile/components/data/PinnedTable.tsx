@@ -44,7 +44,7 @@ function Cells<Row>({ columns, pinned, role, background, content }: CellsProps<R
       { width: column.width },
       column.alignRight && styles.right,
       column.alignTop && styles.top,
-      role === 'columnheader' && styles.heading,
+      role === 'columnheader' && !column.alignTop && styles.heading,
       index === 0 && [styles.first, pinned, { backgroundColor: background }],
     ];
     return (

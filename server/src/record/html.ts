@@ -7,7 +7,7 @@ import type { Cell, Decimals, RecordDocument, Section } from './document';
 
 const STYLE = `
   @page { size: landscape; margin: 14mm }
-  body { font: 12px/1.4 system-ui, sans-serif; color: #11181c; max-width: 1100px; margin: 0 auto; padding: 12px }
+  body { font: 11px/1.4 system-ui, sans-serif; color: #11181c; max-width: 1100px; margin: 0 auto; padding: 12px }
   h1 { font-size: 20px; margin: 0; overflow-wrap: anywhere }
   h2 { font-size: 14px; color: #065d7a; margin: 20px 0 6px; break-after: avoid }
   p { margin: 0; color: #4a5257 }
