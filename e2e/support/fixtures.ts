@@ -10,9 +10,11 @@ const BROWSER_NOTE = /^Failed to load resource/;
 export { expect };
 
 export const test = base.extend({
+  settings: [{}, { option: true }],
+
   /** A real server with an empty database, over HTTPS. */
-  server: async ({ baseURL: _unused }, provide) => {
-    const server = await launchServer(tlsSettings);
+  server: async ({ settings }, provide) => {
+    const server = await launchServer({ ...tlsSettings, ...settings });
     await provide(server);
     await server.dispose();
     expect(server.log).not.toContain('Error');

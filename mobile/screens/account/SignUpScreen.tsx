@@ -26,7 +26,13 @@ export function SignUpScreen({ navigation, route }: StackProps<'SignUp'>) {
     <ScreenShell width="narrow">
       <Panel>
         {route.params?.token ? (
-          <Callout text="Create your supplier account, and the tender opens next." />
+          <Callout
+            text={
+              route.params.role
+                ? 'You are invited to create a buyer account.'
+                : 'Create your supplier account, and the tender opens next.'
+            }
+          />
         ) : (
           <RadioField
             control={control}
@@ -52,7 +58,11 @@ export function SignUpScreen({ navigation, route }: StackProps<'SignUp'>) {
           <PushButton label="Create account" busy={entry.busy} onPress={entry.run} />
         </FormFooter>
       </Panel>
-      <LinkButton centred label="Have an account? Sign in" onPress={() => navigation.replace('SignIn', route.params)} />
+      <LinkButton
+        centred
+        label="Have an account? Sign in"
+        onPress={() => navigation.replace('SignIn', route.params?.role ? undefined : route.params)}
+      />
     </ScreenShell>
   );
 }
