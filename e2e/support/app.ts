@@ -48,7 +48,7 @@ export class App {
       Object.entries(files).map(([name, buffer]) => ({
         name,
         buffer,
-        mimeType: name.endsWith('.webp') ? 'image/webp' : 'application/octet-stream',
+        mimeType: /\.(png|webp)$/.test(name) ? `image/${name.split('.').at(-1)}` : 'application/octet-stream',
       })),
     );
   }

@@ -8,7 +8,6 @@ const LINE_BREAK = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
  * Controls, the soft hyphen, zero-width spaces, and the marks that turn all text after them round. The joiners that
  * Persian and emoji need are not among them, nor the two plain direction marks. NUL stays, to be refused.
  */
-// eslint-disable-next-line no-control-regex -- Controls are what it is for.
 const STRAY = /[\x01-\x08\x0e-\x1f\x7f-\x9f\u00ad\u200b\u202a-\u202e\u2060-\u206f\ufeff\ufff9-\ufffb\ufffe\uffff]/g;
 const HALF_A_CHARACTER = /[\ud800-\udfff]/gu;
 /** No script piles up more, and the time to normalise a pile grows with its square. */
