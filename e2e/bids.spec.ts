@@ -14,11 +14,7 @@ test('the form echoes what it understood, and names what it cannot take', async 
   await app.sees('Total 100.55 EUR, which is 2.5138 × 40 t');
   await app.fillBid('1.500', '400');
   await app.tap('Send bid');
-  await app.sees(
-    'could mean 1.5, or 1500.',
-    'Delivery days must be a whole number from 1 to 365.',
-    'Not sent yet.',
-  );
+  await app.sees('could mean 1.5, or 1500.', 'Delivery days must be a whole number from 1 to 365.', 'Not sent yet.');
 });
 
 test('on a German phone, Edit Bid saved untouched leaves the price the same', async ({ server, open }) => {

@@ -32,12 +32,3 @@ export interface UnconfirmedWrite {
   retry: () => void;
   dismiss: () => void;
 }
-
-export interface QueuedFile {
-  key: string;
-  name: string;
-  size: number;
-  /** From 0 to 1 while it uploads. */
-  progress?: number;
-  failure?: string;
-}

@@ -17,7 +17,10 @@ export function DeadlineField<Values extends FieldValues, Output>({
   from,
   ...label
 }: Bound<Values, Output> & LabelProps & { from: number }) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const value: string | null = field.value;
   const set = (moment: Date | null): void => field.onChange(moment && dayjs(moment).startOf('minute').toISOString());
   const after = (days: number): Date => dayjs(from).add(days, 'day').toDate();
@@ -25,7 +28,7 @@ export function DeadlineField<Values extends FieldValues, Output>({
   return (
     <Labelled
       {...label}
-      ref={field.ref}
+      ref={ref}
       hint={value ? `Bidding ends ${momentText(value)}.` : label.hint}
       error={fieldState.error?.message}
     >

@@ -18,11 +18,14 @@ export function RadioField<Values extends FieldValues, Output>({
   hint,
   ...label
 }: RadioFieldProps<Values, Output>) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   return (
     <Labelled
       {...label}
-      ref={field.ref}
+      ref={ref}
       hint={choices.find(({ value }) => value === field.value)?.hint ?? hint}
       error={fieldState.error?.message}
     >

@@ -17,7 +17,10 @@ export function SelectField<Values extends FieldValues, Output>({
   multiple,
   ...label
 }: SelectFieldProps<Values, Output>) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const [open, setOpen] = useState(false);
   const chosen: string[] = [field.value ?? []].flat();
   const toggled = (value: string): string[] =>
@@ -25,7 +28,7 @@ export function SelectField<Values extends FieldValues, Output>({
   const shown = chosen.map((value) => choices.find((choice) => choice.value === value)?.label ?? value).join(', ');
 
   return (
-    <Labelled {...label} ref={field.ref} error={fieldState.error?.message}>
+    <Labelled {...label} ref={ref} error={fieldState.error?.message}>
       <PickerButton
         label={label.label}
         value={shown}

@@ -9,10 +9,13 @@ import { Tappable } from '@/components/ui/Tappable';
 import { palette } from '@/styles/tokens';
 
 export function StarsField<Values extends FieldValues, Output>({ control, name }: Bound<Values, Output>) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const chosen: number = field.value;
   return (
-    <Labelled ref={field.ref} label="Rating" required error={fieldState.error && 'Choose from 1 to 5 stars.'}>
+    <Labelled ref={ref} label="Rating" required error={fieldState.error && 'Choose from 1 to 5 stars.'}>
       <View role="radiogroup" aria-label="Rating" style={styles.stars}>
         {starWords.map((word, index) => {
           const stars = index + 1;

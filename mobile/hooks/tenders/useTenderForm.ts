@@ -47,8 +47,7 @@ async function createDraft(formId: string, terms: Terms, saveId: string): Promis
 }
 
 function editTender(tender: OwnTenderDetail, changed: Partial<Output>, saveId: string): Promise<OwnTenderDetail> {
-  const { intent: _intent, deadline, ...terms } = changed;
-  const edits = tender.status === 'draft' ? { ...terms, deadline } : terms;
+  const edits = { ...changed, intent: undefined, deadline: tender.status === 'draft' ? changed.deadline : undefined };
   return tenderCalls.edit(tender.id, edits, { saveId, replaces: tender.version });
 }
 
