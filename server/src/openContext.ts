@@ -2,10 +2,10 @@ import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { Arrivals } from './core/arrivals';
-import { Lanes } from './database/lanes';
 import type { Context } from './core/context';
 import { News } from './core/news';
 import { Threads } from './core/threads';
+import { Lanes } from './database/lanes';
 import { openDatabase } from './database/open';
 import { ownUrl } from './http/address';
 import { refreshTextKeys } from './refreshTextKeys';

@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import type { ProfileInput, Session, SignInInput, SignUpInput, User } from '@tender/models';
 import { sql, type UpdateObject } from 'kysely';
 
-import { admissionFor, type Admit } from './admission';
 import { emailKeyOf, usersByEmail } from './emails';
 import { relist } from './listing';
 import { hashPassword, isPasswordOf, WRONG_CREDENTIALS } from './passwords';
@@ -18,8 +17,14 @@ import type { Db, Row, Tables } from '../database/tables';
 const EMAIL_TAKEN = 'This email is already used. Sign in instead.';
 const emailTaken = (): Refusal => conflict('email_taken', EMAIL_TAKEN, { email: EMAIL_TAKEN });
 
-export async function signUp(context: Context, { password, token, ...account }: SignUpInput): Promise<Session> {
-  const admit = await admissionFor(context, { role: account.role, token });
+/** Uses up a link, in the transaction that creates its account. */
+export type Admit = (db: Db) => Promise<void>;
+
+export async function signUp(
+  context: Context,
+  { password, ...account }: Omit<SignUpInput, 'token'>,
+  admit?: Admit,
+): Promise<Session> {
   return createAccount(context, account, await hashPassword(password), admit);
 }
 

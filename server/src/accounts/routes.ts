@@ -7,12 +7,11 @@ import {
   revocationInput,
   sessionSchema,
   signInInput,
-  signUpInput,
   userSchema,
   type User,
 } from '@tender/models';
 
-import { editProfile, requestDeletion, signIn, signUp, withdrawDeletion } from './actions';
+import { editProfile, requestDeletion, signIn, withdrawDeletion } from './actions';
 import { changePassword, previewReset, resetPassword } from './passwords';
 import { userById } from './queries';
 import { endSession, tokenHashOf } from './sessions';
@@ -23,15 +22,6 @@ const ownAccount = async ({ context, actor }: Pick<Call<'account'>, 'context' | 
   userView(await userById(context.db, actor.id));
 
 export const accountRoutes: Endpoint[] = [
-  endpoint({
-    route: 'POST /auth/signup',
-    summary: 'Create an account and sign in',
-    access: 'anyone',
-    limit: 'signUps',
-    body: signUpInput,
-    gives: sessionSchema,
-    handle: ({ context, body }) => signUp(context, body),
-  }),
   endpoint({
     route: 'POST /auth/login',
     summary: 'Sign in',

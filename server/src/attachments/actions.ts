@@ -9,7 +9,7 @@ import { hasRole, type Actor, type Context } from '../core/context';
 import { conflict, forbidden, notFound } from '../core/refusal';
 import { removeLooseFiles, withNewFiles } from '../files/looseFiles';
 import { attachmentRowsOf, attachmentView } from '../files/queries';
-import { requireQuota } from '../files/quota';
+import { requireQuota, requireRoom } from '../files/quota';
 import { deleteAttachments, insertAttachment } from '../files/rows';
 import type { TenderChange } from '../tenderChange/change';
 import { changeTenderAs } from '../tenderChange/changeTender';
@@ -44,7 +44,7 @@ async function changeFiles<Result>(
 export function attachFile(context: Context, actor: Actor, { path, owner, file }: StagedUpload): Promise<Attachment> {
   return withNewFiles(context, async (newKey) => {
     // The file is on the disk already, where it waits.
-    await context.room.requireFor(owner.ownerType, 0);
+    await requireRoom(context, owner.ownerType, 0);
     const storageKey = await newKey();
     await context.files.put(storageKey, path);
     return changeFiles(context, actor, owner, async ({ db, tender, now }) => {

@@ -8,6 +8,7 @@ import { withUpload } from './staging';
 import { alreadyDone, endpoint, type Endpoint } from '../core/endpoint';
 import { repeatable } from '../core/repeatable';
 import { attachmentView } from '../files/queries';
+import { requireRoom } from '../files/quota';
 
 export const attachmentRoutes: Endpoint[] = [
   endpoint({
@@ -20,7 +21,7 @@ export const attachmentRoutes: Endpoint[] = [
     async handle(call) {
       // Not even while it is being checked may a file take the database's room.
       const declaredBytes = Number(call.request.headers['content-length'] ?? 0);
-      await call.context.room.requireFor('bid', Math.min(declaredBytes, MAX_FILE_BYTES));
+      await requireRoom(call.context, 'bid', Math.min(declaredBytes, MAX_FILE_BYTES));
       return withUpload(call.context, call.request, (upload) =>
         repeatable(call, {
           payload: [upload.owner, upload.file],

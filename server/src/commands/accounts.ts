@@ -1,9 +1,9 @@
-import { BUYER_LINK_DAYS, createBuyerLink } from '../accounts/admission';
 import { usersByEmail } from '../accounts/emails';
 import { createResetLink, RESET_LINK_HOURS } from '../accounts/passwords';
 import { setSuspended } from '../accounts/suspension';
 import type { Context } from '../core/context';
 import type { Row } from '../database/tables';
+import { BUYER_LINK_DAYS, createBuyerLink } from '../invitations/admission';
 import { openContext } from '../openContext';
 import type { Settings } from '../settings';
 import { StartupError } from '../startupError';

@@ -1,14 +1,14 @@
 import type { Role } from '@tender/models';
 
 import type { Arrivals } from './arrivals';
-import type { Lanes } from '../database/lanes';
 import type { News } from './news';
 import type { Threads } from './threads';
 import type { Database } from '../database/database';
+import type { Lanes } from '../database/lanes';
 import type { Db, Row } from '../database/tables';
 import type { FileStore } from '../storage/fileStore';
-import type { ThreadJobs } from '../threadJobs';
 import type { Room } from '../storage/room';
+import type { ThreadJobs } from '../threadJobs';
 
 /** What a request that writes says about itself. */
 export interface Sending {

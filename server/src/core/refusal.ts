@@ -37,6 +37,10 @@ export function conflict(code: string, message: string, fields?: FieldMessages):
   return new Refusal(409, code, message, fields);
 }
 
+export function storageFull(): Refusal {
+  return new Refusal(507, 'storage_full', "The server's disk is full, so this was not saved. Tell whoever runs it.");
+}
+
 export function found<Found>(row: Found | undefined, what: string): Found {
   if (row === undefined) throw notFound(what);
   return row;

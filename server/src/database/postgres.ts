@@ -5,9 +5,9 @@ import { CompiledQuery, Kysely, PostgresDialect, sql, type PostgresDialectConfig
 import pg from 'pg';
 
 import type { Database } from './database';
+import { Lanes } from './lanes';
 import { migrate } from './migrate';
 import type { SchemaDialect } from './migrations/schemaDialect';
-import { Lanes } from './lanes';
 import { ignoreError, postgresPeers } from './postgresPeers';
 import type { Db, Tables } from './tables';
 

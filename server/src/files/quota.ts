@@ -1,7 +1,7 @@
-import { DAY } from '@tender/models';
+import { DAY, type FileOwner } from '@tender/models';
 
 import type { Context } from '../core/context';
-import { conflict } from '../core/refusal';
+import { conflict, storageFull } from '../core/refusal';
 import type { Db } from '../database/tables';
 import { MB } from '../storage/room';
 
@@ -25,4 +25,12 @@ export async function requireQuota(
     'quota_reached',
     `An account can add at most ${quotaBytes / MB} MB of files in ${COUNTED_DAYS} days. Remove some of yours, or ask whoever runs the server for more room.`,
   );
+}
+
+export async function requireRoom(
+  { room }: Context,
+  ownerType: FileOwner['ownerType'],
+  incomingBytes: number,
+): Promise<void> {
+  if (!(await room.fits(ownerType, incomingBytes))) throw storageFull();
 }

@@ -7,6 +7,7 @@ import { bidRoutes } from '../bids/routes';
 import { comparisonRoutes } from '../comparison/routes';
 import { endpoint, isAccountWrite, type Endpoint } from '../core/endpoint';
 import { idempotencyKeyOf, wasTaken } from '../core/repeatable';
+import { signUpRoute } from '../invitations/admission';
 import { invitationRoutes } from '../invitations/routes';
 import { notificationRoutes } from '../notifications/routes';
 import { questionRoutes } from '../questions/routes';
@@ -43,7 +44,7 @@ const writeOutcome: Endpoint = endpoint({
 
 /** Every route of the API, under its heading in the documentation. */
 export const endpoints: Record<string, Endpoint[]> = {
-  Accounts: accountRoutes,
+  Accounts: [signUpRoute, ...accountRoutes],
   Tenders: tenderRoutes,
   Bids: bidRoutes,
   Comparison: [...comparisonRoutes, ...recordRoutes],

@@ -2,8 +2,8 @@ import { fieldMessages, MAX_JSON_BYTES } from '@tender/models';
 import type { FastifyError, FastifyReply } from 'fastify';
 
 import type { Context } from '../core/context';
-import { invalid, Refusal } from '../core/refusal';
-import { isFullDisk, storageFull } from '../storage/room';
+import { invalid, Refusal, storageFull } from '../core/refusal';
+import { isFullDisk } from '../storage/room';
 
 const UNREACHABLE = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EAI_AGAIN)$/;
 

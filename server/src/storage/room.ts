@@ -5,8 +5,6 @@ import { join } from 'node:path';
 import type { FileOwner } from '@tender/models';
 import pLimit from 'p-limit';
 
-import { Refusal } from '../core/refusal';
-
 export const MB = 1024 * 1024;
 const RESERVE_BYTES = 4 * MB;
 
@@ -18,9 +16,6 @@ const keptFree: Record<FileOwner['ownerType'], { share: number; bytes: number }>
 
 export const isFullDisk = (error: unknown): boolean =>
   error instanceof Error && 'code' in error && /^(ENOSPC|EDQUOT|EFBIG|SQLITE_FULL|53100)$/.test(String(error.code));
-
-export const storageFull = (): Refusal =>
-  new Refusal(507, 'storage_full', "The server's disk is full, so this was not saved. Tell whoever runs it.");
 
 /** The free space on the disk that holds the data folder. */
 export class Room {
@@ -36,10 +31,10 @@ export class Room {
     return bavail * bsize >= MB;
   }
 
-  async requireFor(ownerType: FileOwner['ownerType'], incomingBytes: number): Promise<void> {
+  async fits(ownerType: FileOwner['ownerType'], incomingBytes: number): Promise<boolean> {
     const { bavail, blocks, bsize } = await statfs(this.dataDir);
     const { share, bytes } = keptFree[ownerType];
-    if (bavail * bsize - incomingBytes < Math.min(blocks * bsize * share, bytes)) throw storageFull();
+    return bavail * bsize - incomingBytes >= Math.min(blocks * bsize * share, bytes);
   }
 
   /** Removing a file begins with a write to the database. On a full disk, a reserve file gives way to that write. */

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { blankTerms, fieldMessages, publishedTerms, type OwnTenderDetail, type Terms } from '@tender/models';
 
+import { changeOwnTender } from './actions';
 import { requireKnownCurrency } from './currencies';
 import { ownTenderDetail } from './detail';
 import { requireEditable, storedTerms, termsChanged, termsOf } from './terms';
@@ -10,10 +11,9 @@ import { invalid, requireValid } from '../core/refusal';
 import { write } from '../core/write';
 import { withNewFiles } from '../files/looseFiles';
 import { attachmentRowsOf } from '../files/queries';
-import { requireQuota } from '../files/quota';
+import { requireQuota, requireRoom } from '../files/quota';
 import { insertAttachment, type StoredFile } from '../files/rows';
 import { visibleTender } from '../tenderChange/access';
-import { changeOwnTender } from './actions';
 
 interface Original {
   id: string;
@@ -75,7 +75,7 @@ export async function duplicateTender(context: Context, buyer: BuyerActor, id: s
     await requireQuota(context, context.db, buyer.id, bytes);
     const files: StoredFile[] = [];
     for (const file of originals) {
-      await context.room.requireFor('tender', file.sizeBytes);
+      await requireRoom(context, 'tender', file.sizeBytes);
       const storageKey = await newKey();
       await context.files.copy(file.storageKey, storageKey);
       files.push({ ...file, storageKey });

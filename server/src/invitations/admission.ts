@@ -1,16 +1,15 @@
-import { DAY, type SignUpInput } from '@tender/models';
+import { DAY, sessionSchema, signUpInput, type Role } from '@tender/models';
 
-import { deadLink } from './passwords';
+import { previewLink } from './links';
+import { signUp, type Admit } from '../accounts/actions';
+import { deadLink } from '../accounts/passwords';
 import type { Context } from '../core/context';
+import { endpoint, type Endpoint } from '../core/endpoint';
 import { conflict, forbidden } from '../core/refusal';
 import { newSecret, sha256 } from '../core/secrets';
 import type { Db } from '../database/tables';
-import { previewLink } from '../invitations/links';
 
 export const BUYER_LINK_DAYS = 7;
-
-/** Uses up a link, in the transaction that creates its account. */
-export type Admit = (db: Db) => Promise<void>;
 
 export async function createBuyerLink(context: Context): Promise<string> {
   const { token, tokenHash } = newSecret();
@@ -41,10 +40,7 @@ async function admitSupplier(db: Db, token: string, now: number): Promise<void> 
 }
 
 /** Under SIGNUP=invited, a supplier needs a live invite link, and a buyer a link from the operator. */
-export async function admissionFor(
-  context: Context,
-  { role, token }: Pick<SignUpInput, 'role' | 'token'>,
-): Promise<Admit | undefined> {
+async function admissionFor(context: Context, role: Role, token: string | undefined): Promise<Admit | undefined> {
   if (context.signUp === 'open') return undefined;
   if (!token) {
     throw forbidden(
@@ -56,3 +52,14 @@ export async function admissionFor(
   await previewLink(context, token);
   return (db) => admitSupplier(db, token, context.now());
 }
+
+export const signUpRoute: Endpoint = endpoint({
+  route: 'POST /auth/signup',
+  summary: 'Create an account and sign in',
+  access: 'anyone',
+  limit: 'signUps',
+  body: signUpInput,
+  gives: sessionSchema,
+  handle: async ({ context, body: { token, ...input } }) =>
+    signUp(context, input, await admissionFor(context, input.role, token)),
+});
