@@ -107,7 +107,7 @@ test('8. Review', async ({ server, open }) => {
   await app.choose('4 stars');
   await app.fill({ Comment: 'Sound tube, well packed.' });
   await app.tap('Post review');
-  await app.tap('Alder');
+  await app.tap('Alder, Leeds');
   await expect(app.page.getByRole('img', { name: '4.5 of 5 stars, 2 reviews' })).toBeVisible();
   await app.sees('Sound tube, well packed.');
 

@@ -195,3 +195,12 @@ test('a long history is written whole and in order, though read in slices and fo
   ]);
   expect((await printed(buyer, tender)).match(/Bid (received|withdrawn)/g)).toHaveLength(2501);
 });
+
+test('the record says which receipt was made after a password reset', async () => {
+  const buyer = await world.buyer();
+  const { tender, bids } = await world.opened(buyer, [{ price: 900 }, { price: 1000 }]);
+  const passwordResetAt = Date.parse('2027-02-03T04:05:06Z');
+  await world.context.db.updateTable('bids').set({ passwordResetAt }).where('id', '=', bids[1].id).execute();
+  const { Receipts } = await sheetsOf(buyer, tender);
+  expect(Receipts.map((row) => row['Made after a password reset on'])).toEqual([null, '3 Feb 2027, 04:05:06 UTC']);
+});
