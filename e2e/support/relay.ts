@@ -1,6 +1,6 @@
+import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { createServer, request } from 'node:https';
-import { once } from 'node:events';
 import { buffer } from 'node:stream/consumers';
 
 import { tlsSettings } from './certificate';
@@ -43,6 +43,8 @@ async function startRelay(target) {
       trap.caught.push(call);
     },
   );
+  // The server's Keep-Alive header is passed on, so the relay must not close an idle connection any sooner.
+  listener.keepAliveTimeout = 0;
   await once(listener.listen(0, '127.0.0.1'), 'listening');
 
   /** Hands the route's requests to `handle`, until `times` have come or it is lifted. */

@@ -158,7 +158,7 @@ export const writes = {
   },
   async 'PATCH /bids/:id'(server) {
     const { supplier: as, bid, path } = await withBid(server);
-    const held = count(as, `/bids/${bid.id}/receipts`, ({ price }) => price === 900);
+    const held = count(as, `/bids/${bid.id}/receipts`, ({ statement }) => JSON.parse(statement).price === 900);
     return {
       as,
       at: `${path}/bid`,

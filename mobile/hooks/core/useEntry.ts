@@ -65,7 +65,7 @@ export function useEntry<Values extends FieldValues, Output extends object, Resu
     defaultValues: { ...initial, ...kept },
   });
   /** The values that the form opened with, and the fields sent since: typing one of those back is a change too. */
-  const start = useRef({ values: initial as FieldValues, sent: new Set<string>() });
+  const start = useRef({ values: initial, sent: new Set<string>() });
   const changedIn = (values: Values): string[] => [
     ...namesChanged(values, start.current.values),
     ...start.current.sent,

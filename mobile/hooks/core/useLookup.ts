@@ -5,25 +5,27 @@ import type { Remote } from '@/utils/viewState';
 
 import { useOffline } from './useOffline';
 
+const INCOMPLETE = new Failure('refused', 'This link is incomplete. Check that you copied all of it.');
+
 /** Asks once what a link is for, and again when the connection is back. Its token must stay out of the cache. */
 export function useLookup<Answer>(token: string, ask: (token: string) => Promise<Answer>): Remote<Answer> {
-  const [outcome, setOutcome] = useState<{ data?: Answer; failure?: Failure }>({});
+  const [outcomes, setOutcomes] = useState(new Map<string, Answer | Failure | undefined>());
+  const outcome = token ? outcomes.get(token) : INCOMPLETE;
+  const failure = outcome instanceof Failure ? outcome : undefined;
   const offline = useOffline();
 
-  async function lookUp(): Promise<void> {
-    setOutcome({});
-    try {
-      if (!token) throw new Failure('refused', 'This link is incomplete. Check that you copied all of it.');
-      setOutcome({ data: await ask(token) });
-    } catch (error) {
-      setOutcome({ failure: asFailure(error) });
-    }
-  }
+  const keep = (found?: Answer | Failure): void => setOutcomes((all) => new Map(all).set(token, found));
+  const lookUp = (): void => void ask(token).catch(asFailure).then(keep);
+  const lookUpIfNeeded = useEffectEvent(() => (!outcome || (failure?.isUnanswered && !offline)) && lookUp());
+  useEffect(() => void lookUpIfNeeded(), [token, offline]);
 
-  const start = useEffectEvent(lookUp);
-  const recover = useEffectEvent(() => outcome.failure?.isUnanswered && lookUp());
-  useEffect(() => void start(), [token]);
-  useEffect(() => void (offline || recover()), [offline]);
-
-  return { data: outcome.data, failure: outcome.failure, reloading: false, reload: () => void lookUp() };
+  return {
+    data: outcome instanceof Failure ? undefined : outcome,
+    failure,
+    reloading: false,
+    reload() {
+      keep(undefined);
+      lookUp();
+    },
+  };
 }

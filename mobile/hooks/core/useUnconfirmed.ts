@@ -1,7 +1,7 @@
 import { SECOND } from '@tender/models';
 import { useEffect, useMemo } from 'react';
 
-import { unconfirmedAmong, useAttempts } from '@/services/core/attempts';
+import { allAttempts, unconfirmedAmong, useAttempts } from '@/services/core/attempts';
 import { checkWrites, dismissWrite, lateOutcomes, retryWrite } from '@/services/core/writes';
 import { refreshAll } from '@/stores/cache';
 import { useSession } from '@/stores/session';
@@ -10,6 +10,7 @@ import { toastProblem, toastSuccess } from '@/utils/toast';
 import type { UnconfirmedWrite } from '@/utils/viewState';
 import { wait } from '@/utils/wait';
 
+import { useClock } from './useClock';
 import { useOffline } from './useOffline';
 
 const LONGEST_PAUSE = 8 * SECOND;
@@ -51,6 +52,10 @@ function tellRefused({ message }: Failure): void {
 /** For as long as someone is signed in: asks about unconfirmed writes, and says how they ended. */
 export function useWriteChecks(): void {
   const latest = useAttempts(({ attempts }) => attempts.findLast(({ doubted, taken }) => doubted && !taken)?.id);
+  // A deadline settles a write, so it is checked then, without waiting out the pause.
+  const overdue = useClock(
+    (now) => allAttempts().filter(({ until }) => until && now >= Date.parse(until.deadline)).length,
+  );
   const offline = useOffline();
 
   useEffect(() => {
@@ -63,7 +68,7 @@ export function useWriteChecks(): void {
       }
     })();
     return () => stopped.abort();
-  }, [latest, offline]);
+  }, [latest, overdue, offline]);
 
   useEffect(() => {
     lateOutcomes.on('taken', tellTaken).on('refused', tellRefused);

@@ -26,7 +26,7 @@ export function useJoin({ token, role, accepted, onJoined }: JoinOptions): {
   const joinsAtOnce = role === 'supplier' && (accepted || preview.failure?.problem?.code === 'link_used');
   const offline = useOffline();
   const join = useEffectEvent(claim.run);
-  useEffect(() => void (joinsAtOnce && !offline && join()), [joinsAtOnce, offline]);
+  useEffect(() => void (joinsAtOnce && !offline && join()), [joinsAtOnce, offline, token]);
 
   const isJoining = joinsAtOnce && !preview.failure?.isUnanswered;
   return {
