@@ -80,7 +80,8 @@ test('bid from a German phone on a bad connection, three minutes before a deadli
 
   await app.page.route('**/bids', (route) => route.abort(), { times: 1 });
   await app.tap('Send bid');
-  await app.sees('Your bid did not arrive', 'Not sent yet.');
+  await app.sees('Your bid is not confirmed yet');
+  await app.lacks(/^Offline/);
 
   // This time the bid arrives, but the reply and the connection are lost until after the deadline.
   const loseReply = async (route) => {
@@ -90,7 +91,7 @@ test('bid from a German phone on a bad connection, three minutes before a deadli
   };
   await app.page.route('**/bids', loseReply, { times: 1 });
   await app.tap('Send bid');
-  await app.sees('Checking whether your bid arrived');
+  await app.sees(/^Offline/, 'Your bid is not confirmed yet');
   await server.passDeadline(tender);
   await app.page.context().setOffline(false);
   await app.sees('Bidding has ended', '44.640,50 EUR', 'Fingerprint');
