@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-const MAX_MONEY = 999_999_999_999.99;
+export const MAX_MONEY = 999_999_999_999.99;
 export const MAX_QUANTITY = 999_999_999_999.999;
 
 export const toHundredths = (amount: number): number => Math.round(amount * 100);
