@@ -59,10 +59,16 @@ function fewestCovering(groups: number[][]): number[] {
     }
     for (const bid of smallest) {
       if (best && (bids.length >= best.length || ++steps > MOST_TIE_STEPS)) return;
-      cover([...bids, bid], open.filter((group) => !group.includes(bid)));
+      cover(
+        [...bids, bid],
+        open.filter((group) => !group.includes(bid)),
+      );
     }
   }
-  cover([], [...groups].sort((a, b) => a.length - b.length));
+  cover(
+    [],
+    [...groups].sort((a, b) => a.length - b.length),
+  );
   return best ?? [];
 }
 

@@ -2,6 +2,8 @@ import { dequal } from 'dequal/lite';
 import * as z from 'zod';
 
 import { attachmentSchema } from './attachment';
+import { linePriceSchema, linePricesInput, type LinePrice } from './item';
+import { coverageText } from './lineTotals';
 import { moneyAmount, wholeNumber } from './numbers';
 import { tenderStatuses } from './tenderRules';
 import { boundedText, textLimits } from './text';
@@ -18,13 +20,15 @@ export const offerSchema = z.object({
   validityDays: wholeNumber('Validity days', 1, 365),
   note: boundedText('Note', { max: textLimits.prose }),
 });
-export type Offer = z.infer<typeof offerSchema>;
+/** On a tender with items it has `prices`, in the list's order, and `price` is their total. */
+export type Offer = z.infer<typeof offerSchema> & { prices?: LinePrice[] };
 
 export function isSameOffer(a: Offer, b: Offer): boolean {
-  return offerSchema.keyof().options.every((field) => dequal(a[field], b[field]));
+  return [...offerSchema.keyof().options, 'prices' as const].every((field) => dequal(a[field], b[field]));
 }
 
-export const bidInput = offerSchema.partial({ note: true }).extend({
+export const bidInput = offerSchema.partial({ price: true, note: true }).extend({
+  prices: linePricesInput.optional().describe('On a tender with items, in place of `price`; always the whole list.'),
   termsVersion: z
     .int()
     .optional()
@@ -70,6 +74,8 @@ export const bidSchema = z.object({
   tenderId: z.string(),
   supplierId: z.string(),
   price: z.number(),
+  pricedItems: z.number().optional().describe('On a tender with items: how many of its `itemCount` the bid prices.'),
+  itemCount: z.number().optional(),
   deliveryDays: z.number(),
   validityDays: z.number(),
   note: z.string(),
@@ -81,6 +87,16 @@ export const bidSchema = z.object({
 });
 export type Bid = z.infer<typeof bidSchema>;
 
+export type Coverage = Pick<Bid, 'pricedItems' | 'itemCount'>;
+
+/** A bid that leaves items out. Its total cannot be held against the others'. */
+export const isPartBid = ({ pricedItems, itemCount }: Coverage): boolean => pricedItems !== itemCount;
+
+/** "14 of 25", to stand wherever a part bid's total does. Null for any other bid. */
+export function partCoverage({ pricedItems = 0, itemCount = 0 }: Coverage): string | null {
+  return pricedItems === itemCount ? null : coverageText(pricedItems, itemCount);
+}
+
 /** A bid with what its reader needs to know about its tender. */
 export const tenderBidSchema = bidSchema.extend({
   tender: z.object({
@@ -89,6 +105,7 @@ export const tenderBidSchema = bidSchema.extend({
     currency: z.string(),
     deadline: timestamp,
   }),
+  awardedPrice: z.number().optional().describe('On a winning bid: the total of what it won.'),
   withdrawnAt: timestamp.optional(),
   message: z.string().optional().describe('On a losing bid, if the buyer wrote one.'),
   rank: z.number().optional().describe('On a losing bid, if the buyer shared it: 1 is the lowest price.'),
@@ -97,6 +114,8 @@ export type TenderBid = z.infer<typeof tenderBidSchema>;
 
 export const bidDetailSchema = tenderBidSchema.extend({
   attachments: z.array(attachmentSchema),
+  prices: z.array(linePriceSchema).optional().describe('On a tender with items.'),
+  awardedItemIds: z.array(z.string()).optional().describe('On a winning bid.'),
   version: z.number().optional().describe('For its supplier: what to name as Replaces-Version.'),
 });
 export type BidDetail = z.infer<typeof bidDetailSchema>;

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { bidSchema, type BidStatus } from './bid';
+import { bidSchema, isPartBid, type BidStatus } from './bid';
 import { decimalNumber, fromHundredths, moneyDifference, toHundredths } from './numbers';
 import { byRating } from './rating';
 import type { TenderStatus } from './tenderRules';
@@ -46,7 +46,7 @@ const openedBidSchema = bidSchema.extend({
 export type OpenedBid = z.infer<typeof openedBidSchema>;
 
 export const comparedBidSchema = openedBidSchema.extend({
-  gapToLowest: z.number(),
+  gapToLowest: z.number().nullable().describe('Null for a bid that leaves items out.'),
   isLowest: z.boolean(),
   isFastest: z.boolean(),
   isBestRated: z.boolean(),
@@ -89,8 +89,12 @@ export function nameAndCity({ orgName, city }: { orgName: string; city: string }
 }
 
 const ascending = (a: number, b: number): number => a - b;
+/** Only totals for the whole purchase can be held against each other. */
 const sortedPrices = (bids: readonly OpenedBid[]): number[] =>
-  bids.map((bid) => toHundredths(bid.price)).sort(ascending);
+  bids
+    .filter((bid) => !isPartBid(bid))
+    .map((bid) => toHundredths(bid.price))
+    .sort(ascending);
 
 /** Twice the median of sorted prices, which is always a whole number of hundredths. */
 function doubleMedian(prices: readonly number[]): number {
@@ -107,18 +111,19 @@ export function assessBids(bids: readonly OpenedBid[], budget: number | null): C
 
   return bids.map((bid) => {
     const price = toHundredths(bid.price);
+    const isWhole = !isPartBid(bid);
     // 40% under the median, or 30% under the next: the thresholds of Ukraine's Prozorro. It takes the mean, which
     // lets one dear bid flag all the rest.
     const farUnderMedian = price * 20 <= doubleMedian(prices) * 6;
     const farUnderNext = price === lowest && price * 10 <= nextLowest * 7;
     return {
       ...bid,
-      gapToLowest: fromHundredths(price - lowest),
-      isLowest: price === lowest,
+      gapToLowest: isWhole ? fromHundredths(price - lowest) : null,
+      isLowest: isWhole && price === lowest,
       isFastest: bid.deliveryDays === fastest,
       isBestRated: bestRating > 0 && bid.supplier.ratingAvg === bestRating,
       overBudget: budget !== null && bid.price > budget,
-      unusuallyLow: bids.length > 1 && (farUnderMedian || farUnderNext),
+      unusuallyLow: isWhole && prices.length > 1 && (farUnderMedian || farUnderNext),
     };
   });
 }
@@ -137,6 +142,7 @@ export function sortBids<Sorted extends OpenedBid>(bids: readonly Sorted[], { so
   };
   return [...bids].sort(
     (a, b) =>
+      Number(isPartBid(a)) - Number(isPartBid(b)) ||
       orders[sort](a, b) ||
       orders.price(a, b) ||
       orders.delivery(a, b) ||
@@ -153,9 +159,11 @@ export interface PriceSummary {
   saving: number | null;
 }
 
-export function summarisePrices(bids: readonly OpenedBid[], budget: number | null): PriceSummary {
+/** Null if every bid leaves items out. */
+export function summarisePrices(bids: readonly OpenedBid[], budget: number | null): PriceSummary | null {
   const prices = sortedPrices(bids);
-  const lowest = fromHundredths(prices[0] ?? 0);
+  if (prices[0] === undefined) return null;
+  const lowest = fromHundredths(prices[0]);
   return {
     lowest,
     median: fromHundredths(doubleMedian(prices) / 2),

@@ -10,6 +10,7 @@ const eventSchema = z.enum([
   'bid_withdrawn',
   'opened',
   'awarded',
+  'part_delivered',
   'completed',
   'cancelled',
 ]);
@@ -23,12 +24,13 @@ export const historyLabels: Record<HistoryEvent, string> = {
   bid_withdrawn: 'Bid withdrawn',
   opened: 'Bids opened',
   awarded: 'Awarded',
+  part_delivered: 'One award delivered',
   completed: 'Completed',
   cancelled: 'Cancelled',
 };
 
 /** A supplier could count its rivals from these. */
-export const buyerOnlyEvents: HistoryEvent[] = ['bid_received', 'bid_withdrawn'];
+export const buyerOnlyEvents: HistoryEvent[] = ['bid_received', 'bid_withdrawn', 'part_delivered'];
 
 export const historyEntrySchema = z.object({ event: eventSchema, at: timestamp });
 export type HistoryEntry = z.infer<typeof historyEntrySchema>;

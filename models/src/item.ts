@@ -42,8 +42,14 @@ const itemSchema = z.object({
 });
 export type Item = z.infer<typeof itemSchema>;
 
-export const itemListSchema = z.object({ items: z.array(itemSchema) });
+export const itemListSchema = z.object({
+  items: z.array(itemSchema),
+  termsVersion: z.number().describe('The version of the terms that this list belongs to.'),
+});
 export type ItemList = z.infer<typeof itemListSchema>;
+
+export const savedItemListSchema = itemListSchema.extend({ version: z.number().describe("The tender's.") });
+export type SavedItemList = z.infer<typeof savedItemListSchema>;
 
 /** Two items with the same key are the same goods, so a unit price for one holds for the other. */
 export const goodsKeyOf = ({ code = '', description, unit = '' }: Omit<ItemInput, 'quantity'>): string =>

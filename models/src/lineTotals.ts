@@ -25,6 +25,12 @@ export function totalOfLines(items: readonly Quantity[], prices: readonly LinePr
   return moneySum(items.map(({ id, quantity }) => lineTotal(quantity, unitPrices.get(id) ?? 0)));
 }
 
+/** The one form in which unit prices are kept and compared: in the list's order, and with no empty note. */
+export function inListOrder(items: readonly Quantity[], prices: readonly LinePrice[]): LinePrice[] {
+  const byItem = new Map(prices.map(({ note, ...price }) => [price.itemId, note ? { ...price, note } : price]));
+  return items.flatMap(({ id }) => byItem.get(id) ?? []);
+}
+
 /** What keeps these prices from being a bid on the list, by field. */
 export function pricingProblems(
   items: readonly Quantity[],
@@ -40,7 +46,9 @@ export function pricingProblems(
   }
   if (prices.length === 0) return { prices: `Give a unit price for ${partialBids ? 'at least one' : 'every'} item.` };
   if (unpriced.size > 0 && !partialBids)
-    return { prices: `This tender needs a price for every item, and only ${coverageText(prices.length, items.length)} have one.` };
+    return {
+      prices: `This tender needs a price for every item, and only ${coverageText(prices.length, items.length)} have one.`,
+    };
 
   const total = totalOfLines(items, prices);
   if (total === 0) return { prices: 'The total must be above 0.' };

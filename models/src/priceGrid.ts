@@ -18,7 +18,10 @@ const gridPriceSchema = z.object({
 });
 export type GridPrice = z.infer<typeof gridPriceSchema>;
 
-const gridLineSchema = z.object({ itemId: z.string(), prices: z.array(gridPriceSchema).describe('Earliest bid first.') });
+const gridLineSchema = z.object({
+  itemId: z.string(),
+  prices: z.array(gridPriceSchema).describe('Earliest bid first.'),
+});
 export type GridLine = z.infer<typeof gridLineSchema>;
 
 const basketSchema = z.object({ bidIds: z.array(z.string()), total: z.number() });
@@ -86,7 +89,13 @@ function basketsOf(lines: readonly GridLine[], bidIds: readonly string[]): Baske
 /** The items by the bids, with the cheapest ways to buy them. `bids` come earliest first. */
 export function priceGridOf(items: readonly Quantity[], bids: readonly PricedBid[]): PriceGrid {
   const lines = gridLinesOf(items, bids);
-  return { items: lines, baskets: basketsOf(lines, bids.map(({ id }) => id)) };
+  return {
+    items: lines,
+    baskets: basketsOf(
+      lines,
+      bids.map(({ id }) => id),
+    ),
+  };
 }
 
 /** The award that buys from these bids alone: each item from the cheapest of them that priced it. */

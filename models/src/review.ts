@@ -2,13 +2,20 @@ import * as z from 'zod';
 
 import { wholeNumber } from './numbers';
 import { boundedText } from './text';
-import { pageRequest, timestamp } from './wire';
+import { identifier, pageRequest, timestamp } from './wire';
 
 export const MAX_COMMENT = 1000;
 
 const stars = wholeNumber('Stars', 1, 5);
 
-export const reviewInput = z.object({ stars, comment: boundedText('Comment', { max: MAX_COMMENT }).optional() });
+export const awardChoice = z.object({
+  bidId: identifier.optional().describe('Whose award is meant; needed only if the tender has several.'),
+});
+
+export const reviewInput = awardChoice.extend({
+  stars,
+  comment: boundedText('Comment', { max: MAX_COMMENT }).optional(),
+});
 export type ReviewInput = z.infer<typeof reviewInput>;
 
 export const replyInput = z.object({ text: boundedText('Reply', { min: 1, max: MAX_COMMENT }) });

@@ -31,7 +31,9 @@ const dealingSchema = z.object({
   tenderId: z.string(),
   title: z.string(),
   currency: z.string(),
-  price: z.number(),
+  price: z.number().describe('Of a winning bid, the total of what it won.'),
+  pricedItems: z.number().optional().describe('How many of the `itemCount` items that price is for.'),
+  itemCount: z.number().optional(),
   won: z.boolean(),
   openedAt: timestamp,
 });

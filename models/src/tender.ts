@@ -4,7 +4,8 @@ import { attachmentSchema } from './attachment';
 import { bidDetailSchema, bidStatusSchema } from './bid';
 import { categorySchema } from './category';
 import { invitationSchema, invitationStatusSchema } from './invitation';
-import { reviewSchema } from './review';
+import { lineChoicesInput } from './item';
+import { awardChoice, reviewSchema } from './review';
 import { tenderStatuses } from './tenderRules';
 import { visibilitySchema, type Published } from './tenderTerms';
 import { boundedText, textLimits } from './text';
@@ -27,11 +28,14 @@ export const tenderFilter = pageRequest.extend({
 export type TenderFilter = z.output<typeof tenderFilter>;
 
 export const extensionInput = z.object({ deadline: timestamp });
-export const completionInput = z.object({ onTime: z.boolean().optional() });
+export const completionInput = awardChoice.extend({ onTime: z.boolean().optional() });
 export type CompletionInput = z.infer<typeof completionInput>;
 
 export const awardInput = z.object({
-  bidId: identifier,
+  bidId: identifier.optional(),
+  items: lineChoicesInput
+    .optional()
+    .describe('On a tender with items, in place of `bidId`. An item may stay unbought.'),
   reason: boundedText('Reason', { max: textLimits.prose }).optional(),
   acceptExpired: z.boolean().optional(),
   shareRank: z.boolean().optional(),
@@ -52,6 +56,8 @@ const sharedTender = z.object({
   budget: z.number().nullable(),
   quantity: z.number().nullable(),
   unit: z.string(),
+  itemCount: z.number().describe('0 for a tender with one price.'),
+  partialBids: z.boolean(),
   deliveryPlace: z.string(),
   deadline: timestamp.nullable(),
   status: statusSchema,
@@ -71,12 +77,16 @@ const publishedTender = sharedTender.extend({
 export type PublishedTender = z.infer<typeof publishedTender>;
 
 const buyerName = z.object({ orgName: z.string(), city: z.string() });
+const betweenParties = {
+  contactEmail: z.string().optional().describe("For the two parties to an award: the other's address."),
+  expectedDelivery: timestamp.optional().describe('For the two parties to an award.'),
+  deliveredAt: timestamp.optional().describe('For the two parties to an award, once the buyer has confirmed it.'),
+  review: reviewSchema.optional().describe('For the two parties to a review.'),
+};
 const details = {
   buyer: buyerName.extend({ deleted: z.boolean() }).describe('Once the bids are opened, named as it was then.'),
   attachments: z.array(attachmentSchema),
-  contactEmail: z.string().optional().describe("For the two parties to an award: the other's address."),
-  expectedDelivery: timestamp.optional().describe('For the two parties to an award.'),
-  review: reviewSchema.optional().describe('For the two parties to a review.'),
+  ...betweenParties,
 };
 
 const ownTenderSchema = sharedTender.extend({
@@ -90,6 +100,9 @@ const ownTenderSchema = sharedTender.extend({
 export type OwnTender = z.infer<typeof ownTenderSchema>;
 
 const awardSchema = z.object({
+  ...betweenParties,
+  bidId: z.string(),
+  itemIds: z.array(z.string()),
   supplierId: z.string(),
   supplierName: z.string().describe('As at the opening, as is the city.'),
   supplierCity: z.string(),
@@ -102,11 +115,14 @@ const awardSchema = z.object({
   onTime: z.boolean().nullable(),
 });
 
+export type Award = z.infer<typeof awardSchema>;
+
 export const ownTenderDetailSchema = ownTenderSchema.extend({
   ...details,
   version: z.number().describe('What to name as Replaces-Version.'),
   duplicatedFrom: z.string().nullable(),
-  award: awardSchema.nullable(),
+  award: awardSchema.nullable().describe('The largest.'),
+  awards: z.array(awardSchema).describe('The largest first.'),
 });
 export type OwnTenderDetail = z.infer<typeof ownTenderDetailSchema>;
 export type PublishedTenderDetail = Published<OwnTenderDetail>;

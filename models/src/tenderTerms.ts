@@ -30,6 +30,9 @@ export const draftTerms = z.object({
   budget: moneyAmount('Budget').nullable(),
   quantity: quantity.nonnegative('Quantity must be above 0.').nullable(),
   unit: boundedText('Unit', { max: textLimits.name }),
+  partialBids: z
+    .boolean({ error: 'Say true or false.' })
+    .describe('Suppliers may leave items out, and the award may be split.'),
   deliveryPlace: boundedText('Delivery place', { max: textLimits.place }),
   deadline: timestamp.nullable(),
 });
@@ -44,6 +47,7 @@ export const blankTerms: Terms = {
   budget: null,
   quantity: null,
   unit: '',
+  partialBids: false,
   deliveryPlace: '',
   deadline: null,
 };

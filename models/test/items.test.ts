@@ -29,7 +29,10 @@ test('a total agrees with arithmetic on its decimal digits', () => {
       const digits = String(quantity * price).padStart(7, '0');
       return sum + BigInt(digits.slice(0, -6)) + (digits.at(-6) >= '5' ? 1n : 0n);
     }, 0n);
-    const total = totalOfLines(itemsOf(...pairs.map(([each]) => typed(each))), pricesOf(pairs.map(([, each]) => typed(each))));
+    const total = totalOfLines(
+      itemsOf(...pairs.map(([each]) => typed(each))),
+      pricesOf(pairs.map(([, each]) => typed(each))),
+    );
     expect(total).toBe(Number(`${exact}e-2`));
   });
   fc.assert(property, { seed: 14, numRuns: 500 });
@@ -49,18 +52,27 @@ test.each([
 /** Few distinct prices, so that ties are common. */
 const markets = fc.integer({ min: 1, max: 9 }).chain((itemCount) =>
   fc
-    .array(fc.array(fc.option(fc.integer({ min: 0, max: 5 }), { freq: 4 }), { minLength: itemCount, maxLength: itemCount }), {
-      minLength: 1,
-      maxLength: 8,
-    })
+    .array(
+      fc.array(fc.option(fc.integer({ min: 0, max: 5 }), { freq: 4 }), { minLength: itemCount, maxLength: itemCount }),
+      {
+        minLength: 1,
+        maxLength: 8,
+      },
+    )
     .map((rows) => ({ items: itemsOf(...Array.from({ length: itemCount }, (_, index) => 1 + index / 8)), rows })),
 );
 
 function basketsByTryingAll({ items, rows }) {
   const wanted = [...items.keys()].filter((item) => rows.some((row) => row[item] !== null));
-  const costFrom = (bid, item) => (rows[bid][item] === null ? Infinity : cents(lineTotal(items[item].quantity, rows[bid][item])));
-  const all = Array.from({ length: 2 ** rows.length - 1 }, (_, index) => [...rows.keys()].filter((bid) => ((index + 1) >> bid) & 1))
-    .map((bids) => ({ bids, cost: wanted.reduce((sum, item) => sum + Math.min(...bids.map((bid) => costFrom(bid, item))), 0) }))
+  const costFrom = (bid, item) =>
+    rows[bid][item] === null ? Infinity : cents(lineTotal(items[item].quantity, rows[bid][item]));
+  const all = Array.from({ length: 2 ** rows.length - 1 }, (_, index) =>
+    [...rows.keys()].filter((bid) => ((index + 1) >> bid) & 1),
+  )
+    .map((bids) => ({
+      bids,
+      cost: wanted.reduce((sum, item) => sum + Math.min(...bids.map((bid) => costFrom(bid, item))), 0),
+    }))
     .filter(({ cost }) => cost < Infinity && wanted.length > 0)
     .sort((a, b) => a.cost - b.cost || a.bids.length - b.bids.length || a.bids.join().localeCompare(b.bids.join()));
   const best = new Set([1, 2, 3, Infinity].flatMap((most) => all.find(({ bids }) => bids.length <= most) ?? []));
@@ -90,10 +102,21 @@ test("a basket's shares add up to it, and give each priced item to exactly one o
 });
 
 test('a line marks every lowest price, and a price far from the rest', () => {
-  const { items } = priceGridOf(itemsOf(2, 2, 2), bidsOf([10, 4, 7], [10, 40, null], [100, null, null], [1.2, null, null]));
+  const { items } = priceGridOf(
+    itemsOf(2, 2, 2),
+    bidsOf([10, 4, 7], [10, 40, null], [100, null, null], [1.2, null, null]),
+  );
   expect(items.map(({ prices }) => prices.map(({ isLowest, farOff }) => [isLowest, farOff]))).toEqual([
-    [[false, undefined], [false, undefined], [false, 'high'], [true, 'low']],
-    [[true, 'low'], [false, 'high']],
+    [
+      [false, undefined],
+      [false, undefined],
+      [false, 'high'],
+      [true, 'low'],
+    ],
+    [
+      [true, 'low'],
+      [false, 'high'],
+    ],
     [[true, undefined]],
   ]);
   expect(subtotalsOf(items).get('b1')).toEqual({ total: 100, pricedItems: 2 });

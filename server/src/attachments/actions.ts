@@ -4,7 +4,7 @@ import { visibleAttachment } from './access';
 import type { StagedUpload } from './staging';
 import { changeBid } from '../bids/actions';
 import { reviseBid } from '../bids/receipts';
-import { offerOf } from '../bids/views';
+import { offerOf } from '../bids/pricing';
 import { hasRole, type Actor, type Context } from '../core/context';
 import { conflict, forbidden, notFound } from '../core/refusal';
 import { removeLooseFiles, withNewFiles } from '../files/looseFiles';
@@ -26,7 +26,7 @@ async function changeFiles<Result>(
     if (!hasRole(actor, 'supplier')) throw forbidden('wrong_role', "Only its supplier can change a bid's files.");
     return changeBid(context, actor, owner.ownerId, async (change, bid) => {
       const result = await work(change);
-      await reviseBid(change, actor, bid.id, offerOf(bid));
+      await reviseBid(change, actor, bid.id, await offerOf(change.db, bid));
       return result;
     });
   }

@@ -1,14 +1,20 @@
 import type { CompletionInput } from '@tender/models';
 
-import { awardsOf } from './queries';
-import { found } from '../core/refusal';
+import { awardsOf, chosenAward } from './queries';
+import { conflict } from '../core/refusal';
 import type { TenderChange } from '../tenderChange/change';
 
-/** Confirms that the award was delivered, which completes its tender and counts on its supplier's profile. */
-export async function confirmDelivery(change: TenderChange, { onTime }: CompletionInput): Promise<void> {
+/** Confirms that an award was delivered, which counts on its supplier's profile. The last one completes the tender. */
+export async function confirmDelivery(change: TenderChange, input: CompletionInput): Promise<void> {
   const { db, tender, now } = change;
-  await change.move('complete');
-  const { bidId, supplierId } = found((await awardsOf(db, tender))[0], 'award');
+  const { onTime } = input;
+  change.requireMove('complete');
+  const awards = await awardsOf(db, tender);
+  const { bidId, supplierId, deliveredAt } = chosenAward(awards, input.bidId);
+  if (deliveredAt !== null) throw conflict('already_delivered', 'You have already confirmed this delivery.');
+
+  const isLast = awards.every((award) => award.bidId === bidId || award.deliveredAt !== null);
+  await (isLast ? change.move('complete') : change.record('part_delivered'));
   await db
     .updateTable('awards')
     .set({ deliveredAt: now, delivery: onTime === undefined ? null : onTime ? 'on_time' : 'late' })

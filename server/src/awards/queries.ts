@@ -1,3 +1,4 @@
+import { found, invalid } from '../core/refusal';
 import type { Db, Row } from '../database/tables';
 import type { TenderRow } from '../tenderChange/change';
 import { partyColumns } from '../tenderChange/parties';
@@ -20,4 +21,16 @@ export async function awardsOf(db: Db, tender: TenderRow): Promise<AwardRow[]> {
     .orderBy('awards.amount', 'desc')
     .orderBy('awards.bidId')
     .execute();
+}
+
+export const itemIdsOf = ({ itemIds }: Pick<AwardRow, 'itemIds'>): string[] => JSON.parse(itemIds) as string[];
+
+/** The award that a call is about, among a tender's. It need be named only if there are several. */
+export function chosenAward(awards: AwardRow[], bidId: string | undefined): AwardRow {
+  if (bidId === undefined && awards.length > 1)
+    throw invalid({ bidId: 'This tender has several awards. Say which is meant.' });
+  return found(
+    awards.find((award) => (bidId ?? award.bidId) === award.bidId),
+    'award',
+  );
 }

@@ -3,8 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { isSameOffer, type BidDetail, type BidInput } from '@tender/models';
 
 import { bidVersionOf, ownBidDetail, visibleBid } from './queries';
-import { reviseBid, storeReceipt, versionOf } from './receipts';
-import { offerOf, type BidRow } from './views';
+import { reviseBid, storeVersion, versionOf } from './receipts';
+import { offerOf, pricingOf } from './pricing';
+import type { BidRow } from './views';
 import { requireStaying } from '../accounts/queries';
 import type { Context, SupplierActor } from '../core/context';
 import { conflict } from '../core/refusal';
@@ -36,7 +37,7 @@ export function submitBid(
     change.requireVersion(version, 'bid');
 
     const id = randomUUID();
-    const { values, receipt } = versionOf(change, supplier, id, { note: '', ...input }, []);
+    const first = versionOf(change, supplier, id, { note: '', ...input, ...(await pricingOf(change, input)) }, []);
     // The database's own index decides whether the supplier has a live bid already.
     const bid = await db
       .insertInto('bids')
@@ -47,14 +48,14 @@ export function submitBid(
         status: 'submitted',
         version: version + 1,
         submittedAt: now,
-        ...values,
+        ...first.values,
       })
       .onConflict((clash) => clash.doNothing())
       .returningAll()
       .executeTakeFirst();
     if (!bid) throw conflict('already_bid', 'You already have a bid on this tender. Edit it instead.');
 
-    await storeReceipt(db, receipt);
+    await storeVersion(db, first);
     await change.update({ bidCount: tender.bidCount + 1, lockedAt: tender.lockedAt ?? now });
     await change.record('bid_received');
     change.notify([tender.buyerId], 'bid_received');
@@ -98,8 +99,10 @@ export function editBid(
   return changeBid(context, supplier, bidId, async (change, bid) => {
     requireStaying(supplier);
     requireSameTerms(change.tender, edits.termsVersion);
-    const offer = { ...offerOf(bid), ...edits };
-    if (!isSameOffer(offer, offerOf(bid))) await reviseBid(change, supplier, bidId, offer);
+    const held = await offerOf(change.db, bid);
+    const isRepriced = edits.price !== undefined || edits.prices !== undefined;
+    const offer = { ...held, ...edits, ...(isRepriced && (await pricingOf(change, edits))) };
+    if (!isSameOffer(offer, held)) await reviseBid(change, supplier, bidId, offer);
     // An unchanged offer is a new version too: it overrules an earlier edit that is still on its way.
     return ownBidDetail(change.db, await nextVersion(change, bidId), change.tender);
   });

@@ -1,5 +1,7 @@
 import type { BidDetail, BidFilter, Page, TenderBid } from '@tender/models';
 
+import { itemIdsOf } from '../awards/queries';
+import { linePricesOf } from './pricing';
 import { bidColumns, tenderBidView, type BidRow } from './views';
 import type { Actor, Context, SupplierActor } from '../core/context';
 import { readPage, type ListOrder } from '../core/paging';
@@ -47,7 +49,18 @@ export async function visibleBid(db: Db, actor: Actor, id: string): Promise<BidR
 }
 
 async function bidDetail(db: Db, bid: BidRow, tender: TenderRow): Promise<BidDetail> {
-  return { ...tenderBidView(bid, tender), attachments: bid.documentCount > 0 ? await attachmentsOf(db, bid.id) : [] };
+  const standing = db
+    .selectFrom('awards')
+    .select(['amount', 'itemIds'])
+    .where('bidId', '=', bid.id)
+    .where('struckAt', 'is', null);
+  const award = bid.status === 'awarded' ? await standing.executeTakeFirst() : undefined;
+  return {
+    ...tenderBidView({ ...bid, awardedAmount: award?.amount ?? null }, tender),
+    attachments: bid.documentCount > 0 ? await attachmentsOf(db, bid.id) : [],
+    prices: await linePricesOf(db, bid),
+    awardedItemIds: award && itemIdsOf(award),
+  };
 }
 
 /** Its version tells how often a bid was edited, which is for its supplier alone to know. */
@@ -74,8 +87,10 @@ export async function listOwnBids(
   let query = context.db
     .selectFrom('bids')
     .innerJoin('tenders', 'tenders.id', 'bids.tenderId')
+    .leftJoin('awards', (join) => join.onRef('awards.bidId', '=', 'bids.id').on('awards.struckAt', 'is', null))
     .select([
       ...bidColumns,
+      'awards.amount as awardedAmount',
       'sharedRank',
       'withdrawnAt',
       'title',

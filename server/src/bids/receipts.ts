@@ -10,6 +10,7 @@ import {
   type ReceiptStatement,
 } from '@tender/models';
 
+import { storeLinePrices } from './pricing';
 import { visibleBid } from './queries';
 import type { BidRow } from './views';
 import type { Context, SupplierActor } from '../core/context';
@@ -24,9 +25,17 @@ interface BidVersion {
   /** The bid's columns for this version. */
   values: Pick<
     BidRow,
-    keyof Offer | 'termsVersion' | 'documentCount' | 'fingerprint' | 'passwordResetAt' | 'updatedAt'
+    | Exclude<keyof Offer, 'prices'>
+    | 'pricedItems'
+    | 'itemCount'
+    | 'termsVersion'
+    | 'documentCount'
+    | 'fingerprint'
+    | 'passwordResetAt'
+    | 'updatedAt'
   >;
   receipt: Omit<Row<'receipts'>, 'num'>;
+  prices: Offer['prices'];
 }
 
 /** The salt keeps anyone who sees a fingerprint from finding the price by trying amounts. */
@@ -37,7 +46,7 @@ export function versionOf(
   offer: Offer,
   files: Row<'attachments'>[],
 ): BidVersion {
-  const { price, deliveryDays, validityDays, note } = offer;
+  const { price, prices, deliveryDays, validityDays, note } = offer;
   // Whoever made the reset link could have used it, so both sides are told that the bid may not be the supplier's alone.
   const passwordResetAt =
     (supplier.passwordResetAt ?? -Infinity) >= (tender.publishedAt ?? now) ? supplier.passwordResetAt : null;
@@ -48,6 +57,7 @@ export function versionOf(
     termsVersion: tender.termsVersion,
     currency: published(tender).currency,
     price,
+    prices,
     deliveryDays,
     validityDays,
     note,
@@ -58,6 +68,8 @@ export function versionOf(
   return {
     values: {
       price: toHundredths(price),
+      pricedItems: prices?.length ?? null,
+      itemCount: prices ? tender.itemCount : null,
       deliveryDays,
       validityDays,
       note,
@@ -68,10 +80,13 @@ export function versionOf(
       updatedAt: now,
     },
     receipt: { bidId, receivedAt: now, statement, saveId: sending?.saveId ?? null },
+    prices,
   };
 }
 
-export async function storeReceipt(db: Db, receipt: BidVersion['receipt']): Promise<void> {
+/** What a version holds beside the bid's own row. */
+export async function storeVersion(db: Db, { receipt, prices }: BidVersion): Promise<void> {
+  if (prices) await storeLinePrices(db, receipt.bidId, prices);
   await db.insertInto('receipts').values(receipt).execute();
 }
 
@@ -82,9 +97,9 @@ export async function reviseBid(
   bidId: string,
   offer: Offer,
 ): Promise<void> {
-  const { values, receipt } = versionOf(change, supplier, bidId, offer, await attachmentRowsOf(change.db, bidId));
-  await storeReceipt(change.db, receipt);
-  await change.db.updateTable('bids').set(values).where('id', '=', bidId).execute();
+  const version = versionOf(change, supplier, bidId, offer, await attachmentRowsOf(change.db, bidId));
+  await storeVersion(change.db, version);
+  await change.db.updateTable('bids').set(version.values).where('id', '=', bidId).execute();
 }
 
 export async function listReceipts(

@@ -2,6 +2,7 @@ import {
   bidDetailSchema,
   bidFilter,
   bidInput,
+  MAX_LIST_BYTES,
   pageOf,
   pageRequest,
   receiptSchema,
@@ -22,6 +23,7 @@ export const bidRoutes: Endpoint[] = [
     limit: 'bidVersions',
     isUrgent: ({ context, actor, id }) => isInLastMinutes(context, actor, id),
     body: bidInput,
+    bodyLimit: MAX_LIST_BYTES,
     gives: bidDetailSchema,
     handle: ({ context, actor, id, body }) => submitBid(context, actor, id, body),
     replay: ({ context, actor }, bidId) => readBid(context, actor, bidId),
@@ -57,6 +59,7 @@ export const bidRoutes: Endpoint[] = [
     isUrgent: async ({ context, actor, id }) =>
       isInLastMinutes(context, actor, (await visibleBid(context.db, actor, id)).tenderId),
     body: bidInput.partial(),
+    bodyLimit: MAX_LIST_BYTES,
     gives: bidDetailSchema,
     handle: ({ context, actor, id, body }) => editBid(context, actor, id, body),
     replay: ({ context, actor }, bidId) => readBid(context, actor, bidId),

@@ -1,4 +1,4 @@
-import { fromHundredths, toTimestamp, type Bid, type Offer, type RequiredTerms, type TenderBid } from '@tender/models';
+import { fromHundredths, toTimestamp, type Bid, type RequiredTerms, type TenderBid } from '@tender/models';
 
 import type { Row } from '../database/tables';
 import type { TenderRow } from '../tenderChange/change';
@@ -11,6 +11,8 @@ export const bidColumns = [
   'bids.tenderId',
   'bids.supplierId',
   'bids.price',
+  'bids.pricedItems',
+  'bids.itemCount',
   'bids.deliveryDays',
   'bids.validityDays',
   'bids.note',
@@ -23,15 +25,6 @@ export const bidColumns = [
 ] as const;
 type ViewedBid = Omit<BidRow, 'version' | 'withdrawnAt' | 'documentCount' | 'sharedRank' | `${string}AtAward`>;
 
-export function offerOf(bid: Pick<BidRow, keyof Offer>): Offer {
-  return {
-    price: fromHundredths(bid.price),
-    deliveryDays: bid.deliveryDays,
-    validityDays: bid.validityDays,
-    note: bid.note,
-  };
-}
-
 /** For the bid's supplier, and for its buyer once opened. */
 export function bidView(bid: ViewedBid): Bid {
   const updatedAt = toTimestamp(bid.updatedAt);
@@ -40,6 +33,8 @@ export function bidView(bid: ViewedBid): Bid {
     tenderId: bid.tenderId,
     supplierId: bid.supplierId,
     price: fromHundredths(bid.price),
+    pricedItems: bid.pricedItems ?? undefined,
+    itemCount: bid.itemCount ?? undefined,
     deliveryDays: bid.deliveryDays,
     validityDays: bid.validityDays,
     note: bid.note,
@@ -56,7 +51,7 @@ export function bidView(bid: ViewedBid): Bid {
 }
 
 export function tenderBidView(
-  bid: ViewedBid & Pick<BidRow, 'sharedRank' | 'withdrawnAt'>,
+  bid: ViewedBid & Pick<BidRow, 'sharedRank' | 'withdrawnAt'> & { awardedAmount: number | null },
   tender: Pick<TenderRow, keyof RequiredTerms | 'title' | 'status' | 'messageToOthers'>,
 ): TenderBid {
   const { currency, deadline } = published(tender);
@@ -64,6 +59,7 @@ export function tenderBidView(
     ...bidView(bid),
     tender: { title: tender.title, status: tender.status, currency, deadline: toTimestamp(deadline) },
     message: (bid.status === 'lost' && tender.messageToOthers) || undefined,
+    awardedPrice: bid.awardedAmount === null ? undefined : fromHundredths(bid.awardedAmount),
     withdrawnAt: toTimestamp(bid.withdrawnAt) ?? undefined,
     rank: bid.sharedRank ?? undefined,
   };

@@ -1,46 +1,25 @@
-import { validityState, validUntil, type AwardInput, type OwnTenderDetail } from '@tender/models';
+import { toHundredths, type AwardInput, type OwnTenderDetail } from '@tender/models';
+import { sql } from 'kysely';
 
+import { winningShares } from './shares';
 import type { BuyerActor, Context } from '../core/context';
-import { conflict, found } from '../core/refusal';
-import type { Row } from '../database/tables';
 import { bidders } from '../tenderChange/audience';
 import type { TenderChange } from '../tenderChange/change';
-import { published } from '../tenderChange/published';
 import { openedBids } from '../tenderChange/seal';
 import { changeOwnTender } from '../tenders/actions';
 
-async function awardableBid(
-  { db, tender, now }: TenderChange,
-  { bidId, acceptExpired }: AwardInput,
-): Promise<Pick<Row<'bids'>, 'id' | 'supplierId' | 'price'>> {
-  const chosen = openedBids(db, tender.buyerId)
-    .innerJoin('users', 'users.id', 'bids.supplierId')
-    .select(['bids.id', 'supplierId', 'price', 'validityDays', 'deletedAt'])
-    .where('tenders.id', '=', tender.id)
-    .where('bids.id', '=', bidId);
-  const bid = found(await chosen.executeTakeFirst(), 'bid');
-  if (bid.deletedAt !== null)
-    throw conflict('supplier_deleted', 'This supplier has deleted its account, so its bid cannot be awarded.');
-  if (!acceptExpired && validityState(validUntil(published(tender).deadline, bid.validityDays), now) === 'expired') {
-    throw conflict(
-      'bid_expired',
-      'This bid is no longer valid. Confirm with the supplier that it stands, then accept it as expired.',
-    );
-  }
-  return bid;
-}
+const isWhole = sql`coalesce(${sql.ref('bids.pricedItems')}, 0) = ${sql.ref('tenders.itemCount')}`;
+/** Equal prices share a rank, and a part bid has none. */
+const priceRank = sql<
+  number | null
+>`case when ${isWhole} then rank() over (partition by ${isWhole} order by price) end`;
 
-/** Every bid keeps its supplier's standing as the buyer saw it when choosing. Equal prices share a rank. */
-async function decideBids({ db, tender }: TenderChange, { bidId, shareRank }: AwardInput): Promise<void> {
+/** Every bid keeps its supplier's standing as the buyer saw it when choosing. */
+async function decideBids({ db, tender }: TenderChange, winningBidIds: string[], shareRank = false): Promise<void> {
   const standings = openedBids(db, tender.buyerId)
     .innerJoin('users', 'users.id', 'bids.supplierId')
     .select(['bids.id', 'starSum', 'ratingCount', 'onTimeCount', 'lateCount'])
-    .select(({ fn }) =>
-      fn
-        .agg<number>('rank')
-        .over((prices) => prices.orderBy('price'))
-        .as('priceRank'),
-    )
+    .select(priceRank.as('priceRank'))
     .where('tenders.id', '=', tender.id);
   await db
     .updateTable('bids')
@@ -55,7 +34,7 @@ async function decideBids({ db, tender }: TenderChange, { bidId, shareRank }: Aw
     }))
     .whereRef('bids.id', '=', 'standing.id')
     .execute();
-  await db.updateTable('bids').set({ status: 'awarded', sharedRank: null }).where('id', '=', bidId).execute();
+  await db.updateTable('bids').set({ status: 'awarded', sharedRank: null }).where('id', 'in', winningBidIds).execute();
 }
 
 export function awardTender(
@@ -66,21 +45,20 @@ export function awardTender(
 ): Promise<OwnTenderDetail> {
   return changeOwnTender(context, buyer, id, async (change) => {
     change.requireMove('award');
-    const winner = await awardableBid(change, input);
-    await decideBids(change, input);
-    await change.db
-      .insertInto('awards')
-      .values({
-        bidId: winner.id,
-        tenderId: id,
-        amount: winner.price,
-        reason: input.reason || null,
-        awardedAt: change.now,
-      })
-      .execute();
-    await change.move('award', { awardedBidId: winner.id, messageToOthers: input.messageToOthers || null });
-    const losers = (await bidders(change)).filter((supplierId) => supplierId !== winner.supplierId);
-    change.notify(losers, 'lost');
-    change.notify([winner.supplierId], 'awarded');
+    const shares = await winningShares(change, input);
+    const [bidIds, winners] = [shares.map(({ bidId }) => bidId), shares.map(({ supplierId }) => supplierId)];
+    await decideBids(change, bidIds, input.shareRank);
+    const awards = shares.map(({ bidId, price, itemIds }) => ({
+      bidId,
+      tenderId: id,
+      amount: toHundredths(price),
+      itemIds: JSON.stringify(itemIds),
+      reason: input.reason || null,
+      awardedAt: change.now,
+    }));
+    await change.db.insertInto('awards').values(awards).execute();
+    await change.move('award', { awardedBidId: bidIds[0], messageToOthers: input.messageToOthers || null });
+    change.notify(await bidders(change), 'lost');
+    change.notify(winners, 'awarded');
   });
 }

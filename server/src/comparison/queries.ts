@@ -1,5 +1,7 @@
 import { assessBids, meanRating, sortBids, type BidOrder, type ComparedBid, type OpenedBid } from '@tender/models';
 
+import type { GridFacts } from './grid';
+import { quantitiesOf } from '../items/rows';
 import { bidColumns, bidView } from '../bids/views';
 import type { BuyerActor, Context } from '../core/context';
 import { forbidden } from '../core/refusal';
@@ -52,4 +54,15 @@ export async function openedTender(context: Context, buyer: BuyerActor, tenderId
 /** The comparison, for the screen and the record alike. */
 export async function comparedBids(db: Db, tender: TenderRow, order: BidOrder): Promise<ComparedBid[]> {
   return sortBids(assessBids(await bidsOn(db, tender), termsOf(tender).budget), order);
+}
+
+export async function gridFacts(db: Db, tender: TenderRow): Promise<GridFacts> {
+  const bids = await openedBids(db, tender.buyerId)
+    .innerJoin('linePrices', 'linePrices.bidId', 'bids.id')
+    .select(['bids.id', 'prices'])
+    .where('tenders.id', '=', tender.id)
+    .orderBy('bids.updatedAt')
+    .orderBy('bids.id')
+    .execute();
+  return { items: await quantitiesOf(db, tender.id), bids };
 }

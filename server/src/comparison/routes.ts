@@ -1,9 +1,13 @@
-import { awardInput, bidOrderSchema, comparedBidSchema, pageOf } from '@tender/models';
+import { awardInput, bidOrderSchema, comparedBidSchema, pageOf, priceGridSchema } from '@tender/models';
 
 import { awardTender } from './award';
-import { comparedBids, openedTender } from './queries';
+import { gridOf } from './grid';
+import { comparedBids, gridFacts, openedTender } from './queries';
 import { endpoint, type Endpoint } from '../core/endpoint';
 import { buyersStep } from '../tenders/routes';
+
+/** Up to this size, working a grid out takes less time than starting a thread for it. */
+const QUICK_GRID = { prices: 5000, bids: 100 };
 
 export const comparisonRoutes: Endpoint[] = [
   endpoint({
@@ -18,9 +22,24 @@ export const comparisonRoutes: Endpoint[] = [
     }),
   }),
   endpoint({
+    route: 'GET /tenders/:id/item-prices',
+    summary: "Read every bid's price for every item, and the cheapest ways to buy the list, once opened",
+    access: 'buyer',
+    gives: priceGridSchema,
+    async handle({ context, actor, id, reply }) {
+      const tender = await openedTender(context, actor, id);
+      const facts = () => gridFacts(context.db, tender);
+      if (tender.itemCount * tender.bidCount <= QUICK_GRID.prices && tender.bidCount <= QUICK_GRID.bids)
+        return gridOf(await facts());
+      return reply
+        .type('application/json; charset=utf-8')
+        .send(await context.threads.run(actor.id, 'writeGrid', facts));
+    },
+  }),
+  endpoint({
     ...buyersStep,
     route: 'POST /tenders/:id/award',
-    summary: 'Award one bid; the others are lost',
+    summary: 'Award one bid, or split the items among several; the others are lost',
     body: awardInput,
     handle: ({ context, actor, id, body }) => awardTender(context, actor, id, body),
   }),

@@ -21,10 +21,12 @@ export interface Call<A extends Access = Access, Body = unknown, Query = unknown
 
 /** A route as data. The HTTP layer derives its checks, its limits and its OpenAPI entry from this. */
 export interface Endpoint<A extends Access = Access, Body = unknown, Query = unknown, Result = unknown> {
-  route: `${'GET' | 'POST' | 'PATCH' | 'DELETE'} /${string}`;
+  route: `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`;
   summary: string;
   access: A;
   body?: z.ZodType<Body>;
+  /** In bytes, for a JSON body that may be larger than the usual limit. */
+  bodyLimit?: number;
   query?: z.ZodType<Query>;
   /** The fields of a multipart body, which the handler reads itself. */
   form?: z.ZodType;
@@ -34,7 +36,7 @@ export interface Endpoint<A extends Access = Access, Body = unknown, Query = unk
   limit?: 'signUps' | 'passwordGuesses' | 'uploads' | 'drafts' | 'questions' | 'bidVersions';
   /** Asked only of a call that is over `limit`. */
   isUrgent?(call: Call<A, Body, Query>): Promise<boolean>;
-  handle(call: Call<A, Body, Query>): Promise<NoInfer<Result>>;
+  handle(call: Call<A, Body, Query>): Promise<NoInfer<Result> | FastifyReply>;
   /** Lets the route take an Idempotency-Key: this answers a retry, given the id of what the first call gave. */
   replay?(call: Call<A, Body, Query>, entityId: string): Promise<NoInfer<Result>>;
   /** The body holds a password, so nothing derived from it is stored with the key. */

@@ -7,6 +7,7 @@ import { versionedWrites } from './migrations/0003-versions';
 import { snapshots } from './migrations/0004-snapshots';
 import { textKeys } from './migrations/0005-textKeys';
 import { operations } from './migrations/0006-operations';
+import { itemLists } from './migrations/0007-items';
 import type { SchemaDialect } from './migrations/schemaDialect';
 import type { Db } from './tables';
 
@@ -18,6 +19,7 @@ const migrations: Record<string, (dialect: SchemaDialect) => string[]> = {
   '0004-snapshots': snapshots,
   '0005-textKeys': textKeys,
   '0006-operations': operations,
+  '0007-items': itemLists,
 };
 
 /** Applies what is missing in one transaction. Kysely's lock makes servers that start together take turns. */

@@ -4,6 +4,7 @@ import type {
   FileOwner,
   HistoryEvent,
   InvitationStatus,
+  Item,
   Need,
   NoticeKind,
   Role,
@@ -13,7 +14,7 @@ import type {
 import type { Generated, GeneratedAlways, Kysely, Selectable } from 'kysely';
 
 // Both databases hold the same values: times are milliseconds, money is hundredths, quantities are thousandths,
-// and a yes or no is a timestamp that may be null.
+// and a yes or no is a timestamp that may be null, or 0 or 1.
 
 interface Users {
   id: string;
@@ -63,6 +64,8 @@ interface Tenders {
   budget: number | null;
   quantity: number | null;
   unit: string;
+  itemCount: Generated<number>;
+  partialBids: 0 | 1;
   deliveryPlace: string;
   deadline: number | null;
   status: TenderStatus;
@@ -90,11 +93,21 @@ interface Tenders {
   updatedAt: number;
 }
 
+interface Items extends Item {
+  tenderId: string;
+  position: number;
+  /** In ten-thousandths. */
+  quantity: number;
+}
+
 interface Bids {
   id: string;
   tenderId: string;
   supplierId: string;
   price: number;
+  /** Null on a tender with one price, as is `itemCount`. */
+  pricedItems: number | null;
+  itemCount: number | null;
   deliveryDays: number;
   validityDays: number;
   note: string;
@@ -121,6 +134,8 @@ interface Awards {
   bidId: string;
   tenderId: string;
   amount: number;
+  /** A JSON array. */
+  itemIds: Generated<string>;
   reason: string | null;
   awardedAt: number;
   deliveredAt: number | null;
@@ -238,7 +253,10 @@ export interface Tables {
   history: { num: GeneratedAlways<number>; tenderId: string; event: HistoryEvent; at: number };
   /** A tender's buyer, bidders and invitees, as they were named at its opening. */
   parties: { tenderId: string; userId: string; orgName: string; city: string; sortName: string };
+  items: Items;
   bids: Bids;
+  /** A bid's `LinePrice` list as JSON: it is only ever written and read whole. */
+  linePrices: { bidId: string; prices: string };
   receipts: {
     num: GeneratedAlways<number>;
     bidId: string;

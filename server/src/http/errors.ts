@@ -1,5 +1,5 @@
-import { fieldMessages, MAX_JSON_BYTES } from '@tender/models';
-import type { FastifyError, FastifyReply } from 'fastify';
+import { fieldMessages } from '@tender/models';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import type { Context } from '../core/context';
 import { invalid, Refusal, storageFull } from '../core/refusal';
@@ -8,7 +8,7 @@ import { isFullDisk } from '../storage/room';
 const UNREACHABLE = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EAI_AGAIN)$/;
 
 /** What the client did wrong, if Fastify found it out before a handler ran. */
-function requestFault(error: FastifyError): Refusal | undefined {
+function requestFault(error: FastifyError, { routeOptions }: FastifyRequest): Refusal | undefined {
   if (error.validation) {
     const issues = error.validation.map(({ instancePath, message = 'This is not valid.' }) => ({
       path: instancePath.split('/').slice(1),
@@ -17,7 +17,7 @@ function requestFault(error: FastifyError): Refusal | undefined {
     return invalid(fieldMessages(issues));
   }
   if (error.statusCode === 413)
-    return new Refusal(413, 'body_too_large', `A request body can have at most ${MAX_JSON_BYTES} bytes.`);
+    return new Refusal(413, 'body_too_large', `A request body can have at most ${routeOptions.bodyLimit} bytes.`);
   if (error.statusCode === 415) return new Refusal(415, 'wrong_content_type', 'Send the body as application/json.');
   if (error.statusCode && error.statusCode < 500)
     return new Refusal(error.statusCode, 'bad_request', 'The address or the body of this request is malformed.');
@@ -35,7 +35,8 @@ function serverFault(context: Context, error: FastifyError): Refusal {
 
 /** Every error leaves as a Problem, and only a Refusal's own words reach the client. */
 export function sendError(context: Context, error: FastifyError | Refusal, reply: FastifyReply): void {
-  const refusal = error instanceof Refusal ? error : (requestFault(error) ?? serverFault(context, error));
+  const refusal =
+    error instanceof Refusal ? error : (requestFault(error, reply.request) ?? serverFault(context, error));
   // The rest of a half-read body is dropped, or it would stand in the way of the connection's next request.
   reply.request.raw.unpipe().resume();
   void reply.status(refusal.status).type('application/json').send(refusal.problem);

@@ -115,6 +115,7 @@ export function addRoutes(app: FastifyInstance, context: Context, limiter: RateL
         method,
         url,
         config: { endpoint },
+        bodyLimit: endpoint.bodyLimit,
         schema: schemaOf(tag, endpoint),
         async preParsing(request, reply, payload) {
           if (isAccountWrite(endpoint)) request.arrival = watchArrival(context, request);

@@ -62,7 +62,7 @@ export async function addSecurity(app: FastifyInstance, settings: Settings): Pro
   if (settings.corsOrigins) {
     await app.register(import('@fastify/cors'), {
       origin: settings.corsOrigins,
-      methods: ['GET', 'POST', 'PATCH', 'DELETE'],
+      methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
       exposedHeaders: ['Server-Time'],
     });
   }

@@ -1,6 +1,7 @@
 import { canMove } from '@tender/models';
 
 import { withdraw } from '../bids/actions';
+import { linePricesOf, storeLinePrices } from '../bids/pricing';
 import type { Db } from '../database/tables';
 import { deleteAttachments } from '../files/rows';
 import type { TenderChange } from '../tenderChange/change';
@@ -28,6 +29,11 @@ export const buyerErasure: Erasure = {
     if (canMove(tender.status, 'cancel')) await cancel(change);
     await forgetParty(change, tender.buyerId);
     await db.deleteFrom('questions').where('tenderId', '=', tenderId).execute();
+    await db
+      .updateTable('items')
+      .set({ description: 'Item', unit: '', code: '', section: '' })
+      .where('tenderId', '=', tenderId)
+      .execute();
     await db.deleteFrom('inviteLinks').where('tenderId', '=', tenderId).execute();
     await db.updateTable('awards').set({ reason: null }).where('tenderId', '=', tenderId).execute();
     await db.updateTable('reviews').set({ comment: '' }).where('tenderId', '=', tenderId).execute();
@@ -49,9 +55,16 @@ async function eraseBids(change: TenderChange, supplierId: string): Promise<void
     .set({ note: '', documentCount: 0 })
     .where('supplierId', '=', supplierId)
     .where('tenderId', '=', tender.id)
-    .returning(['id', 'status'])
+    .returning(['id', 'status', 'pricedItems'])
     .execute();
-  for (const { id, status } of bids) {
+  for (const { id, status, pricedItems } of bids) {
+    const prices = await linePricesOf(db, { id, pricedItems });
+    if (prices)
+      await storeLinePrices(
+        db,
+        id,
+        prices.map(({ itemId, unitPrice }) => ({ itemId, unitPrice })),
+      );
     if (tender.status === 'published' && status === 'submitted') await withdraw(change, id);
     await deleteAttachments(db, { ownerId: id });
     await db.deleteFrom('receipts').where('bidId', '=', id).execute();

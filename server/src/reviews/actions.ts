@@ -4,7 +4,7 @@ import type { Review, ReviewInput } from '@tender/models';
 
 import { receivedReview, reviewById } from './queries';
 import { relist } from '../accounts/listing';
-import { awardsOf } from '../awards/queries';
+import { awardsOf, chosenAward } from '../awards/queries';
 import type { BuyerActor, Context, SupplierActor } from '../core/context';
 import { conflict } from '../core/refusal';
 import type { Db, Row } from '../database/tables';
@@ -41,14 +41,17 @@ export function reviewSupplier(
   context: Context,
   buyer: BuyerActor,
   tenderId: string,
-  { stars, comment = '' }: ReviewInput,
+  input: ReviewInput,
 ): Promise<Review> {
+  const { stars, comment = '' } = input;
   return changeTenderAs(context, buyer, tenderId, async (change) => {
     const { db, tender, now } = change;
-    const [award] = await awardsOf(db, tender);
-    if (!award?.deliveredAt) throw conflict('wrong_status', 'A supplier can be reviewed once the tender is completed.');
+    const awards = await awardsOf(db, tender);
+    const award = awards.length > 0 ? chosenAward(awards, input.bidId) : undefined;
+    if (!award?.deliveredAt)
+      throw conflict('wrong_status', 'A supplier can be reviewed once its delivery is completed.');
     if (award.reviewId !== null)
-      throw conflict('already_reviewed', 'You have already reviewed this tender. A review is final.');
+      throw conflict('already_reviewed', 'You have already reviewed this delivery. A review is final.');
 
     const { bidId, supplierId } = award;
     const { ratingCount } = await addStars(db, supplierId, buyer.id, stars);
@@ -67,7 +70,7 @@ export function reviewSupplier(
       })
       .returning('id')
       .executeTakeFirstOrThrow();
-    await change.update({ reviewedAt: now });
+    if (awards.every((other) => other === award || other.reviewId !== null)) await change.update({ reviewedAt: now });
     change.notify([supplierId], 'reviewed');
     return reviewById(db, review.id);
   });

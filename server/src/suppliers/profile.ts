@@ -1,6 +1,7 @@
 import { fromHundredths, toTimestamp, type Dealings, type SupplierProfile } from '@tender/models';
 
 import { profileView } from './views';
+import { itemIdsOf } from '../awards/queries';
 import type { Actor, Context } from '../core/context';
 import { found } from '../core/refusal';
 import type { Db, Row } from '../database/tables';
@@ -20,7 +21,9 @@ export async function supplierById(db: Db, id: string): Promise<Row<'users'>> {
 
 async function dealingsBetween(db: Db, buyerId: string, supplierId: string): Promise<Dealings> {
   const bids = await openedBids(db, buyerId)
+    .leftJoin('awards', (join) => join.onRef('awards.bidId', '=', 'bids.id').on('awards.struckAt', 'is', null))
     .where('bids.supplierId', '=', supplierId)
+    .select(['bids.pricedItems', 'bids.itemCount', 'awards.amount', 'awards.itemIds'])
     .select(['tenders.id', 'tenders.title', 'tenders.currency', 'tenders.openedAt', 'bids.price', 'bids.status'])
     .$narrowType<{ currency: string; openedAt: number }>()
     .orderBy('tenders.openedAt', 'desc')
@@ -32,7 +35,11 @@ async function dealingsBetween(db: Db, buyerId: string, supplierId: string): Pro
       tenderId: bid.id,
       title: bid.title,
       currency: bid.currency,
-      price: fromHundredths(bid.price),
+      price: fromHundredths(bid.amount ?? bid.price),
+      ...(bid.itemCount !== null && {
+        pricedItems: bid.itemIds === null ? (bid.pricedItems ?? 0) : itemIdsOf({ itemIds: bid.itemIds }).length,
+        itemCount: bid.itemCount,
+      }),
       won: bid.status === 'awarded',
       openedAt: toTimestamp(bid.openedAt),
     })),

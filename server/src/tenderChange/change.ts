@@ -67,7 +67,7 @@ export class TenderChange {
     await this.db.insertInto('history').values({ tenderId: this.tender.id, event, at: this.now }).execute();
   }
 
-  /** A change tells each user one thing, however often the user is named. */
+  /** A change tells each user one thing: the last for which the user is named. */
   notify(userIds: readonly string[], kind: NoticeKind): void {
     const notice = { kind, tenderId: this.tender.id, createdAt: this.now };
     for (const userId of userIds) this.write.notices.set(userId, notice);

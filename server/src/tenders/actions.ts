@@ -18,18 +18,30 @@ import type { TenderChange } from '../tenderChange/change';
 import { changeTenderAs } from '../tenderChange/changeTender';
 import { published } from '../tenderChange/published';
 
-/** A step by the owner, who gets the tender back as its next version. */
+/** A step by the owner, which makes the tender's next version. */
+export function changeTenderStep<Result>(
+  context: Context,
+  buyer: BuyerActor,
+  id: string,
+  work: (change: TenderChange) => Promise<Result>,
+): Promise<Result> {
+  return changeTenderAs(context, buyer, id, async (change) => {
+    const { version } = change.tender;
+    change.requireVersion(version, 'tender');
+    await change.update({ version: version + 1 });
+    return work(change);
+  });
+}
+
+/** Such a step, which gives the tender back. */
 export function changeOwnTender(
   context: Context,
   buyer: BuyerActor,
   id: string,
   work: (change: TenderChange) => Promise<void>,
 ): Promise<OwnTenderDetail> {
-  return changeTenderAs(context, buyer, id, async (change) => {
-    const { version } = change.tender;
-    change.requireVersion(version, 'tender');
+  return changeTenderStep(context, buyer, id, async (change) => {
     await work(change);
-    await change.update({ version: version + 1 });
     return ownTenderDetail(change.db, change.tender);
   });
 }

@@ -4,6 +4,7 @@ import {
   toTimestamp,
   validityState,
   validUntil,
+  type Award,
   type OfferedTender,
   type OwnTenderDetail,
   type TenderDetail,
@@ -11,7 +12,7 @@ import {
 
 import { ownTenderView, sharedTenderView } from './views';
 import { userById } from '../accounts/queries';
-import { awardsOf, type AwardRow } from '../awards/queries';
+import { awardsOf, itemIdsOf, type AwardRow } from '../awards/queries';
 import { bidVersionOf, liveBidOf, ownBidDetail } from '../bids/queries';
 import { hasRole, type Actor, type BuyerActor, type Context, type SupplierActor } from '../core/context';
 import type { Db } from '../database/tables';
@@ -25,7 +26,7 @@ import type { TenderRow } from '../tenderChange/change';
 import { partyColumns } from '../tenderChange/parties';
 import { published } from '../tenderChange/published';
 
-type PartyDetails = Pick<TenderDetail, 'contactEmail' | 'expectedDelivery' | 'review'>;
+type PartyDetails = Pick<TenderDetail, 'contactEmail' | 'expectedDelivery' | 'deliveredAt' | 'review'>;
 
 async function buyerOf(db: Db, tender: TenderRow): Promise<TenderDetail['buyer']> {
   const { orgName, city, deletedAt } = await db
@@ -42,29 +43,38 @@ async function partyDetails(db: Db, award: AwardRow, otherEmail: string | null):
   return {
     contactEmail: otherEmail ?? undefined,
     expectedDelivery: toTimestamp(award.awardedAt + award.deliveryDays * DAY),
+    deliveredAt: toTimestamp(award.deliveredAt) ?? undefined,
     review: award.reviewId === null ? undefined : await reviewById(db, award.reviewId),
   };
 }
 
-async function awardDetails(db: Db, tender: TenderRow): Promise<Pick<OwnTenderDetail, 'award'> & PartyDetails> {
-  const [award] = await awardsOf(db, tender);
-  if (!award) return { award: null };
+async function awardView(db: Db, tender: TenderRow, award: AwardRow): Promise<Award> {
   const validity = validityState(validUntil(published(tender).deadline, award.validityDays), award.awardedAt);
   return {
-    award: {
-      supplierId: award.supplierId,
-      supplierName: award.orgName,
-      supplierCity: award.city,
-      supplierDeleted: award.deletedAt !== null,
-      price: fromHundredths(award.amount),
-      awardedAt: toTimestamp(award.awardedAt),
-      acceptedExpired: validity === 'expired',
-      reason: award.reason,
-      messageToOthers: tender.messageToOthers,
-      onTime: award.delivery && award.delivery === 'on_time',
-    },
+    bidId: award.bidId,
+    itemIds: itemIdsOf(award),
+    supplierId: award.supplierId,
+    supplierName: award.orgName,
+    supplierCity: award.city,
+    supplierDeleted: award.deletedAt !== null,
+    price: fromHundredths(award.amount),
+    awardedAt: toTimestamp(award.awardedAt),
+    acceptedExpired: validity === 'expired',
+    reason: award.reason,
+    messageToOthers: tender.messageToOthers,
+    onTime: award.delivery && award.delivery === 'on_time',
     ...(await partyDetails(db, award, award.email)),
   };
+}
+
+async function awardDetails(
+  db: Db,
+  tender: TenderRow,
+): Promise<Pick<OwnTenderDetail, 'award' | 'awards'> & PartyDetails> {
+  const awards = await Promise.all((await awardsOf(db, tender)).map((award) => awardView(db, tender, award)));
+  const [award = null] = awards;
+  const { contactEmail, expectedDelivery, deliveredAt, review }: PartyDetails = award ?? {};
+  return { award, awards, contactEmail, expectedDelivery, deliveredAt, review };
 }
 
 export async function ownTenderDetail(db: Db, tender: TenderRow): Promise<OwnTenderDetail> {

@@ -1,6 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-import { blankTerms, fieldMessages, publishedTerms, type OwnTenderDetail, type Terms } from '@tender/models';
+import {
+  blankTerms,
+  fieldMessages,
+  publishedTerms,
+  wholeLot,
+  type Item,
+  type OwnTenderDetail,
+  type Terms,
+} from '@tender/models';
 
 import { changeOwnTender } from './actions';
 import { requireKnownCurrency } from './currencies';
@@ -13,11 +21,13 @@ import { withNewFiles } from '../files/looseFiles';
 import { attachmentRowsOf } from '../files/queries';
 import { requireQuota, requireRoom } from '../files/quota';
 import { insertAttachment, type StoredFile } from '../files/rows';
+import { itemsOf, storeItems, withIds } from '../items/rows';
 import { visibleTender } from '../tenderChange/access';
 
 interface Original {
   id: string;
   files: StoredFile[];
+  items: Item[];
 }
 
 function insertDraft(context: Context, buyer: BuyerActor, terms: Terms, original?: Original): Promise<OwnTenderDetail> {
@@ -38,11 +48,13 @@ function insertDraft(context: Context, buyer: BuyerActor, terms: Terms, original
         reference,
         status: 'draft',
         duplicatedFrom: original?.id,
+        itemCount: original?.items.length,
         createdAt: now,
         updatedAt: now,
       })
       .returningAll()
       .executeTakeFirstOrThrow();
+    if (original) await storeItems(db, draft.id, withIds(original.items));
     for (const file of original?.files ?? []) {
       await insertAttachment(db, file, {
         ownerType: 'tender',
@@ -65,7 +77,7 @@ export async function createTender(
   return insertDraft(context, buyer, { ...blankTerms, ...terms });
 }
 
-/** A new draft with the same terms, its own copies of the files, and no deadline. */
+/** A new draft with the same terms and items, its own copies of the files, and no deadline. */
 export async function duplicateTender(context: Context, buyer: BuyerActor, id: string): Promise<OwnTenderDetail> {
   const original = await visibleTender(context, buyer, id);
   const originals = await attachmentRowsOf(context.db, id);
@@ -80,7 +92,12 @@ export async function duplicateTender(context: Context, buyer: BuyerActor, id: s
       await context.files.copy(file.storageKey, storageKey);
       files.push({ ...file, storageKey });
     }
-    return insertDraft(context, buyer, { ...termsOf(original), deadline: null }, { id, files });
+    return insertDraft(
+      context,
+      buyer,
+      { ...termsOf(original), deadline: null },
+      { id, files, items: await itemsOf(context.db, id) },
+    );
   }
   // One at a time, or many could each find room for themselves and together overrun it.
   return context.writers.run(`copies of ${buyer.id}`, () => withNewFiles(context, copy));
@@ -96,7 +113,7 @@ export async function editTender(
   return changeOwnTender(context, buyer, id, async (change) => {
     const { tender } = change;
     requireEditable(tender);
-    const terms = { ...termsOf(tender), ...edits };
+    const terms = { ...termsOf(tender), ...edits, ...(tender.itemCount > 0 && wholeLot) };
     const values = storedTerms(terms, tender.reference);
     if (tender.status === 'published') {
       if (values.deadline !== tender.deadline)

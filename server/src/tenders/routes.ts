@@ -6,9 +6,13 @@ import {
   draftTerms,
   extensionInput,
   historyEntrySchema,
+  itemListInput,
+  itemListSchema,
+  MAX_LIST_BYTES,
   ownTenderDetailSchema,
   pageOf,
   pageRequest,
+  savedItemListSchema,
   tenderDetailSchema,
   tenderFilter,
   tenderPageSchema,
@@ -21,6 +25,7 @@ import { currencies } from './currencies';
 import { readOwnTender, readTender } from './detail';
 import { createTender, duplicateTender, editTender } from './drafting';
 import { readHistory } from './history';
+import { readItems, replaceItems, savedItems } from './itemList';
 import { browseTenders, listOwnTenders } from './lists';
 import { endpoint, type Call, type Endpoint } from '../core/endpoint';
 
@@ -118,5 +123,22 @@ export const tenderRoutes: Endpoint[] = [
     summary: 'Make a new draft with the same terms and files',
     limit: 'uploads',
     handle: ({ context, actor, id }) => duplicateTender(context, actor, id),
+  }),
+  endpoint({
+    route: 'GET /tenders/:id/items',
+    summary: 'Read the whole item list, in order',
+    access: 'account',
+    gives: itemListSchema,
+    handle: ({ context, actor, id }) => readItems(context, actor, id),
+  }),
+  endpoint({
+    route: 'PUT /tenders/:id/items',
+    summary: 'Replace the item list, until the first bid; an empty one makes it a tender with one price',
+    access: 'buyer',
+    body: itemListInput,
+    bodyLimit: MAX_LIST_BYTES,
+    gives: savedItemListSchema,
+    handle: ({ context, actor, id, body }) => replaceItems(context, actor, id, body.items),
+    replay: ({ context, actor, id }) => savedItems(context, actor, id),
   }),
 ];

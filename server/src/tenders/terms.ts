@@ -25,6 +25,7 @@ export function termsOf(tender: StoredTerms): Terms {
     budget: tender.budget === null ? null : fromHundredths(tender.budget),
     quantity: tender.quantity === null ? null : fromThousandths(tender.quantity),
     unit: tender.unit,
+    partialBids: tender.partialBids === 1,
     deliveryPlace: tender.deliveryPlace,
     deadline: toTimestamp(tender.deadline),
   };
@@ -35,6 +36,7 @@ export function storedTerms(terms: Terms, reference: number): StoredTerms & Pick
     ...terms,
     budget: terms.budget === null ? null : toHundredths(terms.budget),
     quantity: terms.quantity === null ? null : toThousandths(terms.quantity),
+    partialBids: terms.partialBids ? 1 : 0,
     deadline: terms.deadline === null ? null : Date.parse(terms.deadline),
     searchText: tenderSearchText(terms, reference),
   };

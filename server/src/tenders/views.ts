@@ -15,6 +15,8 @@ export const sharedColumns = [
   'tenders.budget',
   'tenders.quantity',
   'tenders.unit',
+  'tenders.itemCount',
+  'tenders.partialBids',
   'tenders.deliveryPlace',
   'tenders.deadline',
   'tenders.status',
@@ -26,7 +28,7 @@ export const ownColumns = [...sharedColumns, 'bidCount', 'awardedBidId', 'locked
 
 type SharedRow = Pick<
   TenderRow,
-  keyof Terms | 'id' | 'buyerId' | 'reference' | 'status' | 'termsVersion' | 'createdAt' | 'updatedAt'
+  keyof Terms | 'id' | 'buyerId' | 'reference' | 'status' | 'itemCount' | 'termsVersion' | 'createdAt' | 'updatedAt'
 >;
 type OwnRow = SharedRow & Pick<TenderRow, 'bidCount' | 'awardedBidId' | 'lockedAt' | 'openedAt' | 'need'>;
 
@@ -37,6 +39,7 @@ export function sharedTenderView(tender: SharedRow): SharedTender {
     buyerId: tender.buyerId,
     reference: referenceText(tender.reference),
     status: tender.status,
+    itemCount: tender.itemCount,
     termsVersion: tender.termsVersion,
     createdAt: toTimestamp(tender.createdAt),
     updatedAt: toTimestamp(tender.updatedAt),

@@ -1,4 +1,5 @@
 import { signUp } from './client';
+import { itemScenesOn } from './itemScenes';
 
 const HOUR = 3_600_000;
 
@@ -58,5 +59,5 @@ export function scenesOn(server: { url: string; now: () => number; advance?: (ms
     reviewed: async (buyer, supplier, review, completion?) =>
       buyer.post(`/tenders/${(await scenes.completed(buyer, supplier, completion)).id}/review`, review),
   };
-  return scenes;
+  return Object.assign(scenes, itemScenesOn({ ...scenes, advance: (ms) => server.advance(ms) }));
 }
