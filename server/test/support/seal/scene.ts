@@ -7,12 +7,14 @@ export const secrets = [
   {
     bidder: 'Alder',
     offer: { price: 1234.56, deliveryDays: 11, validityDays: 12, note: '1234.56 net' },
+    lines: [{ unitPrice: 12.3456, note: '12.3456 each' }, { unitPrice: 0 }, { unitPrice: 7 }],
     files: ['offer-1234.56.pdf'],
     edits: [],
   },
   {
     bidder: 'Birch',
     offer: { price: 98_765.43, deliveryDays: 300, validityDays: 200, note: 'Marker note' },
+    lines: [null, { unitPrice: 98_765.4321, note: 'Marker line' }, null],
     files: ['marker-a.pdf', 'marker-b.pdf'],
     edits: [{ price: 98_766.43 }, { price: 98_765.43 }],
   },
@@ -26,20 +28,32 @@ export const outsiders = ['buyer', 'rival', 'otherBuyer', 'stranger'];
 
 /** Each gets a secret bid. The first three are named for what becomes of them. */
 const sealedTenders = {
-  extended: { hours: 2, invited: true },
-  cancelled: { hours: 3, invited: true },
+  extended: { hours: 2, invited: true, listed: true },
+  cancelled: { hours: 3, invited: true, listed: true },
   withdrawn: { hours: 4, invited: true },
   uninvited: { hours: 200, invited: false },
 };
 
-async function addSealedTender({ world, people, ids, bidder }, { offer, files, edits }, { hours, invited }) {
+/** A secret as a bid on a list, where its lines stand in for its price. */
+export function onList({ items }, { offer, lines, files, edits }) {
+  const prices = lines.flatMap((line, index) => (line ? [{ itemId: items[index].id, ...line }] : []));
+  return {
+    offer: { ...offer, price: undefined, prices },
+    files,
+    edits: edits.map(({ price }) => ({ prices: prices.map((line) => ({ ...line, unitPrice: price })) })),
+  };
+}
+
+async function addSealedTender({ world, people, ids, bidder }, secret, { hours, invited, listed }) {
   const { buyer, rival, Alder, Birch } = people;
-  const tender = await world.publish(buyer, { deadline: world.inHours(hours) });
+  const terms = { deadline: world.inHours(hours), partialBids: true };
+  const tender = await (listed ? world.listed(buyer, 3, terms) : world.publish(buyer, terms));
+  const { offer, files, edits } = listed ? onList(tender, secret) : secret;
   if (invited) {
     const { items } = await world.invite(buyer, tender, Alder, Birch, rival);
     ids.invitations.push(...items.map(({ id }) => id));
   }
-  const [own, bid] = [await world.bid(rival, tender), await world.bid(bidder, tender, offer)];
+  const [own, bid] = [await (listed ? world.bidLines(rival, tender, [5, 5, 5]) : world.bid(rival, tender)), await world.bid(bidder, tender, offer)];
   const uploads = [await rival.upload('bid', own.id, 'own.pdf', pdf())];
   for (const name of files) uploads.push(await bidder.upload('bid', bid.id, name, pdf(name)));
   for (const edit of edits) await bidder.patch(`/bids/${bid.id}`, edit);

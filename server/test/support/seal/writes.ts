@@ -1,4 +1,4 @@
-import { secrets } from './scene';
+import { onList, secrets } from './scene';
 import { formWithFile, PASSWORD } from '../client';
 import { pdf } from '../files';
 
@@ -6,6 +6,7 @@ const NO_BODY = () => [undefined];
 
 /** Right in one world and wrong in the other, so an answer that confirms a guess tells them apart. */
 const [{ offer: guess, files }] = secrets;
+const guesses = ({ sealed }) => [guess, onList(sealed.extended.tender, secrets[0]).offer];
 const upload = (ownerType) => (ownerId) => formWithFile({ ownerType, ownerId }, files[0], pdf());
 
 /**
@@ -28,6 +29,7 @@ export const writes = {
 
   'POST /tenders': ({ world }) => [world.terms()],
   'PATCH /tenders/{id}': () => [{ budget: 5000 }],
+  'PUT /tenders/{id}/items': () => [{ items: [{ description: 'Bolts', quantity: 3 }] }],
   'POST /attachments': ({ ids }) => [...ids.tenders.map(upload('tender')), ...ids.bids.map(upload('bid'))],
   'POST /tenders/{id}/publish': NO_BODY,
   'POST /tenders/{id}/duplicate': NO_BODY,
@@ -42,12 +44,13 @@ export const writes = {
   'POST /questions/{id}/answer': () => [{ text: 'Yes.' }],
   'PATCH /questions/{id}/answer': () => [{ text: 'No.' }],
 
-  'POST /tenders/{id}/bids': () => [guess],
-  'PATCH /bids/{id}': () => [guess],
+  'POST /tenders/{id}/bids': guesses,
+  'PATCH /bids/{id}': guesses,
   'DELETE /attachments/{id}': NO_BODY,
   'POST /tenders/{id}/extend': ({ world }) => [{ deadline: world.inHours(400) }],
 
-  'POST /tenders/{id}/award': ({ ids }) => ids.bids.toReversed().map((bidId) => ({ bidId, shareRank: true })),
+  'POST /tenders/{id}/award': ({ ids, sealed }) =>
+    ids.bids.toReversed().flatMap((bidId) => [{ bidId, shareRank: true }, { items: [{ itemId: sealed.extended.tender.items[0].id, bidId }] }]),
   'POST /tenders/{id}/complete': () => [{ onTime: true }],
   'POST /tenders/{id}/review': () => [{ stars: 5 }],
   'POST /reviews/{id}/reply': () => [{ text: 'Thank you.' }],
