@@ -2,6 +2,7 @@ import {
   bidMarks,
   counted,
   isolated,
+  partCoverage,
   unitPrice,
   type BidMark,
   type ComparedBid,
@@ -73,7 +74,11 @@ export function PriceCell({ bid, tender }: BidCellProps) {
       <AppText kind="small" bold>
         {amountText(bid.price)}
       </AppText>
-      {bid.isLowest ? <Mark bid={bid} mark="isLowest" /> : <Detail>+{amountText(bid.gapToLowest)}</Detail>}
+      {bid.isLowest ? (
+        <Mark bid={bid} mark="isLowest" />
+      ) : (
+        <Detail>{bid.gapToLowest === null ? partCoverage(bid) : `+${amountText(bid.gapToLowest)}`}</Detail>
+      )}
       <Detail>
         {unitPriceText(unitPrice(bid.price, tender.quantity))}/{isolated(tender.unit)}
       </Detail>

@@ -4,7 +4,9 @@ import { SummaryStrip } from '@/components/data/SummaryStrip';
 import { amountText, medianText } from '@/utils/numberText';
 
 export function PriceSummary({ bids, budget }: { bids: ComparedBid[]; budget: number | null }) {
-  const { lowest, median, saving } = summarisePrices(bids, budget);
+  const summary = summarisePrices(bids, budget);
+  if (!summary) return null;
+  const { lowest, median, saving } = summary;
   return (
     <SummaryStrip
       figures={[

@@ -5,7 +5,7 @@ import { decimalMark } from '@/utils/numberText';
 import { typedNumber } from '@/utils/typedNumbers';
 
 export type BidFormOutput = Offer & { termsVersion: number };
-export type BidFormValues = Record<keyof Offer, string> & { termsVersion: number };
+export type BidFormValues = Record<Exclude<keyof Offer, 'prices'>, string> & { termsVersion: number };
 
 export function bidFormSchema(currency: string): z.ZodType<BidFormOutput, BidFormValues> {
   return offerSchema.extend({

@@ -43,7 +43,7 @@ export function tenderFormValues(
   formId: string,
   terms: Terms = { ...blankTerms, visibility: 'open', currency: deviceCurrency() },
 ): TenderFormValues {
-  const { title, description, category, visibility, currency, unit, deliveryPlace, deadline } = terms;
+  const { title, description, category, visibility, currency, unit, partialBids, deliveryPlace, deadline } = terms;
   const numbers = {
     budget: writeTypedNumber(terms.budget, decimalMark, 2),
     quantity: writeTypedNumber(terms.quantity, decimalMark),
@@ -55,6 +55,7 @@ export function tenderFormValues(
     visibility,
     currency,
     unit,
+    partialBids,
     deliveryPlace,
     deadline,
     ...numbers,

@@ -1,4 +1,4 @@
-import { counted, nameAndCity, sortBids, type ComparedBid } from '@tender/models';
+import { counted, isPartBid, moneyDifference, nameAndCity, sortBids, type ComparedBid } from '@tender/models';
 
 import { FlagNotes } from '@/components/comparison/FlagNotes';
 import { useValidity } from '@/components/comparison/marks';
@@ -18,7 +18,7 @@ function differenceText(bid: ComparedBid, lowest: ComparedBid): string {
   const sooner = lowest.deliveryDays - bid.deliveryDays;
   const delivery =
     sooner === 0 ? 'same delivery time' : `${counted(Math.abs(sooner), 'day')} ${sooner > 0 ? 'sooner' : 'later'}`;
-  return `+${amountText(bid.gapToLowest)}, ${delivery}`;
+  return `+${amountText(moneyDifference(bid.price, lowest.price))}, ${delivery}`;
 }
 
 export function AwardDialog({
@@ -48,7 +48,7 @@ export function AwardDialog({
         <AppText bold>{moneyText(bid.price, tender.currency)}</AppText>, delivered in {counted(bid.deliveryDays, 'day')}
         . This cannot be undone.
       </AppText>
-      {!bid.isLowest && (
+      {!bid.isLowest && !isPartBid(bid) && (
         <Callout
           icon="compare-arrows"
           title={differenceText(bid, lowest)}

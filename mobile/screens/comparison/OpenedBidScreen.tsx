@@ -62,7 +62,10 @@ function OpenedBid({ tender, bids, bidId, navigation }: Opened & { bidId: string
               {merits.map((mark) => bid[mark] && <Pill key={mark} label={bidMarks[mark]} tone={markTones[mark]} />)}
             </Across>
             <OfferList bid={detail} tender={tender} opening={opening} />
-            <LabelValue label="Above the lowest" value={!bid.isLowest && moneyText(bid.gapToLowest, tender.currency)} />
+            <LabelValue
+              label="Above the lowest"
+              value={!bid.isLowest && bid.gapToLowest !== null && moneyText(bid.gapToLowest, tender.currency)}
+            />
           </Panel>
           <FlagNotes bid={bid} tender={tender} />
           <Panel title="Receipt">

@@ -3,8 +3,8 @@ import { fileRefusals, MAX_FILES, type Attachment, type FileOwner } from '@tende
 import { visibleAttachment } from './access';
 import type { StagedUpload } from './staging';
 import { changeBid } from '../bids/actions';
-import { reviseBid } from '../bids/receipts';
 import { offerOf } from '../bids/pricing';
+import { reviseBid } from '../bids/receipts';
 import { hasRole, type Actor, type Context } from '../core/context';
 import { conflict, forbidden, notFound } from '../core/refusal';
 import { removeLooseFiles, withNewFiles } from '../files/looseFiles';

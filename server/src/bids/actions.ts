@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { isSameOffer, type BidDetail, type BidInput } from '@tender/models';
 
+import { offerOf, pricingOf } from './pricing';
 import { bidVersionOf, ownBidDetail, visibleBid } from './queries';
 import { reviseBid, storeVersion, versionOf } from './receipts';
-import { offerOf, pricingOf } from './pricing';
 import type { BidRow } from './views';
 import { requireStaying } from '../accounts/queries';
 import type { Context, SupplierActor } from '../core/context';

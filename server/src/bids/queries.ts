@@ -1,8 +1,8 @@
 import type { BidDetail, BidFilter, Page, TenderBid } from '@tender/models';
 
-import { itemIdsOf } from '../awards/queries';
 import { linePricesOf } from './pricing';
 import { bidColumns, tenderBidView, type BidRow } from './views';
+import { itemIdsOf } from '../awards/queries';
 import type { Actor, Context, SupplierActor } from '../core/context';
 import { readPage, type ListOrder } from '../core/paging';
 import { found } from '../core/refusal';

@@ -1,11 +1,19 @@
-import { assessBids, meanRating, sortBids, type BidOrder, type ComparedBid, type OpenedBid } from '@tender/models';
+import {
+  assessBids,
+  meanRating,
+  sortBids,
+  type BidOrder,
+  type ComparedBid,
+  type OpenedBid,
+  type TenderStatus,
+} from '@tender/models';
 
 import type { GridFacts } from './grid';
-import { quantitiesOf } from '../items/rows';
 import { bidColumns, bidView } from '../bids/views';
 import type { BuyerActor, Context } from '../core/context';
 import { forbidden } from '../core/refusal';
 import type { Db } from '../database/tables';
+import { quantitiesOf } from '../items/rows';
 import { onTimeShareOf } from '../suppliers/views';
 import { visibleTender } from '../tenderChange/access';
 import type { TenderRow } from '../tenderChange/change';
@@ -40,15 +48,15 @@ async function bidsOn(db: Db, tender: TenderRow): Promise<OpenedBid[]> {
   }));
 }
 
+const whySealed: Partial<Record<TenderStatus, string>> = {
+  cancelled: 'This tender was cancelled before its deadline, so its bids stay sealed.',
+  evaluating: 'The deadline has passed, but the server cannot store the opening just now. Try again in a moment.',
+};
+
 export async function openedTender(context: Context, buyer: BuyerActor, tenderId: string): Promise<TenderRow> {
   const tender = await visibleTender(context, buyer, tenderId);
   if (tender.openedAt !== null) return tender;
-  throw forbidden(
-    'sealed',
-    tender.status === 'cancelled'
-      ? 'This tender was cancelled before its deadline, so its bids stay sealed.'
-      : 'The bids are sealed until the deadline.',
-  );
+  throw forbidden('sealed', whySealed[tender.status] ?? 'The bids are sealed until the deadline.');
 }
 
 /** The comparison, for the screen and the record alike. */

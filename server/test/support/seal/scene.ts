@@ -53,7 +53,10 @@ async function addSealedTender({ world, people, ids, bidder }, secret, { hours, 
     const { items } = await world.invite(buyer, tender, Alder, Birch, rival);
     ids.invitations.push(...items.map(({ id }) => id));
   }
-  const [own, bid] = [await (listed ? world.bidLines(rival, tender, [5, 5, 5]) : world.bid(rival, tender)), await world.bid(bidder, tender, offer)];
+  const [own, bid] = [
+    await (listed ? world.bidLines(rival, tender, [5, 5, 5]) : world.bid(rival, tender)),
+    await world.bid(bidder, tender, offer),
+  ];
   const uploads = [await rival.upload('bid', own.id, 'own.pdf', pdf())];
   for (const name of files) uploads.push(await bidder.upload('bid', bid.id, name, pdf(name)));
   for (const edit of edits) await bidder.patch(`/bids/${bid.id}`, edit);

@@ -50,7 +50,12 @@ export const writes = {
   'POST /tenders/{id}/extend': ({ world }) => [{ deadline: world.inHours(400) }],
 
   'POST /tenders/{id}/award': ({ ids, sealed }) =>
-    ids.bids.toReversed().flatMap((bidId) => [{ bidId, shareRank: true }, { items: [{ itemId: sealed.extended.tender.items[0].id, bidId }] }]),
+    ids.bids
+      .toReversed()
+      .flatMap((bidId) => [
+        { bidId, shareRank: true },
+        { items: [{ itemId: sealed.extended.tender.items[0].id, bidId }] },
+      ]),
   'POST /tenders/{id}/complete': () => [{ onTime: true }],
   'POST /tenders/{id}/review': () => [{ stars: 5 }],
   'POST /reviews/{id}/reply': () => [{ text: 'Thank you.' }],
