@@ -29,7 +29,7 @@ export const writes = {
 
   'POST /tenders': ({ world }) => [world.terms()],
   'PATCH /tenders/{id}': () => [{ budget: 5000 }],
-  'PUT /tenders/{id}/items': () => [{ items: [{ description: 'Bolts', quantity: 3 }] }],
+  'PUT /tenders/{id}/items': () => [{ items: [{ description: 'Bolts', quantity: 3 }] }, { items: [] }],
   'POST /attachments': ({ ids }) => [...ids.tenders.map(upload('tender')), ...ids.bids.map(upload('bid'))],
   'POST /tenders/{id}/publish': NO_BODY,
   'POST /tenders/{id}/duplicate': NO_BODY,
