@@ -10,6 +10,7 @@ export * from './invitation';
 export * from './links';
 export * from './item';
 export * from './lineTotals';
+export * from './listReading';
 export * from './notification';
 export * from './numbers';
 export * from './priceGrid';
