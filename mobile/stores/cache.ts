@@ -68,7 +68,7 @@ export function remember<Answer>(source: Source<Answer>, answer: Answer): void {
   const known = remembered(source);
   change((answers) => {
     answers.delete(source);
-    answers.set(source, JSON.stringify(known) === JSON.stringify(answer) ? known : answer);
+    answers.set(source, known === answer || JSON.stringify(known) === JSON.stringify(answer) ? known : answer);
     for (const key of [...answers.keys()].slice(0, -MAX_ENTRIES)) answers.delete(key);
   });
 }

@@ -1,4 +1,4 @@
-import { unitPriceDecimals, type DecimalMark } from '@tender/models';
+import { LINE_DECIMALS, unitPriceDecimals, type DecimalMark } from '@tender/models';
 import { getLocales } from 'expo-localization';
 
 const [{ languageTag, decimalSeparator, digitGroupingSeparator }] = getLocales();
@@ -17,6 +17,7 @@ const twoDecimals = writer({ minimumFractionDigits: 2, maximumFractionDigits: 2 
 const threeDigits = writer({ maximumSignificantDigits: 3 });
 
 export const plainNumber = writer({ maximumFractionDigits: 3 });
+export const lineQuantityText = writer({ maximumFractionDigits: LINE_DECIMALS });
 export const amountText = twoDecimals;
 /** A median of two prices may end in half a hundredth. */
 export const medianText = writer({ minimumFractionDigits: 2, maximumFractionDigits: 3 });

@@ -1,4 +1,4 @@
-import { isolated, type SharedTender, type TenderStatus, type Visibility } from '@tender/models';
+import { counted, isolated, type SharedTender, type TenderStatus, type Visibility } from '@tender/models';
 
 import type { PillProps } from '@/components/ui/Pill';
 import { plainNumber } from '@/utils/numberText';
@@ -20,6 +20,10 @@ export const visibilityWords: Record<Visibility, string> = {
 
 export const titleOf = ({ title }: Pick<SharedTender, 'title'>): string => title || 'Untitled draft';
 
-export function quantityText({ quantity, unit }: Pick<SharedTender, 'quantity' | 'unit'>): string | null {
+type Amount = Pick<SharedTender, 'quantity' | 'unit'> & { itemCount?: number };
+
+/** "40 t", or for a list "25 items". */
+export function quantityText({ quantity, unit, itemCount }: Amount): string | null {
+  if (itemCount) return counted(itemCount, 'item');
   return quantity === null ? null : `${plainNumber(quantity)} ${isolated(unit)}`;
 }

@@ -6,7 +6,7 @@ import { deviceStorage } from '@/services/device/storage';
 export interface Write {
   /** What the user would call it, as the start of a sentence: "Your bid". */
   name: string;
-  method: 'POST' | 'PATCH' | 'DELETE';
+  method: 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   url: string;
   data?: object;
   /** Of two writes with one subject, the later stands. Without one, the method and the address are the subject. */

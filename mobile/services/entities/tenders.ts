@@ -20,7 +20,7 @@ const step = (name: string, id: string, move: string, data?: object) =>
   send<OwnTenderDetail>({ name, method: 'POST', url: at`/tenders/${id}/${move}`, data });
 
 /** A tender's edits and its publishing overrule one another. */
-const subjectOf = (id: string): string => `tender ${id}`;
+export const tenderSubject = (id: string): string => `tender ${id}`;
 
 const edit = (id: string, data: Partial<Terms>, options?: WriteOptions) =>
   send<OwnTenderDetail>({
@@ -28,7 +28,7 @@ const edit = (id: string, data: Partial<Terms>, options?: WriteOptions) =>
     method: 'PATCH',
     url: at`/tenders/${id}`,
     data,
-    subject: subjectOf(id),
+    subject: tenderSubject(id),
     ...options,
   });
 
@@ -51,7 +51,7 @@ export const tenderCalls = {
       name: 'Publishing',
       method: 'POST',
       url: at`/tenders/${id}/publish`,
-      subject: subjectOf(id),
+      subject: tenderSubject(id),
       replaces: version,
     }),
   extend: (id: string, deadline: string) => step('The extension', id, 'extend', { deadline }),
