@@ -193,7 +193,7 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
-export const recordRequest = bidOrderSchema.extend({
+export const exportRequest = z.object({
   format: z.enum(['html', 'xlsx'], { error: 'The format is html or xlsx.' }).default('html'),
   timeZone: z
     .string()
@@ -202,4 +202,7 @@ export const recordRequest = bidOrderSchema.extend({
     .default('UTC')
     .describe('An IANA name, such as Europe/Berlin.'),
 });
+export type ExportRequest = z.output<typeof exportRequest>;
+
+export const recordRequest = bidOrderSchema.extend(exportRequest.shape);
 export type RecordRequest = z.output<typeof recordRequest>;

@@ -2,9 +2,9 @@
 import { parentPort } from 'node:worker_threads';
 
 import { writeGrid } from './comparison/grid';
-import { writeRecord } from './record/write';
+import { writeOrder, writeRecord } from './record/write';
 
-const jobs = { writeGrid, writeRecord };
+const jobs = { writeGrid, writeOrder, writeRecord };
 export type ThreadJobs = typeof jobs;
 
 // A job that fails ends its thread with that error.

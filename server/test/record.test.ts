@@ -9,14 +9,16 @@ const world = sharedWorld();
 const printed = async (buyer, { id }, query = '') => (await buyer.call('GET', `/tenders/${id}/record?${query}`)).text;
 
 /** Each sheet's rows: by their labels in Decision and Terms, and as objects by the header in the others. */
-async function sheetsOf(buyer, { id }, query = '') {
-  const { bytes } = await buyer.call('GET', `/tenders/${id}/record?format=xlsx&${query}`);
+async function sheetsAt(reader, path) {
+  const { bytes } = await reader.call('GET', path);
   const read = ({ sheet, data }) =>
-    ['Decision', 'Terms'].includes(sheet)
+    ['Decision', 'Terms', 'Order'].includes(sheet)
       ? Object.fromEntries(data)
       : data.slice(1).map((row) => Object.fromEntries(data[0].map((name, column) => [name, row[column]])));
   return Object.fromEntries((await readXlsxFile(bytes)).map((each) => [each.sheet, read(each)]));
 }
+
+const sheetsOf = (buyer, { id }, query = '') => sheetsAt(buyer, `/tenders/${id}/record?format=xlsx&${query}`);
 
 test("the record holds real numbers, and users' text as text", async () => {
   const buyer = await world.buyer();
@@ -203,4 +205,62 @@ test('the record says which receipt was made after a password reset', async () =
   await world.context.db.updateTable('bids').set({ passwordResetAt }).where('id', '=', bids[1].id).execute();
   const { Receipts } = await sheetsOf(buyer, tender);
   expect(Receipts.map((row) => row['Made after a password reset on'])).toEqual([null, '3 Feb 2027, 04:05:06 UTC']);
+});
+
+test("a split's record holds the grid in number cells, and each winner's order holds its own lines alone", async () => {
+  const buyer = await world.buyer();
+  const list = [
+    { description: '=Bolts', quantity: 3, section: 'Fixings' },
+    { description: 'Nuts', quantity: 2.5, section: 'Fixings' },
+    { description: 'Crate', quantity: 1 },
+  ];
+  const { tender, bids, suppliers } = await world.listOpened(buyer, list, [
+    [0.335, 4, 9],
+    [null, 0.4, null],
+  ]);
+  const items = [0, 1].map((index) => ({ itemId: tender.items[index].id, bidId: bids[index].id }));
+  await buyer.post(`/tenders/${tender.id}/award`, { items, reason: 'Private thoughts' });
+
+  const sheets = await sheetsOf(buyer, tender);
+  const [first, second] = ['Supplier 1, Leeds', 'Supplier 2, Leeds'];
+  expect(
+    sheets.Items.map((row) => [
+      row.Description,
+      row['Awarded to'],
+      row[`${first}: total`],
+      row[`${second}: unit price`],
+    ]),
+  ).toEqual([
+    ['Fixings', null, null, null],
+    ['=Bolts', first, 1.01, null],
+    ['Nuts', second, 10, 0.4],
+    ['Subtotal: Fixings', null, 11.01, '1 of 2'],
+    ['Crate', 'Not bought', 9, null],
+    ['Total', null, 20.01, '1 of 3'],
+  ]);
+  expect(sheets).toMatchObject({
+    Decision: { 'Price (EUR)': 2.01, Items: '2 of 3' },
+    Awards: [
+      { 'Awarded to': 'Supplier 1', 'Price (EUR)': 1.01 },
+      { 'Awarded to': 'Supplier 2', 'Price (EUR)': 1 },
+    ],
+    Bids: [{ 'Items priced': '3 of 3' }, { 'Items priced': '1 of 3', 'Above lowest': null }],
+    Baskets: [{ 'Total (EUR)': 20.01 }, { 'Total (EUR)': 11.01, 'Saving over the first': 9 }],
+    'Line notes': [
+      { 'No.': 2, Flag: 'Far above the others' },
+      { 'No.': 2, Flag: 'Far below the others' },
+    ],
+  });
+  expect(await printed(buyer, tender)).toContain('<td class="number strong">1.01</td>');
+
+  const path = `/bids/${bids[0].id}/order`;
+  const order = await sheetsAt(suppliers[0], `${path}?format=xlsx`);
+  expect(order.Items.map((row) => [row.Description, row['Unit price'], row['Total (EUR)']])).toEqual([
+    ['Fixings', null, null],
+    ['=Bolts', 0.335, 1.01],
+    ['Total', null, 1.01],
+  ]);
+  expect(await sheetsAt(buyer, `${path}?format=xlsx`)).toEqual(order);
+  expect((await suppliers[0].call('GET', path)).text).not.toMatch(/Supplier 2|Nuts|Private/);
+  expect(await suppliers[1].call('GET', path)).toMatchObject(refusal(404));
 });

@@ -1,6 +1,7 @@
 import {
   bidMarks,
   bidResults,
+  coverageText,
   marksOf,
   ratingTenths,
   resultOf,
@@ -31,12 +32,15 @@ function marksText(facts: RecordFacts, bid: ComparedBid): string {
 
 function offerColumns(facts: RecordFacts): Columns {
   const { tender, request } = facts;
+  function perUnit(bid: ComparedBid): Cell {
+    const each = unitPrice(bid.price, tender.quantity);
+    return cells.number(each, [2, unitPriceDecimals(each)]);
+  }
   return {
     [`Price (${tender.currency})`]: (bid) => cells.money(bid.price),
-    'Unit price'(bid) {
-      const each = unitPrice(bid.price, tender.quantity);
-      return cells.number(each, [2, unitPriceDecimals(each)]);
-    },
+    ...(tender.itemCount > 0
+      ? { 'Items priced': (bid) => coverageText(bid.pricedItems ?? 0, tender.itemCount) }
+      : { 'Unit price': perUnit }),
     'Above lowest': (bid) => cells.money(bid.gapToLowest),
     'Delivery days': (bid) => cells.whole(bid.deliveryDays),
     ...(request.sort === 'value' && { 'With delivery time': (bid) => cells.money(valueCost(bid, request.dayValue)) }),

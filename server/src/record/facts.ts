@@ -1,8 +1,24 @@
-import type { ComparedBid, PublishedTenderDetail, RecordRequest, SentInvitation } from '@tender/models';
+import type {
+  Award,
+  ComparedBid,
+  ExportRequest,
+  Item,
+  LinePrice,
+  PublishedTender,
+  PublishedTenderDetail,
+  RecordRequest,
+  SentInvitation,
+  TenderDetail,
+} from '@tender/models';
 
-import { comparedBids, openedTender } from '../comparison/queries';
-import type { BuyerActor, Context } from '../core/context';
+import { readBid } from '../bids/queries';
+import type { GridFacts } from '../comparison/grid';
+import { comparedBids, gridFacts, openedTender } from '../comparison/queries';
+import type { Actor, BuyerActor, Context } from '../core/context';
+import { conflict } from '../core/refusal';
 import { allInvitations } from '../invitations/queries';
+import { itemsOf } from '../items/rows';
+import { currentTender } from '../tenderChange/access';
 import { published } from '../tenderChange/published';
 import { ownTenderDetail } from '../tenders/detail';
 import { historySlices, type HistoryRow } from '../tenders/history';
@@ -13,6 +29,8 @@ export interface RecordFacts {
   now: number;
   tender: PublishedTenderDetail;
   bids: ComparedBid[];
+  items: Item[];
+  grid: GridFacts;
   invitations: SentInvitation[];
   history: ReadableStream<HistoryRow[]>;
 }
@@ -30,7 +48,31 @@ export async function recordFacts(
     now: context.now(),
     tender: published(await ownTenderDetail(db, tender)),
     bids: await comparedBids(db, tender, request),
+    items: await itemsOf(db, tender.id),
+    grid: await gridFacts(db, tender),
     invitations: await allInvitations(db, tender),
     history: historySlices(db, buyer, tender.id),
   };
+}
+
+export interface OrderFacts {
+  request: ExportRequest;
+  tender: PublishedTender;
+  buyer: TenderDetail['buyer'];
+  award: Award;
+  items: Item[];
+  prices: LinePrice[];
+}
+
+export async function orderFacts(
+  context: Context,
+  actor: Actor,
+  bidId: string,
+  request: ExportRequest,
+): Promise<OrderFacts> {
+  const { tenderId, prices = [] } = await readBid(context, actor, bidId);
+  const tender = published(await ownTenderDetail(context.db, await currentTender(context, tenderId)));
+  const award = tender.awards.find((each) => each.bidId === bidId);
+  if (!award) throw conflict('not_awarded', 'This bid has not been awarded, so there is no order.');
+  return { request, tender, buyer: tender.buyer, award, items: await itemsOf(context.db, tenderId), prices };
 }

@@ -16,9 +16,10 @@ const STYLE = `
   th, td { border-bottom: 1px solid #e1e3e5; padding: 5px 6px; text-align: left; vertical-align: top }
   td { white-space: pre-wrap; overflow-wrap: anywhere; max-width: 42em; unicode-bidi: plaintext }
   .text { min-width: 6em }
-  thead th { background: #f5f5f5 }
+  thead th { background: #f5f5f5; overflow-wrap: anywhere; min-width: 2.5em }
   tbody th { width: 200px }
   thead + tbody .number { text-align: right }
+  .strong { font-weight: bold }
   .time { min-width: 7.5em }
   .number { white-space: nowrap; font-variant-numeric: tabular-nums }`;
 
@@ -33,12 +34,12 @@ function writeNumber(value: number, decimals: Decimals): string {
 }
 
 /** A page with no script and nothing to fetch, laid out for printing. */
-export async function recordAsHtml({ reference, title, sections, writeTime }: RecordDocument): Promise<Buffer> {
+export async function recordAsHtml({ kind, reference, title, sections, writeTime }: RecordDocument): Promise<Buffer> {
   const cellHtml = (cell: Cell): string => {
     if (typeof cell === 'string') return `<td class="text">${escapeHtml(cell)}</td>`;
     return 'time' in cell
       ? `<td class="time">${writeTime(cell.time)}</td>`
-      : `<td class="number">${writeNumber(cell.number, cell.decimals)}</td>`;
+      : `<td class="number${cell.strong ? ' strong' : ''}">${writeNumber(cell.number, cell.decimals)}</td>`;
   };
   const headingHtml = (cell: Cell): string =>
     typeof cell === 'string' ? `<th>${escapeHtml(cell)}</th>` : cellHtml(cell);
@@ -62,10 +63,11 @@ export async function recordAsHtml({ reference, title, sections, writeTime }: Re
 <html lang="en">
 <head><meta charset="utf-8"><meta name="viewport" content="width=device-width"><title>${heading}</title><style>${STYLE}</style></head>
 <body>
-<p>Tender record</p>
+<p>${kind}</p>
 <h1>${heading}</h1>`;
     for (const section of sections) {
       yield `\n<h2>${section.title}</h2>\n`;
+      if (section.caption) yield `<p>${escapeHtml(section.caption)}</p>`;
       yield* tableHtml(section);
     }
     yield '\n</body>\n</html>';

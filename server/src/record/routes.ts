@@ -1,8 +1,18 @@
-import { fileTypes, recordRequest } from '@tender/models';
+import { exportRequest, fileTypes, recordRequest, referenceText, type ExportRequest } from '@tender/models';
 import { create as contentDisposition } from 'content-disposition';
+import type { FastifyReply } from 'fastify';
 
-import { recordFacts } from './facts';
+import { orderFacts, recordFacts } from './facts';
+import { openedTender } from '../comparison/queries';
 import { endpoint, type Endpoint } from '../core/endpoint';
+
+function sendExport(reply: FastifyReply, { format }: ExportRequest, name: string, bytes: Uint8Array): FastifyReply {
+  if (format === 'html') return reply.type('text/html; charset=utf-8').send(bytes);
+  return reply
+    .type(fileTypes.xlsx)
+    .header('content-disposition', contentDisposition(`${name}.xlsx`))
+    .send(bytes);
+}
 
 export const recordRoutes: Endpoint[] = [
   endpoint({
@@ -11,12 +21,20 @@ export const recordRoutes: Endpoint[] = [
     access: 'buyer',
     query: recordRequest,
     async handle({ context, actor, id, query, reply }) {
+      const { reference } = await openedTender(context, actor, id);
       const bytes = await context.threads.run(actor.id, 'writeRecord', () => recordFacts(context, actor, id, query));
-      if (query.format === 'html') return reply.type('text/html; charset=utf-8').send(bytes);
-      return reply
-        .type(fileTypes.xlsx)
-        .header('content-disposition', contentDisposition('tender-record.xlsx'))
-        .send(bytes);
+      return sendExport(reply, query, `${referenceText(reference)} record`, bytes);
+    },
+  }),
+  endpoint({
+    route: 'GET /bids/:id/order',
+    summary: 'Export what a winning bid is to deliver, for its supplier or its buyer',
+    access: 'account',
+    query: exportRequest,
+    async handle({ context, actor, id, query, reply }) {
+      const facts = await orderFacts(context, actor, id, query);
+      const bytes = await context.threads.run(actor.id, 'writeOrder', () => Promise.resolve(facts));
+      return sendExport(reply, query, `${facts.tender.reference} order`, bytes);
     },
   }),
 ];

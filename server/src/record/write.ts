@@ -1,9 +1,15 @@
-import { recordOf } from './content';
-import type { RecordFacts } from './facts';
-import { recordAsHtml } from './html';
+// These run in a worker thread.
+import type { ExportRequest } from '@tender/models';
 
-/** Runs in a worker thread. */
-export async function writeRecord(facts: RecordFacts): Promise<Uint8Array> {
-  const write = facts.request.format === 'html' ? recordAsHtml : (await import('./xlsx')).recordAsXlsx;
-  return write(recordOf(facts));
+import { recordOf } from './content';
+import type { RecordDocument } from './document';
+import type { OrderFacts, RecordFacts } from './facts';
+import { recordAsHtml } from './html';
+import { orderOf } from './order';
+
+async function written(document: RecordDocument, { format }: ExportRequest): Promise<Uint8Array> {
+  return (format === 'html' ? recordAsHtml : (await import('./xlsx')).recordAsXlsx)(document);
 }
+
+export const writeRecord = (facts: RecordFacts): Promise<Uint8Array> => written(recordOf(facts), facts.request);
+export const writeOrder = (facts: OrderFacts): Promise<Uint8Array> => written(orderOf(facts), facts.request);

@@ -10,12 +10,17 @@ const MAX_COLUMN_WIDTH = 70;
 // The library knows a style by its identity, so cells that look alike share one.
 const headingStyle: Partial<Style> = { font: { bold: true } };
 const textStyle: Partial<Style> = { alignment: { wrapText: true, vertical: 'top' } };
+const numberStyles = new Map<string, Partial<Style>>();
 
 function styleOf(cell: Cell): Partial<Style> {
   if (typeof cell === 'string' || 'time' in cell) return textStyle;
   const [fewest, most] = cell.decimals;
   const decimals = Number.isInteger(cell.number) ? '0'.repeat(fewest) : '0'.repeat(fewest).padEnd(most, '#');
-  return { numFmt: decimals ? `#,##0.${decimals}` : '#,##0', alignment: { vertical: 'top' } };
+  const numFmt = decimals ? `#,##0.${decimals}` : '#,##0';
+  const look = `${numFmt} ${cell.strong}`;
+  if (!numberStyles.has(look))
+    numberStyles.set(look, { numFmt, alignment: { vertical: 'top' }, ...(cell.strong && headingStyle) });
+  return numberStyles.get(look)!;
 }
 
 function valueOf(cell: Cell, writeTime: RecordDocument['writeTime']): CellValue {
@@ -61,14 +66,14 @@ async function addSheet(
   sheet.commit();
 }
 
-/** One sheet for each section, the bids first. Text is always a string cell, so `=1+1` is never a formula. */
+/** One sheet for each section, the bids and the items first. Text is always a string cell, so `=1+1` is never a formula. */
 export async function recordAsXlsx({ sections, writeTime }: RecordDocument): Promise<Buffer> {
   const stream = new PassThrough();
   const bytes = buffer(stream);
   const workbook = new excel.stream.xlsx.WorkbookWriter({ stream, useStyles: true });
   workbook.creator = workbook.lastModifiedBy = 'Tender Management';
-  const bidsFirst = sections.toSorted((a, b) => Number(b.title === 'Bids') - Number(a.title === 'Bids'));
-  for (const section of bidsFirst) await addSheet(workbook, section, writeTime);
+  const lead = ({ title }: Section): number => ['Items', 'Bids'].indexOf(title);
+  for (const section of sections.toSorted((a, b) => lead(b) - lead(a))) await addSheet(workbook, section, writeTime);
   await workbook.commit();
   return bytes;
 }

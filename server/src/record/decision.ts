@@ -1,0 +1,48 @@
+import { bidSortLabels, counted, coverageText, moneySum, type Award } from '@tender/models';
+
+import { cells, labelled, type Cell, type Section } from './document';
+import type { RecordFacts } from './facts';
+
+function awardFacts({ tender }: RecordFacts, award: Award): [string, Cell][] {
+  return [
+    ['Awarded to', award.supplierName],
+    ['City', award.supplierCity],
+    [`Price (${tender.currency})`, cells.money(award.price)],
+    ['Items', tender.itemCount > 0 ? coverageText(award.itemIds.length, tender.itemCount) : ''],
+    ['Awarded at', cells.time(award.awardedAt)],
+    ['Validity', award.acceptedExpired ? 'The bid had expired, and the buyer accepted it as such.' : ''],
+    ['Expected delivery', cells.time(award.expectedDelivery)],
+  ];
+}
+
+function outcome(facts: RecordFacts): [string, Cell][] {
+  const { award, awards, status, currency, itemCount } = facts.tender;
+  if (!award) return [['Awarded to', status === 'cancelled' ? 'No award: the tender was cancelled' : 'No award']];
+  if (awards.length === 1) return awardFacts(facts, award);
+  return [
+    ['Awarded to', `${counted(awards.length, 'supplier')}, as listed under Awards`],
+    [`Price (${currency})`, cells.money(moneySum(awards.map(({ price }) => price)))],
+    ['Items', coverageText(awards.flatMap(({ itemIds }) => itemIds).length, itemCount)],
+  ];
+}
+
+function awardsSection(facts: RecordFacts): Section {
+  const rows = facts.tender.awards.map((award) => awardFacts(facts, award));
+  return {
+    title: 'Awards',
+    header: rows[0]?.map(([label]) => label),
+    slices: [rows.map((row) => row.map(([, cell]) => cell))],
+  };
+}
+
+export function decisionSections(facts: RecordFacts): Section[] {
+  const { tender, request } = facts;
+  const decision = labelled('Decision', [
+    ...outcome(facts),
+    ['Reason', tender.award?.reason ?? ''],
+    ['Message to the others', tender.award?.messageToOthers ?? ''],
+    ['Bids sorted by', bidSortLabels[request.sort]],
+    ['Worth of a day of delivery', cells.money(request.sort === 'value' ? request.dayValue : null)],
+  ]);
+  return tender.awards.length > 1 ? [decision, awardsSection(facts)] : [decision];
+}
