@@ -13,7 +13,9 @@ export function LastWord({ tender: { myBid, currency }, isHeld }: { tender: Offe
       live
       tone={isHeld ? 'green' : 'amber'}
       title="Bidding has ended"
-      text={isHeld ? counts : `${counts} The changes in this form were not received in time.`}
+      text={
+        isHeld ? counts : `The deadline has passed, and the changes in this form were not received in time. ${counts}`
+      }
     />
   );
 }
