@@ -11,6 +11,7 @@ import { CompareScreen } from '@/screens/comparison/CompareScreen';
 import { OpenedBidScreen } from '@/screens/comparison/OpenedBidScreen';
 import { SideBySideScreen } from '@/screens/comparison/SideBySideScreen';
 import { InviteScreen } from '@/screens/invitations/InviteScreen';
+import { ItemsScreen } from '@/screens/items/ItemsScreen';
 import { ReviewScreen } from '@/screens/reviews/ReviewScreen';
 import { SupplierScreen } from '@/screens/suppliers/SupplierScreen';
 import { CreateTenderScreen, EditTenderScreen } from '@/screens/tenders/TenderFormScreen';
@@ -37,6 +38,7 @@ const linking = linkingFor({
     },
     CreateTender: 'tenders/new',
     Tender: 'tenders/:id',
+    Items: 'tenders/:id/items',
     EditTender: 'tenders/:id/edit',
     Invite: 'tenders/:id/invite',
     Compare: 'tenders/:id/compare',
@@ -73,6 +75,7 @@ export function MemberNavigation() {
       <Navigator ref={container} linking={linking} initialState={destination && stateFor(destination)}>
         <Stack.Screen name="Home" component={HomeTabs} options={{ headerShown: false }} />
         <Stack.Screen name="Tender" component={TenderScreen} getId={byId} options={{ title: 'Tender' }} />
+        <Stack.Screen name="Items" component={ItemsScreen} getId={byId} options={{ title: 'Items' }} />
         <Stack.Screen name="Supplier" component={SupplierScreen} getId={byId} options={{ title: 'Supplier' }} />
         <Stack.Screen name="EditProfile" component={EditProfileScreen} options={{ title: 'Edit Profile' }} />
         <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} options={{ title: 'Change Password' }} />

@@ -22,6 +22,7 @@ interface Links {
 
 /** The screens that lie between the first and one of a tender's, so that Back leads the same way after a reload. */
 const screensUnder: Partial<Record<string, (keyof StackRoutes)[]>> = {
+  Items: ['Tender'],
   EditTender: ['Tender'],
   Invite: ['Tender'],
   Review: ['Tender'],

@@ -22,6 +22,7 @@ export type StackRoutes = {
 
   Home: NavigatorScreenParams<TabRoutes> | undefined;
   Tender: { id: string };
+  Items: { id: string };
   CreateTender: undefined;
   EditTender: { id: string };
   Invite: { id: string };

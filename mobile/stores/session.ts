@@ -12,6 +12,7 @@ import { loadCache, resetCache } from './cache';
 import { setUnreadCount } from './inbox';
 import { restoreSignOuts } from './signOuts';
 import { useUnsentForms } from './unsentForms';
+import { useUnsentItems } from './unsentItems';
 
 /** Where someone was going when they had to sign in: a path in the app, or an invite link's token. */
 export interface Destination {
@@ -54,6 +55,7 @@ export function switchSession(session: Session | null, destination: Destination 
   replaceSession({ session, destination });
   if (ownerId && ownerId === useUnsentForms.getState().ownerId) return;
   useUnsentForms.setState({ ownerId, forms: {} });
+  useUnsentItems.setState({ lists: {} });
   useAttempts.setState({ attempts: [] });
 }
 
@@ -73,6 +75,7 @@ export async function restoreSession(): Promise<void> {
   await Promise.allSettled([
     session && loadCache(session.user.id),
     useUnsentForms.persist.rehydrate(),
+    useUnsentItems.persist.rehydrate(),
     useAttempts.persist.rehydrate(),
     restoreSignOuts(),
   ]);

@@ -42,6 +42,7 @@ export const size = {
   roundButton: 56,
   tabBar: 56,
   mark: 88,
+  quantityBox: 92,
   textArea: 112,
   chart: 150,
   chipLabel: 200,

@@ -32,3 +32,12 @@ export interface UnconfirmedWrite {
   retry: () => void;
   dismiss: () => void;
 }
+
+/** The line of an item list whose page is shown. Each new one is acted on, even if it names the same line. */
+export interface LineInView {
+  index: number;
+  /** Scroll to it. */
+  reveal?: boolean;
+  /** Put the cursor in its quantity. */
+  focus?: boolean;
+}

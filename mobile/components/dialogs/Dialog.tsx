@@ -25,6 +25,8 @@ export interface DialogProps {
   notice?: ReactNode;
   /** Buttons to stand beside the one that closes. */
   buttons?: ReactNode;
+  /** For content with columns. */
+  wide?: boolean;
   children: ReactNode;
 }
 
@@ -37,6 +39,7 @@ export function Dialog({
   top,
   notice,
   buttons,
+  wide,
   children,
 }: DialogProps) {
   // Read here, since a modal is a window of its own, in which a SafeAreaView finds no insets.
@@ -45,7 +48,14 @@ export function Dialog({
   if (!useIsFocused()) return null;
   return (
     <Overlay label={title} onClose={onClose}>
-      <View style={[styles.dialog, top ? styles.tall : null, { marginTop: insets.top, marginBottom: insets.bottom }]}>
+      <View
+        style={[
+          styles.dialog,
+          wide && styles.wide,
+          top ? styles.tall : null,
+          { marginTop: insets.top, marginBottom: insets.bottom },
+        ]}
+      >
         <RevealingScroll
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
@@ -88,6 +98,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.card,
     boxShadow: shadow.raised,
   },
+  wide: { maxWidth: size.column },
   // A search's dialog keeps its height, so that the box does not jump while typing.
   tall: { height: '85%' },
   content: { gap: space.md, paddingHorizontal: space.xl, paddingBottom: space.xs },

@@ -13,7 +13,11 @@ export function TermsList({ tender, opening }: { tender: TenderDetail; opening: 
     <>
       {tender.description ? <LinkedText text={tender.description} /> : null}
       <LabelValue label="Category" value={tender.category} />
-      <LabelValue label="Quantity" value={quantityText(tender)} />
+      <LabelValue label={tender.itemCount > 0 ? 'List' : 'Quantity'} value={quantityText(tender)} />
+      <LabelValue
+        label="Part bids"
+        value={tender.itemCount > 0 && (tender.partialBids ? 'Allowed' : 'Not allowed: price every item')}
+      />
       <LabelValue label="Budget" value={tender.budget !== null && moneyText(tender.budget, tender.currency)} />
       <LabelValue label="Currency" value={tender.budget === null && tender.currency} />
       <LabelValue label="Deliver to" value={tender.deliveryPlace} />

@@ -1,4 +1,12 @@
-import { blankTerms, deadlineRefusal, draftTerms, publishedTerms, writeTypedNumber, type Terms } from '@tender/models';
+import {
+  blankTerms,
+  deadlineRefusal,
+  draftTerms,
+  publishedTerms,
+  wholeLot,
+  writeTypedNumber,
+  type Terms,
+} from '@tender/models';
 import * as z from 'zod';
 
 import { serverNow } from '@/services/core/serverClock';
@@ -32,21 +40,28 @@ function termsIn(currency: string | null): z.ZodType<Terms & { intent: Intent }>
   ]);
 }
 
-/** A typed amount may carry the sign of the currency that is chosen in the same form. */
-export const tenderFormSchema = z.custom<TenderFormValues>().transform((values, context) => {
-  const { data, error } = termsIn(values.currency).safeParse(values);
-  for (const { path, message } of error?.issues ?? []) context.addIssue({ code: 'custom', path, message });
-  return data ?? z.NEVER;
-});
+/**
+ * A typed amount may carry the sign of the currency that is chosen in the same form. The fields that are hidden, with
+ * a list or without one, count for nothing.
+ */
+export const tenderFormSchema = (hasItems: boolean): z.ZodType<Terms & { intent: Intent }, TenderFormValues> =>
+  z.custom<TenderFormValues>().transform((values, context) => {
+    const hidden = hasItems ? { ...wholeLot, quantity: String(wholeLot.quantity) } : { partialBids: false };
+    const { data, error } = termsIn(values.currency).safeParse({ ...values, ...hidden });
+    for (const { path, message } of error?.issues ?? []) context.addIssue({ code: 'custom', path, message });
+    return data ?? z.NEVER;
+  });
 
 export function tenderFormValues(
   formId: string,
-  terms: Terms = { ...blankTerms, visibility: 'open', currency: deviceCurrency() },
+  terms: Terms & { itemCount?: number } = { ...blankTerms, visibility: 'open', currency: deviceCurrency() },
 ): TenderFormValues {
-  const { title, description, category, visibility, currency, unit, partialBids, deliveryPlace, deadline } = terms;
+  const { title, description, category, visibility, currency, partialBids, deliveryPlace, deadline } = terms;
+  // A list reads as one lot, which nobody typed.
+  const { quantity, unit } = terms.itemCount ? blankTerms : terms;
   const numbers = {
     budget: writeTypedNumber(terms.budget, decimalMark, 2),
-    quantity: writeTypedNumber(terms.quantity, decimalMark),
+    quantity: writeTypedNumber(quantity, decimalMark),
   };
   return {
     title,

@@ -17,7 +17,7 @@ import { FilesPanel } from '@/screens/attachments/FilesPanel';
 import { TermsFields } from './TermsFields';
 
 function TenderForm({ tender, navigation }: { tender?: OwnTenderDetail; navigation: Navigation }) {
-  const { entry, files, currencies, isPublished, save, intent } = useTenderForm(tender, (saved) => {
+  const { entry, files, list, currencies, isPublished, save, intent } = useTenderForm(tender, (saved) => {
     const { id, visibility } = saved.tender;
     if (!navigation.isFocused()) return;
     // Without that tender below it, this screen is replaced by it.
@@ -50,7 +50,7 @@ function TenderForm({ tender, navigation }: { tender?: OwnTenderDetail; navigati
       {isPublished && (
         <Callout text="Invited suppliers are told of a change. The terms lock at the first bid, and the deadline changes only by extension." />
       )}
-      <TermsFields control={entry.form.control} currencies={currencies} withDeadline={!isPublished} />
+      <TermsFields control={entry.form.control} currencies={currencies} withDeadline={!isPublished} list={list} />
       <FilesPanel files={files} sending={entry} />
     </ScreenShell>
   );

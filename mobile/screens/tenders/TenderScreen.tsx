@@ -9,6 +9,7 @@ import { TermsList } from '@/components/tenders/TermsList';
 import { useOpenFile } from '@/hooks/attachments/useOpenFile';
 import { useHistory, useTender } from '@/hooks/tenders/useTender';
 import type { StackProps } from '@/navigation/routes';
+import { ItemsPanel } from '@/screens/items/ItemsPanel';
 import { QuestionsPanel } from '@/screens/questions/QuestionsPanel';
 import { momentText } from '@/utils/timeText';
 
@@ -43,6 +44,9 @@ export function TenderScreen({ navigation, route }: StackProps<'Tender'>) {
           <Panel title="Terms">
             <TermsList tender={tender} opening={opening} />
           </Panel>
+          {tender.itemCount > 0 && (
+            <ItemsPanel tender={tender} onWhole={() => navigation.navigate('Items', { id: tender.id })} />
+          )}
           {tender.status !== 'draft' && <QuestionsPanel tender={tender} />}
           {tender.status !== 'draft' && <HistoryPanel id={tender.id} />}
         </ScreenShell>

@@ -3,14 +3,18 @@ import { useWatch, type Control } from 'react-hook-form';
 
 import { Panel } from '@/components/data/Panel';
 import { choicesOf } from '@/components/dialogs/ChoiceDialog';
+import { CheckField } from '@/components/form/Checkbox';
 import { DeadlineField } from '@/components/form/DeadlineField';
 import { RadioField } from '@/components/form/RadioField';
 import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
 import { Across, Lines } from '@/components/layout/Lines';
 import { quantityText } from '@/components/tenders/wording';
+import { AppText } from '@/components/ui/AppText';
 import { useClock } from '@/hooks/core/useClock';
+import type { ItemListDraft } from '@/hooks/items/useItemList';
 import type { TenderFormValues } from '@/hooks/tenders/tenderFormValues';
+import { ItemListField } from '@/screens/items/ItemListField';
 import { moneyText } from '@/utils/numberText';
 import { numberIn } from '@/utils/typedNumbers';
 
@@ -23,9 +27,10 @@ interface TermsFieldsProps<Output> {
   control: Control<TenderFormValues, unknown, Output>;
   currencies: Currency[];
   withDeadline: boolean;
+  list: ItemListDraft;
 }
 
-export function TermsFields<Output>({ control, currencies, withDeadline }: TermsFieldsProps<Output>) {
+export function TermsFields<Output>({ control, currencies, withDeadline, list }: TermsFieldsProps<Output>) {
   const [quantity, unit, budget, currency] = useWatch({ control, name: ['quantity', 'unit', 'budget', 'currency'] });
   const thisMinute = useClock((now) => now - (now % MINUTE));
   const budgetAmount = numberIn(budget, 2, currency);
@@ -43,23 +48,40 @@ export function TermsFields<Output>({ control, currencies, withDeadline }: Terms
           countTo={MAX_DESCRIPTION}
         />
         <SelectField control={control} name="category" label="Category" required choices={choicesOf(categories)} />
-        <Across top gap="md">
-          <Lines fill>
-            <TextField
-              control={control}
-              name="quantity"
-              label="Quantity"
-              required
-              inputMode="decimal"
-              hint={quantityText({ quantity: numberIn(quantity, 3), unit })}
-            />
-          </Lines>
-          <Lines fill>
-            <TextField control={control} name="unit" label="Unit" required placeholder="pieces" autoCapitalize="none" />
-          </Lines>
-        </Across>
+        {!list.hasItems && (
+          <Across top gap="md">
+            <Lines fill>
+              <TextField
+                control={control}
+                name="quantity"
+                label="Quantity"
+                required
+                inputMode="decimal"
+                hint={quantityText({ quantity: numberIn(quantity, 3), unit })}
+              />
+            </Lines>
+            <Lines fill>
+              <TextField
+                control={control}
+                name="unit"
+                label="Unit"
+                required
+                placeholder="pieces"
+                autoCapitalize="none"
+              />
+            </Lines>
+          </Across>
+        )}
         <TextField control={control} name="deliveryPlace" label="Delivery place" required />
       </Panel>
+      <ItemListField list={list}>
+        <Lines gap="xs">
+          <CheckField control={control} name="partialBids" label="Allow part bids" />
+          <AppText kind="small" tone="secondary">
+            With part bids, a supplier may leave items out, and you may split the award between suppliers.
+          </AppText>
+        </Lines>
+      </ItemListField>
       <Panel title="Bidding">
         <SelectField control={control} name="currency" label="Currency" required choices={currencyChoices} />
         <TextField

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
-import { deviceStorage } from '@/services/device/storage';
+import { roomyStorage } from '@/services/device/storage';
 
 export interface Write {
   /** What the user would call it, as the start of a sentence: "Your bid". */
@@ -45,7 +45,7 @@ export interface Attempt extends Write {
 export const useAttempts = create<{ attempts: Attempt[] }>()(
   persist((): { attempts: Attempt[] } => ({ attempts: [] }), {
     name: 'attempts',
-    storage: deviceStorage(),
+    storage: roomyStorage(),
     skipHydration: true,
     partialize: ({ attempts }) => ({
       attempts: attempts.filter(({ secret }) => !secret).map((each) => ({ ...each, sending: false, doubted: true })),

@@ -6,7 +6,7 @@ import { authHeaders, untilStalled } from '@/services/core/http';
 import { Failure } from '@/utils/failure';
 
 import { serverAddress } from './serverAddress';
-import type { DeviceFiles } from './types';
+import type { DeviceFiles, LocalFile } from './types';
 
 /** Where Expo's modules leave their copies of printed records and picked files. */
 const LIBRARY_FOLDERS = ['Print', 'DocumentPicker', 'ImagePicker', 'ImageManipulator'];
@@ -19,11 +19,21 @@ const cacheName = (name: string): string =>
     .slice(-60)
     .join('');
 
+function localFile(uri: string, name: string): LocalFile {
+  // React Native's FormData takes this shape for a file. It mangles the name, so that is sent as a field instead.
+  // Android refuses a part without a type.
+  const part = { uri, name: 'upload', type: mimeTypeOfName(name) ?? 'application/octet-stream' } as unknown as Blob;
+  return { name, size: new File(uri).size, part };
+}
+
 export const deviceFiles: DeviceFiles = {
-  describe(uri, name) {
-    // React Native's FormData takes this shape for a file. It mangles the name, so that is sent as a field instead.
-    const part = { uri, name: 'upload', type: mimeTypeOfName(name) } as unknown as Blob;
-    return Promise.resolve({ name, size: new File(uri).size, part });
+  describe: (uri, name) => Promise.resolve(localFile(uri, name)),
+
+  fromText(text, name) {
+    downloads().create({ idempotent: true });
+    const file = new File(downloads(), cacheName(name));
+    file.write(text);
+    return localFile(file.uri, name);
   },
 
   read: (uri) => new File(uri).bytes(),

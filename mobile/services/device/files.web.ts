@@ -10,6 +10,11 @@ export const deviceFiles: DeviceFiles = {
     return { name, size: part.size, part };
   },
 
+  fromText(text, name) {
+    const part = new Blob([text]);
+    return { name, size: part.size, part };
+  },
+
   read: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
 
   async open({ path, name }, onBytes) {

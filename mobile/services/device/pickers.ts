@@ -2,6 +2,7 @@ import { fileTypes } from '@tender/models';
 import { getDocumentAsync } from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
 
+import { deviceFiles } from './files';
 import { PHOTO_QUALITY, prepareDocument, preparePhoto } from './photos';
 import type { LocalFile } from './types';
 
@@ -24,6 +25,12 @@ async function pickDocuments(): Promise<LocalFile[]> {
     copyToCacheDirectory: true,
   });
   return prepareEach(assets, ({ uri, name }) => prepareDocument(uri, name));
+}
+
+/** Any file may be picked: devices disagree about the type of a CSV file, and the server goes by its content. */
+export async function pickSheet(): Promise<LocalFile | undefined> {
+  const [asset] = (await getDocumentAsync({ copyToCacheDirectory: true })).assets ?? [];
+  return asset && deviceFiles.describe(asset.uri, asset.name);
 }
 
 /** Lets the user choose files. Null means that permission was refused. */

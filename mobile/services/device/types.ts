@@ -32,6 +32,8 @@ export interface RemoteFile {
 export interface DeviceFiles {
   /** Measures the real file, as pickers may report the original's size. */
   describe(uri: string, name: string): Promise<LocalFile>;
+  /** Makes a file of text, for uploading. */
+  fromText(text: string, name: string): LocalFile;
   read(uri: string): Promise<Uint8Array>;
   /** Downloads a file and hands it to the system. */
   open(file: RemoteFile, onBytes?: (received: number) => void): Promise<void>;

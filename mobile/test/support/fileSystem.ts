@@ -29,6 +29,7 @@ export class File extends Entry {
     return fs.statSync(this.uri).size;
   }
 
+  write = (content) => fs.writeFileSync(this.uri, content);
   bytes = async () => new Uint8Array(fs.readFileSync(this.uri));
 
   static async downloadFileAsync(url, file, { headers, idempotent, signal }) {
