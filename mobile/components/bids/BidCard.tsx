@@ -7,11 +7,16 @@ import { Pill } from '@/components/ui/Pill';
 import { moneyText } from '@/utils/numberText';
 
 import { bidPillOf } from './bidPills';
+import { bidTotalText } from './OfferList';
 
 export function BidCard({ bid, onPress }: { bid: TenderBid; onPress: () => void }) {
+  const [{ awardedPrice }, { currency }] = [bid, bid.tender];
   return (
     <ItemCard title={bid.tender.title} aside={<Pill {...bidPillOf(bid)} />} onPress={onPress}>
-      <Fact icon="payments" text={moneyText(bid.price, bid.tender.currency)} />
+      <Fact icon="payments" text={bidTotalText(bid, currency)} />
+      {awardedPrice !== undefined && awardedPrice !== bid.price && (
+        <Fact icon="emoji-events" tone="green" text={`Won lines for ${moneyText(awardedPrice, currency)}`} />
+      )}
       <Fact icon="local-shipping" text={`Delivery in ${counted(bid.deliveryDays, 'day')}`} />
       <DeadlineFact tender={bid.tender} />
       {bid.rank !== undefined && <Fact icon="leaderboard" text={`${ordinal(bid.rank)} on price`} />}

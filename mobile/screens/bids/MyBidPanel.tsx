@@ -1,8 +1,16 @@
-import { counted, type BidDetail, type OfferedTender, type Receipt, type ReceiptStatement } from '@tender/models';
+import {
+  counted,
+  type BidDetail,
+  type Item,
+  type OfferedTender,
+  type Receipt,
+  type ReceiptStatement,
+} from '@tender/models';
 import { useState } from 'react';
 
+import { BidLines } from '@/components/bids/BidLines';
 import { bidPillOf, bidPills } from '@/components/bids/bidPills';
-import { OfferList } from '@/components/bids/OfferList';
+import { bidTotalText, OfferList } from '@/components/bids/OfferList';
 import { ReceiptStamp } from '@/components/bids/ReceiptStamp';
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { LabelValue } from '@/components/data/LabelValue';
@@ -14,24 +22,26 @@ import { Pill, type PillProps } from '@/components/ui/Pill';
 import { useOpenFile } from '@/hooks/attachments/useOpenFile';
 import { useReceipts } from '@/hooks/bids/useBids';
 import { useCopy } from '@/hooks/core/useCopy';
-import { moneyText } from '@/utils/numberText';
+import { useItems } from '@/hooks/items/useItems';
 
 function receiptPill(receipt: Receipt, bid: BidDetail): PillProps {
   if (receipt.fingerprint !== bid.receipt.fingerprint) return { label: 'Replaced', tone: 'grey' };
   return bid.status === 'withdrawn' ? bidPills.withdrawn : { label: 'Current', tone: 'green' };
 }
 
-function ReceiptCard({ receipt, bid }: { receipt: Receipt; bid: BidDetail }) {
-  const { price, currency, deliveryDays, validityDays, note, files } = JSON.parse(
+function ReceiptCard({ receipt, bid, items }: { receipt: Receipt; bid: BidDetail; items?: Item[] }) {
+  const { price, prices, currency, deliveryDays, validityDays, note, files } = JSON.parse(
     receipt.statement,
   ) as ReceiptStatement;
   const { copied, copy } = useCopy(receipt.statement);
+  const total = bidTotalText({ price, pricedItems: prices?.length, itemCount: bid.itemCount }, currency);
   return (
-    <Panel title={moneyText(price, currency)} aside={<Pill {...receiptPill(receipt, bid)} />}>
+    <Panel title={total} aside={<Pill {...receiptPill(receipt, bid)} />}>
       <LabelValue small label="Delivery" value={counted(deliveryDays, 'day')} />
       <LabelValue small label="Valid" value={counted(validityDays, 'day')} />
       <LabelValue small label="Note" value={note} />
       <LabelValue small label="Files" value={files.map(({ fileName }) => fileName).join('\n')} />
+      {prices && items && <BidLines items={items} prices={prices} atFirst={0} />}
       <ReceiptStamp receipt={receipt} />
       <LinkButton
         icon={copied ? 'check' : 'content-copy'}
@@ -42,14 +52,17 @@ function ReceiptCard({ receipt, bid }: { receipt: Receipt; bid: BidDetail }) {
   );
 }
 
-function ReceiptsDialog({ bid, onClose }: { bid: BidDetail; onClose: () => void }) {
+function ReceiptsDialog({ bid, items, onClose }: { bid: BidDetail; items?: Item[]; onClose: () => void }) {
   return (
     <Dialog icon="receipt-long" title="Receipts" onClose={onClose}>
       <AppText kind="small" tone="secondary">
         Each version of your bid has one. Its fingerprint is the SHA-256 of its statement. After the deadline, the buyer
         sees the current one only.
       </AppText>
-      <ShortFeed source={useReceipts(bid.id)} renderItem={(receipt) => <ReceiptCard receipt={receipt} bid={bid} />} />
+      <ShortFeed
+        source={useReceipts(bid.id)}
+        renderItem={(receipt) => <ReceiptCard receipt={receipt} bid={bid} items={items} />}
+      />
     </Dialog>
   );
 }
@@ -57,12 +70,13 @@ function ReceiptsDialog({ bid, onClose }: { bid: BidDetail; onClose: () => void 
 export function MyBidPanel({ bid, tender }: { bid: BidDetail; tender: OfferedTender }) {
   const [showsReceipts, setShowsReceipts] = useState(false);
   const opening = useOpenFile();
+  const list = useItems(tender);
   return (
     <Panel title="Your bid" aside={<Pill {...bidPillOf(bid)} />}>
-      <OfferList bid={bid} tender={tender} opening={opening} />
+      <OfferList bid={bid} tender={tender} items={list} opening={opening} />
       <ReceiptStamp receipt={bid.receipt} />
       <LinkButton icon="receipt-long" label="Receipts" onPress={() => setShowsReceipts(true)} />
-      {showsReceipts && <ReceiptsDialog bid={bid} onClose={() => setShowsReceipts(false)} />}
+      {showsReceipts && <ReceiptsDialog bid={bid} items={list.data?.items} onClose={() => setShowsReceipts(false)} />}
     </Panel>
   );
 }

@@ -1,4 +1,4 @@
-import { nameAndCity, ordinal, quoted, type OfferedTender } from '@tender/models';
+import { counted, nameAndCity, ordinal, quoted, type OfferedTender } from '@tender/models';
 import { useState } from 'react';
 
 import { ButtonRow } from '@/components/buttons/ButtonRow';
@@ -10,24 +10,34 @@ import { Callout } from '@/components/ui/Callout';
 import { useDeletionBlock } from '@/hooks/account/useDeletionBlock';
 import type { Navigation } from '@/navigation/routes';
 import { MyBidPanel } from '@/screens/bids/MyBidPanel';
+import { OrderButtons } from '@/screens/bids/OrderButtons';
 import { WithdrawDialog } from '@/screens/bids/WithdrawDialog';
 import { DeclineDialog } from '@/screens/invitations/DeclineDialog';
 import { ReceivedReview } from '@/screens/reviews/ReceivedReview';
+import { moneyText } from '@/utils/numberText';
 
 /** Where the tender stands for this supplier. */
-function Standing({ tender: { status, buyer, myBid, myInvitation } }: { tender: OfferedTender }) {
+function Standing({
+  tender: { status, buyer, currency, deliveredAt, myBid, myInvitation },
+}: {
+  tender: OfferedTender;
+}) {
   if (status === 'cancelled')
     return <Callout tone="grey" icon="cancel" title="Tender cancelled" text="The buyer will award no bid." />;
   if (myBid?.status === 'awarded') {
     const next = buyer.deleted
       ? "The buyer's account has since been deleted, so it cannot be reached here."
       : 'Next: contact the buyer and deliver.';
+    const { awardedItemIds = [], awardedPrice = 0 } = myBid;
+    const lines = myBid.prices
+      ? ` ${counted(awardedItemIds.length, 'line')}, for ${moneyText(awardedPrice, currency)}`
+      : '';
     return (
       <Callout
         tone="green"
         icon="emoji-events"
-        title="Your bid won"
-        text={status === 'completed' ? 'The buyer has confirmed delivery.' : next}
+        title={`Your bid won${lines}`}
+        text={deliveredAt ? 'The buyer has confirmed delivery.' : next}
       />
     );
   }
@@ -79,6 +89,7 @@ export function SupplierView({ tender, navigation }: { tender: OfferedTender; na
         <Fact icon="business" text={nameAndCity(buyer)} />
         <Standing tender={tender} />
         <ContactDetails tender={tender} />
+        {myBid?.status === 'awarded' && myBid.prices && <OrderButtons tender={tender} bidId={myBid.id} />}
         {tender.status === 'published' && (
           <ButtonRow>
             {myBid && <PushButton kind="secondary" label="Withdraw" onPress={() => setAskedAbout(myBid.id)} />}

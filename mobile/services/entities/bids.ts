@@ -3,14 +3,20 @@ import type {
   BidInput,
   BidStatus,
   ComparedBid,
+  ExportRequest,
   OfferedTender,
   Page,
+  PriceSheetChoices,
+  PriceSheetReading,
   Receipt,
   TenderBid,
 } from '@tender/models';
 
 import { at, source } from '@/services/core/calls';
 import { send, type WriteOptions } from '@/services/core/writes';
+import type { LocalFile } from '@/services/device/types';
+
+import { readSheet } from './items';
 
 /** A bid, its edits and its withdrawal overrule one another. */
 export const bidSubject = (tenderId: string): string => `bid ${tenderId}`;
@@ -37,11 +43,17 @@ function offer(tender: BidTender, liveId: string | null, data: BidInput, options
   );
 }
 
+const priceSheet = (tenderId: string): string => at`/tenders/${tenderId}/price-sheet`;
+
 export const bidCalls = {
   own: (status?: BidStatus) => source<Page<TenderBid>>('/bids', { status }),
   one: (id: string) => source<BidDetail>(at`/bids/${id}`),
   receipts: (id: string) => source<Page<Receipt>>(at`/bids/${id}/receipts`),
+  order: (id: string, options: ExportRequest) => source<string>(at`/bids/${id}/order`, options),
   compared: (tenderId: string) => source<{ items: ComparedBid[] }>(at`/tenders/${tenderId}/bids`),
+  priceSheet,
+  readPriceSheet: (tenderId: string, file: LocalFile, choices: PriceSheetChoices) =>
+    readSheet<PriceSheetReading>(priceSheet(tenderId), file, choices),
   submit: (tender: BidTender, data: BidInput, options?: WriteOptions) => offer(tender, null, data, options),
   edit: (tender: BidTender, id: string, data: BidInput, options?: WriteOptions) => offer(tender, id, data, options),
   withdraw: (tender: BidTender, id: string) =>
