@@ -13,6 +13,7 @@ export * from './lineTotals';
 export * from './listReading';
 export * from './notification';
 export * from './numbers';
+export * from './pastedColumn';
 export * from './priceGrid';
 export * from './question';
 export * from './rating';
