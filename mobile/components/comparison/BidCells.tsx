@@ -2,10 +2,12 @@ import {
   bidMarks,
   counted,
   isolated,
+  isPartBid,
   partCoverage,
   unitPrice,
   type BidMark,
   type ComparedBid,
+  type Coverage,
   type PublishedTender,
 } from '@tender/models';
 import type { ReactNode } from 'react';
@@ -43,6 +45,16 @@ export function Mark({ bid, mark }: { bid: ComparedBid; mark: BidMark }) {
   );
 }
 
+/** Stands under a total that leaves items out. */
+export function CoverageMark({ coverage }: { coverage: Coverage }) {
+  if (!isPartBid(coverage)) return null;
+  return (
+    <AppText kind="tiny" tone="amber" bold>
+      {partCoverage(coverage)} items
+    </AppText>
+  );
+}
+
 /** The supplier's whole name and its city, in a cell that has `width` for text. */
 export function SupplierName({
   bid: { supplier },
@@ -74,14 +86,14 @@ export function PriceCell({ bid, tender }: BidCellProps) {
       <AppText kind="small" bold>
         {amountText(bid.price)}
       </AppText>
-      {bid.isLowest ? (
-        <Mark bid={bid} mark="isLowest" />
-      ) : (
-        <Detail>{bid.gapToLowest === null ? partCoverage(bid) : `+${amountText(bid.gapToLowest)}`}</Detail>
+      <Mark bid={bid} mark="isLowest" />
+      {!bid.isLowest && bid.gapToLowest !== null && <Detail>+{amountText(bid.gapToLowest)}</Detail>}
+      <CoverageMark coverage={bid} />
+      {tender.itemCount === 0 && (
+        <Detail>
+          {unitPriceText(unitPrice(bid.price, tender.quantity))}/{isolated(tender.unit)}
+        </Detail>
       )}
-      <Detail>
-        {unitPriceText(unitPrice(bid.price, tender.quantity))}/{isolated(tender.unit)}
-      </Detail>
     </>
   );
 }

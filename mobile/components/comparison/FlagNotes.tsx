@@ -6,6 +6,16 @@ import { momentText } from '@/utils/timeText';
 
 import { useValidity, validityPills } from './marks';
 
+export function OverBudgetNote({ price, budget, currency }: { price: number; budget: number; currency: string }) {
+  return (
+    <Callout
+      tone="amber"
+      title={bidMarks.overBudget}
+      text={`${moneyText(moneyDifference(price, budget), currency)} above your budget of ${moneyText(budget, currency)}.`}
+    />
+  );
+}
+
 /** What each of a bid's flags means. */
 export function FlagNotes({ bid, tender }: { bid: ComparedBid; tender: PublishedTender }) {
   const { until, state } = useValidity(bid, tender);
@@ -20,13 +30,7 @@ export function FlagNotes({ bid, tender }: { bid: ComparedBid; tender: Published
           text={`It has asked for its account to be deleted. Within ${DELETION_GRACE_DAYS} days its name, contact and files may be gone from here.`}
         />
       )}
-      {bid.overBudget && budget !== null && (
-        <Callout
-          tone="amber"
-          title={bidMarks.overBudget}
-          text={`${moneyText(moneyDifference(bid.price, budget), currency)} above your budget of ${moneyText(budget, currency)}.`}
-        />
-      )}
+      {bid.overBudget && budget !== null && <OverBudgetNote price={bid.price} budget={budget} currency={currency} />}
       {bid.unusuallyLow && (
         <Callout
           tone="amber"

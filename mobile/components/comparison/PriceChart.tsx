@@ -1,4 +1,4 @@
-import { counted, type ComparedBid } from '@tender/models';
+import { counted, isPartBid, type ComparedBid } from '@tender/models';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart, type BarChartRenderBarProps } from 'react-native-chart-kit/v2';
@@ -28,9 +28,11 @@ function colorOf({ isLowest, overBudget }: ComparedBid): string {
 /** The prices from lowest to highest, against a dashed line for the budget. */
 export const PriceChart = memo(function PriceChart({ bids, budget }: { bids: ComparedBid[]; budget: number | null }) {
   const [width, setWidth] = useState(0);
-  const points: Point[] = [...bids]
+  const points: Point[] = bids
+    .filter((bid) => !isPartBid(bid))
     .sort((a, b) => a.price - b.price)
     .map((bid, index) => ({ place: index + 1, price: bid.price, color: colorOf(bid) }));
+  if (points.length === 0) return null;
   const top = Math.max(budget ?? 0, points.at(-1)?.price ?? 0);
 
   // The library has no reference line for bars, so the tallest bar, whose scale is known, draws it.
@@ -59,7 +61,7 @@ export const PriceChart = memo(function PriceChart({ bids, budget }: { bids: Com
       <View
         role="img"
         accessible
-        aria-label={`Chart of ${counted(bids.length, 'price')}`}
+        aria-label={`Chart of ${counted(points.length, 'price')}`}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         style={styles.chart}
       >
@@ -80,6 +82,7 @@ export const PriceChart = memo(function PriceChart({ bids, budget }: { bids: Com
       </View>
       <AppText kind="tiny" tone="secondary">
         Lowest first.{budget !== null && ' The dashed line is your budget.'}
+        {points.length < bids.length && ' Bids that leave items out are not drawn.'}
       </AppText>
     </Panel>
   );

@@ -1,4 +1,4 @@
-import { counted, type Attachment, type ComparedBid, type PublishedTender } from '@tender/models';
+import { counted, isPartBid, type Attachment, type ComparedBid, type PublishedTender } from '@tender/models';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -19,8 +19,8 @@ export type BidWithFiles = ComparedBid & { attachments: Attachment[] | undefined
 interface Aspect {
   id: string;
   cell: (bid: BidWithFiles) => ReactNode;
-  /** Higher is better. */
-  merit?: (bid: ComparedBid) => number;
+  /** Higher is better. Null for a bid that cannot be held against the others in this. */
+  merit?: (bid: ComparedBid) => number | null;
 }
 
 interface SideBySideTableProps {
@@ -67,7 +67,7 @@ export function SideBySideTable({ bids, tender, opening, onAward }: SideBySideTa
   );
 
   const aspects: Aspect[] = [
-    { id: 'Price', cell: priceCell, merit: (bid) => -bid.price },
+    { id: 'Price', cell: priceCell, merit: (bid) => (isPartBid(bid) ? null : -bid.price) },
     { id: 'Delivery', cell: (bid) => <DeliveryCell bid={unmarked(bid)} />, merit: (bid) => -bid.deliveryDays },
     { id: 'Validity', cell: (bid) => <ValidityCell bid={bid} tender={tender} />, merit: (bid) => bid.validityDays },
     { id: 'Rating', cell: (bid) => <RatingCell bid={unmarked(bid)} />, merit: (bid) => bid.supplier.ratingAvg },
@@ -82,10 +82,10 @@ export function SideBySideTable({ bids, tender, opening, onAward }: SideBySideTa
     { id: 'Files', cell: filesCell },
     { id: 'Result', cell: (bid) => <AwardCell bid={bid} tender={tender} onAward={onAward} /> },
   ];
-  const isBest = (bid: ComparedBid, { merit }: Aspect): boolean =>
-    merit !== undefined &&
-    bids.every((other) => merit(other) <= merit(bid)) &&
-    bids.some((other) => merit(other) < merit(bid));
+  const isBest = (bid: ComparedBid, { merit }: Aspect): boolean => {
+    const merits = bids.flatMap((other) => merit?.(other) ?? []);
+    return merit?.(bid) === Math.max(...merits) && Math.min(...merits) < Math.max(...merits);
+  };
 
   const columns: TableColumn<Aspect>[] = [
     {

@@ -3,6 +3,8 @@ import { Animated, type ScrollViewProps, type StyleProp, type ViewProps, type Vi
 
 export interface Pinning {
   onScroll?: ScrollViewProps['onScroll'];
+  /** Reports each offset until the function that it gives is called. */
+  watch?: (onOffset: (x: number) => void) => () => void;
   /** Holds a cell at the left edge. */
   pinned: StyleProp<ViewStyle>;
 }
@@ -17,6 +19,10 @@ export function usePinning(): Pinning {
   return useMemo(
     () => ({
       onScroll: Animated.event([{ nativeEvent: { contentOffset: { x } } }], { useNativeDriver: true }),
+      watch(onOffset) {
+        const listener = x.addListener(({ value }) => onOffset(value));
+        return () => x.removeListener(listener);
+      },
       pinned: { transform: [{ translateX: x }] },
     }),
     [x],

@@ -1,4 +1,4 @@
-import { counted, type Dealings } from '@tender/models';
+import { counted, partCoverage, type Dealings } from '@tender/models';
 
 import { Panel } from '@/components/data/Panel';
 import { Across, Lines } from '@/components/layout/Lines';
@@ -18,7 +18,7 @@ export function DealingsPanel({ dealings, onOpen }: { dealings: Dealings; onOpen
           : 'No bids on your opened tenders.'}{' '}
         Sealed bids are never counted.
       </AppText>
-      {latest.map(({ tenderId, title, price, currency, openedAt, won }) => (
+      {latest.map(({ tenderId, title, price, currency, openedAt, won, ...coverage }) => (
         <Tappable key={tenderId} onPress={() => onOpen(tenderId)}>
           <Across>
             <Lines gap="xs" fill>
@@ -26,7 +26,8 @@ export function DealingsPanel({ dealings, onOpen }: { dealings: Dealings; onOpen
                 {title}
               </AppText>
               <AppText kind="small">
-                {moneyText(price, currency)} · {dayText(openedAt)}
+                {moneyText(price, currency)}
+                {partCoverage(coverage) && ` for ${partCoverage(coverage)} items`} · {dayText(openedAt)}
               </AppText>
             </Lines>
             {won && <Pill label="Won" tone="green" />}

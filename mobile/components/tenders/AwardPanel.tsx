@@ -1,34 +1,44 @@
-import { nameAndCity, type OwnTenderDetail } from '@tender/models';
+import { coverageText, nameAndCity, type Award, type OwnTenderDetail } from '@tender/models';
+import type { ReactNode } from 'react';
 
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { LabelValue } from '@/components/data/LabelValue';
 import { Panel } from '@/components/data/Panel';
 import { AppText } from '@/components/ui/AppText';
+import { Pill, type PillProps } from '@/components/ui/Pill';
 import { moneyText } from '@/utils/numberText';
 
 import { ContactDetails } from './ContactDetails';
 
 interface AwardPanelProps {
   tender: OwnTenderDetail;
-  award: NonNullable<OwnTenderDetail['award']>;
+  award: Award;
   onSupplier: () => void;
+  children?: ReactNode;
 }
 
-export function AwardPanel({ tender, award, onSupplier }: AwardPanelProps) {
+export const awaitsReview = ({ deliveredAt, review }: Award): boolean => Boolean(deliveredAt) && !review;
+
+const deliveryPill = ({ deliveredAt }: Award): PillProps =>
+  deliveredAt ? { label: 'Delivered', tone: 'green' } : { label: 'Not delivered yet', tone: 'blue' };
+
+export function AwardPanel({ tender, award, onSupplier, children }: AwardPanelProps) {
   const name = nameAndCity({ orgName: award.supplierName, city: award.supplierCity });
   return (
-    <Panel title="Awarded to">
+    <Panel title="Awarded to" aside={tender.awards.length > 1 && <Pill {...deliveryPill(award)} />}>
       {award.supplierDeleted ? (
         <AppText bold>{name}</AppText>
       ) : (
         <LinkButton icon="emoji-events" label={name} onPress={onSupplier} />
       )}
       <LabelValue label="Price" value={moneyText(award.price, tender.currency)} />
+      <LabelValue label="Items" value={tender.itemCount > 0 && coverageText(award.itemIds.length, tender.itemCount)} />
       <LabelValue label="Validity" value={award.acceptedExpired && 'Expired, and accepted as such'} />
-      <ContactDetails tender={tender} />
+      <ContactDetails tender={award} />
       <LabelValue label="Delivered" value={award.onTime !== null && (award.onTime ? 'On time' : 'Late')} />
       <LabelValue label="Your private reason" value={award.reason} />
       <LabelValue label="Message to the others" value={award.messageToOthers} />
+      {children}
     </Panel>
   );
 }

@@ -4,13 +4,19 @@ import { useEntry, type Entry } from '@/hooks/core/useEntry';
 import { keepTender } from '@/hooks/tenders/useTender';
 import { tenderCalls } from '@/services/entities/tenders';
 
-export function useAward(tenderId: string, bidId: string, onDone: () => void): Entry<AwardInput> {
+import { forgetSplit } from './useSplit';
+
+/** The winners are no part of the form, so that an earlier choice never comes back with a reason that was kept. */
+export function useAward(tenderId: string, winners: Pick<AwardInput, 'bidId' | 'items'>, onDone: () => void): Entry<AwardInput> {
   return useEntry({
     schema: awardInput,
-    initial: { bidId, reason: '', messageToOthers: '', shareRank: false, acceptExpired: false },
-    keepAs: `award ${bidId}`,
+    initial: { reason: '', messageToOthers: '', shareRank: false, acceptExpired: false },
+    keepAs: `award ${winners.bidId ?? tenderId}`,
     neverKeep: ['acceptExpired'],
-    send: (input) => tenderCalls.award(tenderId, input).then(keepTender),
+    send: async (input) => {
+      keepTender(await tenderCalls.award(tenderId, { ...input, ...winners }));
+      forgetSplit(tenderId);
+    },
     done: 'Awarded. The bidders have been told.',
     onDone,
   });

@@ -15,12 +15,12 @@ export function useReviews(supplierId: string): {
   return { feed: useFeed(reviewCalls.of(supplierId, stars)), stars, setStars };
 }
 
-export function useReviewForm(tenderId: string, onDone: () => void): Entry<ReviewInput> {
+export function useReviewForm(tenderId: string, bidId: string, onDone: () => void): Entry<ReviewInput> {
   return useEntry({
     schema: reviewInput,
     initial: { stars: 0, comment: '' },
-    keepAs: `review ${tenderId}`,
-    send: (input) => reviewCalls.give(tenderId, input),
+    keepAs: `review ${bidId}`,
+    send: (input) => reviewCalls.give(tenderId, { ...input, bidId }),
     done: 'Review posted',
     onDone,
   });

@@ -38,13 +38,13 @@ export function useExtension(id: string, current: string, onDone: OnDone): Entry
 
 const completionForm = z.object({ delivery: z.enum(['on_time', 'late', 'unsaid']) });
 
-export function useCompletion(id: string, onDone: OnDone): Entry<z.infer<typeof completionForm>> {
+export function useCompletion(id: string, bidId: string, onDone: OnDone): Entry<z.infer<typeof completionForm>> {
   return useEntry({
     schema: completionForm,
     initial: { delivery: 'unsaid' },
     send: ({ delivery }) =>
-      tenderCalls.complete(id, delivery === 'unsaid' ? {} : { onTime: delivery === 'on_time' }).then(keepTender),
-    done: 'Tender completed',
+      tenderCalls.complete(id, { bidId, onTime: delivery === 'unsaid' ? undefined : delivery === 'on_time' }).then(keepTender),
+    done: ({ status }) => (status === 'completed' ? 'Tender completed' : 'Delivery confirmed'),
     onDone,
   });
 }

@@ -1,10 +1,8 @@
-import { counted, isPartBid, moneyDifference, nameAndCity, sortBids, type ComparedBid } from '@tender/models';
+import { counted, isPartBid, moneyDifference, nameAndCity, partCoverage, sortBids, type ComparedBid } from '@tender/models';
 
+import { AwardFields } from '@/components/comparison/AwardFields';
 import { FlagNotes } from '@/components/comparison/FlagNotes';
-import { useValidity } from '@/components/comparison/marks';
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
-import { CheckField } from '@/components/form/Checkbox';
-import { TextField } from '@/components/form/TextField';
 import { AppText } from '@/components/ui/AppText';
 import { Callout } from '@/components/ui/Callout';
 import { useAward } from '@/hooks/comparison/useAward';
@@ -28,12 +26,10 @@ export function AwardDialog({
   navigation,
   onClose,
 }: Opened & { bid: ComparedBid; navigation: Navigation; onClose: () => void }) {
-  const entry = useAward(tender.id, bid.id, () => {
+  const entry = useAward(tender.id, { bidId: bid.id }, () => {
     onClose();
     navigation.popTo('Compare', { id: tender.id }, { merge: true });
   });
-  const { control } = entry.form;
-  const { state } = useValidity(bid, tender);
   const [lowest = bid] = sortBids(bids, { sort: 'price', dayValue: 0 });
 
   return (
@@ -48,6 +44,13 @@ export function AwardDialog({
         <AppText bold>{moneyText(bid.price, tender.currency)}</AppText>, delivered in {counted(bid.deliveryDays, 'day')}
         . This cannot be undone.
       </AppText>
+      {isPartBid(bid) && (
+        <Callout
+          tone="amber"
+          title={`Covers ${partCoverage(bid)} items`}
+          text="The rest stay unbought. To buy them from others, split the award under Prices by item."
+        />
+      )}
       {!bid.isLowest && !isPartBid(bid) && (
         <Callout
           icon="compare-arrows"
@@ -56,32 +59,7 @@ export function AwardDialog({
         />
       )}
       <FlagNotes bid={bid} tender={tender} />
-      {state === 'expired' && (
-        <CheckField
-          control={control}
-          name="acceptExpired"
-          label="The supplier has confirmed that this bid still stands"
-        />
-      )}
-      <TextField
-        control={control}
-        name="reason"
-        label="Reason"
-        multiline
-        hint="Optional and private. It goes into your record."
-      />
-      {bids.length > 1 && (
-        <>
-          <TextField
-            control={control}
-            name="messageToOthers"
-            label="Message to the others"
-            multiline
-            hint="Optional."
-          />
-          <CheckField control={control} name="shareRank" label="Tell each its own price rank, never a price" />
-        </>
-      )}
+      <AwardFields control={entry.form.control} tender={tender} winners={[bid]} hasLosers={bids.length > 1} />
     </ConfirmDialog>
   );
 }

@@ -18,6 +18,7 @@ import { useRecord } from '@/hooks/comparison/useRecord';
 import type { StackProps } from '@/navigation/routes';
 
 import { AwardDialog } from './AwardDialog';
+import { ItemsOverview } from './ItemsOverview';
 import { OpenedBids, type Opened } from './OpenedBids';
 import { SortControls } from './SortControls';
 
@@ -74,6 +75,14 @@ function Comparison({ tender, bids, navigation, route }: Opened & StackProps<'Co
           <Callout tone="grey" icon="block" text="This tender was cancelled, so no bid can be awarded." />
         )}
         <PriceSummary bids={bids} budget={tender.budget} />
+        {tender.itemCount > 0 && (
+          <ItemsOverview
+            tender={tender}
+            bids={bids}
+            onAward={setAwarding}
+            onOpenGrid={() => navigation.navigate('ItemPrices', route.params)}
+          />
+        )}
         <Across wrap gap="lg">
           {bids.length > 1 && (
             <LinkButton icon="view-column" label="Side by side" onPress={() => setPicked(picked ? null : [])} />

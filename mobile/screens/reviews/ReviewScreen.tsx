@@ -1,4 +1,4 @@
-import { isolated, MAX_COMMENT, type OwnTenderDetail } from '@tender/models';
+import { isolated, MAX_COMMENT, type Award, type OwnTenderDetail } from '@tender/models';
 
 import { PushButton } from '@/components/buttons/PushButton';
 import { Panel } from '@/components/data/Panel';
@@ -9,14 +9,15 @@ import { EmptyNotice } from '@/components/layout/EmptyNotice';
 import { Loaded } from '@/components/layout/Loaded';
 import { ScreenShell } from '@/components/layout/ScreenShell';
 import { StarsField } from '@/components/reviews/StarsField';
+import { awaitsReview } from '@/components/tenders/AwardPanel';
 import { AppText } from '@/components/ui/AppText';
 import { Callout } from '@/components/ui/Callout';
 import { useReviewForm } from '@/hooks/reviews/useReviews';
 import { useTender } from '@/hooks/tenders/useTender';
 import type { StackProps } from '@/navigation/routes';
 
-function ReviewForm({ tender, onLeave }: { tender: OwnTenderDetail; onLeave: () => void }) {
-  const entry = useReviewForm(tender.id, onLeave);
+function ReviewForm({ tender, award, onLeave }: { tender: OwnTenderDetail; award: Award; onLeave: () => void }) {
+  const entry = useReviewForm(tender.id, award.bidId, onLeave);
   const { control } = entry.form;
   const footer = (
     <FormFooter task={entry}>
@@ -27,7 +28,7 @@ function ReviewForm({ tender, onLeave }: { tender: OwnTenderDetail; onLeave: () 
   return (
     <ScreenShell footer={footer}>
       <RestoredNote onDiscard={entry.discard} />
-      <Panel title={`How did ${isolated(tender.award?.supplierName ?? '')} do?`}>
+      <Panel title={`How did ${isolated(award.supplierName)} do?`}>
         <AppText kind="small" tone="secondary">
           {tender.title}
         </AppText>
@@ -43,24 +44,23 @@ function ReviewForm({ tender, onLeave }: { tender: OwnTenderDetail; onLeave: () 
 }
 
 export function ReviewScreen({ navigation, route }: StackProps<'Review'>) {
-  const { id } = route.params;
+  const { id, bidId } = route.params;
   const leave = (): void => navigation.popTo('Tender', { id });
-  return (
-    <Loaded remote={useTender<OwnTenderDetail>(id)}>
-      {(tender) =>
-        tender.need === 'review' ? (
-          <ReviewForm tender={tender} onLeave={leave} />
-        ) : (
-          <ScreenShell>
-            <EmptyNotice
-              icon="star"
-              title={tender.review ? 'You have already reviewed this tender' : 'Complete the tender first'}
-              text="A completed tender takes one review."
-              action={{ label: 'Back to the tender', onPress: leave }}
-            />
-          </ScreenShell>
-        )
-      }
-    </Loaded>
-  );
+  const page = (tender: OwnTenderDetail) => {
+    const meant = tender.awards.filter((award) => (bidId ?? award.bidId) === award.bidId);
+    const award = meant.find(awaitsReview);
+    if (award) return <ReviewForm key={award.bidId} tender={tender} award={award} onLeave={leave} />;
+    const subject = tender.awards.length > 1 ? 'order' : 'tender';
+    return (
+      <ScreenShell>
+        <EmptyNotice
+          icon="star"
+          title={meant.some(({ review }) => review) ? `You have already reviewed this ${subject}` : `Complete the ${subject} first`}
+          text={`A completed ${subject} takes one review.`}
+          action={{ label: 'Back to the tender', onPress: leave }}
+        />
+      </ScreenShell>
+    );
+  };
+  return <Loaded remote={useTender<OwnTenderDetail>(id)}>{page}</Loaded>;
 }

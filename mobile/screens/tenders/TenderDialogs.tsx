@@ -1,4 +1,4 @@
-import { isolated, type OwnTenderDetail, type PublishedTenderDetail, type TenderStatus } from '@tender/models';
+import { isolated, type Award, type OwnTenderDetail, type PublishedTenderDetail, type TenderStatus } from '@tender/models';
 
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { DeadlineField } from '@/components/form/DeadlineField';
@@ -61,16 +61,16 @@ const deliveries = [
   { value: 'unsaid', label: 'Not saying' },
 ];
 
-export function CompleteDialog({ tender, onClose, onCompleted }: TenderDialogProps & { onCompleted: () => void }) {
-  const entry = useCompletion(tender.id, () => {
+export function CompleteDialog({ tender, award, onClose, onCompleted }: TenderDialogProps & { award: Award; onCompleted: () => void }) {
+  const entry = useCompletion(tender.id, award.bidId, () => {
     onClose();
     onCompleted();
   });
   return (
     <ConfirmDialog
       icon="done-all"
-      title="Complete this tender?"
-      text={`You confirm that ${isolated(tender.award?.supplierName ?? 'the supplier')} has delivered.`}
+      title={tender.awards.length > 1 ? 'Complete this order?' : 'Complete this tender?'}
+      text={`You confirm that ${isolated(award.supplierName)} has delivered.`}
       confirmLabel="Complete"
       task={entry}
       onClose={onClose}

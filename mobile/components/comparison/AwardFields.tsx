@@ -1,0 +1,47 @@
+import { validityState, validUntil, type AwardInput, type ComparedBid, type PublishedTender } from '@tender/models';
+import type { Control } from 'react-hook-form';
+
+import { CheckField } from '@/components/form/Checkbox';
+import { TextField } from '@/components/form/TextField';
+import { useClock } from '@/hooks/core/useClock';
+
+interface AwardFieldsProps {
+  control: Control<AwardInput>;
+  tender: PublishedTender;
+  winners: ComparedBid[];
+  hasLosers: boolean;
+}
+
+/** What a buyer confirms and writes with any award. */
+export function AwardFields({ control, tender, winners, hasLosers }: AwardFieldsProps) {
+  const ends = winners.map(({ validityDays }) => validUntil(Date.parse(tender.deadline), validityDays));
+  const hasExpired = useClock((now) => validityState(Math.min(...ends), now) === 'expired');
+  return (
+    <>
+      {hasExpired && (
+        <CheckField
+          control={control}
+          name="acceptExpired"
+          label={
+            winners.length > 1
+              ? 'Each supplier whose bid has expired has confirmed that it still stands'
+              : 'The supplier has confirmed that this bid still stands'
+          }
+        />
+      )}
+      <TextField
+        control={control}
+        name="reason"
+        label="Reason"
+        multiline
+        hint="Optional and private. It goes into your record."
+      />
+      {hasLosers && (
+        <>
+          <TextField control={control} name="messageToOthers" label="Message to the others" multiline hint="Optional." />
+          <CheckField control={control} name="shareRank" label="Tell each its own price rank, never a price" />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,131 @@
+import { isolated, moneyDifference, type Basket, type ComparedBid, type PublishedTender } from '@tender/models';
+import { StyleSheet, View } from 'react-native';
+
+import { Lines } from '@/components/layout/Lines';
+import { AppText } from '@/components/ui/AppText';
+import { Callout } from '@/components/ui/Callout';
+import { Icon } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
+import { gridSize, palette, radius, size, space, tones } from '@/styles/tokens';
+import { itemNumbersText, type ItemRow } from '@/utils/gridRows';
+import { amountText } from '@/utils/numberText';
+
+const COUNTS = ['One', 'Two', 'Three', 'Four', 'Five', 'Six', 'Seven', 'Eight', 'Nine'];
+const MOST_NAMED = 3;
+
+/** "One supplier: 12,780.00." and then "Two: 12,604.40, saving 175.60." */
+function basketText(basket: Basket, first: Basket): string {
+  const { length } = basket.bidIds;
+  const [count, total] = [COUNTS[length - 1] ?? length, amountText(basket.total)];
+  if (basket === first) return `${count} ${length === 1 ? 'supplier' : 'suppliers'}: ${total}.`;
+  return `${count}: ${total}, saving ${amountText(moneyDifference(first.total, basket.total))}.`;
+}
+
+function namesText(names: string[]): string {
+  const more = names.length - MOST_NAMED;
+  return names.slice(0, MOST_NAMED).map(isolated).join(', ') + (more > 0 ? ` and ${more} more` : '');
+}
+
+function hintText({ status, partialBids }: PublishedTender, baskets: Basket[]): string | null {
+  if (status !== 'evaluating') return null;
+  if (partialBids) return 'Tap one to fill in that award. You can then move single lines.';
+  return baskets.length > 1 ? 'This tender did not allow part bids, so only one supplier can be awarded.' : null;
+}
+
+interface BasketListProps {
+  tender: PublishedTender;
+  bids: ComparedBid[];
+  rows: ItemRow[];
+  baskets: Basket[];
+  /** The one that the award, or the choice so far, comes to. */
+  current?: Basket;
+  /** Where the tender allows a split. */
+  onFill: (basket: Basket) => void;
+  /** Where it does not. */
+  onAward: (bid: ComparedBid) => void;
+}
+
+/** The cheapest ways to buy the list, in plain words. */
+export function BasketList({ tender, bids, rows, baskets, current, onFill, onAward }: BasketListProps) {
+  const unpriced = rows.filter(({ prices }) => prices.length === 0);
+  const hint = hintText(tender, baskets);
+
+  const card = (basket: Basket) => {
+    const members = bids.filter(({ id }) => basket.bidIds.includes(id));
+    const hasDeleted = members.some(({ supplier }) => supplier.deleted);
+    const isOffered = tender.status === 'evaluating' && !hasDeleted && (tender.partialBids || members.length === 1);
+    const isSlipSuspected = rows.some(({ prices }) =>
+      prices.some(({ bidId, farOff }) => farOff === 'low' && basket.bidIds.includes(bidId)),
+    );
+    const style = [styles.basket, isOffered && styles.offered, basket === current && styles.current];
+    const words = (
+      <>
+        <View style={styles.words}>
+          <AppText bold>{basketText(basket, baskets[0] ?? basket)}</AppText>
+          <AppText kind="small" tone="grey" numberOfLines={2}>
+            {namesText(members.map(({ supplier }) => supplier.orgName))}
+          </AppText>
+          {(hasDeleted || isSlipSuspected) && (
+            <AppText kind="tiny" tone="amber" bold>
+              {hasDeleted ? 'Includes a deleted supplier' : 'Includes a price far below the others'}
+            </AppText>
+          )}
+        </View>
+        {basket === current ? <Icon name="check-circle" /> : isOffered && <Icon name="chevron-right" />}
+      </>
+    );
+    return isOffered ? (
+      <Tappable
+        key={basket.total}
+        onPress={() => (tender.partialBids ? onFill(basket) : members.forEach(onAward))}
+        style={style}
+      >
+        {words}
+      </Tappable>
+    ) : (
+      <View key={basket.total} style={style}>
+        {words}
+      </View>
+    );
+  };
+
+  return (
+    <Lines>
+      <View style={styles.baskets}>{baskets.map(card)}</View>
+      {hint && (
+        <AppText kind="tiny" tone="grey">
+          {hint}
+        </AppText>
+      )}
+      {unpriced.length > 0 && (
+        <Callout tone="amber" text="These totals leave out what nobody priced:">
+          <AppText kind="small" tone="amber" bold numberOfLines={3}>
+            {unpriced.length > MOST_NAMED
+              ? itemNumbersText(unpriced)
+              : unpriced.map(({ number, item }) => `${number}. ${isolated(item.description)}`).join('; ')}
+          </AppText>
+        </Callout>
+      )}
+    </Lines>
+  );
+}
+
+const styles = StyleSheet.create({
+  baskets: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  basket: {
+    flexGrow: 1,
+    flexBasis: gridSize.basket,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderWidth: size.line,
+    borderColor: palette.divider,
+    borderRadius: radius.sm,
+    backgroundColor: palette.card,
+  },
+  offered: { borderColor: palette.teal },
+  current: { borderColor: palette.teal, backgroundColor: tones.teal.tint },
+  words: { flex: 1 },
+});

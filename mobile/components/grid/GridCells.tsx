@@ -1,0 +1,166 @@
+import { counted, type ComparedBid, type GridPrice } from '@tender/models';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CoverageMark, Detail, Mark } from '@/components/comparison/BidCells';
+import { CELL_PADDING } from '@/components/data/PinnedTable';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
+import { palette, size, space, tones } from '@/styles/tokens';
+import type { ItemRow, SumRow } from '@/utils/gridRows';
+import { amountText, linePriceText } from '@/utils/numberText';
+
+import { itemAmountText, priceMark } from './wording';
+
+export function CornerCell({ currency }: { currency: string }) {
+  return (
+    <View style={[styles.cell, styles.heading]}>
+      <AppText kind="small" bold>
+        Item
+      </AppText>
+      <AppText kind="tiny" tone="grey">
+        Unit price over line total, in {currency}
+      </AppText>
+    </View>
+  );
+}
+
+export function BidHeading({ bid, onPress }: { bid: ComparedBid; onPress: () => void }) {
+  return (
+    <Tappable accessibilityHint="Opens the bid" onPress={onPress} style={[styles.cell, styles.heading, styles.right]}>
+      <AppText kind="small" tone="teal" bold numberOfLines={2} style={styles.name}>
+        {bid.supplier.orgName}
+      </AppText>
+      <Detail>{bid.supplier.city}</Detail>
+      <AppText kind="small" bold>
+        {amountText(bid.price)}
+      </AppText>
+      <Mark bid={bid} mark="isLowest" />
+      <CoverageMark coverage={bid} />
+    </Tappable>
+  );
+}
+
+interface ItemCellProps {
+  row: ItemRow;
+  /** The winner's name, null for an item left unbought, and nothing before any choice. */
+  from: string | null | undefined;
+  isNarrow: boolean;
+  onOpen: (row: ItemRow) => void;
+}
+
+export const ItemCell = memo(function ItemCell({ row, from, isNarrow, onOpen }: ItemCellProps) {
+  const { number, item } = row;
+  return (
+    <Tappable accessibilityHint="Ranks its prices" onPress={() => onOpen(row)} style={styles.cell}>
+      <AppText kind="small" numberOfLines={2}>
+        <AppText kind="small" tone="secondary">
+          {number}.
+        </AppText>{' '}
+        {item.description}
+      </AppText>
+      <View style={!isNarrow && styles.across}>
+        <Detail>{[itemAmountText(item), item.code].filter(Boolean).join(' · ')}</Detail>
+        {from !== undefined && (
+          <AppText kind="tiny" tone={from === null ? 'amber' : 'teal'} bold numberOfLines={1}>
+            {from === null ? 'Unbought' : `From ${from}`}
+          </AppText>
+        )}
+      </View>
+    </Tappable>
+  );
+});
+
+interface UnitPriceCellProps {
+  row: ItemRow;
+  bid: ComparedBid;
+  price: GridPrice;
+  outcome: 'Chosen' | 'Won' | undefined;
+  onPress: (row: ItemRow, bid: ComparedBid) => void;
+}
+
+export const UnitPriceCell = memo(function UnitPriceCell({ row, bid, price, outcome, onPress }: UnitPriceCellProps) {
+  const mark = priceMark(price);
+  const [each, total] = [linePriceText(price.unitPrice), amountText(price.total)];
+  const spoken = [`${each} each`, total, mark?.label, price.note && 'has a note', outcome].filter(Boolean).join(', ');
+  return (
+    <Tappable
+      aria-label={`Item ${row.number} from ${bid.supplier.orgName}: ${spoken}`}
+      onPress={() => onPress(row, bid)}
+      style={[styles.cell, styles.right, mark && styles[mark.tone]]}
+    >
+      {outcome && <View style={styles.outline} />}
+      {(outcome || price.note) && (
+        <View style={styles.signs}>
+          {outcome && <Icon name={outcome === 'Won' ? 'emoji-events' : 'check-circle'} size="sm" />}
+          {price.note ? <Icon name="sticky-note-2" size="sm" color={tones.grey.text} /> : null}
+        </View>
+      )}
+      <AppText kind="small" bold>
+        {each}
+      </AppText>
+      <Detail>{total}</Detail>
+      {mark && (
+        <AppText kind="tiny" tone={mark.tone} bold numberOfLines={1}>
+          {mark.label}
+        </AppText>
+      )}
+    </Tappable>
+  );
+});
+
+export function GapCell() {
+  return (
+    <View style={[styles.cell, styles.right]}>
+      <AppText kind="tiny" tone="secondary">
+        Not priced
+      </AppText>
+    </View>
+  );
+}
+
+export function SumTitle({ row }: { row: SumRow }) {
+  return (
+    <View style={[styles.cell, styles.sum]}>
+      <AppText kind="small" bold numberOfLines={2}>
+        {row.title}
+      </AppText>
+      <Detail>
+        {row.kind === 'section' && 'Subtotal, '}
+        {counted(row.itemCount, 'item')}
+      </Detail>
+    </View>
+  );
+}
+
+export function SumCell({ row: { sums, itemCount }, bid }: { row: SumRow; bid: ComparedBid }) {
+  const sum = sums.get(bid.id);
+  return (
+    <View style={[styles.cell, styles.right, styles.sum]}>
+      {sum ? (
+        <>
+          <AppText kind="small" bold>
+            {amountText(sum.total)}
+          </AppText>
+          <CoverageMark coverage={{ pricedItems: sum.pricedItems, itemCount }} />
+        </>
+      ) : (
+        <Detail>Not priced</Detail>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: CELL_PADDING },
+  heading: { justifyContent: 'flex-start', paddingVertical: space.sm },
+  right: { alignItems: 'flex-end' },
+  name: { maxWidth: '100%', textAlign: 'right' },
+  across: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm },
+  green: { backgroundColor: palette.highlight[0] },
+  amber: { backgroundColor: tones.amber.tint },
+  sum: { backgroundColor: tones.teal.tint },
+  outline: { position: 'absolute', inset: 0, borderWidth: 2 * size.line, borderColor: palette.teal },
+  signs: { position: 'absolute', top: space.xs, left: space.xs },
+});

@@ -1,0 +1,68 @@
+import type { ComparedBid, PublishedTender } from '@tender/models';
+import { useCallback, useMemo, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { widthOf } from '@/components/comparison/fitting';
+import { CELL_PADDING } from '@/components/data/PinnedTable';
+import { WindowedGrid, type GridSizes } from '@/components/data/WindowedGrid';
+import { gridSize, iconSize, size } from '@/styles/tokens';
+import type { GridRow, ItemRow, Winners } from '@/utils/gridRows';
+import { amountText } from '@/utils/numberText';
+
+import { BidHeading, CornerCell, GapCell, ItemCell, SumCell, SumTitle, UnitPriceCell } from './GridCells';
+
+interface ItemGridProps {
+  tender: PublishedTender;
+  rows: GridRow[];
+  bids: ComparedBid[];
+  winners: Winners | null;
+  above: ReactNode;
+  onBid: (bid: ComparedBid) => void;
+  /** These two must keep their identity. */
+  onItem: (row: ItemRow) => void;
+  onPrice: (row: ItemRow, bid: ComparedBid) => void;
+}
+
+/** The items by the suppliers. */
+export function ItemGrid({ tender, rows, bids, winners, above, onBid, onItem, onPrice }: ItemGridProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width < size.column;
+  const outcome = tender.status === 'evaluating' ? 'Chosen' : 'Won';
+
+  const sizes = useMemo((): GridSizes => {
+    const { rowHeight, firstWidth } = gridSize[isNarrow ? 'narrow' : 'wide'];
+    // A unit price has two decimals more than a total, and a sign may stand beside it.
+    const longest = `${amountText(Math.max(...bids.map(({ price }) => price)))}00`;
+    const textWidth = Math.max(widthOf(longest, fontScale) + iconSize.sm, gridSize.price * fontScale);
+    return { rowHeight: Math.ceil(rowHeight * fontScale), firstWidth, columnWidth: textWidth + 2 * CELL_PADDING };
+  }, [bids, isNarrow, fontScale]);
+
+  const cell = useCallback(
+    (row: GridRow, bid?: ComparedBid): ReactNode => {
+      if (row.kind !== 'item') return bid ? <SumCell row={row} bid={bid} /> : <SumTitle row={row} />;
+      const winnerId = winners?.[row.id];
+      if (!bid) {
+        const from = winners ? (bids.find(({ id }) => id === winnerId)?.supplier.orgName ?? null) : undefined;
+        return <ItemCell row={row} from={from} isNarrow={isNarrow} onOpen={onItem} />;
+      }
+      const price = row.prices.find(({ bidId }) => bidId === bid.id);
+      if (!price) return <GapCell />;
+      return (
+        <UnitPriceCell row={row} bid={bid} price={price} outcome={winnerId === bid.id ? outcome : undefined} onPress={onPrice} />
+      );
+    },
+    [bids, winners, outcome, isNarrow, onItem, onPrice],
+  );
+
+  return (
+    <WindowedGrid
+      label="Prices by item"
+      rows={rows}
+      columns={bids}
+      sizes={sizes}
+      cell={cell}
+      heading={(bid) => (bid ? <BidHeading bid={bid} onPress={() => onBid(bid)} /> : <CornerCell currency={tender.currency} />)}
+      above={above}
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import {
+  choicesFrom,
+  moneySum,
+  sharesOf,
+  type Basket,
+  type ComparedBid,
+  type LineChoice,
+  type PublishedTenderDetail,
+  type Share,
+} from '@tender/models';
+import { useCallback, useMemo } from 'react';
+
+import { keepForm, useUnsentForms } from '@/stores/unsentForms';
+import type { ItemRow, Winners } from '@/utils/gridRows';
+
+export interface Split {
+  /** The tender allows a split, and is waiting for its award. */
+  isOpen: boolean;
+  /** As awarded, or as chosen so far. Null before there is either. */
+  winners: Winners | null;
+  choices: LineChoice[];
+  shares: Share[];
+  total: number;
+  /** Whether the choice buys what this basket does, from the same suppliers and for the same total. */
+  matches: (basket: Basket) => boolean;
+  fill: (basket: Basket) => void;
+  /** Without a bid, leaves the item unbought. Keeps its identity. */
+  move: (itemId: string, bidId?: string) => void;
+  clear: () => void;
+}
+
+const formName = (tenderId: string): string => `split ${tenderId}`;
+const winnersOf = (choices: LineChoice[]): Winners =>
+  Object.fromEntries(choices.map(({ itemId, bidId }) => [itemId, bidId]));
+
+export const forgetSplit = (tenderId: string): void => keepForm(formName(tenderId));
+
+/** Who gets each item. Until the award is sent, the choice is kept on the device like any unsent form. */
+export function useSplit(tender: PublishedTenderDetail, bids: ComparedBid[], rows: ItemRow[]): Split {
+  const { id, awards } = tender;
+  const isOpen = tender.partialBids && tender.status === 'evaluating';
+  const draft = useUnsentForms(({ forms }) => (isOpen ? (forms[formName(id)] as Winners | undefined) : undefined));
+
+  const chosen = useMemo(() => {
+    // A supplier may have been deleted since it was chosen.
+    const present = new Set(bids.filter(({ supplier }) => !supplier.deleted).map((bid) => bid.id));
+    const choices = draft
+      ? Object.entries(draft).flatMap(([itemId, bidId]) => (bidId && present.has(bidId) ? [{ itemId, bidId }] : []))
+      : awards.flatMap(({ bidId, itemIds }) => itemIds.map((itemId) => ({ itemId, bidId })));
+    const shares = sharesOf(rows, choices);
+    const winners = draft || awards.length > 0 ? winnersOf(choices) : null;
+    return { winners, choices, shares, total: moneySum(shares.map(({ price }) => price)) };
+  }, [draft, awards, bids, rows]);
+
+  const move = useCallback(
+    (itemId: string, bidId?: string) =>
+      keepForm(formName(id), { ...useUnsentForms.getState().forms[formName(id)], [itemId]: bidId }),
+    [id],
+  );
+
+  return {
+    ...chosen,
+    isOpen,
+    move,
+    matches: ({ bidIds, total }) =>
+      total === chosen.total &&
+      chosen.choices.length === rows.filter(({ prices }) => prices.length > 0).length &&
+      chosen.shares.every(({ bidId }) => bidIds.includes(bidId)),
+    fill: ({ bidIds }) => keepForm(formName(id), winnersOf(choicesFrom(rows, bidIds))),
+    clear: () => forgetSplit(id),
+  };
+}
