@@ -34,11 +34,17 @@ function shortened(answer: unknown): unknown {
 /** Another release may expect answers of another shape. */
 const stampFor = (ownerId?: string): string => `${version} ${ownerId}`;
 
+const unsaved = new WeakSet<object>();
+
+/** Keeps a large answer in memory only, since every save writes all the others again. */
+export const markUnsaved = (answer: object): void => void unsaved.add(answer);
+
 function save(): void {
   const { ownerId, answers } = useCache.getState();
   const entries: string[] = [];
   let room = MAX_SAVED_CHARACTERS;
   for (const [key, answer] of [...answers].reverse()) {
+    if (unsaved.has(answer as object)) continue;
     const entry = JSON.stringify([key, shortened(answer)]);
     if (entry.length > room) continue;
     room -= entry.length;

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CoverageMark, Detail, Mark } from '@/components/comparison/BidCells';
 import { CELL_PADDING } from '@/components/data/PinnedTable';
+import { itemAmountText } from '@/components/items/wording';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
@@ -11,7 +12,7 @@ import { palette, size, space, tones } from '@/styles/tokens';
 import type { ItemRow, SumRow } from '@/utils/gridRows';
 import { amountText, linePriceText } from '@/utils/numberText';
 
-import { itemAmountText, priceMark } from './wording';
+import { priceMark } from './wording';
 
 export function CornerCell({ currency }: { currency: string }) {
   return (

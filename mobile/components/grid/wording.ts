@@ -1,11 +1,6 @@
-import { isolated, type GridPrice, type Item } from '@tender/models';
-
-import { lineNumberText } from '@/utils/numberText';
+import type { GridPrice } from '@tender/models';
 
 export const farOffLabels = { low: 'Far below', high: 'Far above' } as const;
-
-export const itemAmountText = ({ quantity, unit }: Item): string =>
-  unit ? `${lineNumberText(quantity)} ${isolated(unit)}` : lineNumberText(quantity);
 
 /** The one mark that a cell has room for. */
 export function priceMark({ isLowest, farOff }: GridPrice): { label: string; tone: 'amber' | 'green' } | null {

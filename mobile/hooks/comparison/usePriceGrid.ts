@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { useRemote } from '@/hooks/core/useRemote';
 import { useItems } from '@/hooks/items/useItems';
 import { read, type Source } from '@/services/core/calls';
-import { bidCalls } from '@/services/entities/bids';
+import { tenderCalls } from '@/services/entities/tenders';
 import { markUnsaved, remembered } from '@/stores/cache';
 import { itemRowsOf, type ItemRow } from '@/utils/gridRows';
 import type { Remote } from '@/utils/viewState';
@@ -30,9 +30,9 @@ async function loadGrid(source: Source<PriceGrid>): Promise<PriceGrid> {
 /** For an opened tender with items. */
 export function usePriceGrid(tender: PublishedTenderDetail): Remote<PricedList> {
   const list = useItems(tender);
-  const grid = useRemote(bidCalls.itemPrices(tender.id), loadGrid);
+  const grid = useRemote(tenderCalls.itemPrices(tender.id), loadGrid);
   const data = useMemo(
-    () => list.data && grid.data && { rows: itemRowsOf(list.data, grid.data.items), baskets: grid.data.baskets },
+    () => list.data && grid.data && { rows: itemRowsOf(list.data.items, grid.data.items), baskets: grid.data.baskets },
     [list.data, grid.data],
   );
   return { ...grid, data, failure: grid.failure ?? list.failure };

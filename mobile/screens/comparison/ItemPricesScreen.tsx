@@ -6,7 +6,7 @@ import { FilterChips } from '@/components/form/FilterChips';
 import { SearchBox } from '@/components/form/SearchBox';
 import { BasketList } from '@/components/grid/BasketList';
 import { ItemGrid } from '@/components/grid/ItemGrid';
-import { LineDialog } from '@/components/grid/LineDialog';
+import { RankingDialog } from '@/components/grid/RankingDialog';
 import { EmptyNotice } from '@/components/layout/EmptyNotice';
 import { Loaded } from '@/components/layout/Loaded';
 import { ScreenShell } from '@/components/layout/ScreenShell';
@@ -90,7 +90,7 @@ function Prices({ tender, bids, list, navigation, route }: PricesProps & { list:
         onPrice={onPrice}
       />
       {line && (
-        <LineDialog
+        <RankingDialog
           row={line}
           bids={bids}
           winners={split.winners}

@@ -1,4 +1,4 @@
-import { canMove, counted, editRefusal, hasPublishedTerms, type OwnTenderDetail } from '@tender/models';
+import { canMove, counted, editRefusal, hasPublishedTerms, type Award, type OwnTenderDetail } from '@tender/models';
 import { useState } from 'react';
 
 import { ButtonRow } from '@/components/buttons/ButtonRow';
@@ -6,8 +6,6 @@ import { LinkButton } from '@/components/buttons/LinkButton';
 import { PushButton } from '@/components/buttons/PushButton';
 import { Fact } from '@/components/data/Fact';
 import { Across } from '@/components/layout/Lines';
-import { ReviewCard } from '@/components/reviews/ReviewCard';
-import { AwardPanel } from '@/components/tenders/AwardPanel';
 import { SealedPanel } from '@/components/tenders/SealedPanel';
 import { TenderHeading } from '@/components/tenders/TenderHeading';
 import { Callout } from '@/components/ui/Callout';
@@ -16,6 +14,7 @@ import { useDuplication } from '@/hooks/tenders/useTenderSteps';
 import type { Navigation } from '@/navigation/routes';
 import { InviteListPanel } from '@/screens/invitations/InviteListPanel';
 
+import { AwardSection } from './AwardSection';
 import { CancelDialog, CompleteDialog, ExtendDialog } from './TenderDialogs';
 
 /** Where the tender stands, and what the buyer does next. */
@@ -38,7 +37,7 @@ function Standing({ tender }: { tender: OwnTenderDetail }) {
         tone="amber"
         icon="lock-open"
         title={`${counted(bidCount, 'bid')} opened`}
-        text="Next: compare them and award one."
+        text={tender.partialBids ? 'Next: compare them, and award one or split the list.' : 'Next: compare them and award one.'}
       />
     );
   if (need === 'complete')
@@ -46,7 +45,7 @@ function Standing({ tender }: { tender: OwnTenderDetail }) {
       <Callout
         icon="local-shipping"
         title="Waiting for delivery"
-        text="Next: complete the tender once it has arrived."
+        text={tender.awards.length > 1 ? 'Next: complete each order below once it has arrived.' : 'Next: complete the tender once it has arrived.'}
       />
     );
   if (need === 'review')
@@ -61,11 +60,14 @@ function Standing({ tender }: { tender: OwnTenderDetail }) {
 }
 
 export function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; navigation: Navigation }) {
-  const { id, status, need, award } = tender;
-  const [dialog, setDialog] = useState<'cancel' | 'extend' | 'complete'>();
+  const { id, status, need, awards } = tender;
+  const [dialog, setDialog] = useState<'cancel' | 'extend'>();
+  const [completing, setCompleting] = useState<Award>();
   const inviteList = useInviteList(tender);
   const duplication = useDuplication(id, (copy) => navigation.push('EditTender', { id: copy.id }));
-  const go = (screen: 'EditTender' | 'Invite' | 'Compare' | 'Review') => () => navigation.navigate(screen, { id });
+  const go = (screen: 'EditTender' | 'Invite' | 'Compare') => () => navigation.navigate(screen, { id });
+  const review = ({ bidId }: Award): void => navigation.navigate('Review', { id, bidId });
+  const sole = awards.length === 1 ? awards[0] : undefined;
   const close = (): void => setDialog(undefined);
   const isPublished = status === 'published';
 
@@ -95,8 +97,8 @@ export function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; nav
             />
           )}
           {need === 'award' && <PushButton kind="secondary" label="Award" onPress={go('Compare')} />}
-          {need === 'complete' && <PushButton icon="done-all" label="Complete" onPress={() => setDialog('complete')} />}
-          {need === 'review' && <PushButton icon="star" label="Review" onPress={go('Review')} />}
+          {sole && need === 'complete' && <PushButton icon="done-all" label="Complete" onPress={() => setCompleting(sole)} />}
+          {sole && need === 'review' && <PushButton icon="star" label="Review" onPress={() => review(sole)} />}
         </ButtonRow>
         <Across wrap gap="lg">
           {isPublished && (
@@ -109,14 +111,16 @@ export function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; nav
           )}
         </Across>
       </TenderHeading>
-      {award && (
-        <AwardPanel
+      {awards.map((award) => (
+        <AwardSection
+          key={award.bidId}
           tender={tender}
           award={award}
-          onSupplier={() => navigation.navigate('Supplier', { id: award.supplierId })}
+          navigation={navigation}
+          onComplete={() => setCompleting(award)}
+          onReview={() => review(award)}
         />
-      )}
-      {tender.review && <ReviewCard title="Your review" review={tender.review} />}
+      ))}
       {status !== 'draft' && (
         <InviteListPanel
           list={inviteList}
@@ -126,7 +130,7 @@ export function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; nav
 
       {dialog === 'cancel' && <CancelDialog tender={tender} onClose={close} />}
       {dialog === 'extend' && hasPublishedTerms(tender) && <ExtendDialog tender={tender} onClose={close} />}
-      {dialog === 'complete' && <CompleteDialog tender={tender} onClose={close} onCompleted={go('Review')} />}
+      {completing && <CompleteDialog tender={tender} award={completing} onClose={() => setCompleting(undefined)} onCompleted={() => review(completing)} />}
     </>
   );
 }

@@ -7,6 +7,7 @@ import type {
   OwnTenderDetail,
   OwnTenderPage,
   Page,
+  PriceGrid,
   RecordRequest,
   TenderDetail,
   TenderFilter,
@@ -37,6 +38,7 @@ export const tenderCalls = {
   browse: (filter: Partial<TenderFilter>) => source<Page<BrowsedTender>>('/tenders', filter),
   one: <Detail extends TenderDetail = TenderDetail>(id: string) => source<Detail>(at`/tenders/${id}`),
   history: (id: string) => source<Page<HistoryEntry>>(at`/tenders/${id}/history`),
+  itemPrices: (id: string) => source<PriceGrid>(at`/tenders/${id}/item-prices`),
   record: (id: string, options: RecordRequest) => source<string>(at`/tenders/${id}/record`, options),
   currencies: source<{ items: Currency[] }>('/currencies'),
   /** `formId` names one filling-in of the form: however often it is saved, it makes one draft. */

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Dialog } from '@/components/dialogs/Dialog';
 import { Checkbox, Tick } from '@/components/form/Checkbox';
+import { itemAmountText } from '@/components/items/wording';
 import { Across, Lines } from '@/components/layout/Lines';
 import { AppText } from '@/components/ui/AppText';
 import { Callout } from '@/components/ui/Callout';
@@ -12,9 +13,9 @@ import { palette, size, space } from '@/styles/tokens';
 import { rankedPrices, type ItemRow, type Winners } from '@/utils/gridRows';
 import { amountText, linePriceText } from '@/utils/numberText';
 
-import { farOffLabels, itemAmountText } from './wording';
+import { farOffLabels } from './wording';
 
-interface LineDialogProps {
+interface RankingDialogProps {
   row: ItemRow;
   bids: ComparedBid[];
   winners: Winners | null;
@@ -24,7 +25,7 @@ interface LineDialogProps {
 }
 
 /** One item in full, with its prices ranked. */
-export function LineDialog({ row, bids, winners, onChoose, onClose }: LineDialogProps) {
+export function RankingDialog({ row, bids, winners, onChoose, onClose }: RankingDialogProps) {
   const { number, item } = row;
   const ranked = rankedPrices(row);
   const winnerId = winners?.[row.id];
