@@ -66,7 +66,10 @@ for (const width of [390, 1440]) {
       await expectAccessible(app);
     });
 
-    test('a basket is changed line by line and awarded, and each order is completed and reviewed', async ({ server, open }) => {
+    test('a basket is changed line by line and awarded, and each order is completed and reviewed', async ({
+      server,
+      open,
+    }) => {
       const { buyer, path } = await opened(server, list, offers, { offer: { Cedar: { validityDays: 1 } } });
       await server.advance(2 * 86_400_000);
       const app = await open(buyer, `${path}/compare`);
@@ -80,7 +83,9 @@ for (const width of [390, 1440]) {
       await app.sees('Your award: 700.00 EUR', 'Unbought');
 
       await app.tap('Award');
-      await expect(app.front).toContainText(/Cedar.*400\.00\sEURItem 1.*Expired.*Alder.*300\.00\sEURItems 2, 4.*1 item left unbought/);
+      await expect(app.front).toContainText(
+        /Cedar.*400\.00\sEURItem 1.*Expired.*Alder.*300\.00\sEURItems 2, 4.*1 item left unbought/,
+      );
       await app.fill({ Reason: 'Cheapest for the angle' });
       await app.tap('Award');
       await expect(app.front.getByRole('alert')).toContainText(/expired|validity/i);
@@ -91,7 +96,10 @@ for (const width of [390, 1440]) {
       await expect(price(app, 1, 'Cedar')).toHaveAccessibleName(/Won$/);
 
       await app.goTo(path);
-      for (const [name, status] of [['Alder', 'awarded'], ['Cedar', 'completed']]) {
+      for (const [name, status] of [
+        ['Alder', 'awarded'],
+        ['Cedar', 'completed'],
+      ]) {
         await app.tap(`Complete ${name}`);
         await app.tap('Complete');
         await app.sees(new RegExp(`How did .?${name}.? do`));
@@ -136,7 +144,12 @@ for (const width of [390, 1440]) {
 }
 
 test('without part bids, only the single supplier can be awarded', async ({ server, open }) => {
-  const { buyer, path } = await opened(server, list.slice(0, 3), { Alder: [5, 20, 1], Birch: [6, 15, 1] }, { terms: {} });
+  const { buyer, path } = await opened(
+    server,
+    list.slice(0, 3),
+    { Alder: [5, 20, 1], Birch: [6, 15, 1] },
+    { terms: {} },
+  );
   const app = await open(buyer, `${path}/prices`);
   await app.sees('Two: 653.00, saving 50.00.', 'only one supplier can be awarded');
   await expect(app.button(/^Two:/)).toHaveCount(0);
@@ -150,8 +163,14 @@ test('without part bids, only the single supplier can be awarded', async ({ serv
   expect((await buyer.get(path)).awards).toMatchObject([{ supplierName: 'Alder', price: 703 }]);
 });
 
-test('a part bid shows its coverage wherever it shows its total, and an item that nobody priced is named', async ({ server, open }) => {
-  const { buyer, suppliers, path } = await opened(server, list, { Alder: [5, 20, 1, null], Cedar: [4, null, null, null] });
+test('a part bid shows its coverage wherever it shows its total, and an item that nobody priced is named', async ({
+  server,
+  open,
+}) => {
+  const { buyer, suppliers, path } = await opened(server, list, {
+    Alder: [5, 20, 1, null],
+    Cedar: [4, null, null, null],
+  });
   const app = await open(buyer, `${path}/compare`);
   await app.sees('what nobody priced', /4\. .?Washer M10/);
   await app.lacks('Lowest price');

@@ -8,6 +8,7 @@ import { EditProfileScreen } from '@/screens/account/EditProfileScreen';
 import { BidFormScreen } from '@/screens/bids/BidFormScreen';
 import { WithdrawnBidScreen } from '@/screens/bids/WithdrawnBidScreen';
 import { CompareScreen } from '@/screens/comparison/CompareScreen';
+import { ItemPricesScreen } from '@/screens/comparison/ItemPricesScreen';
 import { OpenedBidScreen } from '@/screens/comparison/OpenedBidScreen';
 import { SideBySideScreen } from '@/screens/comparison/SideBySideScreen';
 import { InviteScreen } from '@/screens/invitations/InviteScreen';
@@ -42,6 +43,7 @@ const linking = linkingFor({
     EditTender: 'tenders/:id/edit',
     Invite: 'tenders/:id/invite',
     Compare: 'tenders/:id/compare',
+    ItemPrices: 'tenders/:id/prices',
     SideBySide: 'tenders/:id/compare/:bids',
     OpenedBid: 'tenders/:id/bids/:bidId',
     Review: 'tenders/:id/review',
@@ -90,6 +92,12 @@ export function MemberNavigation() {
             />
             <Stack.Screen name="Invite" component={InviteScreen} getId={byId} options={{ title: 'Invite Suppliers' }} />
             <Stack.Screen name="Compare" component={CompareScreen} getId={byId} options={{ title: 'Compare Bids' }} />
+            <Stack.Screen
+              name="ItemPrices"
+              component={ItemPricesScreen}
+              getId={byId}
+              options={{ title: 'Prices by Item' }}
+            />
             <Stack.Screen name="SideBySide" component={SideBySideScreen} options={{ title: 'Side by Side' }} />
             <Stack.Screen name="OpenedBid" component={OpenedBidScreen} options={{ title: 'Bid' }} />
             <Stack.Screen name="Review" component={ReviewScreen} getId={byId} options={{ title: 'Review' }} />

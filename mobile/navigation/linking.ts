@@ -28,6 +28,7 @@ const screensUnder: Partial<Record<string, (keyof StackRoutes)[]>> = {
   Review: ['Tender'],
   BidForm: ['Tender'],
   Compare: ['Tender'],
+  ItemPrices: ['Tender', 'Compare'],
   SideBySide: ['Tender', 'Compare'],
   OpenedBid: ['Tender', 'Compare'],
 };

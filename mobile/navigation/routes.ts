@@ -27,10 +27,11 @@ export type StackRoutes = {
   EditTender: { id: string };
   Invite: { id: string };
   Compare: { id: string; sort?: string; dayValue?: string };
+  ItemPrices: StackRoutes['Compare'];
   /** `bids` holds two or three ids, with commas between. */
   SideBySide: { id: string; bids: string };
   OpenedBid: { id: string; bidId: string };
-  Review: { id: string };
+  Review: { id: string; bidId?: string };
   BidForm: { id: string };
   WithdrawnBid: { id: string };
   Supplier: { id: string };

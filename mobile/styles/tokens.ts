@@ -51,6 +51,14 @@ export const size = {
   wideColumn: 1120,
 } as const;
 
+/** Of the price grid. On a phone, two suppliers fit beside the item. */
+export const gridSize = {
+  narrow: { rowHeight: 76, firstWidth: 146 },
+  wide: { rowHeight: 60, firstWidth: 340 },
+  price: 104,
+  basket: 240,
+} as const;
+
 export const shadow = {
   card: '0 1px 3px rgba(0, 0, 0, 0.12)',
   raised: '0 3px 10px rgba(0, 0, 0, 0.25)',

@@ -38,7 +38,13 @@ export function AwardFields({ control, tender, winners, hasLosers }: AwardFields
       />
       {hasLosers && (
         <>
-          <TextField control={control} name="messageToOthers" label="Message to the others" multiline hint="Optional." />
+          <TextField
+            control={control}
+            name="messageToOthers"
+            label="Message to the others"
+            multiline
+            hint="Optional."
+          />
           <CheckField control={control} name="shareRank" label="Tell each its own price rank, never a price" />
         </>
       )}

@@ -57,7 +57,10 @@ function PlainCells<Row, Col extends Identified>(props: CellsProps<Row, Col>) {
     <View
       role="row"
       aria-rowindex={isHeadings ? 1 : place + 2}
-      style={[styles.row, isHeadings ? styles.headings : [styles.placed, { top: place * rowHeight, height: rowHeight }]]}
+      style={[
+        styles.row,
+        isHeadings ? styles.headings : [styles.placed, { top: place * rowHeight, height: rowHeight }],
+      ]}
     >
       <PinnedCell
         role={isHeadings ? 'columnheader' : 'rowheader'}

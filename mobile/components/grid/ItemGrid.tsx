@@ -48,7 +48,13 @@ export function ItemGrid({ tender, rows, bids, winners, above, onBid, onItem, on
       const price = row.prices.find(({ bidId }) => bidId === bid.id);
       if (!price) return <GapCell />;
       return (
-        <UnitPriceCell row={row} bid={bid} price={price} outcome={winnerId === bid.id ? outcome : undefined} onPress={onPrice} />
+        <UnitPriceCell
+          row={row}
+          bid={bid}
+          price={price}
+          outcome={winnerId === bid.id ? outcome : undefined}
+          onPress={onPrice}
+        />
       );
     },
     [bids, winners, outcome, isNarrow, onItem, onPrice],
@@ -61,7 +67,9 @@ export function ItemGrid({ tender, rows, bids, winners, above, onBid, onItem, on
       columns={bids}
       sizes={sizes}
       cell={cell}
-      heading={(bid) => (bid ? <BidHeading bid={bid} onPress={() => onBid(bid)} /> : <CornerCell currency={tender.currency} />)}
+      heading={(bid) =>
+        bid ? <BidHeading bid={bid} onPress={() => onBid(bid)} /> : <CornerCell currency={tender.currency} />
+      }
       above={above}
     />
   );

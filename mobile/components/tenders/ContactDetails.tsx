@@ -4,7 +4,11 @@ import { LabelValue } from '@/components/data/LabelValue';
 import { dayText } from '@/utils/timeText';
 
 /** What the two parties to an award need in order to go on. */
-export function ContactDetails({ tender: { contactEmail, expectedDelivery } }: { tender: Pick<TenderDetail, 'contactEmail' | 'expectedDelivery'> }) {
+export function ContactDetails({
+  tender: { contactEmail, expectedDelivery },
+}: {
+  tender: Pick<TenderDetail, 'contactEmail' | 'expectedDelivery'>;
+}) {
   return (
     <>
       <LabelValue label="Contact" value={contactEmail} />

@@ -7,7 +7,11 @@ import { tenderCalls } from '@/services/entities/tenders';
 import { forgetSplit } from './useSplit';
 
 /** The winners are no part of the form, so that an earlier choice never comes back with a reason that was kept. */
-export function useAward(tenderId: string, winners: Pick<AwardInput, 'bidId' | 'items'>, onDone: () => void): Entry<AwardInput> {
+export function useAward(
+  tenderId: string,
+  winners: Pick<AwardInput, 'bidId' | 'items'>,
+  onDone: () => void,
+): Entry<AwardInput> {
   return useEntry({
     schema: awardInput,
     initial: { reason: '', messageToOthers: '', shareRank: false, acceptExpired: false },

@@ -43,7 +43,9 @@ export function useCompletion(id: string, bidId: string, onDone: OnDone): Entry<
     schema: completionForm,
     initial: { delivery: 'unsaid' },
     send: ({ delivery }) =>
-      tenderCalls.complete(id, { bidId, onTime: delivery === 'unsaid' ? undefined : delivery === 'on_time' }).then(keepTender),
+      tenderCalls
+        .complete(id, { bidId, onTime: delivery === 'unsaid' ? undefined : delivery === 'on_time' })
+        .then(keepTender),
     done: ({ status }) => (status === 'completed' ? 'Tender completed' : 'Delivery confirmed'),
     onDone,
   });

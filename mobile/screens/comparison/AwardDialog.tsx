@@ -1,4 +1,12 @@
-import { counted, isPartBid, moneyDifference, nameAndCity, partCoverage, sortBids, type ComparedBid } from '@tender/models';
+import {
+  counted,
+  isPartBid,
+  moneyDifference,
+  nameAndCity,
+  partCoverage,
+  sortBids,
+  type ComparedBid,
+} from '@tender/models';
 
 import { AwardFields } from '@/components/comparison/AwardFields';
 import { FlagNotes } from '@/components/comparison/FlagNotes';

@@ -63,7 +63,9 @@ function Prices({ tender, bids, list, navigation, route }: PricesProps & { list:
         onFill={split.fill}
         onAward={setAwarding}
       />
-      {rows.length >= SEARCH_FROM && <SearchBox label="Search the items" typed={filter.typed} setTyped={filter.setTyped} />}
+      {rows.length >= SEARCH_FROM && (
+        <SearchBox label="Search the items" typed={filter.typed} setTyped={filter.setTyped} />
+      )}
       <ChipRow>
         <FilterChips choices={filter.choices} chosen={filter.chosen} onChange={filter.choose} />
       </ChipRow>
@@ -101,7 +103,9 @@ function Prices({ tender, bids, list, navigation, route }: PricesProps & { list:
       {awarding === 'split' ? (
         <SplitAwardDialog tender={tender} bids={bids} rows={rows} split={split} onClose={closeAward} />
       ) : (
-        awarding && <AwardDialog tender={tender} bids={bids} bid={awarding} navigation={navigation} onClose={closeAward} />
+        awarding && (
+          <AwardDialog tender={tender} bids={bids} bid={awarding} navigation={navigation} onClose={closeAward} />
+        )
       )}
     </ScreenShell>
   );

@@ -21,6 +21,7 @@ import { Pill } from '@/components/ui/Pill';
 import { useOpenFile } from '@/hooks/attachments/useOpenFile';
 import { useBid } from '@/hooks/bids/useBids';
 import { useOfflineBlock } from '@/hooks/core/useOffline';
+import { useItems } from '@/hooks/items/useItems';
 import type { Navigation, StackProps } from '@/navigation/routes';
 import { moneyText } from '@/utils/numberText';
 
@@ -32,6 +33,7 @@ const merits = ['isLowest', 'isFastest', 'isBestRated'] as const;
 
 function OpenedBid({ tender, bids, bidId, navigation }: Opened & { bidId: string; navigation: Navigation }) {
   const remote = useBid(bidId);
+  const items = useItems(tender);
   const opening = useOpenFile();
   const blocked = useOfflineBlock();
   const [awarding, setAwarding] = useState(false);
@@ -61,7 +63,7 @@ function OpenedBid({ tender, bids, bidId, navigation }: Opened & { bidId: string
             <Across wrap gap="xs">
               {merits.map((mark) => bid[mark] && <Pill key={mark} label={bidMarks[mark]} tone={markTones[mark]} />)}
             </Across>
-            <OfferList bid={detail} tender={tender} opening={opening} />
+            <OfferList bid={detail} tender={tender} items={items} opening={opening} />
             <LabelValue
               label="Above the lowest"
               value={!bid.isLowest && bid.gapToLowest !== null && moneyText(bid.gapToLowest, tender.currency)}

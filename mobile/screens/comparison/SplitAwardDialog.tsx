@@ -24,7 +24,9 @@ export function SplitAwardDialog({ tender, bids, rows, split, onClose }: SplitAw
     bids.filter(({ id }) => id === bidId).map((bid) => ({ bid, price, lines: rowsOf(bidId) })),
   );
   const unbought = rowsOf(undefined);
-  const farOff = rows.filter(({ id, prices }) => prices.some((price) => price.farOff && price.bidId === split.winners?.[id]));
+  const farOff = rows.filter(({ id, prices }) =>
+    prices.some((price) => price.farOff && price.bidId === split.winners?.[id]),
+  );
 
   return (
     <ConfirmDialog
@@ -53,12 +55,18 @@ export function SplitAwardDialog({ tender, bids, rows, split, onClose }: SplitAw
         </Lines>
       ))}
       {unbought.length > 0 && (
-        <Callout tone="amber" title={`${counted(unbought.length, 'item')} left unbought`} text={itemNumbersText(unbought)} />
+        <Callout
+          tone="amber"
+          title={`${counted(unbought.length, 'item')} left unbought`}
+          text={itemNumbersText(unbought)}
+        />
       )}
       {farOff.length > 0 && (
         <Callout tone="amber" title="At a price far from the others" text={itemNumbersText(farOff)} />
       )}
-      {budget !== null && split.total > budget && <OverBudgetNote price={split.total} budget={budget} currency={currency} />}
+      {budget !== null && split.total > budget && (
+        <OverBudgetNote price={split.total} budget={budget} currency={currency} />
+      )}
       <AwardFields
         control={entry.form.control}
         tender={tender}

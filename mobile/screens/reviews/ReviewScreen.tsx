@@ -55,7 +55,11 @@ export function ReviewScreen({ navigation, route }: StackProps<'Review'>) {
       <ScreenShell>
         <EmptyNotice
           icon="star"
-          title={meant.some(({ review }) => review) ? `You have already reviewed this ${subject}` : `Complete the ${subject} first`}
+          title={
+            meant.some(({ review }) => review)
+              ? `You have already reviewed this ${subject}`
+              : `Complete the ${subject} first`
+          }
           text={`A completed ${subject} takes one review.`}
           action={{ label: 'Back to the tender', onPress: leave }}
         />

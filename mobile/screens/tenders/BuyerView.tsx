@@ -37,7 +37,11 @@ function Standing({ tender }: { tender: OwnTenderDetail }) {
         tone="amber"
         icon="lock-open"
         title={`${counted(bidCount, 'bid')} opened`}
-        text={tender.partialBids ? 'Next: compare them, and award one or split the list.' : 'Next: compare them and award one.'}
+        text={
+          tender.partialBids
+            ? 'Next: compare them, and award one or split the list.'
+            : 'Next: compare them and award one.'
+        }
       />
     );
   if (need === 'complete')
@@ -45,7 +49,11 @@ function Standing({ tender }: { tender: OwnTenderDetail }) {
       <Callout
         icon="local-shipping"
         title="Waiting for delivery"
-        text={tender.awards.length > 1 ? 'Next: complete each order below once it has arrived.' : 'Next: complete the tender once it has arrived.'}
+        text={
+          tender.awards.length > 1
+            ? 'Next: complete each order below once it has arrived.'
+            : 'Next: complete the tender once it has arrived.'
+        }
       />
     );
   if (need === 'review')
@@ -97,7 +105,9 @@ export function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; nav
             />
           )}
           {need === 'award' && <PushButton kind="secondary" label="Award" onPress={go('Compare')} />}
-          {sole && need === 'complete' && <PushButton icon="done-all" label="Complete" onPress={() => setCompleting(sole)} />}
+          {sole && need === 'complete' && (
+            <PushButton icon="done-all" label="Complete" onPress={() => setCompleting(sole)} />
+          )}
           {sole && need === 'review' && <PushButton icon="star" label="Review" onPress={() => review(sole)} />}
         </ButtonRow>
         <Across wrap gap="lg">
@@ -130,7 +140,14 @@ export function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; nav
 
       {dialog === 'cancel' && <CancelDialog tender={tender} onClose={close} />}
       {dialog === 'extend' && hasPublishedTerms(tender) && <ExtendDialog tender={tender} onClose={close} />}
-      {completing && <CompleteDialog tender={tender} award={completing} onClose={() => setCompleting(undefined)} onCompleted={() => review(completing)} />}
+      {completing && (
+        <CompleteDialog
+          tender={tender}
+          award={completing}
+          onClose={() => setCompleting(undefined)}
+          onCompleted={() => review(completing)}
+        />
+      )}
     </>
   );
 }

@@ -1,4 +1,10 @@
-import { isolated, type Award, type OwnTenderDetail, type PublishedTenderDetail, type TenderStatus } from '@tender/models';
+import {
+  isolated,
+  type Award,
+  type OwnTenderDetail,
+  type PublishedTenderDetail,
+  type TenderStatus,
+} from '@tender/models';
 
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { DeadlineField } from '@/components/form/DeadlineField';
@@ -61,7 +67,12 @@ const deliveries = [
   { value: 'unsaid', label: 'Not saying' },
 ];
 
-export function CompleteDialog({ tender, award, onClose, onCompleted }: TenderDialogProps & { award: Award; onCompleted: () => void }) {
+export function CompleteDialog({
+  tender,
+  award,
+  onClose,
+  onCompleted,
+}: TenderDialogProps & { award: Award; onCompleted: () => void }) {
   const entry = useCompletion(tender.id, award.bidId, () => {
     onClose();
     onCompleted();
