@@ -1,6 +1,8 @@
 import * as z from 'zod';
 
-export const MAX_SHEET_BYTES = 20 * 1024 * 1024;
+import { MAX_FILE_BYTES } from './attachment';
+
+export const MAX_SHEET_BYTES = MAX_FILE_BYTES;
 export const MAX_SHEET_ROWS = 10_000;
 
 /** What a column can hold. Several columns may be the description, and are joined; every other part has one. */

@@ -33,12 +33,14 @@ export interface Endpoint<A extends Access = Access, Body = unknown, Query = unk
   /** Without one, the answer is 204 or the handler's own `reply`. */
   gives?: z.ZodType<Result>;
   /** A rate limit on top of the one for all requests. */
-  limit?: 'signUps' | 'passwordGuesses' | 'uploads' | 'drafts' | 'questions' | 'bidVersions';
+  limit?: 'signUps' | 'passwordGuesses' | 'uploads' | 'drafts' | 'questions' | 'bidVersions' | 'spreadsheets';
   /** Asked only of a call that is over `limit`. */
   isUrgent?(call: Call<A, Body, Query>): Promise<boolean>;
   handle(call: Call<A, Body, Query>): Promise<NoInfer<Result> | FastifyReply>;
   /** Lets the route take an Idempotency-Key: this answers a retry, given the id of what the first call gave. */
   replay?(call: Call<A, Body, Query>, entityId: string): Promise<NoInfer<Result>>;
+  /** A POST that changes nothing, so no opening waits for it. */
+  onlyReads?: true;
   /** The body holds a password, so nothing derived from it is stored with the key. */
   secretBody?: true;
 }
@@ -50,7 +52,8 @@ export function endpoint<A extends Access, Body, Query, Result>(
   return definition;
 }
 
-export const isAccountWrite = ({ route, access }: Endpoint): boolean => access !== 'anyone' && !route.startsWith('GET');
+export const isAccountWrite = ({ route, access, onlyReads }: Endpoint): boolean =>
+  access !== 'anyone' && !onlyReads && !route.startsWith('GET');
 
 /** The `replay` of a route that gives nothing back. */
 export const alreadyDone = (): Promise<void> => Promise.resolve();

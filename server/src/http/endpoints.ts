@@ -9,7 +9,9 @@ import { endpoint, isAccountWrite, type Endpoint } from '../core/endpoint';
 import { idempotencyKeyOf, wasTaken } from '../core/repeatable';
 import { signUpRoute } from '../invitations/admission';
 import { invitationRoutes } from '../invitations/routes';
+import { itemListRoutes } from '../itemLists/routes';
 import { notificationRoutes } from '../notifications/routes';
+import { priceSheetRoutes } from '../priceSheets/routes';
 import { questionRoutes } from '../questions/routes';
 import { recordRoutes } from '../record/routes';
 import { reviewRoutes } from '../reviews/routes';
@@ -46,6 +48,7 @@ const writeOutcome: Endpoint = endpoint({
 export const endpoints: Record<string, Endpoint[]> = {
   Accounts: [signUpRoute, ...accountRoutes],
   Tenders: tenderRoutes,
+  Spreadsheets: [...itemListRoutes, ...priceSheetRoutes],
   Bids: bidRoutes,
   Comparison: [...comparisonRoutes, ...recordRoutes],
   Invitations: invitationRoutes,

@@ -25,6 +25,7 @@ const limits: Record<NonNullable<Endpoint['limit']> | 'requests', Limit[]> = {
   requests: [{ what: 'requests', max: 3000, timeWindow: MINUTE, keyGenerator: byCaller }],
   signUps: [{ what: 'sign-ups', max: 300, timeWindow: HOUR, keyGenerator: byCaller }],
   uploads: [{ what: 'uploads', max: 300, timeWindow: 10 * MINUTE, keyGenerator: byCaller }],
+  spreadsheets: [{ what: 'spreadsheets', max: 200, timeWindow: 10 * MINUTE, keyGenerator: byCaller }],
   drafts: [{ what: 'new tenders', max: 300, timeWindow: 10 * MINUTE, keyGenerator: byCaller }],
   questions: [{ what: 'questions', max: 100, timeWindow: HOUR, keyGenerator: byCaller }],
   // No longer than the minutes in which it is waived, so whoever is told to wait is still in time.

@@ -30,6 +30,10 @@ export const writes = {
   'POST /tenders': ({ world }) => [world.terms()],
   'PATCH /tenders/{id}': () => [{ budget: 5000 }],
   'PUT /tenders/{id}/items': () => [{ items: [{ description: 'Bolts', quantity: 3 }] }, { items: [] }],
+  'POST /item-lists': () => [formWithFile({}, 'list.csv', 'Bolts,3')],
+  'POST /tenders/{id}/price-sheet': ({ sealed }) => [
+    formWithFile({}, 'prices.csv', `Item ID,Unit price\n${sealed.extended.tender.items[0].id},5`),
+  ],
   'POST /attachments': ({ ids }) => [...ids.tenders.map(upload('tender')), ...ids.bids.map(upload('bid'))],
   'POST /tenders/{id}/publish': NO_BODY,
   'POST /tenders/{id}/duplicate': NO_BODY,

@@ -1,0 +1,32 @@
+import { columnChoiceSchema, listChoicesSchema, listReadingSchema } from '@tender/models';
+import * as z from 'zod';
+
+import { endpoint, type Endpoint } from '../core/endpoint';
+import { readUpload } from '../sheets/upload';
+
+/** What is not JSON stays as it is, for the schema to refuse. */
+function fromJson(field: unknown): unknown {
+  try {
+    return typeof field === 'string' ? JSON.parse(field) : field;
+  } catch {
+    return field;
+  }
+}
+
+const listFields = listChoicesSchema.extend({ columns: z.preprocess(fromJson, columnChoiceSchema.optional()) });
+
+export const itemListRoutes: Endpoint[] = [
+  endpoint({
+    route: 'POST /item-lists',
+    summary: 'Read the items in an XLSX, CSV or TSV file; nothing is stored',
+    access: 'buyer',
+    limit: 'spreadsheets',
+    onlyReads: true,
+    form: listChoicesSchema.extend({ file: z.file() }),
+    gives: listReadingSchema,
+    handle: (call) =>
+      readUpload(call, listFields, (file, choices) =>
+        call.context.threads.run(call.actor.id, 'readItemList', async () => ({ file, choices })),
+      ),
+  }),
+];

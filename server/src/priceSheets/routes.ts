@@ -1,0 +1,58 @@
+import { fileTypes, priceSheetChoicesSchema, priceSheetReadingSchema } from '@tender/models';
+import { create as contentDisposition } from 'content-disposition';
+import * as z from 'zod';
+
+import type { PriceSheetFacts } from './write';
+import { endpoint, type Call, type Endpoint } from '../core/endpoint';
+import { conflict, Refusal } from '../core/refusal';
+import { itemsOf } from '../items/rows';
+import { readUpload } from '../sheets/upload';
+import { visibleTender } from '../tenderChange/access';
+
+async function factsOf({ context, actor, id }: Call<'account' | 'supplier'>): Promise<PriceSheetFacts> {
+  const { title, currency, partialBids } = await visibleTender(context, actor, id);
+  const items = await itemsOf(context.db, id);
+  if (items.length === 0) throw conflict('no_items', 'This tender has no item list, so it has no price sheet.');
+  return { title, currency, partialBids: Boolean(partialBids), items };
+}
+
+/** An error may quote a cell, which is sealed like a bid, so none reaches the log. */
+function unlogged(error: unknown): { refusal: string } {
+  if (error instanceof Refusal) throw error;
+  return { refusal: 'This file could not be read. Open it, save it again as XLSX, and send that.' };
+}
+
+export const priceSheetRoutes: Endpoint[] = [
+  endpoint({
+    route: 'GET /tenders/:id/price-sheet',
+    summary: 'Download the items as a workbook to fill in with unit prices',
+    access: 'account',
+    limit: 'spreadsheets',
+    async handle(call) {
+      const facts = await factsOf(call);
+      const bytes = await call.context.threads.run(call.actor.id, 'writePriceSheet', async () => facts);
+      return call.reply
+        .type(fileTypes.xlsx)
+        .header('content-disposition', contentDisposition('price-sheet.xlsx'))
+        .send(bytes);
+    },
+  }),
+  endpoint({
+    route: 'POST /tenders/:id/price-sheet',
+    summary:
+      'Read the unit prices and notes in a filled-in price sheet; nothing is stored or logged, and no bid is made',
+    access: 'supplier',
+    limit: 'spreadsheets',
+    onlyReads: true,
+    form: priceSheetChoicesSchema.extend({ file: z.file() }),
+    gives: priceSheetReadingSchema,
+    async handle(call) {
+      const terms = await factsOf(call);
+      return readUpload(call, priceSheetChoicesSchema, (file, choices) =>
+        call.context.threads
+          .run(call.actor.id, 'readPriceSheet', async () => ({ file, terms, choices }))
+          .catch(unlogged),
+      );
+    },
+  }),
+];

@@ -1,0 +1,65 @@
+import { isUtf8 } from 'node:buffer';
+
+import { cleanText } from '@tender/models';
+import { detect } from 'chardet';
+import iconv from 'iconv-lite';
+import papa from 'papaparse';
+
+import { requireWithinLimits, textsOf, UnreadableFile, type Row } from './cells';
+
+/** From the least likely to stand inside a text. */
+const DELIMITERS = ['\t', ';', '|', ','];
+const SAMPLE_CHARACTERS = 50_000;
+/** How programs keep a spreadsheet from dropping a code's zeros. */
+const TEXT_FORMULA = /^="(.*)"$/;
+
+function decode(bytes: Buffer): string {
+  // A few pasted cells are too little for a guess, and are always UTF-8.
+  const encoding = isUtf8(bytes) ? 'utf-8' : (detect(bytes) ?? '');
+  const text = iconv.encodingExists(encoding) ? iconv.decode(bytes, encoding) : '\0';
+  if (/\0|^\s*(%PDF-|<[?!a-z]|\{\\rtf)/i.test(text))
+    throw new UnreadableFile('This is not an XLSX, CSV or TSV file. Open it in a spreadsheet and save it as XLSX.');
+  return text.replace(/\r\n?/g, '\n');
+}
+
+const rowOf = (fields: string[], number: number): Row => ({
+  number,
+  cells: fields.map((field) => ({ text: cleanText(field).replace(TEXT_FORMULA, '$1') })),
+});
+
+/** Papa Parse's own guess is misled by titles and by decimal commas. */
+function delimiterOf(text: string, hasHeader: (rows: Row[]) => boolean): string {
+  const trials = DELIMITERS.map((delimiter) => {
+    const { data } = papa.parse<string[]>(text.slice(0, SAMPLE_CHARACTERS), { delimiter, newline: '\n', preview: 200 });
+    const splitRows = data.map(rowOf).filter((row) => row.cells.length > 1);
+    return { delimiter, splitRows: splitRows.length, hasHeader: hasHeader(splitRows) };
+  });
+  const most = Math.max(...trials.map(({ splitRows }) => splitRows));
+  return (trials.find((trial) => trial.hasHeader) ?? trials.find(({ splitRows }) => splitRows >= most * 0.6)!)
+    .delimiter;
+}
+
+/** The rows of a CSV or TSV file. */
+export function readDelimited(bytes: Buffer, hasHeader: (rows: Row[]) => boolean): Row[] {
+  const text = decode(bytes);
+  const rows: Row[] = [];
+  let number = 0;
+  papa.parse<string[]>(text, {
+    delimiter: delimiterOf(text, hasHeader),
+    newline: '\n',
+    step({ data, errors }) {
+      number += 1;
+      // An open quote swallows the cells after it.
+      if (errors.length > 0)
+        throw new UnreadableFile(
+          `A cell in row ${number} starts with a quotation mark but does not end with one. Remove the mark, or send the list as XLSX.`,
+        );
+      const width = data.findLastIndex((field) => field.trim() !== '') + 1;
+      if (width === 0) return;
+      requireWithinLimits(number, width, null);
+      const row = rowOf(data, number);
+      if (textsOf(row).length > 0) rows.push(row);
+    },
+  });
+  return rows;
+}
