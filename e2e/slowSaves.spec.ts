@@ -133,6 +133,7 @@ test('after a withdrawal whose answer was lost, a new bid is not asked about', a
   await app.tap('Withdraw bid');
   await held.deliver();
   await held.cut();
+  await app.sees(/went through|Bid withdrawn/);
   await app.bid('1400', '10');
   await app.sees('1,400.00 EUR');
   await app.lacks('Withdraw your bid?');
