@@ -25,6 +25,9 @@ async function scene(server) {
   await server.bid(supplier, running, { note: TITLE });
   await supplier.post(`/tenders/${running.id}/questions`, { text: TITLE });
   const { token } = await buyer.post(`/tenders/${running.id}/invite-links`, { label: NAME });
+  const listed = await server.listed(buyer, [
+    { description: TITLE, quantity: 1234.5678, unit: NAME, code: NAME, section: TITLE },
+  ]);
 
   // Each screen: its address, text that shows that it has loaded, and buttons that open its dialogs.
   return [
@@ -51,6 +54,8 @@ async function scene(server) {
         [`/tenders/${opened.id}/bids/${bids[0].id}`, 'Fingerprint'],
         [`/tenders/${review.tenderId}`, 'Your review'],
         [`/tenders/${completed.id}/review`, 'public and final'],
+        [`/tenders/${listed.id}/edit`, '1,234.5678', 'Edit item 1', 'Paste cells'],
+        [`/tenders/${listed.id}/items`, '1,234.5678'],
         ['/suppliers', 'No reviews'],
         [`/suppliers/${supplier.id}`, 'Very good'],
         ['/notifications', 'Mark all read'],

@@ -115,6 +115,13 @@ export const writes = {
       held,
     };
   },
+  async 'PUT /tenders/:id/items'(server) {
+    const as = await server.buyer();
+    const path = `/tenders/${(await server.listed(as, 3)).id}`;
+    const held = holds(as, `${path}/items`, ({ items }) => items[1].quantity === 80);
+    const prepare = [{ 'Quantity of item 2': '80' }];
+    return { as, at: `${path}/edit`, prepare, button: 'Save changes', done: 'Changes saved', held };
+  },
   async 'POST /tenders/:id/publish'(server) {
     const as = await server.buyer();
     const path = `/tenders/${(await server.draft(as)).id}`;

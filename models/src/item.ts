@@ -26,10 +26,10 @@ export const itemInput = z.object({
 });
 export type ItemInput = z.infer<typeof itemInput>;
 
-const TOO_MANY = `A list can have at most ${MAX_ITEMS} items.`;
+export const TOO_MANY_ITEMS = `A list can have at most ${MAX_ITEMS} items.`;
 
 export const itemListInput = z.object({
-  items: z.array(itemInput, { error: 'Send the list as items.' }).max(MAX_ITEMS, TOO_MANY),
+  items: z.array(itemInput, { error: 'Send the list as items.' }).max(MAX_ITEMS, TOO_MANY_ITEMS),
 });
 
 const itemSchema = z.object({
@@ -66,13 +66,15 @@ export const linePriceInput = z.object({
 });
 export type LinePrice = z.infer<typeof linePriceInput>;
 
-export const linePricesInput = z.array(linePriceInput, { error: 'Send prices as a list.' }).max(MAX_ITEMS, TOO_MANY);
+export const linePricesInput = z
+  .array(linePriceInput, { error: 'Send prices as a list.' })
+  .max(MAX_ITEMS, TOO_MANY_ITEMS);
 export const linePriceSchema = z.object({ itemId: z.string(), unitPrice: z.number(), note: z.string().optional() });
 
 export const lineChoicesInput = z
   .array(z.object({ itemId: identifier, bidId: identifier }), { error: 'Send items as a list.' })
   .min(1, 'Choose a bid for at least one item.')
-  .max(MAX_ITEMS, TOO_MANY);
+  .max(MAX_ITEMS, TOO_MANY_ITEMS);
 /** Which bid an item is bought from. */
 export type LineChoice = z.infer<typeof lineChoicesInput>[number];
 

@@ -1,4 +1,4 @@
-import { counted, MAX_ITEMS, type OwnTenderDetail } from '@tender/models';
+import { counted, type OwnTenderDetail } from '@tender/models';
 import { useMemo, useState } from 'react';
 
 import { itemCalls } from '@/services/entities/items';
@@ -34,11 +34,12 @@ export interface ItemListDraft {
   undo: { what: string; run: () => void } | undefined;
   /** Extends a form's `discard` to the changed list that it opened with. */
   discardWith: (discardTyped: (() => void) | undefined) => (() => void) | undefined;
+  /** Whether a save failed only for lines that have been put right since. */
+  isMended: (failure: Failure | undefined) => boolean;
   /** Nothing if the list is unchanged. Throws if it cannot be saved as it is. */
   beginSave: () => ItemSave | undefined;
 }
 
-export const LIST_IS_FULL = `A list can have at most ${MAX_ITEMS} items.`;
 const MARKED_ITEMS = 'Check the items that are marked in red.';
 
 /** The item list of a tender's form. Nothing changes on the server until the form is saved. */
@@ -135,6 +136,7 @@ export function useItemList(tender: OwnTenderDetail | undefined): ItemListDraft 
         setWasRestored(false);
       };
     },
+    isMended: (failure) => failure?.message === MARKED_ITEMS && faultsIn(now).length === 0,
     beginSave: () => unsent && saveOf(unsent),
   };
 }

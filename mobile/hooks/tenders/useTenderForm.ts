@@ -112,7 +112,11 @@ export function useTenderForm(existing: OwnTenderDetail | undefined, onSaved: (s
   });
 
   return {
-    entry: { ...entry, discard: files.discardWith(list.discardWith(entry.discard)) },
+    entry: {
+      ...entry,
+      failure: list.isMended(entry.failure) ? undefined : entry.failure,
+      discard: files.discardWith(list.discardWith(entry.discard)),
+    },
     files,
     list,
     currencies: useRemote(tenderCalls.currencies).data?.items ?? [],

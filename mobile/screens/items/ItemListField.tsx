@@ -1,4 +1,4 @@
-import { counted, isolated, MAX_ITEMS } from '@tender/models';
+import { counted, isolated, MAX_ITEMS, TOO_MANY_ITEMS } from '@tender/models';
 import { useState, type ReactNode } from 'react';
 
 import { LinkButton } from '@/components/buttons/LinkButton';
@@ -9,7 +9,7 @@ import { Pending } from '@/components/layout/Loaded';
 import { AppText } from '@/components/ui/AppText';
 import { Callout } from '@/components/ui/Callout';
 import { FailureNote } from '@/components/ui/FailureNote';
-import { LIST_IS_FULL, type ItemListDraft } from '@/hooks/items/useItemList';
+import type { ItemListDraft } from '@/hooks/items/useItemList';
 import { useListImport } from '@/hooks/items/useListImport';
 import type { ItemLine } from '@/utils/itemLines';
 
@@ -47,7 +47,7 @@ function ListEditor({ list, lines, children }: ItemListFieldProps & { lines: Ite
         <LinkButton icon="upload-file" label="Pick a spreadsheet" busy={pick.busy} onPress={pick.run} />
       </Across>
       <FailureNote failure={pick.failure} />
-      {isFull && <Callout tone="grey" text={LIST_IS_FULL} />}
+      {isFull && <Callout tone="grey" text={TOO_MANY_ITEMS} />}
       {preview?.isEdited && dialog !== 'preview' && (
         <Callout tone="amber" text={`${isolated(preview.name)}: not added yet.`}>
           <LinkButton label="Back to the preview" onPress={() => setDialog('preview')} />

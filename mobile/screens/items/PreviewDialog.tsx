@@ -1,4 +1,4 @@
-import { counted, isolated, MAX_ITEMS } from '@tender/models';
+import { counted, isolated, MAX_ITEMS, TOO_MANY_ITEMS } from '@tender/models';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -14,7 +14,7 @@ import { Callout } from '@/components/ui/Callout';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { FailureNote } from '@/components/ui/FailureNote';
-import { LIST_IS_FULL, type ItemListDraft } from '@/hooks/items/useItemList';
+import type { ItemListDraft } from '@/hooks/items/useItemList';
 import type { ListPreview } from '@/hooks/items/useListImport';
 import type { LineInView } from '@/utils/viewState';
 
@@ -67,7 +67,7 @@ export function PreviewDialog({ preview, list, onTaken, onClose }: PreviewDialog
     <>
       <FailureNote failure={rereading.failure} />
       {held + lines.length > MAX_ITEMS && (
-        <Callout tone="amber" text={`${LIST_IS_FULL} With these it would have ${held + lines.length}.`} />
+        <Callout tone="amber" text={`${TOO_MANY_ITEMS} With these it would have ${held + lines.length}.`} />
       )}
       {question && (
         <Callout tone="amber" icon="help-outline" title={question.text}>
