@@ -3,6 +3,7 @@ import AxeBuilder from '@axe-core/playwright';
 
 import { expect, test } from './support/fixtures';
 import { pdf } from '../server/test/support/files';
+import { runCli } from '../server/test/support/launch';
 
 const TITLE = 'Feuerverzinkte Rechteckhohlprofile 钢管采购 для нового склада, '.repeat(2).slice(0, 118);
 const NAME = 'Rheinische Stahlhandelsgesellschaft 上海宝山钢铁 Ελληνικά mbH & Co. KG';
@@ -28,6 +29,7 @@ async function scene(server) {
   const listed = await server.listed(buyer, [
     { description: TITLE, quantity: 1234.5678, unit: NAME, code: NAME, section: TITLE },
   ]);
+  const reset = runCli(['reset-link', supplier.user.email], { DATA_DIR: server.dataDir }).stdout.trim().split('#')[1];
 
   // Each screen: its address, text that shows that it has loaded, and buttons that open its dialogs.
   return [
@@ -38,7 +40,7 @@ async function scene(server) {
         ['/sign-in', 'Lost your password'],
         ['/sign-up', 'One account holds', /^Categories/],
         [`/join#${token}`, 'Sign up to bid'],
-        ['/reset#x', 'Choose a new'],
+        [`/reset#${reset}`, 'Choose a new'],
       ],
     ],
     [

@@ -9,6 +9,8 @@ export const untold = {
   'POST /auth/revoke': 'repeated until it is answered',
   'POST /auth/reset/preview': 'only reads',
   'POST /invite-links/preview': 'only reads',
+  'POST /item-lists': 'only reads',
+  'POST /tenders/:id/price-sheet': 'only reads',
 };
 
 const NEW_PASSWORD = 'another long one';
