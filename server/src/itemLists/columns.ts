@@ -37,27 +37,28 @@ const mostly = ({ cells }: Column, fits: (cell: Cell) => boolean): boolean =>
 const holdsNumbers = (column: Column): boolean => mostly(column, looksLikeQuantity);
 const holdsUnits = (column: Column): boolean => mostly(column, ({ text }) => isUnit(text));
 const holdsCodes = (column: Column): boolean => mostly(column, ({ text }) => /^(\S*\d\S*|\p{L}[.)]?)$/u.test(text));
+const holdsMoney = (column: Column): boolean =>
+  mostly(column, ({ text }) => /\p{Sc}|^[\d\s.,]+([A-Z]{3})?$/u.test(text));
 const wordiness = ({ cells }: Column): number =>
   [...new Set(cells.map(({ text }) => text))]
     .filter((text) => !/^(https?:|www\.)/.test(text))
     .reduce((sum, text) => sum + (text.slice(0, 200).match(/\p{L}/gu)?.length ?? 0), 0);
 
-/** 1, 2, 3, or 10, 20, 30, or 1.1, 1.2, or 001. */
-function countsRows({ cells }: Column): boolean {
+/** 1, 2, 3, or 10, 20, 30, or 1.1, 1.2, or 001, or article numbers such as 40211. */
+function namesRows({ cells }: Column): boolean {
   const texts = cells.map(({ text }) => text);
   const step = Number(texts[0]);
   return (
     ([1, 10].includes(step) && texts.every((text, index) => Number(text) === step * (index + 1))) ||
     texts.some((text) => /^0\d/.test(text)) ||
+    texts.every((text) => /^\d{5,}$/.test(text)) ||
     (texts.includes('1.1') && texts.includes('1.2'))
   );
 }
 
 /** With no heading to go by: the numbers next to the units, or else the first that do not number or code the rows. */
 function guessQuantity(numeric: Column[], unit: number | undefined): Column | undefined {
-  const amounts = numeric.filter(
-    (column) => !countsRows(column) && !mostly(column, ({ text }) => /^\d{5,}$/.test(text)),
-  );
+  const amounts = numeric.filter((column) => !namesRows(column));
   return (
     amounts.find(({ index }) => unit !== undefined && Math.abs(index - unit) === 1) ?? amounts[0] ?? numeric.at(-1)
   );
@@ -89,12 +90,12 @@ export function findParts(columns: Column[]): { parts: Parts; isGuess: boolean }
   const numeric = [
     ...named('unit'),
     ...unnamed(),
-    ...named('total', 'name', 'position').filter((column) => !countsRows(column)),
+    ...named('total', 'name', 'position').filter((column) => !namesRows(column)),
   ].filter(holdsNumbers);
   const guessed = guessQuantity(numeric, unit);
   const quantity = take(namedQuantity ?? guessed);
   const isGuess =
-    !namedQuantity && !!guessed && (hasHeadings || numeric.filter((column) => !countsRows(column)).length > 1);
+    !namedQuantity && !!guessed && (hasHeadings || numeric.filter((column) => !namesRows(column)).length > 1);
 
   const section = take(named('section').find((column) => !holdsNumbers(column)));
   const described = named('description', 'name').filter((column) => wordiness(column) > 0);
@@ -103,11 +104,13 @@ export function findParts(columns: Column[]): { parts: Parts; isGuess: boolean }
   const [wordiest] = (described.length > 0 ? described : others).sort((a, b) => wordiness(b) - wordiness(a));
   const main = worded.length > 0 ? worded : [wordiest ?? []].flat();
   // A resistor's "Value" describes it, and an order's is money.
-  const values = named('value').filter(
-    (column) => wordiness(column) > 0 && !mostly(column, ({ text }) => /\p{Sc}|^[\d\s.,]+( ?[A-Z]{3})?$/u.test(text)),
-  );
+  const values = named('value').filter((column) => wordiness(column) > 0 && !holdsMoney(column));
   const details = [...named('detail').filter(({ cells }) => cells.length > 0), ...values];
-  const description = [...main, ...details].map((column) => take(column)!).sort((a, b) => a - b);
+  // With no heading to tell, any other column of words may be needed to buy the right thing.
+  const isWanted = (column: Column): boolean =>
+    column.index < wordiest!.index ? !holdsCodes(column) : !holdsMoney(column);
+  const alongside = hasHeadings ? [] : others.filter((column) => column !== wordiest && isWanted(column));
+  const description = [...main, ...details, ...alongside].map((column) => take(column)!).sort((a, b) => a - b);
 
   const unnamedCodes = unnamed().filter((column) => holdsCodes(column) && column.index < (description[0] ?? 0));
   const codes = [...named('code'), ...named('name').filter(holdsCodes), ...named('position'), ...unnamedCodes];

@@ -2,7 +2,7 @@ import { headerOf, strengthOf } from './header';
 import type { Layout } from './layout';
 import { looksLikeQuantity, splitQuantity } from './quantities';
 import { isOnlyTotal, speaksOfTotal, startsAsNote } from './words';
-import { cellAt, textsOf, type Cell, type Row } from '../sheets/cells';
+import { cellAt, NO_RESULT, textsOf, type Cell, type Row } from '../sheets/cells';
 
 /** A row, read by its columns' parts. */
 export interface Line {
@@ -29,13 +29,15 @@ function joined(texts: string[]): string {
   return distinct.filter((text) => !distinct.some((other) => other.startsWith(`${text} `))).join(' – ');
 }
 
-export function linesOf({ body, parts, columns }: Layout): Line[] {
+export function linesOf({ header, body, parts, columns }: Layout): Line[] {
   const position = columns.find(({ meaning }) => meaning?.kind === 'position')?.index ?? parts.code;
+  const isDetail = (column: number): boolean => ['detail', 'value'].includes(header.meanings[column]?.kind ?? '');
+  const described = parts.description.toSorted((a, b) => Number(isDetail(a)) - Number(isDetail(b)));
   return body.map((row) => {
     const text = (column: number | undefined): string => cellAt(row, column).text;
     const { amount, unit: typedUnit } = splitQuantity(cellAt(row, parts.quantity));
     const unit = text(parts.unit) || typedUnit;
-    const description = joined(parts.description.map(text));
+    const description = joined(described.map(text));
     const hasWords = (description || text(parts.code)) !== '';
     return {
       row,
@@ -53,7 +55,7 @@ export function linesOf({ body, parts, columns }: Layout): Line[] {
 
 /** A heading may stand in any column. */
 export const headingOf = ({ description, row }: Line): string =>
-  description || (textsOf(row).findLast((text) => /\p{L}/u.test(text) && text !== '#VALUE!') ?? '');
+  description || (textsOf(row).find((text) => /\p{L}{3}|\p{Lo}/u.test(text) && text !== NO_RESULT) ?? '');
 
 const isBold = ({ row }: Line): boolean => row.cells.some((cell) => cell.isBold && /\p{L}/u.test(cell.text));
 const isCapitals = ({ description }: Line): boolean => /\p{Lu}{3}/u.test(description) && !/\p{Ll}/u.test(description);
@@ -69,8 +71,12 @@ interface Habits {
   layout: Layout;
   hasQuantities: boolean;
   hasUnits: boolean;
+  /** Some heading has an empty row above it. */
+  hasSpacedHeadings: boolean;
   isPlain: (line: Line) => boolean;
 }
+
+const isSpaced = ({ row }: Line, before?: Line): boolean => row.number > (before?.row.number ?? Infinity) + 1;
 
 function habitsOf(layout: Layout, lines: Line[]): Habits {
   const measured = lines.filter(({ isMeasured }) => isMeasured);
@@ -80,6 +86,9 @@ function habitsOf(layout: Layout, lines: Line[]): Habits {
     layout,
     hasQuantities: measured.some(({ amount }) => looksLikeQuantity(amount)),
     hasUnits: isUsual(({ unit }) => unit !== ''),
+    hasSpacedHeadings: lines.some(
+      (line, index) => !line.isMeasured && isSpaced(line, lines[index - 1]) && lines[index + 1]?.amount.text,
+    ),
     isPlain: (line) => measured.length === 0 || !(line.description.endsWith(':') || emphases.some((has) => has(line))),
   };
 }
@@ -126,14 +135,14 @@ function unmeasuredKindOf(line: Line, habits: Habits, before?: Line, after?: Lin
   if (before && isTotal(before, habits) && !after?.isMeasured) return 'heading';
   const holdsMore = row.cells.some(
     ({ text }, column) =>
-      ![code, position, line.section, '', '0', '-', '#VALUE!'].includes(text) &&
+      ![code, position, line.section, '', '0', '-', NO_RESULT].includes(text) &&
       !parts.description.includes(column) &&
       header.meanings[column]?.kind !== 'total',
   );
   if (holdsMore) return lacking;
   if (habits.hasUnits || (position && after?.position.startsWith(`${position}.`))) return 'heading';
   // Without units, only an empty row above sets a heading apart from an item whose quantity is blank.
-  const standsApart = habits.hasQuantities && before !== undefined && row.number > before.row.number + 1;
+  const standsApart = habits.hasQuantities && (before ? isSpaced(line, before) : habits.hasSpacedHeadings);
   return standsApart ? 'heading' : 'item';
 }
 

@@ -1,7 +1,7 @@
 import { LINE_DECIMALS, quoted, type DecimalMark } from '@tender/models';
 
 import { isUnit } from './words';
-import { excerpt, type Cell } from '../sheets/cells';
+import { excerpt, NO_RESULT, type Cell } from '../sheets/cells';
 import { ambiguityOf, isAmbiguous, roundedForLine, valueOf } from '../sheets/numbers';
 
 const WITH_TAIL = /^([\d.,'’\s]{0,30}\d)\s*([\p{L}×].{0,15})$/u;
@@ -18,7 +18,7 @@ export const looksLikeQuantity = (cell: Cell): boolean => valueOf(splitQuantity(
 /** `mark` is null while nothing has settled it. */
 export function readQuantity(amount: Cell, mark: DecimalMark | null): { quantity: number | null; problem?: string } {
   if (!amount.text) return { quantity: null, problem: 'The quantity is blank.' };
-  if (amount.text === '#VALUE!') return { quantity: null, problem: 'The quantity is a formula that gives no number.' };
+  if (amount.text === NO_RESULT) return { quantity: null, problem: 'The quantity is a formula that gives no number.' };
   if (!mark && isAmbiguous(amount)) return { quantity: null, problem: `The quantity ${ambiguityOf(amount)}` };
   const value = valueOf(amount, mark ?? '.');
   if (value === null || value < 0)

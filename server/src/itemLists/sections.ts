@@ -4,6 +4,7 @@ import { headingOf, type Line, type RowKind } from './lines';
 
 /** A longer text is no heading: it is a note, or the wording that the sizes listed under it share. */
 const LONGEST_HEADING = 120;
+const MAX_NESTING = 5;
 
 interface Heading {
   line: Line;
@@ -11,6 +12,7 @@ interface Heading {
   /** Of its number: 2 for 3.1, and 0 without one. */
   depth: number;
   items: Line[];
+  hasSubheadings?: boolean;
 }
 
 export interface Placing {
@@ -32,14 +34,14 @@ function isEndedBy(open: Heading, next: Heading): boolean {
   if (isLong(open)) return true;
   if (next.depth > 0 && open.depth > 0) return next.depth <= open.depth && (open.items.length > 0 || open.depth > 1);
   // Headings in a row are nested. One without a number ends all others, unless it only words what follows.
-  return open.items.length > 0 && (next.depth > 0 ? depthOf(open.items[0]!) === 0 : !isLong(next));
+  return open.items.length > 0 && (next.depth > 0 ? !open.hasSubheadings : !isLong(next));
 }
 
 /** 3.2 ends the heading 3.1, unless the items under that were numbered on the same level. */
 function isLeftBy(open: Heading, item: Line): boolean {
   const [first] = open.items;
   if (!first) return false;
-  if (isSubItem(first) && !isSubItem(item) && (isLong(open) || open.depth > 1)) return true;
+  if (!open.hasSubheadings && isSubItem(first) && !isSubItem(item) && (isLong(open) || open.depth > 1)) return true;
   return depthOf(item) > 0 && depthOf(item) <= open.depth && depthOf(first) !== depthOf(item);
 }
 
@@ -52,7 +54,9 @@ function pathsOf(lines: Line[], kinds: RowKind[]): Map<Line, Heading[]> {
       const heading = { line, text: headingOf(line), depth: depthOf(line), items: [] };
       const next = lines[index + 1];
       if (isLong(heading) && !line.position && !(next && isSubItem(next))) continue;
-      open = [...open.filter((outer) => !isEndedBy(outer, heading)).slice(-5), heading];
+      const outer = open.filter((other) => !isEndedBy(other, heading)).slice(-MAX_NESTING);
+      for (const other of outer) other.hasSubheadings = true;
+      open = [...outer, heading];
     } else if (kinds[index] === 'item') {
       open = open.filter((heading) => !isLeftBy(heading, line));
       for (const heading of open) heading.items.push(line);

@@ -34,7 +34,7 @@ const headings = {
     bestelnummer, kod, код, артикул`),
   position:
     phrases(`#, no, nr, n, num, number, pos, position, line, line no, item no, item number, item #, s n, sn, s no,
-    sno, sl no, sr no, serial no, oz, ordnungszahl, lfd nr, pos nr, nummer, numéro, poste, partida, voce, post, postnr, lp, no п п`),
+    sno, sl no, sr no, serial no, serial number, index, oz, ordnungszahl, lfd nr, pos nr, nummer, numéro, poste, partida, voce, post, postnr, lp, no п п`),
   section:
     phrases(`section, section name, category, group, heading, chapter, trade, abschnitt, kategorie, gruppe, gewerk,
     baugruppe, warengruppe, lot, chapitre, catégorie, rubrique, famille, sección, capítulo, categoría, grupo, sezione,
@@ -47,9 +47,9 @@ const headings = {
     materials, material name, component, components, element, element name, goods, equipment, service, work, works, title,
     text, artikel, artikelname, bauteil, teil, produkt, leistung, gegenstand, komponente, produit, nom, composant,
     matériel, ouvrage, prestation, fourniture, artículo, producto, nombre, componente, materiales, articolo, prodotto, nome,
-    materiale, artigo, produto, serviço, naam, onderdeel, materiaal, nazwa, název, 名称`),
+    materiale, artigo, produto, serviço, equipamento, equipo, équipement, naam, onderdeel, materiaal, nazwa, název, 名称`),
   detail: phrases(`specification, specifications, spec, specs, details, detail, size, dimension, dimensions, model,
-    colour, color, footprint, package,  größe, abmessung, abmessungen, maße, farbe, spezifikation, taille,
+    colour, color, brand, marca, marque, merk, matériau, werkstoff, footprint, package,  größe, abmessung, abmessungen, maße, farbe, spezifikation, taille,
     couleur, detalle, especificación, tamaño, modelo, dimensioni, especificação, afmeting, afmetingen, maat, 规格`),
   value: phrases('value, wert, valeur, valor, valore, waarde'),
 };
@@ -70,7 +70,9 @@ const telling = kinds
 
 export function meaningOf(heading: string): Meaning | undefined {
   const words = wordsOf(heading.slice(0, LONGEST).replace(/\(.*?\)|\[.*?\]/g, ' ')).replace(/ \d$| o$/, '');
-  const exact = exactKinds.get(words) ?? exactKinds.get(words.replace(/ /g, ''));
+  const exact = [words, words.replace(/ /g, ''), words.replace(/(?<=\p{L}{4})s$/u, '')]
+    .map((form) => exactKinds.get(form))
+    .find(Boolean);
   if (exact) return { kind: exact, isExact: true };
   const kind = telling.find(({ phrase }) => ` ${words} `.includes(` ${phrase} `))?.kind;
   return kind && words.split(' ').length <= 8 ? { kind, isExact: false } : undefined;

@@ -26,6 +26,8 @@ export interface Sheet {
 export class UnreadableFile extends Error {}
 
 export const MAX_COLUMNS = 256;
+/** Stands for any error, such as #REF!, and for a formula that was never worked out. */
+export const NO_RESULT = '#VALUE!';
 export const EMPTY_CELL: Cell = { text: '' };
 
 export function requireWithinLimits(row: number, column: number, sheet: Sheet['name']): void {

@@ -1,7 +1,7 @@
 import { isUtf8 } from 'node:buffer';
 
 import { cleanText } from '@tender/models';
-import { detect } from 'chardet';
+import { analyse } from 'chardet';
 import iconv from 'iconv-lite';
 import papa from 'papaparse';
 
@@ -9,13 +9,22 @@ import { requireWithinLimits, textsOf, UnreadableFile, type Row } from './cells'
 
 /** From the least likely to stand inside a text. */
 const DELIMITERS = ['\t', ';', '|', ','];
-const SAMPLE_CHARACTERS = 50_000;
+const SAMPLE_SIZE = 50_000;
+/** In points of confidence, out of 100. In a few bytes, one word can give a large lead by chance. */
+const clearLeadFor = (bytes: Buffer): number => 10 + 1000 / bytes.length;
 /** How programs keep a spreadsheet from dropping a code's zeros. */
 const TEXT_FORMULA = /^="(.*)"$/;
 
+/** A list has too little prose for a close guess to be trusted, so the two usual encodings lose only to a clear one. */
+function encodingOf(bytes: Buffer): string {
+  if (isUtf8(bytes)) return 'utf-8';
+  const guesses = analyse(bytes.subarray(0, SAMPLE_SIZE));
+  const western = guesses.find(({ name }) => name === 'windows-1252' || name === 'ISO-8859-1')?.confidence ?? 0;
+  return guesses.find(({ confidence }) => confidence > western + clearLeadFor(bytes))?.name ?? 'windows-1252';
+}
+
 function decode(bytes: Buffer): string {
-  // A few pasted cells are too little for a guess, and are always UTF-8.
-  const encoding = isUtf8(bytes) ? 'utf-8' : (detect(bytes) ?? '');
+  const encoding = encodingOf(bytes);
   const text = iconv.encodingExists(encoding) ? iconv.decode(bytes, encoding) : '\0';
   if (/\0|^\s*(%PDF-|<[?!a-z]|\{\\rtf)/i.test(text))
     throw new UnreadableFile('This is not an XLSX, CSV or TSV file. Open it in a spreadsheet and save it as XLSX.');
@@ -30,9 +39,13 @@ const rowOf = (fields: string[], number: number): Row => ({
 /** Papa Parse's own guess is misled by titles and by decimal commas. */
 function delimiterOf(text: string, hasHeader: (rows: Row[]) => boolean): string {
   const trials = DELIMITERS.map((delimiter) => {
-    const { data } = papa.parse<string[]>(text.slice(0, SAMPLE_CHARACTERS), { delimiter, newline: '\n', preview: 200 });
+    const { data } = papa.parse<string[]>(text.slice(0, SAMPLE_SIZE), { delimiter, newline: '\n', preview: 200 });
     const splitRows = data.map(rowOf).filter((row) => row.cells.length > 1);
-    return { delimiter, splitRows: splitRows.length, hasHeader: hasHeader(splitRows) };
+    // Without a header, a comma parts cells only if it sets a number apart: "Bolt, M8" is one description.
+    const telling = splitRows.filter(
+      (row) => delimiter === '\t' || textsOf(row).some((cell) => /^[\d.,]+$/.test(cell)),
+    );
+    return { delimiter, splitRows: telling.length, hasHeader: hasHeader(splitRows) };
   });
   const most = Math.max(...trials.map(({ splitRows }) => splitRows));
   return (trials.find((trial) => trial.hasHeader) ?? trials.find(({ splitRows }) => splitRows >= most * 0.6)!)

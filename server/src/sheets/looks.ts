@@ -9,7 +9,6 @@ import { columnOf, requireWithinLimits } from './cells';
 export interface CellLook {
   isBold?: boolean;
   format?: string;
-  /** Holds an error such as #REF!, or a formula that was never worked out. */
   hasNoResult?: boolean;
 }
 

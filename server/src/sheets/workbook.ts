@@ -2,7 +2,17 @@ import { cleanText } from '@tender/models';
 import readWorkbook from 'read-excel-file/universal';
 
 import { openArchive } from './archive';
-import { cellAt, EMPTY_CELL, letterOf, MAX_COLUMNS, textsOf, type Cell, type Row, type Sheet } from './cells';
+import {
+  cellAt,
+  EMPTY_CELL,
+  letterOf,
+  MAX_COLUMNS,
+  NO_RESULT,
+  textsOf,
+  type Cell,
+  type Row,
+  type Sheet,
+} from './cells';
 import { sheetLooks, type CellLook, type SheetLook } from './looks';
 
 /** All that a spreadsheet shows of a number. */
@@ -25,9 +35,9 @@ function shownNumber(value: number, format = ''): string {
 }
 
 function cellOf(value: unknown, { isBold, format, hasNoResult }: CellLook = {}): Cell {
-  if (hasNoResult) return { text: '#VALUE!' };
+  if (hasNoResult) return { text: NO_RESULT };
   if (typeof value === 'number') return { text: shownNumber(value, format), number: value, isBold };
-  if (value instanceof Date) return { text: value.toJSON()?.slice(0, 10) ?? '#VALUE!' };
+  if (value instanceof Date) return { text: value.toJSON()?.slice(0, 10) ?? NO_RESULT };
   return typeof value === 'string' || typeof value === 'boolean'
     ? { text: cleanText(String(value)), isBold }
     : EMPTY_CELL;
