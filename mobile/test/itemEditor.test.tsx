@@ -1,0 +1,50 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getDocumentAsync } from 'expo-document-picker';
+
+import { roomyStorage } from '@/services/device/storage';
+
+import { fileOnDevice, fill, openAs, sees, serverForEachTest, tap } from './support/phone';
+
+const current = serverForEachTest();
+
+test('a buyer makes a list from a picked file and from pasted cells', async () => {
+  const buyer = await current.server.buyer();
+  await openAs(buyer, '/tenders/new');
+  await tap(/Make a list/);
+  const uri = fileOnDevice('Description;Quantity;Unit\nBolt;10;pcs\nNut;;pcs\n');
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri, name: 'parts.csv' }] });
+  await tap('Pick a spreadsheet');
+  await fill({ 'Quantity of row 3': '20' });
+  await tap('Add 2 items');
+  await tap('Paste cells');
+  await fill({ Cells: 'Description\tQuantity\nRohr Ø 20\t2.5' });
+  await tap('Read them');
+  await tap('Add 1 item');
+  await tap('Save draft');
+  await sees('See the whole list (3 items)');
+
+  const [{ id }] = await buyer.all('/tenders');
+  expect((await buyer.get(`/tenders/${id}/items`)).items).toMatchObject([
+    { description: 'Bolt', quantity: 10 },
+    { description: 'Nut', quantity: 20 },
+    { description: 'Rohr Ø 20', quantity: 2.5 },
+  ]);
+});
+
+test('a long value is stored in pieces that Android can read, and a shorter one leaves none of it behind', async () => {
+  const storage = roomyStorage();
+  const pieces = async () =>
+    (await AsyncStorage.multiGet((await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('long')))).map(
+      ([, piece]) => piece ?? '',
+    );
+  const long = { state: '钢🔩'.repeat(700_000) };
+  await storage.setItem('long', long);
+  expect((await storage.getItem('long')).state === long.state).toBe(true);
+  for (const piece of await pieces()) {
+    expect(Buffer.byteLength(piece)).toBeLessThan(2_000_000);
+    expect(piece.isWellFormed()).toBe(true);
+  }
+
+  await storage.setItem('long', { state: 'short' });
+  expect((await pieces()).join('')).toBe('{"state":"short"}');
+});
