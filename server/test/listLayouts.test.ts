@@ -87,6 +87,12 @@ describe('columns', () => {
     expect(brief(reading)).toEqual(['B-1|Boots – 42|||', 'G-2|Mittens – M|||']);
   });
 
+  test('of quantities give what is to be ordered, or are named', async () => {
+    expect(quantities(await read(pasted('Item|Qty in stock|Qty to order', 'Pens|4|10')))).toEqual([10]);
+    expect(rowsOf((await read(pasted('Item|Qty hall|Qty yard', 'Pens|4|10'))).problems)).toEqual([1]);
+    expect(quantities(await read('10 x Bolt M8\n2 x 4 timber'))).toEqual([10, null]);
+  });
+
   test('can be chosen', async () => {
     const file = pasted('Item|Qty|Spare|Room', 'Bolt|12|2|Hall', 'Nut|5|1|');
     const reading = await read(file, { columns: { A: 'description', C: 'quantity', D: 'section' } });
@@ -220,6 +226,32 @@ describe('rows', () => {
     expect(brief(reading)).toEqual(['|Trafo – 230V|1||', '|LED – rot|2||Elektronik']);
   });
 
+  test('that carry on a description are joined to it, and a heading between items is not', async () => {
+    const reading = await read(
+      pasted(
+        'Pos.|Menge|ME|Kurztext',
+        '01.10|2|m3|Aushub',
+        '|||Boden Klasse 3',
+        '01.20|5|m2|Planum',
+        '|||verdichten',
+        '',
+        '|||Mauern',
+        '02.10|1|m|Sockel',
+      ),
+    );
+    expect(brief(reading)).toEqual([
+      '01.10|Aushub\nBoden Klasse 3|2|m3|',
+      '01.20|Planum\nverdichten|5|m2|',
+      '02.10|Sockel|1|m|Mauern',
+    ]);
+  });
+
+  test('that start with "Total" and have a quantity are totals only if they add up', async () => {
+    expect(
+      quantities(await read(pasted('Item|Qty', 'Bolt|4', 'Nut|2', 'Total fasteners|6', 'Total station|1'))),
+    ).toEqual([4, 2, 1]);
+  });
+
   test('may repeat the header under each heading', async () => {
     const reading = await read(pasted('Chips', 'Part|Qty', 'Timer|4', '', 'Diodes', 'Part|Qty', 'Zener|8'));
     expect(brief(reading)).toEqual(['|Timer|4||Chips', '|Zener|8||Diodes']);
@@ -267,6 +299,10 @@ describe('rows', () => {
       { row: 5, message: expect.stringContaining('hidden') },
     ]);
     expect(brief(await read(file, { sheet: 'Yard' }))).toEqual(['|Gate|1||']);
+  });
+
+  test('that are empty do not count towards the limit when they follow the list', async () => {
+    expect(brief(await read(`Qty;Item\n2;"Bolt\nM8"\n${';\n'.repeat(20_000)}`))).toEqual(['|Bolt\nM8|2||']);
   });
 
   test('pushed along by an unquoted comma are named', async () => {

@@ -85,7 +85,7 @@ export function findParts(columns: Column[]): { parts: Parts; isGuess: boolean }
   const unit = take(
     named('unit').find((column) => wordiness(column) > 0 || column.cells.length === 0) ?? unnamed().find(holdsUnits),
   );
-  const [namedQuantity] = named('quantity');
+  const [namedQuantity, rival] = named('quantity');
   // "Units", "Nombre" and "Amount" are quantities where they hold numbers and nothing else is.
   const numeric = [
     ...named('unit'),
@@ -94,8 +94,8 @@ export function findParts(columns: Column[]): { parts: Parts; isGuess: boolean }
   ].filter(holdsNumbers);
   const guessed = guessQuantity(numeric, unit);
   const quantity = take(namedQuantity ?? guessed);
-  const isGuess =
-    !namedQuantity && !!guessed && (hasHeadings || numeric.filter((column) => !namesRows(column)).length > 1);
+  const isOpen = hasHeadings || numeric.filter((column) => !namesRows(column)).length > 1;
+  const isGuess = namedQuantity ? !!rival?.cells.length && !namedQuantity.meaning?.isExact : !!guessed && isOpen;
 
   const section = take(named('section').find((column) => !holdsNumbers(column)));
   const described = named('description', 'name').filter((column) => wordiness(column) > 0);

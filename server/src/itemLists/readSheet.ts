@@ -11,9 +11,11 @@ import {
 } from '@tender/models';
 
 import { partOf } from './columns';
+import { withContinuations } from './continuations';
 import { layoutOf, type Layout } from './layout';
-import { kindsOf, linesOf, type Line, type RowKind } from './lines';
+import { linesOf, type Line } from './lines';
 import { readQuantity } from './quantities';
+import { kindsOf, type RowKind } from './rowKinds';
 import { placeItems, type Placing } from './sections';
 import { cellAt, excerpt, letterOf, textsOf, type Cell, type Row } from '../sheets/cells';
 import { markQuestion, settledMark } from '../sheets/numbers';
@@ -22,6 +24,7 @@ export type SheetReading = Omit<ListReading, 'sheets' | 'sheet'>;
 
 const reasons: Record<Exclude<RowKind, 'item'>, string> = {
   heading: 'A title or a note.',
+  text: 'A title or a note.',
   note: 'A note.',
   total: 'A total.',
   header: 'Part of the header, or the header again.',
@@ -52,7 +55,7 @@ function layoutProblems({ header, body, parts, doubt }: Layout, items: ReadItem[
   const checkQuantity = `Check that column ${letterOf(parts.quantity ?? 0)} holds the quantities.`;
   const messages = [
     doubt === 'header' && `This row was taken as the header. ${checkQuantity}`,
-    doubt === 'quantity' && `No heading says "Quantity". ${checkQuantity}`,
+    doubt === 'quantity' && checkQuantity,
     items.length === 0 && 'No items were found. Choose the columns that hold the description and the quantity.',
   ];
   const surplus = items.slice(MAX_ITEMS, MAX_ITEMS + 1).map((item) => ({
@@ -94,11 +97,11 @@ function previewOf({ columns, header, parts }: Layout, rows: Row[]): ReadColumn[
   }));
 }
 
-/** Reads the list on one sheet. Every row ends up as an item, as the header, in a section, or among those left out. */
+/** Reads the list on one sheet. Every row ends up in an item, as the header, in a section, or among those left out. */
 export function readSheet(rows: Row[], choices: ListChoices): SheetReading {
   const layout = layoutOf(rows, choices.columns);
-  const lines = linesOf(layout);
-  const kinds = kindsOf(lines, layout);
+  const everyLine = linesOf(layout);
+  const { lines, kinds } = withContinuations(everyLine, kindsOf(everyLine, layout));
   const { placings, used } = placeItems(lines, kinds);
   const itemRows = [...placings.keys()].map(({ row }) => row);
   const amounts = [...placings.keys()].map(({ amount }) => amount);

@@ -1,6 +1,7 @@
 import { countCharacters, textLimits } from '@tender/models';
 
-import { headingOf, type Line, type RowKind } from './lines';
+import { headingOf, type Line } from './lines';
+import type { RowKind } from './rowKinds';
 
 /** A longer text is no heading: it is a note, or the wording that the sizes listed under it share. */
 const LONGEST_HEADING = 120;
@@ -50,7 +51,7 @@ function pathsOf(lines: Line[], kinds: RowKind[]): Map<Line, Heading[]> {
   const paths = new Map<Line, Heading[]>();
   let open: Heading[] = [];
   for (const [index, line] of lines.entries()) {
-    if (kinds[index] === 'heading') {
+    if (kinds[index] === 'heading' || kinds[index] === 'text') {
       const heading = { line, text: headingOf(line), depth: depthOf(line), items: [] };
       const next = lines[index + 1];
       if (isLong(heading) && !line.position && !(next && isSubItem(next))) continue;

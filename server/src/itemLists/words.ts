@@ -19,6 +19,7 @@ const headings = {
     custo, valor unitário, prijs, eenheidsprijs, stukprijs, cena, цена, pris, fiyat, 单价`),
   quantity:
     phrases(`quantity, quantities, qty, qtys, qnty, q ty, qnt, quant, count, no off, number of units, no of units,
+    order qty, order quantity, qty to order, total qty, total quantity, qty required, required qty, quantity required,
     menge, anzahl, anz, stückzahl, bestellmenge, gesamtmenge, bedarf, quantité, quantités, qté, qtés, q té, cantidad,
     cantidades, cant, cantd, ctd, medición, metrado, quantità, qtà, q tà, quantidade, quantidades, qtd, qtde, qde, aantal,
     aantallen, hoeveelheid, hoev, ilość, množství, antal, antall, määrä, cantitate, miktar, количество, кол во, 数量`),
@@ -90,7 +91,7 @@ const units = new Set(
 );
 export const isUnit = (text: string): boolean => units.has(wordsOf(text));
 
-const TOTAL = `(sub ?|sous |grand |sub)?(total|totals|totaux|totale|totaal)|sum|(zwischen|gesamt|end|titel|netto|brutto)?summe|gesamt|gesamtbetrag|ubertrag|suma|somma|soma|(carried|brought) (forward|to)|vat|tva|iva|mwst|btw|итого`;
+const TOTAL = `(sub ?|sous |grand |sub)?(total|totals|totaux|totale|totaal)|sum|(zwischen|gesamt|end|titel|netto|brutto)?summe|gesamt|gesamtbetrag|ubertrag|base imponible|imponibile|suma|somma|soma|(carried|brought) (forward|to)|vat|tva|iva|mwst|btw|итого`;
 const onlyTotal = new RegExp(
   `^(${TOTAL})( (\\d+|[a-z]|general|geral|ht|ttc|net|netto|brutto|qty|quantity|items|parts))*$`,
 );

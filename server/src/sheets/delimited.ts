@@ -31,6 +31,15 @@ function decode(bytes: Buffer): string {
   return text.replace(/\r\n?/g, '\n');
 }
 
+/** A spreadsheet may save a million empty rows under a list. */
+function withoutEmptyEnd(text: string): string {
+  let end = text.length;
+  while (end > 0 && '\n\t ;|,"'.includes(text[end - 1]!)) end -= 1;
+  const lineEnd = end === 0 ? 0 : text.indexOf('\n', end);
+  // A quote on a line of its own may close the last cell.
+  return lineEnd < 0 || /^\s*"(?!")/.test(text.slice(lineEnd, lineEnd + 100)) ? text : text.slice(0, lineEnd);
+}
+
 const rowOf = (fields: string[], number: number): Row => ({
   number,
   cells: fields.map((field) => ({ text: cleanText(field).replace(TEXT_FORMULA, '$1') })),
@@ -54,7 +63,7 @@ function delimiterOf(text: string, hasHeader: (rows: Row[]) => boolean): string 
 
 /** The rows of a CSV or TSV file. */
 export function readDelimited(bytes: Buffer, hasHeader: (rows: Row[]) => boolean): Row[] {
-  const text = decode(bytes);
+  const text = withoutEmptyEnd(decode(bytes));
   const rows: Row[] = [];
   let number = 0;
   papa.parse<string[]>(text, {
@@ -68,7 +77,7 @@ export function readDelimited(bytes: Buffer, hasHeader: (rows: Row[]) => boolean
           `A cell in row ${number} starts with a quotation mark but does not end with one. Remove the mark, or send the list as XLSX.`,
         );
       const width = data.findLastIndex((field) => field.trim() !== '') + 1;
-      if (width === 0) return;
+
       requireWithinLimits(number, width, null);
       const row = rowOf(data, number);
       if (textsOf(row).length > 0) rows.push(row);
