@@ -2,13 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
 import type { Source } from '@/services/core/calls';
+import { MAX_VALUE_CHARACTERS } from '@/services/device/storage';
 
 import { version } from '../../package.json';
 
 const STORAGE_KEY = 'cache';
 const MAX_ENTRIES = 200;
-/** Android cannot read back a stored value of about 2 MB, and a character can take three bytes. */
-const MAX_SAVED_CHARACTERS = 600_000;
 const MAX_SAVED_ITEMS = 60;
 const SAVE_DELAY = 300;
 
@@ -42,7 +41,7 @@ export const markUnsaved = (answer: object): void => void unsaved.add(answer);
 function save(): void {
   const { ownerId, answers } = useCache.getState();
   const entries: string[] = [];
-  let room = MAX_SAVED_CHARACTERS;
+  let room = MAX_VALUE_CHARACTERS;
   for (const [key, answer] of [...answers].reverse()) {
     if (unsaved.has(answer as object)) continue;
     const entry = JSON.stringify([key, shortened(answer)]);

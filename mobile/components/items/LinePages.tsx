@@ -31,7 +31,8 @@ interface LinePagesProps {
 export function LinePages({ lines, file, inView, onShow, onQuantity, onRemove, onEdit }: LinePagesProps) {
   // A search ends when a line is asked for from outside it.
   const [search, setSearch] = useState({ typed: '', page: 0, since: inView });
-  const typed = search.since === inView ? search.typed : '';
+  const asked = search.since === inView ? undefined : inView;
+  const typed = asked ? '' : search.typed;
   const words = typed.trim().toLowerCase();
   const matches = lines
     .map((line, index) => ({ line, index, number: file?.rows[index] ?? index + 1 }))
@@ -52,11 +53,6 @@ export function LinePages({ lines, file, inView, onShow, onQuantity, onRemove, o
 
   return (
     <Lines>
-      {faults[0] !== undefined && (
-        <Callout tone="amber" text={`${counted(faults.length, 'item')} cannot be saved yet.`}>
-          <LinkButton label="Go to the first" onPress={() => onShow({ index: faults[0] ?? 0, reveal: true })} />
-        </Callout>
-      )}
       {(lines.length > PAGE || words !== '') && (
         <>
           <SearchBox
@@ -83,7 +79,7 @@ export function LinePages({ lines, file, inView, onShow, onQuantity, onRemove, o
             number={number}
             noun={file ? 'row' : 'item'}
             remark={file?.remarks.get(number)}
-            asked={!words && inView?.index === index ? inView : undefined}
+            asked={asked?.index === index ? asked : undefined}
             onQuantity={(quantity) => onQuantity(index, quantity)}
             onNext={() => !words && index + 1 < lines.length && onShow({ index: index + 1, focus: true })}
             onRemove={() => onRemove(index)}
@@ -91,6 +87,17 @@ export function LinePages({ lines, file, inView, onShow, onQuantity, onRemove, o
           />
         </View>
       ))}
+      {onEdit && shown.length > 0 && (
+        <AppText kind="small" tone="secondary">
+          Tap an item to change it.
+        </AppText>
+      )}
+      {/* Below the lines, so that they do not move as it comes and goes. */}
+      {faults[0] !== undefined && (
+        <Callout tone="amber" text={`${counted(faults.length, 'item')} cannot be saved yet.`}>
+          <LinkButton label="Go to the first" onPress={() => onShow({ index: faults[0] ?? 0, reveal: true })} />
+        </Callout>
+      )}
     </Lines>
   );
 }
