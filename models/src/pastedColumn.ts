@@ -17,12 +17,19 @@ export function cellsOfColumn(copied: string): string[] | null {
   return rows.some((row) => row.includes('\t')) ? null : rows.map((row) => row.trim());
 }
 
-/** The decimal mark that a number shows, if it can be read in only one way. A mark that comes twice groups digits. */
-function markShownBy(cell: string): DecimalMark[] {
-  const marks = (cell.match(/[.,](?=\d)/g) ?? []) as DecimalMark[];
-  const last = marks.at(-1);
-  if (!last) return [];
-  return [marks.at(-2) === last ? otherMark[last] : last];
+function valueWith(mark: DecimalMark, text: string, rules: ColumnRules): number | null {
+  const reading = readTypedNumber(text, { ...rules, decimalMark: mark, groupMark: otherMark[mark] });
+  return 'value' in reading ? reading.value : null;
+}
+
+/** The decimal mark that a number can only have been written with: `2,5`, `0,500`, `1.200,00` and `1.000.000` show a comma. */
+export function markShownBy(text: string): DecimalMark | undefined {
+  const digits = /\d[\d.,]*\d/.exec(text)?.[0] ?? '';
+  const marks = (digits.match(/[.,]/g) ?? []) as DecimalMark[];
+  const [last, rules] = [marks.at(-1), { places: digits.length }];
+  const value = valueWith('.', digits, rules);
+  if (!last || value === null || value !== valueWith(',', digits, rules)) return undefined;
+  return marks.length > 1 && marks[0] === last ? otherMark[last] : last;
 }
 
 /**
@@ -33,17 +40,12 @@ export function readColumn(
   cells: string[],
   { decimalMark, ...rules }: ColumnRules,
 ): { values: (number | null)[] } | { question: MarkQuestion } {
-  const valuesWith = (mark: DecimalMark) =>
-    cells.map((cell) => {
-      const reading = readTypedNumber(cell, { ...rules, decimalMark: mark, groupMark: otherMark[mark] });
-      return 'value' in reading ? reading.value : null;
-    });
+  const valuesWith = (mark: DecimalMark) => cells.map((cell) => valueWith(mark, cell, rules));
   const values = { '.': valuesWith('.'), ',': valuesWith(',') };
-  const isDoubtful = (row: number): boolean => values['.'][row] !== values[','][row];
-  const doubtful = cells.findIndex((_, row) => isDoubtful(row));
+  const doubtful = values['.'].findIndex((value, row) => value !== values[','][row]);
   if (doubtful < 0) return { values: values['.'] };
 
-  const shown = new Set(cells.filter((_, row) => !isDoubtful(row) && values['.'][row] !== null).flatMap(markShownBy));
+  const shown = new Set(cells.filter((_, row) => values['.'][row] !== null).flatMap((cell) => markShownBy(cell) ?? []));
   const mark = decimalMark ?? (shown.size === 1 ? [...shown][0] : undefined);
   if (mark) return { values: values[mark] };
   const answers = (['.', ','] as const).map((each) => ({ label: String(values[each][doubtful]), decimalMark: each }));

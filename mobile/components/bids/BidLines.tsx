@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { ItemLabel } from '@/components/items/ItemLabel';
+import { SectionHeading } from '@/components/items/SectionHeading';
 import { Across, Lines } from '@/components/layout/Lines';
 import { AppText } from '@/components/ui/AppText';
 import { FoldedText } from '@/components/ui/FoldedText';
@@ -51,14 +52,10 @@ export function BidLines({ items, prices, atFirst = 10 }: BidLinesProps) {
   });
   const more = Math.min(MORE_AT_A_TIME, lines.length - shown);
   return (
-    <View>
+    <Lines>
       {lines.slice(0, shown).map((line, index) => (
         <Fragment key={line.item.id}>
-          {line.item.section !== '' && line.item.section !== lines[index - 1]?.item.section && (
-            <AppText role="heading" aria-level={3} kind="small" tone="teal" bold style={styles.heading}>
-              {line.item.section}
-            </AppText>
-          )}
+          <SectionHeading item={line.item} previous={lines[index - 1]?.item} />
           <BidLine {...line} />
         </Fragment>
       ))}
@@ -69,12 +66,11 @@ export function BidLines({ items, prices, atFirst = 10 }: BidLinesProps) {
           onPress={() => setShown(shown + more)}
         />
       )}
-    </View>
+    </Lines>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingTop: space.sm, paddingBottom: space.xs },
-  line: { paddingVertical: space.sm, borderTopWidth: size.line, borderColor: palette.divider },
+  line: { paddingTop: space.sm, borderTopWidth: size.line, borderColor: palette.divider },
   figures: { alignItems: 'flex-end' },
 });

@@ -58,7 +58,7 @@ interface OfferListProps {
   bid: BidDetail;
   tender: PublishedTender;
   /** The tender's. */
-  items?: Remote<ItemList>;
+  items: Remote<ItemList>;
   opening: FileOpening;
 }
 
@@ -71,7 +71,7 @@ export function OfferList({ bid, tender, items, opening }: OfferListProps) {
       <LabelValue label="Delivery" value={`${counted(bid.deliveryDays, 'day')} from the award`} />
       <LabelValue label="Valid" value={`${counted(bid.validityDays, 'day')}, until ${dayText(until)}`} />
       <LabelValue label="Note" value={bid.note} />
-      {bid.prices && items && <OfferLines bid={bid} list={items} />}
+      {bid.prices && <OfferLines bid={bid} list={items} />}
       {bid.attachments.map((file) => (
         <FileRow key={file.id} file={file} opening={opening} />
       ))}

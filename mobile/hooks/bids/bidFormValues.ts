@@ -1,19 +1,59 @@
-import { DEFAULT_VALIDITY_DAYS, offerSchema, writeTypedNumber, type Offer, type OfferedTender } from '@tender/models';
+import {
+  DEFAULT_VALIDITY_DAYS,
+  offerSchema,
+  pricingProblems,
+  counted,
+  totalOfLines,
+  writeTypedNumber,
+  type ItemList,
+  type Offer,
+  type OfferedTender,
+} from '@tender/models';
 import * as z from 'zod';
 
 import { decimalMark } from '@/utils/numberText';
+import { typedLinesOf, type FormLine, type TypedLines } from '@/utils/typedLines';
 import { typedNumber } from '@/utils/typedNumbers';
 
 export type BidFormOutput = Offer & { termsVersion: number };
-export type BidFormValues = Record<Exclude<keyof Offer, 'prices'>, string> & { termsVersion: number };
+export type BidFormValues = Record<Exclude<keyof Offer, 'prices'>, string> & {
+  termsVersion: number;
+  lines?: TypedLines;
+};
+export type BidFormSchema = z.ZodType<BidFormOutput, BidFormValues>;
 
-export function bidFormSchema(currency: string): z.ZodType<BidFormOutput, BidFormValues> {
-  return offerSchema.extend({
-    price: typedNumber(2, offerSchema.shape.price, currency),
-    deliveryDays: typedNumber(0, offerSchema.shape.deliveryDays),
-    validityDays: typedNumber(0, offerSchema.shape.validityDays),
-    termsVersion: z.number(),
+const conditions = offerSchema.extend({
+  deliveryDays: typedNumber(0, offerSchema.shape.deliveryDays),
+  validityDays: typedNumber(0, offerSchema.shape.validityDays),
+  termsVersion: z.number(),
+});
+
+export function bidFormSchema(currency: string): BidFormSchema {
+  return conditions.extend({ price: typedNumber(2, offerSchema.shape.price, currency) });
+}
+
+/** For a tender with items, whose price is the total of its lines. */
+export function itemBidFormSchema(
+  list: ItemList,
+  partialBids: boolean,
+  readLines: (typed?: TypedLines) => FormLine[],
+): BidFormSchema {
+  const linesField = z.custom<TypedLines | undefined>().transform((typed, context) => {
+    const lines = readLines(typed);
+    const prices = lines.flatMap(({ offered }) => offered ?? []);
+    const wrong = lines.filter(({ problem }) => problem).length;
+    const problem =
+      wrong > 0 ? `Correct ${counted(wrong, 'line')}.` : pricingProblems(list.items, prices, partialBids).prices;
+    if (problem) context.addIssue(problem);
+    return prices;
   });
+  return conditions.extend({ price: z.string(), lines: linesField }).transform(({ lines, termsVersion, ...offer }) => ({
+    ...offer,
+    price: totalOfLines(list.items, lines),
+    prices: lines,
+    // The list may lag behind terms that were accepted, and a bid answers only what was on the screen.
+    termsVersion: Math.min(termsVersion, list.termsVersion),
+  }));
 }
 
 export function bidFormValues({ myBid, termsVersion }: OfferedTender): BidFormValues {
@@ -23,5 +63,6 @@ export function bidFormValues({ myBid, termsVersion }: OfferedTender): BidFormVa
     validityDays: String(myBid?.validityDays ?? DEFAULT_VALIDITY_DAYS),
     note: myBid?.note ?? '',
     termsVersion,
+    lines: typedLinesOf(myBid?.prices ?? []),
   };
 }

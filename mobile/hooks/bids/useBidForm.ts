@@ -9,7 +9,13 @@ import { bidCalls, bidSubject } from '@/services/entities/bids';
 import { Failure } from '@/utils/failure';
 import { numberIn } from '@/utils/typedNumbers';
 
-import { bidFormSchema, bidFormValues, type BidFormOutput, type BidFormValues } from './bidFormValues';
+import {
+  bidFormSchema,
+  bidFormValues,
+  type BidFormOutput,
+  type BidFormSchema,
+  type BidFormValues,
+} from './bidFormValues';
 import { keepBid } from './useBids';
 
 type SendingState = 'unsent' | 'changed' | 'sending' | 'unconfirmed' | 'uploading' | 'received';
@@ -27,7 +33,9 @@ export interface BidFormState {
 }
 
 /** The bid goes first and its files after, so it stands even if a file fails. */
-async function sendBid(tender: OfferedTender, input: BidFormOutput, files: FileQueue): Promise<void> {
+async function sendBid(tender: OfferedTender, offer: BidFormOutput, files: FileQueue): Promise<void> {
+  // The server works out the total of a list itself.
+  const input = offer.prices ? { ...offer, price: undefined } : offer;
   const { saveId, finish } = files.beginSave();
   const bid = await (tender.myBid
     ? bidCalls.edit(tender, tender.myBid.id, input, { saveId })
@@ -43,10 +51,10 @@ async function sendBid(tender: OfferedTender, input: BidFormOutput, files: FileQ
   if (undone) throw new Failure('refused', `Your bid stands, but ${undone}`);
 }
 
-export function useBidForm(tender: OfferedTender, onSent: () => void): BidFormState {
+export function useBidForm(tender: OfferedTender, onSent: () => void, itemSchema?: BidFormSchema): BidFormState {
   const { id, myBid, currency } = tender;
   const files = useFileQueue(id, myBid?.attachments ?? []);
-  const schema = useMemo(() => bidFormSchema(currency), [currency]);
+  const schema = useMemo(() => itemSchema ?? bidFormSchema(currency), [itemSchema, currency]);
   const entry = useEntry({
     schema,
     keepAs: `bid ${id}`,
@@ -62,7 +70,7 @@ export function useBidForm(tender: OfferedTender, onSent: () => void): BidFormSt
   const [heeded, setHeeded] = useState<Failure>();
   const isUnconfirmed = useIsUnconfirmed(bidSubject(id));
 
-  const offer = schema.safeParse(values).data;
+  const offer = myBid && schema.safeParse(values).data;
   const isHeld = Boolean(myBid && offer && isSameOffer(myBid, offer) && !files.summary);
 
   function stateNow(): SendingState {

@@ -1,5 +1,6 @@
 import {
   LINE_DECIMALS,
+  markShownBy,
   quoted,
   readTypedNumber,
   type DecimalMark,
@@ -42,21 +43,12 @@ export function valueOf(cell: Cell, mark: DecimalMark, currency?: string | null)
 export const isAmbiguous = (cell: Cell, currency?: string | null): boolean =>
   valueOf(cell, '.', currency) !== valueOf(cell, ',', currency);
 
-/** The decimal mark that a number can only have been written with: `2,5`, `0,500`, `1.200,00` and `1.000.000` show a comma. */
-function markShownBy({ text, number }: Cell): DecimalMark | undefined {
-  const digits = /\d[\d.,]*\d/.exec(text)?.[0] ?? '';
-  const marks = digits.match(/[.,]/g) ?? [];
-  const bare = { text: digits };
-  if (number !== undefined || marks.length === 0 || valueOf(bare, '.') === null || isAmbiguous(bare)) return undefined;
-  const last = marks.at(-1) as DecimalMark;
-  const onlyGroups = marks.length > 1 && marks[0] === last;
-  return onlyGroups === (last === '.') ? ',' : '.';
-}
-
 /** The mark shown by the first group of cells that shows any. Null if none does, or if that group shows both. */
 export function settledMark(...groups: Cell[][]): DecimalMark | null {
   for (const cells of groups) {
-    const [mark, other] = new Set(cells.flatMap((cell) => markShownBy(cell) ?? []));
+    const [mark, other] = new Set(
+      cells.flatMap(({ text, number }) => (number === undefined && markShownBy(text)) || []),
+    );
     if (mark) return other ? null : mark;
   }
   return null;

@@ -1,0 +1,120 @@
+import { useCallback, useImperativeHandle, useMemo, useRef, useState, type ReactNode, type Ref } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
+
+import { headingOver } from '@/components/items/wording';
+import { shared } from '@/styles/shared';
+import { size, space } from '@/styles/tokens';
+import type { FormLine } from '@/utils/typedLines';
+
+import { PriceRow, type RowActions } from './PriceRow';
+import { headingHeight, remarksOn, rowHeight } from './rowSizes';
+
+export interface PriceListHandle {
+  /** Focuses the next line of this kind after the one that was last in use, starting again at the top. */
+  goToNext: (isWanted: (line: FormLine) => boolean) => void;
+  goToFirst: (isWanted: (line: FormLine) => boolean) => void;
+}
+
+/** Its functions must keep their identity, or every row is drawn again for each key. */
+interface PriceListProps extends Pick<RowActions, 'onType' | 'onPaste' | 'onOpen'> {
+  lines: FormLine[];
+  /** Marks each line that has no price. */
+  isRequired: boolean;
+  /** Called for Next on the last line. */
+  onEnd: () => void;
+  header: ReactNode;
+  footer: ReactNode;
+  ref: Ref<PriceListHandle>;
+}
+
+/** A box for each item's unit price. Only the rows in and near the view are drawn. */
+export function PriceList({ lines, isRequired, onType, onPaste, onOpen, onEnd, header, footer, ref }: PriceListProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const isWide = width >= size.column;
+  const room = useMemo(() => ({ isWide, fontScale }), [isWide, fontScale]);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const list = useRef<FlatList<FormLine>>(null);
+  const cells = useRef(new Map<number, TextInput>());
+  /** The row that takes the focus as soon as it is drawn, and the one that last had it. */
+  const [awaited, latest] = [useRef<number>(undefined), useRef(-1)];
+  const count = lines.length;
+
+  const goTo = useCallback(
+    (index: number) => {
+      if (index >= count) onEnd();
+      if (index < 0 || index >= count) return;
+      const cell = cells.current.get(index);
+      awaited.current = cell ? undefined : index;
+      list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+      cell?.focus();
+      latest.current = index;
+    },
+    [count, onEnd, awaited, latest],
+  );
+
+  const actions = useMemo(
+    (): RowActions => ({
+      onType,
+      onPaste,
+      onOpen,
+      goTo,
+      onLeave: (index) => void (latest.current = index),
+      enrol(index, cell) {
+        cells.current.set(index, cell);
+        if (awaited.current === index) goTo(index);
+        return () => cells.current.delete(index);
+      },
+    }),
+    [onType, onPaste, onOpen, goTo, awaited, latest],
+  );
+
+  useImperativeHandle(ref, () => ({
+    goToFirst: (isWanted) => goTo(lines.findIndex(isWanted)),
+    goToNext(isWanted) {
+      const next = lines.findIndex((line, index) => index > latest.current && isWanted(line));
+      goTo(next < 0 ? lines.findIndex(isWanted) : next);
+    },
+  }));
+
+  const headingAt = (index: number) => headingOver(lines[index]!.item, lines[index - 1]?.item);
+  const offsets = [headerHeight];
+  for (const [index, line] of lines.entries())
+    offsets.push(
+      offsets[index]! + rowHeight(remarksOn(line, room), room) + (headingAt(index) ? headingHeight(room) : 0),
+    );
+
+  return (
+    <FlatList
+      ref={list}
+      data={lines}
+      tabIndex={0}
+      keyExtractor={({ item }) => item.id}
+      getItemLayout={(_, index) => ({ index, offset: offsets[index]!, length: offsets[index + 1]! - offsets[index]! })}
+      renderItem={({ item: line, index }) => (
+        <PriceRow
+          line={line}
+          index={index}
+          heading={headingAt(index)}
+          isRequired={isRequired}
+          room={room}
+          actions={actions}
+        />
+      )}
+      ListHeaderComponent={
+        <View style={styles.part} onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
+          {header}
+        </View>
+      }
+      ListFooterComponent={<View style={styles.part}>{footer}</View>}
+      windowSize={3}
+      // Android cannot focus a box that has been clipped.
+      removeClippedSubviews={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={shared.column}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  part: { gap: space.lg, padding: space.lg },
+});

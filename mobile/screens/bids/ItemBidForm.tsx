@@ -1,0 +1,149 @@
+import { counted, type ItemList, type OfferedTender } from '@tender/models';
+import { useCallback, useImperativeHandle, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { LinkButton } from '@/components/buttons/LinkButton';
+import { Panel } from '@/components/data/Panel';
+import { MarkDialog } from '@/components/dialogs/MarkDialog';
+import { RestoredNote } from '@/components/form/RestoredNote';
+import { Loaded, StaleNote } from '@/components/layout/Loaded';
+import { ScreenShell } from '@/components/layout/ScreenShell';
+import { NoteDialog } from '@/components/pricing/NoteDialog';
+import { PriceList, type PriceListHandle } from '@/components/pricing/PriceList';
+import { RunningTotal } from '@/components/pricing/RunningTotal';
+import { DeadlineFact } from '@/components/tenders/DeadlineFact';
+import { AppText } from '@/components/ui/AppText';
+import { Callout } from '@/components/ui/Callout';
+import { usePastedPrices } from '@/hooks/bids/usePastedPrices';
+import { usePricing, type Pricing } from '@/hooks/bids/usePricing';
+import { useKeyboardShown } from '@/hooks/core/useKeyboardShown';
+import { useItems } from '@/hooks/items/useItems';
+import { FilesPanel } from '@/screens/attachments/FilesPanel';
+import { isRequantified, type FormLine } from '@/utils/typedLines';
+import type { Remote } from '@/utils/viewState';
+
+import { BidFooter, ChangedTerms, WhoSeesWhat } from './BidFormParts';
+import { ConditionFields } from './OfferFields';
+import { PriceSheetPanel } from './PriceSheetPanel';
+
+interface FormProps {
+  tender: OfferedTender;
+  onSent: () => void;
+}
+
+/** What the buyer's changes did to the lines that were typed before them. */
+function ChangedLines({ pricing: { lines, removed }, onShow }: { pricing: Pricing; onShow: () => void }) {
+  const requantified = lines.filter(isRequantified).length;
+  const news = [
+    requantified > 0 && `The quantity has changed on ${counted(requantified, 'line')} that you priced.`,
+    removed > 0 && `The list has lost or reworded ${counted(removed, 'line')} that you priced.`,
+  ].filter(Boolean);
+  if (news.length === 0) return null;
+  return (
+    <Callout tone="amber" text={news.join(' ')}>
+      {requantified > 0 && <LinkButton tone="amber" icon="arrow-downward" label="Show the first" onPress={onShow} />}
+    </Callout>
+  );
+}
+
+function Introduction({ tender, pricing }: { tender: OfferedTender; pricing: Pricing }) {
+  return (
+    <Panel title={tender.title}>
+      <DeadlineFact tender={tender} />
+      <AppText kind="small">
+        Give unit prices in {tender.currency}, before tax, delivered.{' '}
+        {tender.partialBids
+          ? 'You may leave items out. Each line may be ordered by itself.'
+          : 'Every item needs a price.'}
+      </AppText>
+      <AppText kind="small" tone="secondary">
+        At a desk you can paste a column of prices into a line, or fill in the price sheet.
+      </AppText>
+      <PriceSheetPanel tender={tender} pricing={pricing} />
+    </Panel>
+  );
+}
+
+function PricingForm({ tender, list, remote, onSent }: FormProps & { list: ItemList; remote: Remote<ItemList> }) {
+  const pricing = usePricing(tender, list, onSent);
+  const { form, lines, total, refusal, fieldRef, edit } = pricing;
+  const { control, setFocus } = form.entry.form;
+  const { items } = list;
+  const { paste, asking } = usePastedPrices(items, tender.currency, edit);
+  const isTyping = useKeyboardShown();
+
+  const [openedId, setOpenedId] = useState<string>();
+  const openedAt = items.findIndex(({ id }) => id === openedId);
+  const opened = lines[openedAt];
+
+  const rows = useRef<PriceListHandle>(null);
+  const isAnyWrong = lines.some(({ problem }) => problem);
+  const needsWork = ({ problem, offered }: FormLine): boolean => (isAnyWrong ? problem !== undefined : !offered);
+  useImperativeHandle(fieldRef, () => ({ focus: () => rows.current?.goToFirst(needsWork) }));
+
+  return (
+    <ScreenShell
+      fixed
+      footer={
+        <>
+          <RunningTotal
+            tender={tender}
+            lines={lines}
+            total={total}
+            refusal={refusal}
+            onJump={() => rows.current?.goToNext(needsWork)}
+          />
+          {/* A small phone has no room for the keyboard, the rows and all of this. */}
+          {isTyping ? (
+            <LinkButton icon="keyboard-hide" label="Done" onPress={Keyboard.dismiss} />
+          ) : (
+            <BidFooter tender={tender} form={form} />
+          )}
+        </>
+      }
+    >
+      <PriceList
+        ref={rows}
+        lines={lines}
+        isRequired={refusal !== undefined && !tender.partialBids}
+        onType={useCallback((index: number, price: string) => edit([{ item: items[index]!, price }]), [edit, items])}
+        onOpen={useCallback((index: number) => setOpenedId(items[index]?.id), [items])}
+        onEnd={useCallback(() => setFocus('deliveryDays'), [setFocus])}
+        onPaste={paste}
+        header={
+          <>
+            <StaleNote remote={remote} />
+            <RestoredNote onDiscard={form.entry.discard} />
+            {form.termsChanged && <ChangedTerms tender={tender} onRead={form.acceptTerms} />}
+            <ChangedLines pricing={pricing} onShow={() => rows.current?.goToFirst(isRequantified)} />
+            <Introduction tender={tender} pricing={pricing} />
+          </>
+        }
+        footer={
+          <>
+            <Panel title="Conditions">
+              <ConditionFields control={control} />
+            </Panel>
+            <FilesPanel files={form.files} sending={form.entry} />
+            <WhoSeesWhat />
+          </>
+        }
+      />
+      {asking && <MarkDialog {...asking} />}
+      {opened && (
+        <NoteDialog
+          line={opened}
+          number={openedAt + 1}
+          onNote={(note) => edit([{ item: opened.item, note }])}
+          onClose={() => setOpenedId(undefined)}
+        />
+      )}
+    </ScreenShell>
+  );
+}
+
+/** The bid form of a tender with items. */
+export function ItemBidForm(props: FormProps) {
+  const remote = useItems(props.tender);
+  return <Loaded remote={remote}>{(list) => <PricingForm {...props} list={list} remote={remote} />}</Loaded>;
+}
