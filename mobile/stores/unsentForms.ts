@@ -1,13 +1,13 @@
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
-import { deviceStorage } from '@/services/device/storage';
+import { roomyStorage } from '@/services/device/storage';
 
 const MAX_FORMS = 20;
 
 /** What has been typed and not yet sent, so that neither an error nor a restart loses it. */
 export const useUnsentForms = create<{ ownerId?: string; forms: Record<string, object> }>()(
-  persist(() => ({ forms: {} }), { name: 'unsent-forms', storage: deviceStorage(), skipHydration: true }),
+  persist(() => ({ forms: {} }), { name: 'unsent-forms', storage: roomyStorage(), skipHydration: true }),
 );
 
 /** Without values, forgets the form. */
