@@ -35,8 +35,10 @@ export function PriceList({ lines, isRequired, onType, onPaste, onOpen, onEnd, h
   const [headerHeight, setHeaderHeight] = useState(0);
   const list = useRef<FlatList<FormLine>>(null);
   const cells = useRef(new Map<number, TextInput>());
-  /** The row that takes the focus as soon as it is drawn, and the one that last had it. */
-  const [awaited, latest] = [useRef<number>(undefined), useRef(-1)];
+  /** The row that takes the focus as soon as it is drawn. */
+  const awaited = useRef<number>(undefined);
+  /** The row that last had the focus. */
+  const latest = useRef(-1);
   const count = lines.length;
 
   const goTo = useCallback(
@@ -49,7 +51,7 @@ export function PriceList({ lines, isRequired, onType, onPaste, onOpen, onEnd, h
       cell?.focus();
       latest.current = index;
     },
-    [count, onEnd, awaited, latest],
+    [count, onEnd],
   );
 
   const actions = useMemo(
@@ -65,7 +67,7 @@ export function PriceList({ lines, isRequired, onType, onPaste, onOpen, onEnd, h
         return () => cells.current.delete(index);
       },
     }),
-    [onType, onPaste, onOpen, goTo, awaited, latest],
+    [onType, onPaste, onOpen, goTo],
   );
 
   useImperativeHandle(ref, () => ({
