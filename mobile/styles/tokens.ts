@@ -51,12 +51,14 @@ export const size = {
   wideColumn: 1120,
 } as const;
 
-/** Of the price grid. On a phone, two suppliers fit beside the item. */
+/** Of the price grid. */
 export const gridSize = {
-  narrow: { rowHeight: 76, firstWidth: 146 },
-  wide: { rowHeight: 60, firstWidth: 340 },
+  row: { narrow: 80, wide: 64 },
+  item: { least: 120, most: 380 },
+  headings: 84,
   price: 104,
-  basket: 240,
+  basket: 360,
+  footerPart: 240,
 } as const;
 
 export const shadow = {

@@ -1,4 +1,4 @@
-import { memo, useCallback, useState, type ReactNode } from 'react';
+import { memo, useCallback, useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { palette, size } from '@/styles/tokens';
@@ -13,9 +13,10 @@ interface Identified {
   id: string;
 }
 
-/** Least widths: spare room is shared out. */
+/** Every row has the one height. The others are the least, and spare width is shared out. */
 export interface GridSizes {
   rowHeight: number;
+  headingHeight: number;
   firstWidth: number;
   columnWidth: number;
 }
@@ -51,7 +52,7 @@ const Content = memo(PlainContent) as typeof PlainContent;
 
 function PlainCells<Row, Col extends Identified>(props: CellsProps<Row, Col>) {
   const { row, place, columns, from, to, sizes, pinned, cell } = props;
-  const { rowHeight, firstWidth, columnWidth } = sizes;
+  const { rowHeight, headingHeight, firstWidth, columnWidth } = sizes;
   const isHeadings = place === undefined;
   return (
     <View
@@ -59,15 +60,18 @@ function PlainCells<Row, Col extends Identified>(props: CellsProps<Row, Col>) {
       aria-rowindex={isHeadings ? 1 : place + 2}
       style={[
         styles.row,
-        isHeadings ? styles.headings : [styles.placed, { top: place * rowHeight, height: rowHeight }],
+        isHeadings
+          ? [styles.headings, { minHeight: headingHeight }]
+          : [styles.placed, { top: place * rowHeight, height: rowHeight }],
       ]}
     >
       <PinnedCell
         role={isHeadings ? 'columnheader' : 'rowheader'}
-        style={[styles.cell, styles.first, pinned, { width: firstWidth, marginRight: from * columnWidth }]}
+        style={[styles.cell, styles.first, pinned, { width: firstWidth }]}
       >
         <Content cell={cell} row={row} />
       </PinnedCell>
+      <View style={{ width: from * columnWidth }} />
       {columns.slice(from, to).map((column, index) => (
         <View
           key={column.id}
@@ -103,10 +107,12 @@ export function WindowedGrid<Row extends Identified, Col extends Identified>(pro
     [columnWidth, rowHeight],
   );
 
+  // The first drawing is the one that the reader waits for, so the spare rows follow it.
+  const spareRows = useDeferredValue(SPARE.rows, 0);
   const width = firstWidth + columns.length * columnWidth;
   const topRow = rowsPassed - Math.floor(aboveHeight / rowHeight);
-  const firstRow = Math.max(0, topRow - SPARE.rows);
-  const lastRow = Math.max(0, topRow + Math.ceil(screen.height / rowHeight)) + SPARE.rows;
+  const firstRow = Math.max(0, topRow - spareRows);
+  const lastRow = Math.max(0, topRow + Math.ceil(screen.height / rowHeight)) + spareRows;
   const across = {
     columns,
     sizes,

@@ -16,14 +16,10 @@ const MOST_NAMED = 3;
 /** "One supplier: 12,780.00." and then "Two: 12,604.40, saving 175.60." */
 function basketText(basket: Basket, first: Basket): string {
   const { length } = basket.bidIds;
-  const [count, total] = [COUNTS[length - 1] ?? length, amountText(basket.total)];
-  if (basket === first) return `${count} ${length === 1 ? 'supplier' : 'suppliers'}: ${total}.`;
+  const [word, total] = [COUNTS[length - 1], amountText(basket.total)];
+  const count = word && basket !== first ? word : `${word ?? length} ${length === 1 ? 'supplier' : 'suppliers'}`;
+  if (basket === first) return `${count}: ${total}.`;
   return `${count}: ${total}, saving ${amountText(moneyDifference(first.total, basket.total))}.`;
-}
-
-function namesText(names: string[]): string {
-  const more = names.length - MOST_NAMED;
-  return names.slice(0, MOST_NAMED).map(isolated).join(', ') + (more > 0 ? ` and ${more} more` : '');
 }
 
 function hintText({ status, partialBids }: PublishedTender, baskets: Basket[]): string | null {
@@ -48,28 +44,24 @@ interface BasketListProps {
 /** The cheapest ways to buy the list, in plain words. */
 export function BasketList({ tender, bids, rows, baskets, current, onFill, onAward }: BasketListProps) {
   const unpriced = rows.filter(({ prices }) => prices.length === 0);
+  const used = new Set(baskets.flatMap(({ bidIds }) => bidIds));
+  const suspect = rows.filter(({ prices }) => prices.some(({ bidId, farOff }) => farOff === 'low' && used.has(bidId)));
   const hint = hintText(tender, baskets);
 
   const card = (basket: Basket) => {
     const members = bids.filter(({ id }) => basket.bidIds.includes(id));
     const hasDeleted = members.some(({ supplier }) => supplier.deleted);
     const isOffered = tender.status === 'evaluating' && !hasDeleted && (tender.partialBids || members.length === 1);
-    const isSlipSuspected = rows.some(({ prices }) =>
-      prices.some(({ bidId, farOff }) => farOff === 'low' && basket.bidIds.includes(bidId)),
-    );
     const style = [styles.basket, isOffered && styles.offered, basket === current && styles.current];
     const words = (
       <>
         <View style={styles.words}>
           <AppText bold>{basketText(basket, baskets[0] ?? basket)}</AppText>
-          <AppText kind="small" tone="grey" numberOfLines={2}>
-            {namesText(members.map(({ supplier }) => supplier.orgName))}
+          <AppText kind="small" tone={hasDeleted ? 'amber' : 'grey'} numberOfLines={1}>
+            {hasDeleted
+              ? 'Includes a deleted supplier'
+              : members.map(({ supplier }) => isolated(supplier.orgName)).join(', ')}
           </AppText>
-          {(hasDeleted || isSlipSuspected) && (
-            <AppText kind="tiny" tone="amber" bold>
-              {hasDeleted ? 'Includes a deleted supplier' : 'Includes a price far below the others'}
-            </AppText>
-          )}
         </View>
         {basket === current ? <Icon name="check-circle" /> : isOffered && <Icon name="chevron-right" />}
       </>
@@ -97,6 +89,11 @@ export function BasketList({ tender, bids, rows, baskets, current, onFill, onAwa
           {hint}
         </AppText>
       )}
+      {suspect.length > 0 && (
+        <AppText kind="small" tone="amber" bold numberOfLines={2}>
+          Check the prices far below the others: {itemNumbersText(suspect)}.
+        </AppText>
+      )}
       {unpriced.length > 0 && (
         <Callout tone="amber" text="These totals leave out what nobody priced:">
           <AppText kind="small" tone="amber" bold numberOfLines={3}>
@@ -111,15 +108,17 @@ export function BasketList({ tender, bids, rows, baskets, current, onFill, onAwa
 }
 
 const styles = StyleSheet.create({
-  baskets: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  baskets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, rowGap: space.xs },
   basket: {
     flexGrow: 1,
+    flexShrink: 1,
     flexBasis: gridSize.basket,
+    minHeight: size.control,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.md,
-    paddingVertical: space.sm,
+    paddingVertical: space.xs,
     borderWidth: size.line,
     borderColor: palette.divider,
     borderRadius: radius.sm,

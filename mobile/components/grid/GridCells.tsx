@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { CoverageMark, Detail, Mark } from '@/components/comparison/BidCells';
 import { CELL_PADDING } from '@/components/data/PinnedTable';
-import { itemAmountText } from '@/components/items/wording';
+import { ItemLabel } from '@/components/items/ItemLabel';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
+import { shared } from '@/styles/shared';
 import { palette, size, space, tones } from '@/styles/tokens';
 import type { ItemRow, SumRow } from '@/utils/gridRows';
 import { amountText, linePriceText } from '@/utils/numberText';
@@ -52,23 +53,26 @@ interface ItemCellProps {
 }
 
 export const ItemCell = memo(function ItemCell({ row, from, isNarrow, onOpen }: ItemCellProps) {
-  const { number, item } = row;
   return (
-    <Tappable accessibilityHint="Ranks its prices" onPress={() => onOpen(row)} style={styles.cell}>
-      <AppText kind="small" numberOfLines={2}>
-        <AppText kind="small" tone="secondary">
-          {number}.
-        </AppText>{' '}
-        {item.description}
-      </AppText>
-      <View style={!isNarrow && styles.across}>
-        <Detail>{[itemAmountText(item), item.code].filter(Boolean).join(' · ')}</Detail>
-        {from !== undefined && (
-          <AppText kind="tiny" tone={from === null ? 'amber' : 'teal'} bold numberOfLines={1}>
-            {from === null ? 'Unbought' : `From ${from}`}
-          </AppText>
-        )}
+    <Tappable
+      accessibilityHint="Ranks its prices"
+      onPress={() => onOpen(row)}
+      style={[styles.cell, !isNarrow && styles.across]}
+    >
+      <View style={!isNarrow && shared.fill}>
+        <ItemLabel item={row.item} number={row.number} lines={2} />
       </View>
+      {from !== undefined && (
+        <AppText
+          kind="tiny"
+          tone={from === null ? 'amber' : 'teal'}
+          bold
+          numberOfLines={isNarrow ? 1 : 3}
+          style={!isNarrow && styles.from}
+        >
+          {from === null ? 'Unbought' : `From ${from}`}
+        </AppText>
+      )}
     </Tappable>
   );
 });
@@ -157,8 +161,10 @@ const styles = StyleSheet.create({
   cell: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: CELL_PADDING },
   heading: { justifyContent: 'flex-start', paddingVertical: space.sm },
   right: { alignItems: 'flex-end' },
-  name: { maxWidth: '100%', textAlign: 'right' },
-  across: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm },
+  // A browser puts the ellipsis after a line that is set to the right, so it needs room there.
+  name: { maxWidth: '100%', textAlign: 'right', marginRight: -CELL_PADDING, paddingRight: CELL_PADDING },
+  across: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  from: { maxWidth: '30%', textAlign: 'right' },
   green: { backgroundColor: palette.highlight[0] },
   amber: { backgroundColor: tones.amber.tint },
   sum: { backgroundColor: tones.teal.tint },

@@ -5,7 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { widthOf } from '@/components/comparison/fitting';
 import { CELL_PADDING } from '@/components/data/PinnedTable';
 import { WindowedGrid, type GridSizes } from '@/components/data/WindowedGrid';
-import { gridSize, iconSize, size } from '@/styles/tokens';
+import { gridSize, iconSize, size, space } from '@/styles/tokens';
 import type { GridRow, ItemRow, Winners } from '@/utils/gridRows';
 import { amountText } from '@/utils/numberText';
 
@@ -30,12 +30,22 @@ export function ItemGrid({ tender, rows, bids, winners, above, onBid, onItem, on
   const outcome = tender.status === 'evaluating' ? 'Chosen' : 'Won';
 
   const sizes = useMemo((): GridSizes => {
-    const { rowHeight, firstWidth } = gridSize[isNarrow ? 'narrow' : 'wide'];
     // A unit price has two decimals more than a total, and a sign may stand beside it.
     const longest = `${amountText(Math.max(...bids.map(({ price }) => price)))}00`;
     const textWidth = Math.max(widthOf(longest, fontScale) + iconSize.sm, gridSize.price * fontScale);
-    return { rowHeight: Math.ceil(rowHeight * fontScale), firstWidth, columnWidth: textWidth + 2 * CELL_PADDING };
-  }, [bids, isNarrow, fontScale]);
+    const columnWidth = textWidth + 2 * CELL_PADDING;
+    // On a phone, two suppliers fit beside the item, and the edge of a third shows that there are more.
+    const room = width - 2 * columnWidth - space.md;
+    const hasLongName = bids.some(({ supplier }) => widthOf(supplier.orgName, fontScale) > textWidth);
+    return {
+      rowHeight: Math.ceil(gridSize.row[isNarrow ? 'narrow' : 'wide'] * fontScale),
+      headingHeight: (gridSize.headings + (hasLongName ? space.xl : 0)) * fontScale,
+      firstWidth: Math.min(gridSize.item.most, Math.max(gridSize.item.least, room)),
+      columnWidth,
+    };
+  }, [bids, width, isNarrow, fontScale]);
+  // Those who priced the most come first: the smallest total of a part bid is only the shortest list.
+  const columns = useMemo(() => [...bids].sort((a, b) => (b.pricedItems ?? 0) - (a.pricedItems ?? 0)), [bids]);
 
   const cell = useCallback(
     (row: GridRow, bid?: ComparedBid): ReactNode => {
@@ -64,7 +74,7 @@ export function ItemGrid({ tender, rows, bids, winners, above, onBid, onItem, on
     <WindowedGrid
       label="Prices by item"
       rows={rows}
-      columns={bids}
+      columns={columns}
       sizes={sizes}
       cell={cell}
       heading={(bid) =>

@@ -1,11 +1,11 @@
-import { counted, partCoverage, type Dealings } from '@tender/models';
+import { counted, type Dealings } from '@tender/models';
 
+import { bidTotalText } from '@/components/bids/OfferList';
 import { Panel } from '@/components/data/Panel';
 import { Across, Lines } from '@/components/layout/Lines';
 import { AppText } from '@/components/ui/AppText';
 import { Pill } from '@/components/ui/Pill';
 import { Tappable } from '@/components/ui/Tappable';
-import { moneyText } from '@/utils/numberText';
 import { dayText } from '@/utils/timeText';
 
 export function DealingsPanel({ dealings, onOpen }: { dealings: Dealings; onOpen: (tenderId: string) => void }) {
@@ -18,7 +18,7 @@ export function DealingsPanel({ dealings, onOpen }: { dealings: Dealings; onOpen
           : 'No bids on your opened tenders.'}{' '}
         Sealed bids are never counted.
       </AppText>
-      {latest.map(({ tenderId, title, price, currency, openedAt, won, ...coverage }) => (
+      {latest.map(({ tenderId, title, currency, openedAt, won, ...bid }) => (
         <Tappable key={tenderId} onPress={() => onOpen(tenderId)}>
           <Across>
             <Lines gap="xs" fill>
@@ -26,8 +26,7 @@ export function DealingsPanel({ dealings, onOpen }: { dealings: Dealings; onOpen
                 {title}
               </AppText>
               <AppText kind="small">
-                {moneyText(price, currency)}
-                {partCoverage(coverage) && ` for ${partCoverage(coverage)} items`} · {dayText(openedAt)}
+                {bidTotalText(bid, currency)} · {dayText(openedAt)}
               </AppText>
             </Lines>
             {won && <Pill label="Won" tone="green" />}

@@ -34,7 +34,7 @@ export function AwardPanel({ tender, award, onSupplier, children }: AwardPanelPr
       <LabelValue label="Price" value={moneyText(award.price, tender.currency)} />
       <LabelValue label="Items" value={tender.itemCount > 0 && coverageText(award.itemIds.length, tender.itemCount)} />
       <LabelValue label="Validity" value={award.acceptedExpired && 'Expired, and accepted as such'} />
-      <ContactDetails tender={award} />
+      <ContactDetails award={award} />
       <LabelValue label="Delivered" value={award.onTime !== null && (award.onTime ? 'On time' : 'Late')} />
       <LabelValue label="Your private reason" value={award.reason} />
       <LabelValue label="Message to the others" value={award.messageToOthers} />

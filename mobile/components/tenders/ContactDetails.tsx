@@ -5,9 +5,9 @@ import { dayText } from '@/utils/timeText';
 
 /** What the two parties to an award need in order to go on. */
 export function ContactDetails({
-  tender: { contactEmail, expectedDelivery },
+  award: { contactEmail, expectedDelivery },
 }: {
-  tender: Pick<TenderDetail, 'contactEmail' | 'expectedDelivery'>;
+  award: Pick<TenderDetail, 'contactEmail' | 'expectedDelivery'>;
 }) {
   return (
     <>

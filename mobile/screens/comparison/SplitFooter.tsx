@@ -29,7 +29,7 @@ export function SplitFooter({ tender, list: { rows, baskets }, split, onAward }:
         <AppText kind="large">
           {split.isOpen ? 'Your award' : 'Awarded'}: {moneyText(total, tender.currency)}
         </AppText>
-        <AppText kind="small" tone="secondary">
+        <AppText kind="tiny" tone="secondary">
           {coverageText(choices.length, rows.length)} items from {counted(shares.length, 'supplier')}
           {extra > 0 && `, ${amountText(extra)} above the cheapest`}
         </AppText>
@@ -53,6 +53,6 @@ export function SplitFooter({ tender, list: { rows, baskets }, split, onAward }:
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  sum: { flexGrow: 3, flexBasis: gridSize.basket },
-  buttons: { flexGrow: 1, flexBasis: gridSize.basket },
+  sum: { flexGrow: 3, flexBasis: gridSize.footerPart },
+  buttons: { flexGrow: 1, flexBasis: gridSize.footerPart },
 });

@@ -88,7 +88,7 @@ export function SupplierView({ tender, navigation }: { tender: OfferedTender; na
       <TenderHeading tender={tender}>
         <Fact icon="business" text={nameAndCity(buyer)} />
         <Standing tender={tender} />
-        <ContactDetails tender={tender} />
+        <ContactDetails award={tender} />
         {myBid?.status === 'awarded' && myBid.prices && <OrderButtons tender={tender} bidId={myBid.id} />}
         {tender.status === 'published' && (
           <ButtonRow>

@@ -6,7 +6,13 @@ import { send } from '@/services/core/writes';
 export const reviewCalls = {
   of: (supplierId: string, stars?: number) => source<Page<Review>>(at`/suppliers/${supplierId}/reviews`, { stars }),
   give: (tenderId: string, data: ReviewInput) =>
-    send<Review>({ name: 'Your review', method: 'POST', url: at`/tenders/${tenderId}/review`, data }),
+    send<Review>({
+      name: 'Your review',
+      method: 'POST',
+      url: at`/tenders/${tenderId}/review`,
+      data,
+      subject: `review ${data.bidId}`,
+    }),
   reply: (id: string, data: ReplyInput) =>
     send<Review>({ name: 'Your reply', method: 'POST', url: at`/reviews/${id}/reply`, data }),
 };

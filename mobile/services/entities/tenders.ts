@@ -59,6 +59,13 @@ export const tenderCalls = {
   extend: (id: string, deadline: string) => step('The extension', id, 'extend', { deadline }),
   cancel: (id: string) => step('The cancellation', id, 'cancel'),
   award: (id: string, input: AwardInput) => step('The award', id, 'award', input),
-  complete: (id: string, input: CompletionInput) => step('Completing the tender', id, 'complete', input),
+  complete: (id: string, input: CompletionInput) =>
+    send<OwnTenderDetail>({
+      name: 'Completing the tender',
+      method: 'POST',
+      url: at`/tenders/${id}/complete`,
+      data: input,
+      subject: `delivery ${input.bidId}`,
+    }),
   duplicate: (id: string) => step('Duplicating', id, 'duplicate'),
 };
