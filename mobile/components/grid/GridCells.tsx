@@ -161,8 +161,8 @@ const styles = StyleSheet.create({
   cell: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: CELL_PADDING },
   heading: { justifyContent: 'flex-start', paddingVertical: space.sm },
   right: { alignItems: 'flex-end' },
-  // A browser puts the ellipsis after a line that is set to the right, so it needs room there.
-  name: { maxWidth: '100%', textAlign: 'right', marginRight: -CELL_PADDING, paddingRight: CELL_PADDING },
+  // Not set to the right, where a browser would cut off the ellipsis.
+  name: { maxWidth: '100%' },
   across: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   from: { maxWidth: '30%', textAlign: 'right' },
   green: { backgroundColor: palette.highlight[0] },

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { PushButton } from '@/components/buttons/PushButton';
 import { AppText } from '@/components/ui/AppText';
-import { useOfflineBlock } from '@/hooks/core/useOffline';
 import type { PricedList } from '@/hooks/comparison/usePriceGrid';
 import type { Split } from '@/hooks/comparison/useSplit';
+import { useOfflineBlock } from '@/hooks/core/useOffline';
 import { gridSize, space } from '@/styles/tokens';
 import { amountText, moneyText } from '@/utils/numberText';
 
