@@ -20,6 +20,16 @@ async function scene(server) {
     [{ orgName: NAME, price: 999_999_999_999.99, note: TITLE }, { price: 900, validityDays: 2 }, {}],
     { title: TITLE, budget: 2000 },
   );
+  const line = { description: TITLE, quantity: 1234.5678, unit: NAME, section: TITLE };
+  const { tender: priced } = await server.listOpened(
+    buyer,
+    [line, line],
+    [
+      [1, 20],
+      [2, null],
+      [3, 0.5],
+    ],
+  );
   const running = await server.publish(buyer, { title: TITLE, deliveryPlace: TITLE });
   await buyer.upload('tender', running.id, `${'Zeichnung_'.repeat(8)}报价.pdf`, pdf());
   await server.invite(buyer, running, supplier);
@@ -54,6 +64,7 @@ async function scene(server) {
         [`/tenders/${opened.id}/compare`, 'Lowest first', /^Award to Rhein/],
         [`/tenders/${opened.id}/compare/${bids.map(({ id }) => id).join()}`, 'Best of these'],
         [`/tenders/${opened.id}/bids/${bids[0].id}`, 'Fingerprint'],
+        [`/tenders/${priced.id}/prices`, 'Unit price over', /^Item 1 from.*Lowest/],
         [`/tenders/${review.tenderId}`, 'Your review'],
         [`/tenders/${completed.id}/review`, 'public and final'],
         [`/tenders/${listed.id}/edit`, '1,234.5678', 'Edit item 1', 'Paste cells'],
