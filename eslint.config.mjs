@@ -39,6 +39,7 @@ const serverFolders = [
   'invitations',
   'questions',
   'bids',
+  'messages',
   'tenders',
   'comparison',
   'attachments',

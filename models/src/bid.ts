@@ -5,6 +5,8 @@ import { attachmentSchema } from './attachment';
 import { linePriceSchema, linePricesInput, type LinePrice } from './item';
 import { coverageText } from './lineTotals';
 import { moneyAmount, wholeNumber } from './numbers';
+import { threadSchema } from './message';
+import { requirementAnswerSchema, requirementAnswersInput, type RequirementAnswer } from './requirement';
 import { tenderStatuses } from './tenderRules';
 import { boundedText, textLimits } from './text';
 import { pageRequest, timestamp } from './wire';
@@ -20,15 +22,18 @@ export const offerSchema = z.object({
   validityDays: wholeNumber('Validity days', 1, 365),
   note: boundedText('Note', { max: textLimits.prose }),
 });
-/** On a tender with items it has `prices`, in the list's order, and `price` is their total. */
-export type Offer = z.infer<typeof offerSchema> & { prices?: LinePrice[] };
+/** On a tender with items it has `prices`, in the list's order, and `price` is their total. On one with requirements it has `answers`. */
+export type Offer = z.infer<typeof offerSchema> & { prices?: LinePrice[]; answers?: RequirementAnswer[] };
 
 export function isSameOffer(a: Offer, b: Offer): boolean {
-  return [...offerSchema.keyof().options, 'prices' as const].every((field) => dequal(a[field], b[field]));
+  return [...offerSchema.keyof().options, 'prices' as const, 'answers' as const].every((field) =>
+    dequal(a[field], b[field]),
+  );
 }
 
 export const bidInput = offerSchema.partial({ price: true, note: true }).extend({
   prices: linePricesInput.optional().describe('On a tender with items, in place of `price`; always the whole list.'),
+  answers: requirementAnswersInput.optional().describe("One for each of the tender's requirements."),
   termsVersion: z
     .int()
     .optional()
@@ -79,6 +84,8 @@ export const bidSchema = z.object({
   deliveryDays: z.number(),
   validityDays: z.number(),
   note: z.string(),
+  answers: z.array(requirementAnswerSchema).optional().describe('On a tender with requirements.'),
+  thread: threadSchema.optional(),
   status: bidStatusSchema,
   termsVersion: z.number().describe('The version of the terms that it answers.'),
   submittedAt: timestamp,

@@ -1,5 +1,8 @@
 import * as z from 'zod';
 
+import { assessmentSchema } from './assessment';
+import { moneySum } from './lineTotals';
+import { requirementAnswerSchema } from './requirement';
 import { bidSchema, isPartBid, type BidStatus } from './bid';
 import { decimalNumber, fromHundredths, moneyDifference, toHundredths } from './numbers';
 import { byRating } from './rating';
@@ -31,6 +34,8 @@ export const bidOrderSchema = z.object({
 export type BidOrder = z.output<typeof bidOrderSchema>;
 
 const openedBidSchema = bidSchema.extend({
+  ...assessmentSchema.shape,
+  answers: z.array(requirementAnswerSchema),
   supplier: z.object({
     id: z.string(),
     orgName: z.string().describe('As at the opening, as is the city.'),
@@ -46,7 +51,8 @@ const openedBidSchema = bidSchema.extend({
 export type OpenedBid = z.infer<typeof openedBidSchema>;
 
 export const comparedBidSchema = openedBidSchema.extend({
-  gapToLowest: z.number().nullable().describe('Null for a bid that leaves items out.'),
+  gapToLowest: z.number().nullable().describe('Null for a bid that leaves items out or is set aside.'),
+  meetsRequirements: z.boolean().describe('It says yes to every must-have.'),
   isLowest: z.boolean(),
   isFastest: z.boolean(),
   isBestRated: z.boolean(),
@@ -54,6 +60,11 @@ export const comparedBidSchema = openedBidSchema.extend({
   unusuallyLow: z.boolean(),
 });
 export type ComparedBid = z.infer<typeof comparedBidSchema>;
+
+export const assessedBidSchema = comparedBidSchema.extend({
+  tenderVersion: z.number().describe("An assessment is a step of the buyer's, so it raises the tender's version."),
+});
+export type AssessedBid = z.infer<typeof assessedBidSchema>;
 
 /** The words for how a bid stands, the same on screen and in the record. */
 export const bidMarks = {
@@ -64,6 +75,9 @@ export const bidMarks = {
   unusuallyLow: 'Unusually low',
 } as const satisfies Partial<Record<keyof ComparedBid, string>>;
 export type BidMark = keyof typeof bidMarks;
+
+export const SET_ASIDE = 'Set aside';
+export const FAILS_MUST_HAVE = 'Fails a must-have';
 
 export function marksOf(bid: ComparedBid): BidMark[] {
   return (Object.keys(bidMarks) as BidMark[]).filter((mark) => bid[mark]);
@@ -89,10 +103,14 @@ export function nameAndCity({ orgName, city }: { orgName: string; city: string }
 }
 
 const ascending = (a: number, b: number): number => a - b;
-/** Only totals for the whole purchase can be held against each other. */
+export const isSetAside = (bid: Pick<OpenedBid, 'setAside'>): boolean => bid.setAside !== null;
+
+/** Only the remaining bids' totals for the whole purchase can be held against each other. */
+export const isComparable = (bid: OpenedBid): boolean => !isSetAside(bid) && !isPartBid(bid);
+
 const sortedPrices = (bids: readonly OpenedBid[]): number[] =>
   bids
-    .filter((bid) => !isPartBid(bid))
+    .filter(isComparable)
     .map((bid) => toHundredths(bid.price))
     .sort(ascending);
 
@@ -106,31 +124,37 @@ function doubleMedian(prices: readonly number[]): number {
 export function assessBids(bids: readonly OpenedBid[], budget: number | null): ComparedBid[] {
   const prices = sortedPrices(bids);
   const [lowest = 0, nextLowest = 0] = prices;
-  const fastest = bids.reduce((days, bid) => Math.min(days, bid.deliveryDays), Infinity);
-  const bestRating = bids.reduce((rating, bid) => Math.max(rating, bid.supplier.ratingAvg), 0);
+  const remaining = bids.filter((bid) => !isSetAside(bid));
+  const fastest = remaining.reduce((days, bid) => Math.min(days, bid.deliveryDays), Infinity);
+  const bestRating = remaining.reduce((rating, bid) => Math.max(rating, bid.supplier.ratingAvg), 0);
 
   return bids.map((bid) => {
     const price = toHundredths(bid.price);
-    const isWhole = !isPartBid(bid);
+    const [remains, counts] = [!isSetAside(bid), isComparable(bid)];
     // 40% under the median, or 30% under the next: the thresholds of Ukraine's Prozorro. It takes the mean, which
     // lets one dear bid flag all the rest.
     const farUnderMedian = price * 20 <= doubleMedian(prices) * 6;
     const farUnderNext = price === lowest && price * 10 <= nextLowest * 7;
     return {
       ...bid,
-      gapToLowest: isWhole ? fromHundredths(price - lowest) : null,
-      isLowest: isWhole && price === lowest,
-      isFastest: bid.deliveryDays === fastest,
-      isBestRated: bestRating > 0 && bid.supplier.ratingAvg === bestRating,
-      overBudget: budget !== null && bid.price > budget,
-      unusuallyLow: isWhole && prices.length > 1 && (farUnderMedian || farUnderNext),
+      gapToLowest: counts ? fromHundredths(price - lowest) : null,
+      isLowest: counts && price === lowest,
+      meetsRequirements: bid.answers.every(({ met }) => met !== false),
+      isFastest: remains && bid.deliveryDays === fastest,
+      isBestRated: remains && bestRating > 0 && bid.supplier.ratingAvg === bestRating,
+      overBudget: remains && budget !== null && bid.price > budget,
+      unusuallyLow: counts && prices.length > 1 && (farUnderMedian || farUnderNext),
     };
   });
 }
 
-/** Price plus the cost of waiting. It depends on no other bid, so a losing bid can never change the winner. */
+export function costOfWaiting(bid: OpenedBid, dayValue: number): number {
+  return fromHundredths(bid.deliveryDays * toHundredths(dayValue));
+}
+
+/** Price, adjustments and the cost of waiting. It depends on no other bid, so a losing bid can never change the winner. */
 export function valueCost(bid: OpenedBid, dayValue: number): number {
-  return fromHundredths(toHundredths(bid.price) + bid.deliveryDays * toHundredths(dayValue));
+  return moneySum([bid.price, ...bid.adjustments.map(({ amount }) => amount), costOfWaiting(bid, dayValue)]);
 }
 
 export function sortBids<Sorted extends OpenedBid>(bids: readonly Sorted[], { sort, dayValue }: BidOrder): Sorted[] {
@@ -142,6 +166,7 @@ export function sortBids<Sorted extends OpenedBid>(bids: readonly Sorted[], { so
   };
   return [...bids].sort(
     (a, b) =>
+      Number(isSetAside(a)) - Number(isSetAside(b)) ||
       Number(isPartBid(a)) - Number(isPartBid(b)) ||
       orders[sort](a, b) ||
       orders.price(a, b) ||
@@ -159,7 +184,7 @@ export interface PriceSummary {
   saving: number | null;
 }
 
-/** Null if every bid leaves items out. */
+/** Null if no bid is comparable. */
 export function summarisePrices(bids: readonly OpenedBid[], budget: number | null): PriceSummary | null {
   const prices = sortedPrices(bids);
   if (prices[0] === undefined) return null;

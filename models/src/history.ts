@@ -9,6 +9,9 @@ const eventSchema = z.enum([
   'bid_received',
   'bid_withdrawn',
   'opened',
+  'bid_set_aside',
+  'bid_restored',
+  'bid_adjusted',
   'awarded',
   'part_delivered',
   'completed',
@@ -23,14 +26,24 @@ export const historyLabels: Record<HistoryEvent, string> = {
   bid_received: 'Bid received',
   bid_withdrawn: 'Bid withdrawn',
   opened: 'Bids opened',
+  bid_set_aside: 'Bid set aside',
+  bid_restored: 'Bid brought back',
+  bid_adjusted: 'Adjustments changed',
   awarded: 'Awarded',
   part_delivered: 'One award delivered',
   completed: 'Completed',
   cancelled: 'Cancelled',
 };
 
-/** A supplier could count its rivals from these. */
-export const buyerOnlyEvents: HistoryEvent[] = ['bid_received', 'bid_withdrawn', 'part_delivered'];
+/** These would tell a supplier of its rivals, or of how the buyer judges the bids. */
+export const buyerOnlyEvents: HistoryEvent[] = [
+  'bid_received',
+  'bid_withdrawn',
+  'bid_set_aside',
+  'bid_restored',
+  'bid_adjusted',
+  'part_delivered',
+];
 
 export const historyEntrySchema = z.object({ event: eventSchema, at: timestamp });
 export type HistoryEntry = z.infer<typeof historyEntrySchema>;

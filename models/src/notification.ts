@@ -39,6 +39,8 @@ const notices = {
   asked: { type: 'tender_updated', sentence: (title) => `A supplier asked a question about ${title}.` },
   answered: { type: 'tender_updated', sentence: (title) => `The buyer answered a question about ${title}.` },
   answer_corrected: { type: 'tender_updated', sentence: (title) => `The buyer corrected an answer about ${title}.` },
+  buyer_wrote: { type: 'tender_updated', sentence: (title) => `The buyer wrote to you about your bid on ${title}.` },
+  bidder_wrote: { type: 'tender_updated', sentence: (title) => `A bidder answered your message about ${title}.` },
   completed: { type: 'tender_updated', sentence: (title) => `The buyer confirmed delivery of ${title}.` },
   replied: { type: 'tender_updated', sentence: (title) => `The supplier replied to your review of ${title}.` },
 } as const satisfies Record<string, NoticeWording>;
@@ -51,6 +53,7 @@ const notificationSchema = z.object({
   detail: z.string().nullable(),
   message: z.string(),
   tenderId: z.string(),
+  bidId: z.string().optional().describe('For a message: whose thread it is in.'),
   read: z.boolean(),
   createdAt: timestamp,
 });

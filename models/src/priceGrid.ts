@@ -36,14 +36,16 @@ export type PriceGrid = z.infer<typeof priceGridSchema>;
 export interface PricedBid {
   id: string;
   prices: readonly LinePrice[];
+  /** Its prices are shown, and count for nothing. */
+  isSetAside?: boolean;
 }
 
-/** What a unit price is held against: the line's median or, of two prices, the other one. */
-function usualPrices(unitPrices: number[]): number[] {
-  if (unitPrices.length < 3) return [...unitPrices].reverse();
+/** Gives what a unit price is held against: the line's median or, of two prices, the other one. */
+function usualAmong(unitPrices: number[]): (unitPrice: number) => number {
   const sorted = [...unitPrices].sort((a, b) => a - b);
-  const median = (sorted[Math.floor((sorted.length - 1) / 2)]! + sorted[Math.floor(sorted.length / 2)]!) / 2;
-  return unitPrices.map(() => median);
+  const [lower = 0, upper = 0] = [sorted[Math.floor((sorted.length - 1) / 2)], sorted[Math.floor(sorted.length / 2)]];
+  if (sorted.length === 2) return (unitPrice) => (unitPrice === lower ? upper : lower);
+  return () => (lower + upper) / 2;
 }
 
 function farOffFrom(usual: number, unitPrice: number): GridPrice['farOff'] {
@@ -54,31 +56,37 @@ function farOffFrom(usual: number, unitPrice: number): GridPrice['farOff'] {
 
 /** Every item with each price that was given for it. `bids` come earliest first, which is how ties are settled. */
 export function gridLinesOf(items: readonly Quantity[], bids: readonly PricedBid[]): GridLine[] {
-  const offered = new Map(items.map(({ id }): [string, { bidId: string; price: LinePrice }[]] => [id, []]));
-  for (const bid of bids) for (const price of bid.prices) offered.get(price.itemId)?.push({ bidId: bid.id, price });
+  const offered = new Map(items.map(({ id }): [string, { bid: PricedBid; price: LinePrice }[]] => [id, []]));
+  for (const bid of bids) for (const price of bid.prices) offered.get(price.itemId)?.push({ bid, price });
 
   return items.map(({ id, quantity }) => {
     const offers = offered.get(id) ?? [];
-    const totals = offers.map(({ price }) => lineTotal(quantity, price.unitPrice));
-    const lowest = Math.min(...totals);
-    const usual = usualPrices(offers.map(({ price }) => price.unitPrice));
-    const prices = offers.map(({ bidId, price: { unitPrice, note } }, index) => ({
-      bidId,
-      unitPrice,
-      total: totals[index]!,
-      isLowest: totals[index] === lowest,
-      farOff: farOffFrom(usual[index]!, unitPrice),
-      note,
-    }));
+    const remaining = offers.filter(({ bid }) => !bid.isSetAside).map(({ price }) => price.unitPrice);
+    const lowest = remaining.length > 0 ? lineTotal(quantity, Math.min(...remaining)) : undefined;
+    const usual = usualAmong(remaining);
+    const prices = offers.map(({ bid, price: { unitPrice, note } }) => {
+      const total = lineTotal(quantity, unitPrice);
+      return {
+        bidId: bid.id,
+        unitPrice,
+        total,
+        isLowest: !bid.isSetAside && total === lowest,
+        farOff: bid.isSetAside ? undefined : farOffFrom(usual(unitPrice), unitPrice),
+        note,
+      };
+    });
     return { itemId: id, prices };
   });
 }
 
 function basketsOf(lines: readonly GridLine[], bidIds: readonly string[]): Basket[] {
-  const priced = lines.filter(({ prices }) => prices.length > 0);
+  const priced = lines.filter(({ prices }) => prices.some(({ isLowest }) => isLowest));
   const costs = new Map(bidIds.map((id) => [id, new Float64Array(priced.length).fill(Infinity)]));
   priced.forEach(({ prices }, item) => {
-    for (const { bidId, total } of prices) costs.get(bidId)![item] = toHundredths(total);
+    for (const { bidId, total } of prices) {
+      const ofBid = costs.get(bidId);
+      if (ofBid) ofBid[item] = toHundredths(total);
+    }
   });
   return cheapestBaskets([...costs.values()]).map(({ bids, cost }) => ({
     bidIds: bids.map((bid) => bidIds[bid]!),
@@ -93,7 +101,7 @@ export function priceGridOf(items: readonly Quantity[], bids: readonly PricedBid
     items: lines,
     baskets: basketsOf(
       lines,
-      bids.map(({ id }) => id),
+      bids.filter(({ isSetAside }) => !isSetAside).map(({ id }) => id),
     ),
   };
 }

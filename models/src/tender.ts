@@ -5,6 +5,7 @@ import { bidDetailSchema, bidStatusSchema } from './bid';
 import { categorySchema } from './category';
 import { invitationSchema, invitationStatusSchema } from './invitation';
 import { lineChoicesInput } from './item';
+import { requirementSchema } from './requirement';
 import { awardChoice, reviewSchema } from './review';
 import { tenderStatuses } from './tenderRules';
 import { visibilitySchema, type Published } from './tenderTerms';
@@ -53,12 +54,14 @@ const sharedTender = z.object({
   category: categorySchema.nullable(),
   visibility: visibilitySchema,
   currency: z.string().nullable(),
-  budget: z.number().nullable(),
+  budget: z.number().nullable().describe('For a supplier, null if it is private.'),
+  privateBudget: z.boolean(),
   quantity: z.number().nullable(),
   unit: z.string(),
   itemCount: z.number().describe('0 for a tender with one price.'),
   partialBids: z.boolean(),
   deliveryPlace: z.string(),
+  requirements: z.array(requirementSchema),
   deadline: timestamp.nullable(),
   status: statusSchema,
   termsVersion: z.number(),

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { categorySchema } from './category';
 import { decimalNumber, MAX_QUANTITY, moneyAmount } from './numbers';
+import { requirementsInput } from './requirement';
 import { deadlineRefusal } from './tenderRules';
 import { boundedText, textLimits } from './text';
 import { fieldMessages, timestamp, type FieldMessages } from './wire';
@@ -18,6 +19,7 @@ const currencyCode = z
   .trim()
   .toUpperCase()
   .regex(/^[A-Z]{3}$/, NO_CURRENCY);
+const yesOrNo = z.boolean({ error: 'Say true or false.' });
 const quantity = decimalNumber('Quantity', 3, MAX_QUANTITY);
 
 /** What a draft may hold: anything can be missing, but nothing can be malformed. */
@@ -28,12 +30,12 @@ export const draftTerms = z.object({
   visibility: visibilitySchema,
   currency: currencyCode.nullable(),
   budget: moneyAmount('Budget').nullable(),
+  privateBudget: yesOrNo.describe('Keeps the budget from suppliers.'),
   quantity: quantity.nonnegative('Quantity must be above 0.').nullable(),
   unit: boundedText('Unit', { max: textLimits.name }),
-  partialBids: z
-    .boolean({ error: 'Say true or false.' })
-    .describe('Suppliers may leave items out, and the award may be split.'),
+  partialBids: yesOrNo.describe('Suppliers may leave items out, and the award may be split.'),
   deliveryPlace: boundedText('Delivery place', { max: textLimits.place }),
+  requirements: requirementsInput,
   deadline: timestamp.nullable(),
 });
 export type Terms = z.infer<typeof draftTerms>;
@@ -45,10 +47,12 @@ export const blankTerms: Terms = {
   visibility: 'closed',
   currency: null,
   budget: null,
+  privateBudget: false,
   quantity: null,
   unit: '',
   partialBids: false,
   deliveryPlace: '',
+  requirements: [],
   deadline: null,
 };
 

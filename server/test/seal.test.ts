@@ -68,6 +68,7 @@ describe('after the award', () => {
   let scene;
   let answers;
   const givenTo = (name) => answers.filter(({ caller }) => caller === name);
+  const callersOf = (found) => [...new Set(found.map(({ caller }) => caller))].sort();
 
   beforeAll(async () => {
     scene = await buildScene(secrets[1]);
@@ -75,13 +76,19 @@ describe('after the award', () => {
     const { world, people, sealed } = scene;
     const path = `/tenders/${sealed.extended.tender.id}`;
     await world.passDeadline(await people.buyer.get(path));
+    const bidPath = `/bids/${sealed.extended.bid.id}`;
+    const [rivals] = (await people.buyer.get(`${path}/bids`)).items.filter(({ id }) => id !== sealed.extended.bid.id);
+    await people.buyer.succeed('PUT', `/bids/${rivals.id}/assessment`, { setAside: 'Assessed as unsound' });
+    await people.buyer.succeed('PUT', `${bidPath}/assessment`, {
+      adjustments: [{ label: 'Assessed freight', amount: 2718.28 }],
+    });
+    for (const writer of [people.buyer, scene.bidder]) await writer.post(`${bidPath}/messages`, { text: 'Between us' });
     await people.buyer.post(`${path}/award`, { bidId: sealed.extended.bid.id, shareRank: true });
     answers = await readEverything(scene, Object.keys(people));
     return world.stop;
   });
 
   test('a bid reaches its buyer and its supplier alone', async () => {
-    const callersOf = (found) => [...new Set(found.map(({ caller }) => caller))].sort();
     expect(callersOf(answers.filter(({ content }) => MARKERS.test(content)))).toEqual(['Birch', 'buyer']);
     expect(callersOf(tracesAmong(answers, await secretTraces(scene)))).toEqual(['Birch', 'buyer']);
   });
@@ -92,6 +99,14 @@ describe('after the award', () => {
     const { id, receipt, attachments } = await scene.bidder.get(`/bids/${scene.sealed.extended.bid.id}`);
     expect(seenBy('buyer')).toEqual(new Set([id, receipt.fingerprint, ...attachments.map((file) => file.id)]));
     expect(seenBy('Birch')).toEqual(traces);
+  });
+
+  test.each([
+    ['an assessment', /Assessed|2,?718\.28|set.aside"/i, ['buyer']],
+    ['a private budget', /31,?415/, ['buyer']],
+    ['a thread', /Between us/, ['Birch', 'buyer']],
+  ])('%s reaches nobody else', (_what, marker, readers) => {
+    expect(callersOf(answers.filter(({ content }) => marker.test(content)))).toEqual(readers);
   });
 
   test('every read has answered someone', () => expect(routesNeverAnswered(answers)).toEqual([]));

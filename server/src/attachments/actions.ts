@@ -3,7 +3,7 @@ import { fileRefusals, MAX_FILES, type Attachment, type FileOwner } from '@tende
 import { visibleAttachment } from './access';
 import type { StagedUpload } from './staging';
 import { changeBid } from '../bids/actions';
-import { offerOf } from '../bids/pricing';
+import { offerOf } from '../bids/offers';
 import { reviseBid } from '../bids/receipts';
 import { hasRole, type Actor, type Context } from '../core/context';
 import { conflict, forbidden, notFound } from '../core/refusal';

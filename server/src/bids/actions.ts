@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { isSameOffer, type BidDetail, type BidInput } from '@tender/models';
 
-import { offerOf, pricingOf } from './pricing';
+import { answersTo, offerOf, pricingOf } from './offers';
 import { bidVersionOf, ownBidDetail, visibleBid } from './queries';
 import { reviseBid, storeVersion, versionOf } from './receipts';
 import type { BidRow } from './views';
@@ -37,7 +37,8 @@ export function submitBid(
     change.requireVersion(version, 'bid');
 
     const id = randomUUID();
-    const first = versionOf(change, supplier, id, { note: '', ...input, ...(await pricingOf(change, input)) }, []);
+    const offer = { note: '', ...input, ...(await pricingOf(change, input)), ...answersTo(tender, input.answers) };
+    const first = versionOf(change, supplier, id, offer, []);
     // The database's own index decides whether the supplier has a live bid already.
     const bid = await db
       .insertInto('bids')
@@ -101,7 +102,12 @@ export function editBid(
     requireSameTerms(change.tender, edits.termsVersion);
     const held = await offerOf(change.db, bid);
     const isRepriced = edits.price !== undefined || edits.prices !== undefined;
-    const offer = { ...held, ...edits, ...(isRepriced && (await pricingOf(change, edits))) };
+    const offer = {
+      ...held,
+      ...edits,
+      ...(isRepriced && (await pricingOf(change, edits))),
+      ...answersTo(change.tender, edits.answers ?? held.answers),
+    };
     if (!isSameOffer(offer, held)) await reviseBid(change, supplier, bidId, offer);
     // An unchanged offer is a new version too: it overrules an earlier edit that is still on its way.
     return ownBidDetail(change.db, await nextVersion(change, bidId), change.tender);

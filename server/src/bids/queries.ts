@@ -1,6 +1,6 @@
 import type { BidDetail, BidFilter, Page, TenderBid } from '@tender/models';
 
-import { linePricesOf } from './pricing';
+import { linePricesOf } from './offers';
 import { bidColumns, tenderBidView, type BidRow } from './views';
 import { itemIdsOf } from '../awards/queries';
 import type { Actor, Context, SupplierActor } from '../core/context';
@@ -68,10 +68,15 @@ export async function ownBidDetail(db: Db, bid: BidRow, tender: TenderRow): Prom
   return { ...(await bidDetail(db, bid, tender)), version: bid.version };
 }
 
+/** A buyer's bid becomes visible only by the opening, which may be due. */
+export async function tenderIdOfBid(context: Context, actor: Actor, id: string): Promise<string> {
+  if (actor.role === 'buyer') await openDueTenders(context, (eb) => eb('buyerId', '=', actor.id));
+  return (await visibleBid(context.db, actor, id)).tenderId;
+}
+
 export async function readBid(context: Context, actor: Actor, id: string): Promise<BidDetail> {
   const { db } = context;
-  if (actor.role === 'buyer') await openDueTenders(context, (eb) => eb('buyerId', '=', actor.id));
-  const tender = await currentTender(context, (await visibleBid(db, actor, id)).tenderId);
+  const tender = await currentTender(context, await tenderIdOfBid(context, actor, id));
   // Read again, as the opening may have waited for a last edit.
   return (actor.role === 'buyer' ? bidDetail : ownBidDetail)(db, await visibleBid(db, actor, id), tender);
 }

@@ -10,7 +10,7 @@ import {
   type ReceiptStatement,
 } from '@tender/models';
 
-import { storeLinePrices } from './pricing';
+import { storeLinePrices } from './offers';
 import { visibleBid } from './queries';
 import type { BidRow } from './views';
 import type { Context, SupplierActor } from '../core/context';
@@ -46,7 +46,7 @@ export function versionOf(
   offer: Offer,
   files: Row<'attachments'>[],
 ): BidVersion {
-  const { price, prices, deliveryDays, validityDays, note } = offer;
+  const { price, prices, deliveryDays, validityDays, note, answers } = offer;
   // Whoever made the reset link could have used it, so both sides are told that the bid may not be the supplier's alone.
   const passwordResetAt =
     (supplier.passwordResetAt ?? -Infinity) >= (tender.publishedAt ?? now) ? supplier.passwordResetAt : null;
@@ -61,6 +61,7 @@ export function versionOf(
     deliveryDays,
     validityDays,
     note,
+    answers,
     files: files.map((file) => ({ fileName: file.fileName, sizeBytes: file.sizeBytes, sha256: file.sha256 })),
     passwordResetAt: toTimestamp(passwordResetAt) ?? undefined,
     salt: randomBytes(16).toString('hex'),
@@ -73,6 +74,7 @@ export function versionOf(
       deliveryDays,
       validityDays,
       note,
+      answers: answers ? JSON.stringify(answers) : null,
       termsVersion: tender.termsVersion,
       documentCount: files.length,
       fingerprint: sha256(statement),

@@ -1,4 +1,11 @@
-import { fromHundredths, toTimestamp, type Bid, type RequiredTerms, type TenderBid } from '@tender/models';
+import {
+  fromHundredths,
+  toTimestamp,
+  type Bid,
+  type RequiredTerms,
+  type RequirementAnswer,
+  type TenderBid,
+} from '@tender/models';
 
 import type { Row } from '../database/tables';
 import type { TenderRow } from '../tenderChange/change';
@@ -16,6 +23,9 @@ export const bidColumns = [
   'bids.deliveryDays',
   'bids.validityDays',
   'bids.note',
+  'bids.answers',
+  'bids.messageCount',
+  'bids.lastMessageFrom',
   'bids.status',
   'bids.termsVersion',
   'bids.fingerprint',
@@ -23,7 +33,13 @@ export const bidColumns = [
   'bids.submittedAt',
   'bids.updatedAt',
 ] as const;
-type ViewedBid = Omit<BidRow, 'version' | 'withdrawnAt' | 'documentCount' | 'sharedRank' | `${string}AtAward`>;
+type ViewedBid = Omit<
+  BidRow,
+  'version' | 'withdrawnAt' | 'documentCount' | 'sharedRank' | 'setAside' | 'adjustments' | `${string}AtAward`
+>;
+
+export const answersOf = ({ answers }: Pick<BidRow, 'answers'>): RequirementAnswer[] | undefined =>
+  answers === null ? undefined : (JSON.parse(answers) as RequirementAnswer[]);
 
 /** For the bid's supplier, and for its buyer once opened. */
 export function bidView(bid: ViewedBid): Bid {
@@ -38,6 +54,8 @@ export function bidView(bid: ViewedBid): Bid {
     deliveryDays: bid.deliveryDays,
     validityDays: bid.validityDays,
     note: bid.note,
+    answers: answersOf(bid),
+    thread: bid.lastMessageFrom ? { messageCount: bid.messageCount, lastFrom: bid.lastMessageFrom } : undefined,
     status: bid.status,
     termsVersion: bid.termsVersion,
     submittedAt: toTimestamp(bid.submittedAt),

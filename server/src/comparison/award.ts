@@ -8,11 +8,11 @@ import type { TenderChange } from '../tenderChange/change';
 import { openedBids } from '../tenderChange/seal';
 import { changeOwnTender } from '../tenders/actions';
 
-const isWhole = sql`coalesce(${sql.ref('bids.pricedItems')}, 0) = ${sql.ref('tenders.itemCount')}`;
-/** Equal prices share a rank, and a part bid has none. */
+const isComparable = sql`coalesce(${sql.ref('bids.pricedItems')}, 0) = ${sql.ref('tenders.itemCount')} and ${sql.ref('setAside')} is null`;
+/** Equal prices share a rank, and a bid that leaves items out or is set aside has none. */
 const priceRank = sql<
   number | null
->`case when ${isWhole} then rank() over (partition by ${isWhole} order by price) end`;
+>`case when ${isComparable} then rank() over (partition by ${isComparable} order by price) end`;
 
 /** Every bid keeps its supplier's standing as the buyer saw it when choosing. */
 async function decideBids({ db, tender }: TenderChange, winningBidIds: string[], shareRank = false): Promise<void> {

@@ -4,13 +4,17 @@ import { priceGridOf, priceGridSchema, type LinePrice, type PriceGrid, type Quan
 export interface GridFacts {
   items: Quantity[];
   /** Earliest first. */
-  bids: { id: string; prices: string }[];
+  bids: { id: string; setAside: string | null; prices: string }[];
 }
 
 export function gridOf({ items, bids }: GridFacts): PriceGrid {
   return priceGridOf(
     items,
-    bids.map(({ id, prices }) => ({ id, prices: JSON.parse(prices) as LinePrice[] })),
+    bids.map(({ id, setAside, prices }) => ({
+      id,
+      isSetAside: setAside !== null,
+      prices: JSON.parse(prices) as LinePrice[],
+    })),
   );
 }
 

@@ -2,6 +2,7 @@ import {
   assessBids,
   meanRating,
   sortBids,
+  type Adjustment,
   type BidOrder,
   type ComparedBid,
   type OpenedBid,
@@ -9,7 +10,7 @@ import {
 } from '@tender/models';
 
 import type { GridFacts } from './grid';
-import { bidColumns, bidView } from '../bids/views';
+import { answersOf, bidColumns, bidView } from '../bids/views';
 import type { BuyerActor, Context } from '../core/context';
 import { forbidden } from '../core/refusal';
 import type { Db } from '../database/tables';
@@ -24,16 +25,30 @@ import { termsOf } from '../tenders/terms';
 const presentStanding = ['starSum', 'ratingCount', 'onTimeCount', 'lateCount'] as const;
 const standingAtAward = presentStanding.map((column) => `${column}AtAward as ${column}` as const);
 
+export const adjustmentsOf = ({ adjustments }: { adjustments: string }): Adjustment[] =>
+  JSON.parse(adjustments) as Adjustment[];
+
 async function bidsOn(db: Db, tender: TenderRow): Promise<OpenedBid[]> {
   const rows = await openedBids(db, tender.buyerId)
     .innerJoin('users', 'users.id', 'bids.supplierId')
-    .select([...bidColumns, ...partyColumns, 'documentCount', 'deletionRequestedAt', 'deletedAt'])
+    .select([
+      ...bidColumns,
+      ...partyColumns,
+      'documentCount',
+      'setAside',
+      'adjustments',
+      'deletionRequestedAt',
+      'deletedAt',
+    ])
     .select(tender.awardedBidId === null ? presentStanding : standingAtAward)
     .$narrowType<Record<(typeof presentStanding)[number], number>>()
     .where('tenders.id', '=', tender.id)
     .execute();
   return rows.map((row) => ({
     ...bidView(row),
+    answers: answersOf(row) ?? [],
+    setAside: row.setAside,
+    adjustments: adjustmentsOf(row),
     documentCount: row.documentCount,
     supplier: {
       id: row.supplierId,
@@ -67,7 +82,7 @@ export async function comparedBids(db: Db, tender: TenderRow, order: BidOrder): 
 export async function gridFacts(db: Db, tender: TenderRow): Promise<GridFacts> {
   const bids = await openedBids(db, tender.buyerId)
     .innerJoin('linePrices', 'linePrices.bidId', 'bids.id')
-    .select(['bids.id', 'prices'])
+    .select(['bids.id', 'setAside', 'prices'])
     .where('tenders.id', '=', tender.id)
     .orderBy('bids.updatedAt')
     .orderBy('bids.id')

@@ -1,5 +1,14 @@
-import { awardInput, bidOrderSchema, comparedBidSchema, pageOf, priceGridSchema } from '@tender/models';
+import {
+  assessedBidSchema,
+  assessmentInput,
+  awardInput,
+  bidOrderSchema,
+  comparedBidSchema,
+  pageOf,
+  priceGridSchema,
+} from '@tender/models';
 
+import { assessBid, readAssessedBid } from './assessment';
 import { awardTender } from './award';
 import { gridOf } from './grid';
 import { comparedBids, gridFacts, openedTender } from './queries';
@@ -35,6 +44,15 @@ export const comparisonRoutes: Endpoint[] = [
         .type('application/json; charset=utf-8')
         .send(await context.threads.run(actor.id, 'writeGrid', facts));
     },
+  }),
+  endpoint({
+    route: 'PUT /bids/:id/assessment',
+    summary: 'Set an opened bid aside, or adjust it for Best value, privately and until the award',
+    access: 'buyer',
+    body: assessmentInput,
+    gives: assessedBidSchema,
+    handle: ({ context, actor, id, body }) => assessBid(context, actor, id, body),
+    replay: ({ context, actor, id }) => readAssessedBid(context, actor, id),
   }),
   endpoint({
     ...buyersStep,

@@ -9,7 +9,7 @@ import {
   type Share,
 } from '@tender/models';
 
-import { linePricesOf } from '../bids/pricing';
+import { linePricesOf } from '../bids/offers';
 import { conflict, found, invalid } from '../core/refusal';
 import type { Row } from '../database/tables';
 import { quantitiesOf } from '../items/rows';
@@ -27,10 +27,11 @@ async function awardableBid(
 ): Promise<Candidate> {
   const chosen = openedBids(db, tender.buyerId)
     .innerJoin('users', 'users.id', 'bids.supplierId')
-    .select(['bids.id', 'supplierId', 'price', 'pricedItems', 'validityDays', 'deletedAt'])
+    .select(['bids.id', 'supplierId', 'price', 'pricedItems', 'validityDays', 'setAside', 'deletedAt'])
     .where('tenders.id', '=', tender.id)
     .where('bids.id', '=', bidId);
   const bid = found(await chosen.executeTakeFirst(), 'bid');
+  if (bid.setAside !== null) throw conflict('bid_set_aside', 'This bid is set aside, so it cannot be awarded.');
   if (bid.deletedAt !== null)
     throw conflict('supplier_deleted', 'This supplier has deleted its account, so its bid cannot be awarded.');
   if (!acceptExpired && validityState(validUntil(published(tender).deadline, bid.validityDays), now) === 'expired') {

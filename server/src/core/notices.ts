@@ -7,6 +7,7 @@ import type { Db } from '../database/tables';
 export interface Notice {
   kind: NoticeKind;
   tenderId: string;
+  bidId?: string;
   createdAt: number;
 }
 
@@ -25,11 +26,11 @@ function audiencesOf(notices: Notices): Map<Notice, string[]> {
 /** Moves the notices of large audiences into the queue, in slices, and gives the slices' numbers. */
 export async function queueLargeAudiences(db: Db, notices: Notices): Promise<number[]> {
   const slices = [];
-  for (const [notice, userIds] of audiencesOf(notices)) {
+  for (const [{ kind, tenderId, createdAt }, userIds] of audiencesOf(notices)) {
     if (userIds.length <= USERS_AT_ONCE) continue;
     for (const userId of userIds) notices.delete(userId);
     for (let start = 0; start < userIds.length; start += USERS_AT_ONCE)
-      slices.push({ ...notice, userIds: JSON.stringify(userIds.slice(start, start + USERS_AT_ONCE)) });
+      slices.push({ kind, tenderId, createdAt, userIds: JSON.stringify(userIds.slice(start, start + USERS_AT_ONCE)) });
   }
   if (slices.length === 0) return [];
   return (await db.insertInto('queuedNotices').values(slices).returning('num').execute()).map(({ num }) => num);
@@ -42,10 +43,10 @@ export async function takeQueued(db: Db, num: number, notices: Notices): Promise
   for (const userId of JSON.parse(slice.userIds) as string[]) notices.set(userId, slice);
 }
 
-async function insertFor(db: Db, userIds: string[], { kind, tenderId, createdAt }: Notice): Promise<void> {
+async function insertFor(db: Db, userIds: string[], { kind, tenderId, bidId, createdAt }: Notice): Promise<void> {
   await db
     .insertInto('notifications')
-    .columns(['userId', 'seq', 'id', 'kind', 'tenderId', 'createdAt'])
+    .columns(['userId', 'seq', 'id', 'kind', 'tenderId', 'bidId', 'createdAt'])
     .expression(
       db
         .selectFrom('inboxes')
@@ -55,6 +56,7 @@ async function insertFor(db: Db, userIds: string[], { kind, tenderId, createdAt 
           cast(fn('gen_random_uuid'), 'text').as('id'),
           val(kind).as('kind'),
           val(tenderId).as('tenderId'),
+          val(bidId ?? null).as('bidId'),
           cast(val(createdAt), 'bigint').as('createdAt'),
         ])
         .where('userId', 'in', userIds),

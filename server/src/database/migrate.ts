@@ -8,6 +8,7 @@ import { snapshots } from './migrations/0004-snapshots';
 import { textKeys } from './migrations/0005-textKeys';
 import { operations } from './migrations/0006-operations';
 import { itemLists } from './migrations/0007-items';
+import { fairComparison } from './migrations/0008-fairComparison';
 import type { SchemaDialect } from './migrations/schemaDialect';
 import type { Db } from './tables';
 
@@ -20,6 +21,7 @@ const migrations: Record<string, (dialect: SchemaDialect) => string[]> = {
   '0005-textKeys': textKeys,
   '0006-operations': operations,
   '0007-items': itemLists,
+  '0008-fairComparison': fairComparison,
 };
 
 /** Applies what is missing in one transaction. Kysely's lock makes servers that start together take turns. */

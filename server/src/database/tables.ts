@@ -66,6 +66,9 @@ interface Tenders {
   unit: string;
   itemCount: Generated<number>;
   partialBids: 0 | 1;
+  privateBudget: 0 | 1;
+  /** A JSON array. */
+  requirements: string;
   deliveryPlace: string;
   deadline: number | null;
   status: TenderStatus;
@@ -108,6 +111,13 @@ interface Bids {
   /** Null on a tender with one price, as is `itemCount`. */
   pricedItems: number | null;
   itemCount: number | null;
+  /** A JSON array; null on a tender without requirements. */
+  answers: string | null;
+  /** The buyer's reason. This and the adjustments, a JSON array, are hers alone. */
+  setAside: string | null;
+  adjustments: Generated<string>;
+  messageCount: Generated<number>;
+  lastMessageFrom: Role | null;
   deliveryDays: number;
   validityDays: number;
   note: string;
@@ -211,6 +221,7 @@ interface Notifications {
   id: string;
   kind: NoticeKind;
   tenderId: string;
+  bidId: string | null;
   readAt: number | null;
   createdAt: number;
 }
@@ -264,6 +275,7 @@ export interface Tables {
     statement: string;
     saveId: string | null;
   };
+  messages: { num: GeneratedAlways<number>; id: string; bidId: string; author: Role; text: string; createdAt: number };
   awards: Awards;
   attachments: Attachments;
   /** Stored files that no attachment names: on their way in, or on their way out. */

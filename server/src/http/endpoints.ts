@@ -10,6 +10,7 @@ import { idempotencyKeyOf, wasTaken } from '../core/repeatable';
 import { signUpRoute } from '../invitations/admission';
 import { invitationRoutes } from '../invitations/routes';
 import { itemListRoutes } from '../itemLists/routes';
+import { messageRoutes } from '../messages/routes';
 import { notificationRoutes } from '../notifications/routes';
 import { priceSheetRoutes } from '../priceSheets/routes';
 import { questionRoutes } from '../questions/routes';
@@ -50,7 +51,7 @@ export const endpoints: Record<string, Endpoint[]> = {
   Tenders: tenderRoutes,
   Spreadsheets: [...itemListRoutes, ...priceSheetRoutes],
   Bids: bidRoutes,
-  Comparison: [...comparisonRoutes, ...recordRoutes],
+  Comparison: [...comparisonRoutes, ...messageRoutes, ...recordRoutes],
   Invitations: invitationRoutes,
   Questions: questionRoutes,
   Suppliers: supplierRoutes,

@@ -1,7 +1,10 @@
-import { canMove } from '@tender/models';
+import { canMove, type Role } from '@tender/models';
 
 import { withdraw } from '../bids/actions';
-import { linePricesOf, storeLinePrices } from '../bids/pricing';
+import { linePricesOf, storeLinePrices } from '../bids/offers';
+import { answersOf } from '../bids/views';
+import { adjustmentsOf } from '../comparison/queries';
+import { requirementsOf } from '../items/requirements';
 import type { Db } from '../database/tables';
 import { deleteAttachments } from '../files/rows';
 import type { TenderChange } from '../tenderChange/change';
@@ -12,6 +15,35 @@ import { cancel } from '../tenders/actions';
 export interface Erasure {
   tendersOf(db: Db, userId: string): Promise<{ tenderId: string }[]>;
   erase(change: TenderChange, userId: string): Promise<void>;
+}
+
+const REMOVED = 'Removed';
+
+async function eraseMessages(db: Db, bidId: string, author: Role): Promise<void> {
+  await db
+    .updateTable('messages')
+    .set({ text: 'This message was removed.' })
+    .where((eb) => eb.and({ bidId, author }))
+    .execute();
+}
+
+/** What the buyer wrote of and to each bidder goes. Which bids she set aside, and her amounts, stay. */
+async function eraseAssessments({ db, tender }: TenderChange): Promise<void> {
+  const bids = await db
+    .selectFrom('bids')
+    .select(['id', 'setAside', 'adjustments'])
+    .where('tenderId', '=', tender.id)
+    .where((eb) => eb.or([eb('setAside', 'is not', null), eb('adjustments', '<>', '[]'), eb('messageCount', '>', 0)]))
+    .execute();
+  for (const bid of bids) {
+    const adjustments = JSON.stringify(adjustmentsOf(bid).map(({ amount }) => ({ label: REMOVED, amount })));
+    await db
+      .updateTable('bids')
+      .set({ setAside: bid.setAside && REMOVED, adjustments })
+      .where('id', '=', bid.id)
+      .execute();
+    await eraseMessages(db, bid.id, 'buyer');
+  }
 }
 
 export const buyerErasure: Erasure = {
@@ -28,6 +60,7 @@ export const buyerErasure: Erasure = {
     }
     if (canMove(tender.status, 'cancel')) await cancel(change);
     await forgetParty(change, tender.buyerId);
+    await eraseAssessments(change);
     await db.deleteFrom('questions').where('tenderId', '=', tenderId).execute();
     await db
       .updateTable('items')
@@ -42,6 +75,7 @@ export const buyerErasure: Erasure = {
       description: '',
       unit: 'units',
       deliveryPlace: '',
+      requirements: JSON.stringify(requirementsOf(tender).map(({ id, kind }) => ({ id, text: REMOVED, kind }))),
       searchText: '',
       messageToOthers: null,
     });
@@ -55,9 +89,17 @@ async function eraseBids(change: TenderChange, supplierId: string): Promise<void
     .set({ note: '', documentCount: 0 })
     .where('supplierId', '=', supplierId)
     .where('tenderId', '=', tender.id)
-    .returning(['id', 'status', 'pricedItems'])
+    .returning(['id', 'status', 'pricedItems', 'answers'])
     .execute();
-  for (const { id, status, pricedItems } of bids) {
+  for (const { id, status, pricedItems, answers } of bids) {
+    const bare = answersOf({ answers })?.map(({ requirementId, met }) => ({ requirementId, met }));
+    if (bare)
+      await db
+        .updateTable('bids')
+        .set({ answers: JSON.stringify(bare) })
+        .where('id', '=', id)
+        .execute();
+    await eraseMessages(db, id, 'supplier');
     const prices = await linePricesOf(db, { id, pricedItems });
     if (prices)
       await storeLinePrices(

@@ -22,6 +22,7 @@ function notificationView(row: TitledRow): Notification {
     id: row.id,
     userId: row.userId,
     tenderId: row.tenderId,
+    bidId: row.bidId ?? undefined,
     read: row.readAt !== null,
     createdAt: toTimestamp(row.createdAt),
     ...wordNotice(row.kind, row.title),

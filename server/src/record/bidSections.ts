@@ -2,7 +2,10 @@ import {
   bidMarks,
   bidResults,
   coverageText,
+  FAILS_MUST_HAVE,
+  isSetAside,
   marksOf,
+  SET_ASIDE,
   ratingTenths,
   resultOf,
   unitPrice,
@@ -24,7 +27,8 @@ const endOfValidity = ({ tender }: RecordFacts, bid: ComparedBid): number =>
 
 /** As on the screen, validity is flagged only while the choice is open. */
 function marksText(facts: RecordFacts, bid: ComparedBid): string {
-  const marks = marksOf(bid).map((mark) => bidMarks[mark]);
+  if (isSetAside(bid)) return SET_ASIDE;
+  const marks = [...marksOf(bid).map((mark) => bidMarks[mark]), ...(bid.meetsRequirements ? [] : [FAILS_MUST_HAVE])];
   const validity = validityState(endOfValidity(facts, bid), facts.now);
   const isFlagged = facts.tender.status === 'evaluating' && validity !== 'valid';
   return (isFlagged ? [...marks, validityLabels[validity]] : marks).join(', ');
@@ -43,7 +47,7 @@ function offerColumns(facts: RecordFacts): Columns {
       : { 'Unit price': perUnit }),
     'Above lowest': (bid) => cells.money(bid.gapToLowest),
     'Delivery days': (bid) => cells.whole(bid.deliveryDays),
-    ...(request.sort === 'value' && { 'With delivery time': (bid) => cells.money(valueCost(bid, request.dayValue)) }),
+    ...(request.sort === 'value' && { 'Best value': (bid) => cells.money(valueCost(bid, request.dayValue)) }),
     Marks: (bid) => marksText(facts, bid),
     Result: (bid) => bidResults[resultOf(bid.status, tender.status)],
   };
@@ -73,23 +77,21 @@ function receiptColumns({ bids }: RecordFacts): Columns {
   };
 }
 
+function table({ bids }: RecordFacts, title: string, columns: Columns): Section {
+  const rowOf = (bid: ComparedBid): Cell[] => [
+    bid.supplier.orgName,
+    bid.supplier.city,
+    ...Object.values(columns).map((cellOf) => cellOf(bid)),
+  ];
+  return { title, header: ['Supplier', 'City', ...Object.keys(columns)], slices: [bids.map(rowOf)] };
+}
+
 /** A sheet has room for all of a bid's columns. On paper they take two tables. */
 export function bidSections(facts: RecordFacts): Section[] {
-  const table = (title: string, columns: Columns): Section => ({
-    title,
-    header: ['Supplier', 'City', ...Object.keys(columns)],
-    slices: [
-      facts.bids.map((bid) => [
-        bid.supplier.orgName,
-        bid.supplier.city,
-        ...Object.values(columns).map((cellOf) => cellOf(bid)),
-      ]),
-    ],
-  });
   const [offer, standing] = [offerColumns(facts), standingColumns(facts)];
-  const comparison =
-    facts.request.format === 'xlsx'
-      ? [table('Bids', { ...offer, ...standing })]
-      : [table('Bids', offer), table('Validity and ratings', standing)];
-  return [...comparison, table('Receipts', receiptColumns(facts))];
+  return facts.request.format === 'xlsx'
+    ? [table(facts, 'Bids', { ...offer, ...standing })]
+    : [table(facts, 'Bids', offer), table(facts, 'Validity and ratings', standing)];
 }
+
+export const receiptsSection = (facts: RecordFacts): Section => table(facts, 'Receipts', receiptColumns(facts));

@@ -1,6 +1,7 @@
 import { historyLabels } from '@tender/models';
 
-import { bidSections } from './bidSections';
+import { assessmentSections } from './assessmentSections';
+import { bidSections, receiptsSection } from './bidSections';
 import { decisionSections } from './decision';
 import { cells, documentOf, labelled, type Cell, type RecordDocument, type Section } from './document';
 import type { RecordFacts } from './facts';
@@ -28,7 +29,8 @@ function termsSection({ tender }: RecordFacts): Section {
     ['Visibility', tender.visibility],
     ...amount,
     ['Currency', tender.currency],
-    ['Budget', cells.money(tender.budget)],
+    [tender.privateBudget ? 'Budget, kept private' : 'Budget', cells.money(tender.budget)],
+    ['Requirements', tender.requirements.map(({ text }) => text).join('\n')],
     ['Delivery place', tender.deliveryPlace],
     ['Deadline', cells.time(tender.deadline)],
     ['Files', tender.attachments.map(({ fileName }) => fileName).join('\n')],
@@ -58,7 +60,9 @@ export function recordOf(facts: RecordFacts): RecordDocument {
   return documentOf('Tender record', facts.tender, facts.request.timeZone, [
     ...decisionSections(facts),
     ...bidSections(facts),
+    ...assessmentSections(facts),
     ...itemSections(facts),
+    receiptsSection(facts),
     termsSection(facts),
     inviteesSection(facts),
     historySection(facts),

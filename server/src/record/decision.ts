@@ -1,4 +1,4 @@
-import { bidSortLabels, counted, coverageText, moneySum, type Award } from '@tender/models';
+import { bidSortLabels, counted, coverageText, isSetAside, moneySum, type Award } from '@tender/models';
 
 import { cells, labelled, type Cell, type Section } from './document';
 import type { RecordFacts } from './facts';
@@ -36,9 +36,11 @@ function awardsSection(facts: RecordFacts): Section {
 }
 
 export function decisionSections(facts: RecordFacts): Section[] {
-  const { tender, request } = facts;
+  const { tender, request, bids } = facts;
+  const setAside = bids.filter(isSetAside).length;
   const decision = labelled('Decision', [
     ...outcome(facts),
+    ['Set aside', setAside > 0 ? `${setAside} of ${counted(bids.length, 'bid')}, for the reasons under Set aside` : ''],
     ['Reason', tender.award?.reason ?? ''],
     ['Message to the others', tender.award?.messageToOthers ?? ''],
     ['Bids sorted by', bidSortLabels[request.sort]],

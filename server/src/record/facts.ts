@@ -4,6 +4,7 @@ import type {
   ExportRequest,
   Item,
   LinePrice,
+  Message,
   PublishedTender,
   PublishedTenderDetail,
   RecordRequest,
@@ -17,6 +18,7 @@ import { comparedBids, gridFacts, openedTender } from '../comparison/queries';
 import type { Actor, BuyerActor, Context } from '../core/context';
 import { conflict } from '../core/refusal';
 import { allInvitations } from '../invitations/queries';
+import { allMessages } from '../messages/queries';
 import { itemsOf } from '../items/rows';
 import { currentTender } from '../tenderChange/access';
 import { published } from '../tenderChange/published';
@@ -31,6 +33,7 @@ export interface RecordFacts {
   bids: ComparedBid[];
   items: Item[];
   grid: GridFacts;
+  messages: Message[];
   invitations: SentInvitation[];
   history: ReadableStream<HistoryRow[]>;
 }
@@ -50,6 +53,7 @@ export async function recordFacts(
     bids: await comparedBids(db, tender, request),
     items: await itemsOf(db, tender.id),
     grid: await gridFacts(db, tender),
+    messages: await allMessages(db, tender),
     invitations: await allInvitations(db, tender),
     history: historySlices(db, buyer, tender.id),
   };

@@ -68,8 +68,8 @@ export class TenderChange {
   }
 
   /** A change tells each user one thing: the last for which the user is named. */
-  notify(userIds: readonly string[], kind: NoticeKind): void {
-    const notice = { kind, tenderId: this.tender.id, createdAt: this.now };
+  notify(userIds: readonly string[], kind: NoticeKind, bidId?: string): void {
+    const notice = { kind, bidId, tenderId: this.tender.id, createdAt: this.now };
     for (const userId of userIds) this.write.notices.set(userId, notice);
   }
 }

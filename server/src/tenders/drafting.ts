@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 
 import {
   blankTerms,
@@ -13,7 +14,7 @@ import {
 import { changeOwnTender } from './actions';
 import { requireKnownCurrency } from './currencies';
 import { ownTenderDetail } from './detail';
-import { requireEditable, storedTerms, termsChanged, termsOf } from './terms';
+import { offeredTermsOf, requireEditable, storedTerms, termsChanged, termsOf } from './terms';
 import type { BuyerActor, Context } from '../core/context';
 import { invalid, requireValid } from '../core/refusal';
 import { write } from '../core/write';
@@ -38,12 +39,12 @@ function insertDraft(context: Context, buyer: BuyerActor, terms: Terms, original
       .where('id', '=', buyer.id)
       .returning('tenderCount')
       .executeTakeFirstOrThrow();
-    const now = context.now();
+    const [id, now] = [randomUUID(), context.now()];
     const draft = await db
       .insertInto('tenders')
       .values({
-        ...storedTerms(terms, reference),
-        id: randomUUID(),
+        ...storedTerms(terms, { id, reference }),
+        id,
         buyerId: buyer.id,
         reference,
         status: 'draft',
@@ -114,15 +115,15 @@ export async function editTender(
     const { tender } = change;
     requireEditable(tender);
     const terms = { ...termsOf(tender), ...edits, ...(tender.itemCount > 0 && wholeLot) };
-    const values = storedTerms(terms, tender.reference);
+    const values = storedTerms(terms, tender);
     if (tender.status === 'published') {
       if (values.deadline !== tender.deadline)
         throw invalid({ deadline: 'The deadline of a published tender changes only by extension.' });
       requireValid(fieldMessages(publishedTerms.safeParse(terms).error?.issues));
     }
-    if (JSON.stringify(termsOf(values)) !== JSON.stringify(termsOf(tender))) {
-      await change.update(values);
-      await termsChanged(change);
-    }
+    await change.update(values);
+    // A change to a private budget is no news to suppliers.
+    const readTerms = tender.status === 'draft' ? termsOf : offeredTermsOf;
+    if (!isDeepStrictEqual(readTerms(values), readTerms(tender))) await termsChanged(change);
   });
 }

@@ -30,7 +30,7 @@ export function replaceItems(
       // A draft that loses its list asks for a quantity again.
       const amount = items.length === 0 && tender.status === 'draft' ? { quantity: null, unit: '' } : wholeLot;
       await change.update({
-        ...storedTerms({ ...termsOf(tender), ...amount }, tender.reference),
+        ...storedTerms({ ...termsOf(tender), ...amount }, tender),
         itemCount: items.length,
       });
       await termsChanged(change);

@@ -5,17 +5,19 @@ import {
   toHundredths,
   toThousandths,
   toTimestamp,
+  type Requirement,
   type Terms,
 } from '@tender/models';
 
 import { tenderSearchText } from './search';
 import { conflict } from '../core/refusal';
+import { requirementsOf, storedRequirements } from '../items/requirements';
 import { followers } from '../tenderChange/audience';
 import type { TenderChange, TenderRow } from '../tenderChange/change';
 
 type StoredTerms = Pick<TenderRow, keyof Terms>;
 
-export function termsOf(tender: StoredTerms): Terms {
+export function termsOf(tender: StoredTerms): Terms & { requirements: Requirement[] } {
   return {
     title: tender.title,
     description: tender.description,
@@ -23,19 +25,31 @@ export function termsOf(tender: StoredTerms): Terms {
     visibility: tender.visibility,
     currency: tender.currency,
     budget: tender.budget === null ? null : fromHundredths(tender.budget),
+    privateBudget: tender.privateBudget === 1,
     quantity: tender.quantity === null ? null : fromThousandths(tender.quantity),
     unit: tender.unit,
     partialBids: tender.partialBids === 1,
     deliveryPlace: tender.deliveryPlace,
+    requirements: requirementsOf(tender),
     deadline: toTimestamp(tender.deadline),
   };
 }
 
-export function storedTerms(terms: Terms, reference: number): StoredTerms & Pick<TenderRow, 'searchText'> {
+/** The terms as suppliers read them. */
+export function offeredTermsOf(tender: StoredTerms): ReturnType<typeof termsOf> {
+  return termsOf(tender.privateBudget === 1 ? { ...tender, budget: null } : tender);
+}
+
+export function storedTerms(
+  terms: Terms,
+  { id, reference }: Pick<TenderRow, 'id' | 'reference'>,
+): StoredTerms & Pick<TenderRow, 'searchText'> {
   return {
     ...terms,
     budget: terms.budget === null ? null : toHundredths(terms.budget),
     quantity: terms.quantity === null ? null : toThousandths(terms.quantity),
+    privateBudget: terms.privateBudget ? 1 : 0,
+    requirements: storedRequirements(id, terms.requirements),
     partialBids: terms.partialBids ? 1 : 0,
     deadline: terms.deadline === null ? null : Date.parse(terms.deadline),
     searchText: tenderSearchText(terms, reference),

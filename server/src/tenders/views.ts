@@ -1,6 +1,13 @@
-import { referenceText, toTimestamp, type OwnTender, type SharedTender, type Terms } from '@tender/models';
+import {
+  fromHundredths,
+  referenceText,
+  toTimestamp,
+  type OwnTender,
+  type SharedTender,
+  type Terms,
+} from '@tender/models';
 
-import { termsOf } from './terms';
+import { offeredTermsOf } from './terms';
 import type { TenderRow } from '../tenderChange/change';
 
 export const sharedColumns = [
@@ -13,6 +20,8 @@ export const sharedColumns = [
   'tenders.visibility',
   'tenders.currency',
   'tenders.budget',
+  'tenders.privateBudget',
+  'tenders.requirements',
   'tenders.quantity',
   'tenders.unit',
   'tenders.itemCount',
@@ -43,7 +52,7 @@ export function sharedTenderView(tender: SharedRow): SharedTender {
     termsVersion: tender.termsVersion,
     createdAt: toTimestamp(tender.createdAt),
     updatedAt: toTimestamp(tender.updatedAt),
-    ...termsOf(tender),
+    ...offeredTermsOf(tender),
   };
 }
 
@@ -56,5 +65,6 @@ export function ownTenderView(tender: OwnRow): OwnTender {
     openedAt: toTimestamp(tender.openedAt),
     need: tender.need,
     ...sharedTenderView(tender),
+    budget: tender.budget === null ? null : fromHundredths(tender.budget),
   };
 }

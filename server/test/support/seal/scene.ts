@@ -8,6 +8,7 @@ export const secrets = [
     bidder: 'Alder',
     offer: { price: 1234.56, deliveryDays: 11, validityDays: 12, note: '1234.56 net' },
     lines: [{ unitPrice: 12.3456, note: '12.3456 each' }, { unitPrice: 0 }, { unitPrice: 7 }],
+    answers: [{ met: true }, { text: '12 days net' }],
     files: ['offer-1234.56.pdf'],
     edits: [],
   },
@@ -15,6 +16,7 @@ export const secrets = [
     bidder: 'Birch',
     offer: { price: 98_765.43, deliveryDays: 300, validityDays: 200, note: 'Marker note' },
     lines: [null, { unitPrice: 98_765.4321, note: 'Marker line' }, null],
+    answers: [{ met: false }, { text: 'Marker answer' }],
     files: ['marker-a.pdf', 'marker-b.pdf'],
     edits: [{ price: 98_766.43 }, { price: 98_765.43 }],
   },
@@ -34,11 +36,19 @@ const sealedTenders = {
   uninvited: { hours: 200, invited: false },
 };
 
-/** A secret as a bid on a list, where its lines stand in for its price. */
-export function onList({ items }, { offer, lines, files, edits }) {
+const requirements = [
+  { text: 'Insured', kind: 'must_have' },
+  { text: 'Payment terms', kind: 'question' },
+];
+const answering = (tender, answers) =>
+  tender.requirements.map(({ id }, index) => ({ requirementId: id, ...answers[index] }));
+
+/** A secret as a bid on a list with requirements, where its lines stand in for its price. */
+export function onList(tender, { offer, lines, answers, files, edits }) {
+  const { items } = tender;
   const prices = lines.flatMap((line, index) => (line ? [{ itemId: items[index].id, ...line }] : []));
   return {
-    offer: { ...offer, price: undefined, prices },
+    offer: { ...offer, price: undefined, prices, answers: answering(tender, answers) },
     files,
     edits: edits.map(({ price }) => ({ prices: prices.map((line) => ({ ...line, unitPrice: price })) })),
   };
@@ -46,7 +56,13 @@ export function onList({ items }, { offer, lines, files, edits }) {
 
 async function addSealedTender({ world, people, ids, bidder }, secret, { hours, invited, listed }) {
   const { buyer, rival, Alder, Birch } = people;
-  const terms = { deadline: world.inHours(hours), partialBids: true };
+  const terms = {
+    budget: 31_415.92,
+    privateBudget: true,
+    deadline: world.inHours(hours),
+    partialBids: true,
+    requirements: listed ? requirements : [],
+  };
   const tender = await (listed ? world.listed(buyer, 3, terms) : world.publish(buyer, terms));
   const { offer, files, edits } = listed ? onList(tender, secret) : secret;
   if (invited) {
@@ -54,7 +70,9 @@ async function addSealedTender({ world, people, ids, bidder }, secret, { hours, 
     ids.invitations.push(...items.map(({ id }) => id));
   }
   const [own, bid] = [
-    await (listed ? world.bidLines(rival, tender, [5, 5, 5]) : world.bid(rival, tender)),
+    await (listed
+      ? world.bidLines(rival, tender, [5, 5, 5], { answers: answering(tender, [{ met: true }, { text: 'Cash' }]) })
+      : world.bid(rival, tender)),
     await world.bid(bidder, tender, offer),
   ];
   const uploads = [await rival.upload('bid', own.id, 'own.pdf', pdf())];

@@ -53,6 +53,11 @@ export const writes = {
   'DELETE /attachments/{id}': NO_BODY,
   'POST /tenders/{id}/extend': ({ world }) => [{ deadline: world.inHours(400) }],
 
+  'POST /bids/{id}/messages': () => [{ text: 'Is this for a whole year?' }],
+  'PUT /bids/{id}/assessment': () => [
+    { setAside: 'Not insured' },
+    { setAside: null, adjustments: [{ label: 'Freight', amount: 400 }] },
+  ],
   'POST /tenders/{id}/award': ({ ids, sealed }) =>
     ids.bids
       .toReversed()

@@ -1,18 +1,22 @@
 import {
+  answerProblems,
   fromHundredths,
   inListOrder,
+  inRequirementOrder,
   pricingProblems,
   totalOfLines,
   type BidInput,
   type LinePrice,
   type Offer,
+  type RequirementAnswer,
 } from '@tender/models';
 
-import type { BidRow } from './views';
+import { requirementsOf } from '../items/requirements';
+import { answersOf, type BidRow } from './views';
 import { invalid, requireValid } from '../core/refusal';
 import type { Db } from '../database/tables';
 import { quantitiesOf } from '../items/rows';
-import type { TenderChange } from '../tenderChange/change';
+import type { TenderChange, TenderRow } from '../tenderChange/change';
 
 /** A bid's price as sent or, on a tender with items, worked out from its unit prices, which are put in the list's order. */
 export async function pricingOf(
@@ -30,6 +34,12 @@ export async function pricingOf(
   const items = await quantitiesOf(db, tender.id);
   requireValid(pricingProblems(items, prices, tender.partialBids === 1));
   return { price: totalOfLines(items, prices), prices: inListOrder(items, prices) };
+}
+
+export function answersTo(tender: TenderRow, answers: RequirementAnswer[] = []): Pick<Offer, 'answers'> {
+  const requirements = requirementsOf(tender);
+  requireValid(answerProblems(requirements, answers));
+  return { answers: requirements.length > 0 ? inRequirementOrder(requirements, answers) : undefined };
 }
 
 export async function storeLinePrices(db: Db, bidId: string, linePrices: LinePrice[]): Promise<void> {
@@ -59,5 +69,6 @@ export async function offerOf(db: Db, bid: BidRow): Promise<Offer> {
     deliveryDays: bid.deliveryDays,
     validityDays: bid.validityDays,
     note: bid.note,
+    answers: answersOf(bid),
   };
 }

@@ -1,0 +1,48 @@
+import type { AssessedBid, AssessmentInput } from '@tender/models';
+
+import { comparedBids } from './queries';
+import { tenderIdOfBid, visibleBid } from '../bids/queries';
+import type { BuyerActor, Context } from '../core/context';
+import { conflict, found } from '../core/refusal';
+import type { Db } from '../database/tables';
+import { currentTender } from '../tenderChange/access';
+import type { TenderRow } from '../tenderChange/change';
+import { changeTenderStep } from '../tenders/actions';
+
+async function assessedBid(db: Db, tender: TenderRow, id: string): Promise<AssessedBid> {
+  const bids = await comparedBids(db, tender, { sort: 'price', dayValue: 0 });
+  return {
+    ...found(
+      bids.find((bid) => bid.id === id),
+      'bid',
+    ),
+    tenderVersion: tender.version,
+  };
+}
+
+/** For the answer to a retry. */
+export async function readAssessedBid(context: Context, buyer: BuyerActor, id: string): Promise<AssessedBid> {
+  const { tenderId } = await visibleBid(context.db, buyer, id);
+  return assessedBid(context.db, await currentTender(context, tenderId), id);
+}
+
+/** Nobody is told, and the bid itself does not change. */
+export async function assessBid(
+  context: Context,
+  buyer: BuyerActor,
+  id: string,
+  input: AssessmentInput,
+): Promise<AssessedBid> {
+  return changeTenderStep(context, buyer, await tenderIdOfBid(context, buyer, id), async (change) => {
+    const { db, tender } = change;
+    if (tender.status !== 'evaluating')
+      throw conflict('wrong_status', `This tender is ${tender.status}, so its bids can no longer be assessed.`);
+    const bid = await visibleBid(db, buyer, id);
+    const { setAside = bid.setAside } = input;
+    const adjustments = input.adjustments ? JSON.stringify(input.adjustments) : bid.adjustments;
+    await db.updateTable('bids').set({ setAside, adjustments }).where('id', '=', id).execute();
+    if (setAside !== bid.setAside) await change.record(setAside === null ? 'bid_restored' : 'bid_set_aside');
+    if (adjustments !== bid.adjustments) await change.record('bid_adjusted');
+    return assessedBid(db, tender, id);
+  });
+}
