@@ -16,7 +16,7 @@ import { typedLinesOf, type FormLine, type TypedLines } from '@/utils/typedLines
 import { typedNumber } from '@/utils/typedNumbers';
 
 export type BidFormOutput = Offer & { termsVersion: number };
-export type BidFormValues = Record<Exclude<keyof Offer, 'prices'>, string> & {
+export type BidFormValues = Record<Exclude<keyof Offer, 'prices' | 'answers'>, string> & {
   termsVersion: number;
   lines?: TypedLines;
 };

@@ -71,6 +71,8 @@ export function tenderFormValues(
     currency,
     unit,
     partialBids,
+    privateBudget,
+    requirements,
     deliveryPlace,
     deadline,
     ...numbers,

@@ -17,7 +17,7 @@ export class Refusal extends Error {
 }
 
 export function invalid(fields: FieldMessages, code = 'invalid_input'): Refusal {
-  return new Refusal(400, code, Object.values(fields).join(' '), fields);
+  return new Refusal(400, code, [...new Set(Object.values(fields))].join(' '), fields);
 }
 
 export function requireValid(problems: FieldMessages): void {
