@@ -57,6 +57,7 @@ export function tenderFormValues(
   terms: Terms & { itemCount?: number } = { ...blankTerms, visibility: 'open', currency: deviceCurrency() },
 ): TenderFormValues {
   const { title, description, category, visibility, currency, partialBids, deliveryPlace, deadline } = terms;
+  const { privateBudget, requirements } = terms;
   // A list reads as one lot, which nobody typed.
   const { quantity, unit } = terms.itemCount ? blankTerms : terms;
   const numbers = {
