@@ -13,10 +13,13 @@ import { OpenedBidScreen } from '@/screens/comparison/OpenedBidScreen';
 import { SideBySideScreen } from '@/screens/comparison/SideBySideScreen';
 import { InviteScreen } from '@/screens/invitations/InviteScreen';
 import { ItemsScreen } from '@/screens/items/ItemsScreen';
+import { ThreadScreen } from '@/screens/messages/ThreadScreen';
+import { openSubject } from '@/screens/notifications/openSubject';
 import { ReviewScreen } from '@/screens/reviews/ReviewScreen';
 import { SupplierScreen } from '@/screens/suppliers/SupplierScreen';
 import { CreateTenderScreen, EditTenderScreen } from '@/screens/tenders/TenderFormScreen';
 import { TenderScreen } from '@/screens/tenders/TenderScreen';
+import type { TappedAlert } from '@/services/device/types';
 import { useSession, type Destination } from '@/stores/session';
 
 import { HomeTabs } from './HomeTabs';
@@ -46,6 +49,7 @@ const linking = linkingFor({
     ItemPrices: 'tenders/:id/prices',
     SideBySide: 'tenders/:id/compare/:bids',
     OpenedBid: 'tenders/:id/bids/:bidId',
+    Thread: 'tenders/:id/bids/:bidId/messages',
     Review: 'tenders/:id/review',
     BidForm: 'tenders/:id/bid',
     WithdrawnBid: 'bids/:id',
@@ -63,11 +67,12 @@ function stateFor({ token, next }: Destination): LinkedState {
 
 const container = createNavigationContainerRef<StackRoutes>();
 const place = {
-  openTender: (id: string): void => container.navigate('Tender', { id }),
+  open: (subject: TappedAlert): void => openSubject(container, subject),
   showsUnread: (): boolean => container.getRootState()?.routes.at(-1)?.name === 'Home',
 };
 /** Another tender is another screen, with its own state. */
 const byId = ({ params }: { params: { id: string } }): string => params.id;
+const byBid = ({ params }: { params: { bidId: string } }): string => params.bidId;
 
 export function MemberNavigation() {
   const [user, destination] = [useUser(), useSession((state) => state.destination)];
@@ -78,6 +83,7 @@ export function MemberNavigation() {
         <Stack.Screen name="Home" component={HomeTabs} options={{ headerShown: false }} />
         <Stack.Screen name="Tender" component={TenderScreen} getId={byId} options={{ title: 'Tender' }} />
         <Stack.Screen name="Items" component={ItemsScreen} getId={byId} options={{ title: 'Items' }} />
+        <Stack.Screen name="Thread" component={ThreadScreen} getId={byBid} options={{ title: 'Messages' }} />
         <Stack.Screen name="Supplier" component={SupplierScreen} getId={byId} options={{ title: 'Supplier' }} />
         <Stack.Screen name="EditProfile" component={EditProfileScreen} options={{ title: 'Edit Profile' }} />
         <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} options={{ title: 'Change Password' }} />

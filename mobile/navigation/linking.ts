@@ -27,6 +27,7 @@ const screensUnder: Partial<Record<string, (keyof StackRoutes)[]>> = {
   Invite: ['Tender'],
   Review: ['Tender'],
   BidForm: ['Tender'],
+  Thread: ['Tender'],
   Compare: ['Tender'],
   ItemPrices: ['Tender', 'Compare'],
   SideBySide: ['Tender', 'Compare'],

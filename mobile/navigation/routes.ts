@@ -31,6 +31,7 @@ export type StackRoutes = {
   /** `bids` holds two or three ids, with commas between. */
   SideBySide: { id: string; bids: string };
   OpenedBid: { id: string; bidId: string };
+  Thread: { id: string; bidId: string };
   Review: { id: string; bidId?: string };
   BidForm: { id: string };
   WithdrawnBid: { id: string };

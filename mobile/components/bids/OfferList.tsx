@@ -12,6 +12,7 @@ import {
 
 import { FileRow } from '@/components/attachments/FileRow';
 import { LabelValue } from '@/components/data/LabelValue';
+import { AnswerList } from '@/components/requirements/AnswerList';
 import { quantityText } from '@/components/tenders/wording';
 import { AppText } from '@/components/ui/AppText';
 import { FailureNote } from '@/components/ui/FailureNote';
@@ -71,6 +72,7 @@ export function OfferList({ bid, tender, items, opening }: OfferListProps) {
       <LabelValue label="Delivery" value={`${counted(bid.deliveryDays, 'day')} from the award`} />
       <LabelValue label="Valid" value={`${counted(bid.validityDays, 'day')}, until ${dayText(until)}`} />
       <LabelValue label="Note" value={bid.note} />
+      <AnswerList requirements={tender.requirements} answers={bid.answers} />
       {bid.prices && <OfferLines bid={bid} list={items} />}
       {bid.attachments.map((file) => (
         <FileRow key={file.id} file={file} opening={opening} />

@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { useOffline } from '@/hooks/core/useOffline';
 import { useWriteChecks } from '@/hooks/core/useUnconfirmed';
 import { systemAlerts } from '@/services/device/alerts';
+import type { TappedAlert } from '@/services/device/types';
 import { createPoll } from '@/services/push/poll';
 import { pushChannel } from '@/services/push/pushChannel';
 import { refreshAll } from '@/stores/cache';
@@ -19,7 +20,7 @@ async function raiseAlert(notification: Notification): Promise<void> {
 }
 
 interface Place {
-  openTender: (tenderId: string) => void;
+  open: (tapped: TappedAlert) => void;
   /** Whether the tab bar, with its count of unread notifications, is in view. */
   showsUnread: () => boolean;
 }
@@ -58,9 +59,9 @@ export function useLiveUpdates(place: Place): void {
   useEffect(() => (foreground ? undefined : refreshAll), [foreground]);
 
   useEffect(() => {
-    const stopTaps = systemAlerts.onTap(({ id, tenderId }) => {
-      markRead(id);
-      place.openTender(tenderId);
+    const stopTaps = systemAlerts.onTap((tapped) => {
+      markRead(tapped.id);
+      place.open(tapped);
     });
     const stopMessages = pushChannel.onMessage((notification) => {
       gather(notification);

@@ -8,11 +8,13 @@ import { NotificationCard } from '@/components/notifications/NotificationCard';
 import { useNotifications, useUnreadCount } from '@/hooks/notifications/useNotifications';
 import type { TabProps } from '@/navigation/routes';
 
+import { openSubject } from './openSubject';
+
 export function NotificationsScreen({ navigation }: TabProps<'Notifications'>) {
   const { feed, markAll, markOne } = useNotifications();
   const open = (notification: Notification): void => {
     markOne(notification);
-    navigation.navigate('Tender', { id: notification.tenderId });
+    openSubject(navigation, notification);
   };
   return (
     <ScreenShell fixed>

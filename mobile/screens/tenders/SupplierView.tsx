@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { PushButton } from '@/components/buttons/PushButton';
 import { Fact } from '@/components/data/Fact';
+import { ThreadNote } from '@/components/messages/ThreadNote';
 import { ContactDetails } from '@/components/tenders/ContactDetails';
 import { TenderHeading } from '@/components/tenders/TenderHeading';
 import { Callout } from '@/components/ui/Callout';
@@ -88,6 +89,9 @@ export function SupplierView({ tender, navigation }: { tender: OfferedTender; na
       <TenderHeading tender={tender}>
         <Fact icon="business" text={nameAndCity(buyer)} />
         <Standing tender={tender} />
+        {myBid?.thread && (
+          <ThreadNote thread={myBid.thread} onOpen={() => navigation.navigate('Thread', { id, bidId: myBid.id })} />
+        )}
         <ContactDetails award={tender} />
         {myBid?.status === 'awarded' && myBid.prices && <OrderButtons tender={tender} bidId={myBid.id} />}
         {tender.status === 'published' && (

@@ -19,9 +19,9 @@ export const systemAlerts: SystemAlerts = {
     });
     return permissionOf(await Notifications.requestPermissionsAsync());
   },
-  async show({ id, message, tenderId }) {
+  async show({ id, message, tenderId, bidId }) {
     await Notifications.scheduleNotificationAsync({
-      content: { title: 'Tender Management', body: message, data: { id, tenderId } },
+      content: { title: 'Tender Management', body: message, data: { id, tenderId, bidId } },
       trigger: { channelId: CHANNEL },
     });
   },

@@ -14,14 +14,14 @@ let open: ((tapped: TappedAlert) => void) | undefined;
 export const systemAlerts: SystemAlerts = {
   permission: () => Promise.resolve(isSupported() ? permissions[Notification.permission] : 'refused'),
   request: async () => (isSupported() ? permissions[await Notification.requestPermission()] : 'refused'),
-  async show({ id, message, tenderId }) {
+  async show({ id, message, tenderId, bidId }) {
     // The tag makes two open tabs raise one alert.
     const alert = new Notification('Tender Management', { body: message, tag: id });
     shown.add(alert);
     alert.onclose = () => shown.delete(alert);
     alert.onclick = () => {
       window.focus();
-      open?.({ id, tenderId });
+      open?.({ id, tenderId, bidId });
     };
   },
   onTap(handler) {

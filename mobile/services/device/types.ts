@@ -4,7 +4,7 @@ import type { Notification } from '@tender/models';
 
 export type AlertPermission = 'granted' | 'refused' | 'unasked';
 
-export type TappedAlert = Pick<Notification, 'id' | 'tenderId'>;
+export type TappedAlert = Pick<Notification, 'id' | 'tenderId' | 'bidId'>;
 
 export interface SystemAlerts {
   permission(): Promise<AlertPermission>;
