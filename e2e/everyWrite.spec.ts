@@ -20,7 +20,6 @@ for (const route of Object.keys(writes)) {
       if (isSlow) await hurryTimeout(write.app, route);
       await write.app.tap(write.button);
       await write.app.sees(UNCONFIRMED);
-      await write.app.lacks(write.done);
       await write.app.lacks(/nothing was sent|did not arrive/);
       return { ...write, call: await caught.first() };
     }
@@ -35,6 +34,7 @@ for (const route of Object.keys(writes)) {
     await test.step('dropped before the server takes it', async () => {
       const write = await sendInto(relay.dropBefore);
       expect(await write.held()).toBe(0);
+      await write.app.lacks(write.done);
       await write.app.tap('Retry');
       await expectDoneOnce(write);
     });
@@ -51,6 +51,7 @@ for (const route of Object.keys(writes)) {
     await test.step('delayed past the timeout', async () => {
       const write = await sendInto(relay.hold, { isSlow: true });
       expect(await write.held()).toBe(0);
+      await write.app.lacks(write.done);
       await write.call.deliver();
       // The app finds out by itself, once there is an account to ask for.
       if (!write.as) await write.app.tap('Retry');
