@@ -124,7 +124,7 @@ test('the comparison opens by itself, sorts, shows bids side by side, awards a d
   await screen.findByRole('button', { name: 'Print record', busy: false });
   expect(printToFileAsync.mock.lastCall[0].html).toContain('The crane is booked');
   expect(shareAsync.mock.calls.map(([uri]) => uri.split('/').at(-1)).sort()).toEqual([
+    'T-0001_record.pdf',
     'T-0001_record.xlsx',
-    'record.pdf',
   ]);
 });

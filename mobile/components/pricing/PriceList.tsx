@@ -2,6 +2,7 @@ import { useCallback, useImperativeHandle, useMemo, useRef, useState, type React
 import { FlatList, StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 
 import { headingOver } from '@/components/items/wording';
+import { RevealContext } from '@/components/layout/RevealingScroll';
 import { shared } from '@/styles/shared';
 import { size, space } from '@/styles/tokens';
 import type { FormLine } from '@/utils/typedLines';
@@ -34,6 +35,7 @@ export function PriceList({ lines, isRequired, onType, onPaste, onOpen, onEnd, h
   const room = useMemo(() => ({ isWide, fontScale }), [isWide, fontScale]);
   const [headerHeight, setHeaderHeight] = useState(0);
   const list = useRef<FlatList<FormLine>>(null);
+  const footerView = useRef<View>(null);
   const cells = useRef(new Map<number, TextInput>());
   /** The row that takes the focus as soon as it is drawn. */
   const awaited = useRef<number>(undefined);
@@ -85,6 +87,11 @@ export function PriceList({ lines, isRequired, onType, onPaste, onOpen, onEnd, h
       offsets[index]! + rowHeight(remarksOn(line, room), room) + (headingAt(index) ? headingHeight(room) : 0),
     );
 
+  function revealInFooter(part: View): void {
+    const scrollTo = (y: number) => list.current?.scrollToOffset({ offset: offsets.at(-1)! + y - space.lg });
+    if (footerView.current) part.measureLayout(footerView.current, (_x, y) => scrollTo(y));
+  }
+
   return (
     <FlatList
       ref={list}
@@ -107,7 +114,11 @@ export function PriceList({ lines, isRequired, onType, onPaste, onOpen, onEnd, h
           {header}
         </View>
       }
-      ListFooterComponent={<View style={styles.part}>{footer}</View>}
+      ListFooterComponent={
+        <View ref={footerView} style={styles.part}>
+          <RevealContext value={revealInFooter}>{footer}</RevealContext>
+        </View>
+      }
       windowSize={3}
       // Android cannot focus a box that has been clipped.
       removeClippedSubviews={false}

@@ -2,6 +2,8 @@ import type { TenderDetail } from '@tender/models';
 
 import { FileRow } from '@/components/attachments/FileRow';
 import { LabelValue } from '@/components/data/LabelValue';
+import { RequirementLabel } from '@/components/requirements/RequirementLabel';
+import { AppText } from '@/components/ui/AppText';
 import { LinkedText } from '@/components/ui/LinkedText';
 import type { FileOpening } from '@/utils/fileState';
 import { moneyText } from '@/utils/numberText';
@@ -18,10 +20,17 @@ export function TermsList({ tender, opening }: { tender: TenderDetail; opening: 
         label="Part bids"
         value={tender.itemCount > 0 && (tender.partialBids ? 'Allowed' : 'Not allowed: price every item')}
       />
-      <LabelValue label="Budget" value={tender.budget !== null && moneyText(tender.budget, tender.currency)} />
+      <LabelValue
+        label={tender.privateBudget ? 'Budget (private: only you see it)' : 'Budget'}
+        value={tender.budget !== null && moneyText(tender.budget, tender.currency)}
+      />
       <LabelValue label="Currency" value={tender.budget === null && tender.currency} />
       <LabelValue label="Deliver to" value={tender.deliveryPlace} />
       <LabelValue label="Visibility" value={visibilityWords[tender.visibility]} />
+      {tender.requirements.length > 0 && <AppText bold>Requirements</AppText>}
+      {tender.requirements.map((requirement) => (
+        <RequirementLabel key={requirement.id} requirement={requirement} />
+      ))}
       {tender.attachments.map((file) => (
         <FileRow key={file.id} file={file} opening={opening} />
       ))}

@@ -11,15 +11,17 @@ import {
 } from '@tender/models';
 import * as z from 'zod';
 
+import { answerValues, type AnswerValues } from '@/hooks/requirements/answerFields';
 import { decimalMark } from '@/utils/numberText';
 import { typedLinesOf, type FormLine, type TypedLines } from '@/utils/typedLines';
 import { typedNumber } from '@/utils/typedNumbers';
 
 export type BidFormOutput = Offer & { termsVersion: number };
-export type BidFormValues = Record<Exclude<keyof Offer, 'prices' | 'answers'>, string> & {
-  termsVersion: number;
-  lines?: TypedLines;
-};
+export type BidFormValues = Record<Exclude<keyof Offer, 'prices' | 'answers'>, string> &
+  AnswerValues & {
+    termsVersion: number;
+    lines?: TypedLines;
+  };
 export type BidFormSchema = z.ZodType<BidFormOutput, BidFormValues>;
 
 const conditions = offerSchema.extend({
@@ -56,7 +58,7 @@ export function itemBidFormSchema(
   }));
 }
 
-export function bidFormValues({ myBid, termsVersion }: OfferedTender): BidFormValues {
+export function bidFormValues({ myBid, termsVersion, requirements }: OfferedTender): BidFormValues {
   return {
     price: writeTypedNumber(myBid?.price ?? null, decimalMark, 2),
     deliveryDays: String(myBid?.deliveryDays ?? ''),
@@ -64,5 +66,6 @@ export function bidFormValues({ myBid, termsVersion }: OfferedTender): BidFormVa
     note: myBid?.note ?? '',
     termsVersion,
     lines: typedLinesOf(myBid?.prices ?? []),
+    ...answerValues(requirements, myBid?.answers),
   };
 }

@@ -5,6 +5,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { useFileQueue, type FileQueue } from '@/hooks/attachments/useFileQueue';
 import { useEntry, type Entry } from '@/hooks/core/useEntry';
 import { useIsUnconfirmed } from '@/hooks/core/useUnconfirmed';
+import { answersSchema } from '@/hooks/requirements/answerFields';
 import { bidCalls, bidSubject } from '@/services/entities/bids';
 import { Failure } from '@/utils/failure';
 import { numberIn } from '@/utils/typedNumbers';
@@ -52,9 +53,12 @@ async function sendBid(tender: OfferedTender, offer: BidFormOutput, files: FileQ
 }
 
 export function useBidForm(tender: OfferedTender, onSent: () => void, itemSchema?: BidFormSchema): BidFormState {
-  const { id, myBid, currency } = tender;
+  const { id, myBid, currency, requirements } = tender;
   const files = useFileQueue(id, myBid?.attachments ?? []);
-  const schema = useMemo(() => itemSchema ?? bidFormSchema(currency), [itemSchema, currency]);
+  const schema = useMemo(
+    (): BidFormSchema => (itemSchema ?? bidFormSchema(currency)).and(answersSchema(requirements)),
+    [itemSchema, currency, requirements],
+  );
   const entry = useEntry({
     schema,
     keepAs: `bid ${id}`,

@@ -18,7 +18,7 @@ export function useExports(name: string, sourceOf: (request: ExportRequest) => S
   const inFormat = (format: ExportRequest['format']) => sourceOf({ format, timeZone: deviceTimeZone() });
   const options = { toast: true, readOnly: true };
   return {
-    print: useTask(async () => printPage(await read(inFormat('html'))), options),
+    print: useTask(async () => printPage(await read(inFormat('html')), name), options),
     spreadsheet: useTask(
       () => deviceFiles.open({ path: inFormat('xlsx'), name: `${name}.xlsx`, mimeType: fileTypes.xlsx }),
       options,

@@ -9,6 +9,7 @@ import { useBidForm } from '@/hooks/bids/useBidForm';
 import { useTender } from '@/hooks/tenders/useTender';
 import type { StackProps } from '@/navigation/routes';
 import { FilesPanel } from '@/screens/attachments/FilesPanel';
+import { AnswerFields } from '@/screens/requirements/AnswerFields';
 
 import { BidFooter, ChangedTerms, WhoSeesWhat } from './BidFormParts';
 import { ItemBidForm } from './ItemBidForm';
@@ -27,6 +28,7 @@ function BidForm({ tender, onSent }: { tender: OfferedTender; onSent: () => void
         <PriceField control={control} tender={tender} total={total} />
         <ConditionFields control={control} />
       </Panel>
+      <AnswerFields control={control} requirements={tender.requirements} />
       <FilesPanel files={files} sending={entry} />
       <WhoSeesWhat />
     </ScreenShell>

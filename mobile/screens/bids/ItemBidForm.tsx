@@ -19,6 +19,7 @@ import { usePricing, type Pricing } from '@/hooks/bids/usePricing';
 import { useKeyboardShown } from '@/hooks/core/useKeyboardShown';
 import { useItems } from '@/hooks/items/useItems';
 import { FilesPanel } from '@/screens/attachments/FilesPanel';
+import { AnswerFields } from '@/screens/requirements/AnswerFields';
 import { isRequantified, type FormLine } from '@/utils/typedLines';
 import type { Remote } from '@/utils/viewState';
 
@@ -124,6 +125,7 @@ function PricingForm({ tender, list, remote, onSent }: FormProps & { list: ItemL
             <Panel title="Conditions">
               <ConditionFields control={control} />
             </Panel>
+            <AnswerFields control={control} requirements={tender.requirements} />
             <FilesPanel files={form.files} sending={form.entry} />
             <WhoSeesWhat />
           </>

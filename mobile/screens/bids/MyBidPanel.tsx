@@ -5,6 +5,7 @@ import {
   type OfferedTender,
   type Receipt,
   type ReceiptStatement,
+  type Requirement,
 } from '@tender/models';
 import { useState } from 'react';
 
@@ -17,6 +18,7 @@ import { LabelValue } from '@/components/data/LabelValue';
 import { Panel } from '@/components/data/Panel';
 import { ShortFeed } from '@/components/data/ShortFeed';
 import { Dialog } from '@/components/dialogs/Dialog';
+import { AnswerList } from '@/components/requirements/AnswerList';
 import { AppText } from '@/components/ui/AppText';
 import { Pill, type PillProps } from '@/components/ui/Pill';
 import { useOpenFile } from '@/hooks/attachments/useOpenFile';
@@ -29,8 +31,14 @@ function receiptPill(receipt: Receipt, bid: BidDetail): PillProps {
   return bid.status === 'withdrawn' ? bidPills.withdrawn : { label: 'Current', tone: 'green' };
 }
 
-function ReceiptCard({ receipt, bid, items }: { receipt: Receipt; bid: BidDetail; items?: Item[] }) {
-  const { price, prices, currency, deliveryDays, validityDays, note, files } = JSON.parse(
+interface ReceiptsProps {
+  bid: BidDetail;
+  items?: Item[];
+  requirements: Requirement[];
+}
+
+function ReceiptCard({ receipt, bid, items, requirements }: ReceiptsProps & { receipt: Receipt }) {
+  const { price, prices, currency, deliveryDays, validityDays, note, answers, files } = JSON.parse(
     receipt.statement,
   ) as ReceiptStatement;
   const { copied, copy } = useCopy(receipt.statement);
@@ -40,6 +48,7 @@ function ReceiptCard({ receipt, bid, items }: { receipt: Receipt; bid: BidDetail
       <LabelValue small label="Delivery" value={counted(deliveryDays, 'day')} />
       <LabelValue small label="Valid" value={counted(validityDays, 'day')} />
       <LabelValue small label="Note" value={note} />
+      <AnswerList requirements={requirements} answers={answers} />
       <LabelValue small label="Files" value={files.map(({ fileName }) => fileName).join('\n')} />
       {prices && items && <BidLines items={items} prices={prices} atFirst={0} />}
       <ReceiptStamp receipt={receipt} />
@@ -52,7 +61,7 @@ function ReceiptCard({ receipt, bid, items }: { receipt: Receipt; bid: BidDetail
   );
 }
 
-function ReceiptsDialog({ bid, items, onClose }: { bid: BidDetail; items?: Item[]; onClose: () => void }) {
+function ReceiptsDialog({ onClose, ...shown }: ReceiptsProps & { onClose: () => void }) {
   return (
     <Dialog icon="receipt-long" title="Receipts" onClose={onClose}>
       <AppText kind="small" tone="secondary">
@@ -60,8 +69,8 @@ function ReceiptsDialog({ bid, items, onClose }: { bid: BidDetail; items?: Item[
         sees the current one only.
       </AppText>
       <ShortFeed
-        source={useReceipts(bid.id)}
-        renderItem={(receipt) => <ReceiptCard receipt={receipt} bid={bid} items={items} />}
+        source={useReceipts(shown.bid.id)}
+        renderItem={(receipt) => <ReceiptCard receipt={receipt} {...shown} />}
       />
     </Dialog>
   );
@@ -76,7 +85,14 @@ export function MyBidPanel({ bid, tender }: { bid: BidDetail; tender: OfferedTen
       <OfferList bid={bid} tender={tender} items={list} opening={opening} />
       <ReceiptStamp receipt={bid.receipt} />
       <LinkButton icon="receipt-long" label="Receipts" onPress={() => setShowsReceipts(true)} />
-      {showsReceipts && <ReceiptsDialog bid={bid} items={list.data?.items} onClose={() => setShowsReceipts(false)} />}
+      {showsReceipts && (
+        <ReceiptsDialog
+          bid={bid}
+          items={list.data?.items}
+          requirements={tender.requirements}
+          onClose={() => setShowsReceipts(false)}
+        />
+      )}
     </Panel>
   );
 }

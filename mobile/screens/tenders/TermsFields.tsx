@@ -15,8 +15,10 @@ import { useClock } from '@/hooks/core/useClock';
 import type { ItemListDraft } from '@/hooks/items/useItemList';
 import type { TenderFormValues } from '@/hooks/tenders/tenderFormValues';
 import { ItemListField } from '@/screens/items/ItemListField';
-import { moneyText } from '@/utils/numberText';
+import { RequirementsField } from '@/screens/requirements/RequirementsField';
 import { numberIn } from '@/utils/typedNumbers';
+
+import { BudgetFields } from './BudgetFields';
 
 const visibilities = [
   { value: 'open', label: 'Open', hint: 'Any supplier can see it and bid.' },
@@ -31,9 +33,8 @@ interface TermsFieldsProps<Output> {
 }
 
 export function TermsFields<Output>({ control, currencies, withDeadline, list }: TermsFieldsProps<Output>) {
-  const [quantity, unit, budget, currency] = useWatch({ control, name: ['quantity', 'unit', 'budget', 'currency'] });
+  const [quantity, unit] = useWatch({ control, name: ['quantity', 'unit'] });
   const thisMinute = useClock((now) => now - (now % MINUTE));
-  const budgetAmount = numberIn(budget, 2, currency);
   const currencyChoices = currencies.map(({ code, name }) => ({ value: code, label: `${code} · ${name}` }));
   return (
     <>
@@ -82,19 +83,10 @@ export function TermsFields<Output>({ control, currencies, withDeadline, list }:
           </AppText>
         </Lines>
       </ItemListField>
+      <RequirementsField control={control} />
       <Panel title="Bidding">
         <SelectField control={control} name="currency" label="Currency" required choices={currencyChoices} />
-        <TextField
-          control={control}
-          name="budget"
-          label="Budget"
-          inputMode="decimal"
-          hint={
-            budgetAmount === null
-              ? 'Optional. Suppliers see it.'
-              : `${moneyText(budgetAmount, currency)}. Suppliers see it.`
-          }
-        />
+        <BudgetFields control={control} />
         <RadioField control={control} name="visibility" label="Visibility" required choices={visibilities} />
         {withDeadline && (
           <DeadlineField

@@ -5,19 +5,12 @@ import { shareAsync } from 'expo-sharing';
 import { authHeaders, untilStalled } from '@/services/core/http';
 import { Failure } from '@/utils/failure';
 
+import { downloadFile, downloads } from './downloads';
 import { serverAddress } from './serverAddress';
 import type { DeviceFiles, LocalFile } from './types';
 
 /** Where Expo's modules leave their copies of printed records and picked files. */
 const LIBRARY_FOLDERS = ['Print', 'DocumentPicker', 'ImagePicker', 'ImageManipulator'];
-
-const downloads = (): Directory => new Directory(Paths.cache, 'downloads');
-
-/** Characters such as # and % break a file URI, and a name has at most 255 bytes. */
-const cacheName = (name: string): string =>
-  Array.from(name.replace(/[^\p{L}\p{N}.-]+/gu, '_'))
-    .slice(-60)
-    .join('');
 
 function localFile(uri: string, name: string): LocalFile {
   // React Native's FormData takes this shape for a file. It mangles the name, so that is sent as a field instead.
@@ -30,8 +23,7 @@ export const deviceFiles: DeviceFiles = {
   describe: (uri, name) => Promise.resolve(localFile(uri, name)),
 
   fromText(text, name) {
-    downloads().create({ idempotent: true });
-    const file = new File(downloads(), cacheName(name));
+    const file = downloadFile(name);
     file.write(text);
     return localFile(file.uri, name);
   },
@@ -39,9 +31,8 @@ export const deviceFiles: DeviceFiles = {
   read: (uri) => new File(uri).bytes(),
 
   async open({ path, name, mimeType }, onBytes) {
-    downloads().create({ idempotent: true });
     const file = await untilStalled((signal, keepAlive) =>
-      File.downloadFileAsync(serverAddress() + path, new File(downloads(), cacheName(name)), {
+      File.downloadFileAsync(serverAddress() + path, downloadFile(name), {
         headers: authHeaders(),
         idempotent: true,
         signal,

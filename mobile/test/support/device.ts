@@ -37,7 +37,14 @@ jest.mock('expo-localization', () => ({
 }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: () => undefined }) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-print', () => ({ printToFileAsync: jest.fn(async () => ({ uri: 'record.pdf' })) }));
+jest.mock('expo-print', () => ({
+  printToFileAsync: jest.fn(async ({ html }) => {
+    const { File, Paths } = require('./fileSystem');
+    const file = new File(Paths.cache, 'printed.pdf');
+    file.write(html);
+    return { uri: file.uri };
+  }),
+}));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },

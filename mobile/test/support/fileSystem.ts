@@ -32,6 +32,11 @@ export class File extends Entry {
   write = (content) => fs.writeFileSync(this.uri, content);
   bytes = async () => new Uint8Array(fs.readFileSync(this.uri));
 
+  async move(to, { overwrite }) {
+    if (to.exists && !overwrite) throw new Error('Destination already exists');
+    fs.renameSync(this.uri, to.uri);
+  }
+
   static async downloadFileAsync(url, file, { headers, idempotent, signal }) {
     if (/[#%]/.test(file.uri) || (file.exists && !idempotent)) throw new Error('Unable to download');
     const response = await fetch(url, { headers, signal });
