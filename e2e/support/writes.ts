@@ -153,6 +153,14 @@ export const writes = {
     const done = 'Awarded. The bidders have been told.';
     return { as, at: `${path}/compare`, prepare: ['Award to Alder'], button: 'Award', done, held };
   },
+  async 'PUT /bids/:id/assessment'(server) {
+    const as = await server.buyer();
+    const { tender, bids } = await server.opened(as, [{}]);
+    const path = `/tenders/${tender.id}`;
+    const held = count(as, `${path}/history`, ({ event }) => event === 'bid_set_aside');
+    const prepare = ['Set aside', { Reason: 'A price for one month' }];
+    return { as, at: `${path}/bids/${bids[0].id}`, prepare, button: 'Set aside', done: 'Bid set aside', held };
+  },
   async 'POST /tenders/:id/complete'(server) {
     const as = await server.buyer();
     const path = `/tenders/${(await server.awarded(as, await server.supplier())).id}`;

@@ -28,9 +28,9 @@ export type StackRoutes = {
   Invite: { id: string };
   Compare: { id: string; sort?: string; dayValue?: string };
   ItemPrices: StackRoutes['Compare'];
-  /** `bids` holds two or three ids, with commas between. */
-  SideBySide: { id: string; bids: string };
-  OpenedBid: { id: string; bidId: string };
+  /** `bids` holds some ids, with commas between. */
+  SideBySide: StackRoutes['Compare'] & { bids: string };
+  OpenedBid: StackRoutes['Compare'] & { bidId: string };
   Thread: { id: string; bidId: string };
   Review: { id: string; bidId?: string };
   BidForm: { id: string };

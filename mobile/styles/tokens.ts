@@ -28,6 +28,7 @@ export type Tone = keyof typeof tones;
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, huge: 32 } as const;
 export const typeSize = { xs: 12, sm: 14, md: 16, lg: 18, xl: 20, xxl: 24, huge: 32 } as const;
+export const lineHeightOf = (fontSize: number): number => Math.round(fontSize * 1.35);
 /** `drawn` is for SVG and plain HTML, which do not know React Native's name for the system's typeface. */
 export const fonts = { system: 'System', drawn: 'Roboto, Helvetica, Arial, sans-serif' } as const;
 export const radius = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, round: 999 } as const;
@@ -44,11 +45,19 @@ export const size = {
   mark: 88,
   quantityBox: 92,
   textArea: 112,
-  chart: 150,
   chipLabel: 200,
   narrowColumn: 440,
   column: 720,
   wideColumn: 1120,
+} as const;
+
+/** Of the comparison's tables and chart. */
+export const comparisonSize = {
+  supplier: { least: 124, most: 280 },
+  title: 160,
+  bid: 100,
+  chartRow: 40,
+  desk: 1024,
 } as const;
 
 /** Of the price grid. */

@@ -27,6 +27,9 @@ export function itemRowsOf(items: readonly Item[], lines: readonly GridLine[]): 
   });
 }
 
+/** Whether a bid that is not set aside priced the line: one of those is always the lowest. */
+export const isOnOffer = ({ prices }: GridLine): boolean => prices.some(({ isLowest }) => isLowest);
+
 function sumRow(kind: SumRow['kind'], title: string, rows: readonly ItemRow[]): SumRow {
   return { kind, id: `${kind} ${rows[0]?.id}`, title, itemCount: rows.length, sums: subtotalsOf(rows) };
 }
@@ -51,7 +54,7 @@ export function rowsMatching(rows: ItemRow[], typed: string): ItemRow[] {
 }
 
 /** A line's prices, the lowest first. Equal totals share a rank. */
-export function rankedPrices({ prices }: GridLine): (GridPrice & { rank: number })[] {
+export function rankedPrices(prices: readonly GridPrice[]): (GridPrice & { rank: number })[] {
   const sorted = [...prices].sort((a, b) => a.total - b.total);
   return sorted.map((price) => ({ ...price, rank: sorted.findIndex(({ total }) => total === price.total) + 1 }));
 }

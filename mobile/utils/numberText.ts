@@ -23,6 +23,8 @@ export const amountText = twoDecimals;
 /** A median of two prices may end in half a hundredth. */
 export const medianText = writer({ minimumFractionDigits: 2, maximumFractionDigits: 3 });
 
+export const signedAmountText = (amount: number): string => `${amount < 0 ? '−' : '+'}${twoDecimals(Math.abs(amount))}`;
+
 /** The no-break space keeps an amount and its currency on one line. */
 export function moneyText(amount: number, currency: string | null): string {
   return currency ? `${twoDecimals(amount)}\u00a0${currency}` : twoDecimals(amount);
@@ -42,10 +44,4 @@ export function percentText(share: number): string {
 export function fileSizeText(bytes: number): string {
   const kilobytes = Math.ceil(bytes / 1024);
   return kilobytes < 1000 ? `${kilobytes} kB` : `${threeDigits(kilobytes / 1024)} MB`;
-}
-
-/** For a chart's axis: 1.5k, 20M. Hermes has no compact notation on iOS. */
-export function shortNumber(value: number): string {
-  const thousands = Math.min(4, Math.max(0, Math.floor(Math.log10(value) / 3)));
-  return threeDigits(value / 1000 ** thousands) + ['', 'k', 'M', 'B', 'T'][thousands];
 }

@@ -3,9 +3,10 @@ import { resultOf, type ComparedBid, type PublishedTender } from '@tender/models
 import { bidPills } from '@/components/bids/bidPills';
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { Pill } from '@/components/ui/Pill';
+import { canWin } from '@/utils/bidRemarks';
 
 export const canBeAwarded = (bid: ComparedBid, tender: PublishedTender): boolean =>
-  tender.status === 'evaluating' && !bid.supplier.deleted;
+  tender.status === 'evaluating' && canWin(bid);
 
 /** The Award button while the choice is open, and the result afterwards. */
 export function AwardCell({

@@ -1,9 +1,11 @@
-import { validityState, validUntil, type AwardInput, type ComparedBid, type PublishedTender } from '@tender/models';
+import { validityState, type AwardInput, type ComparedBid, type PublishedTender } from '@tender/models';
 import type { Control } from 'react-hook-form';
 
 import { CheckField } from '@/components/form/Checkbox';
 import { TextField } from '@/components/form/TextField';
 import { useClock } from '@/hooks/core/useClock';
+
+import { lastValid } from './marks';
 
 interface AwardFieldsProps {
   control: Control<AwardInput>;
@@ -14,7 +16,7 @@ interface AwardFieldsProps {
 
 /** What a buyer confirms and writes with any award. */
 export function AwardFields({ control, tender, winners, hasLosers }: AwardFieldsProps) {
-  const ends = winners.map(({ validityDays }) => validUntil(Date.parse(tender.deadline), validityDays));
+  const ends = winners.map((bid) => lastValid(bid, tender));
   const hasExpired = useClock((now) => validityState(Math.min(...ends), now) === 'expired');
   return (
     <>

@@ -1,10 +1,14 @@
 import {
   bidMarks,
+  costOfWaiting,
   counted,
   isolated,
   isPartBid,
+  isSetAside,
   partCoverage,
+  SET_ASIDE,
   unitPrice,
+  valueCost,
   type BidMark,
   type ComparedBid,
   type Coverage,
@@ -15,7 +19,8 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { RatingLabel } from '@/components/suppliers/RatingLabel';
 import { AppText } from '@/components/ui/AppText';
-import { amountText, percentText, unitPriceText } from '@/utils/numberText';
+import { adjustmentTotal } from '@/utils/bidRemarks';
+import { amountText, percentText, signedAmountText, unitPriceText } from '@/utils/numberText';
 import { dayText } from '@/utils/timeText';
 
 import { fitWords } from './fitting';
@@ -80,20 +85,54 @@ export function SupplierName({
   );
 }
 
+/** Of one unit or an item list, the price says it all. */
+function unitPriceOf({ price }: ComparedBid, { itemCount, quantity }: PublishedTender): string | null {
+  return itemCount === 0 && quantity !== 1 ? unitPriceText(unitPrice(price, quantity)) : null;
+}
+
+/** The figures that a price cell must have room for. */
+export const priceTexts = (bid: ComparedBid, tender: PublishedTender): string[] => [
+  amountText(bid.price),
+  unitPriceOf(bid, tender) ?? '',
+];
+
 export function PriceCell({ bid, tender }: BidCellProps) {
+  const each = unitPriceOf(bid, tender);
   return (
     <>
-      <AppText kind="small" bold>
+      <AppText kind="small" tone={isSetAside(bid) ? 'grey' : undefined} bold style={isSetAside(bid) && styles.struck}>
         {amountText(bid.price)}
       </AppText>
       <Mark bid={bid} mark="isLowest" />
-      {!bid.isLowest && bid.gapToLowest !== null && <Detail>+{amountText(bid.gapToLowest)}</Detail>}
+      {!bid.isLowest && bid.gapToLowest !== null && <Detail>{signedAmountText(bid.gapToLowest)}</Detail>}
       <CoverageMark coverage={bid} />
-      {tender.itemCount === 0 && (
+      {each !== null && (
         <Detail>
-          {unitPriceText(unitPrice(bid.price, tender.quantity))}/{isolated(tender.unit)}
+          {each}/{isolated(tender.unit)}
         </Detail>
       )}
+    </>
+  );
+}
+
+/** What Best value adds to the price. */
+export function valueParts(bid: ComparedBid, dayValue: number): string[] {
+  return [
+    ...(bid.adjustments.length > 0 ? [`adjusted ${signedAmountText(adjustmentTotal(bid))}`] : []),
+    ...(dayValue > 0 ? [`days ${signedAmountText(costOfWaiting(bid, dayValue))}`] : []),
+  ];
+}
+
+export function ValueCell({ bid, dayValue }: { bid: ComparedBid; dayValue: number }) {
+  if (isSetAside(bid)) return <Detail>{SET_ASIDE}</Detail>;
+  return (
+    <>
+      <AppText kind="small" tone="teal" bold>
+        {amountText(valueCost(bid, dayValue))}
+      </AppText>
+      {valueParts(bid, dayValue).map((part) => (
+        <Detail key={part}>{part}</Detail>
+      ))}
     </>
   );
 }
@@ -136,5 +175,6 @@ export function RatingCell({ bid }: { bid: ComparedBid }) {
 
 const styles = StyleSheet.create({
   detail: { maxWidth: '100%' },
+  struck: { textDecorationLine: 'line-through' },
   wide: { alignSelf: 'stretch' },
 });

@@ -1,6 +1,20 @@
-import { bidMarks, DELETION_GRACE_DAYS, moneyDifference, type ComparedBid, type PublishedTender } from '@tender/models';
+import {
+  bidMarks,
+  DELETION_GRACE_DAYS,
+  FAILS_MUST_HAVE,
+  moneyDifference,
+  quoted,
+  SET_ASIDE,
+  type ComparedBid,
+  type PublishedTender,
+} from '@tender/models';
 
+import { LinkButton } from '@/components/buttons/LinkButton';
+import { Lines } from '@/components/layout/Lines';
+import { AppText } from '@/components/ui/AppText';
 import { Callout } from '@/components/ui/Callout';
+import { FoldedText } from '@/components/ui/FoldedText';
+import { unmetMustHaves } from '@/utils/bidRemarks';
 import { moneyText } from '@/utils/numberText';
 import { momentText } from '@/utils/timeText';
 
@@ -16,13 +30,40 @@ export function OverBudgetNote({ price, budget, currency }: { price: number; bud
   );
 }
 
+export function SupplierNote({ bid: { note } }: { bid: ComparedBid }) {
+  if (!note) return null;
+  return (
+    <Lines gap="xs">
+      <AppText kind="small" bold>
+        The supplier’s note
+      </AppText>
+      <FoldedText text={note} />
+    </Lines>
+  );
+}
+
+interface FlagNotesProps {
+  bid: ComparedBid;
+  tender: PublishedTender;
+  /** Leads to the thread with the supplier of an expired bid. */
+  onConfirm: () => void;
+}
+
 /** What each of a bid's flags means. */
-export function FlagNotes({ bid, tender }: { bid: ComparedBid; tender: PublishedTender }) {
+export function FlagNotes({ bid, tender, onConfirm }: FlagNotesProps) {
   const { until, state } = useValidity(bid, tender);
   const validity = tender.status === 'evaluating' ? validityPills[state] : null;
   const { budget, currency } = tender;
   return (
     <>
+      {bid.setAside !== null && <Callout tone="grey" icon="block" title={SET_ASIDE} text={bid.setAside} />}
+      {!bid.meetsRequirements && (
+        <Callout
+          tone="amber"
+          title={FAILS_MUST_HAVE}
+          text={`The supplier said no to ${unmetMustHaves(bid, tender).map(quoted).join(', ')}.`}
+        />
+      )}
       {bid.supplier.leaving && (
         <Callout
           tone="amber"
@@ -35,7 +76,7 @@ export function FlagNotes({ bid, tender }: { bid: ComparedBid; tender: Published
         <Callout
           tone="amber"
           title={bidMarks.unusuallyLow}
-          text="At least 40% under the median of all bids, or 30% under the next lowest. Check that it covers everything that you asked for."
+          text="At least 40% under the median of the bids, or 30% under the next lowest. Check that it covers everything that you asked for."
         />
       )}
       {validity && (
@@ -43,7 +84,11 @@ export function FlagNotes({ bid, tender }: { bid: ComparedBid; tender: Published
           tone={validity.tone}
           title={validity.label}
           text={`The supplier stands by this price until ${momentText(until)}.`}
-        />
+        >
+          {state === 'expired' && !bid.supplier.deleted && (
+            <LinkButton icon="forum" tone={validity.tone} label="Confirm with the supplier" onPress={onConfirm} />
+          )}
+        </Callout>
       )}
     </>
   );

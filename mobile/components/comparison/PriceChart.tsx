@@ -1,55 +1,57 @@
-import { counted, isPartBid, type ComparedBid } from '@tender/models';
+import { counted, isComparable, type ComparedBid } from '@tender/models';
 import { memo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { BarChart, type BarChartRenderBarProps } from 'react-native-chart-kit/v2';
-import { G, Line, Rect } from 'react-native-svg';
+import { G, Line, Rect, Text, TSpan } from 'react-native-svg';
 
 import { Panel } from '@/components/data/Panel';
 import { AppText } from '@/components/ui/AppText';
-import { fonts, palette, size, space, tones, typeSize } from '@/styles/tokens';
-import { shortNumber } from '@/utils/numberText';
+import { comparisonSize, fonts, palette, radius, space, tones, typeSize } from '@/styles/tokens';
+import { amountText } from '@/utils/numberText';
 
-type Point = { place: number; price: number; color: string };
+import { shortened, widthOf } from './fitting';
 
-const theme = {
-  background: palette.card,
-  plotBackground: palette.card,
-  grid: palette.divider,
-  typography: { fontFamily: fonts.drawn, axisLabelSize: typeSize.xs },
-  text: palette.text,
-  mutedText: palette.secondaryText,
-};
+const MOST_BARS = 12;
+
+type Point = { id: string; price: number; bid: ComparedBid };
+
+const theme = { background: palette.card, plotBackground: palette.card };
+const lettering = { fontFamily: fonts.drawn, fontSize: typeSize.xs, fill: palette.text };
 
 function colorOf({ isLowest, overBudget }: ComparedBid): string {
   if (isLowest) return tones.green.text;
   return overBudget ? palette.star : palette.teal;
 }
 
-/** The prices from lowest to highest, against a dashed line for the budget. */
+/** The prices from lowest to highest, each under its supplier's name, against a dashed line for the budget. */
 export const PriceChart = memo(function PriceChart({ bids, budget }: { bids: ComparedBid[]; budget: number | null }) {
   const [width, setWidth] = useState(0);
-  const points: Point[] = bids
-    .filter((bid) => !isPartBid(bid))
-    .sort((a, b) => a.price - b.price)
-    .map((bid, index) => ({ place: index + 1, price: bid.price, color: colorOf(bid) }));
+  const comparable = bids.filter(isComparable).sort((a, b) => a.price - b.price);
+  const points: Point[] = comparable.slice(0, MOST_BARS).map((bid) => ({ id: bid.id, price: bid.price, bid }));
   if (points.length === 0) return null;
   const top = Math.max(budget ?? 0, points.at(-1)?.price ?? 0);
+  const height = points.length * comparisonSize.chartRow + space.huge;
 
-  // The library has no reference line for bars, so the tallest bar, whose scale is known, draws it.
+  // The library has no reference line for bars, so the longest bar, whose scale is known, draws it.
   const renderBar = ({ bar }: BarChartRenderBarProps<Point>) => {
-    const budgetY =
-      budget !== null && bar.dataIndex === points.length - 1 ? bar.baselineY - (bar.height * budget) / bar.value : null;
+    const { bid } = points[bar.dataIndex]!;
+    const [price, middle] = [amountText(bid.price), bar.y + bar.height / 2];
+    const budgetX = budget !== null && bar.dataIndex === points.length - 1 && bar.x + (bar.width * budget) / bar.value;
     return (
       <G key={bar.key}>
-        <Rect x={bar.x} y={bar.y} width={bar.width} height={bar.height} fill={points[bar.dataIndex]?.color} />
-        {budgetY !== null && (
+        <Text x={bar.x} y={middle - space.xs} {...lettering}>
+          <TSpan fontWeight="bold">{price}</TSpan>
+          <TSpan dx={space.sm}>{shortened(bid.supplier.orgName, width - bar.x - widthOf(price, 1))}</TSpan>
+        </Text>
+        <Rect x={bar.x} y={middle} width={bar.width} height={space.md} rx={radius.xs} fill={colorOf(bid)} />
+        {budgetX !== false && (
           <Line
-            x1={size.control}
-            x2={width - space.sm}
-            y1={budgetY}
-            y2={budgetY}
+            x1={budgetX}
+            x2={budgetX}
+            y1={0}
+            y2={middle + space.xl}
             stroke={palette.text}
-            strokeDasharray={[space.sm, space.xs]}
+            strokeDasharray={[space.xs, space.xs]}
           />
         )}
       </G>
@@ -63,31 +65,30 @@ export const PriceChart = memo(function PriceChart({ bids, budget }: { bids: Com
         accessible
         aria-label={`Chart of ${counted(points.length, 'price')}`}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        style={styles.chart}
+        style={{ height }}
       >
         {width > 0 && (
           <BarChart
             data={points}
-            xKey="place"
+            orientation="horizontal"
+            xKey="id"
             yKey="price"
             width={width}
-            height={size.chart}
+            height={height}
             theme={theme}
-            yDomain={{ min: 0, max: top, nice: true }}
-            yTickCount={3}
-            formatYLabel={shortNumber}
+            yDomain={{ min: 0, max: top, nice: false }}
+            showXAxisLabels={false}
+            showYAxisLabels={false}
+            showHorizontalGridLines={false}
             renderBar={renderBar}
           />
         )}
       </View>
       <AppText kind="tiny" tone="secondary">
-        Lowest first.{budget !== null && ' The dashed line is your budget.'}
-        {points.length < bids.length && ' Bids that leave items out are not drawn.'}
+        {points.length < comparable.length ? `The ${points.length} lowest of ${comparable.length}.` : 'Lowest first.'}
+        {budget !== null && ' The dashed line is your budget.'}
+        {comparable.length < bids.length && ' Bids that are set aside or leave items out are not drawn.'}
       </AppText>
     </Panel>
   );
-});
-
-const styles = StyleSheet.create({
-  chart: { height: size.chart },
 });

@@ -1,4 +1,4 @@
-import { summarisePrices, type ComparedBid } from '@tender/models';
+import { isSetAside, summarisePrices, type ComparedBid } from '@tender/models';
 
 import { SummaryStrip } from '@/components/data/SummaryStrip';
 import { amountText, medianText } from '@/utils/numberText';
@@ -7,10 +7,12 @@ export function PriceSummary({ bids, budget }: { bids: ComparedBid[]; budget: nu
   const summary = summarisePrices(bids, budget);
   if (!summary) return null;
   const { lowest, median, saving } = summary;
+  const remaining = bids.filter((bid) => !isSetAside(bid)).length;
+  const count = remaining < bids.length ? `${remaining} of ${bids.length}` : String(remaining);
   return (
     <SummaryStrip
       figures={[
-        { label: bids.length === 1 ? 'Bid' : 'Bids', value: String(bids.length) },
+        { label: bids.length === 1 ? 'Bid' : 'Bids', value: count },
         { label: 'Lowest', value: amountText(lowest) },
         { label: 'Median', value: medianText(median) },
         ...(saving === null

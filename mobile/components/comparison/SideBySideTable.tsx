@@ -1,63 +1,90 @@
-import { counted, isPartBid, type Attachment, type ComparedBid, type PublishedTender } from '@tender/models';
+import {
+  answerText,
+  bidSortLabels,
+  isComparable,
+  isSetAside,
+  SET_ASIDE,
+  valueCost,
+  type ComparedBid,
+  type PublishedTender,
+  type Requirement,
+} from '@tender/models';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { OpeningBar } from '@/components/attachments/FileRow';
-import { CELL_PADDING, PinnedTable, type TableColumn } from '@/components/data/PinnedTable';
+import { PinnedTable } from '@/components/data/PinnedTable';
+import { CELL_PADDING, type RowDesign, type TableColumn } from '@/components/data/TableRows';
 import { AppText } from '@/components/ui/AppText';
+import { FoldedText } from '@/components/ui/FoldedText';
 import { Pill } from '@/components/ui/Pill';
-import { Tappable } from '@/components/ui/Tappable';
-import type { FileOpening } from '@/utils/fileState';
+import { comparisonSize, size, space } from '@/styles/tokens';
 import { amountText } from '@/utils/numberText';
 
 import { AwardCell } from './AwardCell';
-import { DeliveryCell, Mark, PriceCell, RatingCell, SupplierName, ValidityCell } from './BidCells';
+import { DeliveryCell, Mark, PriceCell, priceTexts, RatingCell, SupplierName, ValidityCell } from './BidCells';
 import { widthOf } from './fitting';
+import { ValueSum } from './ValueSum';
 
-export type BidWithFiles = ComparedBid & { attachments: Attachment[] | undefined };
+const AT_A_DESK = 6;
+/** A column is narrow, so its texts fold early. */
+const FOLD_AT = 60;
 
 interface Aspect {
   id: string;
-  cell: (bid: BidWithFiles) => ReactNode;
+  title: string;
+  cell: (bid: ComparedBid) => ReactNode;
   /** Higher is better. Null for a bid that cannot be held against the others in this. */
   merit?: (bid: ComparedBid) => number | null;
 }
 
 interface SideBySideTableProps {
-  bids: BidWithFiles[];
+  bids: ComparedBid[];
   tender: PublishedTender;
-  opening: FileOpening;
+  dayValue: number;
+  above: ReactNode;
+  files: (bid: ComparedBid) => ReactNode;
   onAward: (bid: ComparedBid) => void;
 }
 
 /** Only the marks that compare these few bids are shown, so that "best" has one meaning here. */
 const unmarked = (bid: ComparedBid): ComparedBid => ({ ...bid, isFastest: false, isBestRated: false });
 
-export function SideBySideTable({ bids, tender, opening, onAward }: SideBySideTableProps) {
-  const { fontScale } = useWindowDimensions();
-  const textWidth = Math.max(
-    ...[...bids.map(({ price }) => amountText(price)), 'to 28 May 2027'].map((text) => widthOf(text, fontScale)),
+/** A phone has no width for a column of titles, so there each title stands over its row. */
+export function useSideBySideLayout(bids: ComparedBid[], tender: PublishedTender, dayValue: number) {
+  const { width, fontScale } = useWindowDimensions();
+  const figures = bids.flatMap((bid) => [...priceTexts(bid, tender), amountText(valueCost(bid, dayValue))]);
+  const textWidth = Math.max(comparisonSize.bid * fontScale, ...figures.map((text) => widthOf(text, fontScale)));
+  const titleWidth = width < size.column ? 0 : comparisonSize.title;
+  const margins = titleWidth && 2 * space.xxl;
+  const fitting = Math.floor((width - titleWidth - margins) / (textWidth + 2 * CELL_PADDING));
+  return { textWidth, titleWidth, room: Math.max(fitting, width < comparisonSize.desk ? 2 : AT_A_DESK) };
+}
+
+function requirementAspect({ id, text, kind }: Requirement): Aspect {
+  return {
+    id,
+    title: kind === 'must_have' ? `Must-have: ${text}` : text,
+    cell: ({ answers }) => {
+      const { met, ...answer } = answers.find(({ requirementId }) => requirementId === id) ?? { requirementId: id };
+      return (
+        <>
+          {met !== undefined && <Pill label={answerText({ requirementId: id, met })} tone={met ? 'green' : 'red'} />}
+          {answer.text ? <Words text={answer.text} /> : null}
+        </>
+      );
+    },
+  };
+}
+
+function Words({ text }: { text: string }) {
+  return (
+    <View style={styles.wide}>
+      <FoldedText text={text} foldAt={FOLD_AT} />
+    </View>
   );
+}
 
-  const filesCell = ({ attachments, documentCount }: BidWithFiles) =>
-    attachments?.length ? (
-      attachments.map((file) => (
-        <Tappable
-          key={file.id}
-          aria-label={`Open ${file.fileName}`}
-          onPress={() => opening.open(file)}
-          style={styles.wide}
-        >
-          <AppText kind="small" tone="teal" bold>
-            {file.fileName}
-          </AppText>
-          <OpeningBar file={file} opening={opening} />
-        </Tappable>
-      ))
-    ) : (
-      <AppText kind="small">{documentCount > 0 ? counted(documentCount, 'file') : 'None'}</AppText>
-    );
-
+function aspectsOf({ bids, tender, dayValue, files, onAward }: SideBySideTableProps): Aspect[] {
   const priceCell = (bid: ComparedBid) => (
     <>
       <PriceCell bid={bid} tender={tender} />
@@ -65,65 +92,101 @@ export function SideBySideTable({ bids, tender, opening, onAward }: SideBySideTa
       <Mark bid={bid} mark="unusuallyLow" />
     </>
   );
-
-  const aspects: Aspect[] = [
-    { id: 'Price', cell: priceCell, merit: (bid) => (isPartBid(bid) ? null : -bid.price) },
-    { id: 'Delivery', cell: (bid) => <DeliveryCell bid={unmarked(bid)} />, merit: (bid) => -bid.deliveryDays },
-    { id: 'Validity', cell: (bid) => <ValidityCell bid={bid} tender={tender} />, merit: (bid) => bid.validityDays },
-    { id: 'Rating', cell: (bid) => <RatingCell bid={unmarked(bid)} />, merit: (bid) => bid.supplier.ratingAvg },
-    {
-      id: 'Note',
-      cell: (bid) => (
-        <AppText kind="small" style={styles.wide}>
-          {bid.note || 'None'}
-        </AppText>
-      ),
-    },
-    { id: 'Files', cell: filesCell },
-    { id: 'Result', cell: (bid) => <AwardCell bid={bid} tender={tender} onAward={onAward} /> },
+  const aspect = (title: string, cell: Aspect['cell'], merit?: Aspect['merit']): Aspect => ({
+    id: title,
+    title,
+    cell,
+    merit,
+  });
+  const value = aspect(
+    bidSortLabels.value,
+    (bid) => <ValueSum bid={bid} dayValue={dayValue} />,
+    (bid) => (isComparable(bid) ? -valueCost(bid, dayValue) : null),
+  );
+  return [
+    ...(bids.some(isSetAside) ? [aspect(SET_ASIDE, ({ setAside }) => setAside && <Words text={setAside} />)] : []),
+    aspect('Price', priceCell, (bid) => (isComparable(bid) ? -bid.price : null)),
+    ...(dayValue > 0 || bids.some(({ adjustments }) => adjustments.length > 0) ? [value] : []),
+    aspect(
+      'Delivery',
+      (bid) => <DeliveryCell bid={unmarked(bid)} />,
+      (bid) => -bid.deliveryDays,
+    ),
+    ...tender.requirements.map(requirementAspect),
+    aspect(
+      'Validity',
+      (bid) => <ValidityCell bid={bid} tender={tender} />,
+      (bid) => bid.validityDays,
+    ),
+    aspect(
+      'Rating',
+      (bid) => <RatingCell bid={unmarked(bid)} />,
+      (bid) => bid.supplier.ratingAvg,
+    ),
+    aspect('Note', ({ note }) => (note ? <Words text={note} /> : <AppText kind="small">None</AppText>)),
+    aspect('Files', files),
+    aspect('Result', (bid) => <AwardCell bid={bid} tender={tender} onAward={onAward} />),
   ];
+}
+
+export function SideBySideTable(props: SideBySideTableProps) {
+  const { bids, tender, dayValue, above } = props;
+  const { textWidth, titleWidth } = useSideBySideLayout(bids, tender, dayValue);
+  const remaining = bids.filter((bid) => !isSetAside(bid));
+
   const isBest = (bid: ComparedBid, { merit }: Aspect): boolean => {
-    const merits = bids.flatMap((other) => merit?.(other) ?? []);
-    return merit?.(bid) === Math.max(...merits) && Math.min(...merits) < Math.max(...merits);
+    const merits = remaining.flatMap((other) => merit?.(other) ?? []);
+    return !isSetAside(bid) && merit?.(bid) === Math.max(...merits) && Math.min(...merits) < Math.max(...merits);
   };
+  const title = (aspect: Aspect) => (
+    <AppText kind="tiny" tone="grey" bold style={styles.title}>
+      {aspect.title}
+    </AppText>
+  );
+  const columns = bids.map((bid): TableColumn<Aspect> => ({
+    key: bid.id,
+    width: textWidth + 2 * CELL_PADDING,
+    cell: (aspect) => (
+      <>
+        {aspect.cell(bid)}
+        {isBest(bid, aspect) && <Pill label="Best of these" tone="green" />}
+      </>
+    ),
+  }));
+  const design: RowDesign<Aspect> = titleWidth
+    ? { columns: [{ key: 'title', width: titleWidth, isPinned: true, cell: title }, ...columns] }
+    : { columns, over: title };
 
-  const columns: TableColumn<Aspect>[] = [
-    {
-      key: 'aspect',
-      alignTop: true,
-      width: widthOf('Delivery', fontScale) + CELL_PADDING,
-      cell: ({ id }) => (
-        <AppText kind="tiny" tone="grey" bold>
-          {id}
-        </AppText>
-      ),
-    },
-    ...bids.map((bid) => ({
-      key: bid.id,
-      alignTop: true,
-      width: textWidth + 2 * CELL_PADDING,
-      cell: (aspect: Aspect) => (
-        <>
-          {aspect.cell(bid)}
-          {isBest(bid, aspect) && <Pill label="Best of these" tone="green" />}
-        </>
-      ),
-    })),
-  ];
   const heading = ({ key }: TableColumn<Aspect>) => {
     const bid = bids.find(({ id }) => id === key);
-    return bid ? (
-      <SupplierName bid={bid} width={textWidth} />
-    ) : (
-      <AppText kind="small" bold>
-        {tender.currency}
-      </AppText>
+    return (
+      <View style={[styles.wide, styles.heading]}>
+        {bid ? (
+          <SupplierName bid={bid} width={textWidth} />
+        ) : (
+          <AppText kind="tiny" tone="grey" bold>
+            Supplier
+          </AppText>
+        )}
+      </View>
     );
   };
 
-  return <PinnedTable label="Bids side by side" rows={aspects} columns={columns} heading={heading} />;
+  return (
+    <PinnedTable
+      label="Bids side by side"
+      rows={aspectsOf(props)}
+      design={design}
+      heading={heading}
+      caption={`Totals in ${tender.currency}, before tax, delivered.`}
+      ends={{ first: 'First bids', last: 'More bids' }}
+      above={above}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
   wide: { alignSelf: 'stretch' },
+  heading: { paddingVertical: space.sm },
+  title: { alignSelf: 'stretch', marginBottom: space.xs },
 });

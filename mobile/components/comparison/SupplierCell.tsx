@@ -1,14 +1,16 @@
-import { bidMarks, type ComparedBid, type PublishedTender } from '@tender/models';
-import { StyleSheet } from 'react-native';
+import { FAILS_MUST_HAVE, type ComparedBid, type PublishedTender } from '@tender/models';
+import { StyleSheet, View } from 'react-native';
 
-import { bidPills } from '@/components/bids/bidPills';
 import { Tick } from '@/components/form/Checkbox';
-import { Pill } from '@/components/ui/Pill';
+import { AppText } from '@/components/ui/AppText';
 import { Tappable } from '@/components/ui/Tappable';
-import { space } from '@/styles/tokens';
+import { shared } from '@/styles/shared';
+import { iconSize, space } from '@/styles/tokens';
+import { hasMustHaves } from '@/utils/bidRemarks';
 
 import { SupplierName } from './BidCells';
-import { useValidity, validityPills } from './marks';
+
+export const TICK_WIDTH = iconSize.lg + space.xs;
 
 interface SupplierCellProps {
   bid: ComparedBid;
@@ -16,47 +18,31 @@ interface SupplierCellProps {
   textWidth: number;
   /** While bids are being picked, the name is a checkbox. */
   picked?: boolean;
-  onName: () => void;
-  onFlags: () => void;
+  onPress: () => void;
 }
 
-/** The pinned cell. The flags are here, so that they are in view on a phone. */
-export function SupplierCell({ bid, tender, textWidth, picked, onName, onFlags }: SupplierCellProps) {
-  const { state } = useValidity(bid, tender);
-  const flags = [
-    bid.overBudget && ({ label: bidMarks.overBudget, tone: 'amber' } as const),
-    bid.unusuallyLow && ({ label: bidMarks.unusuallyLow, tone: 'amber' } as const),
-    tender.status === 'evaluating' && validityPills[state],
-  ].filter((flag) => !!flag);
-
+/** The pinned cell: who it is, and whether it meets the must-haves. */
+export function SupplierCell({ bid, tender, textWidth, picked, onPress }: SupplierCellProps) {
   return (
-    <>
-      <Tappable
-        role={picked === undefined ? 'button' : 'checkbox'}
-        aria-checked={picked}
-        onPress={onName}
-        style={styles.wide}
-      >
-        {picked !== undefined && <Tick checked={picked} />}
+    <Tappable
+      role={picked === undefined ? 'button' : 'checkbox'}
+      aria-checked={picked}
+      onPress={onPress}
+      style={styles.cell}
+    >
+      {picked !== undefined && <Tick checked={picked} />}
+      <View style={shared.fill}>
         <SupplierName bid={bid} width={textWidth} linked={!bid.supplier.deleted} />
-      </Tappable>
-      {bid.status === 'awarded' && <Pill {...bidPills.awarded} />}
-      {flags.length > 0 && (
-        <Tappable
-          aria-label={`${flags.map(({ label }) => label).join(', ')}: explain`}
-          onPress={onFlags}
-          style={[styles.wide, styles.flags]}
-        >
-          {flags.map((flag) => (
-            <Pill key={flag.label} {...flag} />
-          ))}
-        </Tappable>
-      )}
-    </>
+        {hasMustHaves(tender) && (
+          <AppText kind="tiny" tone={bid.meetsRequirements ? 'green' : 'red'} bold>
+            {bid.meetsRequirements ? 'Meets must-haves' : FAILS_MUST_HAVE}
+          </AppText>
+        )}
+      </View>
+    </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
-  wide: { alignSelf: 'stretch' },
-  flags: { gap: space.xs },
+  cell: { alignSelf: 'stretch', flexDirection: 'row', gap: space.xs },
 });

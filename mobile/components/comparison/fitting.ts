@@ -1,4 +1,4 @@
-import { typeSize } from '@/styles/tokens';
+import { lineHeightOf, typeSize } from '@/styles/tokens';
 
 // A table's widths are worked out before it is drawn, from the length of its texts.
 
@@ -10,6 +10,23 @@ const UNSPACED_SCRIPT = /[\u0E00-\u0E7F\u2E80-\uD7FF]/;
 export function widthOf(text: string, fontScale: number): number {
   const narrow = text.replace(/[^.,'’\s]/g, '').length;
   return Math.ceil((text.length - narrow / 2) * CHARACTER_WIDTH * typeSize.sm * fontScale);
+}
+
+/** Of some lines of small text over some of tiny text. */
+export function heightOf(smallLines: number, tinyLines: number, fontScale: number): number {
+  return Math.ceil((smallLines * lineHeightOf(typeSize.sm) + tinyLines * lineHeightOf(typeSize.xs)) * fontScale);
+}
+
+/** For drawn text, which gets no ellipsis by itself. */
+export function shortened(text: string, width: number): string {
+  const letters = [...text];
+  const room = Math.floor(width / (typeSize.xs * (UNSPACED_SCRIPT.test(text) ? 1 : CHARACTER_WIDTH)));
+  return letters.length > room
+    ? `${letters
+        .slice(0, room - 1)
+        .join('')
+        .trimEnd()}…`
+    : text;
 }
 
 /** Gives a word that would not fit on a line places to break with a hyphen, so that a name is always shown whole. */

@@ -26,7 +26,10 @@ export const validityPills: Record<ValidityState, PillProps | null> = {
   expired: { label: validityLabels.expired, tone: 'red' },
 };
 
+export const lastValid = (bid: ComparedBid, tender: PublishedTender): number =>
+  validUntil(Date.parse(tender.deadline), bid.validityDays);
+
 export function useValidity(bid: ComparedBid, tender: PublishedTender): { until: number; state: ValidityState } {
-  const until = validUntil(Date.parse(tender.deadline), bid.validityDays);
+  const until = lastValid(bid, tender);
   return { until, state: useClock((now) => validityState(until, now)) };
 }

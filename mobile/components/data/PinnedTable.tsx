@@ -1,158 +1,125 @@
-import { LinearGradient } from 'expo-linear-gradient';
-import { memo, useDeferredValue, type ReactNode } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useDeferredValue, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { LinkButton } from '@/components/buttons/LinkButton';
+import { AppText } from '@/components/ui/AppText';
 import { shared } from '@/styles/shared';
-import { palette, size, space } from '@/styles/tokens';
+import { palette, radius, size, space } from '@/styles/tokens';
 
-import { offscreenRow, PinnedCell, SidewaysScroll, usePinning, type Pinning } from './pinning';
+import { PinnedCell, usePinning } from './pinning';
+import { BodyRow, HeadingRow, type RowDesign, type TableColumn } from './TableRows';
+import { TwoWayScroll, type ScrollSideways } from './TwoWayScroll';
 
 const FIRST_ROWS = 6;
-
-export interface TableColumn<Row> {
-  key: string;
-  /** The least width. Spare room is shared out. */
-  width: number;
-  alignRight?: boolean;
-  alignTop?: boolean;
-  cell: (row: Row) => ReactNode;
-}
 
 interface PinnedTableProps<Row> {
   label: string;
   rows: Row[];
-  /** The first is pinned. While this and the two functions below keep their identity, sorting redraws no row. */
-  columns: TableColumn<Row>[];
-  isHighlighted?: (row: Row) => boolean;
-  onRowPress?: (row: Row) => void;
+  /** While this keeps its identity, sorting redraws no row. */
+  design: RowDesign<Row>;
   heading: (column: TableColumn<Row>) => ReactNode;
+  /** The key of a column to bring into view. */
+  inView?: string;
+  caption: string;
+  /** Names the columns at each end, for the link that leads there when they do not all fit. */
+  ends: { first: string; last: string };
+  above: ReactNode;
+  below?: ReactNode;
 }
 
-interface CellsProps<Row> {
-  columns: TableColumn<Row>[];
-  pinned: Pinning['pinned'];
-  role: 'cell' | 'columnheader';
-  background: string;
-  content: (column: TableColumn<Row>) => ReactNode;
-}
+const widthOfAll = (columns: { width: number }[]): number => columns.reduce((sum, { width }) => sum + width, 0);
 
-function Cells<Row>({ columns, pinned, role, background, content }: CellsProps<Row>) {
-  return columns.map((column, index) => {
-    const Cell = index === 0 ? PinnedCell : View;
-    const style = [
-      styles.cell,
-      { width: column.width },
-      column.alignRight && styles.right,
-      column.alignTop && styles.top,
-      role === 'columnheader' && !column.alignTop && styles.heading,
-      index === 0 && [styles.first, pinned, { backgroundColor: background }],
-    ];
-    return (
-      <Cell key={column.key} role={role} style={style}>
-        {content(column)}
-      </Cell>
-    );
-  });
-}
-
-type BodyRowProps<Row> = Pick<PinnedTableProps<Row>, 'columns' | 'onRowPress'> & {
-  row: Row;
-  highlighted: boolean;
-  pinned: Pinning['pinned'];
-};
-
-// A tap anywhere on a row is a shortcut; keyboards and screen readers use the buttons inside it.
-function PlainBodyRow<Row>({ row, columns, highlighted, pinned, onRowPress }: BodyRowProps<Row>) {
-  return (
-    <Pressable
-      role="row"
-      accessible={false}
-      tabIndex={-1}
-      onPress={() => onRowPress?.(row)}
-      style={[styles.row, offscreenRow]}
-    >
-      {highlighted && (
-        <LinearGradient
-          aria-hidden
-          colors={palette.highlight}
-          start={{ x: 0.4, y: 0 }}
-          end={{ x: 1, y: 0 }}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-      <Cells
-        columns={columns}
-        pinned={pinned}
-        role="cell"
-        background={highlighted ? palette.highlight[0] : palette.card}
-        content={({ cell }) => cell(row)}
-      />
-    </Pressable>
-  );
-}
-const BodyRow = memo(PlainBodyRow) as typeof PlainBodyRow;
-
-/** A table driven by its column definitions. What does not fit scrolls sideways, under the first column. */
-export function PinnedTable<Row extends { id: string }>({
-  label,
-  rows,
-  columns,
-  heading,
-  isHighlighted,
-  onRowPress,
-}: PinnedTableProps<Row>) {
-  const { onScroll, pinned } = usePinning();
-  const isNarrow = useWindowDimensions().width < size.column;
+/** A page around a table. The headings stay at the top, and what does not fit scrolls sideways under the first column. */
+export function PinnedTable<Row extends { id: string }>(props: PinnedTableProps<Row>) {
+  const { label, rows, design, heading, inView, caption, ends, above, below } = props;
+  const { columns } = design;
+  const pinning = usePinning();
+  const scrollSideways = useRef<ScrollSideways>(null);
+  const screenWidth = useWindowDimensions().width;
+  const [frameWidth, setFrameWidth] = useState(screenWidth);
+  const [isAtEnd, setAtEnd] = useState(false);
   // A long table shows its first rows at once, and the rest, which are out of view, when there is time.
   const isWhole = useDeferredValue(true, false);
+
+  const width = widthOfAll(columns);
+  const hidden = width - frameWidth;
+  const page = [shared.column, styles.page, { maxWidth: Math.max(size.wideColumn, width + 2 * space.lg) }];
+  const isCard = frameWidth >= size.column && hidden + 2 * space.lg <= 0;
+
+  const reveal = useEffectEvent((key?: string) => {
+    const end = widthOfAll(columns.slice(0, columns.findIndex((column) => column.key === key) + 1));
+    // Whole columns go under the pinned one, so that no figure is left half hidden.
+    const stops = columns.map((_, index) => widthOfAll(columns.slice(1, index + 1)));
+    scrollSideways.current?.(stops.find((stop) => end - stop <= frameWidth) ?? hidden);
+  });
+  useEffect(() => reveal(inView), [inView]);
+
+  const pinned = (content: ReactNode) => (
+    <PinnedCell style={[pinning.pinned, { maxWidth: frameWidth }]}>
+      <View style={page}>{content}</View>
+    </PinnedCell>
+  );
+
   return (
-    <View style={[shared.card, styles.frame, isNarrow && styles.bleeding]}>
-      <SidewaysScroll
-        horizontal
-        bounces={false}
-        onScroll={onScroll}
-        scrollEventThrottle={1}
-        contentContainerStyle={styles.grow}
-      >
-        <View role="table" aria-label={label} style={styles.grow}>
-          <View role="row" style={styles.headings}>
-            <Cells columns={columns} pinned={pinned} role="columnheader" background={palette.card} content={heading} />
+    <View onLayout={({ nativeEvent }) => setFrameWidth(nativeEvent.layout.width || screenWidth)} style={shared.fill}>
+      <TwoWayScroll
+        label={label}
+        rowCount={rows.length + 1}
+        width={width}
+        pinning={pinning}
+        sideways={scrollSideways}
+        onMove={({ x }) => x !== undefined && setAtEnd(x > Math.max(0, hidden - space.lg))}
+        above={pinned(
+          <>
+            <View style={styles.above}>{above}</View>
+            <View style={styles.caption}>
+              <AppText kind="tiny" tone="grey">
+                {caption}
+              </AppText>
+              {hidden > 0 && (
+                <LinkButton
+                  label={isAtEnd ? `‹ ${ends.first}` : `${ends.last} ›`}
+                  spokenLabel={`Scroll to the ${isAtEnd ? 'first' : 'last'} columns`}
+                  onPress={() => scrollSideways.current?.(isAtEnd ? 0 : width)}
+                />
+              )}
+            </View>
+          </>,
+        )}
+        headings={
+          <View style={isCard && page}>
+            <View style={isCard ? [styles.card, styles.cardTop] : styles.edge}>
+              <HeadingRow columns={columns} pinned={pinning.pinned} heading={heading} />
+            </View>
           </View>
-          {(isWhole ? rows : rows.slice(0, FIRST_ROWS)).map((row) => (
-            <BodyRow
-              key={row.id}
-              row={row}
-              columns={columns}
-              pinned={pinned}
-              highlighted={isHighlighted?.(row) ?? false}
-              onRowPress={onRowPress}
-            />
-          ))}
+        }
+        below={pinned(<View style={styles.below}>{below}</View>)}
+      >
+        <View role="rowgroup" style={isCard && page}>
+          <View style={isCard && [styles.card, styles.cardBottom]}>
+            {(isWhole ? rows : rows.slice(0, FIRST_ROWS)).map((row) => (
+              <BodyRow key={row.id} row={row} design={design} pinned={pinning.pinned} viewWidth={frameWidth} />
+            ))}
+          </View>
         </View>
-      </SidewaysScroll>
+      </TwoWayScroll>
     </View>
   );
 }
 
-export const CELL_PADDING = space.sm;
-/** On a phone, which has no width to spare, the table reaches this far into the page's margin. */
-export const TABLE_BLEED = space.md;
-
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden' },
-  bleeding: { marginHorizontal: -TABLE_BLEED },
-  grow: { flexGrow: 1 },
-  headings: { flexDirection: 'row' },
-  row: { flexDirection: 'row', borderTopWidth: size.line, borderColor: palette.divider },
-  cell: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    alignItems: 'flex-start',
-    paddingHorizontal: CELL_PADDING,
-    paddingVertical: space.sm,
+  page: { paddingHorizontal: space.lg },
+  above: { gap: space.sm, paddingTop: space.lg },
+  below: { gap: space.lg, paddingVertical: space.lg },
+  caption: {
+    minHeight: size.chip,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
   },
-  right: { alignItems: 'flex-end' },
-  top: { justifyContent: 'flex-start' },
-  heading: { justifyContent: 'center', minHeight: size.touch, paddingVertical: 0 },
-  first: { zIndex: 1, borderRightWidth: size.line, borderColor: palette.divider },
+  edge: { borderTopWidth: size.line, borderColor: palette.divider },
+  card: { overflow: 'hidden', borderLeftWidth: size.line, borderRightWidth: size.line, borderColor: palette.divider },
+  cardTop: { borderTopWidth: size.line, borderTopLeftRadius: radius.sm, borderTopRightRadius: radius.sm },
+  cardBottom: { borderBottomLeftRadius: radius.sm, borderBottomRightRadius: radius.sm },
 });

@@ -1,7 +1,9 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SidewaysScroll, type Pinning } from './pinning';
+
+export type ScrollSideways = (x: number) => void;
 
 export interface TwoWayScrollProps {
   label: string;
@@ -14,14 +16,20 @@ export interface TwoWayScrollProps {
   /** Stays at the top once it gets there. */
   headings: ReactNode;
   children: ReactNode;
+  below?: ReactNode;
+  sideways?: Ref<ScrollSideways>;
   onMove: (offset: { x?: number; y?: number }) => void;
 }
 
 /** A phone's scroll view runs one way, so this is one inside another. */
-export function TwoWayScroll({ label, width, pinning, above, headings, children, onMove }: TwoWayScrollProps) {
+export function TwoWayScroll(props: TwoWayScrollProps) {
+  const { label, width, pinning, above, headings, children, below, sideways, onMove } = props;
+  const scroller = useRef<ScrollView>(null);
+  useImperativeHandle(sideways, () => (x) => scroller.current?.scrollTo({ x }), []);
   useEffect(() => pinning.watch?.((x) => onMove({ x })), [pinning, onMove]);
   return (
     <SidewaysScroll
+      ref={scroller}
       horizontal
       bounces={false}
       keyboardShouldPersistTaps="handled"
@@ -42,6 +50,7 @@ export function TwoWayScroll({ label, width, pinning, above, headings, children,
         <View role="table" aria-label={label}>
           {children}
         </View>
+        {below}
       </ScrollView>
     </SidewaysScroll>
   );

@@ -1,3 +1,4 @@
+import { useImperativeHandle, useRef } from 'react';
 import { ScrollView, View, type ViewStyle } from 'react-native';
 
 import type { TwoWayScrollProps } from './TwoWayScroll';
@@ -6,9 +7,18 @@ const bothWays = { overflowX: 'auto' } as ViewStyle;
 const stuck = { position: 'sticky', top: 0, zIndex: 2 } as object;
 
 /** One element scrolls both ways, so that the browser pins the cells itself and both scroll bars stay in view. */
-export function TwoWayScroll({ label, rowCount, width, above, headings, children, onMove }: TwoWayScrollProps) {
+export function TwoWayScroll(props: TwoWayScrollProps) {
+  const { label, rowCount, width, above, headings, children, below, sideways, onMove } = props;
+  const scroller = useRef<ScrollView>(null);
+  // The scroll view's own scrollTo would also go back to the top.
+  useImperativeHandle(
+    sideways,
+    () => (left) => (scroller.current?.getScrollableNode() as HTMLElement).scrollTo({ left, behavior: 'smooth' }),
+    [],
+  );
   return (
     <ScrollView
+      ref={scroller}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       onScroll={({ nativeEvent: { contentOffset } }) => onMove({ x: contentOffset.x, y: contentOffset.y })}
@@ -23,6 +33,7 @@ export function TwoWayScroll({ label, rowCount, width, above, headings, children
         </View>
         {children}
       </View>
+      {below}
     </ScrollView>
   );
 }

@@ -1,5 +1,12 @@
-import { useMemo, useState, type ComponentType } from 'react';
-import { Animated, type ScrollViewProps, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
+import { useMemo, useState, type ComponentType, type RefAttributes } from 'react';
+import {
+  Animated,
+  type ScrollView,
+  type ScrollViewProps,
+  type StyleProp,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
 
 export interface Pinning {
   onScroll?: ScrollViewProps['onScroll'];
@@ -9,7 +16,7 @@ export interface Pinning {
   pinned: StyleProp<ViewStyle>;
 }
 
-export const SidewaysScroll = Animated.ScrollView as ComponentType<ScrollViewProps>;
+export const SidewaysScroll = Animated.ScrollView as ComponentType<ScrollViewProps & RefAttributes<ScrollView>>;
 export const PinnedCell = Animated.View as ComponentType<ViewProps>;
 export const offscreenRow: ViewStyle = {};
 

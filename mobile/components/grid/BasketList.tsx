@@ -1,4 +1,11 @@
-import { isolated, moneyDifference, type Basket, type ComparedBid, type PublishedTender } from '@tender/models';
+import {
+  isolated,
+  isSetAside,
+  moneyDifference,
+  type Basket,
+  type ComparedBid,
+  type PublishedTender,
+} from '@tender/models';
 import { StyleSheet, View } from 'react-native';
 
 import { Lines } from '@/components/layout/Lines';
@@ -7,7 +14,7 @@ import { Callout } from '@/components/ui/Callout';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { gridSize, palette, radius, size, space, tones } from '@/styles/tokens';
-import { itemNumbersText, type ItemRow } from '@/utils/gridRows';
+import { isOnOffer, itemNumbersText, type ItemRow } from '@/utils/gridRows';
 import { amountText } from '@/utils/numberText';
 
 const COUNTS = ['One', 'Two', 'Three', 'Four', 'Five', 'Six', 'Seven', 'Eight', 'Nine'];
@@ -43,7 +50,7 @@ interface BasketListProps {
 
 /** The cheapest ways to buy the list, in plain words. */
 export function BasketList({ tender, bids, rows, baskets, current, onFill, onAward }: BasketListProps) {
-  const unpriced = rows.filter(({ prices }) => prices.length === 0);
+  const unpriced = rows.filter((row) => !isOnOffer(row));
   const used = new Set(baskets.flatMap(({ bidIds }) => bidIds));
   const suspect = rows.filter(({ prices }) => prices.some(({ bidId, farOff }) => farOff === 'low' && used.has(bidId)));
   const hint = hintText(tender, baskets);
@@ -95,7 +102,10 @@ export function BasketList({ tender, bids, rows, baskets, current, onFill, onAwa
         </AppText>
       )}
       {unpriced.length > 0 && (
-        <Callout tone="amber" text="These totals leave out what nobody priced:">
+        <Callout
+          tone="amber"
+          text={`These totals leave out what ${bids.some(isSetAside) ? 'no remaining bid' : 'nobody'} priced:`}
+        >
           <AppText kind="small" tone="amber" bold numberOfLines={3}>
             {unpriced.length > MOST_NAMED
               ? itemNumbersText(unpriced)

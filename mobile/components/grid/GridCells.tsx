@@ -1,9 +1,9 @@
-import { counted, type ComparedBid, type GridPrice } from '@tender/models';
+import { counted, isSetAside, SET_ASIDE, type ComparedBid, type GridPrice } from '@tender/models';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CoverageMark, Detail, Mark } from '@/components/comparison/BidCells';
-import { CELL_PADDING } from '@/components/data/PinnedTable';
+import { CELL_PADDING } from '@/components/data/TableRows';
 import { ItemLabel } from '@/components/items/ItemLabel';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -30,7 +30,11 @@ export function CornerCell({ currency }: { currency: string }) {
 
 export function BidHeading({ bid, onPress }: { bid: ComparedBid; onPress: () => void }) {
   return (
-    <Tappable accessibilityHint="Opens the bid" onPress={onPress} style={[styles.cell, styles.heading, styles.right]}>
+    <Tappable
+      accessibilityHint="Opens the bid"
+      onPress={onPress}
+      style={[styles.cell, styles.heading, styles.right, isSetAside(bid) && styles.aside]}
+    >
       <AppText kind="small" tone="teal" bold numberOfLines={2} style={styles.name}>
         {bid.supplier.orgName}
       </AppText>
@@ -40,6 +44,11 @@ export function BidHeading({ bid, onPress }: { bid: ComparedBid; onPress: () => 
       </AppText>
       <Mark bid={bid} mark="isLowest" />
       <CoverageMark coverage={bid} />
+      {isSetAside(bid) && (
+        <AppText kind="tiny" tone="grey" bold>
+          {SET_ASIDE}
+        </AppText>
+      )}
     </Tappable>
   );
 }
@@ -88,12 +97,14 @@ interface UnitPriceCellProps {
 export const UnitPriceCell = memo(function UnitPriceCell({ row, bid, price, outcome, onPress }: UnitPriceCellProps) {
   const mark = priceMark(price);
   const [each, total] = [linePriceText(price.unitPrice), amountText(price.total)];
-  const spoken = [`${each} each`, total, mark?.label, price.note && 'has a note', outcome].filter(Boolean).join(', ');
+  const spoken = [`${each} each`, total, mark?.label, price.note && 'has a note', isSetAside(bid) && SET_ASIDE, outcome]
+    .filter(Boolean)
+    .join(', ');
   return (
     <Tappable
       aria-label={`Item ${row.number} from ${bid.supplier.orgName}: ${spoken}`}
       onPress={() => onPress(row, bid)}
-      style={[styles.cell, styles.right, mark && styles[mark.tone]]}
+      style={[styles.cell, styles.right, mark && styles[mark.tone], isSetAside(bid) && styles.aside]}
     >
       {outcome && <View style={styles.outline} />}
       {(outcome || price.note) && (
@@ -165,6 +176,7 @@ const styles = StyleSheet.create({
   name: { maxWidth: '100%' },
   across: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   from: { maxWidth: '30%', textAlign: 'right' },
+  aside: { backgroundColor: palette.page },
   green: { backgroundColor: palette.highlight[0] },
   amber: { backgroundColor: tones.amber.tint },
   sum: { backgroundColor: tones.teal.tint },

@@ -1,9 +1,9 @@
-import type { ComparedBid, PublishedTender } from '@tender/models';
+import { isSetAside, type ComparedBid, type PublishedTender } from '@tender/models';
 import { useCallback, useMemo, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { widthOf } from '@/components/comparison/fitting';
-import { CELL_PADDING } from '@/components/data/PinnedTable';
+import { CELL_PADDING } from '@/components/data/TableRows';
 import { WindowedGrid, type GridSizes } from '@/components/data/WindowedGrid';
 import { gridSize, iconSize, size, space } from '@/styles/tokens';
 import type { GridRow, ItemRow, Winners } from '@/utils/gridRows';
@@ -45,7 +45,13 @@ export function ItemGrid({ tender, rows, bids, winners, above, onBid, onItem, on
     };
   }, [bids, width, isNarrow, fontScale]);
   // Those who priced the most come first: the smallest total of a part bid is only the shortest list.
-  const columns = useMemo(() => [...bids].sort((a, b) => (b.pricedItems ?? 0) - (a.pricedItems ?? 0)), [bids]);
+  const columns = useMemo(
+    () =>
+      [...bids].sort(
+        (a, b) => Number(isSetAside(a)) - Number(isSetAside(b)) || (b.pricedItems ?? 0) - (a.pricedItems ?? 0),
+      ),
+    [bids],
+  );
 
   const cell = useCallback(
     (row: GridRow, bid?: ComparedBid): ReactNode => {

@@ -1,4 +1,12 @@
-import { isolated, moneyDifference, nameAndCity, quoted, type ComparedBid } from '@tender/models';
+import {
+  isolated,
+  isSetAside,
+  moneyDifference,
+  nameAndCity,
+  quoted,
+  SET_ASIDE,
+  type ComparedBid,
+} from '@tender/models';
 import { StyleSheet, View } from 'react-native';
 
 import { Dialog } from '@/components/dialogs/Dialog';
@@ -27,12 +35,13 @@ interface RankingDialogProps {
 /** One item in full, with its prices ranked. */
 export function RankingDialog({ row, bids, winners, onChoose, onClose }: RankingDialogProps) {
   const { number, item } = row;
-  const ranked = rankedPrices(row);
+  const remaining = new Map(bids.filter((bid) => !isSetAside(bid)).map((bid) => [bid.id, bid]));
+  const ranked = rankedPrices(row.prices.filter(({ bidId }) => remaining.has(bidId)));
   const winnerId = winners?.[row.id];
-  const without = bids.filter(({ id }) => !ranked.some(({ bidId }) => bidId === id));
+  const without = [...remaining.values()].filter(({ id }) => !ranked.some(({ bidId }) => bidId === id));
 
   const offer = ({ bidId, rank, unitPrice, total, isLowest, farOff, note }: (typeof ranked)[number]) => {
-    const supplier = bids.find(({ id }) => id === bidId)?.supplier;
+    const supplier = remaining.get(bidId)?.supplier;
     if (!supplier) return null;
     const isWinner = bidId === winnerId;
     const words = (
@@ -89,9 +98,20 @@ export function RankingDialog({ row, bids, winners, onChoose, onClose }: Ranking
           <Checkbox role="radio" label="Leave unbought" checked={winners !== null && !winnerId} onPress={onChoose} />
         )}
       </View>
+      {bids.filter(isSetAside).map(({ id, supplier }) => {
+        const price = row.prices.find(({ bidId }) => bidId === id);
+        return (
+          price && (
+            <AppText key={id} kind="small" tone="secondary">
+              {SET_ASIDE}: {nameAndCity(supplier)}, {linePriceText(price.unitPrice)} each
+              {price.note ? `. ${quoted(price.note)}` : ''}
+            </AppText>
+          )
+        );
+      })}
       {without.length > 0 && (
         <AppText kind="small" tone="secondary">
-          {ranked.length === 0
+          {row.prices.length === 0
             ? 'Nobody priced this item.'
             : `Not priced by ${without.map(({ supplier }) => isolated(supplier.orgName)).join(', ')}.`}
         </AppText>

@@ -21,11 +21,11 @@ export function RatingLabel({ rating, large }: { rating: Rating; large?: boolean
         size={large ? 'lg' : 'sm'}
         color={isRated ? palette.star : palette.secondaryText}
       />
-      <AppText kind={large && isRated ? 'figure' : 'small'} bold={isRated} tone={isRated ? undefined : 'secondary'}>
+      <AppText kind={large && isRated ? 'figure' : 'small'} bold={isRated} tone={isRated ? undefined : 'grey'}>
         {ratingText(rating)}
       </AppText>
       {isRated && (
-        <AppText kind="small" tone="secondary">
+        <AppText kind="small" tone="grey">
           {large ? ` from ${count}` : `(${rating.ratingCount})`}
         </AppText>
       )}

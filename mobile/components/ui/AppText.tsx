@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
-import { palette, tones, typeSize, type Tone } from '@/styles/tokens';
+import { lineHeightOf, palette, tones, typeSize, type Tone } from '@/styles/tokens';
 
 export type TextKind = keyof typeof kinds;
 
@@ -25,7 +25,7 @@ export function AppText({ kind = 'body', tone, bold, centred, style, ...text }: 
   );
 }
 
-const sized = (fontSize: number) => ({ fontSize, lineHeight: Math.round(fontSize * 1.35), flexShrink: 1, minWidth: 0 });
+const sized = (fontSize: number) => ({ fontSize, lineHeight: lineHeightOf(fontSize), flexShrink: 1, minWidth: 0 });
 
 const kinds = StyleSheet.create({
   figure: { ...sized(typeSize.huge), fontWeight: '700' },

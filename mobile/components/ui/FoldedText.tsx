@@ -9,9 +9,9 @@ const FIRST_THREE_LINES = /^(?:.*\n){0,2}.*/u;
 const MAX_FOLDED_CHARACTERS = 160;
 
 /** A remark in a list. Of a long one, only the start is shown until the reader asks for more. */
-export function FoldedText({ text }: { text: string }) {
+export function FoldedText({ text, foldAt = MAX_FOLDED_CHARACTERS }: { text: string; foldAt?: number }) {
   const [unfolded, setUnfolded] = useState(false);
-  const start = [...(FIRST_THREE_LINES.exec(text)?.[0] ?? '')].slice(0, MAX_FOLDED_CHARACTERS).join('');
+  const start = [...(FIRST_THREE_LINES.exec(text)?.[0] ?? '')].slice(0, foldAt).join('');
   const isLong = start !== text;
   return (
     <>

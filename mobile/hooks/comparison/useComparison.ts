@@ -33,6 +33,13 @@ export interface BidSorting {
   dayValue: { typed: string; setTyped: (typed: string) => void; problem: string | undefined };
 }
 
+const readDayValue = ({ dayValue = '' }: SortChoice, currency: string) =>
+  typedNumber(2, dayValueSchema.nullable(), currency).safeParse(dayValue);
+
+/** A day is worth something only while the bids are sorted by Best value, as in the record. */
+export const dayValueOf = (choice: SortChoice, currency: string): number =>
+  (choice.sort === 'value' && readDayValue(choice, currency).data) || 0;
+
 /** Sorts on the device, with the rules that the server uses, so no request is made. */
 export function useBidSorting(
   bids: ComparedBid[],
@@ -42,7 +49,7 @@ export function useBidSorting(
 ): BidSorting {
   const sort = bidSortSchema.catch('price').parse(choice.sort);
   const typed = choice.dayValue ?? '';
-  const reading = typedNumber(2, dayValueSchema.nullable(), currency).safeParse(typed);
+  const reading = readDayValue(choice, currency);
   const dayValue = reading.data ?? 0;
   const sorted = useMemo(() => sortBids(bids, { sort, dayValue }), [bids, sort, dayValue]);
   return {

@@ -1,6 +1,6 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 
-import { rowsMatching, withSums, type GridRow, type ItemRow, type Winners } from '@/utils/gridRows';
+import { isOnOffer, rowsMatching, withSums, type GridRow, type ItemRow, type Winners } from '@/utils/gridRows';
 
 export interface GridFilter {
   shown: GridRow[];
@@ -23,7 +23,7 @@ export function useGridFilter(rows: ItemRow[], winners: Winners | null): GridFil
       Object.entries({
         'Far off': rows.filter(({ prices }) => prices.some(({ farOff }) => farOff)),
         'With notes': rows.filter(({ prices }) => prices.some(({ note }) => note)),
-        'No price': rows.filter(({ prices }) => prices.length === 0),
+        'No price': rows.filter((row) => !isOnOffer(row)),
         Unbought: winners ? rows.filter(({ id }) => !winners[id]) : [],
       }).filter(([, found]) => found.length > 0),
     [rows, winners],

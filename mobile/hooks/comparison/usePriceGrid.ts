@@ -1,5 +1,5 @@
-import type { Basket, PriceGrid, PublishedTenderDetail } from '@tender/models';
-import { useMemo } from 'react';
+import { isSetAside, type Basket, type ComparedBid, type PriceGrid, type PublishedTenderDetail } from '@tender/models';
+import { useCallback, useMemo } from 'react';
 
 import { useRemote } from '@/hooks/core/useRemote';
 import { useItems } from '@/hooks/items/useItems';
@@ -19,21 +19,31 @@ export interface PricedList {
 const isLarge = ({ items }: PriceGrid): boolean =>
   items.reduce((count, { prices }) => count + prices.length, 0) > MOST_SAVED_PRICES;
 
-/** Opened prices never change, so a large grid is read once while the app runs, and stays off the device's storage. */
-async function loadGrid(source: Source<PriceGrid>): Promise<PriceGrid> {
+/** Opened prices never change, but their marks and baskets depend on which bids are set aside. */
+type KeptGrid = PriceGrid & { without?: string };
+
+/** A large grid is read again only when that changes, and stays off the device's storage. */
+async function loadGrid(source: Source<KeptGrid>, without: string): Promise<KeptGrid> {
   const known = remembered(source);
-  const grid = known && isLarge(known) ? known : await read(source);
+  const grid = known?.without === without && isLarge(known) ? known : { ...(await read(source)), without };
   if (isLarge(grid)) markUnsaved(grid);
   return grid;
 }
 
-/** For an opened tender with items. */
-export function usePriceGrid(tender: PublishedTenderDetail): Remote<PricedList> {
+/** For an opened tender with items. A grid from before a bid was set aside or brought back is never shown. */
+export function usePriceGrid(tender: PublishedTenderDetail, bids: ComparedBid[]): Remote<PricedList> {
   const list = useItems(tender);
-  const grid = useRemote(tenderCalls.itemPrices(tender.id), loadGrid);
+  const without = bids
+    .filter(isSetAside)
+    .map(({ id }) => id)
+    .sort()
+    .join();
+  const load = useCallback((source: Source<KeptGrid>) => loadGrid(source, without), [without]);
+  const remote = useRemote<KeptGrid>(tenderCalls.itemPrices(tender.id), load);
+  const grid = remote.data?.without === without ? remote.data : undefined;
   const data = useMemo(
-    () => list.data && grid.data && { rows: itemRowsOf(list.data.items, grid.data.items), baskets: grid.data.baskets },
-    [list.data, grid.data],
+    () => list.data && grid && { rows: itemRowsOf(list.data.items, grid.items), baskets: grid.baskets },
+    [list.data, grid],
   );
-  return { ...grid, data, failure: grid.failure ?? list.failure };
+  return { ...remote, data, failure: remote.failure ?? list.failure };
 }

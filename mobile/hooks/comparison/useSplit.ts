@@ -11,7 +11,8 @@ import {
 import { useCallback, useMemo } from 'react';
 
 import { keepForm, useUnsentForms } from '@/stores/unsentForms';
-import type { ItemRow, Winners } from '@/utils/gridRows';
+import { canWin } from '@/utils/bidRemarks';
+import { isOnOffer, type ItemRow, type Winners } from '@/utils/gridRows';
 
 export interface Split {
   /** The tender allows a split, and is waiting for its award. */
@@ -42,8 +43,8 @@ export function useSplit(tender: PublishedTenderDetail, bids: ComparedBid[], row
   const draft = useUnsentForms(({ forms }) => (isOpen ? (forms[formName(id)] as Winners | undefined) : undefined));
 
   const chosen = useMemo(() => {
-    // A supplier may have been deleted since it was chosen.
-    const present = new Set(bids.filter(({ supplier }) => !supplier.deleted).map((bid) => bid.id));
+    // A supplier may have been deleted, or its bid set aside, since it was chosen.
+    const present = new Set(bids.filter(canWin).map((bid) => bid.id));
     const choices = draft
       ? Object.entries(draft).flatMap(([itemId, bidId]) => (bidId && present.has(bidId) ? [{ itemId, bidId }] : []))
       : awards.flatMap(({ bidId, itemIds }) => itemIds.map((itemId) => ({ itemId, bidId })));
@@ -64,7 +65,7 @@ export function useSplit(tender: PublishedTenderDetail, bids: ComparedBid[], row
     move,
     matches: ({ bidIds, total }) =>
       total === chosen.total &&
-      chosen.choices.length === rows.filter(({ prices }) => prices.length > 0).length &&
+      chosen.choices.length === rows.filter(isOnOffer).length &&
       chosen.shares.every(({ bidId }) => bidIds.includes(bidId)),
     fill: ({ bidIds }) => keepForm(formName(id), winnersOf(choicesFrom(rows, bidIds))),
     clear: () => forgetSplit(id),

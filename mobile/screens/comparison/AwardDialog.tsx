@@ -1,21 +1,24 @@
 import {
   counted,
+  isComparable,
   isPartBid,
+  isSetAside,
   moneyDifference,
   nameAndCity,
   partCoverage,
   sortBids,
+  valueCost,
   type ComparedBid,
 } from '@tender/models';
 
 import { AwardFields } from '@/components/comparison/AwardFields';
-import { FlagNotes } from '@/components/comparison/FlagNotes';
+import { FlagNotes, SupplierNote } from '@/components/comparison/FlagNotes';
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { AppText } from '@/components/ui/AppText';
 import { Callout } from '@/components/ui/Callout';
 import { useAward } from '@/hooks/comparison/useAward';
 import type { Navigation } from '@/navigation/routes';
-import { amountText, moneyText } from '@/utils/numberText';
+import { amountText, moneyText, signedAmountText } from '@/utils/numberText';
 
 import type { Opened } from './OpenedBids';
 
@@ -30,10 +33,12 @@ function differenceText(bid: ComparedBid, lowest: ComparedBid): string {
 export function AwardDialog({
   tender,
   bids,
-  bid,
+  bid: chosen,
   navigation,
   onClose,
 }: Opened & { bid: ComparedBid; navigation: Navigation; onClose: () => void }) {
+  // Its marks change if another device sets a bid aside meanwhile.
+  const bid = bids.find(({ id }) => id === chosen.id) ?? chosen;
   const entry = useAward(tender.id, { bidId: bid.id }, () => {
     onClose();
     navigation.popTo('Compare', { id: tender.id }, { merge: true });
@@ -59,14 +64,25 @@ export function AwardDialog({
           text="The rest stay unbought. To buy them from others, split the award under Prices by item."
         />
       )}
-      {!bid.isLowest && !isPartBid(bid) && (
+      {!bid.isLowest && isComparable(bid) && (
         <Callout
           icon="compare-arrows"
           title={differenceText(bid, lowest)}
-          text={`Against the lowest bid, from ${nameAndCity(lowest.supplier)}.`}
-        />
+          text={`Against the lowest ${bids.some(isSetAside) ? 'remaining bid' : 'bid'}, from ${nameAndCity(lowest.supplier)}.`}
+        >
+          {bid.adjustments.length + lowest.adjustments.length > 0 && (
+            <AppText kind="small" tone="teal" bold>
+              With your adjustments: {signedAmountText(moneyDifference(valueCost(bid, 0), valueCost(lowest, 0)))}
+            </AppText>
+          )}
+        </Callout>
       )}
-      <FlagNotes bid={bid} tender={tender} />
+      <SupplierNote bid={bid} />
+      <FlagNotes
+        bid={bid}
+        tender={tender}
+        onConfirm={() => navigation.navigate('Thread', { id: tender.id, bidId: bid.id })}
+      />
       <AwardFields control={entry.form.control} tender={tender} winners={[bid]} hasLosers={bids.length > 1} />
     </ConfirmDialog>
   );

@@ -1,122 +1,139 @@
-import { nameAndCity, type ComparedBid } from '@tender/models';
-import { useMemo, useState } from 'react';
+import { isSetAside, type ComparedBid } from '@tender/models';
+import { useState } from 'react';
 
 import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { PushButton } from '@/components/buttons/PushButton';
-import { BidTable, type BidTableActions } from '@/components/comparison/BidTable';
-import { FlagNotes } from '@/components/comparison/FlagNotes';
+import { BidTable } from '@/components/comparison/BidTable';
 import { PriceChart } from '@/components/comparison/PriceChart';
 import { PriceSummary } from '@/components/comparison/PriceSummary';
-import { Dialog } from '@/components/dialogs/Dialog';
-import { Across, Lines } from '@/components/layout/Lines';
+import { useSideBySideLayout } from '@/components/comparison/SideBySideTable';
+import type { BidTableActions } from '@/components/comparison/useBidRows';
+import { Across } from '@/components/layout/Lines';
 import { ScreenShell } from '@/components/layout/ScreenShell';
 import { AppText } from '@/components/ui/AppText';
 import { Callout } from '@/components/ui/Callout';
-import { useBidSorting } from '@/hooks/comparison/useComparison';
+import { useAsideToggle } from '@/hooks/comparison/useAssessment';
+import { dayValueOf, useBidSorting } from '@/hooks/comparison/useComparison';
+import { usePicking } from '@/hooks/comparison/usePicking';
 import { useRecord } from '@/hooks/comparison/useRecord';
+import { useSteadyHandlers } from '@/hooks/core/useSteadyHandlers';
 import type { StackProps } from '@/navigation/routes';
 
 import { AwardDialog } from './AwardDialog';
 import { ItemsOverview } from './ItemsOverview';
 import { OpenedBids, type Opened } from './OpenedBids';
+import { RemarksDialog } from './RemarksDialog';
 import { SortControls } from './SortControls';
 
-const MOST_PICKED = 3;
-
-function Comparison({ tender, bids, navigation, route }: Opened & StackProps<'Compare'>) {
+function Comparison({ tender, bids, navigation, route: { params } }: Opened & StackProps<'Compare'>) {
   const { id } = tender;
-  const sorting = useBidSorting(bids, tender.currency, route.params, navigation.setParams);
+  const sorting = useBidSorting(bids, tender.currency, params, navigation.setParams);
+  const dayValue = dayValueOf(params, tender.currency);
   const record = useRecord(tender, sorting.order);
-  const [picked, setPicked] = useState<string[] | null>(null);
-  const [flagged, setFlagged] = useState<ComparedBid>();
+  const asideToggle = useAsideToggle(tender);
+  const { room } = useSideBySideLayout(bids, tender, dayValue);
+  const picking = usePicking(bids, room);
+  const { picked } = picking;
+  const [explainedId, setExplainedId] = useState<string>();
+  const explained = bids.find((bid) => bid.id === explainedId);
   const [awarding, setAwarding] = useState<ComparedBid>();
 
-  const actions = useMemo((): BidTableActions => {
-    const openBid = (bid: ComparedBid): void => navigation.navigate('OpenedBid', { id, bidId: bid.id });
-    return {
-      openBid,
-      // A deleted supplier has no profile.
-      openSupplier: (bid) =>
-        bid.supplier.deleted ? openBid(bid) : navigation.navigate('Supplier', { id: bid.supplierId }),
-      explainFlags: setFlagged,
-      award: setAwarding,
-      // One more than fits takes the place of the first picked.
-      pick: (bid) =>
-        setPicked(
-          (ids) =>
-            ids &&
-            (ids.includes(bid.id) ? ids.filter((other) => other !== bid.id) : [...ids, bid.id].slice(-MOST_PICKED)),
-        ),
-    };
-  }, [navigation, id]);
+  const openBid = (bid: ComparedBid): void => navigation.navigate('OpenedBid', { ...params, bidId: bid.id });
+  const actions = useSteadyHandlers<BidTableActions>({
+    openBid,
+    // A deleted supplier has no profile.
+    openSupplier: (bid) =>
+      bid.supplier.deleted ? openBid(bid) : navigation.navigate('Supplier', { id: bid.supplierId }),
+    explain: (bid) => setExplainedId(bid.id),
+    toggleAside: asideToggle.run,
+    award: setAwarding,
+    pick: picking.toggle,
+  });
 
+  const howMany = room > 2 ? `2 to ${room}` : '2';
   const footer = picked && (
     <ButtonRow>
-      <PushButton kind="secondary" label="Done" onPress={() => setPicked(null)} />
+      <PushButton kind="secondary" label="Done" onPress={picking.stop} />
       <PushButton
-        label={picked.length < 2 ? 'Pick two or three' : `Show ${picked.length} side by side`}
-        blocked={picked.length < 2 ? 'Tap two or three bids first.' : null}
+        label={picked.length < 2 ? `Pick ${howMany} bids` : `Show ${picked.length} side by side`}
+        blocked={picked.length < 2 ? `Tap ${howMany} bids first.` : null}
         onPress={() => {
-          setPicked(null);
-          navigation.navigate('SideBySide', { id, bids: picked.join() });
+          picking.stop();
+          navigation.navigate('SideBySide', { ...params, bids: picked.join() });
         }}
       />
     </ButtonRow>
   );
 
-  return (
-    <ScreenShell width="wide" footer={footer}>
-      <Lines>
-        <AppText kind="heading" numberOfLines={2}>
-          {tender.title}
-        </AppText>
-        {tender.status === 'cancelled' && (
-          <Callout tone="grey" icon="block" text="This tender was cancelled, so no bid can be awarded." />
-        )}
-        <PriceSummary bids={bids} budget={tender.budget} />
-        {tender.itemCount > 0 && (
-          <ItemsOverview
-            tender={tender}
-            bids={bids}
-            onAward={setAwarding}
-            onOpenGrid={() => navigation.navigate('ItemPrices', route.params)}
-          />
-        )}
-        <Across wrap gap="lg">
-          {bids.length > 1 && (
-            <LinkButton icon="view-column" label="Side by side" onPress={() => setPicked(picked ? null : [])} />
-          )}
-          <LinkButton icon="print" label="Print record" busy={record.print.busy} onPress={record.print.run} />
-          <LinkButton
-            icon="grid-on"
-            label="Excel"
-            spokenLabel="Export to Excel"
-            busy={record.spreadsheet.busy}
-            onPress={record.spreadsheet.run}
-          />
-        </Across>
-        <SortControls sorting={sorting} currency={tender.currency} />
-        <BidTable
-          bids={sorting.sorted}
+  const above = (
+    <>
+      <AppText kind="heading" numberOfLines={2}>
+        {tender.title}
+      </AppText>
+      {tender.status === 'cancelled' && (
+        <Callout tone="grey" icon="block" text="This tender was cancelled, so no bid can be awarded." />
+      )}
+      {tender.status === 'evaluating' && bids.every(isSetAside) && (
+        <Callout tone="amber" text="Every bid is set aside. Bring one back to award it, or cancel the tender." />
+      )}
+      <PriceSummary bids={bids} budget={tender.budget} />
+      {tender.itemCount > 0 && (
+        <ItemsOverview
           tender={tender}
-          order={sorting.order}
-          onSort={sorting.setSort}
-          picked={picked}
-          actions={actions}
+          bids={bids}
+          onAward={setAwarding}
+          onOpenGrid={() => navigation.navigate('ItemPrices', params)}
         />
-        <AppText kind="tiny" tone="secondary">
-          Totals before tax, delivered. The table scrolls sideways where it does not fit. Tap a row for the bid and its
-          files
-          {tender.status === 'evaluating' && ', and to award it'}.
-        </AppText>
-      </Lines>
+      )}
+      <Across wrap gap="lg">
+        {bids.filter((bid) => !isSetAside(bid)).length > 1 && (
+          <LinkButton icon="view-column" label="Side by side" onPress={picked ? picking.stop : picking.start} />
+        )}
+        <LinkButton icon="print" label="Print record" busy={record.print.busy} onPress={record.print.run} />
+        <LinkButton
+          icon="grid-on"
+          label="Excel"
+          spokenLabel="Export to Excel"
+          busy={record.spreadsheet.busy}
+          onPress={record.spreadsheet.run}
+        />
+      </Across>
+      <SortControls sorting={sorting} currency={tender.currency} />
+    </>
+  );
+  const below = (
+    <>
+      <AppText kind="tiny" tone="secondary">
+        Tap a row for the bid and its files
+        {tender.status === 'evaluating' && ', and to ask its supplier, adjust it or set it aside'}.
+      </AppText>
       <PriceChart bids={bids} budget={tender.budget} />
+    </>
+  );
 
-      {flagged && (
-        <Dialog icon="flag" title={nameAndCity(flagged.supplier)} onClose={() => setFlagged(undefined)}>
-          <FlagNotes bid={flagged} tender={tender} />
-        </Dialog>
+  return (
+    <ScreenShell fixed width="wide" footer={footer}>
+      <BidTable
+        bids={bids}
+        sorted={sorting.sorted}
+        tender={tender}
+        order={sorting.order}
+        onSort={sorting.setSort}
+        picked={picked}
+        actions={actions}
+        above={above}
+        below={below}
+      />
+      {explained && (
+        <RemarksDialog
+          tender={tender}
+          bid={explained}
+          dayValue={dayValue}
+          onOpenBid={() => openBid(explained)}
+          onOpenThread={() => navigation.navigate('Thread', { id, bidId: explained.id })}
+          onClose={() => setExplainedId(undefined)}
+        />
       )}
       {awarding && (
         <AwardDialog

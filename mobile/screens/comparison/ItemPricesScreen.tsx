@@ -18,6 +18,7 @@ import { usePriceGrid, type PricedList } from '@/hooks/comparison/usePriceGrid';
 import { useSplit } from '@/hooks/comparison/useSplit';
 import type { StackProps } from '@/navigation/routes';
 import { space } from '@/styles/tokens';
+import { canWin } from '@/utils/bidRemarks';
 import type { ItemRow } from '@/utils/gridRows';
 
 import { AwardDialog } from './AwardDialog';
@@ -42,7 +43,7 @@ function Prices({ tender, bids, list, navigation, route }: PricesProps & { list:
   const { move } = split;
   const isSplitting = split.isOpen && split.winners !== null;
   const onPrice = useCallback(
-    (row: ItemRow, bid: ComparedBid) => (isSplitting && !bid.supplier.deleted ? move(row.id, bid.id) : setLine(row)),
+    (row: ItemRow, bid: ComparedBid) => (isSplitting && canWin(bid) ? move(row.id, bid.id) : setLine(row)),
     [isSplitting, move],
   );
   const chooseForLine = (row: ItemRow) => (bidId?: string) => {
@@ -87,7 +88,7 @@ function Prices({ tender, bids, list, navigation, route }: PricesProps & { list:
         bids={sorted}
         winners={split.winners}
         above={above}
-        onBid={(bid) => navigation.navigate('OpenedBid', { id: tender.id, bidId: bid.id })}
+        onBid={(bid) => navigation.navigate('OpenedBid', { ...route.params, bidId: bid.id })}
         onItem={setLine}
         onPrice={onPrice}
       />
@@ -101,7 +102,14 @@ function Prices({ tender, bids, list, navigation, route }: PricesProps & { list:
         />
       )}
       {awarding === 'split' ? (
-        <SplitAwardDialog tender={tender} bids={bids} rows={rows} split={split} onClose={closeAward} />
+        <SplitAwardDialog
+          tender={tender}
+          bids={bids}
+          rows={rows}
+          split={split}
+          navigation={navigation}
+          onClose={closeAward}
+        />
       ) : (
         awarding && (
           <AwardDialog tender={tender} bids={bids} bid={awarding} navigation={navigation} onClose={closeAward} />
@@ -112,7 +120,7 @@ function Prices({ tender, bids, list, navigation, route }: PricesProps & { list:
 }
 
 function ListedPrices(props: PricesProps) {
-  return <Loaded remote={usePriceGrid(props.tender)}>{(list) => <Prices {...props} list={list} />}</Loaded>;
+  return <Loaded remote={usePriceGrid(props.tender, props.bids)}>{(list) => <Prices {...props} list={list} />}</Loaded>;
 }
 
 export function ItemPricesScreen({ navigation, route }: StackProps<'ItemPrices'>) {

@@ -32,7 +32,7 @@ function Baskets({ tender, bids, rows, baskets, onAward, onOpenGrid }: ItemsOver
 
 /** Over the table of totals: the baskets, and the way to the grid. */
 export function ItemsOverview(props: ItemsOverviewProps) {
-  const grid = usePriceGrid(props.tender);
+  const grid = usePriceGrid(props.tender, props.bids);
   return (
     <Panel title="Cheapest ways to buy it all">
       {grid.data ? <Baskets {...props} {...grid.data} /> : <Pending remote={grid} />}

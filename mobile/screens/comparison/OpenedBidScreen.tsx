@@ -1,4 +1,4 @@
-import { bidMarks, nameAndCity } from '@tender/models';
+import { bidMarks, isSetAside, nameAndCity, SET_ASIDE } from '@tender/models';
 import { useState } from 'react';
 
 import { bidPillOf } from '@/components/bids/bidPills';
@@ -10,6 +10,7 @@ import { PushButton } from '@/components/buttons/PushButton';
 import { canBeAwarded } from '@/components/comparison/AwardCell';
 import { FlagNotes } from '@/components/comparison/FlagNotes';
 import { markTones } from '@/components/comparison/marks';
+import { ThreadLink } from '@/components/comparison/ThreadLink';
 import { LabelValue } from '@/components/data/LabelValue';
 import { Panel } from '@/components/data/Panel';
 import { Across } from '@/components/layout/Lines';
@@ -20,26 +21,30 @@ import { AppText } from '@/components/ui/AppText';
 import { Pill } from '@/components/ui/Pill';
 import { useOpenFile } from '@/hooks/attachments/useOpenFile';
 import { useBid } from '@/hooks/bids/useBids';
+import { dayValueOf } from '@/hooks/comparison/useComparison';
 import { useOfflineBlock } from '@/hooks/core/useOffline';
 import { useItems } from '@/hooks/items/useItems';
-import type { Navigation, StackProps } from '@/navigation/routes';
+import type { StackProps } from '@/navigation/routes';
 import { moneyText } from '@/utils/numberText';
 
+import { AssessmentPanel } from './AssessmentPanel';
 import { AwardDialog } from './AwardDialog';
 import { NoSuchBid } from './NoSuchBid';
 import { OpenedBids, type Opened } from './OpenedBids';
 
 const merits = ['isLowest', 'isFastest', 'isBestRated'] as const;
 
-function OpenedBid({ tender, bids, bidId, navigation }: Opened & { bidId: string; navigation: Navigation }) {
+function OpenedBid({ tender, bids, navigation, route: { params } }: Opened & StackProps<'OpenedBid'>) {
+  const { bidId } = params;
   const remote = useBid(bidId);
   const items = useItems(tender);
-  const opening = useOpenFile();
+  const opening = useOpenFile(bids);
   const blocked = useOfflineBlock();
   const [awarding, setAwarding] = useState(false);
   const bid = bids.find(({ id }) => id === bidId);
   if (!bid) return <NoSuchBid tenderId={tender.id} navigation={navigation} />;
 
+  const openThread = (): void => navigation.navigate('Thread', { id: tender.id, bidId });
   const footer = canBeAwarded(bid, tender) && (
     <ButtonRow>
       <PushButton icon="emoji-events" label="Award" blocked={blocked} onPress={() => setAwarding(true)} />
@@ -49,7 +54,10 @@ function OpenedBid({ tender, bids, bidId, navigation }: Opened & { bidId: string
     <Loaded remote={remote}>
       {(detail) => (
         <ScreenShell footer={footer}>
-          <Panel title={nameAndCity(bid.supplier)} aside={<Pill {...bidPillOf(detail)} />}>
+          <Panel
+            title={nameAndCity(bid.supplier)}
+            aside={isSetAside(bid) ? <Pill label={SET_ASIDE} tone="grey" /> : <Pill {...bidPillOf(detail)} />}
+          >
             <Across wrap spread>
               <RatingLabel rating={bid.supplier} />
               {!bid.supplier.deleted && (
@@ -68,8 +76,10 @@ function OpenedBid({ tender, bids, bidId, navigation }: Opened & { bidId: string
               label="Above the lowest"
               value={!bid.isLowest && bid.gapToLowest !== null && moneyText(bid.gapToLowest, tender.currency)}
             />
+            <ThreadLink bid={bid} onPress={openThread} />
           </Panel>
-          <FlagNotes bid={bid} tender={tender} />
+          <FlagNotes bid={bid} tender={tender} onConfirm={openThread} />
+          <AssessmentPanel tender={tender} bid={bid} dayValue={dayValueOf(params, tender.currency)} />
           <Panel title="Receipt">
             <ReceiptStamp receipt={detail.receipt} />
             <AppText kind="small" tone="secondary">
@@ -91,10 +101,10 @@ function OpenedBid({ tender, bids, bidId, navigation }: Opened & { bidId: string
   );
 }
 
-export function OpenedBidScreen({ navigation, route: { params } }: StackProps<'OpenedBid'>) {
+export function OpenedBidScreen({ navigation, route }: StackProps<'OpenedBid'>) {
   return (
-    <OpenedBids tenderId={params.id}>
-      {(opened) => <OpenedBid {...opened} bidId={params.bidId} navigation={navigation} />}
+    <OpenedBids tenderId={route.params.id}>
+      {(opened) => <OpenedBid {...opened} navigation={navigation} route={route} />}
     </OpenedBids>
   );
 }

@@ -35,7 +35,7 @@ export function SortControls({
         <Labelled
           label={label}
           error={dayValue.problem}
-          hint={`Bids rank by price plus ${moneyText(order.dayValue, currency)} for each day.`}
+          hint={`Bids rank by price, plus your adjustments, plus ${moneyText(order.dayValue, currency)} for each day.`}
         >
           <TextBox
             aria-label={label}

@@ -1,7 +1,7 @@
 import { counted, nameAndCity } from '@tender/models';
 
 import { AwardFields } from '@/components/comparison/AwardFields';
-import { FlagNotes, OverBudgetNote } from '@/components/comparison/FlagNotes';
+import { FlagNotes, OverBudgetNote, SupplierNote } from '@/components/comparison/FlagNotes';
 import { LabelValue } from '@/components/data/LabelValue';
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { Lines } from '@/components/layout/Lines';
@@ -9,14 +9,15 @@ import { AppText } from '@/components/ui/AppText';
 import { Callout } from '@/components/ui/Callout';
 import { useAward } from '@/hooks/comparison/useAward';
 import type { Split } from '@/hooks/comparison/useSplit';
+import type { Navigation } from '@/navigation/routes';
 import { itemNumbersText, type ItemRow } from '@/utils/gridRows';
 import { moneyText } from '@/utils/numberText';
 
 import type { Opened } from './OpenedBids';
 
-type SplitAwardDialogProps = Opened & { rows: ItemRow[]; split: Split; onClose: () => void };
+type SplitAwardDialogProps = Opened & { rows: ItemRow[]; split: Split; navigation: Navigation; onClose: () => void };
 
-export function SplitAwardDialog({ tender, bids, rows, split, onClose }: SplitAwardDialogProps) {
+export function SplitAwardDialog({ tender, bids, rows, split, navigation, onClose }: SplitAwardDialogProps) {
   const { budget, currency } = tender;
   const entry = useAward(tender.id, { items: split.choices }, onClose);
   const rowsOf = (bidId?: string): ItemRow[] => rows.filter(({ id }) => split.winners?.[id] === bidId);
@@ -51,7 +52,12 @@ export function SplitAwardDialog({ tender, bids, rows, split, onClose }: SplitAw
             {itemNumbersText(lines)}
           </AppText>
           {/* The budget is held against the whole award below, not against a bid of which only a part is bought. */}
-          <FlagNotes bid={{ ...bid, overBudget: false }} tender={tender} />
+          <FlagNotes
+            bid={{ ...bid, overBudget: false }}
+            tender={tender}
+            onConfirm={() => navigation.navigate('Thread', { id: tender.id, bidId: bid.id })}
+          />
+          <SupplierNote bid={bid} />
         </Lines>
       ))}
       {unbought.length > 0 && (

@@ -8,6 +8,7 @@ import type { PricedList } from '@/hooks/comparison/usePriceGrid';
 import type { Split } from '@/hooks/comparison/useSplit';
 import { useOfflineBlock } from '@/hooks/core/useOffline';
 import { gridSize, space } from '@/styles/tokens';
+import { isOnOffer } from '@/utils/gridRows';
 import { amountText, moneyText } from '@/utils/numberText';
 
 interface SplitFooterProps {
@@ -21,7 +22,7 @@ interface SplitFooterProps {
 export function SplitFooter({ tender, list: { rows, baskets }, split, onAward }: SplitFooterProps) {
   const { total, choices, shares } = split;
   const offline = useOfflineBlock();
-  const buysAll = choices.length === rows.filter(({ prices }) => prices.length > 0).length;
+  const buysAll = choices.length === rows.filter(isOnOffer).length;
   const extra = buysAll ? moneyDifference(total, baskets.at(-1)?.total ?? total) : 0;
   return (
     <View style={styles.footer}>

@@ -1,0 +1,118 @@
+import {
+  bidMarks,
+  isolated,
+  isSetAside,
+  quoted,
+  SET_ASIDE,
+  validityState,
+  type ComparedBid,
+  type PublishedTender,
+  type ValidityState,
+} from '@tender/models';
+import { Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LinkButton } from '@/components/buttons/LinkButton';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import type { PillProps } from '@/components/ui/Pill';
+import { Tappable } from '@/components/ui/Tappable';
+import { shared } from '@/styles/shared';
+import { palette, radius, size, space } from '@/styles/tokens';
+import { adjustmentTotal, firstLine } from '@/utils/bidRemarks';
+import { signedAmountText } from '@/utils/numberText';
+
+import { lastValid, useValidity, validityPills } from './marks';
+
+function flagsOf(bid: ComparedBid, tender: PublishedTender, validity: ValidityState): PillProps[] {
+  const flags: (PillProps | false | null | undefined)[] = [
+    bid.thread?.lastFrom === 'supplier' && { label: 'Answered you', tone: 'blue' },
+    bid.setAside !== null && { label: `${SET_ASIDE}: ${isolated(firstLine(bid.setAside))}`, tone: 'grey' },
+    bid.overBudget && { label: bidMarks.overBudget, tone: 'amber' },
+    bid.unusuallyLow && { label: bidMarks.unusuallyLow, tone: 'amber' },
+    tender.status === 'evaluating' && !isSetAside(bid) && validityPills[validity],
+    bid.adjustments.length > 0 && { label: `Adjusted ${signedAmountText(adjustmentTotal(bid))}`, tone: 'teal' },
+    bid.thread?.lastFrom === 'buyer' && { label: 'You wrote', tone: 'grey' },
+  ];
+  return flags.filter((flag) => !!flag);
+}
+
+const offersToggle = (bid: ComparedBid, { status }: PublishedTender): boolean =>
+  status === 'evaluating' && (isSetAside(bid) || !bid.meetsRequirements);
+
+export const hasRemarks = (bid: ComparedBid, tender: PublishedTender, now: number): boolean =>
+  Boolean(bid.note) ||
+  bid.status === 'awarded' ||
+  offersToggle(bid, tender) ||
+  flagsOf(bid, tender, validityState(lastValid(bid, tender), now)).length > 0;
+
+interface BidRemarksProps {
+  bid: ComparedBid;
+  tender: PublishedTender;
+  onExplain: () => void;
+  /** Sets aside a bid that fails a must-have, or brings one back. */
+  onToggleAside: () => void;
+}
+
+/** The band under a bid's figures. It has two lines whatever it says, so that the rows are even. */
+export function BidRemarks({ bid, tender, onExplain, onToggleAside }: BidRemarksProps) {
+  const flags = flagsOf(bid, tender, useValidity(bid, tender).state);
+  const note = bid.note ? quoted(firstLine(bid.note)) : '';
+  const spoken = [...flags.map(({ label }) => label), note].filter(Boolean).join(', ');
+  const name = bid.supplier.orgName;
+
+  return (
+    <View style={styles.band}>
+      <View style={shared.fill}>
+        {spoken !== '' && (
+          <Tappable aria-label={`${spoken}: explain`} onPress={onExplain}>
+            {flags.length > 0 && (
+              <AppText kind="tiny" tone="grey" numberOfLines={note ? 1 : 2}>
+                {flags.map(({ label, tone }, index) => (
+                  <Fragment key={label}>
+                    {index > 0 && ' · '}
+                    <AppText kind="tiny" tone={tone} bold>
+                      {label}
+                    </AppText>
+                  </Fragment>
+                ))}
+              </AppText>
+            )}
+            {note !== '' && (
+              <AppText kind="tiny" numberOfLines={flags.length > 0 ? 1 : 2}>
+                {note}
+              </AppText>
+            )}
+          </Tappable>
+        )}
+      </View>
+      {offersToggle(bid, tender) &&
+        (isSetAside(bid) ? (
+          <LinkButton icon="undo" label="Bring back" spokenLabel={`Bring back ${name}`} onPress={onToggleAside} />
+        ) : (
+          <LinkButton icon="block" label={SET_ASIDE} spokenLabel={`${SET_ASIDE} ${name}`} onPress={onToggleAside} />
+        ))}
+      {bid.status === 'awarded' && (
+        <View style={styles.winner}>
+          <Icon name="emoji-events" size="sm" color={palette.card} />
+          <AppText kind="small" tone="inverse" bold>
+            Winner
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  band: { minHeight: size.touch, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  winner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.round,
+    backgroundColor: palette.tealDark,
+  },
+});

@@ -1,0 +1,131 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { memo, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { palette, size, space, tones } from '@/styles/tokens';
+
+import { offscreenRow, PinnedCell, type Pinning } from './pinning';
+
+export const CELL_PADDING = space.sm;
+
+export interface TableColumn<Row> {
+  key: string;
+  /** The least width. Spare room is shared out. */
+  width: number;
+  /** For the first column: it stays at the left edge. */
+  isPinned?: boolean;
+  alignRight?: boolean;
+  cell: (row: Row) => ReactNode;
+}
+
+const fills = { plain: palette.card, highlighted: palette.highlight[0], chosen: tones.teal.tint, muted: palette.page };
+export type RowLook = keyof typeof fills;
+
+export interface RowDesign<Row> {
+  columns: TableColumn<Row>[];
+  /** The least height of every row's cells. */
+  height?: number;
+  /** Bands across the row, over and under its cells. They stay in view while the cells scroll. */
+  over?: (row: Row) => ReactNode;
+  under?: (row: Row) => ReactNode;
+  look?: (row: Row) => RowLook;
+  onPress?: (row: Row) => void;
+}
+
+interface CellsProps<Row> {
+  columns: TableColumn<Row>[];
+  pinned: Pinning['pinned'];
+  role: 'cell' | 'columnheader';
+  fill: string;
+  content: (column: TableColumn<Row>) => ReactNode;
+}
+
+function Cells<Row>({ columns, pinned, role, fill, content }: CellsProps<Row>) {
+  return columns.map((column) => {
+    const Cell = column.isPinned ? PinnedCell : View;
+    const style = [
+      styles.cell,
+      { width: column.width },
+      column.alignRight && styles.right,
+      column.isPinned && [styles.pinned, pinned, { backgroundColor: fill }],
+    ];
+    return (
+      <Cell key={column.key} role={role} style={style}>
+        {content(column)}
+      </Cell>
+    );
+  });
+}
+
+type HeadingRowProps<Row> = Pick<CellsProps<Row>, 'columns' | 'pinned'> & { heading: CellsProps<Row>['content'] };
+
+export function HeadingRow<Row>({ columns, pinned, heading }: HeadingRowProps<Row>) {
+  return (
+    <View role="row" style={[styles.cells, styles.headings]}>
+      <Cells columns={columns} pinned={pinned} role="columnheader" fill={palette.card} content={heading} />
+    </View>
+  );
+}
+
+interface BodyRowProps<Row> {
+  row: Row;
+  design: RowDesign<Row>;
+  pinned: Pinning['pinned'];
+  viewWidth: number;
+}
+
+// A tap anywhere on a row is a shortcut; keyboards and screen readers use the buttons inside it.
+function PlainBodyRow<Row>({ row, design, pinned, viewWidth }: BodyRowProps<Row>) {
+  const { columns, height, over, under, onPress } = design;
+  const look = design.look?.(row) ?? 'plain';
+  const band = (content: ReactNode, role: 'rowheader' | 'cell') => (
+    <PinnedCell role={role} style={[styles.band, pinned, { maxWidth: viewWidth }]}>
+      {content}
+    </PinnedCell>
+  );
+  return (
+    <Pressable
+      role="row"
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => onPress?.(row)}
+      style={[styles.row, offscreenRow, { backgroundColor: fills[look] }]}
+    >
+      {look === 'highlighted' && (
+        <LinearGradient
+          aria-hidden
+          colors={palette.highlight}
+          start={{ x: 0.4, y: 0 }}
+          end={{ x: 1, y: 0 }}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {over && band(over(row), 'rowheader')}
+      <View style={[styles.cells, !under && styles.last, { minHeight: height }]}>
+        <Cells columns={columns} pinned={pinned} role="cell" fill={fills[look]} content={({ cell }) => cell(row)} />
+      </View>
+      {under && band(under(row), 'cell')}
+      {look === 'chosen' && <View style={styles.outline} />}
+    </Pressable>
+  );
+}
+export const BodyRow = memo(PlainBodyRow) as typeof PlainBodyRow;
+
+const styles = StyleSheet.create({
+  row: { paddingTop: space.sm, borderBottomWidth: size.line, borderColor: palette.divider },
+  headings: { borderBottomWidth: size.line, borderColor: palette.outline, backgroundColor: palette.card },
+  cells: { flexDirection: 'row' },
+  last: { marginBottom: space.sm },
+  cell: { flexGrow: 1, alignItems: 'flex-start', paddingHorizontal: CELL_PADDING },
+  right: { alignItems: 'flex-end' },
+  pinned: { zIndex: 1 },
+  band: { paddingHorizontal: CELL_PADDING },
+  outline: {
+    position: 'absolute',
+    inset: 0,
+    zIndex: 1,
+    pointerEvents: 'none',
+    borderWidth: 2 * size.line,
+    borderColor: palette.teal,
+  },
+});

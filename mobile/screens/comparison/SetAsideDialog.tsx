@@ -1,0 +1,35 @@
+import { nameAndCity, SET_ASIDE, textLimits, type ComparedBid, type OwnTenderDetail } from '@tender/models';
+
+import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
+import { TextField } from '@/components/form/TextField';
+import { useSetAside } from '@/hooks/comparison/useAssessment';
+
+export interface AssessingProps {
+  tender: OwnTenderDetail;
+  bid: ComparedBid;
+  onClose: () => void;
+}
+
+export function SetAsideDialog({ tender, bid, onClose }: AssessingProps) {
+  const entry = useSetAside(tender, bid, onClose);
+  return (
+    <ConfirmDialog
+      icon="block"
+      title={`${SET_ASIDE} ${nameAndCity(bid.supplier)}?`}
+      text="It moves to the foot, counts in no figure, and cannot be awarded. You can bring it back until the award."
+      confirmLabel={SET_ASIDE}
+      task={entry}
+      onClose={onClose}
+    >
+      <TextField
+        control={entry.form.control}
+        name="reason"
+        label="Reason"
+        required
+        multiline
+        hint="Private. It goes into your record."
+        countTo={textLimits.prose}
+      />
+    </ConfirmDialog>
+  );
+}
