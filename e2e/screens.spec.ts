@@ -20,6 +20,7 @@ async function scene(server) {
     [{ orgName: NAME, price: 999_999_999_999.99, note: TITLE }, { price: 900, validityDays: 2 }, {}],
     { title: TITLE, budget: 2000 },
   );
+  await buyer.post(`/bids/${bids[0].id}/messages`, { text: TITLE });
   const line = { description: TITLE, quantity: 1234.5678, unit: NAME, section: TITLE };
   const { tender: priced } = await server.listOpened(
     buyer,
@@ -30,10 +31,15 @@ async function scene(server) {
       [3, 0.5],
     ],
   );
-  const running = await server.publish(buyer, { title: TITLE, deliveryPlace: TITLE });
+  const running = await server.publish(buyer, {
+    title: TITLE,
+    deliveryPlace: TITLE,
+    requirements: ['must_have', 'question'].map((kind) => ({ text: TITLE, kind })),
+  });
   await buyer.upload('tender', running.id, `${'Zeichnung_'.repeat(8)}报价.pdf`, pdf());
   await server.invite(buyer, running, supplier);
-  await server.bid(supplier, running, { note: TITLE });
+  const answers = running.requirements.map(({ id }) => ({ requirementId: id, met: false, text: TITLE }));
+  await server.bid(supplier, running, { note: TITLE, answers });
   await supplier.post(`/tenders/${running.id}/questions`, { text: TITLE });
   const { token } = await buyer.post(`/tenders/${running.id}/invite-links`, { label: NAME });
   const listed = await server.listed(buyer, [
@@ -57,13 +63,14 @@ async function scene(server) {
       buyer,
       [
         ['/tenders', 'sealed bid'],
-        ['/tenders/new', 'What you need', /^Currency/],
+        ['/tenders/new', 'What you need', /^Currency/, 'Add a requirement'],
         [`/tenders/${running.id}`, 'Unclaimed', 'Extend', 'Cancel', 'Answer'],
         [`/tenders/${running.id}/edit`, 'The terms are locked'],
         [`/tenders/${running.id}/invite`, 'Suggested for', 'Invite by link', /same suppliers/],
         [`/tenders/${opened.id}/compare`, 'Lowest first', /^Award to Rhein/],
         [`/tenders/${opened.id}/compare/${bids.map(({ id }) => id).join()}`, 'Best of these'],
         [`/tenders/${opened.id}/bids/${bids[0].id}`, 'Fingerprint'],
+        [`/tenders/${opened.id}/bids/${bids[0].id}/messages`, 'never changes the bid'],
         [`/tenders/${priced.id}/prices`, 'Unit price over', /^Item 1 from.*Lowest/],
         [`/tenders/${review.tenderId}`, 'Your review'],
         [`/tenders/${completed.id}/review`, 'public and final'],

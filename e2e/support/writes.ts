@@ -153,6 +153,13 @@ export const writes = {
     const done = 'Awarded. The bidders have been told.';
     return { as, at: `${path}/compare`, prepare: ['Award to Alder'], button: 'Award', done, held };
   },
+  async 'POST /bids/:id/messages'(server) {
+    const { buyer: as, tender, path, bid } = await withBid(server);
+    await server.passDeadline(tender);
+    const thread = `/bids/${bid.id}/messages`;
+    const prepare = [{ Message: 'Is that for the year?' }];
+    return { as, at: path + thread, prepare, button: 'Send message', done: 'Message sent', held: count(as, thread) };
+  },
   async 'PUT /bids/:id/assessment'(server) {
     const as = await server.buyer();
     const { tender, bids } = await server.opened(as, [{}]);

@@ -69,6 +69,10 @@ const container = createNavigationContainerRef<StackRoutes>();
 const place = {
   open: (subject: TappedAlert): void => openSubject(container, subject),
   showsUnread: (): boolean => container.getRootState()?.routes.at(-1)?.name === 'Home',
+  showsThread(bidId: string): boolean {
+    const route = container.getCurrentRoute();
+    return route?.name === 'Thread' && (route.params as StackRoutes['Thread']).bidId === bidId;
+  },
 };
 /** Another tender is another screen, with its own state. */
 const byId = ({ params }: { params: { id: string } }): string => params.id;

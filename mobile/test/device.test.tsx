@@ -71,6 +71,28 @@ test('a notification raises an alert whose tap opens the tender and marks it rea
   expect(await pushChannel.getToken()).toBeNull();
 });
 
+test("the alert of a buyer's message opens its thread, where the supplier answers", async () => {
+  const { server } = current;
+  const buyer = await server.buyer();
+  const { suppliers, bids } = await server.opened(buyer, [{}]);
+  const thread = `/bids/${bids[0].id}/messages`;
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
+  await openAs(suppliers[0], `/tenders/${bids[0].tenderId}`);
+  await sees('Bidding has ended');
+  await buyer.post(thread, { text: 'Is that for the year?' });
+  await sees('It is your turn');
+  const alerts = () => Notifications.scheduleNotificationAsync.mock.calls.map(([request]) => request);
+  const isMessage = ({ content }) => content.body.includes('The buyer wrote');
+  await waitFor(() => expect(alerts().some(isMessage)).toBe(true));
+
+  const request = alerts().find(isMessage);
+  act(() => Notifications.addNotificationResponseReceivedListener.mock.lastCall[0]({ notification: { request } }));
+  await sees('Is that for the year?');
+  await fill({ Message: 'For one month.' });
+  await tap('Send message');
+  await waitFor(async () => expect((await buyer.all(thread)).at(-1).text).toBe('For one month.'));
+});
+
 test('fifty notifications that arrive together make one refresh', async () => {
   await openAs(await current.server.buyer());
   await sees('No tenders yet');

@@ -23,6 +23,7 @@ interface Place {
   open: (tapped: TappedAlert) => void;
   /** Whether the tab bar, with its count of unread notifications, is in view. */
   showsUnread: () => boolean;
+  showsThread: (bidId: string) => boolean;
 }
 
 /** What arrives in one go makes one refresh and one toast. Without a notification, it is just a change. */
@@ -64,7 +65,11 @@ export function useLiveUpdates(place: Place): void {
       place.open(tapped);
     });
     const stopMessages = pushChannel.onMessage((notification) => {
-      gather(notification);
+      // A message that arrives in its open thread is read, and a toast would cover the box for the answer.
+      if (notification.bidId && place.showsThread(notification.bidId)) {
+        markRead(notification.id);
+        gather();
+      } else gather(notification);
       // The list has it either way.
       raiseAlert(notification).catch(() => undefined);
     });

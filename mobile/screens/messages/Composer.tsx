@@ -11,7 +11,7 @@ function MessageForm({ bidId, onSent }: { bidId: string; onSent: () => void }) {
   const blocked = useOfflineBlock();
   return (
     <>
-      <TextField control={entry.form.control} name="text" label="Message" multiline />
+      <TextField control={entry.form.control} name="text" label="Message" multiline numberOfLines={4} />
       <FormFooter task={entry}>
         <PushButton icon="send" label="Send message" busy={entry.busy} blocked={blocked} onPress={entry.run} />
       </FormFooter>

@@ -30,7 +30,7 @@ export function RequirementDialog({ edited, onRequirement, onClose }: Requiremen
   return (
     <ConfirmDialog
       title={edited ? 'Change the requirement' : 'Add a requirement'}
-      text={edited ? undefined : 'Start from a common one, or write your own.'}
+      text={edited ? undefined : 'Pick one, or write your own.'}
       confirmLabel={edited ? 'Change' : 'Add'}
       task={entry}
       onClose={onClose}
