@@ -19,7 +19,7 @@ import type { PillProps } from '@/components/ui/Pill';
 import { Tappable } from '@/components/ui/Tappable';
 import { shared } from '@/styles/shared';
 import { palette, radius, size, space } from '@/styles/tokens';
-import { adjustmentTotal, firstLine } from '@/utils/bidRemarks';
+import { adjustmentTotal, firstLine, unmetMustHaves } from '@/utils/bidRemarks';
 import { signedAmountText } from '@/utils/numberText';
 
 import { lastValid, useValidity, validityPills } from './marks';
@@ -33,6 +33,8 @@ function flagsOf(bid: ComparedBid, tender: PublishedTender, validity: ValiditySt
     tender.status === 'evaluating' && !isSetAside(bid) && validityPills[validity],
     bid.adjustments.length > 0 && { label: `Adjusted ${signedAmountText(adjustmentTotal(bid))}`, tone: 'teal' },
     bid.thread?.lastFrom === 'buyer' && { label: 'You wrote', tone: 'grey' },
+    !bid.meetsRequirements &&
+      !isSetAside(bid) && { label: `No: ${unmetMustHaves(bid, tender).map(isolated).join('; ')}`, tone: 'red' },
   ];
   return flags.filter((flag) => !!flag);
 }
@@ -43,7 +45,6 @@ const offersToggle = (bid: ComparedBid, { status }: PublishedTender): boolean =>
 export const hasRemarks = (bid: ComparedBid, tender: PublishedTender, now: number): boolean =>
   Boolean(bid.note) ||
   bid.status === 'awarded' ||
-  offersToggle(bid, tender) ||
   flagsOf(bid, tender, validityState(lastValid(bid, tender), now)).length > 0;
 
 interface BidRemarksProps {

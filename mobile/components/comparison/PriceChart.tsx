@@ -6,7 +6,7 @@ import { G, Line, Rect, Text, TSpan } from 'react-native-svg';
 
 import { Panel } from '@/components/data/Panel';
 import { AppText } from '@/components/ui/AppText';
-import { comparisonSize, fonts, palette, radius, space, tones, typeSize } from '@/styles/tokens';
+import { comparisonSize, fonts, palette, radius, size, space, tones, typeSize } from '@/styles/tokens';
 import { amountText } from '@/utils/numberText';
 
 import { shortened, widthOf } from './fitting';
@@ -30,7 +30,7 @@ export const PriceChart = memo(function PriceChart({ bids, budget }: { bids: Com
   const points: Point[] = comparable.slice(0, MOST_BARS).map((bid) => ({ id: bid.id, price: bid.price, bid }));
   if (points.length === 0) return null;
   const top = Math.max(budget ?? 0, points.at(-1)?.price ?? 0);
-  const height = points.length * comparisonSize.chartRow + space.huge;
+  const height = points.length * comparisonSize.chartRow + size.control;
 
   // The library has no reference line for bars, so the longest bar, whose scale is known, draws it.
   const renderBar = ({ bar }: BarChartRenderBarProps<Point>) => {
@@ -77,6 +77,8 @@ export const PriceChart = memo(function PriceChart({ bids, budget }: { bids: Com
             height={height}
             theme={theme}
             yDomain={{ min: 0, max: top, nice: false }}
+            // It keeps room for its own labels even when they are not shown.
+            formatXLabel={() => ''}
             showXAxisLabels={false}
             showYAxisLabels={false}
             showHorizontalGridLines={false}

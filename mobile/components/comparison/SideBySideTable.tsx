@@ -1,5 +1,4 @@
 import {
-  answerText,
   bidSortLabels,
   isComparable,
   isSetAside,
@@ -65,11 +64,11 @@ function requirementAspect({ id, text, kind }: Requirement): Aspect {
     id,
     title: kind === 'must_have' ? `Must-have: ${text}` : text,
     cell: ({ answers }) => {
-      const { met, ...answer } = answers.find(({ requirementId }) => requirementId === id) ?? { requirementId: id };
+      const { met, text: words } = answers.find(({ requirementId }) => requirementId === id) ?? {};
       return (
         <>
-          {met !== undefined && <Pill label={answerText({ requirementId: id, met })} tone={met ? 'green' : 'red'} />}
-          {answer.text ? <Words text={answer.text} /> : null}
+          {met !== undefined && <Pill label={met ? 'Yes' : 'No'} tone={met ? 'green' : 'red'} />}
+          {words ? <Words text={words} /> : null}
         </>
       );
     },
@@ -100,7 +99,11 @@ function aspectsOf({ bids, tender, dayValue, files, onAward }: SideBySideTablePr
   });
   const value = aspect(
     bidSortLabels.value,
-    (bid) => <ValueSum bid={bid} dayValue={dayValue} />,
+    (bid) => (
+      <View style={[styles.wide, styles.sum]}>
+        <ValueSum bid={bid} dayValue={dayValue} />
+      </View>
+    ),
     (bid) => (isComparable(bid) ? -valueCost(bid, dayValue) : null),
   );
   return [
@@ -187,6 +190,7 @@ export function SideBySideTable(props: SideBySideTableProps) {
 
 const styles = StyleSheet.create({
   wide: { alignSelf: 'stretch' },
+  sum: { maxWidth: comparisonSize.title },
   heading: { paddingVertical: space.sm },
   title: { alignSelf: 'stretch', marginBottom: space.xs },
 });

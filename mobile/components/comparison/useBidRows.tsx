@@ -10,16 +10,13 @@ import { comparisonSize, size, space, typeSize } from '@/styles/tokens';
 import { hasMustHaves } from '@/utils/bidRemarks';
 import { amountText } from '@/utils/numberText';
 
-import { AwardCell } from './AwardCell';
+import { AwardCell, canBeAwarded } from './AwardCell';
 import { DeliveryCell, PriceCell, priceTexts, RatingCell, ValidityCell, ValueCell, valueParts } from './BidCells';
 import { BidRemarks, hasRemarks } from './BidRemarks';
 import { heightOf, widthOf } from './fitting';
 import { SupplierCell, TICK_WIDTH } from './SupplierCell';
 
-export type BidTableActions = Record<
-  'openBid' | 'openSupplier' | 'explain' | 'toggleAside' | 'award' | 'pick',
-  (bid: ComparedBid) => void
->;
+export type BidAction = 'openBid' | 'openSupplier' | 'explain' | 'toggleAside' | 'award' | 'pick';
 
 export interface BidRowOptions {
   bids: ComparedBid[];
@@ -29,7 +26,7 @@ export interface BidRowOptions {
   /** The ids picked for reading side by side, while picking. */
   picked: string[] | null;
   /** Must keep its identity. */
-  actions: BidTableActions;
+  onAction: (action: BidAction, bid: ComparedBid) => void;
 }
 
 function lookOf(bid: ComparedBid): RowLook {
@@ -39,7 +36,7 @@ function lookOf(bid: ComparedBid): RowLook {
 }
 
 /** How the comparison draws a bid. It does not depend on their order, so that sorting redraws no row. */
-export function useBidRows({ bids, tender, dayValue, picked, actions }: BidRowOptions): RowDesign<ComparedBid> {
+export function useBidRows({ bids, tender, dayValue, picked, onAction }: BidRowOptions): RowDesign<ComparedBid> {
   const { width, fontScale } = useWindowDimensions();
   const hasBand = useClock((now) => bids.some((bid) => hasRemarks(bid, tender, now)));
 
@@ -49,49 +46,47 @@ export function useBidRows({ bids, tender, dayValue, picked, actions }: BidRowOp
     const isNarrow = width < size.column;
     const priceWidth = fit('Lowest price', ...bids.flatMap((bid) => priceTexts(bid, tender)));
     const deliveryWidth = fit('365 days');
-    // The supplier gets what is left of a phone by the price, the delivery and an edge of the next column.
-    const room = Math.min(width, size.wideColumn) - priceWidth - deliveryWidth - space.xxl;
+    const worth = dayValue ?? 0;
+    const showsValue = dayValue !== null && (worth > 0 || bids.some((bid) => bid.adjustments.length > 0));
+    const valueWidth = Math.max(
+      fit('Best value ↑', ...bids.map((bid) => amountText(valueCost(bid, worth)))),
+      ...bids
+        .flatMap((bid) => valueParts(bid, worth))
+        .map((part) => Math.ceil((fit(part) * typeSize.xs) / typeSize.sm)),
+    );
+    // The supplier gets what is left of a phone by two columns of figures and an edge of the next.
+    const room = Math.min(width, size.wideColumn) - priceWidth - (showsValue ? valueWidth : deliveryWidth) - space.xxl;
     const nameWidth = Math.min(comparisonSize.supplier.most, Math.max(comparisonSize.supplier.least, room));
     const textWidth = nameWidth - 2 * CELL_PADDING - (picked ? TICK_WIDTH : 0);
     const nameLines = bids.some(({ supplier }) => widthOf(supplier.orgName, fontScale) > textWidth) ? 2 : 1;
     const underName = hasMustHaves(tender) ? 2 : 1;
     const height = Math.max(heightOf(nameLines, underName, fontScale), heightOf(1, 2, fontScale));
 
-    const unlessPicking = (action: (bid: ComparedBid) => void, bid: ComparedBid) => () =>
-      (picked ? actions.pick : action)(bid);
+    const unlessPicking = (action: BidAction, bid: ComparedBid) => () => onAction(picked ? 'pick' : action, bid);
     const supplierCell = (bid: ComparedBid) => (
       <SupplierCell
         bid={bid}
         tender={tender}
         textWidth={textWidth}
         picked={isSetAside(bid) ? undefined : picked?.includes(bid.id)}
-        onPress={unlessPicking(actions.openSupplier, bid)}
+        onPress={unlessPicking('openSupplier', bid)}
       />
     );
     const priceCell = (bid: ComparedBid) => (
-      <Tappable accessibilityHint="Opens the bid" onPress={unlessPicking(actions.openBid, bid)} style={styles.figure}>
+      <Tappable accessibilityHint="Opens the bid" onPress={unlessPicking('openBid', bid)} style={styles.figure}>
         <PriceCell bid={bid} tender={tender} />
       </Tappable>
     );
-    const valueColumn = (worth: number): TableColumn<ComparedBid> => ({
-      key: bidSortLabels.value,
-      width: Math.max(
-        fit('Best value ↑', ...bids.map((bid) => amountText(valueCost(bid, worth)))),
-        ...bids.flatMap((bid) => valueParts(bid, worth)).map((part) => (fit(part) * typeSize.xs) / typeSize.sm),
-      ),
-      alignRight: true,
-      cell: (bid) => (
-        <Tappable accessibilityHint="Shows the sum" onPress={unlessPicking(actions.explain, bid)} style={styles.figure}>
-          <ValueCell bid={bid} dayValue={worth} />
-        </Tappable>
-      ),
-    });
-    const differsFromPrice = dayValue !== null && (dayValue > 0 || bids.some((bid) => bid.adjustments.length > 0));
+    const valueCell = (bid: ComparedBid) => (
+      <Tappable accessibilityHint="Shows the sum" onPress={unlessPicking('explain', bid)} style={styles.figure}>
+        <ValueCell bid={bid} dayValue={worth} />
+      </Tappable>
+    );
 
     const columns: TableColumn<ComparedBid>[] = [
       { key: 'Supplier', width: nameWidth, isPinned: true, cell: supplierCell },
       { key: 'Price', width: priceWidth, alignRight: true, cell: priceCell },
-      ...(differsFromPrice ? [valueColumn(dayValue)] : []),
+      ...(showsValue ? [{ key: bidSortLabels.value, width: valueWidth, alignRight: true, cell: valueCell }] : []),
       { key: 'Delivery', width: deliveryWidth, alignRight: true, cell: (bid) => <DeliveryCell bid={bid} /> },
       {
         key: 'Validity',
@@ -112,8 +107,8 @@ export function useBidRows({ bids, tender, dayValue, picked, actions }: BidRowOp
         width: fit(tender.status === 'cancelled' ? 'Tender cancelled' : 'Awarded ...'),
         alignRight: true,
         cell: (bid) => (
-          <View>
-            <AwardCell bid={bid} tender={tender} onAward={actions.award} />
+          <View style={canBeAwarded(bid, tender) && styles.award}>
+            <AwardCell bid={bid} tender={tender} onAward={() => onAction('award', bid)} />
           </View>
         ),
       },
@@ -122,15 +117,17 @@ export function useBidRows({ bids, tender, dayValue, picked, actions }: BidRowOp
       <BidRemarks
         bid={bid}
         tender={tender}
-        onExplain={unlessPicking(actions.explain, bid)}
-        onToggleAside={() => actions.toggleAside(bid)}
+        onExplain={unlessPicking('explain', bid)}
+        onToggleAside={() => onAction('toggleAside', bid)}
       />
     );
-    const onPress = picked ? actions.pick : actions.openBid;
+    const onPress = (bid: ComparedBid): void => onAction(picked ? 'pick' : 'openBid', bid);
     return { columns, height, under: hasBand ? remarks : undefined, look: lookOf, onPress };
-  }, [bids, tender, width, fontScale, dayValue, picked, actions, hasBand]);
+  }, [bids, tender, width, fontScale, dayValue, picked, onAction, hasBand]);
 }
 
 const styles = StyleSheet.create({
+  // Brings the button's words near the first line of the figures.
+  award: { marginTop: -space.sm },
   figure: { alignSelf: 'stretch', alignItems: 'flex-end', justifyContent: 'flex-start' },
 });

@@ -95,7 +95,7 @@ function PlainBodyRow<Row>({ row, design, pinned, viewWidth }: BodyRowProps<Row>
         <LinearGradient
           aria-hidden
           colors={palette.highlight}
-          start={{ x: 0.4, y: 0 }}
+          start={{ x: 0.7, y: 0 }}
           end={{ x: 1, y: 0 }}
           style={StyleSheet.absoluteFill}
         />

@@ -10,10 +10,10 @@ const stuck = { position: 'sticky', top: 0, zIndex: 2 } as object;
 export function TwoWayScroll(props: TwoWayScrollProps) {
   const { label, rowCount, width, above, headings, children, below, sideways, onMove } = props;
   const scroller = useRef<ScrollView>(null);
-  // The scroll view's own scrollTo would also go back to the top.
+  // The scroll view replaces its element's `scrollTo` with one that also goes back to the top, so this uses `scroll`.
   useImperativeHandle(
     sideways,
-    () => (left) => (scroller.current?.getScrollableNode() as HTMLElement).scrollTo({ left, behavior: 'smooth' }),
+    () => (left) => (scroller.current?.getScrollableNode() as HTMLElement).scroll({ left, behavior: 'smooth' }),
     [],
   );
   return (

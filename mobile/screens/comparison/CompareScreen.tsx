@@ -8,7 +8,7 @@ import { BidTable } from '@/components/comparison/BidTable';
 import { PriceChart } from '@/components/comparison/PriceChart';
 import { PriceSummary } from '@/components/comparison/PriceSummary';
 import { useSideBySideLayout } from '@/components/comparison/SideBySideTable';
-import type { BidTableActions } from '@/components/comparison/useBidRows';
+import type { BidAction } from '@/components/comparison/useBidRows';
 import { Across } from '@/components/layout/Lines';
 import { ScreenShell } from '@/components/layout/ScreenShell';
 import { AppText } from '@/components/ui/AppText';
@@ -17,7 +17,7 @@ import { useAsideToggle } from '@/hooks/comparison/useAssessment';
 import { dayValueOf, useBidSorting } from '@/hooks/comparison/useComparison';
 import { usePicking } from '@/hooks/comparison/usePicking';
 import { useRecord } from '@/hooks/comparison/useRecord';
-import { useSteadyHandlers } from '@/hooks/core/useSteadyHandlers';
+import { useSteadyCallback } from '@/hooks/core/useSteadyCallback';
 import type { StackProps } from '@/navigation/routes';
 
 import { AwardDialog } from './AwardDialog';
@@ -40,7 +40,7 @@ function Comparison({ tender, bids, navigation, route: { params } }: Opened & St
   const [awarding, setAwarding] = useState<ComparedBid>();
 
   const openBid = (bid: ComparedBid): void => navigation.navigate('OpenedBid', { ...params, bidId: bid.id });
-  const actions = useSteadyHandlers<BidTableActions>({
+  const actions: Record<BidAction, (bid: ComparedBid) => void> = {
     openBid,
     // A deleted supplier has no profile.
     openSupplier: (bid) =>
@@ -49,7 +49,8 @@ function Comparison({ tender, bids, navigation, route: { params } }: Opened & St
     toggleAside: asideToggle.run,
     award: setAwarding,
     pick: picking.toggle,
-  });
+  };
+  const onAction = useSteadyCallback((action: BidAction, bid: ComparedBid) => actions[action](bid));
 
   const howMany = room > 2 ? `2 to ${room}` : '2';
   const footer = picked && (
@@ -121,7 +122,7 @@ function Comparison({ tender, bids, navigation, route: { params } }: Opened & St
         order={sorting.order}
         onSort={sorting.setSort}
         picked={picked}
-        actions={actions}
+        onAction={onAction}
         above={above}
         below={below}
       />
