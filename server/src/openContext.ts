@@ -5,6 +5,7 @@ import { Arrivals } from './core/arrivals';
 import type { Context } from './core/context';
 import { News } from './core/news';
 import { Threads } from './core/threads';
+import { Turns } from './core/turns';
 import { Lanes } from './database/lanes';
 import { openDatabase } from './database/open';
 import { ownUrl } from './http/address';
@@ -44,6 +45,7 @@ export async function openContext(settings: Settings, overrides: ContextOverride
     waitingSessions: new Map(),
     news: new News(),
     arrivals: new Arrivals(database),
+    turns: new Turns(),
     writers: new Lanes(),
     threads: new Threads(new URL('thread.js', import.meta.url)),
     now,

@@ -3,6 +3,7 @@ import type { Role } from '@tender/models';
 import type { Arrivals } from './arrivals';
 import type { News } from './news';
 import type { Threads } from './threads';
+import type { Turns } from './turns';
 import type { Database } from '../database/database';
 import type { Lanes } from '../database/lanes';
 import type { Db, Row } from '../database/tables';
@@ -43,6 +44,7 @@ export interface Context {
   publicUrl: () => string;
   reportError: (error: unknown) => void;
   arrivals: Arrivals;
+  turns: Turns;
   /** One lane for each account, so that its writes queue behind each other and not in front of everyone else's. */
   writers: Lanes;
   threads: Threads<ThreadJobs>;

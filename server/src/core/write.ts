@@ -28,6 +28,7 @@ export function write<Result>(
   }
 
   return writers.run(sending?.senderId, async () => {
+    await context.turns.next();
     const { result, queued, woken } = await database.transact(transaction, contestedRow);
     for (const userId of woken) context.news.wake(userId);
     // The write stands either way, and the sweep delivers what is left.

@@ -7,7 +7,6 @@ import * as z from 'zod';
 import { endpoints } from './endpoints';
 import type { RateLimiter } from './rateLimits';
 import { sendingOf, watchArrival, type Arrival } from './sending';
-import { takingTurns } from './turns';
 import { authenticate, tokenHashOf } from '../accounts/sessions';
 import type { Actor, Context } from '../core/context';
 import { isAccountWrite, type Call, type Endpoint } from '../core/endpoint';
@@ -104,7 +103,7 @@ async function answer(
 
 export function addRoutes(app: FastifyInstance, context: Context, limiter: RateLimiter): void {
   app.decorateRequest('actor', null).decorateRequest('arrival', null);
-  const nextTurn = takingTurns(app.server);
+  app.server.on('connection', () => context.turns.noteConnection());
   // A handler runs on after its client has gone, and must end before the database closes.
   const running = new Set<Promise<unknown>>();
   app.addHook('onClose', () => Promise.allSettled(running));
@@ -124,7 +123,7 @@ export function addRoutes(app: FastifyInstance, context: Context, limiter: RateL
             request.arrival && !endpoint.form
               ? payload.pipe(new PassThrough({ highWaterMark: request.routeOptions.bodyLimit }))
               : payload;
-          await nextTurn();
+          await context.turns.next();
           await admit(context, limiter, endpoint, request, reply);
           return body;
         },

@@ -1,5 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
-
 import { SECOND, type Poll, type PollRequest } from '@tender/models';
 import pLimit from 'p-limit';
 
@@ -37,7 +35,7 @@ export async function pollNotifications(context: Context, userId: string, reques
     for (;;) {
       // Armed before the read, so a commit that the read just misses still wakes this.
       const woken = new Promise<void>((resolve) => (wake = resolve));
-      const poll = await fewAtOnce(() => nextTurn().then(() => lookForNews(context, userId, request)));
+      const poll = await fewAtOnce(() => context.turns.next().then(() => lookForNews(context, userId, request)));
       if (isNews(poll) || timedOut || news.closed) return poll;
       await woken;
     }
