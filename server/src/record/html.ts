@@ -11,6 +11,7 @@ const STYLE = `
   h1 { font-size: 20px; margin: 0; overflow-wrap: anywhere }
   h2 { font-size: 14px; color: #065d7a; margin: 20px 0 6px; break-after: avoid }
   p { margin: 0; color: #4a5257 }
+  p + table { margin-top: 6px }
   table { border-collapse: collapse; width: 100% }
   tr { break-inside: avoid }
   th, td { border-bottom: 1px solid #e1e3e5; padding: 5px 6px; text-align: left; vertical-align: top }
@@ -18,7 +19,7 @@ const STYLE = `
   .text { min-width: 6em }
   thead th { background: #f5f5f5; overflow-wrap: anywhere; min-width: 2.5em }
   tbody th { width: 200px }
-  thead + tbody .number { text-align: right }
+  thead + tbody .number, .figures { text-align: right }
   .strong { font-weight: bold }
   .time { min-width: 7.5em }
   .number { white-space: nowrap; font-variant-numeric: tabular-nums }`;
@@ -31,6 +32,17 @@ function writeNumber(value: number, decimals: Decimals): string {
     numberFormats.get(decimals.join()) ?? new Intl.NumberFormat('en', { minimumFractionDigits, maximumFractionDigits });
   numberFormats.set(decimals.join(), format);
   return format.format(value);
+}
+
+const isNumber = (cell: Cell | undefined): boolean => typeof cell === 'object' && 'number' in cell;
+
+/** A heading stands on the same side as the figures under it, or they would seem to belong to the next column. */
+function headerHtml(header: string[], firstRows: Cell[][]): string {
+  const headings = header.map((heading, index) => {
+    const look = firstRows.some((row) => isNumber(row[index])) ? ' class="figures"' : '';
+    return `<th${look}>${escapeHtml(heading)}</th>`;
+  });
+  return `<thead><tr>${headings.join('')}</tr></thead>`;
 }
 
 /** A page with no script and nothing to fetch, laid out for printing. */
@@ -47,11 +59,11 @@ export async function recordAsHtml({ kind, reference, title, sections, writeTime
   async function* tableHtml({ header, slices }: Section): AsyncIterable<string> {
     const rowHtml = (row: Cell[]): string =>
       `<tr>${row.map((cell, index) => (!header && index === 0 ? headingHtml : cellHtml)(cell)).join('')}</tr>\n`;
-    const start = `<table>${header ? `<thead><tr>${header.map(headingHtml).join('')}</tr></thead>` : ''}<tbody>`;
     let isEmpty = true;
     for await (const rows of slices) {
       if (rows.length === 0) continue;
-      yield (isEmpty ? start : '') + rows.map(rowHtml).join('');
+      if (isEmpty) yield `<table>${header ? headerHtml(header, rows) : ''}<tbody>`;
+      yield rows.map(rowHtml).join('');
       isEmpty = false;
     }
     yield isEmpty ? '<p>None.</p>' : '</tbody></table>';
