@@ -235,7 +235,7 @@ test('on a phone the rows are even, the headings stay, and a link leads to the l
 
 for (const [width, room] of [
   [360, 3],
-  [1024, 6],
+  [1024, 7],
 ]) {
   test(`at ${width} px, ${room} bids stand side by side in the table's order, and one more is refused in words`, async ({
     server,
@@ -243,7 +243,7 @@ for (const [width, room] of [
   }) => {
     const buyer = await server.buyer();
     const note = `${'All hours are included. '.repeat(10)}The end.`;
-    const offers = Array.from({ length: 7 }, (_, index) => ({
+    const offers = Array.from({ length: 8 }, (_, index) => ({
       price: 100_000 + index,
       deliveryDays: 20 - index,
       note,

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
-import { TwoWayScroll } from '@/components/data/TwoWayScroll';
+import { WindowedGrid } from '@/components/data/WindowedGrid';
 
 import { openAs, sees, serverForEachTest, tap } from './support/phone';
 import { itemScenesOn } from '../../server/test/support/itemScenes';
@@ -18,8 +18,9 @@ test('the grid draws the rows that are scrolled to, and a basket less one line i
   await sees('Your award: 3,240.00');
   expect(screen.queryAllByLabelText(/^Item 80 from/)).toHaveLength(0);
 
-  const rows = screen.UNSAFE_getByType(TwoWayScroll).findAllByType(ScrollView).at(-1);
-  const { height } = screen.UNSAFE_getByProps({ role: 'rowgroup' }).props.style;
+  const grid = screen.UNSAFE_getByType(WindowedGrid);
+  const rows = grid.findAllByType(ScrollView).at(-1);
+  const { height } = grid.findByProps({ role: 'rowgroup' }).props.style;
   await act(async () => fireEvent.scroll(rows, { nativeEvent: { contentOffset: { x: 0, y: height - 500 } } }));
   expect(screen.queryAllByLabelText(/^Item 1 from/)).toHaveLength(0);
   await tap(/Part 80/);

@@ -95,7 +95,8 @@ function PlainBodyRow<Row>({ row, design, pinned, viewWidth }: BodyRowProps<Row>
         <LinearGradient
           aria-hidden
           colors={palette.highlight}
-          start={{ x: 0.7, y: 0 }}
+          locations={[0.7, 1]}
+          start={{ x: 0, y: 0 }}
           end={{ x: 1, y: 0 }}
           style={StyleSheet.absoluteFill}
         />
