@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { decimalNumber } from './numbers';
 import { boundedText, textLimits } from './text';
-import { identifier } from './wire';
+import { identifier, longList } from './wire';
 
 export const MAX_ITEMS = 1000;
 export const MAX_ITEM_DESCRIPTION = 3000;
@@ -29,7 +29,7 @@ export type ItemInput = z.infer<typeof itemInput>;
 export const TOO_MANY_ITEMS = `A list can have at most ${MAX_ITEMS} items.`;
 
 export const itemListInput = z.object({
-  items: z.array(itemInput, { error: 'Send the list as items.' }).max(MAX_ITEMS, TOO_MANY_ITEMS),
+  items: longList(itemInput, MAX_ITEMS, { type: 'Send the list as items.', length: TOO_MANY_ITEMS }),
 });
 
 const itemSchema = z.object({
@@ -66,9 +66,10 @@ export const linePriceInput = z.object({
 });
 export type LinePrice = z.infer<typeof linePriceInput>;
 
-export const linePricesInput = z
-  .array(linePriceInput, { error: 'Send prices as a list.' })
-  .max(MAX_ITEMS, TOO_MANY_ITEMS);
+export const linePricesInput = longList(linePriceInput, MAX_ITEMS, {
+  type: 'Send prices as a list.',
+  length: TOO_MANY_ITEMS,
+});
 export const linePriceSchema = z.object({ itemId: z.string(), unitPrice: z.number(), note: z.string().optional() });
 
 export const lineChoicesInput = z

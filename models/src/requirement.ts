@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { boundedText, textLimits } from './text';
-import { identifier, type FieldMessages } from './wire';
+import { identifier, longList, type FieldMessages } from './wire';
 
 export const MAX_REQUIREMENTS = 20;
 export const MAX_ANSWER = 500;
@@ -28,9 +28,10 @@ export const requirementAnswerInput = z.object({
 });
 export type RequirementAnswer = z.infer<typeof requirementAnswerInput>;
 
-export const requirementAnswersInput = z
-  .array(requirementAnswerInput, { error: 'Send answers as a list.' })
-  .max(MAX_REQUIREMENTS, `A tender has at most ${MAX_REQUIREMENTS} requirements.`);
+export const requirementAnswersInput = longList(requirementAnswerInput, MAX_REQUIREMENTS, {
+  type: 'Send answers as a list.',
+  length: `A tender has at most ${MAX_REQUIREMENTS} requirements.`,
+});
 
 export const requirementAnswerSchema = z.object({
   requirementId: z.string(),

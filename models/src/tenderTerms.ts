@@ -5,7 +5,7 @@ import { decimalNumber, MAX_QUANTITY, moneyAmount } from './numbers';
 import { requirementsInput } from './requirement';
 import { deadlineRefusal } from './tenderRules';
 import { boundedText, textLimits } from './text';
-import { fieldMessages, timestamp, type FieldMessages } from './wire';
+import { fieldMessages, storableTimestamp, type FieldMessages } from './wire';
 
 const MAX_TITLE = 120;
 export const MAX_DESCRIPTION = 5000;
@@ -36,7 +36,7 @@ export const draftTerms = z.object({
   partialBids: yesOrNo.describe('Suppliers may leave items out, and the award may be split.'),
   deliveryPlace: boundedText('Delivery place', { max: textLimits.place }),
   requirements: requirementsInput,
-  deadline: timestamp.nullable(),
+  deadline: storableTimestamp.nullable(),
 });
 export type Terms = z.infer<typeof draftTerms>;
 

@@ -8,6 +8,11 @@ export const MAX_JSON_BYTES = 262_144;
 
 export const identifier = boundedText('The id', { min: 1, max: 64 });
 export const timestamp = z.iso.datetime({ offset: true, error: 'Give a date and time, such as 2027-03-08T12:00:00Z.' });
+/** A timestamp that is to be stored. With its offset, one at the calendar's edge could not be written in UTC again. */
+export const storableTimestamp = timestamp.refine(
+  (text) => !/^(0000|9999)/.test(text),
+  'Give a year from 0001 to 9998.',
+);
 export const searchWords = boundedText('The search', { max: textLimits.name });
 /** The secret part of a link. */
 export const linkToken = z.object({ token: boundedText('The token', { min: 1, max: 200 }) });
@@ -51,6 +56,12 @@ export const writeHeaders = z.object({
 
 export const writeOutcomeSchema = z.object({ taken: z.boolean() });
 export type WriteOutcome = z.infer<typeof writeOutcomeSchema>;
+
+/** For a large body: a list that is too long is refused for that, without every entry being checked first. */
+export function longList<Entry extends z.ZodType>(entry: Entry, max: number, errors: { type: string; length: string }) {
+  const list = z.array(entry, { error: errors.type }).max(max, errors.length);
+  return z.preprocess((value: z.input<typeof list>) => (Array.isArray(value) ? value.slice(0, max + 1) : value), list);
+}
 
 export type FieldMessages = Record<string, string>;
 

@@ -46,3 +46,9 @@ test("a key that has lost its body's hash still replays, and opens nobody else's
   expect((await invite(own)).body).toEqual(first.body);
   expect(await invite(foreign)).toMatchObject(refusal(404));
 });
+
+test('a deadline that could not be given back is refused', async () => {
+  const buyer = await world.buyer();
+  expect(await buyer.call('POST', '/tenders', { deadline: '9999-12-31T23:59:59-05:00' })).toMatchObject(refusal(400));
+  expect(await buyer.all('/tenders')).toEqual([]);
+});

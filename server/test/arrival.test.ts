@@ -4,7 +4,8 @@ import { json } from 'node:stream/consumers';
 
 import { expect, onTestFinished, test, vi } from 'vitest';
 
-import { pdf } from './support/files';
+import { formWithFile } from './support/client';
+import { MB, pdf } from './support/files';
 import { expectRushJudgedByArrival } from './support/rush';
 import { sharedWorld } from './support/world';
 import { Arrivals, LONGEST_SETTLING } from '../src/core/arrivals';
@@ -45,6 +46,33 @@ test('an edit, a withdrawal and a file that arrived in time count, however long 
   ]);
   expect((await changes)[1].withdrawnAt).toBe(sentAt);
   await sweeping;
+});
+
+/** An upload whose file follows its headers, as a browser sends it. */
+async function sendFile(supplier, bid, bytes) {
+  const form = new Response(formWithFile({ ownerType: 'bid', ownerId: bid.id }, 'offer.pdf', bytes));
+  const headers = { authorization: `Bearer ${supplier.token}`, 'content-type': form.headers.get('content-type') };
+  const upload = request(`${world.url}/attachments`, { method: 'POST', headers }).on('error', () => undefined);
+  upload.flushHeaders();
+  await world.stranger.get('/categories');
+  return upload.end(Buffer.from(await form.arrayBuffer()));
+}
+
+test('a large file that came whole while the server was busy counts, and one whose sender left holds nothing up', async () => {
+  const [buyer, suppliers] = [await world.buyer(), await world.suppliers(2)];
+  const tender = await world.publish(buyer);
+  const bids = [await world.bid(suppliers[0], tender, { price: 1 }), await world.bid(suppliers[1], tender)];
+  const release = await hold(tender);
+  const answer = once(await sendFile(suppliers[0], bids[0], pdf('', 3 * MB)), 'response');
+  const dropped = await sendFile(suppliers[1], bids[1], pdf());
+  await arrived(2);
+  dropped.destroy();
+  await world.stranger.get('/categories');
+  await world.passDeadline(tender);
+  release();
+  expect((await answer)[0].resume().statusCode).toBe(200);
+  await expect.poll(() => world.context.arrivals.inHand.size, { timeout: LONGEST_SETTLING / 2 }).toBe(0);
+  expect((await buyer.get(`/tenders/${tender.id}/bids`)).items[0].documentCount).toBe(1);
 });
 
 test('an extension that arrived in time keeps the bids sealed', async () => {

@@ -188,7 +188,7 @@ test('a long history is written whole and in order, though read in slices and fo
   await world.context.db.insertInto('history').values(added).execute();
 
   const formatted = vi.spyOn(Intl.DateTimeFormat.prototype, 'format', 'get');
-  const { History } = await sheetsOf(buyer, tender);
+  const { 'Tender history': History } = await sheetsOf(buyer, tender);
   expect(formatted).not.toHaveBeenCalled();
   formatted.mockRestore();
   expect(History.map(({ Event }) => Event)).toEqual([

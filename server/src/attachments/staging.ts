@@ -19,6 +19,7 @@ import type { FastifyRequest } from 'fastify';
 
 import { trueExtension } from './fileType';
 import type { Context } from '../core/context';
+import { filePartOf } from '../core/filePart';
 import { invalid, Refusal } from '../core/refusal';
 import type { StoredFile } from '../files/rows';
 
@@ -83,7 +84,7 @@ export async function withUpload<Result>(
   request: FastifyRequest,
   work: (upload: StagedUpload) => Promise<Result>,
 ): Promise<Result> {
-  const part = await request.file().catch(() => undefined);
+  const part = await filePartOf(request);
   if (!part) throw malformed();
   const path = join(context.stagingDir, randomUUID());
   try {

@@ -21,6 +21,9 @@ import { attachmentRowsOf } from '../files/queries';
 import type { TenderChange } from '../tenderChange/change';
 import { published } from '../tenderChange/published';
 
+/** Each receipt holds every line, so a long list's receipts come in shorter pages. */
+const LINES_ON_A_PAGE = 8000;
+
 interface BidVersion {
   /** The bid's columns for this version. */
   values: Pick<
@@ -111,13 +114,14 @@ export async function listReceipts(
   request: PageRequest,
 ): Promise<Page<Receipt>> {
   // Terms lock with the first bid, so all of a bid's receipts answer the same version.
-  const { termsVersion } = await visibleBid(db, supplier, bidId);
+  const { termsVersion, itemCount } = await visibleBid(db, supplier, bidId);
+  const limit = Math.min(request.limit, Math.ceil(LINES_ON_A_PAGE / (itemCount ?? 1)));
   const receipts = db
     .selectFrom('receipts')
     .select(['receivedAt', 'statement', 'saveId'])
     .where('bidId', '=', bidId)
     .orderBy('num', 'desc');
-  return readCountedPage(receipts, request, ({ receivedAt, statement, saveId }) => ({
+  return readCountedPage(receipts, { ...request, limit }, ({ receivedAt, statement, saveId }) => ({
     receivedAt: toTimestamp(receivedAt),
     fingerprint: sha256(statement),
     passwordResetAt: (JSON.parse(statement) as ReceiptStatement).passwordResetAt,

@@ -20,10 +20,14 @@ export class Arrivals {
     let resolve: () => void;
     const arrival = { at, answered: new Promise<void>((done) => (resolve = done)) };
     this.inHand.add(arrival);
-    return () => {
+    const answered = (): void => {
+      clearTimeout(stuck);
       this.inHand.delete(arrival);
       resolve();
     };
+    // One that is never answered must not hold up every later opening too.
+    const stuck = setTimeout(answered, LONGEST_SETTLING).unref();
+    return answered;
   }
 
   /** Resolves once this process has answered the writes that it holds from before `time`. */

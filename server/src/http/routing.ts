@@ -117,7 +117,7 @@ export function addRoutes(app: FastifyInstance, context: Context, limiter: RateL
         bodyLimit: endpoint.bodyLimit,
         schema: schemaOf(tag, endpoint),
         async preParsing(request, reply, payload) {
-          if (isAccountWrite(endpoint)) request.arrival = watchArrival(context, request);
+          if (isAccountWrite(endpoint)) request.arrival = watchArrival(context, request, Boolean(endpoint.form));
           // A JSON body keeps coming in while its request waits, so that the wait does not make it late.
           const body =
             request.arrival && !endpoint.form

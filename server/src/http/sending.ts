@@ -10,24 +10,33 @@ export interface Arrival {
   answered: () => void;
 }
 
+/** Some seconds of a fast line. */
+const UPLOAD_AHEAD_BYTES = 4 * 1024 * 1024;
+/** In milliseconds. */
+const UPLOAD_WATCH = 5;
+
 /** Reads the clock when the request's last byte has come, before it waits for anything. */
-export function watchArrival({ now, arrivals }: Context, { raw }: FastifyRequest): Arrival {
+export function watchArrival({ now, arrivals }: Context, { raw }: FastifyRequest, isUpload: boolean): Arrival {
   let at: number | undefined;
   let release: (() => void) | undefined;
-  let isAnswered = false;
+  // An upload is not read until its turn, and no event tells that an unread request is whole.
+  const watch = isUpload ? setInterval(stamp, UPLOAD_WATCH) : undefined;
   function stamp(): void {
-    if (at !== undefined || isAnswered || !raw.complete) return;
-    at = now();
-    release = arrivals.note(at);
+    if (raw.complete || raw.destroyed) stopWatching();
+    if (raw.complete) release = arrivals.note((at = now()));
   }
-  raw.once('end', stamp);
-  // A small upload is whole long before its handler reads it to the end.
-  setImmediate(stamp);
+  function stopWatching(): void {
+    clearInterval(watch);
+    raw.off('end', stamp);
+  }
+  raw.on('end', stamp);
+  // Asking for more than has come takes nothing, and lets that much come in while the request waits.
+  if (isUpload) raw.read(UPLOAD_AHEAD_BYTES);
 
   return {
     at: () => at,
     answered() {
-      isAnswered = true;
+      stopWatching();
       release?.();
     },
   };

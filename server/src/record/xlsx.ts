@@ -46,7 +46,10 @@ async function addSheet(
   { title, header, slices }: Section,
   writeTime: RecordDocument['writeTime'],
 ): Promise<void> {
-  const sheet = workbook.addWorksheet(title, { views: header && [{ state: 'frozen', ySplit: 1 }] });
+  // Excel keeps the name History for itself.
+  const sheet = workbook.addWorksheet(title === 'History' ? 'Tender history' : title, {
+    views: header && [{ state: 'frozen', ySplit: 1 }],
+  });
   function addRow(cells: Cell[], style?: Partial<Style>): void {
     const row = sheet.addRow([]);
     cells.forEach((cell, index) =>

@@ -5,6 +5,7 @@ import type { z } from 'zod';
 
 import type { FileOutcome } from './readFile';
 import type { Call } from '../core/endpoint';
+import { filePartOf } from '../core/filePart';
 import { invalid, Refusal } from '../core/refusal';
 import { Lanes } from '../database/lanes';
 
@@ -21,8 +22,7 @@ export function readUpload<Choices, Reading>(
   read: (file: Uint8Array, choices: Choices) => Promise<FileOutcome<Reading>>,
 ): Promise<Reading> {
   return senders.run(actor.id, async () => {
-    // The parser would wait for ever for a sender that has left in the meantime.
-    const part = request.raw.destroyed ? undefined : await request.file().catch(() => undefined);
+    const part = await filePartOf(request);
     const file = part && (await buffer(part.file).catch(() => undefined));
     if (!file) throw malformed();
     if (part.file.truncated) throw new Refusal(413, 'file_too_large', fileRefusals.size);
