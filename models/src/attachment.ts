@@ -36,7 +36,7 @@ export function pickedFileRefusal(file: { name: string; size: number }, attached
   return attachedCount >= MAX_FILES ? fileRefusals.count : null;
 }
 
-const fileOwnerSchema = z.object({
+export const fileOwnerSchema = z.object({
   ownerType: z.enum(['tender', 'bid'], { error: 'Send ownerType, tender or bid, before the file.' }),
   ownerId: identifier,
 });

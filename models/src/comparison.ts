@@ -43,10 +43,12 @@ const openedBidSchema = bidSchema.extend({
     ratingAvg: z.number().describe('As at the award once there is one, as are the count and the on-time share.'),
     ratingCount: z.number(),
     onTimeShare: z.number().nullable(),
+    backedOutCount: z.number(),
     leaving: z.boolean().describe('It has asked for its account to be deleted.'),
     deleted: z.boolean(),
   }),
   documentCount: z.number(),
+  firstPrice: z.number().optional().describe("In a final round: the price of this supplier's first offer."),
 });
 export type OpenedBid = z.infer<typeof openedBidSchema>;
 

@@ -41,6 +41,18 @@ const notices = {
   answer_corrected: { type: 'tender_updated', sentence: (title) => `The buyer corrected an answer about ${title}.` },
   buyer_wrote: { type: 'tender_updated', sentence: (title) => `The buyer wrote to you about your bid on ${title}.` },
   bidder_wrote: { type: 'tender_updated', sentence: (title) => `A bidder answered your message about ${title}.` },
+  notice_posted: { type: 'tender_updated', sentence: (title) => `The buyer posted a notice about ${title}.` },
+  corrected: {
+    type: 'tender_updated',
+    sentence: (title) => `${title} was corrected and reissued. Bids must be sent again.`,
+  },
+  reinvited: {
+    type: 'invited',
+    sentence: (title) => `${title} was corrected and reissued, and you are invited. Bids must be sent again.`,
+  },
+  final_round: { type: 'invited', sentence: (title) => `The buyer asks for your final offer on ${title}.` },
+  fell_through: { type: 'lost', sentence: (title) => `The buyer recorded that your award on ${title} fell through.` },
+  award_grew: { type: 'awarded', sentence: (title) => `You were awarded more items of ${title}.` },
   completed: { type: 'tender_updated', sentence: (title) => `The buyer confirmed delivery of ${title}.` },
   replied: { type: 'tender_updated', sentence: (title) => `The supplier replied to your review of ${title}.` },
 } as const satisfies Record<string, NoticeWording>;

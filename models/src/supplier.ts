@@ -35,6 +35,7 @@ const dealingSchema = z.object({
   pricedItems: z.number().optional().describe('How many of the `itemCount` items that price is for.'),
   itemCount: z.number().optional(),
   won: z.boolean(),
+  fellThrough: z.object({ reason: z.string(), backedOut: z.boolean() }).optional(),
   openedAt: timestamp,
 });
 
@@ -42,9 +43,13 @@ export const supplierProfileSchema = supplierSchema.extend({
   starCounts: z.array(z.number()).describe('How many reviews gave 1, 2, 3, 4 and 5 stars.'),
   reviewerCount: z.number().describe('How many different buyers the reviews come from.'),
   completedCount: z.number(),
+  backedOutCount: z
+    .number()
+    .optional()
+    .describe('For buyers and for the supplier itself: how often it backed out of an award.'),
   onTimeShare: z.number().nullable().describe('From 0 to 1, of the deliveries whose buyer answered.'),
   dealings: z
-    .object({ bidCount: z.number(), wonCount: z.number(), latest: z.array(dealingSchema) })
+    .object({ bidCount: z.number(), wonCount: z.number(), backedOutCount: z.number(), latest: z.array(dealingSchema) })
     .optional()
     .describe("For a buyer: this supplier's bids on the buyer's own opened tenders."),
 });

@@ -3,12 +3,13 @@ import * as z from 'zod';
 import { attachmentSchema } from './attachment';
 import { bidDetailSchema, bidStatusSchema } from './bid';
 import { categorySchema } from './category';
+import { finalistSchema, followUpKindSchema, followUpMessage, previousBidSchema, tenderLinks } from './followUp';
 import { invitationSchema, invitationStatusSchema } from './invitation';
 import { lineChoicesInput } from './item';
 import { requirementSchema } from './requirement';
 import { awardChoice, reviewSchema } from './review';
 import { tenderStatuses } from './tenderRules';
-import { visibilitySchema, type Published } from './tenderTerms';
+import { draftTerms, visibilitySchema, type Published } from './tenderTerms';
 import { boundedText, textLimits } from './text';
 import { identifier, pageOf, pageRequest, searchWords, timestamp, type Page } from './wire';
 
@@ -27,6 +28,22 @@ export const tenderFilter = pageRequest.extend({
   invited: z.stringbool().optional().describe('For a supplier: its invitations, ended ones too, newest first.'),
 });
 export type TenderFilter = z.output<typeof tenderFilter>;
+
+export const tenderEdits = draftTerms
+  .partial()
+  .extend({ message: followUpMessage.optional().describe("A follow-up's.") });
+export type TenderEdits = z.infer<typeof tenderEdits>;
+
+export const cancellationInput = z.object({
+  reason: boundedText('Reason', { max: textLimits.prose }).optional().describe('Its suppliers read this.'),
+});
+export type CancellationInput = z.infer<typeof cancellationInput>;
+
+export const fallThroughInput = z.object({
+  reason: boundedText('Reason', { min: 1, max: textLimits.prose }).describe("For the buyer's own record."),
+  backedOut: z.boolean({ error: 'Say whether the supplier backed out.' }).describe("Counts on the supplier's profile."),
+});
+export type FallThroughInput = z.infer<typeof fallThroughInput>;
 
 export const extensionInput = z.object({ deadline: timestamp });
 export const completionInput = awardChoice.extend({ onTime: z.boolean().optional() });
@@ -90,10 +107,16 @@ const details = {
   buyer: buyerName.extend({ deleted: z.boolean() }).describe('Once the bids are opened, named as it was then.'),
   attachments: z.array(attachmentSchema),
   ...betweenParties,
+  ...tenderLinks,
+  followedByKind: followUpKindSchema.nullable(),
+  message: z.string().nullable().describe("On a follow-up: the buyer's word to its suppliers."),
+  cancelReason: z.string().nullable(),
 };
 
 const ownTenderSchema = sharedTender.extend({
+  ...tenderLinks,
   viewer: z.literal('buyer'),
+  inFinalRound: z.boolean().describe('Its final round has been published, and has not been called off.'),
   bidCount: z.number(),
   awardedBidId: z.string().nullable(),
   termsLocked: z.boolean(),
@@ -120,12 +143,30 @@ const awardSchema = z.object({
 
 export type Award = z.infer<typeof awardSchema>;
 
+const struckAwardSchema = awardSchema
+  .pick({
+    bidId: true,
+    itemIds: true,
+    supplierId: true,
+    supplierName: true,
+    supplierCity: true,
+    price: true,
+    awardedAt: true,
+  })
+  .extend({ struckAt: timestamp, reason: z.string(), backedOut: z.boolean() });
+export type StruckAward = z.infer<typeof struckAwardSchema>;
+
 export const ownTenderDetailSchema = ownTenderSchema.extend({
   ...details,
   version: z.number().describe('What to name as Replaces-Version.'),
   duplicatedFrom: z.string().nullable(),
   award: awardSchema.nullable().describe('The largest.'),
   awards: z.array(awardSchema).describe('The largest first.'),
+  struckAwards: z.array(struckAwardSchema).describe('Those that fell through.'),
+  freedItemIds: z
+    .array(z.string())
+    .describe('While it is awarded: the items of struck awards that can go to another bid.'),
+  finalists: z.array(finalistSchema).describe('On a final round: who is asked, with their first offers.'),
 });
 export type OwnTenderDetail = z.infer<typeof ownTenderDetailSchema>;
 export type PublishedTenderDetail = Published<OwnTenderDetail>;
@@ -133,6 +174,7 @@ export type PublishedTenderDetail = Published<OwnTenderDetail>;
 const browsedTenderSchema = publishedTender.extend({
   viewer: z.literal('supplier'),
   buyer: buyerName,
+  isFinalRound: z.boolean(),
   myBidStatus: bidStatusSchema.nullable(),
   myInvitationStatus: invitationStatusSchema.nullable(),
 });
@@ -143,6 +185,7 @@ const offeredTenderSchema = publishedTender.extend({
   viewer: z.literal('supplier'),
   myBid: bidDetailSchema.nullable().describe('The live bid; null after a withdrawal.'),
   bidVersion: z.number().describe('What a bid, edit or withdrawal names as Replaces-Version; 0 before any bid.'),
+  previousBid: previousBidSchema.nullable(),
   myInvitation: invitationSchema.nullable(),
 });
 export type OfferedTender = z.infer<typeof offeredTenderSchema>;

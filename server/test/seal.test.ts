@@ -3,7 +3,7 @@ import { HOUR } from '@tender/models';
 import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
 import { operationsOf, readEverything, writeEverything } from './support/seal/probes';
-import { buildScene, MARKERS, outsiders, secrets } from './support/seal/scene';
+import { addFollowUps, buildScene, MARKERS, outsiders, secrets } from './support/seal/scene';
 import { comparable, secretTraces, tracesIn } from './support/seal/traces';
 import { writes } from './support/seal/writes';
 
@@ -17,6 +17,7 @@ const stages = {
     world.advance(5 * HOUR);
     await world.sweep();
   },
+  'after a correction, and while a final round runs': addFollowUps,
 };
 
 /** A world of its own for each test, as the writes use it up. */
@@ -62,6 +63,7 @@ test.each(Object.keys(stages).map((name, index) => [name, Object.values(stages).
     expect(second.lines).toHaveLength(first.lines.length);
     expect(routesNeverAnswered(first.written)).toEqual([]);
   },
+  600_000,
 );
 
 describe('after the award', () => {

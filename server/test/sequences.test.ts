@@ -1,144 +1,144 @@
-// Random sequences of actions and clock jumps, held against a model of the rules that is written apart from the server.
-import { HOUR } from '@tender/models';
+// Random sequences of actions and clock jumps, held against a model of the rules.
+import { HOUR, toTimestamp } from '@tender/models';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { BUYER, Rules } from './support/ruleModel';
 import { sharedWorld } from './support/world';
 
 const world = sharedWorld();
-const BUYER = 3;
-const who = fc.nat(2);
-const step = fc.oneof(
-  { weight: 4, arbitrary: fc.tuple(fc.constant('bid'), who) },
-  {
-    weight: 8,
-    arbitrary: fc.tuple(
-      fc.constantFrom('publish', 'invite', 'withdraw', 'editBid', 'editTerms', 'extend', 'award', 'complete'),
-      who,
-    ),
-  },
-  { weight: 2, arbitrary: fc.tuple(fc.constant('wait'), fc.constantFrom(1, HOUR / 2, 2 * HOUR - 1, 2 * HOUR)) },
-  { weight: 1, arbitrary: fc.tuple(fc.constantFrom('cancel', 'publish', 'award', 'complete'), who) },
-);
 
-class Rules {
-  status = 'draft';
-  locked = false;
-  invited = new Set();
-  /** The status of each supplier's latest bid. */
-  bids = [null, null, null];
-  told = [[], [], [], []];
+/** Each is a list of what is likely to be taken in a status. A step is drawn from there, or else from all of them. */
+const likely = {
+  draft: ['publish', 'publish', 'publish', 'publish', 'editTerms', 'deleteDraft'],
+  published: [
+    'bid',
+    'bid',
+    'bid',
+    'bid',
+    'invite',
+    'invite',
+    'wait',
+    'wait',
+    'withdraw',
+    'editBid',
+    'editTerms',
+    'extend',
+    'notice',
+    'correct',
+    'bid',
+    'wait',
+  ],
+  asking: ['bid', 'bid', 'bid', 'bid', 'wait', 'wait', 'wait', 'cancel'],
+  evaluating: ['award', 'award', 'finalRound', 'finalRound', 'setAside'],
+  awarded: ['fallThrough', 'fallThrough', 'fallThrough', 'complete'],
+  completed: ['review'],
+};
+const anyAction = [...new Set(Object.values(likely).flat()), 'cancel'];
 
-  constructor(
-    public closed,
-    public deadline,
-  ) {}
+const step = fc.record({
+  pick: fc.noBias(fc.nat(10_000)),
+  isLikely: fc.constantFrom(true, true, true, true, false),
+  anyone: fc.noBias(fc.nat(2)),
+  onEarlier: fc.constantFrom(false, false, false, true),
+  duration: fc.constantFrom(1, HOUR / 2, 2 * HOUR - 1, 2 * HOUR, 2 * HOUR, 3 * HOUR),
+});
 
-  get bidders() {
-    return [0, 1, 2].filter((supplier) => this.bids[supplier] && this.bids[supplier] !== 'withdrawn');
-  }
-
-  tell(people, kind) {
-    for (const person of new Set(people)) this.told[person].push(kind);
-  }
-
-  /** Applies a step, and says whether the server must take it. */
-  take(name, supplier, now) {
-    const bidding = this.status === 'published';
-    const hasBid = this.bidders.includes(supplier);
-    const followers = [...this.bidders, ...this.invited];
-    const [allowed, effect] = {
-      publish: [this.status === 'draft' && this.deadline >= now + HOUR, () => (this.status = 'published')],
-      invite: [
-        bidding,
-        () => this.invited.has(supplier) || (this.invited.add(supplier), this.tell([supplier], 'invited')),
+function requestFor(name, { tender, id, bidIds }, people, supplier, serial) {
+  const [buyer, path, bidPath] = [people[BUYER], `/tenders/${id}`, `/bids/${bidIds[supplier]}`];
+  const finalists = tender.bidders.filter((each) => each <= supplier).map((each) => bidIds[each]);
+  return (
+    {
+      invite: [buyer, 'POST', `${path}/invitations`, { supplierIds: [people[supplier].id] }],
+      bid: [people[supplier], 'POST', `${path}/bids`, { price: 100, deliveryDays: 5, validityDays: 365 }],
+      editBid: [people[supplier], 'PATCH', bidPath, { price: serial }],
+      withdraw: [people[supplier], 'POST', `${bidPath}/withdraw`],
+      editTerms: [buyer, 'PATCH', path, { quantity: serial }],
+      extend: [buyer, 'POST', `${path}/extend`, { deadline: toTimestamp(tender.deadline + HOUR) }],
+      notice: [buyer, 'POST', `${path}/notices`, { text: 'Use gate 3.' }],
+      correct: [buyer, 'POST', `${path}/follow-up`, { kind: 'correction' }],
+      finalRound: [
+        buyer,
+        'POST',
+        `${path}/follow-up`,
+        { kind: 'final_round', bidIds: finalists, deadline: world.inHours(2) },
       ],
-      bid: [
-        bidding && !hasBid && (!this.closed || this.invited.has(supplier)),
-        () => ((this.bids[supplier] = 'submitted'), (this.locked = true), this.tell([BUYER], 'bid_received')),
-      ],
-      editBid: [bidding && hasBid, () => undefined],
-      withdraw: [bidding && hasBid, () => ((this.bids[supplier] = 'withdrawn'), this.tell([BUYER], 'bid_withdrawn'))],
-      editTerms: [(bidding || this.status === 'draft') && !this.locked, () => this.tell(this.invited, 'edited')],
-      extend: [bidding, () => ((this.deadline += HOUR), this.tell(followers, 'extended'))],
-      cancel: [
-        ['draft', 'published', 'evaluating'].includes(this.status),
-        () => ((this.status = 'cancelled'), this.tell(followers, 'cancelled')),
-      ],
-      award: [
-        this.status === 'evaluating' && hasBid,
-        () => {
-          this.status = 'awarded';
-          for (const bidder of this.bidders)
-            this.tell([bidder], (this.bids[bidder] = bidder === supplier ? 'awarded' : 'lost'));
-        },
-      ],
-      complete: [
-        this.status === 'awarded',
-        () => ((this.status = 'completed'), this.tell([this.bids.indexOf('awarded')], 'completed')),
-      ],
-    }[name];
-    if (allowed) effect();
-    return allowed;
-  }
-
-  wait(now) {
-    if (this.status !== 'published' || now < this.deadline) return;
-    this.status = 'evaluating';
-    this.tell([BUYER, ...this.bidders], 'opened');
-  }
+      deleteDraft: [buyer, 'DELETE', path],
+      setAside: [buyer, 'PUT', `${bidPath}/assessment`, { setAside: 'Unsound' }],
+      award: [buyer, 'POST', `${path}/award`, { bidId: bidIds[supplier] }],
+      fallThrough: [buyer, 'POST', `${bidPath}/fall-through`, { reason: 'Gone', backedOut: true }],
+      review: [buyer, 'POST', `${path}/review`, { stars: 4 }],
+    }[name] ?? [buyer, 'POST', `${path}/${name}`]
+  );
 }
 
-test('counts, statuses and notifications always agree with the rules', async () => {
-  const reached = new Set();
+async function expectSameEnd(rules, known, people) {
+  for (const [supplier, profile] of rules.profiles.entries()) {
+    expect(await people[BUYER].get(`/suppliers/${people[supplier].id}`)).toMatchObject(profile);
+    const statuses = new Map((await people[supplier].all('/bids')).map(({ id, status }) => [id, status]));
+    expect(known.map(({ bidIds }) => statuses.get(bidIds[supplier]) ?? null)).toEqual(
+      known.map(({ tender }) => tender.bids[supplier]),
+    );
+  }
+  // Reminders depend on when the sweep happens to run, and have tests of their own.
+  const told = await Promise.all(
+    people.map(async (person) => (await person.told()).filter((kind) => !kind.endsWith('_left'))),
+  );
+  expect(told).toEqual(rules.told);
+}
+
+test('counts, statuses, ratings and notifications always agree with the rules', async () => {
+  const [reached, taken] = [new Set(), new Set()];
   const property = fc.asyncProperty(
     fc.boolean(),
-    fc.boolean(),
-    fc.array(step, { minLength: 10, maxLength: 40, size: 'max' }),
-    async (closed, early, steps) => {
+    fc.array(step, { minLength: 40, maxLength: 60, size: 'max' }),
+    async (closed, steps) => {
       const people = [...(await world.suppliers(3)), await world.buyer()];
-      const buyer = people[BUYER];
-      const tender = await world.draft(buyer, { visibility: closed ? 'closed' : 'open' });
-      const rules = new Rules(closed, Date.parse(tender.deadline));
-      const path = `/tenders/${tender.id}`;
-      const bidIds = ['none', 'none', 'none'];
-      let quantity = 100;
+      const { id, deadline } = await world.draft(people[BUYER], { visibility: closed ? 'closed' : 'open' });
+      const rules = new Rules(closed, Date.parse(deadline));
+      const known = [];
+      const know = (tenderId) =>
+        known.push({ tender: rules.tenders.at(-1), id: tenderId, bidIds: ['none', 'none', 'none'] });
+      know(id);
 
-      for (const [name, value] of early ? steps : [['publish', 0], ...steps]) {
+      for (const [index, { pick, isLikely, anyone, onEarlier, duration }] of steps.entries()) {
+        const living = known.filter(({ tender }) => tender.status !== 'deleted');
+        const target = (onEarlier && living.at(-2)) || living.at(-1) || known[0];
+        const { status: now, kind, bidders } = target.tender;
+        const names = (isLikely && likely[kind === 'final_round' && now === 'published' ? 'asking' : now]) || anyAction;
+        const name = names[pick % names.length];
+        const supplier =
+          (isLikely && name !== 'bid' && name !== 'invite' ? bidders[anyone % bidders.length] : anyone) ?? anyone;
         if (name === 'wait') {
-          world.advance(value);
+          world.advance(duration);
           rules.wait(world.now());
-          continue;
+        } else {
+          const [person, ...request] = requestFor(name, target, people, supplier, 100 + index);
+          const answer = await person.call(...request);
+          const isTaken = rules.take(name, target.tender, supplier, world.now());
+          expect(answer.status < 300, `${name}: ${answer.text}`).toBe(isTaken);
+          if (isTaken) taken.add(name).add(`${name} ${target.tender.kind}`);
+          if (isTaken && name === 'bid') target.bidIds[supplier] = answer.body.id;
+          if (rules.tenders.length > known.length) know(answer.body.id);
         }
-        const [person, method, url, body] = {
-          invite: [buyer, 'POST', `${path}/invitations`, { supplierIds: [people[value].id] }],
-          bid: [people[value], 'POST', `${path}/bids`, { price: 100, deliveryDays: 5, validityDays: 365 }],
-          editBid: [people[value], 'PATCH', `/bids/${bidIds[value]}`, { price: ++quantity }],
-          withdraw: [people[value], 'POST', `/bids/${bidIds[value]}/withdraw`],
-          editTerms: [buyer, 'PATCH', path, { quantity }],
-          extend: [buyer, 'POST', `${path}/extend`, { deadline: new Date(rules.deadline + HOUR).toISOString() }],
-          award: [buyer, 'POST', `${path}/award`, { bidId: bidIds[value] }],
-        }[name] ?? [buyer, 'POST', `${path}/${name}`];
-        const answer = await person.call(method, url, body);
-        expect(answer.status === 200, `${name}: ${answer.text}`).toBe(rules.take(name, value, world.now()));
-        if (name === 'bid' && answer.status === 200) bidIds[value] = answer.body.id;
-        expect(await buyer.get(path)).toMatchObject({
-          status: rules.status,
-          bidCount: rules.bidders.length,
-          termsLocked: rules.locked,
-        });
+        const listed = new Map((await people[BUYER].all('/tenders')).map((tender) => [tender.id, tender]));
+        for (const { tender, id: tenderId } of known) {
+          const { status = 'deleted', bidCount = 0, termsLocked = tender.locked } = listed.get(tenderId) ?? {};
+          expect([status, bidCount, termsLocked]).toEqual([tender.status, tender.bidders.length, tender.locked]);
+          reached.add(status);
+        }
       }
-
-      for (const [supplier, id] of bidIds.entries())
-        expect((await people[supplier].call('GET', `/bids/${id}`)).body.status ?? null).toBe(rules.bids[supplier]);
-      // Reminders depend on when the sweep happens to run, and have tests of their own.
-      const told = await Promise.all(
-        people.map(async (person) => (await person.told()).filter((kind) => !kind.endsWith('_left'))),
-      );
-      expect(told).toEqual(rules.told);
-      reached.add(rules.status);
+      await expectSameEnd(rules, known, people);
     },
   );
-  await fc.assert(property, { seed: 20270301, numRuns: 60 });
+  await fc.assert(property, { seed: 20270301, numRuns: 45, endOnFailure: true });
   expect([...reached]).toEqual(expect.arrayContaining(['evaluating', 'awarded', 'completed', 'cancelled']));
-}, 180_000);
+  expect([...taken]).toEqual(
+    expect.arrayContaining([
+      ...anyAction.filter((name) => name !== 'wait'),
+      'publish correction',
+      'award final_round',
+      'cancel final_round',
+    ]),
+  );
+}, 300_000);

@@ -7,10 +7,11 @@ import { offerOf } from '../bids/offers';
 import { reviseBid } from '../bids/receipts';
 import { hasRole, type Actor, type Context } from '../core/context';
 import { conflict, forbidden, notFound } from '../core/refusal';
+import { withCopies } from '../files/copies';
 import { removeLooseFiles, withNewFiles } from '../files/looseFiles';
 import { attachmentRowsOf, attachmentView } from '../files/queries';
 import { requireQuota, requireRoom } from '../files/quota';
-import { deleteAttachments, insertAttachment } from '../files/rows';
+import { deleteAttachments, insertAttachment, type StoredFile } from '../files/rows';
 import type { TenderChange } from '../tenderChange/change';
 import { changeTenderAs } from '../tenderChange/changeTender';
 import { requireEditable, termsChanged } from '../tenders/terms';
@@ -40,6 +41,17 @@ async function changeFiles<Result>(
   });
 }
 
+function attachStored(context: Context, actor: Actor, owner: FileOwner, file: StoredFile): Promise<Attachment> {
+  return changeFiles(context, actor, owner, async ({ db, tender, now }) => {
+    if ((await attachmentRowsOf(db, owner.ownerId)).length >= MAX_FILES)
+      throw conflict('too_many_files', fileRefusals.count);
+    await requireQuota(context, db, actor.id, file.sizeBytes);
+    return attachmentView(
+      await insertAttachment(db, file, { ...owner, tenderId: tender.id, uploaderId: actor.id, uploadedAt: now }),
+    );
+  });
+}
+
 /** The bytes are safe in the store before the row commits. */
 export function attachFile(context: Context, actor: Actor, { path, owner, file }: StagedUpload): Promise<Attachment> {
   return withNewFiles(context, async (newKey) => {
@@ -47,19 +59,17 @@ export function attachFile(context: Context, actor: Actor, { path, owner, file }
     await requireRoom(context, owner.ownerType, 0);
     const storageKey = await newKey();
     await context.files.put(storageKey, path);
-    return changeFiles(context, actor, owner, async ({ db, tender, now }) => {
-      if ((await attachmentRowsOf(db, owner.ownerId)).length >= MAX_FILES)
-        throw conflict('too_many_files', fileRefusals.count);
-      await requireQuota(context, db, actor.id, file.sizeBytes);
-      return attachmentView(
-        await insertAttachment(
-          db,
-          { ...file, storageKey },
-          { ...owner, tenderId: tender.id, uploaderId: actor.id, uploadedAt: now },
-        ),
-      );
-    });
+    return attachStored(context, actor, owner, { ...file, storageKey });
   });
+}
+
+/** Attaches a file again that the account has uploaded before, as from its earlier bid to a correction. */
+export async function attachCopy(context: Context, actor: Actor, id: string, owner: FileOwner): Promise<Attachment> {
+  const original = await visibleAttachment(context, actor, id);
+  if (original.uploaderId !== actor.id)
+    throw forbidden('not_yours', 'Only a file that you attached yourself can be copied.');
+  const files = { uploaderId: actor.id, ownerType: owner.ownerType, originals: [original] };
+  return withCopies(context, files, ([copy]) => attachStored(context, actor, owner, copy!));
 }
 
 export async function removeFile(context: Context, actor: Actor, id: string): Promise<void> {

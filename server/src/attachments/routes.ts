@@ -1,9 +1,9 @@
-import { attachmentSchema, MAX_FILE_BYTES, uploadInput } from '@tender/models';
+import { attachmentSchema, fileOwnerSchema, MAX_FILE_BYTES, uploadInput } from '@tender/models';
 import { create as contentDisposition } from 'content-disposition';
 import * as z from 'zod';
 
 import { visibleAttachment } from './access';
-import { attachFile, removeFile } from './actions';
+import { attachCopy, attachFile, removeFile } from './actions';
 import { withUpload } from './staging';
 import { alreadyDone, endpoint, type Endpoint } from '../core/endpoint';
 import { repeatable } from '../core/repeatable';
@@ -43,6 +43,16 @@ export const attachmentRoutes: Endpoint[] = [
         .headers({ 'content-length': file.sizeBytes, 'content-disposition': contentDisposition(file.fileName) })
         .send(bytes);
     },
+  }),
+  endpoint({
+    route: 'POST /attachments/:id/copy',
+    summary: 'Attach one of your own files to another tender or bid of yours, without uploading it again',
+    access: 'account',
+    limit: 'uploads',
+    body: fileOwnerSchema,
+    gives: attachmentSchema,
+    handle: ({ context, actor, id, body }) => attachCopy(context, actor, id, body),
+    replay: async ({ context, actor }, copyId) => attachmentView(await visibleAttachment(context, actor, copyId)),
   }),
   endpoint({
     route: 'DELETE /attachments/:id',

@@ -49,17 +49,13 @@ export async function visibleBid(db: Db, actor: Actor, id: string): Promise<BidR
 }
 
 async function bidDetail(db: Db, bid: BidRow, tender: TenderRow): Promise<BidDetail> {
-  const standing = db
-    .selectFrom('awards')
-    .select(['amount', 'itemIds'])
-    .where('bidId', '=', bid.id)
-    .where('struckAt', 'is', null);
-  const award = bid.status === 'awarded' ? await standing.executeTakeFirst() : undefined;
+  const stored = db.selectFrom('awards').select(['amount', 'itemIds']).where('bidId', '=', bid.id);
+  const award = bid.status === 'awarded' || bid.status === 'lost' ? await stored.executeTakeFirst() : undefined;
   return {
     ...tenderBidView({ ...bid, awardedAmount: award?.amount ?? null }, tender),
     attachments: bid.documentCount > 0 ? await attachmentsOf(db, bid.id) : [],
     prices: await linePricesOf(db, bid),
-    awardedItemIds: award && itemIdsOf(award),
+    awardedItemIds: award && bid.status === 'awarded' ? itemIdsOf(award) : undefined,
   };
 }
 
@@ -92,7 +88,7 @@ export async function listOwnBids(
   let query = context.db
     .selectFrom('bids')
     .innerJoin('tenders', 'tenders.id', 'bids.tenderId')
-    .leftJoin('awards', (join) => join.onRef('awards.bidId', '=', 'bids.id').on('awards.struckAt', 'is', null))
+    .leftJoin('awards', 'awards.bidId', 'bids.id')
     .select([
       ...bidColumns,
       'awards.amount as awardedAmount',
@@ -104,6 +100,7 @@ export async function listOwnBids(
       'quantity',
       'deadline',
       'messageToOthers',
+      'decidedElsewhereAt',
       'tenders.status as tenderStatus',
     ])
     .where('supplierId', '=', supplier.id);

@@ -70,14 +70,24 @@ export function bidView(bid: ViewedBid): Bid {
 
 export function tenderBidView(
   bid: ViewedBid & Pick<BidRow, 'sharedRank' | 'withdrawnAt'> & { awardedAmount: number | null },
-  tender: Pick<TenderRow, keyof RequiredTerms | 'title' | 'status' | 'messageToOthers'>,
+  tender: Pick<TenderRow, keyof RequiredTerms | 'title' | 'status' | 'messageToOthers' | 'decidedElsewhereAt'>,
 ): TenderBid {
   const { currency, deadline } = published(tender);
+  const fellThrough = bid.status === 'lost' && bid.awardedAmount !== null;
+  // Those who were not finalists have lost, and know of no other round.
+  const decidedElsewhere = bid.status === 'submitted' && tender.decidedElsewhereAt !== null;
   return {
     ...bidView(bid),
-    tender: { title: tender.title, status: tender.status, currency, deadline: toTimestamp(deadline) },
-    message: (bid.status === 'lost' && tender.messageToOthers) || undefined,
-    awardedPrice: bid.awardedAmount === null ? undefined : fromHundredths(bid.awardedAmount),
+    tender: {
+      title: tender.title,
+      status: tender.status,
+      currency,
+      deadline: toTimestamp(deadline),
+      decidedElsewhere: decidedElsewhere || undefined,
+    },
+    fellThrough: fellThrough || undefined,
+    message: (bid.status === 'lost' && !fellThrough && tender.messageToOthers) || undefined,
+    awardedPrice: bid.awardedAmount === null || fellThrough ? undefined : fromHundredths(bid.awardedAmount),
     withdrawnAt: toTimestamp(bid.withdrawnAt) ?? undefined,
     rank: bid.sharedRank ?? undefined,
   };

@@ -7,7 +7,7 @@ import { conflict, found } from '../core/refusal';
 import type { Db } from '../database/tables';
 import { currentTender } from '../tenderChange/access';
 import type { TenderRow } from '../tenderChange/change';
-import { changeTenderStep } from '../tenders/actions';
+import { changeTenderStep } from '../tenders/steps';
 
 async function assessedBid(db: Db, tender: TenderRow, id: string): Promise<AssessedBid> {
   const bids = await comparedBids(db, tender, { sort: 'price', dayValue: 0 });
@@ -38,6 +38,8 @@ export async function assessBid(
     if (tender.status !== 'evaluating')
       throw conflict('wrong_status', `This tender is ${tender.status}, so its bids can no longer be assessed.`);
     const bid = await visibleBid(db, buyer, id);
+    // While a tender is evaluating, a lost bid is one whose award was struck.
+    if (bid.status === 'lost') throw conflict('award_struck', "This bid's award fell through, so it stays set aside.");
     const { setAside = bid.setAside } = input;
     const adjustments = input.adjustments ? JSON.stringify(input.adjustments) : bid.adjustments;
     await db.updateTable('bids').set({ setAside, adjustments }).where('id', '=', id).execute();

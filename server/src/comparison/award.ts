@@ -1,12 +1,18 @@
-import { toHundredths, type AwardInput, type OwnTenderDetail } from '@tender/models';
+import { toHundredths, type AwardInput, type FallThroughInput, type OwnTenderDetail } from '@tender/models';
 import { sql } from 'kysely';
 
-import { winningShares } from './shares';
+import { freedChoices, winningShares, type WinningShare } from './shares';
+import { strikeAward } from '../awards/fallThrough';
+import { awardsOf, freedItemIdsOf, itemIdsOf, struckAwardsOf } from '../awards/queries';
+import { tenderIdOfBid } from '../bids/queries';
+import { conflict } from '../core/refusal';
+import type { Linked } from '../tenderChange/changeTender';
+import { endOtherRound } from '../tenders/followUps';
 import type { BuyerActor, Context } from '../core/context';
 import { bidders } from '../tenderChange/audience';
 import type { TenderChange } from '../tenderChange/change';
 import { openedBids } from '../tenderChange/seal';
-import { changeOwnTender } from '../tenders/actions';
+import { changeOwnTender } from '../tenders/steps';
 
 const isComparable = sql`coalesce(${sql.ref('bids.pricedItems')}, 0) = ${sql.ref('tenders.itemCount')} and ${sql.ref('setAside')} is null`;
 /** Equal prices share a rank, and a bid that leaves items out or is set aside has none. */
@@ -15,10 +21,10 @@ const priceRank = sql<
 >`case when ${isComparable} then rank() over (partition by ${isComparable} order by price) end`;
 
 /** Every bid keeps its supplier's standing as the buyer saw it when choosing. */
-async function decideBids({ db, tender }: TenderChange, winningBidIds: string[], shareRank = false): Promise<void> {
+async function decideBids({ db, tender }: TenderChange, shareRank = false): Promise<void> {
   const standings = openedBids(db, tender.buyerId)
     .innerJoin('users', 'users.id', 'bids.supplierId')
-    .select(['bids.id', 'starSum', 'ratingCount', 'onTimeCount', 'lateCount'])
+    .select(['bids.id', 'starSum', 'ratingCount', 'onTimeCount', 'lateCount', 'backedOutCount'])
     .select(priceRank.as('priceRank'))
     .where('tenders.id', '=', tender.id);
   await db
@@ -31,10 +37,82 @@ async function decideBids({ db, tender }: TenderChange, winningBidIds: string[],
       ratingCountAtAward: ref('ratingCount'),
       onTimeCountAtAward: ref('onTimeCount'),
       lateCountAtAward: ref('lateCount'),
+      backedOutCountAtAward: ref('backedOutCount'),
     }))
     .whereRef('bids.id', '=', 'standing.id')
     .execute();
-  await db.updateTable('bids').set({ status: 'awarded', sharedRank: null }).where('id', 'in', winningBidIds).execute();
+}
+
+async function storeAwards({ db, tender, now }: TenderChange, shares: WinningShare[], reason = ''): Promise<void> {
+  const awards = shares.map(({ bidId, price, itemIds }) => ({
+    bidId,
+    tenderId: tender.id,
+    amount: toHundredths(price),
+    itemIds: JSON.stringify(itemIds),
+    reason: reason || null,
+    awardedAt: now,
+  }));
+  await db
+    .insertInto('awards')
+    .values(awards)
+    .onConflict((clash) =>
+      clash
+        .column('bidId')
+        .doUpdateSet(({ ref }) => ({ amount: ref('excluded.amount'), itemIds: ref('excluded.itemIds') })),
+    )
+    .execute();
+  await db
+    .updateTable('bids')
+    .set({ status: 'awarded', sharedRank: null })
+    .where(
+      'id',
+      'in',
+      shares.map(({ bidId }) => bidId),
+    )
+    .execute();
+}
+
+async function awardAfresh(change: TenderChange, { earlier, later }: Linked, input: AwardInput): Promise<void> {
+  change.requireMove('award');
+  const shares = await winningShares(change, input);
+  await decideBids(change, input.shareRank);
+  await storeAwards(change, shares, input.reason);
+  await change.move('award', { awardedBidId: shares[0]?.bidId, messageToOthers: input.messageToOthers || null });
+  await endOtherRound(change, change.tender.followUpKind === 'final_round' ? earlier : later);
+  // A bidder in both rounds hears this round's result alone, and one whose award was struck has heard already.
+  change.notify(await bidders(change, { unlessStruck: true }), 'lost');
+  change.notify(
+    shares.map(({ supplierId }) => supplierId),
+    'awarded',
+  );
+}
+
+/** The items of a struck award go to other bids, beside the awards that stand. Only the takers are told. */
+async function awardFreedItems(change: TenderChange, input: AwardInput): Promise<void> {
+  const { db, tender } = change;
+  const standing = await awardsOf(db, tender);
+  const freed = new Set(freedItemIdsOf(standing, await struckAwardsOf(db, tender)));
+  if (freed.size === 0) change.requireMove('award');
+
+  const choices = await freedChoices(change, input, freed);
+  const takers = new Set(choices.map(({ bidId }) => bidId));
+  const growing = standing.filter(({ bidId }) => takers.has(bidId));
+  if (growing.some(({ deliveredAt }) => deliveredAt !== null))
+    throw conflict('already_delivered', 'An award that has been delivered cannot grow.');
+  const held = growing.flatMap((award) => itemIdsOf(award).map((itemId) => ({ itemId, bidId: award.bidId })));
+  const shares = await winningShares(change, { items: [...choices, ...held], acceptExpired: input.acceptExpired });
+
+  await storeAwards(change, shares, input.reason);
+  await change.update({ awardedBidId: (await awardsOf(db, tender))[0]?.bidId });
+  await change.record('items_reassigned');
+  change.notify(
+    shares.map(({ supplierId }) => supplierId),
+    'awarded',
+  );
+  change.notify(
+    growing.map(({ supplierId }) => supplierId),
+    'award_grew',
+  );
 }
 
 export function awardTender(
@@ -43,22 +121,18 @@ export function awardTender(
   id: string,
   input: AwardInput,
 ): Promise<OwnTenderDetail> {
-  return changeOwnTender(context, buyer, id, async (change) => {
-    change.requireMove('award');
-    const shares = await winningShares(change, input);
-    const [bidIds, winners] = [shares.map(({ bidId }) => bidId), shares.map(({ supplierId }) => supplierId)];
-    await decideBids(change, bidIds, input.shareRank);
-    const awards = shares.map(({ bidId, price, itemIds }) => ({
-      bidId,
-      tenderId: id,
-      amount: toHundredths(price),
-      itemIds: JSON.stringify(itemIds),
-      reason: input.reason || null,
-      awardedAt: change.now,
-    }));
-    await change.db.insertInto('awards').values(awards).execute();
-    await change.move('award', { awardedBidId: bidIds[0], messageToOthers: input.messageToOthers || null });
-    change.notify(await bidders(change), 'lost');
-    change.notify(winners, 'awarded');
-  });
+  return changeOwnTender(context, buyer, id, (change, linked) =>
+    change.tender.status === 'awarded' ? awardFreedItems(change, input) : awardAfresh(change, linked, input),
+  );
+}
+
+export async function fallThrough(
+  context: Context,
+  buyer: BuyerActor,
+  bidId: string,
+  input: FallThroughInput,
+): Promise<OwnTenderDetail> {
+  return changeOwnTender(context, buyer, await tenderIdOfBid(context, buyer, bidId), (change) =>
+    strikeAward(change, bidId, input),
+  );
 }

@@ -20,9 +20,10 @@ import { visibleTender } from '../tenderChange/access';
 import type { TenderRow } from '../tenderChange/change';
 import { partyColumns } from '../tenderChange/parties';
 import { openedBids } from '../tenderChange/seal';
+import { finalistsOf } from '../tenders/linkDetails';
 import { termsOf } from '../tenders/terms';
 
-const presentStanding = ['starSum', 'ratingCount', 'onTimeCount', 'lateCount'] as const;
+const presentStanding = ['starSum', 'ratingCount', 'onTimeCount', 'lateCount', 'backedOutCount'] as const;
 const standingAtAward = presentStanding.map((column) => `${column}AtAward as ${column}` as const);
 
 export const adjustmentsOf = ({ adjustments }: { adjustments: string }): Adjustment[] =>
@@ -44,11 +45,13 @@ async function bidsOn(db: Db, tender: TenderRow): Promise<OpenedBid[]> {
     .$narrowType<Record<(typeof presentStanding)[number], number>>()
     .where('tenders.id', '=', tender.id)
     .execute();
+  const firstPrices = new Map((await finalistsOf(db, tender)).map(({ supplierId, price }) => [supplierId, price]));
   return rows.map((row) => ({
     ...bidView(row),
     answers: answersOf(row) ?? [],
     setAside: row.setAside,
     adjustments: adjustmentsOf(row),
+    firstPrice: firstPrices.get(row.supplierId),
     documentCount: row.documentCount,
     supplier: {
       id: row.supplierId,
@@ -57,6 +60,7 @@ async function bidsOn(db: Db, tender: TenderRow): Promise<OpenedBid[]> {
       ratingAvg: meanRating(row.starSum, row.ratingCount),
       ratingCount: row.ratingCount,
       onTimeShare: onTimeShareOf(row),
+      backedOutCount: row.backedOutCount,
       leaving: row.deletionRequestedAt !== null && row.deletedAt === null,
       deleted: row.deletedAt !== null,
     },

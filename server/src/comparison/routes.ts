@@ -4,12 +4,13 @@ import {
   awardInput,
   bidOrderSchema,
   comparedBidSchema,
+  fallThroughInput,
   pageOf,
   priceGridSchema,
 } from '@tender/models';
 
 import { assessBid, readAssessedBid } from './assessment';
-import { awardTender } from './award';
+import { awardTender, fallThrough } from './award';
 import { gridOf } from './grid';
 import { comparedBids, gridFacts, openedTender } from './queries';
 import { endpoint, type Endpoint } from '../core/endpoint';
@@ -60,5 +61,12 @@ export const comparisonRoutes: Endpoint[] = [
     summary: 'Award one bid, or split the items among several; the others are lost',
     body: awardInput,
     handle: ({ context, actor, id, body }) => awardTender(context, actor, id, body),
+  }),
+  endpoint({
+    ...buyersStep,
+    route: 'POST /bids/:id/fall-through',
+    summary: 'Strike an award that has not been delivered; with none left, the tender is evaluating again',
+    body: fallThroughInput,
+    handle: ({ context, actor, id, body }) => fallThrough(context, actor, id, body),
   }),
 ];

@@ -91,3 +91,17 @@ export async function winningShares(
   if (bidId !== undefined && !items) return [await wholeShare(change, bidId, acceptExpired)];
   throw invalid({ bidId: 'Name the winning bid as bidId, or a bid for each item as items.' });
 }
+
+/** The choices of an award of freed items. A bid that is named alone takes all of them that it priced. */
+export async function freedChoices(
+  change: TenderChange,
+  input: AwardInput,
+  freed: ReadonlySet<string>,
+): Promise<LineChoice[]> {
+  const shares = await winningShares(change, input);
+  const asked = shares.flatMap(({ bidId, itemIds }) => itemIds.map((itemId) => ({ itemId, bidId })));
+  const choices = asked.filter(({ itemId }) => freed.has(itemId));
+  if (choices.length === 0 || (input.items && choices.length < asked.length))
+    throw conflict('not_freed', 'Only the items of an award that fell through can be awarded now.');
+  return choices;
+}

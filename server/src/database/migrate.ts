@@ -9,6 +9,7 @@ import { textKeys } from './migrations/0005-textKeys';
 import { operations } from './migrations/0006-operations';
 import { itemLists } from './migrations/0007-items';
 import { fairComparison } from './migrations/0008-fairComparison';
+import { secondChances } from './migrations/0009-secondChances';
 import type { SchemaDialect } from './migrations/schemaDialect';
 import type { Db } from './tables';
 
@@ -22,6 +23,7 @@ const migrations: Record<string, (dialect: SchemaDialect) => string[]> = {
   '0006-operations': operations,
   '0007-items': itemLists,
   '0008-fairComparison': fairComparison,
+  '0009-secondChances': secondChances,
 };
 
 /** Applies what is missing in one transaction. Kysely's lock makes servers that start together take turns. */

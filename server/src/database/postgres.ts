@@ -13,6 +13,7 @@ import type { Db, Tables } from './tables';
 
 const schemaDialect: SchemaDialect = {
   rowNumber: 'bigint generated always as identity primary key',
+  addable: 'stored',
   // An index entry here holds less than the longest text.
   searched: '',
   searchIndex: (table) => [

@@ -20,6 +20,7 @@ const BUSY_TIMEOUT = 5 * SECOND;
 
 const schemaDialect: SchemaDialect = {
   rowNumber: 'integer primary key',
+  addable: 'virtual',
   searched: ', "searchText"',
   searchIndex(table) {
     const index = `"${table}Search"`;

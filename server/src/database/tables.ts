@@ -2,6 +2,7 @@ import type {
   BidStatus,
   Category,
   FileOwner,
+  FollowUpKind,
   HistoryEvent,
   InvitationStatus,
   Item,
@@ -41,6 +42,7 @@ interface Users {
   completedCount: Generated<number>;
   onTimeCount: Generated<number>;
   lateCount: Generated<number>;
+  backedOutCount: Generated<number>;
   /** When the operator's reset link was last used. */
   passwordResetAt: number | null;
   suspendedAt: number | null;
@@ -79,6 +81,18 @@ interface Tenders {
   lastSaveId: string | null;
   bidCount: Generated<number>;
   duplicatedFrom: string | null;
+  follows: string | null;
+  followUpKind: FollowUpKind | null;
+  followUpMessage: string | null;
+  /** On a final round: a JSON array of the chosen bids of the tender that it follows. */
+  finalistBidIds: string | null;
+  /** Cleared if that follow-up is called off. */
+  followedBy: string | null;
+  /** When its final round was published; cleared if that round is cancelled. */
+  finalRoundAt: number | null;
+  /** When it was cancelled by the award of its other round. */
+  decidedElsewhereAt: number | null;
+  cancelReason: string | null;
   publishedAt: number | null;
   lockedAt: number | null;
   remindAt: number | null;
@@ -136,6 +150,7 @@ interface Bids {
   ratingCountAtAward: number | null;
   onTimeCountAtAward: number | null;
   lateCountAtAward: number | null;
+  backedOutCountAtAward: Generated<number>;
   submittedAt: number;
   updatedAt: number;
 }
@@ -153,6 +168,8 @@ interface Awards {
   delivery: 'on_time' | 'late' | null;
   /** A struck award stays as a record, and counts for nothing. */
   struckAt: number | null;
+  struckReason: string | null;
+  backedOut: Generated<0 | 1>;
 }
 
 interface Attachments extends FileOwner {
@@ -283,6 +300,7 @@ export interface Tables {
   invitations: Invitations;
   inviteLinks: InviteLinks;
   questions: Questions;
+  notices: { num: GeneratedAlways<number>; id: string; tenderId: string; text: string; createdAt: number };
   reviews: Reviews;
   /** `revision` counts the account's own writes, of which it gets no notification. */
   inboxes: { userId: string; lastSeq: number; revision: Generated<number> };

@@ -10,7 +10,7 @@ import {
   type NewInviteLink,
 } from '@tender/models';
 
-import { addInvitations } from './actions';
+import { addInvitations, requireInvitable } from './actions';
 import { invitationOf, linksWithClaimers } from './queries';
 import { invitationView, linkStatus, linkView } from './views';
 import { requireStaying, userById } from '../accounts/queries';
@@ -18,7 +18,7 @@ import type { Actor, BuyerActor, Context } from '../core/context';
 import { conflict, forbidden, found, Refusal } from '../core/refusal';
 import { newSecret, sha256 } from '../core/secrets';
 import type { Db, Row } from '../database/tables';
-import { currentTender, requireBiddingOpen } from '../tenderChange/access';
+import { currentTender } from '../tenderChange/access';
 import type { TenderRow } from '../tenderChange/change';
 import { changeTender, changeTenderAs } from '../tenderChange/changeTender';
 import { published } from '../tenderChange/published';
@@ -65,7 +65,7 @@ export function createLink(
   key: string = newSecret().token,
 ): Promise<NewInviteLink> {
   return changeTenderAs(context, buyer, tenderId, async ({ db, tender, now }) => {
-    requireBiddingOpen(tender);
+    requireInvitable(tender);
     const { count } = await db
       .selectFrom('inviteLinks')
       .select(({ fn }) => fn.countAll<number>().as('count'))
@@ -118,13 +118,16 @@ export async function previewLink(context: Context, token: string): Promise<Invi
   return { title: tender.title, buyerName: orgName, deadline: toTimestamp(published(tender).deadline) };
 }
 
+class MovedToCorrection extends Error {}
+
 /** The supplier that used a link may use it again, and gets the same invitation. */
 export async function claimLink(context: Context, actor: Actor, token: string): Promise<Invitation> {
   if (actor.role === 'buyer')
     throw forbidden('wrong_role', 'This link invites a supplier, and you are signed in with a buyer account.');
   const { tenderId } = await linkByToken(context.db, token);
-  return changeTender(context, tenderId, async (change) => {
+  const claiming = changeTender(context, tenderId, async (change) => {
     const link = await linkByToken(change.db, token);
+    if (link.tenderId !== tenderId) throw new MovedToCorrection();
     if (link.claimedBy !== actor.id) {
       requireUnclaimed(link, change.tender);
       requireStaying(actor);
@@ -133,5 +136,9 @@ export async function claimLink(context: Context, actor: Actor, token: string): 
       change.notify([change.tender.buyerId], 'link_claimed');
     }
     return invitationView(found(await invitationOf(change.db, tenderId, actor.id), 'invitation'));
+  });
+  return claiming.catch((error: unknown) => {
+    if (!(error instanceof MovedToCorrection)) throw error;
+    return claimLink(context, actor, token);
   });
 }

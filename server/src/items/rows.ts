@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import {
   fromTenThousandths,
-  goodsKeyOf,
+  pairedItems,
   toTenThousandths,
   type Item,
   type ItemInput,
@@ -36,15 +36,14 @@ export async function quantitiesOf(db: Db, tenderId: string): Promise<Quantity[]
 
 /** An item that is the same goods as an `earlier` one keeps its id, so that a price already typed for it still fits. */
 export function withIds(inputs: ItemInput[], earlier: Item[] = []): Item[] {
-  const freeIds = new Map<string, string[]>();
-  for (const item of earlier) {
-    const key = goodsKeyOf(item);
-    freeIds.set(key, [...(freeIds.get(key) ?? []), item.id]);
-  }
-  return inputs.map((input) => {
-    const { description, quantity, unit = '', code = '', section = '' } = input;
-    return { id: freeIds.get(goodsKeyOf(input))?.shift() ?? randomUUID(), description, quantity, unit, code, section };
-  });
+  return pairedItems(inputs, earlier).map(([{ description, quantity, unit = '', code = '', section = '' }, same]) => ({
+    id: same?.id ?? randomUUID(),
+    description,
+    quantity,
+    unit,
+    code,
+    section,
+  }));
 }
 
 export async function storeItems(db: Db, tenderId: string, items: Item[]): Promise<void> {

@@ -9,12 +9,14 @@ import type { Db } from '../database/tables';
 import { deleteAttachments } from '../files/rows';
 import type { TenderChange } from '../tenderChange/change';
 import { forgetParty } from '../tenderChange/parties';
+import type { Linked } from '../tenderChange/changeTender';
+import { removeDraft } from '../tenders/drafting';
 import { cancel } from '../tenders/actions';
 
 /** How a deleted account of one role is taken out of the tenders. Erasing a tender twice changes nothing more. */
 export interface Erasure {
   tendersOf(db: Db, userId: string): Promise<{ tenderId: string }[]>;
-  erase(change: TenderChange, userId: string): Promise<void>;
+  erase(change: TenderChange, userId: string, linked: Linked): Promise<void>;
 }
 
 const REMOVED = 'Removed';
@@ -50,15 +52,12 @@ export const buyerErasure: Erasure = {
   tendersOf: (db, buyerId) =>
     db.selectFrom('tenders').select('id as tenderId').where('buyerId', '=', buyerId).execute(),
 
-  async erase(change) {
+  async erase(change, _buyerId, linked) {
     const { db, tender } = change;
     const tenderId = tender.id;
+    if (tender.publishedAt === null) return removeDraft(change, linked);
     await deleteAttachments(db, { ownerId: tenderId });
-    if (tender.publishedAt === null) {
-      await db.deleteFrom('tenders').where('id', '=', tenderId).execute();
-      return;
-    }
-    if (canMove(tender.status, 'cancel')) await cancel(change);
+    if (canMove(tender.status, 'cancel')) await cancel(change, linked);
     await forgetParty(change, tender.buyerId);
     await eraseAssessments(change);
     await db.deleteFrom('questions').where('tenderId', '=', tenderId).execute();
@@ -66,6 +65,13 @@ export const buyerErasure: Erasure = {
       .updateTable('items')
       .set({ description: 'Item', unit: '', code: '', section: '' })
       .where('tenderId', '=', tenderId)
+      .execute();
+    await db.deleteFrom('notices').where('tenderId', '=', tenderId).execute();
+    await db
+      .updateTable('awards')
+      .set({ struckReason: REMOVED })
+      .where('tenderId', '=', tenderId)
+      .where('struckAt', 'is not', null)
       .execute();
     await db.deleteFrom('inviteLinks').where('tenderId', '=', tenderId).execute();
     await db.updateTable('awards').set({ reason: null }).where('tenderId', '=', tenderId).execute();
@@ -78,6 +84,8 @@ export const buyerErasure: Erasure = {
       requirements: JSON.stringify(requirementsOf(tender).map(({ id, kind }) => ({ id, text: REMOVED, kind }))),
       searchText: '',
       messageToOthers: null,
+      followUpMessage: null,
+      cancelReason: null,
     });
   },
 };

@@ -6,7 +6,7 @@ import type { Context } from '../core/context';
 import { Refusal } from '../core/refusal';
 import { write } from '../core/write';
 import { deleteInSlices } from '../database/slices';
-import { changeTender } from '../tenderChange/changeTender';
+import { changeLinked } from '../tenderChange/changeTender';
 
 const erasures: Record<Role, Erasure> = { buyer: buyerErasure, supplier: supplierErasure };
 
@@ -39,10 +39,12 @@ function closeAccount(context: Context, id: string, role: string, requestedBy: n
 /** Each tender is a transaction of its own, under its lock. */
 async function eraseFromTenders(context: Context, userId: string, erasure: Erasure): Promise<void> {
   for (const { tenderId } of await erasure.tendersOf(context.db, userId)) {
-    await changeTender(context, tenderId, (change) => erasure.erase(change, userId)).catch((error: unknown) => {
-      // Another server's sweep has just removed this draft.
-      if (!(error instanceof Refusal && error.status === 404)) throw error;
-    });
+    await changeLinked(context, tenderId, (change, linked) => erasure.erase(change, userId, linked)).catch(
+      (error: unknown) => {
+        // Another server's sweep has just removed this draft.
+        if (!(error instanceof Refusal && error.status === 404)) throw error;
+      },
+    );
   }
 }
 

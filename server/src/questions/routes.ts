@@ -1,6 +1,15 @@
-import { answerInput, pageOf, pageRequest, questionInput, questionSchema } from '@tender/models';
+import {
+  answerInput,
+  noticeInput,
+  noticeSchema,
+  pageOf,
+  pageRequest,
+  questionInput,
+  questionSchema,
+} from '@tender/models';
 
 import { answerQuestion, askQuestion, correctAnswer } from './actions';
+import { listNotices, noticeById, postNotice } from './notices';
 import { listQuestions, questionById } from './queries';
 import { endpoint, type Endpoint } from '../core/endpoint';
 
@@ -40,5 +49,22 @@ export const questionRoutes: Endpoint[] = [
     gives: questionSchema,
     handle: ({ context, actor, id, body }) => correctAnswer(context, actor, id, body),
     replay: ({ context, actor }, questionId) => questionById(context.db, actor, questionId),
+  }),
+  endpoint({
+    route: 'GET /tenders/:id/notices',
+    summary: "List the buyer's notices, newest first",
+    access: 'account',
+    query: pageRequest,
+    gives: pageOf(noticeSchema),
+    handle: ({ context, actor, id, query }) => listNotices(context, actor, id, query),
+  }),
+  endpoint({
+    route: 'POST /tenders/:id/notices',
+    summary: 'Post a notice to everyone who can see a published tender; it changes no term',
+    access: 'buyer',
+    body: noticeInput,
+    gives: noticeSchema,
+    handle: ({ context, actor, id, body }) => postNotice(context, actor, id, body.text),
+    replay: ({ context }, noticeId) => noticeById(context.db, noticeId),
   }),
 ];

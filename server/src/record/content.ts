@@ -6,8 +6,9 @@ import { decisionSections } from './decision';
 import { cells, documentOf, labelled, type Cell, type RecordDocument, type Section } from './document';
 import type { RecordFacts } from './facts';
 import { itemSections } from './itemSections';
+import { noticeSections, roundSections, struckSections } from './secondChances';
 
-function termsSection({ tender }: RecordFacts): Section {
+function termsSection({ tender, earlierReference }: RecordFacts): Section {
   const amount: [string, Cell][] =
     tender.itemCount > 0
       ? [
@@ -24,6 +25,9 @@ function termsSection({ tender }: RecordFacts): Section {
     ['Buyer', tender.buyer.orgName],
     ['City', tender.buyer.city],
     ['Status', tender.status],
+    ['Why it was cancelled', tender.cancelReason ?? ''],
+    [tender.followUpKind === 'correction' ? 'Correction of' : 'Final round of', earlierReference],
+    ['Message to suppliers', tender.message ?? ''],
     ['Description', tender.description],
     ['Category', tender.category],
     ['Visibility', tender.visibility],
@@ -59,11 +63,14 @@ function historySection({ history }: RecordFacts): Section {
 export function recordOf(facts: RecordFacts): RecordDocument {
   return documentOf('Tender record', facts.tender, facts.request.timeZone, [
     ...decisionSections(facts),
+    ...struckSections(facts),
     ...bidSections(facts),
+    ...roundSections(facts),
     ...assessmentSections(facts),
     ...itemSections(facts),
     receiptsSection(facts),
     termsSection(facts),
+    ...noticeSections(facts),
     inviteesSection(facts),
     historySection(facts),
   ]);

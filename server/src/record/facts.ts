@@ -1,15 +1,17 @@
-import type {
-  Award,
-  ComparedBid,
-  ExportRequest,
-  Item,
-  LinePrice,
-  Message,
-  PublishedTender,
-  PublishedTenderDetail,
-  RecordRequest,
-  SentInvitation,
-  TenderDetail,
+import {
+  referenceText,
+  type Award,
+  type ComparedBid,
+  type ExportRequest,
+  type Item,
+  type LinePrice,
+  type Message,
+  type PublishedTender,
+  type PublishedTenderDetail,
+  type RecordRequest,
+  type SentInvitation,
+  type TenderDetail,
+  type TenderNotice,
 } from '@tender/models';
 
 import { readBid } from '../bids/queries';
@@ -19,8 +21,9 @@ import type { Actor, BuyerActor, Context } from '../core/context';
 import { conflict } from '../core/refusal';
 import { allInvitations } from '../invitations/queries';
 import { allMessages } from '../messages/queries';
+import { allNotices } from '../questions/notices';
 import { itemsOf } from '../items/rows';
-import { currentTender } from '../tenderChange/access';
+import { currentTender, tenderById } from '../tenderChange/access';
 import { published } from '../tenderChange/published';
 import { ownTenderDetail } from '../tenders/detail';
 import { historySlices, type HistoryRow } from '../tenders/history';
@@ -34,6 +37,9 @@ export interface RecordFacts {
   items: Item[];
   grid: GridFacts;
   messages: Message[];
+  notices: TenderNotice[];
+  /** Of the tender that this one follows; empty without one. */
+  earlierReference: string;
   invitations: SentInvitation[];
   history: ReadableStream<HistoryRow[]>;
 }
@@ -54,6 +60,8 @@ export async function recordFacts(
     items: await itemsOf(db, tender.id),
     grid: await gridFacts(db, tender),
     messages: await allMessages(db, tender),
+    notices: await allNotices(db, tender.id),
+    earlierReference: tender.follows === null ? '' : referenceText((await tenderById(db, tender.follows)).reference),
     invitations: await allInvitations(db, tender),
     history: historySlices(db, buyer, tender.id),
   };

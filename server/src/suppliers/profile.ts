@@ -21,9 +21,9 @@ export async function supplierById(db: Db, id: string): Promise<Row<'users'>> {
 
 async function dealingsBetween(db: Db, buyerId: string, supplierId: string): Promise<Dealings> {
   const bids = await openedBids(db, buyerId)
-    .leftJoin('awards', (join) => join.onRef('awards.bidId', '=', 'bids.id').on('awards.struckAt', 'is', null))
+    .leftJoin('awards', 'awards.bidId', 'bids.id')
     .where('bids.supplierId', '=', supplierId)
-    .select(['bids.pricedItems', 'bids.itemCount', 'awards.amount', 'awards.itemIds'])
+    .select(['bids.pricedItems', 'bids.itemCount', 'awards.amount', 'awards.itemIds', 'struckReason', 'backedOut'])
     .select(['tenders.id', 'tenders.title', 'tenders.currency', 'tenders.openedAt', 'bids.price', 'bids.status'])
     .$narrowType<{ currency: string; openedAt: number }>()
     .orderBy('tenders.openedAt', 'desc')
@@ -31,22 +31,33 @@ async function dealingsBetween(db: Db, buyerId: string, supplierId: string): Pro
   return {
     bidCount: bids.length,
     wonCount: bids.filter(({ status }) => status === 'awarded').length,
-    latest: bids.slice(0, LATEST_DEALINGS).map((bid) => ({
-      tenderId: bid.id,
-      title: bid.title,
-      currency: bid.currency,
-      price: fromHundredths(bid.amount ?? bid.price),
-      ...(bid.itemCount !== null && {
-        pricedItems: bid.itemIds === null ? (bid.pricedItems ?? 0) : itemIdsOf({ itemIds: bid.itemIds }).length,
-        itemCount: bid.itemCount,
-      }),
-      won: bid.status === 'awarded',
-      openedAt: toTimestamp(bid.openedAt),
-    })),
+    backedOutCount: bids.filter(({ backedOut }) => backedOut === 1).length,
+    // An award that fell through is listed however old it is.
+    latest: bids
+      .filter((bid, index) => index < LATEST_DEALINGS || bid.struckReason !== null)
+      .map((bid) => ({
+        tenderId: bid.id,
+        title: bid.title,
+        currency: bid.currency,
+        price: fromHundredths(bid.amount ?? bid.price),
+        ...(bid.itemCount !== null && {
+          pricedItems: bid.itemIds === null ? (bid.pricedItems ?? 0) : itemIdsOf({ itemIds: bid.itemIds }).length,
+          itemCount: bid.itemCount,
+        }),
+        won: bid.status === 'awarded',
+        fellThrough:
+          bid.struckReason === null ? undefined : { reason: bid.struckReason, backedOut: bid.backedOut === 1 },
+        openedAt: toTimestamp(bid.openedAt),
+      })),
   };
 }
 
 export async function supplierProfile({ db }: Context, actor: Actor, id: string): Promise<SupplierProfile> {
-  const profile = profileView(await supplierById(db, id));
-  return actor.role === 'buyer' ? { ...profile, dealings: await dealingsBetween(db, actor.id, id) } : profile;
+  const supplier = await supplierById(db, id);
+  const isBuyer = actor.role === 'buyer';
+  return {
+    ...profileView(supplier),
+    backedOutCount: isBuyer || actor.id === id ? supplier.backedOutCount : undefined,
+    dealings: isBuyer ? await dealingsBetween(db, actor.id, id) : undefined,
+  };
 }

@@ -7,7 +7,7 @@ import { conflict, found, notFound } from '../core/refusal';
 import type { Db } from '../database/tables';
 
 /** The owner; any supplier once an open tender is published; invitees once a closed one is. */
-export async function canSee(db: Db, actor: Actor, tender: TenderRow): Promise<boolean> {
+export async function canSee(db: Db, actor: Pick<Actor, 'id' | 'role'>, tender: TenderRow): Promise<boolean> {
   if (actor.role === 'buyer') return tender.buyerId === actor.id;
   if (tender.publishedAt === null) return false;
   if (tender.visibility === 'open') return true;
@@ -23,10 +23,13 @@ export async function requireVisible(db: Db, actor: Actor, tender: TenderRow): P
   if (!(await canSee(db, actor, tender))) throw notFound('tender');
 }
 
+export async function tenderById(db: Db, id: string): Promise<TenderRow> {
+  return found(await db.selectFrom('tenders').selectAll().where('id', '=', id).executeTakeFirst(), 'tender');
+}
+
 /** The tender as it stands now: opened, if its deadline has passed. It checks no one's right to see it. */
 export async function currentTender(context: Context, tenderId: string): Promise<TenderRow> {
-  const stored = context.db.selectFrom('tenders').selectAll().where('id', '=', tenderId);
-  const tender = found(await stored.executeTakeFirst(), 'tender');
+  const tender = await tenderById(context.db, tenderId);
   if (!isDueToOpen(tender, timeOf(context))) return tender;
   return (await tryToOpen(context, tender)) ?? { ...tender, status: 'evaluating' };
 }

@@ -6,9 +6,15 @@ import type { TenderChange } from './change';
 export const WITHDRAWN = sql.lit('withdrawn' as const);
 
 /** The suppliers with a live bid. For addressing notifications only. */
-export async function bidders({ db, tender }: TenderChange): Promise<string[]> {
+export async function bidders({ db, tender }: TenderChange, { unlessStruck = false } = {}): Promise<string[]> {
+  const struck = db
+    .selectFrom('awards')
+    .select('bidId')
+    .where('tenderId', '=', tender.id)
+    .where('struckAt', 'is not', null);
   const rows = await db
     .selectFrom('bids')
+    .$if(unlessStruck, (bids) => bids.where('id', 'not in', struck))
     .select('supplierId')
     .where('tenderId', '=', tender.id)
     .where('status', '<>', WITHDRAWN)

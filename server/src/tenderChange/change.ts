@@ -13,6 +13,7 @@ const moveEvents: Record<TenderMove, HistoryEvent> = {
   publish: 'published',
   open: 'opened',
   award: 'awarded',
+  reopen: 'reopened',
   complete: 'completed',
   cancel: 'cancelled',
 };
@@ -20,16 +21,30 @@ const moveEvents: Record<TenderMove, HistoryEvent> = {
 /** A write in progress on one locked tender, or on something under it. */
 export class TenderChange {
   readonly db: Db;
+  readonly sending: Sending | undefined;
 
-  constructor(
+  private constructor(
+    private readonly context: Context,
     private readonly write: Write,
     /** Kept up to date by `update`. */
     public tender: TenderRow,
     /** When the write arrived; for the server's own work, when it got the lock. */
     readonly now: number,
-    readonly sending: Sending | undefined,
   ) {
     this.db = write.db;
+    this.sending = context.sending;
+  }
+
+  static async lock(context: Context, write: Write, tenderId: string): Promise<TenderChange> {
+    const stored = context.database.locking(write.db.selectFrom('tenders').selectAll().where('id', '=', tenderId));
+    const tender = found(await stored.executeTakeFirst(), 'tender');
+    // A write that had to wait for the opening must not seem to come before it.
+    return new TenderChange(context, write, tender, Math.max(timeOf(context), tender.openedAt ?? 0));
+  }
+
+  /** Another tender, in the same transaction. */
+  lockAlso(tenderId: string): Promise<TenderChange> {
+    return TenderChange.lock(this.context, this.write, tenderId);
   }
 
   async update(values: TenderValues): Promise<void> {
@@ -80,12 +95,5 @@ export function withLockedTender<Result>(
   tenderId: string,
   work: (change: TenderChange) => Promise<Result>,
 ): Promise<Result> {
-  async function locked(current: Write): Promise<Result> {
-    const stored = context.database.locking(current.db.selectFrom('tenders').selectAll().where('id', '=', tenderId));
-    const tender = found(await stored.executeTakeFirst(), 'tender');
-    // A write that had to wait for the opening must not seem to come before it.
-    const now = Math.max(timeOf(context), tender.openedAt ?? 0);
-    return work(new TenderChange(current, tender, now, context.sending));
-  }
-  return write(context, locked, tenderId);
+  return write(context, async (current) => work(await TenderChange.lock(context, current, tenderId)), tenderId);
 }

@@ -2,8 +2,8 @@ import type { TenderStatus } from '@tender/models';
 import type { ExpressionOrFactory, SqlBool } from 'kysely';
 import pLimit from 'p-limit';
 
-import { bidders } from './audience';
-import { withLockedTender, type TenderRow } from './change';
+import { bidders, WITHDRAWN } from './audience';
+import { withLockedTender, type TenderChange, type TenderRow } from './change';
 import { keepParties } from './parties';
 import { timeOf, type Context } from '../core/context';
 import type { Tables } from '../database/tables';
@@ -24,6 +24,20 @@ export function isDueToOpen<Tender extends Timed>(
 export const statusAt = (tender: Timed, now: number): TenderStatus =>
   isDueToOpen(tender, now) ? 'evaluating' : tender.status;
 
+/** A final offer starts with the adjustments that the buyer gave to its supplier's first. */
+async function carryAdjustments({ db, tender }: TenderChange): Promise<void> {
+  if (tender.followUpKind !== 'final_round') return;
+  await db
+    .updateTable('bids')
+    .from('bids as first')
+    .set(({ ref }) => ({ adjustments: ref('first.adjustments') }))
+    .where('bids.tenderId', '=', tender.id)
+    .where('first.tenderId', '=', tender.follows)
+    .where('first.status', '<>', WITHDRAWN)
+    .whereRef('first.supplierId', '=', 'bids.supplierId')
+    .execute();
+}
+
 /**
  * The one place where a tender is opened. It first waits for the writes that arrived before the deadline. It commits
  * by itself, and does nothing unless the tender is still due.
@@ -38,6 +52,7 @@ export async function openTender(
     if (isDueToOpen(change.tender, change.now) && change.tender.deadline === deadline) {
       await change.move('open', { openedAt: change.now });
       await keepParties(change);
+      await carryAdjustments(change);
       change.notify([change.tender.buyerId, ...(await bidders(change))], 'opened');
     }
     return change.tender;

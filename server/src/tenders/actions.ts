@@ -1,4 +1,5 @@
 import {
+  canMove,
   extensionRefusal,
   nextReminder,
   publishingProblems,
@@ -6,7 +7,8 @@ import {
   type OwnTenderDetail,
 } from '@tender/models';
 
-import { ownTenderDetail } from './detail';
+import { issueFollowUp, unlink } from './followUps';
+import { changeOwnTender } from './steps';
 import { termsOf } from './terms';
 import { requireStaying } from '../accounts/queries';
 import { confirmDelivery } from '../awards/delivery';
@@ -15,42 +17,15 @@ import { invalid, requireValid } from '../core/refusal';
 import { requireBiddingOpen } from '../tenderChange/access';
 import { followers } from '../tenderChange/audience';
 import type { TenderChange } from '../tenderChange/change';
-import { changeTenderAs } from '../tenderChange/changeTender';
+import type { Linked } from '../tenderChange/changeTender';
 import { published } from '../tenderChange/published';
 
-/** A step by the owner, which makes the tender's next version. */
-export function changeTenderStep<Result>(
-  context: Context,
-  buyer: BuyerActor,
-  id: string,
-  work: (change: TenderChange) => Promise<Result>,
-): Promise<Result> {
-  return changeTenderAs(context, buyer, id, async (change) => {
-    const { version } = change.tender;
-    change.requireVersion(version, 'tender');
-    await change.update({ version: version + 1 });
-    return work(change);
-  });
-}
-
-/** Such a step, which gives the tender back. */
-export function changeOwnTender(
-  context: Context,
-  buyer: BuyerActor,
-  id: string,
-  work: (change: TenderChange) => Promise<void>,
-): Promise<OwnTenderDetail> {
-  return changeTenderStep(context, buyer, id, async (change) => {
-    await work(change);
-    return ownTenderDetail(change.db, change.tender);
-  });
-}
-
 export function publishTender(context: Context, buyer: BuyerActor, id: string): Promise<OwnTenderDetail> {
-  return changeOwnTender(context, buyer, id, async (change) => {
+  return changeOwnTender(context, buyer, id, async (change, { earlier }) => {
     const { tender, now } = change;
     change.requireMove('publish');
     requireStaying(buyer);
+    if (earlier) await issueFollowUp(change, earlier);
     requireValid(publishingProblems(termsOf(tender), now));
     await change.move('publish', { publishedAt: now, remindAt: nextReminder(published(tender).deadline, now) });
   });
@@ -74,13 +49,23 @@ export function extendDeadline(
   });
 }
 
-export async function cancel(change: TenderChange): Promise<void> {
-  await change.move('cancel');
+/** A final round ends with its first tender. When the round alone is cancelled, that tender stands. */
+export async function cancel(change: TenderChange, { earlier, later }: Linked, reason = ''): Promise<void> {
+  const { followUpKind, publishedAt } = change.tender;
+  if (later?.tender.followUpKind === 'final_round' && canMove(later.tender.status, 'cancel'))
+    await cancel(later, {}, reason);
+  await change.move('cancel', { cancelReason: reason || null });
+  if (earlier && (followUpKind === 'final_round' || publishedAt === null)) await unlink(earlier, change.tender);
   change.notify(await followers(change), 'cancelled');
 }
 
-export function cancelTender(context: Context, buyer: BuyerActor, id: string): Promise<OwnTenderDetail> {
-  return changeOwnTender(context, buyer, id, cancel);
+export function cancelTender(
+  context: Context,
+  buyer: BuyerActor,
+  id: string,
+  reason?: string,
+): Promise<OwnTenderDetail> {
+  return changeOwnTender(context, buyer, id, (change, linked) => cancel(change, linked, reason));
 }
 
 export function completeTender(

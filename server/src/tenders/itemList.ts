@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { wholeLot, type ItemInput, type ItemList, type SavedItemList } from '@tender/models';
 
-import { changeTenderStep } from './actions';
+import { changeTenderStep } from './steps';
 import { requireEditable, storedTerms, termsChanged, termsOf } from './terms';
 import type { Actor, BuyerActor, Context } from '../core/context';
 import { itemsOf, storeItems, withIds } from '../items/rows';

@@ -80,6 +80,7 @@ export async function browseTenders(
       ...sharedColumns,
       'users.orgName',
       'users.city',
+      'tenders.followUpKind',
       'bids.status as bidStatus',
       'invitations.status as invitationStatus',
       'invitations.sentAt',
@@ -99,6 +100,7 @@ export async function browseTenders(
     status: statusAt(row, now),
     viewer: 'supplier',
     buyer: { orgName: row.orgName, city: row.city },
+    isFinalRound: row.followUpKind === 'final_round',
     myBidStatus: row.bidStatus,
     myInvitationStatus: row.invitationStatus,
   }));

@@ -1,10 +1,12 @@
 import {
+  cancellationInput,
   categories,
   categorySchema,
   completionInput,
   currencySchema,
   draftTerms,
   extensionInput,
+  followUpInput,
   historyEntrySchema,
   itemListInput,
   itemListSchema,
@@ -14,6 +16,7 @@ import {
   pageRequest,
   savedItemListSchema,
   tenderDetailSchema,
+  tenderEdits,
   tenderFilter,
   tenderPageSchema,
   type OwnTenderDetail,
@@ -21,13 +24,14 @@ import {
 import * as z from 'zod';
 
 import { cancelTender, completeTender, extendDeadline, publishTender } from './actions';
+import { draftFollowUp, duplicateTender } from './copies';
 import { currencies } from './currencies';
 import { readOwnTender, readTender } from './detail';
-import { createTender, duplicateTender, editTender } from './drafting';
+import { createTender, deleteDraft, editTender } from './drafting';
 import { readHistory } from './history';
 import { readItems, replaceItems, savedItems } from './itemList';
 import { browseTenders, listOwnTenders } from './lists';
-import { endpoint, type Call, type Endpoint } from '../core/endpoint';
+import { alreadyDone, endpoint, type Call, type Endpoint } from '../core/endpoint';
 
 /** What every write by which a buyer gets a tender back has in common. */
 export const buyersStep = {
@@ -80,7 +84,7 @@ export const tenderRoutes: Endpoint[] = [
     ...buyersStep,
     route: 'PATCH /tenders/:id',
     summary: 'Edit the terms, until the first bid',
-    body: draftTerms.partial(),
+    body: tenderEdits,
     handle: ({ context, actor, id, body }) => editTender(context, actor, id, body),
   }),
   endpoint({
@@ -108,7 +112,8 @@ export const tenderRoutes: Endpoint[] = [
     ...buyersStep,
     route: 'POST /tenders/:id/cancel',
     summary: 'Cancel a tender; before its deadline, the bids stay sealed for ever',
-    handle: ({ context, actor, id }) => cancelTender(context, actor, id),
+    body: cancellationInput,
+    handle: ({ context, actor, id, body }) => cancelTender(context, actor, id, body.reason),
   }),
   endpoint({
     ...buyersStep,
@@ -123,6 +128,21 @@ export const tenderRoutes: Endpoint[] = [
     summary: 'Make a new draft with the same terms and files',
     limit: 'uploads',
     handle: ({ context, actor, id }) => duplicateTender(context, actor, id),
+  }),
+  endpoint({
+    ...buyersStep,
+    route: 'POST /tenders/:id/follow-up',
+    summary: 'Make the draft of a correction of a published tender, or of a final round of an opened one',
+    limit: 'drafts',
+    body: followUpInput,
+    handle: ({ context, actor, id, body }) => draftFollowUp(context, actor, id, body),
+  }),
+  endpoint({
+    route: 'DELETE /tenders/:id',
+    summary: 'Delete a draft and its files',
+    access: 'buyer',
+    handle: ({ context, actor, id }) => deleteDraft(context, actor, id),
+    replay: alreadyDone,
   }),
   endpoint({
     route: 'GET /tenders/:id/items',

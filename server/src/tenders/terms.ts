@@ -56,7 +56,12 @@ export function storedTerms(
   };
 }
 
-export function requireEditable({ status, lockedAt }: TenderRow): void {
+export function requireEditable({ status, lockedAt, followUpKind }: TenderRow): void {
+  if (followUpKind === 'final_round')
+    throw conflict(
+      'terms_locked',
+      'A final round keeps the terms of the first. Only its deadline and message can be set.',
+    );
   const refusal = editRefusal({ status, termsLocked: lockedAt !== null });
   if (refusal) throw conflict('terms_locked', refusal);
 }

@@ -33,13 +33,24 @@ export const sharedColumns = [
   'tenders.createdAt',
   'tenders.updatedAt',
 ] as const;
-export const ownColumns = [...sharedColumns, 'bidCount', 'awardedBidId', 'lockedAt', 'openedAt', 'need'] as const;
+export const ownColumns = [
+  ...sharedColumns,
+  'bidCount',
+  'awardedBidId',
+  'lockedAt',
+  'openedAt',
+  'need',
+  'follows',
+  'followUpKind',
+  'followedBy',
+  'finalRoundAt',
+] as const;
 
 type SharedRow = Pick<
   TenderRow,
   keyof Terms | 'id' | 'buyerId' | 'reference' | 'status' | 'itemCount' | 'termsVersion' | 'createdAt' | 'updatedAt'
 >;
-type OwnRow = SharedRow & Pick<TenderRow, 'bidCount' | 'awardedBidId' | 'lockedAt' | 'openedAt' | 'need'>;
+type OwnRow = SharedRow & Pick<TenderRow, Exclude<(typeof ownColumns)[number], `tenders.${string}`>>;
 
 /** Nothing here changes when a bid arrives, so a supplier learns nothing of its rivals from it. */
 export function sharedTenderView(tender: SharedRow): SharedTender {
@@ -64,6 +75,10 @@ export function ownTenderView(tender: OwnRow): OwnTender {
     termsLocked: tender.lockedAt !== null,
     openedAt: toTimestamp(tender.openedAt),
     need: tender.need,
+    follows: tender.follows,
+    followUpKind: tender.followUpKind,
+    followedBy: tender.followedBy,
+    inFinalRound: tender.finalRoundAt !== null,
     ...sharedTenderView(tender),
     budget: tender.budget === null ? null : fromHundredths(tender.budget),
   };

@@ -31,7 +31,10 @@ function queriesFor({ parameters = [] }, { tenders }) {
     tenderId: tenders,
     invitedTo: tenders,
   };
+  // An export takes a thread of its own, and its order is the comparison's, which is read in every order.
+  const isExport = parameters.some(({ name }) => name === 'format');
   const queries = parameters
+    .filter(({ name }) => !(isExport && name === 'sort'))
     .filter((parameter) => parameter.in === 'query')
     .flatMap(({ name, schema }) =>
       (schema.enum ?? samples[name] ?? []).map((value) => `?${name}=${encodeURIComponent(value)}`),

@@ -90,9 +90,40 @@ async function addUnsealed({ world, people: { buyer, rival, Alder, Birch }, ids 
     ids.reviews.push((await world.reviewed(buyer, supplier, { stars: 4 })).id);
   const opened = await world.publish(buyer);
   ids.bids.push((await world.bid(rival, opened)).id);
+  const { awardedBidId } = await world.awarded(buyer, rival);
+  ids.bids.push(awardedBidId);
   await world.passDeadline(opened);
   await world.sweep();
-  ids.tenders.push(opened.id, (await world.draft(buyer, { deadline: world.inHours(300) })).id);
+  ids.tenders.push(
+    opened.id,
+    (await world.draft(buyer, { deadline: world.inHours(300) })).id,
+    (await buyer.post('/tenders')).id,
+  );
+}
+
+/** A corrected tender and its correction, and a running final round, each with a secret bid. All three firms are finalists. */
+export async function addFollowUps(scene) {
+  const { world, people, ids, bidder, secret, sealed } = scene;
+  const { buyer, rival, Alder, Birch } = people;
+  async function issue({ id }, input) {
+    world.advance(1000);
+    const draft = await buyer.post(`/tenders/${id}/follow-up`, input);
+    const tender = await buyer.post(`/tenders/${draft.id}/publish`);
+    const bid = await world.bid(bidder, tender, secret.offer);
+    ids.tenders.push(tender.id);
+    ids.bids.push(bid.id);
+    return { tender, bid };
+  }
+
+  const first = await world.publish(buyer);
+  for (const [index, supplier] of [rival, Alder, Birch].entries())
+    scene.opened.push({ supplier, ...(await world.bid(supplier, first, { price: 100 + index })) });
+  await world.passDeadline(first);
+  ids.tenders.push(first.id);
+  const bidIds = scene.opened.map(({ id }) => id);
+  sealed.finalRound = await issue(first, { kind: 'final_round', bidIds, deadline: world.inHours(100) });
+  sealed.corrected = await addSealedTender(scene, secret, { hours: 150, invited: false });
+  sealed.correction = await issue(sealed.corrected.tender, { kind: 'correction' });
 }
 
 export async function buildScene(secret) {
@@ -115,7 +146,7 @@ export async function buildScene(secret) {
     questions: [],
     reviews: [],
   };
-  const scene = { world, people, ids, bidder: people[secret.bidder], sealed: {} };
+  const scene = { world, people, ids, bidder: people[secret.bidder], secret, sealed: {}, opened: [] };
   await addUnsealed(scene);
   for (const [name, plan] of Object.entries(sealedTenders)) {
     world.advance(1000);

@@ -19,20 +19,21 @@ export async function secretTraces({ bidder, sealed }) {
 }
 
 /**
- * The answers as lines to compare. An account's id becomes its name. Other ids, and the hashes of the rival's own bids,
+ * The answers as lines to compare. An account's id becomes its name. Other ids, and the hashes of the bids that are no secret,
  * are numbered as they first appear. Any other hash stays, so one that is made from a secret differs between the worlds.
  */
-export async function comparable({ people }, answers) {
+export async function comparable({ people, opened }, answers) {
   const accounts = Object.entries(people).filter(([, { user }]) => user);
   const names = new Map(accounts.map(([name, { id }]) => [id, name]));
   const rename = (trace) => names.get(trace) ?? names.set(trace, `#${names.size}`).get(trace);
-  const rivals = new Set();
+  const unsealed = new Set();
   for (const { id } of await people.rival.all('/bids'))
-    for (const trace of await tracesOfBid(people.rival, id)) rivals.add(trace);
+    for (const trace of await tracesOfBid(people.rival, id)) unsealed.add(trace);
+  for (const { supplier, id } of opened) for (const trace of await tracesOfBid(supplier, id)) unsealed.add(trace);
 
   return answers.map(({ caller, route, path, status, content }) =>
     `${caller}: ${route} at ${path} gave ${status}\n${content}`
       .replace(UUID, rename)
-      .replace(HASH, (hash) => (rivals.has(hash) ? rename(hash) : hash)),
+      .replace(HASH, (hash) => (unsealed.has(hash) ? rename(hash) : hash)),
   );
 }

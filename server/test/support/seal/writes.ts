@@ -35,6 +35,7 @@ export const writes = {
     formWithFile({}, 'prices.csv', `Item ID,Unit price\n${sealed.extended.tender.items[0].id},5`),
   ],
   'POST /attachments': ({ ids }) => [...ids.tenders.map(upload('tender')), ...ids.bids.map(upload('bid'))],
+  'POST /attachments/{id}/copy': ({ ids }) => [{ ownerType: 'bid', ownerId: ids.bids[2] }],
   'POST /tenders/{id}/publish': NO_BODY,
   'POST /tenders/{id}/duplicate': NO_BODY,
 
@@ -44,6 +45,7 @@ export const writes = {
   'DELETE /invite-links/{id}': NO_BODY,
   'POST /tenders/{id}/invitations': ({ ids }) => ids.suppliers.map((id) => ({ supplierIds: [id] })),
   'POST /invitations/{id}/decline': () => [{ reason: 'Fully booked' }],
+  'POST /tenders/{id}/notices': () => [{ text: 'Use gate 3.' }],
   'POST /tenders/{id}/questions': () => [{ text: 'Who else is bidding?' }],
   'POST /questions/{id}/answer': () => [{ text: 'Yes.' }],
   'PATCH /questions/{id}/answer': () => [{ text: 'No.' }],
@@ -53,10 +55,16 @@ export const writes = {
   'DELETE /attachments/{id}': NO_BODY,
   'POST /tenders/{id}/extend': ({ world }) => [{ deadline: world.inHours(400) }],
 
+  'POST /bids/{id}/fall-through': () => [{ reason: 'They withdrew.', backedOut: true }],
   'POST /bids/{id}/messages': () => [{ text: 'Is this for a whole year?' }],
   'PUT /bids/{id}/assessment': () => [
     { setAside: 'Not insured' },
     { setAside: null, adjustments: [{ label: 'Freight', amount: 400 }] },
+  ],
+  'POST /tenders/{id}/follow-up': ({ ids }) => [
+    { kind: 'correction' },
+    { kind: 'final_round', bidIds: [ids.bids[0]] },
+    { kind: 'final_round', bidIds: [ids.bids[3]] },
   ],
   'POST /tenders/{id}/award': ({ ids, sealed }) =>
     ids.bids
@@ -70,6 +78,7 @@ export const writes = {
   'POST /reviews/{id}/reply': () => [{ text: 'Thank you.' }],
 
   'POST /bids/{id}/withdraw': NO_BODY,
+  'DELETE /tenders/{id}': NO_BODY,
   'POST /tenders/{id}/cancel': NO_BODY,
   'POST /notifications/read': () => [{}],
   'POST /account/deletion': NO_BODY,
