@@ -44,6 +44,18 @@ const step = fc.record({
   duration: fc.constantFrom(1, HOUR / 2, 2 * HOUR - 1, 2 * HOUR, 2 * HOUR, 3 * HOUR),
 });
 
+/** Runs start at each of these stages, as chance alone seldom gets far. */
+const scripted = (...steps) => steps.map(([forced, anyone = 0]) => ({ forced, anyone, duration: 3 * HOUR }));
+const opened = [
+  ['publish'],
+  ...[0, 1, 2].flatMap((each) => [
+    ['invite', each],
+    ['bid', each],
+  ]),
+  ['wait'],
+];
+const starts = [[], scripted(...opened), scripted(...opened, ['finalRound', 1], ['publish'], ['bid', 1])];
+
 function requestFor(name, { tender, id, bidIds }, people, supplier, serial) {
   const [buyer, path, bidPath] = [people[BUYER], `/tenders/${id}`, `/bids/${bidIds[supplier]}`];
   const finalists = tender.bidders.filter((each) => each <= supplier).map((each) => bidIds[each]);
@@ -91,8 +103,9 @@ test('counts, statuses, ratings and notifications always agree with the rules', 
   const [reached, taken] = [new Set(), new Set()];
   const property = fc.asyncProperty(
     fc.boolean(),
-    fc.array(step, { minLength: 40, maxLength: 60, size: 'max' }),
-    async (closed, steps) => {
+    fc.constantFrom(...starts),
+    fc.array(step, { minLength: 15, maxLength: 35, size: 'max' }),
+    async (closed, start, steps) => {
       const people = [...(await world.suppliers(3)), await world.buyer()];
       const { id, deadline } = await world.draft(people[BUYER], { visibility: closed ? 'closed' : 'open' });
       const rules = new Rules(closed, Date.parse(deadline));
@@ -101,12 +114,12 @@ test('counts, statuses, ratings and notifications always agree with the rules', 
         known.push({ tender: rules.tenders.at(-1), id: tenderId, bidIds: ['none', 'none', 'none'] });
       know(id);
 
-      for (const [index, { pick, isLikely, anyone, onEarlier, duration }] of steps.entries()) {
+      for (const [index, { forced, pick, isLikely, anyone, onEarlier, duration }] of [...start, ...steps].entries()) {
         const living = known.filter(({ tender }) => tender.status !== 'deleted');
         const target = (onEarlier && living.at(-2)) || living.at(-1) || known[0];
         const { status: now, kind, bidders } = target.tender;
         const names = (isLikely && likely[kind === 'final_round' && now === 'published' ? 'asking' : now]) || anyAction;
-        const name = names[pick % names.length];
+        const name = forced ?? names[pick % names.length];
         const supplier =
           (isLikely && name !== 'bid' && name !== 'invite' ? bidders[anyone % bidders.length] : anyone) ?? anyone;
         if (name === 'wait') {
@@ -131,7 +144,7 @@ test('counts, statuses, ratings and notifications always agree with the rules', 
       await expectSameEnd(rules, known, people);
     },
   );
-  await fc.assert(property, { seed: 20270301, numRuns: 45, endOnFailure: true });
+  await fc.assert(property, { seed: 20270301, numRuns: 60, endOnFailure: true });
   expect([...reached]).toEqual(expect.arrayContaining(['evaluating', 'awarded', 'completed', 'cancelled']));
   expect([...taken]).toEqual(
     expect.arrayContaining([
