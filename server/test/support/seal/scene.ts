@@ -119,9 +119,10 @@ export async function addFollowUps(scene) {
   for (const [index, supplier] of [rival, Alder, Birch].entries())
     scene.opened.push({ supplier, ...(await world.bid(supplier, first, { price: 100 + index })) });
   await world.passDeadline(first);
-  ids.tenders.push(first.id);
   const bidIds = scene.opened.map(({ id }) => id);
   sealed.finalRound = await issue(first, { kind: 'final_round', bidIds, deadline: world.inHours(100) });
+  // After its round, as cancelling both at one instant would leave their order in a list to their random ids.
+  ids.tenders.push(first.id);
   sealed.corrected = await addSealedTender(scene, secret, { hours: 150, invited: false });
   sealed.correction = await issue(sealed.corrected.tender, { kind: 'correction' });
 }
