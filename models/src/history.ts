@@ -54,6 +54,7 @@ export const buyerOnlyEvents: HistoryEvent[] = [
   'bid_adjusted',
   'final_round_asked',
   'fell_through',
+  'reopened',
   'items_reassigned',
   'part_delivered',
 ];

@@ -2,7 +2,7 @@
 import { parentPort } from 'node:worker_threads';
 
 /** A thread runs one job, so it loads the code of no other. */
-const jobs = {
+export const jobs = {
   writeGrid: async () => (await import('./comparison/grid')).writeGrid,
   writeOrder: async () => (await import('./record/write')).writeOrder,
   writeRecord: async () => (await import('./record/write')).writeRecord,

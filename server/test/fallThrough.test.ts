@@ -45,6 +45,11 @@ test('with no award left, the tender is evaluating again, and the losers hear on
     ['opened', 'lost', 'awarded'],
     ['opened', 'lost', 'lost'],
   ]);
+  expect((await suppliers[2].all(`${path}/history`)).map(({ event }) => event)).toEqual([
+    'published',
+    'opened',
+    'awarded',
+  ]);
   expect((await buyer.call('GET', `${path}/record`)).text).toContain('Awards that fell through');
 
   const profile = `/suppliers/${suppliers[0].id}`;
@@ -145,4 +150,28 @@ test('of a fall-through and Complete at once, one is taken', async () => {
   }
   const { backedOutCount, completedCount } = await buyer.get(`/suppliers/${winner.id}`);
   expect(backedOutCount + completedCount).toBe(6);
+});
+
+test('an award that grows keeps both reasons, and its validity and delivery run from then', async () => {
+  const buyer = await world.buyer();
+  const { tender, bids } = await world.listOpened(buyer, 2, [
+    [1, 2],
+    [2, 1],
+  ]);
+  const path = `/tenders/${tender.id}/award`;
+  await buyer.post(path, {
+    items: [0, 1].map((index) => ({ itemId: tender.items[index].id, bidId: bids[index].id })),
+    reason: 'Cheapest.',
+  });
+  await strike(buyer, bids[1]);
+  for (let step = 0; step < 2; step++) {
+    world.advance(20 * DAY);
+    await buyer.get('/account');
+  }
+  const { award } = await buyer.post(path, { bidId: bids[0].id, reason: 'The only one left.', acceptExpired: true });
+  expect(award).toMatchObject({
+    reason: 'Cheapest.\nThe only one left.',
+    acceptedExpired: true,
+    expectedDelivery: world.inHours(240),
+  });
 });

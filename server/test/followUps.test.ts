@@ -98,7 +98,8 @@ describe('a correction', () => {
       prices: [{ itemId: items[1].id, unitPrice: 3 }],
       answers: [{ requirementId: draft.requirements[0].id, met: true }],
     });
-    expect(await supplier.told()).toEqual(['corrected']);
+    await buyer.post(`${pathOf(draft)}/notices`, { text: 'Use gate 3.' });
+    expect(await supplier.told()).toEqual(['corrected', 'notice_posted']);
 
     const second = await correction(buyer, draft);
     await buyer.patch(pathOf(second), { currency: 'GBP' });
@@ -206,6 +207,9 @@ describe('a final round', () => {
       myBid: { tender: { decidedElsewhere: true } },
     });
     const outsider = await suppliers[2].call('GET', pathOf(first));
+    expect((await buyer.call('GET', `${pathOf(first)}/record`)).text).toContain(
+      `Decided in the other round, ${round.reference}`,
+    );
     expect(outsider.body).toMatchObject({ status: 'cancelled', myBid: { status: 'lost' } });
     expect(outsider.text).not.toMatch(new RegExp(`${round.id}|round|decidedElsewhere`));
     expect((await buyer.call('GET', `${pathOf(round)}/record`)).text).toMatch(/Saved on the lowest offer.*>60\.00</);

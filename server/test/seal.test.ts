@@ -59,7 +59,10 @@ test.each(Object.keys(stages).map((name, index) => [name, Object.values(stages).
       }),
     );
     expect([...first.leaks, ...second.leaks]).toEqual([]);
-    second.lines.forEach((line, index) => expect(line).toBe(first.lines[index]));
+    // In pieces, so that a failure shows the field that differs.
+    second.lines.forEach(
+      (line, index) => line === first.lines[index] || expect(line.split(',')).toEqual(first.lines[index].split(',')),
+    );
     expect(second.lines).toHaveLength(first.lines.length);
     expect(routesNeverAnswered(first.written)).toEqual([]);
   },

@@ -58,7 +58,14 @@ async function storeAwards({ db, tender, now }: TenderChange, shares: WinningSha
     .onConflict((clash) =>
       clash
         .column('bidId')
-        .doUpdateSet(({ ref }) => ({ amount: ref('excluded.amount'), itemIds: ref('excluded.itemIds') })),
+        .doUpdateSet(({ ref }) => ({
+          amount: ref('excluded.amount'),
+          itemIds: ref('excluded.itemIds'),
+          grownAt: now,
+          reason: sql<
+            string | null
+          >`coalesce(awards.reason || ${'\n'} || excluded.reason, awards.reason, excluded.reason)`,
+        })),
     )
     .execute();
   await db

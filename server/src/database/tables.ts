@@ -168,6 +168,8 @@ interface Awards {
   delivery: 'on_time' | 'late' | null;
   /** A struck award stays as a record, and counts for nothing. */
   struckAt: number | null;
+  /** When it last took on freed items. Delivery then runs from there. */
+  grownAt: number | null;
   struckReason: string | null;
   backedOut: Generated<0 | 1>;
 }

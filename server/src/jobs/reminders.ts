@@ -1,7 +1,7 @@
 import { HOUR, nextReminder } from '@tender/models';
 
 import type { Context } from '../core/context';
-import { bidders, invitees } from '../tenderChange/audience';
+import { bidders, formerBidders, invitees } from '../tenderChange/audience';
 import { changeTender } from '../tenderChange/changeTender';
 
 /** `remindAt` moves on under the tender's lock, so however many servers sweep, each reminder goes out once. */
@@ -15,6 +15,7 @@ export async function sendReminders(context: Context): Promise<void> {
       const audience = [
         tender.buyerId,
         ...(await bidders(change)),
+        ...(await formerBidders(change)),
         ...(await invitees(change, { unlessDeclined: true })),
       ];
       change.notify(audience, tender.deadline - now > HOUR ? 'day_left' : 'hour_left');

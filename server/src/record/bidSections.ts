@@ -2,6 +2,7 @@ import {
   bidMarks,
   bidResults,
   coverageText,
+  DECIDED_ELSEWHERE,
   FAILS_MUST_HAVE,
   isSetAside,
   marksOf,
@@ -49,7 +50,10 @@ function offerColumns(facts: RecordFacts): Columns {
     'Delivery days': (bid) => cells.whole(bid.deliveryDays),
     ...(request.sort === 'value' && { 'Best value': (bid) => cells.money(valueCost(bid, request.dayValue)) }),
     Marks: (bid) => marksText(facts, bid),
-    Result: (bid) => bidResults[resultOf(bid.status, tender.status)],
+    Result: (bid) =>
+      facts.isDecidedElsewhere && bid.status === 'submitted'
+        ? DECIDED_ELSEWHERE
+        : bidResults[resultOf(bid.status, tender.status)],
   };
 }
 

@@ -1,4 +1,12 @@
-import { bidSortLabels, counted, coverageText, isSetAside, moneySum, type Award } from '@tender/models';
+import {
+  bidSortLabels,
+  counted,
+  coverageText,
+  DECIDED_ELSEWHERE,
+  isSetAside,
+  moneySum,
+  type Award,
+} from '@tender/models';
 
 import { cells, labelled, type Cell, type Section } from './document';
 import type { RecordFacts } from './facts';
@@ -12,11 +20,14 @@ function awardFacts({ tender }: RecordFacts, award: Award): [string, Cell][] {
     ['Awarded at', cells.time(award.awardedAt)],
     ['Validity', award.acceptedExpired ? 'The bid had expired, and the buyer accepted it as such.' : ''],
     ['Expected delivery', cells.time(award.expectedDelivery)],
+    ['Reason', award.reason ?? ''],
   ];
 }
 
 function outcome(facts: RecordFacts): [string, Cell][] {
   const { award, awards, status, currency, itemCount } = facts.tender;
+  if (facts.isDecidedElsewhere)
+    return [['Awarded to', `${DECIDED_ELSEWHERE}, ${facts.laterReference || facts.earlierReference}`]];
   if (!award) return [['Awarded to', status === 'cancelled' ? 'No award: the tender was cancelled' : 'No award']];
   if (awards.length === 1) return awardFacts(facts, award);
   return [
@@ -41,7 +52,6 @@ export function decisionSections(facts: RecordFacts): Section[] {
   const decision = labelled('Decision', [
     ...outcome(facts),
     ['Set aside', setAside > 0 ? `${setAside} of ${counted(bids.length, 'bid')}, for the reasons under Set aside` : ''],
-    ['Reason', tender.award?.reason ?? ''],
     ['Message to the others', tender.award?.messageToOthers ?? ''],
     ['Bids sorted by', bidSortLabels[request.sort]],
     ['Worth of a day of delivery', cells.money(request.sort === 'value' ? request.dayValue : null)],

@@ -38,8 +38,10 @@ export interface RecordFacts {
   grid: GridFacts;
   messages: Message[];
   notices: TenderNotice[];
-  /** Of the tender that this one follows; empty without one. */
+  /** Of the tender that this one follows and of its follow-up; empty without one. */
   earlierReference: string;
+  laterReference: string;
+  isDecidedElsewhere: boolean;
   invitations: SentInvitation[];
   history: ReadableStream<HistoryRow[]>;
 }
@@ -52,6 +54,8 @@ export async function recordFacts(
 ): Promise<RecordFacts> {
   const { db } = context;
   const tender = await openedTender(context, buyer, tenderId);
+  const referenceOf = async (id: string | null): Promise<string> =>
+    id === null ? '' : referenceText((await tenderById(db, id)).reference);
   return {
     request,
     now: context.now(),
@@ -61,7 +65,9 @@ export async function recordFacts(
     grid: await gridFacts(db, tender),
     messages: await allMessages(db, tender),
     notices: await allNotices(db, tender.id),
-    earlierReference: tender.follows === null ? '' : referenceText((await tenderById(db, tender.follows)).reference),
+    earlierReference: await referenceOf(tender.follows),
+    laterReference: await referenceOf(tender.followedBy),
+    isDecidedElsewhere: tender.decidedElsewhereAt !== null,
     invitations: await allInvitations(db, tender),
     history: historySlices(db, buyer, tender.id),
   };

@@ -31,16 +31,43 @@ export async function invitees({ db, tender }: TenderChange, { unlessDeclined = 
   return rows.filter(({ status }) => !unlessDeclined || status !== 'declined').map(({ supplierId }) => supplierId);
 }
 
-/** Every supplier with an interest in the tender that can still see it: invitees, and whoever has bid, withdrawn or asked. */
+/** The tenders that a correction replaces, back to the first. */
+async function replacedBy({ db, tender }: TenderChange): Promise<string[]> {
+  const ids: string[] = [];
+  for (let { follows, followUpKind } = tender; follows !== null && followUpKind === 'correction';) {
+    ids.push(follows);
+    const earlier = db.selectFrom('tenders').select(['follows', 'followUpKind']).where('id', '=', follows);
+    ({ follows, followUpKind } = await earlier.executeTakeFirstOrThrow());
+  }
+  return ids;
+}
+
+/** Those whose bid on a corrected tender has to be sent again, or has been. */
+export async function formerBidders(change: TenderChange): Promise<string[]> {
+  const ids = await replacedBy(change);
+  if (ids.length === 0) return [];
+  const bids = change.db
+    .selectFrom('bids')
+    .select('supplierId')
+    .where('tenderId', 'in', ids)
+    .where('status', '<>', WITHDRAWN);
+  return (await bids.execute()).map(({ supplierId }) => supplierId);
+}
+
+/**
+ * Every supplier with an interest in the tender that can still see it: invitees, and whoever has bid, withdrawn or
+ * asked, here or on a tender that this one corrects.
+ */
 export async function followers(change: TenderChange): Promise<string[]> {
   const { db, tender } = change;
-  if (tender.visibility === 'closed') return invitees(change);
+  if (tender.visibility === 'closed' || tender.publishedAt === null) return invitees(change);
+  const ids = [tender.id, ...(await replacedBy(change))];
   const rows = await db
     .selectFrom('invitations')
     .select('supplierId')
     .where('tenderId', '=', tender.id)
-    .union(db.selectFrom('bids').select('supplierId').where('tenderId', '=', tender.id))
-    .union(db.selectFrom('questions').select('askerId as supplierId').where('tenderId', '=', tender.id))
+    .union(db.selectFrom('bids').select('supplierId').where('tenderId', 'in', ids))
+    .union(db.selectFrom('questions').select('askerId as supplierId').where('tenderId', 'in', ids))
     .execute();
   return rows.map(({ supplierId }) => supplierId);
 }

@@ -19,11 +19,13 @@ import { published } from '../tenderChange/published';
 type PartyDetails = Pick<TenderDetail, 'contactEmail' | 'expectedDelivery' | 'deliveredAt' | 'review'>;
 type AwardDetails = Pick<OwnTenderDetail, 'award' | 'awards' | 'struckAwards' | 'freedItemIds'> & PartyDetails;
 
+const lastAwardedAt = ({ awardedAt, grownAt }: AwardRow): number => grownAt ?? awardedAt;
+
 /** What the two parties to an award learn, and nobody else. */
 export async function partyDetails(db: Db, award: AwardRow, otherEmail: string | null): Promise<PartyDetails> {
   return {
     contactEmail: otherEmail ?? undefined,
-    expectedDelivery: toTimestamp(award.awardedAt + award.deliveryDays * DAY),
+    expectedDelivery: toTimestamp(lastAwardedAt(award) + award.deliveryDays * DAY),
     deliveredAt: toTimestamp(award.deliveredAt) ?? undefined,
     review: award.reviewId === null ? undefined : await reviewById(db, award.reviewId),
   };
@@ -42,7 +44,7 @@ function whatWasAwarded(award: AwardRow): Omit<StruckAward, 'struckAt' | 'reason
 }
 
 async function awardView(db: Db, tender: TenderRow, award: AwardRow): Promise<Award> {
-  const validity = validityState(validUntil(published(tender).deadline, award.validityDays), award.awardedAt);
+  const validity = validityState(validUntil(published(tender).deadline, award.validityDays), lastAwardedAt(award));
   return {
     ...whatWasAwarded(award),
     supplierDeleted: award.deletedAt !== null,

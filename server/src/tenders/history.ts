@@ -16,7 +16,13 @@ function historyOf(db: Db, reader: Actor, tenderId: string): SelectQueryBuilder<
     .select(['num', 'event', 'at'])
     .where('tenderId', '=', tenderId)
     .orderBy('num');
-  return reader.role === 'buyer' ? entries : entries.where('event', 'not in', buyerOnlyEvents);
+  if (reader.role === 'buyer') return entries;
+  // Nothing tells a supplier one award from another, so one that fell through is left out.
+  const reopenings = db.selectFrom('history').where('tenderId', '=', tenderId).where('event', '=', 'reopened');
+  const lastReopening = reopenings.select(({ fn, lit }) => fn.coalesce(fn.max('num'), lit(0)).as('num'));
+  return entries
+    .where('event', 'not in', buyerOnlyEvents)
+    .where((eb) => eb.or([eb('event', '<>', 'awarded'), eb('num', '>', lastReopening)]));
 }
 
 /** The whole history, which can be very long. Each slice is read only when it is asked for. */

@@ -32,7 +32,10 @@ class Tender {
   }
 
   get followers() {
-    return SUPPLIERS.filter((supplier) => this.bids[supplier] || this.invited.has(supplier));
+    const inherited = this.kind === 'correction' && this.status !== 'draft' ? this.earlier.followers : [];
+    return SUPPLIERS.filter(
+      (supplier) => this.bids[supplier] || this.invited.has(supplier) || inherited.includes(supplier),
+    );
   }
 
   get finalRound() {
@@ -95,7 +98,7 @@ export class Rules {
       ],
       editBid: [open && hasBid, () => undefined],
       withdraw: [open && hasBid, () => ((tender.bids[supplier] = 'withdrawn'), this.tell([BUYER], 'bid_withdrawn'))],
-      editTerms: [(open || tender.status === 'draft') && !tender.locked, () => this.tell(tender.invited, 'edited')],
+      editTerms: [(open || tender.status === 'draft') && !tender.locked, () => this.tell(tender.followers, 'edited')],
       extend: [open, () => ((tender.deadline += HOUR), this.tell(tender.followers, 'extended'))],
       notice: [open, () => this.tell(tender.followers, 'notice_posted')],
     };
@@ -145,8 +148,8 @@ export class Rules {
 
   private cancel(tender) {
     if (tender.finalRound) this.cancel(tender.finalRound);
-    tender.status = 'cancelled';
     this.tell(tender.followers, 'cancelled');
+    tender.status = 'cancelled';
   }
 
   private deciding(tender, supplier) {

@@ -21,6 +21,7 @@ const needs = ({ addable }: SchemaDialect): string[] => [
 ];
 
 const struckAwards = [
+  `alter table awards add column "grownAt" bigint`,
   `alter table awards add column "struckReason" text`,
   `alter table awards add column "backedOut" integer not null default 0`,
   `alter table users add column "backedOutCount" integer not null default 0`,

@@ -1,5 +1,6 @@
 // The two worlds. Anything new in a bid gets a different value in each of `secrets`.
 import { createResetLink } from '../../../src/accounts/passwords';
+import { jobs } from '../../../src/threadJobs';
 import { pdf } from '../files';
 import { createWorld } from '../world';
 
@@ -130,6 +131,8 @@ export async function addFollowUps(scene) {
 export async function buildScene(secret) {
   const world = createWorld({ PUBLIC_URL: 'https://tenders.example.com' });
   await world.start();
+  // Hundreds of exports are read, and starting a thread from source takes a second for each.
+  world.context.threads.inThread = async (name, input) => (await jobs[name]())(input);
   const people = { stranger: world.stranger };
   const roles = { buyer: 'buyer', otherBuyer: 'buyer', rival: 'supplier', Alder: 'supplier', Birch: 'supplier' };
   for (const [orgName, role] of Object.entries(roles))
