@@ -45,6 +45,16 @@ function upload(
 
 export const attachmentCalls = {
   upload,
+  /** Attaches a file that the server holds already. However often it is sent, its owner gets it once. */
+  copy: (id: string, name: string, owner: FileOwner, options?: WriteOptions) =>
+    send<Attachment>({
+      name: quoted(name),
+      method: 'POST',
+      url: at`/attachments/${id}/copy`,
+      data: owner,
+      adds: true,
+      ...options,
+    }),
   file: ({ id, fileName, mimeType }: Attachment): RemoteFile => ({
     path: at`/attachments/${id}`,
     name: fileName,

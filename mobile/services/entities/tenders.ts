@@ -1,8 +1,11 @@
 import type {
   AwardInput,
   BrowsedTender,
+  CancellationInput,
   CompletionInput,
   Currency,
+  FallThroughInput,
+  FollowUpInput,
   HistoryEntry,
   OwnTenderDetail,
   OwnTenderPage,
@@ -10,6 +13,7 @@ import type {
   PriceGrid,
   RecordRequest,
   TenderDetail,
+  TenderEdits,
   TenderFilter,
   Terms,
 } from '@tender/models';
@@ -23,7 +27,7 @@ const step = (name: string, id: string, move: string, data?: object) =>
 /** A tender's edits and its publishing overrule one another. */
 export const tenderSubject = (id: string): string => `tender ${id}`;
 
-const edit = (id: string, data: Partial<Terms>, options?: WriteOptions) =>
+const edit = (id: string, data: TenderEdits, options?: WriteOptions) =>
   send<OwnTenderDetail>({
     name: 'Saving the tender',
     method: 'PATCH',
@@ -57,7 +61,11 @@ export const tenderCalls = {
       replaces: version,
     }),
   extend: (id: string, deadline: string) => step('The extension', id, 'extend', { deadline }),
-  cancel: (id: string) => step('The cancellation', id, 'cancel'),
+  cancel: (id: string, input?: CancellationInput) => step('The cancellation', id, 'cancel', input),
+  deleteDraft: (id: string) => send<void>({ name: 'Deleting the draft', method: 'DELETE', url: at`/tenders/${id}` }),
+  /** Gives the new draft. */
+  followUp: (id: string, input: FollowUpInput) =>
+    step(input.kind === 'correction' ? 'The correction' : 'The final round', id, 'follow-up', input),
   award: (id: string, input: AwardInput) => step('The award', id, 'award', input),
   complete: (id: string, input: CompletionInput) =>
     send<OwnTenderDetail>({
@@ -67,5 +75,7 @@ export const tenderCalls = {
       data: input,
       subject: `delivery ${input.bidId}`,
     }),
+  fallThrough: (bidId: string, data: FallThroughInput) =>
+    send<OwnTenderDetail>({ name: 'Striking the award', method: 'POST', url: at`/bids/${bidId}/fall-through`, data }),
   duplicate: (id: string) => step('Duplicating', id, 'duplicate'),
 };
