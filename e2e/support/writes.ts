@@ -168,6 +168,17 @@ export const writes = {
     const prepare = ['Set aside', { Reason: 'A price for one month' }];
     return { as, at: `${path}/bids/${bids[0].id}`, prepare, button: 'Set aside', done: 'Bid set aside', held };
   },
+  async 'POST /bids/:id/fall-through'(server) {
+    const as = await server.buyer();
+    const path = `/tenders/${(await server.awarded(as, await server.supplier())).id}`;
+    const held = count(as, `${path}/history`, ({ event }) => event === 'fell_through');
+    const prepare = async (app) => {
+      await app.tap('The award fell through');
+      await app.choose('Yes');
+      await app.fill({ Reason: 'They withdrew by phone.' });
+    };
+    return { as, at: path, prepare, button: 'Strike award', done: 'Award struck', held };
+  },
   async 'POST /tenders/:id/complete'(server) {
     const as = await server.buyer();
     const path = `/tenders/${(await server.awarded(as, await server.supplier())).id}`;

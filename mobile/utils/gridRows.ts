@@ -1,4 +1,4 @@
-import { foldText, sectionsOf, subtotalsOf, type GridLine, type GridPrice, type Item } from '@tender/models';
+import { foldText, isolated, sectionsOf, subtotalsOf, type GridLine, type GridPrice, type Item } from '@tender/models';
 
 /** An item with its place in the list, from 1, and every price that it was given. */
 export interface ItemRow extends GridLine {
@@ -69,6 +69,14 @@ export function itemNumbersText(rows: readonly Pick<ItemRow, 'number'>[]): strin
   }
   const text = runs.map(([first, last]) => (first === last ? first : `${first}–${last}`)).join(', ');
   return `${rows.length === 1 ? 'Item' : 'Items'} ${text}`;
+}
+
+const MOST_NAMED = 3;
+
+/** A few items by their descriptions, and more by their numbers alone. */
+export function itemNamesText(rows: readonly ItemRow[]): string {
+  if (rows.length > MOST_NAMED) return itemNumbersText(rows);
+  return rows.map(({ number, item }) => `${number}. ${isolated(item.description)}`).join('; ');
 }
 
 /** Which bid each item is bought from, by the item's id. */

@@ -48,6 +48,7 @@ const openedBidSchema = bidSchema.extend({
     deleted: z.boolean(),
   }),
   documentCount: z.number(),
+  fellThrough: z.boolean().optional().describe('Its award was struck, so it is set aside for good.'),
   firstPrice: z.number().optional().describe("In a final round: the price of this supplier's first offer."),
 });
 export type OpenedBid = z.infer<typeof openedBidSchema>;
@@ -79,6 +80,7 @@ export const bidMarks = {
 export type BidMark = keyof typeof bidMarks;
 
 export const SET_ASIDE = 'Set aside';
+export const FELL_THROUGH = 'Fell through';
 export const FAILS_MUST_HAVE = 'Fails a must-have';
 
 export function marksOf(bid: ComparedBid): BidMark[] {

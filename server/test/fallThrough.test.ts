@@ -35,7 +35,7 @@ test('with no award left, the tender is evaluating again, and the losers hear on
   expect((await buyer.get(`${path}/bids`)).items).toMatchObject([
     { price: 1000, status: 'submitted', isLowest: true },
     {},
-    { status: 'lost', setAside: backedOut.reason, supplier: { backedOutCount: 1 } },
+    { status: 'lost', fellThrough: true, setAside: backedOut.reason, supplier: { backedOutCount: 1 } },
   ]);
   expect(await buyer.call('PUT', `/bids/${bids[0].id}/assessment`, { setAside: null })).toMatchObject(refusal(409));
   expect(await buyer.call('POST', `${path}/award`, { bidId: bids[1].id })).toMatchObject(refusal(409, 'bid_expired'));

@@ -1,4 +1,4 @@
-import { bidResults, resultOf, type BidResult, type TenderBid } from '@tender/models';
+import { bidResults, FELL_THROUGH, resultOf, type BidResult, type TenderBid } from '@tender/models';
 
 import type { PillProps } from '@/components/ui/Pill';
 
@@ -10,6 +10,8 @@ export const bidPills: Record<BidResult, PillProps> = {
   cancelled: { label: bidResults.cancelled, tone: 'grey' },
 };
 
-export function bidPillOf({ status, tender }: TenderBid): PillProps {
-  return bidPills[resultOf(status, tender.status)];
+export const fellThroughPill: PillProps = { label: FELL_THROUGH, tone: 'red' };
+
+export function bidPillOf({ status, tender, fellThrough }: TenderBid): PillProps {
+  return fellThrough ? fellThroughPill : bidPills[resultOf(status, tender.status)];
 }

@@ -1,6 +1,6 @@
 import { resultOf, type ComparedBid, type PublishedTender } from '@tender/models';
 
-import { bidPills } from '@/components/bids/bidPills';
+import { bidPills, fellThroughPill } from '@/components/bids/bidPills';
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { Pill } from '@/components/ui/Pill';
 import { canWin } from '@/utils/bidRemarks';
@@ -27,6 +27,7 @@ export function AwardCell({
         onPress={() => onAward(bid)}
       />
     );
+  if (bid.fellThrough) return <Pill {...fellThroughPill} />;
   const result = resultOf(bid.status, tender.status);
   return result === 'submitted' ? null : <Pill {...bidPills[result]} />;
 }

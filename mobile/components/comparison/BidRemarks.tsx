@@ -12,7 +12,9 @@ import {
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { fellThroughPill } from '@/components/bids/bidPills';
 import { LinkButton } from '@/components/buttons/LinkButton';
+import { backedOutText } from '@/components/suppliers/wording';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import type { PillProps } from '@/components/ui/Pill';
@@ -27,7 +29,10 @@ import { lastValid, useValidity, validityPills } from './marks';
 function flagsOf(bid: ComparedBid, tender: PublishedTender, validity: ValidityState): PillProps[] {
   const flags: (PillProps | false | null | undefined)[] = [
     bid.thread?.lastFrom === 'supplier' && { label: 'Answered you', tone: 'blue' },
-    bid.setAside !== null && { label: `${SET_ASIDE}: ${isolated(firstLine(bid.setAside))}`, tone: 'grey' },
+    bid.fellThrough
+      ? fellThroughPill
+      : bid.setAside !== null && { label: `${SET_ASIDE}: ${isolated(firstLine(bid.setAside))}`, tone: 'grey' },
+    bid.supplier.backedOutCount > 0 && { label: backedOutText(bid.supplier.backedOutCount), tone: 'amber' },
     bid.overBudget && { label: bidMarks.overBudget, tone: 'amber' },
     bid.unusuallyLow && { label: bidMarks.unusuallyLow, tone: 'amber' },
     tender.status === 'evaluating' && !isSetAside(bid) && validityPills[validity],
@@ -40,7 +45,7 @@ function flagsOf(bid: ComparedBid, tender: PublishedTender, validity: ValiditySt
 }
 
 const offersToggle = (bid: ComparedBid, { status }: PublishedTender): boolean =>
-  status === 'evaluating' && (isSetAside(bid) || !bid.meetsRequirements);
+  status === 'evaluating' && !bid.fellThrough && (isSetAside(bid) || !bid.meetsRequirements);
 
 export const hasRemarks = (bid: ComparedBid, tender: PublishedTender, now: number): boolean =>
   Boolean(bid.note) ||

@@ -11,6 +11,7 @@ import {
 
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { Lines } from '@/components/layout/Lines';
+import { backedOutText } from '@/components/suppliers/wording';
 import { AppText } from '@/components/ui/AppText';
 import { Callout } from '@/components/ui/Callout';
 import { FoldedText } from '@/components/ui/FoldedText';
@@ -45,18 +46,39 @@ export function SupplierNote({ bid: { note } }: { bid: ComparedBid }) {
 interface FlagNotesProps {
   bid: ComparedBid;
   tender: PublishedTender;
+  /** Validity matters only then. */
+  canBeAwarded?: boolean;
   /** Leads to the thread with the supplier of an expired bid. */
   onConfirm: () => void;
 }
 
 /** What each of a bid's flags means. */
-export function FlagNotes({ bid, tender, onConfirm }: FlagNotesProps) {
+export function FlagNotes({
+  bid,
+  tender,
+  canBeAwarded = tender.status === 'evaluating' && !bid.fellThrough,
+  onConfirm,
+}: FlagNotesProps) {
   const { until, state } = useValidity(bid, tender);
-  const validity = tender.status === 'evaluating' ? validityPills[state] : null;
+  const validity = canBeAwarded ? validityPills[state] : null;
   const { budget, currency } = tender;
   return (
     <>
-      {bid.setAside !== null && <Callout tone="grey" icon="block" title={SET_ASIDE} text={bid.setAside} />}
+      {bid.setAside !== null && (
+        <Callout
+          tone="grey"
+          icon="block"
+          title={bid.fellThrough ? 'Its award fell through' : SET_ASIDE}
+          text={bid.setAside}
+        />
+      )}
+      {bid.supplier.backedOutCount > 0 && (
+        <Callout
+          tone="amber"
+          title={backedOutText(bid.supplier.backedOutCount)}
+          text="After winning a tender, as its buyer recorded. This is not in its stars."
+        />
+      )}
       {!bid.meetsRequirements && (
         <Callout
           tone="amber"

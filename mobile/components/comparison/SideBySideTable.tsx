@@ -13,6 +13,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PinnedTable } from '@/components/data/PinnedTable';
 import { CELL_PADDING, type RowDesign, type TableColumn } from '@/components/data/TableRows';
+import { timesText } from '@/components/suppliers/wording';
 import { AppText } from '@/components/ui/AppText';
 import { FoldedText } from '@/components/ui/FoldedText';
 import { Pill } from '@/components/ui/Pill';
@@ -106,6 +107,9 @@ function aspectsOf({ bids, tender, dayValue, files, onAward }: SideBySideTablePr
     ),
     (bid) => (isComparable(bid) ? -valueCost(bid, dayValue) : null),
   );
+  const backedOut = aspect('Backed out', ({ supplier: { backedOutCount } }) => (
+    <AppText kind="small">{timesText(backedOutCount)}</AppText>
+  ));
   return [
     ...(bids.some(isSetAside) ? [aspect(SET_ASIDE, ({ setAside }) => setAside && <Words text={setAside} />)] : []),
     aspect('Price', priceCell, (bid) => (isComparable(bid) ? -bid.price : null)),
@@ -126,6 +130,7 @@ function aspectsOf({ bids, tender, dayValue, files, onAward }: SideBySideTablePr
       (bid) => <RatingCell bid={unmarked(bid)} />,
       (bid) => bid.supplier.ratingAvg,
     ),
+    ...(bids.some(({ supplier }) => supplier.backedOutCount > 0) ? [backedOut] : []),
     aspect('Note', ({ note }) => (note ? <Words text={note} /> : <AppText kind="small">None</AppText>)),
     aspect('Files', files),
     aspect('Result', (bid) => <AwardCell bid={bid} tender={tender} onAward={onAward} />),

@@ -14,11 +14,10 @@ import { Callout } from '@/components/ui/Callout';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { gridSize, palette, radius, size, space, tones } from '@/styles/tokens';
-import { isOnOffer, itemNumbersText, type ItemRow } from '@/utils/gridRows';
+import { isOnOffer, itemNamesText, itemNumbersText, type ItemRow } from '@/utils/gridRows';
 import { amountText } from '@/utils/numberText';
 
 const COUNTS = ['One', 'Two', 'Three', 'Four', 'Five', 'Six', 'Seven', 'Eight', 'Nine'];
-const MOST_NAMED = 3;
 
 /** "One supplier: 12,780.00." and then "Two: 12,604.40, saving 175.60." */
 function basketText(basket: Basket, first: Basket): string {
@@ -107,9 +106,7 @@ export function BasketList({ tender, bids, rows, baskets, current, onFill, onAwa
           text={`These totals leave out what ${bids.some(isSetAside) ? 'no remaining bid' : 'nobody'} priced:`}
         >
           <AppText kind="small" tone="amber" bold numberOfLines={3}>
-            {unpriced.length > MOST_NAMED
-              ? itemNumbersText(unpriced)
-              : unpriced.map(({ number, item }) => `${number}. ${isolated(item.description)}`).join('; ')}
+            {itemNamesText(unpriced)}
           </AppText>
         </Callout>
       )}

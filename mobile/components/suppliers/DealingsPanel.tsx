@@ -1,5 +1,6 @@
-import { counted, type Dealings } from '@tender/models';
+import { counted, quoted, type Dealings } from '@tender/models';
 
+import { fellThroughPill } from '@/components/bids/bidPills';
 import { bidTotalText } from '@/components/bids/OfferList';
 import { Panel } from '@/components/data/Panel';
 import { Across, Lines } from '@/components/layout/Lines';
@@ -8,17 +9,20 @@ import { Pill } from '@/components/ui/Pill';
 import { Tappable } from '@/components/ui/Tappable';
 import { dayText } from '@/utils/timeText';
 
+import { backedOutText } from './wording';
+
 export function DealingsPanel({ dealings, onOpen }: { dealings: Dealings; onOpen: (tenderId: string) => void }) {
-  const { bidCount, wonCount, latest } = dealings;
+  const { bidCount, wonCount, backedOutCount, latest } = dealings;
   return (
     <Panel title="Your history with them">
       <AppText kind="small" tone="secondary">
         {bidCount > 0
           ? `${counted(bidCount, 'bid')} on your opened tenders, ${wonCount} won.`
           : 'No bids on your opened tenders.'}{' '}
+        {backedOutCount > 0 && `${backedOutText(backedOutCount)}. `}
         Sealed bids are never counted.
       </AppText>
-      {latest.map(({ tenderId, title, currency, openedAt, won, ...bid }) => (
+      {latest.map(({ tenderId, title, currency, openedAt, won, fellThrough, ...bid }) => (
         <Tappable key={tenderId} onPress={() => onOpen(tenderId)}>
           <Across>
             <Lines gap="xs" fill>
@@ -28,7 +32,14 @@ export function DealingsPanel({ dealings, onOpen }: { dealings: Dealings; onOpen
               <AppText kind="small">
                 {bidTotalText(bid, currency)} · {dayText(openedAt)}
               </AppText>
+              {fellThrough && (
+                <AppText kind="small" tone="secondary" numberOfLines={3}>
+                  {fellThrough.backedOut && 'They backed out. '}
+                  Your reason: {quoted(fellThrough.reason)}
+                </AppText>
+              )}
             </Lines>
+            {fellThrough && <Pill {...fellThroughPill} />}
             {won && <Pill label="Won" tone="green" />}
           </Across>
         </Tappable>

@@ -10,9 +10,10 @@ import { palette, space } from '@/styles/tokens';
 import { percentText } from '@/utils/numberText';
 
 import { RatingLabel } from './RatingLabel';
+import { timesText } from './wording';
 
 export function ReputationPanel({ profile }: { profile: SupplierProfile }) {
-  const { ratingCount, starCounts, onTimeShare } = profile;
+  const { ratingCount, starCounts, onTimeShare, backedOutCount = 0 } = profile;
   const spread = starCounts.map((count, index) => ({ stars: index + 1, count })).reverse();
   return (
     <Panel>
@@ -41,6 +42,7 @@ export function ReputationPanel({ profile }: { profile: SupplierProfile }) {
       <LabelValue label="Reviewed by" value={ratingCount > 0 && counted(profile.reviewerCount, 'buyer')} />
       <LabelValue label="Tenders completed" value={String(profile.completedCount)} />
       <LabelValue label="Delivered on time" value={onTimeShare !== null && percentText(onTimeShare)} />
+      <LabelValue label="Backed out of an award" value={backedOutCount > 0 && timesText(backedOutCount)} />
     </Panel>
   );
 }

@@ -11,6 +11,7 @@ export function useAward(
   tenderId: string,
   winners: Pick<AwardInput, 'bidId' | 'items'>,
   onDone: () => void,
+  done = 'Awarded. The bidders have been told.',
 ): Entry<AwardInput> {
   return useEntry({
     schema: awardInput,
@@ -21,7 +22,7 @@ export function useAward(
       keepTender(await tenderCalls.award(tenderId, { ...input, ...winners }));
       forgetSplit(tenderId);
     },
-    done: 'Awarded. The bidders have been told.',
+    done,
     onDone,
   });
 }

@@ -21,7 +21,7 @@ export function AssessmentPanel({ tender, bid, dayValue }: AssessmentPanelProps)
   const toggle = useAsideToggle(tender);
   const [dialog, setDialog] = useState<'setAside' | 'adjust'>();
   const assessing = { tender, bid, onClose: () => setDialog(undefined) };
-  const isOpen = tender.status === 'evaluating';
+  const isOpen = tender.status === 'evaluating' && !bid.fellThrough;
   const hasSum = dayValue > 0 || bid.adjustments.length > 0;
   if (!isOpen && !hasSum) return null;
 

@@ -21,9 +21,11 @@ import { useSteadyCallback } from '@/hooks/core/useSteadyCallback';
 import type { StackProps } from '@/navigation/routes';
 
 import { AwardDialog } from './AwardDialog';
+import { FreedItemsPanel } from './FreedItemsPanel';
 import { ItemsOverview } from './ItemsOverview';
 import { OpenedBids, type Opened } from './OpenedBids';
 import { RemarksDialog } from './RemarksDialog';
+import { RunnerUpPanel } from './RunnerUpPanel';
 import { SortControls } from './SortControls';
 
 function Comparison({ tender, bids, navigation, route: { params } }: Opened & StackProps<'Compare'>) {
@@ -75,9 +77,11 @@ function Comparison({ tender, bids, navigation, route: { params } }: Opened & St
       {tender.status === 'cancelled' && (
         <Callout tone="grey" icon="block" text="This tender was cancelled, so no bid can be awarded." />
       )}
-      {tender.status === 'evaluating' && bids.every(isSetAside) && (
+      {tender.status === 'evaluating' && bids.every(isSetAside) && bids.some((bid) => !bid.fellThrough) && (
         <Callout tone="amber" text="Every bid is set aside. Bring one back to award it, or cancel the tender." />
       )}
+      <RunnerUpPanel tender={tender} bids={sorting.sorted} onAward={setAwarding} />
+      {tender.freedItemIds.length > 0 && <FreedItemsPanel tender={tender} bids={bids} navigation={navigation} />}
       <PriceSummary bids={bids} budget={tender.budget} />
       {tender.itemCount > 0 && (
         <ItemsOverview

@@ -56,7 +56,13 @@ function OpenedBid({ tender, bids, navigation, route: { params } }: Opened & Sta
         <ScreenShell footer={footer}>
           <Panel
             title={nameAndCity(bid.supplier)}
-            aside={isSetAside(bid) ? <Pill label={SET_ASIDE} tone="grey" /> : <Pill {...bidPillOf(detail)} />}
+            aside={
+              isSetAside(bid) && !bid.fellThrough ? (
+                <Pill label={SET_ASIDE} tone="grey" />
+              ) : (
+                <Pill {...bidPillOf(detail)} />
+              )
+            }
           >
             <Across wrap spread>
               <RatingLabel rating={bid.supplier} />

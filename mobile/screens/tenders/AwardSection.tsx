@@ -2,6 +2,7 @@ import { isolated, type Award, type OwnTenderDetail } from '@tender/models';
 
 import { BidLines } from '@/components/bids/BidLines';
 import { ButtonRow } from '@/components/buttons/ButtonRow';
+import { LinkButton } from '@/components/buttons/LinkButton';
 import { PushButton } from '@/components/buttons/PushButton';
 import { ReviewCard } from '@/components/reviews/ReviewCard';
 import { AwardPanel, awaitsReview } from '@/components/tenders/AwardPanel';
@@ -20,6 +21,7 @@ interface AwardSectionProps {
   navigation: Navigation;
   onComplete: () => void;
   onReview: () => void;
+  onFallThrough: () => void;
 }
 
 function Order({ tender, award }: Pick<AwardSectionProps, 'tender' | 'award'>) {
@@ -39,7 +41,7 @@ function Order({ tender, award }: Pick<AwardSectionProps, 'tender' | 'award'>) {
 }
 
 /** One award with its review. The steps of a tender's only award stand in its top card instead. */
-export function AwardSection({ tender, award, navigation, onComplete, onReview }: AwardSectionProps) {
+export function AwardSection({ tender, award, navigation, onComplete, onReview, onFallThrough }: AwardSectionProps) {
   const { supplierId, supplierName, deliveredAt, review } = award;
   const isSplit = tender.awards.length > 1;
   return (
@@ -60,6 +62,15 @@ export function AwardSection({ tender, award, navigation, onComplete, onReview }
               <PushButton icon="star" label="Review" spokenLabel={`Review ${supplierName}`} onPress={onReview} />
             )}
           </ButtonRow>
+        )}
+        {!deliveredAt && (
+          <LinkButton
+            tone="grey"
+            icon="link-off"
+            label="The award fell through"
+            spokenLabel={isSplit ? `The award fell through: ${supplierName}` : undefined}
+            onPress={onFallThrough}
+          />
         )}
       </AwardPanel>
       {review && (

@@ -6,7 +6,9 @@ import { LinkButton } from '@/components/buttons/LinkButton';
 import { PushButton } from '@/components/buttons/PushButton';
 import { Fact } from '@/components/data/Fact';
 import { Across } from '@/components/layout/Lines';
+import { FreedItemsNote } from '@/components/tenders/FreedItemsNote';
 import { SealedPanel } from '@/components/tenders/SealedPanel';
+import { StruckAwardPanel } from '@/components/tenders/StruckAwardPanel';
 import { TenderHeading } from '@/components/tenders/TenderHeading';
 import { Callout } from '@/components/ui/Callout';
 import { useInviteList } from '@/hooks/invitations/useInvitations';
@@ -15,11 +17,12 @@ import type { Navigation } from '@/navigation/routes';
 import { InviteListPanel } from '@/screens/invitations/InviteListPanel';
 
 import { AwardSection } from './AwardSection';
+import { FallThroughDialog } from './FallThroughDialog';
 import { CancelDialog, CompleteDialog, ExtendDialog } from './TenderDialogs';
 
 /** Where the tender stands, and what the buyer does next. */
 function Standing({ tender }: { tender: OwnTenderDetail }) {
-  const { status, bidCount, need, openedAt } = tender;
+  const { status, bidCount, need, openedAt, struckAwards } = tender;
   if (status === 'draft')
     return (
       <Callout
@@ -31,6 +34,19 @@ function Standing({ tender }: { tender: OwnTenderDetail }) {
     );
   if (hasPublishedTerms(tender) && (status === 'published' || (bidCount > 0 && openedAt === null)))
     return <SealedPanel tender={tender} />;
+  if (status === 'evaluating' && struckAwards.length > 0 && !tender.inFinalRound)
+    return (
+      <Callout
+        tone="amber"
+        icon="link-off"
+        title="The award fell through"
+        text={
+          bidCount > struckAwards.length
+            ? 'Next: award another bid, or cancel the tender.'
+            : 'Next: duplicate the tender to try again, or cancel it.'
+        }
+      />
+    );
   if (need === 'award')
     return (
       <Callout
@@ -71,6 +87,7 @@ export function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; nav
   const { id, status, need, awards } = tender;
   const [dialog, setDialog] = useState<'cancel' | 'extend'>();
   const [completing, setCompleting] = useState<Award>();
+  const [striking, setStriking] = useState<Award>();
   const inviteList = useInviteList(tender);
   const duplication = useDuplication(id, (copy) => navigation.push('EditTender', { id: copy.id }));
   const go = (screen: 'EditTender' | 'Invite' | 'Compare') => () => navigation.navigate(screen, { id });
@@ -86,6 +103,7 @@ export function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; nav
           <Fact icon="inbox" text={counted(tender.bidCount, 'bid')} />
         )}
         <Standing tender={tender} />
+        <FreedItemsNote tender={tender} onAward={go('Compare')} />
         {isPublished && tender.visibility === 'closed' && inviteList.isEmpty && (
           <Callout
             tone="amber"
@@ -129,7 +147,11 @@ export function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; nav
           navigation={navigation}
           onComplete={() => setCompleting(award)}
           onReview={() => review(award)}
+          onFallThrough={() => setStriking(award)}
         />
+      ))}
+      {tender.struckAwards.map((award) => (
+        <StruckAwardPanel key={award.bidId} tender={tender} award={award} />
       ))}
       {status !== 'draft' && (
         <InviteListPanel
@@ -140,6 +162,14 @@ export function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; nav
 
       {dialog === 'cancel' && <CancelDialog tender={tender} onClose={close} />}
       {dialog === 'extend' && hasPublishedTerms(tender) && <ExtendDialog tender={tender} onClose={close} />}
+      {striking && (
+        <FallThroughDialog
+          tender={tender}
+          award={striking}
+          navigation={navigation}
+          onClose={() => setStriking(undefined)}
+        />
+      )}
       {completing && (
         <CompleteDialog
           tender={tender}

@@ -10,6 +10,7 @@ import {
 } from '@tender/models';
 
 import type { GridFacts } from './grid';
+import { struckAwardsOf } from '../awards/queries';
 import { answersOf, bidColumns, bidView } from '../bids/views';
 import type { BuyerActor, Context } from '../core/context';
 import { forbidden } from '../core/refusal';
@@ -46,10 +47,12 @@ async function bidsOn(db: Db, tender: TenderRow): Promise<OpenedBid[]> {
     .where('tenders.id', '=', tender.id)
     .execute();
   const firstPrices = new Map((await finalistsOf(db, tender)).map(({ supplierId, price }) => [supplierId, price]));
+  const struck = new Set((await struckAwardsOf(db, tender)).map(({ bidId }) => bidId));
   return rows.map((row) => ({
     ...bidView(row),
     answers: answersOf(row) ?? [],
     setAside: row.setAside,
+    fellThrough: struck.has(row.id) || undefined,
     adjustments: adjustmentsOf(row),
     firstPrice: firstPrices.get(row.supplierId),
     documentCount: row.documentCount,

@@ -1,0 +1,39 @@
+import { counted, nameAndCity, type ComparedBid, type Coverage, type PublishedTender } from '@tender/models';
+
+import { LinkButton } from '@/components/buttons/LinkButton';
+import { Across, Lines } from '@/components/layout/Lines';
+import { AppText } from '@/components/ui/AppText';
+import { Pill } from '@/components/ui/Pill';
+import { moneyText } from '@/utils/numberText';
+
+import { CoverageMark } from './BidCells';
+import { useValidity, validityPills } from './marks';
+
+interface ContenderProps {
+  bid: ComparedBid;
+  tender: PublishedTender;
+  /** What it asks for the items in question. */
+  offer: Coverage & { price: number };
+  spokenLabel: string;
+  onAward: () => void;
+}
+
+/** A bid that can step in for an award that fell through, with its validity as of now. */
+export function Contender({ bid, tender, offer, spokenLabel, onAward }: ContenderProps) {
+  const validity = validityPills[useValidity(bid, tender).state];
+  return (
+    <Across spread>
+      <Lines gap="xs" fill>
+        <AppText bold>{nameAndCity(bid.supplier)}</AppText>
+        <Across wrap>
+          <AppText kind="small">
+            {moneyText(offer.price, tender.currency)}, in {counted(bid.deliveryDays, 'day')}
+          </AppText>
+          <CoverageMark coverage={offer} />
+          {validity && <Pill {...validity} />}
+        </Across>
+      </Lines>
+      <LinkButton icon="emoji-events" label="Award" spokenLabel={spokenLabel} onPress={onAward} />
+    </Across>
+  );
+}

@@ -1,0 +1,36 @@
+import { fallThroughInput, type FallThroughInput, type OwnTenderDetail } from '@tender/models';
+import * as z from 'zod';
+
+import { useEntry, type Entry } from '@/hooks/core/useEntry';
+import { bidCalls } from '@/services/entities/bids';
+import { tenderCalls } from '@/services/entities/tenders';
+import { forget } from '@/stores/cache';
+
+import { keepTender } from './useTender';
+
+const fallThroughForm = fallThroughInput.extend({
+  backedOut: z
+    .string()
+    .transform((answer): boolean | undefined => (answer ? answer === 'yes' : undefined))
+    .pipe(fallThroughInput.shape.backedOut),
+});
+
+/** Neither answer is chosen for the buyer, since a yes stays on the supplier's profile. */
+export function useFallThrough(
+  bidId: string,
+  onDone: (tender: OwnTenderDetail) => void,
+): Entry<z.input<typeof fallThroughForm>, FallThroughInput> {
+  return useEntry({
+    schema: fallThroughForm,
+    initial: { reason: '', backedOut: '' },
+    keepAs: `fall through ${bidId}`,
+    send: async (input) => {
+      const tender = await tenderCalls.fallThrough(bidId, input);
+      // The comparison that comes next must not show the struck bid as the winner.
+      forget(bidCalls.compared(tender.id));
+      return keepTender(tender);
+    },
+    done: 'Award struck. The supplier has been told.',
+    onDone,
+  });
+}

@@ -1,0 +1,62 @@
+import { isolated, textLimits, type Award, type OwnTenderDetail } from '@tender/models';
+
+import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
+import { RadioField } from '@/components/form/RadioField';
+import { TextField } from '@/components/form/TextField';
+import { Callout } from '@/components/ui/Callout';
+import { useFallThrough } from '@/hooks/tenders/useFallThrough';
+import type { Navigation } from '@/navigation/routes';
+
+const answers = [
+  { value: 'yes', label: 'Yes', hint: 'Its profile counts this for every buyer, apart from its stars.' },
+  { value: 'no', label: 'No', hint: 'Its profile does not change.' },
+];
+
+function whatFollows({ awards, bidCount }: OwnTenderDetail, { bidId }: Award): string {
+  const rest = awards.filter((other) => other.bidId !== bidId);
+  if (rest.some(({ deliveredAt }) => !deliveredAt))
+    return 'The rest of the split stands, and you can give these items to another bid.';
+  if (rest.length > 0)
+    return 'The rest of the split has been delivered, so the tender is completed and these items stay unbought.';
+  return bidCount > 1
+    ? 'You can then award another bid, or cancel the tender. The other bidders hear nothing until you do.'
+    : 'There is no other bid. You can then cancel the tender, or duplicate it to try again.';
+}
+
+interface FallThroughDialogProps {
+  tender: OwnTenderDetail;
+  award: Award;
+  navigation: Navigation;
+  onClose: () => void;
+}
+
+export function FallThroughDialog({ tender, award, navigation, onClose }: FallThroughDialogProps) {
+  const entry = useFallThrough(award.bidId, ({ id, status, bidCount }) => {
+    onClose();
+    if (status !== 'completed' && bidCount > 1) navigation.navigate('Compare', { id });
+  });
+  const { control } = entry.form;
+  return (
+    <ConfirmDialog
+      danger
+      icon="link-off"
+      title={`Strike the award to ${isolated(award.supplierName)}?`}
+      text="The supplier is told, and its bid is set aside for good. The award stays in your record."
+      confirmLabel="Strike award"
+      task={entry}
+      onClose={onClose}
+    >
+      <Callout text={whatFollows(tender, award)} />
+      <RadioField control={control} name="backedOut" label="Did the supplier back out?" required choices={answers} />
+      <TextField
+        control={control}
+        name="reason"
+        label="Reason"
+        required
+        multiline
+        hint="Private. It goes into your record."
+        countTo={textLimits.prose}
+      />
+    </ConfirmDialog>
+  );
+}
