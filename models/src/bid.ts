@@ -111,6 +111,7 @@ export const tenderBidSchema = bidSchema.extend({
     status: z.enum(tenderStatuses),
     currency: z.string(),
     deadline: timestamp,
+    isFinalRound: z.boolean().optional(),
     decidedElsewhere: z.boolean().optional().describe('For a finalist: the other of the two rounds was awarded.'),
   }),
   fellThrough: z.boolean().optional().describe('It was awarded, and the award was struck.'),

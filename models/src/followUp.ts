@@ -18,16 +18,18 @@ export type FollowUpKind = z.infer<typeof followUpKindSchema>;
 export const followUpMessage = boundedText('Message', { max: textLimits.prose });
 const NO_FINALIST = 'Choose at least one bid.';
 
+export const shortlistInput = z
+  .array(identifier, { error: NO_FINALIST })
+  .min(1, NO_FINALIST)
+  .max(MAX_INVITATIONS_PER_TENDER, `A tender can have at most ${MAX_INVITATIONS_PER_TENDER} invitations.`);
+
 export const followUpInput = z.discriminatedUnion(
   'kind',
   [
     z.object({ kind: z.literal('correction'), message: followUpMessage.optional() }),
     z.object({
       kind: z.literal('final_round'),
-      bidIds: z
-        .array(identifier, { error: NO_FINALIST })
-        .min(1, NO_FINALIST)
-        .max(MAX_INVITATIONS_PER_TENDER, `A tender can have at most ${MAX_INVITATIONS_PER_TENDER} invitations.`),
+      bidIds: shortlistInput,
       message: followUpMessage.optional(),
       deadline: timestamp.optional(),
     }),

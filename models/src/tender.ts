@@ -117,6 +117,7 @@ const ownTenderSchema = sharedTender.extend({
   ...tenderLinks,
   viewer: z.literal('buyer'),
   inFinalRound: z.boolean().describe('Its final round has been published, and has not been called off.'),
+  decidedElsewhere: z.boolean().describe('It was cancelled because the other of its two rounds was awarded.'),
   bidCount: z.number(),
   awardedBidId: z.string().nullable(),
   termsLocked: z.boolean(),

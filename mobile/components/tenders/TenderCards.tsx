@@ -1,12 +1,13 @@
-import { counted, nameAndCity, type BrowsedTender, type Need, type OwnTender } from '@tender/models';
+import { counted, DECIDED_ELSEWHERE, nameAndCity, type BrowsedTender, type Need, type OwnTender } from '@tender/models';
 
 import { Fact } from '@/components/data/Fact';
 import { ItemCard } from '@/components/data/ItemCard';
 import { Across, Lines } from '@/components/layout/Lines';
 import { Pill } from '@/components/ui/Pill';
+import { isFinalRound } from '@/utils/rounds';
 
 import { DeadlineFact } from './DeadlineFact';
-import { quantityText, tenderPills, titleOf, visibilityWords } from './wording';
+import { decidedPill, FINAL_ROUND, quantityText, tenderPills, titleOf, visibilityWords } from './wording';
 
 const needWords: Record<Need, string> = {
   award: 'Compare the bids and award',
@@ -16,16 +17,19 @@ const needWords: Record<Need, string> = {
 
 export function OwnTenderCard({ tender, onPress }: { tender: OwnTender; onPress: () => void }) {
   const isSealed = tender.bidCount > 0 && tender.openedAt === null;
+  const pill = tender.decidedElsewhere ? decidedPill : tenderPills[tender.status];
   return (
-    <ItemCard title={titleOf(tender)} aside={<Pill {...tenderPills[tender.status]} />} onPress={onPress}>
+    <ItemCard title={titleOf(tender)} aside={<Pill {...pill} />} onPress={onPress}>
       <Fact
         icon={tender.visibility === 'open' ? 'public' : 'group'}
-        text={`${tender.reference} · ${visibilityWords[tender.visibility]}`}
+        text={`${tender.reference} · ${isFinalRound(tender) ? FINAL_ROUND : visibilityWords[tender.visibility]}`}
       />
       <DeadlineFact tender={tender} />
       {tender.status !== 'draft' && (
         <Fact icon={isSealed ? 'lock' : 'inbox'} text={counted(tender.bidCount, isSealed ? 'sealed bid' : 'bid')} />
       )}
+      {tender.inFinalRound && tender.status === 'evaluating' && <Fact icon="replay" text="In its final round" />}
+      {tender.decidedElsewhere && <Fact icon="flag" text={DECIDED_ELSEWHERE} />}
       {tender.need && <Fact icon="arrow-forward" tone="teal" text={needWords[tender.need]} />}
     </ItemCard>
   );
@@ -48,6 +52,7 @@ export function BrowsedTenderCard({ tender, onPress }: { tender: BrowsedTender; 
   return (
     <ItemCard title={tender.title} aside={pills} onPress={onPress}>
       <Fact icon="business" text={nameAndCity(buyer)} />
+      {tender.isFinalRound && <Fact icon="replay" tone="teal" text={FINAL_ROUND} />}
       <Across wrap gap="md">
         <Fact icon="category" text={tender.category} />
         <Fact icon="inventory-2" text={quantityText(tender) ?? ''} />

@@ -13,6 +13,11 @@ export const tenderPills: Record<TenderStatus, PillProps> = {
   cancelled: { label: 'Cancelled', tone: 'red' },
 };
 
+/** For the round that ended because the other was awarded: nothing was called off. */
+export const decidedPill: PillProps = { label: 'Decided', tone: 'grey' };
+
+export const FINAL_ROUND = 'Final round';
+
 export const visibilityWords: Record<Visibility, string> = {
   open: 'Open to all suppliers',
   closed: 'Closed: invited suppliers only',

@@ -25,7 +25,7 @@ export type TenderFormValues = Omit<Terms, 'budget' | 'quantity'> & {
   formId: string;
 };
 
-const timelyDeadline = publishedTerms.shape.deadline.superRefine((deadline, context) => {
+export const timelyDeadline = publishedTerms.shape.deadline.superRefine((deadline, context) => {
   const refusal = deadlineRefusal(Date.parse(deadline), serverNow());
   if (refusal) context.addIssue(refusal);
 });

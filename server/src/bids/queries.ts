@@ -100,6 +100,7 @@ export async function listOwnBids(
       'quantity',
       'deadline',
       'messageToOthers',
+      'followUpKind',
       'decidedElsewhereAt',
       'tenders.status as tenderStatus',
     ])

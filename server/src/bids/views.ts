@@ -70,7 +70,10 @@ export function bidView(bid: ViewedBid): Bid {
 
 export function tenderBidView(
   bid: ViewedBid & Pick<BidRow, 'sharedRank' | 'withdrawnAt'> & { awardedAmount: number | null },
-  tender: Pick<TenderRow, keyof RequiredTerms | 'title' | 'status' | 'messageToOthers' | 'decidedElsewhereAt'>,
+  tender: Pick<
+    TenderRow,
+    keyof RequiredTerms | 'title' | 'status' | 'messageToOthers' | 'followUpKind' | 'decidedElsewhereAt'
+  >,
 ): TenderBid {
   const { currency, deadline } = published(tender);
   const fellThrough = bid.status === 'lost' && bid.awardedAmount !== null;
@@ -83,6 +86,7 @@ export function tenderBidView(
       status: tender.status,
       currency,
       deadline: toTimestamp(deadline),
+      isFinalRound: tender.followUpKind === 'final_round' || undefined,
       decidedElsewhere: decidedElsewhere || undefined,
     },
     fellThrough: fellThrough || undefined,

@@ -44,6 +44,7 @@ export const ownColumns = [
   'followUpKind',
   'followedBy',
   'finalRoundAt',
+  'decidedElsewhereAt',
 ] as const;
 
 type SharedRow = Pick<
@@ -79,6 +80,7 @@ export function ownTenderView(tender: OwnRow): OwnTender {
     followUpKind: tender.followUpKind,
     followedBy: tender.followedBy,
     inFinalRound: tender.finalRoundAt !== null,
+    decidedElsewhere: tender.decidedElsewhereAt !== null,
     ...sharedTenderView(tender),
     budget: tender.budget === null ? null : fromHundredths(tender.budget),
   };

@@ -1,0 +1,40 @@
+import { textLimits } from '@tender/models';
+import type { ReactNode } from 'react';
+
+import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
+import { DeadlineField } from '@/components/form/DeadlineField';
+import { TextField } from '@/components/form/TextField';
+import type { RoundEntry } from '@/hooks/rounds/useFinalRound';
+import { serverNow } from '@/services/core/serverClock';
+
+interface FinalRoundDialogProps {
+  entry: RoundEntry;
+  onClose: () => void;
+  /** The shortlist, while it can be chosen. */
+  children?: ReactNode;
+}
+
+export function FinalRoundDialog({ entry, onClose, children }: FinalRoundDialogProps) {
+  const { control } = entry.form;
+  return (
+    <ConfirmDialog
+      icon="replay"
+      title="Ask for final offers"
+      text="Each finalist sees only its own first offer, which stands until you award. Final offers are sealed until the deadline."
+      confirmLabel="Send request"
+      task={entry}
+      onClose={onClose}
+    >
+      {children}
+      <DeadlineField control={control} name="deadline" label="Deadline" required from={serverNow()} />
+      <TextField
+        control={control}
+        name="message"
+        label="Message"
+        multiline
+        hint="Optional. Every finalist reads it."
+        countTo={textLimits.prose}
+      />
+    </ConfirmDialog>
+  );
+}
