@@ -50,7 +50,9 @@ test('with no award left, the tender is evaluating again, and the losers hear on
     'opened',
     'awarded',
   ]);
-  expect((await buyer.call('GET', `${path}/record`)).text).toContain('Awards that fell through');
+  const record = (await buyer.call('GET', `${path}/record`)).text;
+  expect(record).toContain('Awards that fell through');
+  expect(record).toContain('>Fell through<');
 
   const profile = `/suppliers/${suppliers[0].id}`;
   expect(await buyer.get(profile)).toMatchObject({

@@ -4,6 +4,7 @@ import {
   coverageText,
   DECIDED_ELSEWHERE,
   FAILS_MUST_HAVE,
+  FELL_THROUGH,
   isSetAside,
   marksOf,
   SET_ASIDE,
@@ -50,10 +51,11 @@ function offerColumns(facts: RecordFacts): Columns {
     'Delivery days': (bid) => cells.whole(bid.deliveryDays),
     ...(request.sort === 'value' && { 'Best value': (bid) => cells.money(valueCost(bid, request.dayValue)) }),
     Marks: (bid) => marksText(facts, bid),
-    Result: (bid) =>
-      facts.isDecidedElsewhere && bid.status === 'submitted'
-        ? DECIDED_ELSEWHERE
-        : bidResults[resultOf(bid.status, tender.status)],
+    Result: (bid) => {
+      if (bid.fellThrough) return FELL_THROUGH;
+      if (facts.isDecidedElsewhere && bid.status === 'submitted') return DECIDED_ELSEWHERE;
+      return bidResults[resultOf(bid.status, tender.status)];
+    },
   };
 }
 
