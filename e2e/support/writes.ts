@@ -153,6 +153,17 @@ export const writes = {
     const done = 'Awarded. The bidders have been told.';
     return { as, at: `${path}/compare`, prepare: ['Award to Alder'], button: 'Award', done, held };
   },
+  async 'POST /tenders/:id/follow-up'(server) {
+    const as = await server.buyer();
+    const path = `/tenders/${(await server.opened(as, [{ orgName: 'Alder' }])).tender.id}`;
+    async function prepare(app) {
+      await app.tap('Ask for final offers');
+      await app.tick('Alder');
+      await app.setDeadline(3);
+    }
+    const held = count(as, '/tenders', ({ follows }) => follows);
+    return { as, at: `${path}/compare`, prepare, button: 'Send request', done: 'Final offers asked for', held };
+  },
   async 'POST /bids/:id/messages'(server) {
     const { buyer: as, tender, path, bid } = await withBid(server);
     await server.passDeadline(tender);

@@ -1,8 +1,9 @@
-import { counted, ordinal, type TenderBid } from '@tender/models';
+import { counted, DECIDED_ELSEWHERE, ordinal, type TenderBid } from '@tender/models';
 
 import { Fact } from '@/components/data/Fact';
 import { ItemCard } from '@/components/data/ItemCard';
 import { DeadlineFact } from '@/components/tenders/DeadlineFact';
+import { FINAL_ROUND } from '@/components/tenders/wording';
 import { Pill } from '@/components/ui/Pill';
 import { moneyText } from '@/utils/numberText';
 
@@ -13,6 +14,8 @@ export function BidCard({ bid, onPress }: { bid: TenderBid; onPress: () => void 
   const [{ awardedPrice }, { currency }] = [bid, bid.tender];
   return (
     <ItemCard title={bid.tender.title} aside={<Pill {...bidPillOf(bid)} />} onPress={onPress}>
+      {bid.tender.isFinalRound && <Fact icon="replay" text={FINAL_ROUND} />}
+      {bid.tender.decidedElsewhere && <Fact icon="flag" text={DECIDED_ELSEWHERE} />}
       <Fact icon="payments" text={bidTotalText(bid, currency)} />
       {awardedPrice !== undefined && awardedPrice !== bid.price && (
         <Fact icon="emoji-events" tone="green" text={`Won lines for ${moneyText(awardedPrice, currency)}`} />

@@ -1,5 +1,6 @@
 import { bidResults, FELL_THROUGH, resultOf, type BidResult, type TenderBid } from '@tender/models';
 
+import { decidedPill } from '@/components/tenders/wording';
 import type { PillProps } from '@/components/ui/Pill';
 
 export const bidPills: Record<BidResult, PillProps> = {
@@ -13,5 +14,6 @@ export const bidPills: Record<BidResult, PillProps> = {
 export const fellThroughPill: PillProps = { label: FELL_THROUGH, tone: 'red' };
 
 export function bidPillOf({ status, tender, fellThrough }: TenderBid): PillProps {
+  if (tender.decidedElsewhere) return decidedPill;
   return fellThrough ? fellThroughPill : bidPills[resultOf(status, tender.status)];
 }

@@ -2,6 +2,7 @@ import { resultOf, type ComparedBid, type PublishedTender } from '@tender/models
 
 import { bidPills, fellThroughPill } from '@/components/bids/bidPills';
 import { LinkButton } from '@/components/buttons/LinkButton';
+import { decidedPill } from '@/components/tenders/wording';
 import { Pill } from '@/components/ui/Pill';
 import { canWin } from '@/utils/bidRemarks';
 
@@ -15,7 +16,7 @@ export function AwardCell({
   onAward,
 }: {
   bid: ComparedBid;
-  tender: PublishedTender;
+  tender: PublishedTender & { decidedElsewhere?: boolean };
   onAward: (bid: ComparedBid) => void;
 }) {
   if (canBeAwarded(bid, tender))
@@ -29,5 +30,6 @@ export function AwardCell({
     );
   if (bid.fellThrough) return <Pill {...fellThroughPill} />;
   const result = resultOf(bid.status, tender.status);
+  if (result === 'cancelled' && tender.decidedElsewhere) return <Pill {...decidedPill} />;
   return result === 'submitted' ? null : <Pill {...bidPills[result]} />;
 }

@@ -1,15 +1,17 @@
-import { validityState, type AwardInput, type ComparedBid, type PublishedTender } from '@tender/models';
+import { validityState, type AwardInput, type ComparedBid, type PublishedTenderDetail } from '@tender/models';
 import type { Control } from 'react-hook-form';
 
 import { CheckField } from '@/components/form/Checkbox';
 import { TextField } from '@/components/form/TextField';
+import { OtherRoundWarning } from '@/components/tenders/OtherRoundWarning';
 import { useClock } from '@/hooks/core/useClock';
+import { isFinalRound } from '@/utils/rounds';
 
 import { lastValid } from './marks';
 
 interface AwardFieldsProps {
   control: Control<AwardInput>;
-  tender: PublishedTender;
+  tender: PublishedTenderDetail;
   winners: ComparedBid[];
   hasLosers: boolean;
 }
@@ -20,6 +22,7 @@ export function AwardFields({ control, tender, winners, hasLosers }: AwardFields
   const hasExpired = useClock((now) => validityState(Math.min(...ends), now) === 'expired');
   return (
     <>
+      <OtherRoundWarning tender={tender} />
       {hasExpired && (
         <CheckField
           control={control}
@@ -38,7 +41,8 @@ export function AwardFields({ control, tender, winners, hasLosers }: AwardFields
         multiline
         hint="Optional and private. It goes into your record."
       />
-      {hasLosers && (
+      {/* The first tender's bidders read a final round's message too. */}
+      {(hasLosers || isFinalRound(tender)) && (
         <>
           <TextField
             control={control}

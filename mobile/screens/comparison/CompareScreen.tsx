@@ -19,6 +19,9 @@ import { usePicking } from '@/hooks/comparison/usePicking';
 import { useRecord } from '@/hooks/comparison/useRecord';
 import { useSteadyCallback } from '@/hooks/core/useSteadyCallback';
 import type { StackProps } from '@/navigation/routes';
+import { AskFinalOffers } from '@/screens/rounds/AskFinalOffers';
+import { FinalistsPanel } from '@/screens/rounds/FinalistsPanel';
+import { RoundNote } from '@/screens/rounds/RoundNote';
 
 import { AwardDialog } from './AwardDialog';
 import { FreedItemsPanel } from './FreedItemsPanel';
@@ -74,7 +77,8 @@ function Comparison({ tender, bids, navigation, route: { params } }: Opened & St
       <AppText kind="heading" numberOfLines={2}>
         {tender.title}
       </AppText>
-      {tender.status === 'cancelled' && (
+      <RoundNote tender={tender} navigation={navigation} />
+      {tender.status === 'cancelled' && !tender.decidedElsewhere && (
         <Callout tone="grey" icon="block" text="This tender was cancelled, so no bid can be awarded." />
       )}
       {tender.status === 'evaluating' && bids.every(isSetAside) && bids.some((bid) => !bid.fellThrough) && (
@@ -82,6 +86,7 @@ function Comparison({ tender, bids, navigation, route: { params } }: Opened & St
       )}
       <RunnerUpPanel tender={tender} bids={sorting.sorted} onAward={setAwarding} />
       {tender.freedItemIds.length > 0 && <FreedItemsPanel tender={tender} bids={bids} navigation={navigation} />}
+      <FinalistsPanel tender={tender} navigation={navigation} />
       <PriceSummary bids={bids} budget={tender.budget} />
       {tender.itemCount > 0 && (
         <ItemsOverview
@@ -103,6 +108,7 @@ function Comparison({ tender, bids, navigation, route: { params } }: Opened & St
           busy={record.spreadsheet.busy}
           onPress={record.spreadsheet.run}
         />
+        <AskFinalOffers tender={tender} bids={bids} navigation={navigation} />
       </Across>
       <SortControls sorting={sorting} currency={tender.currency} />
     </>

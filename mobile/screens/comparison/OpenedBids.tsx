@@ -8,6 +8,7 @@ import { SealedPanel } from '@/components/tenders/SealedPanel';
 import { TenderHeading } from '@/components/tenders/TenderHeading';
 import { useOpenedBids } from '@/hooks/comparison/useComparison';
 import { useTender } from '@/hooks/tenders/useTender';
+import { isFinalRound } from '@/utils/rounds';
 
 export interface Opened {
   tender: PublishedTenderDetail;
@@ -23,7 +24,15 @@ export function OpenedBids({ tenderId, children }: { tenderId: string; children:
       children({ tender, bids })
     ) : (
       <ScreenShell>
-        <EmptyNotice icon="inbox" title="No bids arrived" text="Duplicate the tender to try again, or cancel it." />
+        <EmptyNotice
+          icon="inbox"
+          title="No bids arrived"
+          text={
+            isFinalRound(tender)
+              ? 'The first offers are in the first tender.'
+              : 'Duplicate the tender to try again, or cancel it.'
+          }
+        />
       </ScreenShell>
     );
 

@@ -2,7 +2,7 @@ import { DECIDED_ELSEWHERE, type OfferedTender } from '@tender/models';
 
 import { bidTotalText } from '@/components/bids/OfferList';
 import type { CalloutProps } from '@/components/ui/Callout';
-import { isDecidedElsewhere, isFinalRound, otherRoundId } from '@/utils/rounds';
+import { isDecidedElsewhere, isFinalRound } from '@/utils/rounds';
 
 function firstOfferText({ previousBid, itemCount, currency }: OfferedTender): string {
   if (!previousBid?.price) return 'Your first offer';
@@ -15,15 +15,12 @@ function firstOfferText({ previousBid, itemCount, currency }: OfferedTender): st
 export function finalistStanding(tender: OfferedTender): CalloutProps | null {
   const { status, myBid, myInvitation } = tender;
   if (isDecidedElsewhere(tender)) return { tone: 'grey', icon: 'flag', title: DECIDED_ELSEWHERE };
-  if (!isFinalRound(tender))
-    return status === 'evaluating' && myBid?.status === 'submitted' && otherRoundId(tender)
-      ? { icon: 'replay', title: 'You are a finalist', text: 'This offer stands until the buyer awards either round.' }
-      : null;
+  if (!isFinalRound(tender) || myBid || status === 'cancelled') return null;
+  if (status === 'evaluating')
+    return { tone: 'grey', title: 'You sent no final offer', text: 'You will be told the result.' };
+  if (status !== 'published') return { tone: 'grey', icon: 'flag', title: 'Your first offer was not chosen' };
 
-  if (myBid) return null;
   const stands = `${firstOfferText(tender)} stands`;
-  if (status === 'evaluating') return { tone: 'grey', title: 'You sent no final offer', text: `${stands}.` };
-  if (status !== 'published') return null;
   return myInvitation?.status === 'declined'
     ? { tone: 'grey', title: 'You declined this round', text: `${stands}. You can still bid until the deadline.` }
     : { icon: 'replay', title: 'The buyer asks for your final offer', text: `${stands} if you send nothing.` };
