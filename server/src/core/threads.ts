@@ -50,7 +50,8 @@ export class Threads<Jobs extends JobTable> {
 
   private async inThread(name: keyof Jobs, input: object): Promise<unknown> {
     const thread = new Worker(this.entry, {
-      execArgv: [],
+      // Node keeps quiet about a library's deprecated calls, but in a bundle takes them for ours, once for each thread.
+      execArgv: ['--no-deprecation'],
       resourceLimits: { maxYoungGenerationSizeMb: YOUNG_MEGABYTES, maxOldGenerationSizeMb: this.limits.heapMegabytes },
     });
     const timeLimit = AbortSignal.timeout(this.limits.milliseconds);
