@@ -9,6 +9,8 @@ export interface PickedFile {
   key: string;
   name: string;
   size: number;
+  /** The server holds its content already, as the attachment whose id is `key`. */
+  isCopy?: boolean;
 }
 
 /** What a form's next Send or Save does to the files. It is kept, and forgotten, with the unsent forms. */
@@ -17,6 +19,8 @@ export interface FileChanges {
   removedIds: string[];
   /** For each file whose upload was tried, by its key: the attachments that were there before. */
   triedBeside: Record<string, string[]>;
+  /** An earlier bid's files have been put among `picked`, so one that was taken out stays out. */
+  hasCarried?: boolean;
 }
 
 const NO_CHANGES: FileChanges = { picked: [], removedIds: [], triedBeside: {} };
@@ -32,6 +36,20 @@ export function pickedFile(file: LocalFile): PickedFile {
 
 export const contentOf = (picked: PickedFile): LocalFile | undefined => contents.get(picked);
 
+export const isMissing = (picked: PickedFile): boolean => !picked.isCopy && !contentOf(picked);
+
+/** Starts a form's files from those of an earlier bid. */
+export function withCarried(changes: FileChanges, carried: Attachment[]): FileChanges {
+  if (carried.length === 0 || changes.hasCarried) return changes;
+  const copies = carried.map(({ id, fileName, sizeBytes }) => ({
+    key: id,
+    name: fileName,
+    size: sizeBytes,
+    isCopy: true,
+  }));
+  return { ...changes, picked: [...copies, ...changes.picked.filter(({ isCopy }) => !isCopy)], hasCarried: true };
+}
+
 /** An account has one form for a tender: its terms, or a bid on it. A new tender has no id yet. */
 const formName = (tenderId = 'new'): string => `files ${tenderId}`;
 
@@ -44,7 +62,7 @@ export const countOf = ({ picked, removedIds }: FileChanges): number => picked.l
 export function changeFiles(tenderId: string | undefined, edit: (now: FileChanges) => Partial<FileChanges>): void {
   const now = fileChangesOf(tenderId);
   const next = { ...now, ...edit(now) };
-  keepForm(formName(tenderId), countOf(next) > 0 ? next : undefined);
+  keepForm(formName(tenderId), countOf(next) > 0 || next.hasCarried ? next : undefined);
 }
 
 export const forgetFiles = (tenderId: string | undefined): void => keepForm(formName(tenderId));

@@ -26,6 +26,7 @@ export * from './review';
 export * from './suggestion';
 export * from './supplier';
 export * from './tender';
+export * from './tenderChanges';
 export * from './tenderRules';
 export * from './tenderTerms';
 export * from './text';

@@ -19,8 +19,8 @@ export interface PriceListHandle {
 /** Its functions must keep their identity, or every row is drawn again for each key. */
 interface PriceListProps extends Pick<RowActions, 'onType' | 'onPaste' | 'onOpen'> {
   lines: FormLine[];
-  /** Marks each line that has no price. */
-  isRequired: boolean;
+  /** Whether to mark this line if it has no price. */
+  isRequired: (line: FormLine) => boolean;
   /** Called for Next on the last line. */
   onEnd: () => void;
   header: ReactNode;
@@ -104,7 +104,7 @@ export function PriceList({ lines, isRequired, onType, onPaste, onOpen, onEnd, h
           line={line}
           index={index}
           heading={headingAt(index)}
-          isRequired={isRequired}
+          isRequired={isRequired(line)}
           room={room}
           actions={actions}
         />

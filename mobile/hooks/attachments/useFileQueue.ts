@@ -10,8 +10,10 @@ import {
   countOf,
   fileChangesOf,
   forgetFiles,
+  isMissing,
   pickedFile,
   stillToDo,
+  withCarried,
   type FileChanges,
 } from '@/stores/unsentFiles';
 import { useUnsentForms } from '@/stores/unsentForms';
@@ -47,19 +49,30 @@ function summaryOf({ picked, removedIds }: FileChanges): string {
     .join(', ');
 }
 
-/** The files of a tender's form, or of the bid on it. Nothing changes on the server until the form is sent. */
-export function useFileQueue(tenderId: string | undefined, attached: Attachment[]): FileQueue {
+/**
+ * The files of a tender's form, or of the bid on it. Nothing changes on the server until the form is sent. `carried`
+ * are an earlier bid's, which wait to be added like picked ones.
+ */
+export function useFileQueue(
+  tenderId: string | undefined,
+  attached: Attachment[],
+  carried: Attachment[] = [],
+): FileQueue {
   const kept = useUnsentForms((state) => fileChangesOf(tenderId, state));
-  const changes = stillToDo(kept, attached);
-  const [wasRestored, setWasRestored] = useState(countOf(changes) > 0);
+  const changes = stillToDo(withCarried(kept, carried), attached);
+  const [wasRestored, setWasRestored] = useState(countOf(stillToDo(kept, attached)) > 0);
   const [refusals, setRefusals] = useState<string[]>([]);
   const [forbidden, setForbidden] = useState<FileSource | null>(null);
   const { transfers, beginSave } = useFileSaving(tenderId);
-  const change = (edit: (now: FileChanges) => Partial<FileChanges>): void => changeFiles(tenderId, edit);
+  const change = (edit: (now: FileChanges) => Partial<FileChanges>): void =>
+    changeFiles(tenderId, (stored) => {
+      const now = withCarried(stored, carried);
+      return { ...now, ...edit(now) };
+    });
 
   /** Gives the reason if it is not taken. */
   function add(file: LocalFile): string[] {
-    const { picked, removedIds } = stillToDo(fileChangesOf(tenderId), attached);
+    const { picked, removedIds } = stillToDo(withCarried(fileChangesOf(tenderId), carried), attached);
     const others = picked.filter((other) => contentOf(other) || other.name !== file.name);
     const refusal = pickedFileRefusal(file, attached.length - removedIds.length + others.length);
     if (refusal) return [`${isolated(file.name)}: ${refusal}`];
@@ -78,7 +91,7 @@ export function useFileQueue(tenderId: string | undefined, attached: Attachment[
 
   return {
     attached,
-    queued: changes.picked.map((file) => ({ ...file, ...transfers[file.key], isMissing: !contentOf(file) })),
+    queued: changes.picked.map((file) => ({ ...file, ...transfers[file.key], isMissing: isMissing(file) })),
     removedIds: changes.removedIds,
     summary: summaryOf(changes),
     refusals,
@@ -97,6 +110,9 @@ export function useFileQueue(tenderId: string | undefined, attached: Attachment[
         setWasRestored(false);
       };
     },
-    beginSave,
+    beginSave() {
+      changeFiles(tenderId, (stored) => withCarried(stored, carried));
+      return beginSave();
+    },
   };
 }

@@ -9,6 +9,7 @@ import {
   contentOf,
   countOf,
   fileChangesOf,
+  isMissing,
   stillToDo,
   type FileChanges,
   type PickedFile,
@@ -49,7 +50,7 @@ async function finishSave({ saveId, wanted, show }: Save, target: Target): Promi
   let { attached } = target;
   const settle = (now: Attachment[]): void => {
     target.onAttached((attached = now));
-    changeFiles(tenderId, (changes) => stillToDo(changes, attached));
+    changeFiles(tenderId, (changes) => ({ ...stillToDo(changes, attached), hasCarried: false }));
   };
   settle(attached);
   const left = fileChangesOf(tenderId);
@@ -59,13 +60,15 @@ async function finishSave({ saveId, wanted, show }: Save, target: Target): Promi
   async function upload(file: PickedFile): Promise<boolean> {
     const { key } = file;
     const content = contentOf(file);
-    if (!content) return false;
+    if (isMissing(file)) return false;
     changeFiles(tenderId, ({ triedBeside }) => ({
       triedBeside: { ...triedBeside, [key]: attached.map(({ id }) => id) },
     }));
     show(key, { progress: 0 });
     try {
-      const added = await attachmentCalls.upload(owner, content, key, (progress) => show(key, { progress }), options);
+      const added = await (content
+        ? attachmentCalls.upload(owner, content, key, (progress) => show(key, { progress }), options)
+        : attachmentCalls.copy(key, file.name, owner, options));
       changeFiles(tenderId, ({ picked }) => ({ picked: picked.filter((other) => other !== file) }));
       if (isLatest()) settle([...attached, added]);
       return true;

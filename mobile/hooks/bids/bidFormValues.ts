@@ -8,6 +8,7 @@ import {
   type ItemList,
   type Offer,
   type OfferedTender,
+  type PreviousBid,
 } from '@tender/models';
 import * as z from 'zod';
 
@@ -58,14 +59,19 @@ export function itemBidFormSchema(
   }));
 }
 
-export function bidFormValues({ myBid, termsVersion, requirements }: OfferedTender): BidFormValues {
+/** The earlier bid that a follow-up's form starts from, until it has a bid of its own. */
+export const carriedBid = ({ myBid, previousBid }: OfferedTender): PreviousBid | null => (myBid ? null : previousBid);
+
+export function bidFormValues(tender: OfferedTender): BidFormValues {
+  const { termsVersion, requirements } = tender;
+  const bid = tender.myBid ?? tender.previousBid;
   return {
-    price: writeTypedNumber(myBid?.price ?? null, decimalMark, 2),
-    deliveryDays: String(myBid?.deliveryDays ?? ''),
-    validityDays: String(myBid?.validityDays ?? DEFAULT_VALIDITY_DAYS),
-    note: myBid?.note ?? '',
+    price: writeTypedNumber(bid?.price ?? null, decimalMark, 2),
+    deliveryDays: String(bid?.deliveryDays ?? ''),
+    validityDays: String(bid?.validityDays ?? DEFAULT_VALIDITY_DAYS),
+    note: bid?.note ?? '',
     termsVersion,
-    lines: typedLinesOf(myBid?.prices ?? []),
-    ...answerValues(requirements, myBid?.answers),
+    lines: typedLinesOf(bid?.prices ?? []),
+    ...answerValues(requirements, bid?.answers),
   };
 }

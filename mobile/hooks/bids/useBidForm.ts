@@ -13,6 +13,7 @@ import { numberIn } from '@/utils/typedNumbers';
 import {
   bidFormSchema,
   bidFormValues,
+  carriedBid,
   type BidFormOutput,
   type BidFormSchema,
   type BidFormValues,
@@ -54,7 +55,7 @@ async function sendBid(tender: OfferedTender, offer: BidFormOutput, files: FileQ
 
 export function useBidForm(tender: OfferedTender, onSent: () => void, itemSchema?: BidFormSchema): BidFormState {
   const { id, myBid, currency, requirements } = tender;
-  const files = useFileQueue(id, myBid?.attachments ?? []);
+  const files = useFileQueue(id, myBid?.attachments ?? [], carriedBid(tender)?.attachments);
   const schema = useMemo(
     (): BidFormSchema => (itemSchema ?? bidFormSchema(currency)).and(answersSchema(requirements)),
     [itemSchema, currency, requirements],

@@ -13,13 +13,17 @@ import { keepForm, useUnsentForms } from '@/stores/unsentForms';
 import { moveNewLinesTo } from '@/stores/unsentItems';
 import { Failure } from '@/utils/failure';
 
-import { tenderFormSchema, tenderFormValues, type Intent, type TenderFormValues } from './tenderFormValues';
+import {
+  tenderFormSchema,
+  tenderFormValues,
+  type Intent,
+  type TenderFormOutput,
+  type TenderFormValues,
+} from './tenderFormValues';
 import { keepTender, useTender } from './useTender';
 
-type Output = Terms & { intent: Intent };
-
 interface TenderForm {
-  entry: Entry<TenderFormValues, Output>;
+  entry: Entry<TenderFormValues, TenderFormOutput>;
   files: FileQueue;
   list: ItemListDraft;
   currencies: Currency[];
@@ -53,7 +57,7 @@ async function createDraft(formId: string, terms: Terms, saveId: string): Promis
 /** The items go first, as the server holds the quantity at one lot for as long as there are any. */
 async function saveEdits(
   stored: OwnTenderDetail,
-  changed: Partial<Output>,
+  changed: Partial<TenderFormOutput>,
   saveId: string,
   items?: ItemSave,
 ): Promise<OwnTenderDetail> {
@@ -76,7 +80,7 @@ export function useTenderForm(existing: OwnTenderDetail | undefined, onSaved: (s
     return items ? keepTender(await items.send(draft, saveId)) : draft;
   }
 
-  async function send({ intent, ...terms }: Output, changed: Partial<Output>): Promise<Saved> {
+  async function send({ intent, ...terms }: TenderFormOutput, changed: Partial<TenderFormOutput>): Promise<Saved> {
     const items = list.beginSave();
     const { saveId, finish } = files.beginSave();
     const { quantity, unit, partialBids } = terms;

@@ -1,4 +1,10 @@
-import { extensionInput, extensionRefusal, type OwnTenderDetail } from '@tender/models';
+import {
+  cancellationInput,
+  extensionInput,
+  extensionRefusal,
+  type CancellationInput,
+  type OwnTenderDetail,
+} from '@tender/models';
 import * as z from 'zod';
 
 import { useEntry, type Entry } from '@/hooks/core/useEntry';
@@ -11,8 +17,19 @@ import { keepTender } from './useTender';
 
 type OnDone = (tender: OwnTenderDetail) => void;
 
-export function useCancellation(id: string, onDone: OnDone): Task {
-  return useTask(() => tenderCalls.cancel(id).then(keepTender), { done: 'Tender cancelled', onDone });
+export function useCancellation(id: string, onDone: OnDone): Entry<CancellationInput> {
+  return useEntry({
+    schema: cancellationInput,
+    initial: { reason: '' },
+    keepAs: `cancellation ${id}`,
+    send: (input) => tenderCalls.cancel(id, input).then(keepTender),
+    done: 'Tender cancelled',
+    onDone,
+  });
+}
+
+export function useDraftDeletion(id: string, onDone: () => void): Task {
+  return useTask(() => tenderCalls.deleteDraft(id), { done: 'Draft deleted', onDone });
 }
 
 export function useDuplication(id: string, onDone: OnDone): Task {

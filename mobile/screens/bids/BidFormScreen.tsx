@@ -9,6 +9,7 @@ import { useBidForm } from '@/hooks/bids/useBidForm';
 import { useTender } from '@/hooks/tenders/useTender';
 import type { StackProps } from '@/navigation/routes';
 import { FilesPanel } from '@/screens/attachments/FilesPanel';
+import { CarriedBidNote } from '@/screens/corrections/CarriedBidNote';
 import { AnswerFields } from '@/screens/requirements/AnswerFields';
 
 import { BidFooter, ChangedTerms, WhoSeesWhat } from './BidFormParts';
@@ -23,6 +24,14 @@ function BidForm({ tender, onSent }: { tender: OfferedTender; onSent: () => void
     <ScreenShell footer={<BidFooter tender={tender} form={form} />}>
       <RestoredNote onDiscard={entry.discard} />
       {termsChanged && <ChangedTerms tender={tender} onRead={acceptTerms} />}
+      <CarriedBidNote
+        tender={tender}
+        missing={
+          tender.previousBid?.price === null &&
+          total === null &&
+          'Give a new price, as the quantity, unit or currency has changed.'
+        }
+      />
       <Panel title={tender.title}>
         <DeadlineFact tender={tender} />
         <PriceField control={control} tender={tender} total={total} />

@@ -17,8 +17,10 @@ import { Callout } from '@/components/ui/Callout';
 import { usePastedPrices } from '@/hooks/bids/usePastedPrices';
 import { usePricing, type Pricing } from '@/hooks/bids/usePricing';
 import { useKeyboardShown } from '@/hooks/core/useKeyboardShown';
+import { useNeedsNewPrice } from '@/hooks/corrections/useNeedsNewPrice';
 import { useItems } from '@/hooks/items/useItems';
 import { FilesPanel } from '@/screens/attachments/FilesPanel';
+import { CarriedBidNote } from '@/screens/corrections/CarriedBidNote';
 import { AnswerFields } from '@/screens/requirements/AnswerFields';
 import { isRequantified, type FormLine } from '@/utils/typedLines';
 import type { Remote } from '@/utils/viewState';
@@ -72,6 +74,8 @@ function PricingForm({ tender, list, remote, onSent }: FormProps & { list: ItemL
   const { items } = list;
   const { paste, asking } = usePastedPrices(items, tender.currency, edit);
   const isTyping = useKeyboardShown();
+  const needsNewPrice = useNeedsNewPrice(tender);
+  const unpriced = lines.filter(needsNewPrice).length;
 
   const [openedId, setOpenedId] = useState<string>();
   const openedAt = items.findIndex(({ id }) => id === openedId);
@@ -106,7 +110,7 @@ function PricingForm({ tender, list, remote, onSent }: FormProps & { list: ItemL
       <PriceList
         ref={rows}
         lines={lines}
-        isRequired={refusal !== undefined && !tender.partialBids}
+        isRequired={(line) => needsNewPrice(line) || (refusal !== undefined && !tender.partialBids)}
         onType={useCallback((index: number, price: string) => edit([{ item: items[index]!, price }]), [edit, items])}
         onOpen={useCallback((index: number) => setOpenedId(items[index]?.id), [items])}
         onEnd={useCallback(() => setFocus('deliveryDays'), [setFocus])}
@@ -116,6 +120,19 @@ function PricingForm({ tender, list, remote, onSent }: FormProps & { list: ItemL
             <StaleNote remote={remote} />
             <RestoredNote onDiscard={form.entry.discard} />
             {form.termsChanged && <ChangedTerms tender={tender} onRead={form.acceptTerms} />}
+            <CarriedBidNote
+              tender={tender}
+              missing={unpriced > 0 && `Give a new price for ${counted(unpriced, 'marked line')}.`}
+            >
+              {unpriced > 0 && (
+                <LinkButton
+                  tone="amber"
+                  icon="arrow-downward"
+                  label="Show the first"
+                  onPress={() => rows.current?.goToFirst(needsNewPrice)}
+                />
+              )}
+            </CarriedBidNote>
             <ChangedLines pricing={pricing} onShow={() => rows.current?.goToFirst(isRequantified)} />
             <Introduction tender={tender} pricing={pricing} />
           </>

@@ -6,6 +6,7 @@ import { LinkButton } from '@/components/buttons/LinkButton';
 import { PushButton } from '@/components/buttons/PushButton';
 import { Fact } from '@/components/data/Fact';
 import { Across } from '@/components/layout/Lines';
+import { CancelledNote } from '@/components/tenders/CancelledNote';
 import { FreedItemsNote } from '@/components/tenders/FreedItemsNote';
 import { SealedPanel } from '@/components/tenders/SealedPanel';
 import { StruckAwardPanel } from '@/components/tenders/StruckAwardPanel';
@@ -14,11 +15,14 @@ import { Callout } from '@/components/ui/Callout';
 import { useInviteList } from '@/hooks/invitations/useInvitations';
 import { useDuplication } from '@/hooks/tenders/useTenderSteps';
 import type { Navigation } from '@/navigation/routes';
+import { FollowUpNotes } from '@/screens/corrections/FollowUpNotes';
 import { InviteListPanel } from '@/screens/invitations/InviteListPanel';
+import { NoticeDialog } from '@/screens/notices/NoticeDialog';
 
 import { AwardSection } from './AwardSection';
+import { CancelDialog, DeleteDraftDialog } from './EndingDialogs';
 import { FallThroughDialog } from './FallThroughDialog';
-import { CancelDialog, CompleteDialog, ExtendDialog } from './TenderDialogs';
+import { CompleteDialog, ExtendDialog } from './TenderDialogs';
 
 /** Where the tender stands, and what the buyer does next. */
 function Standing({ tender }: { tender: OwnTenderDetail }) {
@@ -85,7 +89,7 @@ function Standing({ tender }: { tender: OwnTenderDetail }) {
 
 export function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; navigation: Navigation }) {
   const { id, status, need, awards } = tender;
-  const [dialog, setDialog] = useState<'cancel' | 'extend'>();
+  const [dialog, setDialog] = useState<'cancel' | 'delete' | 'extend' | 'notice'>();
   const [completing, setCompleting] = useState<Award>();
   const [striking, setStriking] = useState<Award>();
   const inviteList = useInviteList(tender);
@@ -102,7 +106,9 @@ export function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; nav
         {tender.openedAt !== null && status !== 'evaluating' && (
           <Fact icon="inbox" text={counted(tender.bidCount, 'bid')} />
         )}
+        {status === 'cancelled' && <CancelledNote tender={tender} />}
         <Standing tender={tender} />
+        <FollowUpNotes tender={tender} kind="correction" navigation={navigation} />
         <FreedItemsNote tender={tender} onAward={go('Compare')} />
         {isPublished && tender.visibility === 'closed' && inviteList.isEmpty && (
           <Callout
@@ -133,9 +139,13 @@ export function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; nav
             <LinkButton icon={editRefusal(tender) ? 'lock' : 'edit'} label="Edit" onPress={go('EditTender')} />
           )}
           {isPublished && <LinkButton icon="update" label="Extend" onPress={() => setDialog('extend')} />}
+          {isPublished && <LinkButton icon="campaign" label="Post a notice" onPress={() => setDialog('notice')} />}
           <LinkButton icon="content-copy" label="Duplicate" busy={duplication.busy} onPress={duplication.run} />
           {canMove(status, 'cancel') && (
             <LinkButton tone="red" icon="close" label="Cancel" onPress={() => setDialog('cancel')} />
+          )}
+          {status === 'draft' && (
+            <LinkButton tone="red" icon="delete-outline" label="Delete" onPress={() => setDialog('delete')} />
           )}
         </Across>
       </TenderHeading>
@@ -161,6 +171,10 @@ export function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; nav
       )}
 
       {dialog === 'cancel' && <CancelDialog tender={tender} onClose={close} />}
+      {dialog === 'delete' && (
+        <DeleteDraftDialog tender={tender} onClose={close} onDeleted={() => navigation.popTo('Home')} />
+      )}
+      {dialog === 'notice' && <NoticeDialog tenderId={id} onClose={close} />}
       {dialog === 'extend' && hasPublishedTerms(tender) && <ExtendDialog tender={tender} onClose={close} />}
       {striking && (
         <FallThroughDialog

@@ -5,26 +5,35 @@ import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { PushButton } from '@/components/buttons/PushButton';
 import { Fact } from '@/components/data/Fact';
 import { ThreadNote } from '@/components/messages/ThreadNote';
+import { CancelledNote } from '@/components/tenders/CancelledNote';
 import { ContactDetails } from '@/components/tenders/ContactDetails';
 import { TenderHeading } from '@/components/tenders/TenderHeading';
 import { Callout } from '@/components/ui/Callout';
 import { useDeletionBlock } from '@/hooks/account/useDeletionBlock';
+import { correctedIdOf } from '@/hooks/corrections/useCorrection';
 import type { Navigation } from '@/navigation/routes';
 import { MyBidPanel } from '@/screens/bids/MyBidPanel';
 import { OrderButtons } from '@/screens/bids/OrderButtons';
 import { WithdrawDialog } from '@/screens/bids/WithdrawDialog';
+import { ChangesPanel } from '@/screens/corrections/ChangesPanel';
+import { FollowUpNotes } from '@/screens/corrections/FollowUpNotes';
 import { DeclineDialog } from '@/screens/invitations/DeclineDialog';
 import { ReceivedReview } from '@/screens/reviews/ReceivedReview';
 import { moneyText } from '@/utils/numberText';
 
 /** Where the tender stands for this supplier. */
-function Standing({
-  tender: { status, buyer, currency, deliveredAt, myBid, myInvitation },
-}: {
-  tender: OfferedTender;
-}) {
-  if (status === 'cancelled')
-    return <Callout tone="grey" icon="cancel" title="Tender cancelled" text="The buyer will award no bid." />;
+function Standing({ tender }: { tender: OfferedTender }) {
+  const { status, buyer, currency, deliveredAt, myBid, myInvitation } = tender;
+  if (myBid?.fellThrough)
+    return (
+      <Callout
+        tone="grey"
+        icon="link-off"
+        title="Your award fell through"
+        text="The buyer has struck it, so there is nothing to deliver."
+      />
+    );
+  if (status === 'cancelled' && myBid?.status !== 'lost') return <CancelledNote tender={tender} />;
   if (myBid?.status === 'awarded') {
     const next = buyer.deleted
       ? "The buyer's account has since been deleted, so it cannot be reached here."
@@ -89,6 +98,8 @@ export function SupplierView({ tender, navigation }: { tender: OfferedTender; na
       <TenderHeading tender={tender}>
         <Fact icon="business" text={nameAndCity(buyer)} />
         <Standing tender={tender} />
+        <FollowUpNotes tender={tender} kind="correction" navigation={navigation} />
+        <FollowUpNotes tender={tender} kind="final_round" navigation={navigation} />
         {myBid?.thread && (
           <ThreadNote thread={myBid.thread} onOpen={() => navigation.navigate('Thread', { id, bidId: myBid.id })} />
         )}
@@ -109,6 +120,7 @@ export function SupplierView({ tender, navigation }: { tender: OfferedTender; na
           </ButtonRow>
         )}
       </TenderHeading>
+      {tender.status === 'published' && correctedIdOf(tender) ? <ChangesPanel tender={tender} /> : null}
       {tender.review && <ReceivedReview title="The buyer's review" review={tender.review} />}
       {myBid && <MyBidPanel bid={myBid} tender={tender} />}
 

@@ -1,41 +1,13 @@
-import {
-  isolated,
-  type Award,
-  type OwnTenderDetail,
-  type PublishedTenderDetail,
-  type TenderStatus,
-} from '@tender/models';
+import { isolated, type Award, type OwnTenderDetail, type PublishedTenderDetail } from '@tender/models';
 
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { DeadlineField } from '@/components/form/DeadlineField';
 import { RadioField } from '@/components/form/RadioField';
-import { useCancellation, useCompletion, useExtension } from '@/hooks/tenders/useTenderSteps';
+import { useCompletion, useExtension } from '@/hooks/tenders/useTenderSteps';
 
 interface TenderDialogProps {
   tender: OwnTenderDetail;
   onClose: () => void;
-}
-
-const cancelWarnings: Partial<Record<TenderStatus, string>> = {
-  published: 'Bidders and invitees are told, and the bids stay sealed for ever.',
-  evaluating: 'Bidders and invitees are told, and no bid can be awarded.',
-};
-
-export function CancelDialog({ tender, onClose }: TenderDialogProps) {
-  const task = useCancellation(tender.id, onClose);
-  const text = `${cancelWarnings[tender.status] ?? ''} This cannot be undone.`.trim();
-  return (
-    <ConfirmDialog
-      danger
-      icon="cancel"
-      title="Cancel this tender?"
-      text={text}
-      confirmLabel="Cancel tender"
-      closeLabel="Keep it"
-      task={task}
-      onClose={onClose}
-    />
-  );
 }
 
 export function ExtendDialog({ tender, onClose }: TenderDialogProps & { tender: PublishedTenderDetail }) {

@@ -13,16 +13,19 @@ import { useTender } from '@/hooks/tenders/useTender';
 import { useTenderForm } from '@/hooks/tenders/useTenderForm';
 import type { Navigation, StackProps } from '@/navigation/routes';
 import { FilesPanel } from '@/screens/attachments/FilesPanel';
+import { CorrectionFields } from '@/screens/corrections/CorrectionFields';
+import { LockedTerms } from '@/screens/corrections/LockedTerms';
 
 import { TermsFields } from './TermsFields';
 
 function TenderForm({ tender, navigation }: { tender?: OwnTenderDetail; navigation: Navigation }) {
+  const isCorrection = tender?.followUpKind === 'correction';
   const { entry, files, list, currencies, isPublished, save, intent } = useTenderForm(tender, (saved) => {
     const { id, visibility } = saved.tender;
     if (!navigation.isFocused()) return;
     // Without that tender below it, this screen is replaced by it.
     navigation.popTo('Tender', { id });
-    if (saved.intent === 'publish' && visibility === 'closed') navigation.navigate('Invite', { id });
+    if (saved.intent === 'publish' && visibility === 'closed' && !isCorrection) navigation.navigate('Invite', { id });
   });
   const [leaving, offline] = [useDeletionBlock(), useOfflineBlock()];
   const button = (purpose: typeof intent) => ({
@@ -34,6 +37,9 @@ function TenderForm({ tender, navigation }: { tender?: OwnTenderDetail; navigati
   const footer = (
     <>
       {files.summary ? <Callout live tone="grey" icon="attach-file" text={`${files.summary}.`} /> : null}
+      {isCorrection && !isPublished && (
+        <Callout tone="amber" text="Publishing cancels the original, and its bids must be sent again." />
+      )}
       <FormFooter task={entry}>
         {!isPublished && <PushButton kind="secondary" label="Save draft" {...button('draft')} />}
         {isPublished ? (
@@ -50,7 +56,14 @@ function TenderForm({ tender, navigation }: { tender?: OwnTenderDetail; navigati
       {isPublished && (
         <Callout text="Invited suppliers are told of a change. The terms lock at the first bid, and the deadline changes only by extension." />
       )}
-      <TermsFields control={entry.form.control} currencies={currencies} withDeadline={!isPublished} list={list} />
+      {isCorrection && !isPublished && <CorrectionFields control={entry.form.control} />}
+      <TermsFields
+        control={entry.form.control}
+        currencies={currencies}
+        withDeadline={!isPublished}
+        withVisibility={!isCorrection}
+        list={list}
+      />
       <FilesPanel files={files} sending={entry} />
     </ScreenShell>
   );
@@ -70,7 +83,15 @@ export function EditTenderScreen({ navigation, route }: StackProps<'EditTender'>
         if (!refusal) return <TenderForm tender={tender} navigation={navigation} />;
         return (
           <ScreenShell>
-            <EmptyNotice icon="lock" title="The terms are locked" text={refusal} action={back} />
+            {tender.status === 'published' ? (
+              <LockedTerms
+                tender={tender}
+                onPosted={back.onPress}
+                onDraft={(draftId) => navigation.replace('EditTender', { id: draftId })}
+              />
+            ) : (
+              <EmptyNotice icon="lock" title="The terms are locked" text={refusal} action={back} />
+            )}
           </ScreenShell>
         );
       }}

@@ -10,6 +10,7 @@ import { useOpenFile } from '@/hooks/attachments/useOpenFile';
 import { useHistory, useTender } from '@/hooks/tenders/useTender';
 import type { StackProps } from '@/navigation/routes';
 import { ItemsPanel } from '@/screens/items/ItemsPanel';
+import { NoticesPanel } from '@/screens/notices/NoticesPanel';
 import { QuestionsPanel } from '@/screens/questions/QuestionsPanel';
 import { momentText } from '@/utils/timeText';
 
@@ -41,6 +42,7 @@ export function TenderScreen({ navigation, route }: StackProps<'Tender'>) {
           ) : (
             <SupplierView tender={tender} navigation={navigation} />
           )}
+          {tender.status !== 'draft' && <NoticesPanel tenderId={tender.id} />}
           <Panel title="Terms">
             <TermsList tender={tender} opening={opening} />
           </Panel>

@@ -9,7 +9,7 @@ import { RadioField } from '@/components/form/RadioField';
 import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
 import { Across, Lines } from '@/components/layout/Lines';
-import { quantityText } from '@/components/tenders/wording';
+import { quantityText, visibilityWords } from '@/components/tenders/wording';
 import { AppText } from '@/components/ui/AppText';
 import { useClock } from '@/hooks/core/useClock';
 import type { ItemListDraft } from '@/hooks/items/useItemList';
@@ -29,11 +29,18 @@ interface TermsFieldsProps<Output> {
   control: Control<TenderFormValues, unknown, Output>;
   currencies: Currency[];
   withDeadline: boolean;
+  withVisibility: boolean;
   list: ItemListDraft;
 }
 
-export function TermsFields<Output>({ control, currencies, withDeadline, list }: TermsFieldsProps<Output>) {
-  const [quantity, unit] = useWatch({ control, name: ['quantity', 'unit'] });
+export function TermsFields<Output>({
+  control,
+  currencies,
+  withDeadline,
+  withVisibility,
+  list,
+}: TermsFieldsProps<Output>) {
+  const [quantity, unit, visibility] = useWatch({ control, name: ['quantity', 'unit', 'visibility'] });
   const thisMinute = useClock((now) => now - (now % MINUTE));
   const currencyChoices = currencies.map(({ code, name }) => ({ value: code, label: `${code} · ${name}` }));
   return (
@@ -87,7 +94,13 @@ export function TermsFields<Output>({ control, currencies, withDeadline, list }:
       <Panel title="Bidding">
         <SelectField control={control} name="currency" label="Currency" required choices={currencyChoices} />
         <BudgetFields control={control} />
-        <RadioField control={control} name="visibility" label="Visibility" required choices={visibilities} />
+        {withVisibility ? (
+          <RadioField control={control} name="visibility" label="Visibility" required choices={visibilities} />
+        ) : (
+          <AppText kind="small" tone="secondary">
+            {visibilityWords[visibility]}. A correction keeps the visibility of the original.
+          </AppText>
+        )}
         {withDeadline && (
           <DeadlineField
             control={control}

@@ -1,0 +1,50 @@
+import type { OwnTenderDetail } from '@tender/models';
+import { useState } from 'react';
+
+import { ButtonRow } from '@/components/buttons/ButtonRow';
+import { PushButton } from '@/components/buttons/PushButton';
+import { Panel } from '@/components/data/Panel';
+import { AppText } from '@/components/ui/AppText';
+import { Callout } from '@/components/ui/Callout';
+import { useCorrecting } from '@/hooks/corrections/useCorrection';
+import { NoticeDialog } from '@/screens/notices/NoticeDialog';
+
+interface LockedTermsProps {
+  tender: OwnTenderDetail;
+  onPosted: () => void;
+  onDraft: (id: string) => void;
+}
+
+/** The two ways on for a running tender whose terms can no longer be edited. */
+export function LockedTerms({ tender: { id, followedBy, followUpKind }, onPosted, onDraft }: LockedTermsProps) {
+  const [posting, setPosting] = useState(false);
+  const correcting = useCorrecting(id, (draft) => onDraft(draft.id));
+  return (
+    <>
+      <Callout icon="lock" title="The terms are locked" text="Suppliers have made offers on them as they stand." />
+      <Panel title="To explain something">
+        <AppText kind="small">A notice goes to everyone who can see the tender. The terms and the bids stand.</AppText>
+        <ButtonRow>
+          <PushButton kind="secondary" icon="campaign" label="Post a notice" onPress={() => setPosting(true)} />
+        </ButtonRow>
+      </Panel>
+      {followUpKind !== 'final_round' && (
+        <Panel title="To change a term">
+          <AppText kind="small">
+            You edit a copy. Publishing it cancels this tender, and the bidders must send their bids again. They see
+            what changed and find their forms filled in.
+          </AppText>
+          <ButtonRow>
+            <PushButton
+              icon="edit"
+              label={followedBy ? 'Continue the correction' : 'Correct and reissue'}
+              busy={correcting.busy}
+              onPress={followedBy ? () => onDraft(followedBy) : correcting.run}
+            />
+          </ButtonRow>
+        </Panel>
+      )}
+      {posting && <NoticeDialog tenderId={id} onClose={() => setPosting(false)} onPosted={onPosted} />}
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { textLimits, type OwnTenderDetail, type TenderStatus } from '@tender/models';
+
+import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
+import { TextField } from '@/components/form/TextField';
+import { useCancellation, useDraftDeletion } from '@/hooks/tenders/useTenderSteps';
+
+interface EndingProps {
+  tender: OwnTenderDetail;
+  onClose: () => void;
+}
+
+const cancelWarnings: Partial<Record<TenderStatus, string>> = {
+  published: 'Bidders and invitees are told, and the bids stay sealed for ever.',
+  evaluating: 'Bidders and invitees are told, and no bid can be awarded.',
+};
+
+function otherRoundWarning({ inFinalRound, followUpKind }: OwnTenderDetail): string | false {
+  if (inFinalRound) return 'Its final round is cancelled too.';
+  return followUpKind === 'final_round' && 'The first offers still stand.';
+}
+
+export function CancelDialog({ tender, onClose }: EndingProps) {
+  const entry = useCancellation(tender.id, onClose);
+  const warnings = [cancelWarnings[tender.status], otherRoundWarning(tender), 'This cannot be undone.'];
+  return (
+    <ConfirmDialog
+      danger
+      icon="cancel"
+      title="Cancel this tender?"
+      text={warnings.filter(Boolean).join(' ')}
+      confirmLabel="Cancel tender"
+      closeLabel="Keep it"
+      task={entry}
+      onClose={onClose}
+    >
+      {tender.status !== 'draft' && (
+        <TextField
+          control={entry.form.control}
+          name="reason"
+          label="Reason"
+          hint="Optional. Suppliers read it."
+          multiline
+          countTo={textLimits.prose}
+        />
+      )}
+    </ConfirmDialog>
+  );
+}
+
+export function DeleteDraftDialog({ tender, onClose, onDeleted }: EndingProps & { onDeleted: () => void }) {
+  return (
+    <ConfirmDialog
+      danger
+      icon="delete-outline"
+      title="Delete this draft?"
+      text="Its items and files go with it. This cannot be undone."
+      confirmLabel="Delete draft"
+      closeLabel="Keep it"
+      task={useDraftDeletion(tender.id, onDeleted)}
+      onClose={onClose}
+    />
+  );
+}
