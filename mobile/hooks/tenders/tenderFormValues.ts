@@ -2,9 +2,11 @@ import {
   blankTerms,
   deadlineRefusal,
   draftTerms,
+  followUpMessage,
   publishedTerms,
   wholeLot,
   writeTypedNumber,
+  type OwnTenderDetail,
   type Terms,
 } from '@tender/models';
 import * as z from 'zod';
@@ -17,9 +19,13 @@ import { typedNumber } from '@/utils/typedNumbers';
 /** What the pressed button is for, which decides how strictly the terms are checked. */
 export type Intent = 'draft' | 'publish' | 'edit';
 
+export type TenderFormOutput = Terms & { intent: Intent; message?: string };
+
 export type TenderFormValues = Omit<Terms, 'budget' | 'quantity'> & {
   budget: string;
   quantity: string;
+  /** Only a correction has one. */
+  message?: string;
   intent: Intent;
   /** Names one filling-in of a new tender's form, which makes one draft however often it is saved. */
   formId: string;
@@ -30,11 +36,17 @@ export const timelyDeadline = publishedTerms.shape.deadline.superRefine((deadlin
   if (refusal) context.addIssue(refusal);
 });
 
-function termsIn(currency: string | null): z.ZodType<Terms & { intent: Intent }> {
+function termsIn(currency: string | null): z.ZodType<TenderFormOutput> {
   const budget = typedNumber(2, draftTerms.shape.budget, currency);
-  const complete = publishedTerms.extend({ budget, quantity: typedNumber(3, publishedTerms.shape.quantity) });
+  const message = followUpMessage.optional();
+  const complete = publishedTerms.extend({ budget, message, quantity: typedNumber(3, publishedTerms.shape.quantity) });
   return z.discriminatedUnion('intent', [
-    draftTerms.extend({ intent: z.literal('draft'), budget, quantity: typedNumber(3, draftTerms.shape.quantity) }),
+    draftTerms.extend({
+      intent: z.literal('draft'),
+      budget,
+      message,
+      quantity: typedNumber(3, draftTerms.shape.quantity),
+    }),
     complete.extend({ intent: z.literal('publish'), deadline: timelyDeadline }),
     complete.extend({ intent: z.literal('edit') }),
   ]);
@@ -44,7 +56,7 @@ function termsIn(currency: string | null): z.ZodType<Terms & { intent: Intent }>
  * A typed amount may carry the sign of the currency that is chosen in the same form. The fields that are hidden, with
  * a list or without one, count for nothing.
  */
-export const tenderFormSchema = (hasItems: boolean): z.ZodType<Terms & { intent: Intent }, TenderFormValues> =>
+export const tenderFormSchema = (hasItems: boolean): z.ZodType<TenderFormOutput, TenderFormValues> =>
   z.custom<TenderFormValues>().transform((values, context) => {
     const hidden = hasItems ? { ...wholeLot, quantity: String(wholeLot.quantity) } : { partialBids: false };
     const { data, error } = termsIn(values.currency).safeParse({ ...values, ...hidden });
@@ -54,7 +66,11 @@ export const tenderFormSchema = (hasItems: boolean): z.ZodType<Terms & { intent:
 
 export function tenderFormValues(
   formId: string,
-  terms: Terms & { itemCount?: number } = { ...blankTerms, visibility: 'open', currency: deviceCurrency() },
+  terms: Terms & Partial<Pick<OwnTenderDetail, 'itemCount' | 'message'>> = {
+    ...blankTerms,
+    visibility: 'open',
+    currency: deviceCurrency(),
+  },
 ): TenderFormValues {
   const { title, description, category, visibility, currency, partialBids, deliveryPlace, deadline } = terms;
   const { privateBudget, requirements } = terms;
@@ -77,6 +93,7 @@ export function tenderFormValues(
     deliveryPlace,
     deadline,
     ...numbers,
+    message: terms.message ?? undefined,
     intent: 'draft',
     formId,
   };
