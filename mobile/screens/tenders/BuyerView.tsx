@@ -18,6 +18,10 @@ import type { Navigation } from '@/navigation/routes';
 import { FollowUpNotes } from '@/screens/corrections/FollowUpNotes';
 import { InviteListPanel } from '@/screens/invitations/InviteListPanel';
 import { NoticeDialog } from '@/screens/notices/NoticeDialog';
+import { FinalistsPanel } from '@/screens/rounds/FinalistsPanel';
+import { PublishRound } from '@/screens/rounds/PublishRound';
+import { RoundNote } from '@/screens/rounds/RoundNote';
+import { isFinalRound } from '@/utils/rounds';
 
 import { AwardSection } from './AwardSection';
 import { CancelDialog, DeleteDraftDialog } from './EndingDialogs';
@@ -33,12 +37,15 @@ function Standing({ tender }: { tender: OwnTenderDetail }) {
         tone="grey"
         icon="edit"
         title="Only you can see this draft"
-        text="Next: finish the terms and publish it."
+        text={`Next: ${isFinalRound(tender) ? 'set its deadline' : 'finish the terms'} and publish it.`}
       />
     );
   if (hasPublishedTerms(tender) && (status === 'published' || (bidCount > 0 && openedAt === null)))
     return <SealedPanel tender={tender} />;
-  if (status === 'evaluating' && struckAwards.length > 0 && !tender.inFinalRound)
+  if (tender.inFinalRound) return null;
+  if (status === 'evaluating' && bidCount === 0 && isFinalRound(tender))
+    return <Callout tone="amber" title="No final offers arrived" text="Next: award one of the first offers." />;
+  if (status === 'evaluating' && struckAwards.length > 0)
     return (
       <Callout
         tone="amber"
@@ -99,6 +106,7 @@ export function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; nav
   const sole = awards.length === 1 ? awards[0] : undefined;
   const close = (): void => setDialog(undefined);
   const isPublished = status === 'published';
+  const isRound = isFinalRound(tender);
 
   return (
     <>
@@ -109,6 +117,7 @@ export function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; nav
         {status === 'cancelled' && <CancelledNote tender={tender} />}
         <Standing tender={tender} />
         <FollowUpNotes tender={tender} kind="correction" navigation={navigation} />
+        <RoundNote tender={tender} navigation={navigation} />
         <FreedItemsNote tender={tender} onAward={go('Compare')} />
         {isPublished && tender.visibility === 'closed' && inviteList.isEmpty && (
           <Callout
@@ -118,8 +127,11 @@ export function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; nav
           />
         )}
         <ButtonRow>
-          {status === 'draft' && <PushButton icon="edit" label="Edit and publish" onPress={go('EditTender')} />}
-          {isPublished && <PushButton icon="group-add" label="Invite" onPress={go('Invite')} />}
+          {status === 'draft' && isRound && tender.follows && <PublishRound firstId={tender.follows} draft={tender} />}
+          {status === 'draft' && !isRound && (
+            <PushButton icon="edit" label="Edit and publish" onPress={go('EditTender')} />
+          )}
+          {isPublished && !isRound && <PushButton icon="group-add" label="Invite" onPress={go('Invite')} />}
           {tender.openedAt !== null && tender.bidCount > 0 && (
             <PushButton
               kind={need === 'award' ? 'primary' : 'secondary'}
@@ -128,14 +140,16 @@ export function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; nav
               onPress={go('Compare')}
             />
           )}
-          {need === 'award' && <PushButton kind="secondary" label="Award" onPress={go('Compare')} />}
+          {need === 'award' && tender.bidCount > 0 && (
+            <PushButton kind="secondary" label="Award" onPress={go('Compare')} />
+          )}
           {sole && need === 'complete' && (
             <PushButton icon="done-all" label="Complete" onPress={() => setCompleting(sole)} />
           )}
           {sole && need === 'review' && <PushButton icon="star" label="Review" onPress={() => review(sole)} />}
         </ButtonRow>
         <Across wrap gap="lg">
-          {isPublished && (
+          {isPublished && !isRound && (
             <LinkButton icon={editRefusal(tender) ? 'lock' : 'edit'} label="Edit" onPress={go('EditTender')} />
           )}
           {isPublished && <LinkButton icon="update" label="Extend" onPress={() => setDialog('extend')} />}
@@ -160,6 +174,7 @@ export function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; nav
           onFallThrough={() => setStriking(award)}
         />
       ))}
+      <FinalistsPanel tender={tender} navigation={navigation} />
       {tender.struckAwards.map((award) => (
         <StruckAwardPanel key={award.bidId} tender={tender} award={award} />
       ))}

@@ -19,6 +19,7 @@ import { ChangesPanel } from '@/screens/corrections/ChangesPanel';
 import { FollowUpNotes } from '@/screens/corrections/FollowUpNotes';
 import { DeclineDialog } from '@/screens/invitations/DeclineDialog';
 import { ReceivedReview } from '@/screens/reviews/ReceivedReview';
+import { finalistStanding } from '@/screens/rounds/finalistStanding';
 import { moneyText } from '@/utils/numberText';
 
 /** Where the tender stands for this supplier. */
@@ -33,6 +34,8 @@ function Standing({ tender }: { tender: OfferedTender }) {
         text="The buyer has struck it, so there is nothing to deliver."
       />
     );
+  const asFinalist = finalistStanding(tender);
+  if (asFinalist) return <Callout {...asFinalist} />;
   if (status === 'cancelled' && myBid?.status !== 'lost') return <CancelledNote tender={tender} />;
   if (myBid?.status === 'awarded') {
     const next = buyer.deleted
