@@ -141,6 +141,18 @@ export const writes = {
     const held = holds(as, path, ({ status }) => status === 'cancelled');
     return { as, at: path, prepare: ['Cancel'], button: 'Cancel tender', done: 'Tender cancelled', held };
   },
+  async 'DELETE /tenders/:id'(server) {
+    const as = await server.buyer();
+    const at = `/tenders/${(await server.draft(as)).id}`;
+    const held = holds(as, '/tenders', ({ items }) => items.length === 0);
+    return { as, at, prepare: ['Delete'], button: 'Delete draft', done: 'Draft deleted', held };
+  },
+  async 'POST /tenders/:id/notices'(server) {
+    const { buyer: as, path } = await market(server);
+    const prepare = ['Post a notice', { Notice: 'Use gate 3.' }];
+    const held = count(as, `${path}/notices`);
+    return { as, at: path, prepare, button: 'Post notice', done: 'Notice published', held };
+  },
   async 'POST /tenders/:id/duplicate'(server) {
     const { buyer: as, path } = await market(server);
     const held = count(as, '/tenders', ({ status }) => status === 'draft');
@@ -224,6 +236,14 @@ export const writes = {
     const prepare = (app) => app.attach({ 'offer.pdf': pdf() }).then(() => app.sees('1 file to add'));
     const held = async () => (await as.get(`/bids/${bid.id}`)).attachments.length;
     return { as, at: `${path}/bid`, prepare, button: 'Save bid', done: 'Bid received', held };
+  },
+  async 'POST /attachments/:id/copy'(server) {
+    const { buyer, supplier: as, bid, path } = await withBid(server);
+    await as.upload('bid', bid.id, 'offer.pdf', pdf());
+    const correction = `/tenders/${(await buyer.post(`${path}/follow-up`, { kind: 'correction' })).id}`;
+    await buyer.post(`${correction}/publish`);
+    const held = async () => (await as.get(correction)).myBid.attachments.length;
+    return { as, at: `${correction}/bid`, button: 'Send bid', done: 'Bid received', held };
   },
   async 'DELETE /attachments/:id'(server) {
     const { supplier: as, bid, path } = await withBid(server);
