@@ -10,6 +10,7 @@ import {
 
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { CoverageMark } from '@/components/comparison/BidCells';
+import { LabelValue } from '@/components/data/LabelValue';
 import { Panel } from '@/components/data/Panel';
 import { Across, Lines } from '@/components/layout/Lines';
 import { AppText } from '@/components/ui/AppText';
@@ -97,6 +98,7 @@ export function FinalistsPanel({ tender, navigation }: { tender: OwnTenderDetail
           silence={silence}
         />
       ))}
+      <LabelValue small label="Your message" value={!bids && tender.message} />
       <LinkButton
         icon="compare-arrows"
         label="Compare the first offers"
