@@ -89,17 +89,14 @@ async function addSealedTender({ world, people, ids, bidder }, secret, { hours, 
 async function addUnsealed({ world, people: { buyer, rival, Alder, Birch }, ids }) {
   for (const supplier of [Alder, Birch, rival])
     ids.reviews.push((await world.reviewed(buyer, supplier, { stars: 4 })).id);
-  const opened = await world.publish(buyer);
-  ids.bids.push((await world.bid(rival, opened)).id);
   const { awardedBidId } = await world.awarded(buyer, rival);
-  ids.bids.push(awardedBidId);
+  const opened = await world.publish(buyer);
+  ids.bids.push((await world.bid(rival, opened)).id, awardedBidId);
   await world.passDeadline(opened);
   await world.sweep();
-  ids.tenders.push(
-    opened.id,
-    (await world.draft(buyer, { deadline: world.inHours(300) })).id,
-    (await buyer.post('/tenders')).id,
-  );
+  ids.tenders.push(opened.id, (await world.draft(buyer, { deadline: world.inHours(300) })).id);
+  world.advance(1000);
+  ids.tenders.push((await buyer.post('/tenders')).id);
 }
 
 /** A corrected tender and its correction, and a running final round, each with a secret bid. All three firms are finalists. */

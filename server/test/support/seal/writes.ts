@@ -28,8 +28,8 @@ export const writes = {
   'PATCH /account': () => [{ city: 'York' }],
 
   'POST /tenders': ({ world }) => [world.terms()],
-  'PATCH /tenders/{id}': () => [{ budget: 5000 }],
   'PUT /tenders/{id}/items': () => [{ items: [{ description: 'Bolts', quantity: 3 }] }, { items: [] }],
+  'PATCH /tenders/{id}': () => [{ budget: 5000 }, { quantity: 40, unit: 't' }],
   'POST /item-lists': () => [formWithFile({}, 'list.csv', 'Bolts,3')],
   'POST /tenders/{id}/price-sheet': ({ sealed }) => [
     formWithFile({}, 'prices.csv', `Item ID,Unit price\n${sealed.extended.tender.items[0].id},5`),
