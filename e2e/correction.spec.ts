@@ -58,6 +58,7 @@ test('a mistake in locked terms is corrected, and the bid is sent again in two t
   await theirs.sees('Reason: Corrected and reissued');
   await theirs.tap('Open the correction');
   await theirs.sees('The gate was wrong.', 'What changed', 'Was: Gate 2, Leeds', 'New file');
+  await theirs.sees('Your earlier bid no longer counts');
   await theirs.tap('Bid');
   await theirs.sees('Filled in from your earlier bid', '1 file to add');
   await theirs.tap('Send bid');

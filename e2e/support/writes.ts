@@ -148,7 +148,7 @@ export const writes = {
     return { as, at, prepare: ['Delete'], button: 'Delete draft', done: 'Draft deleted', held };
   },
   async 'POST /tenders/:id/notices'(server) {
-    const { buyer: as, path } = await market(server);
+    const { buyer: as, path } = await withBid(server);
     const prepare = ['Post a notice', { Notice: 'Use gate 3.' }];
     const held = count(as, `${path}/notices`);
     return { as, at: path, prepare, button: 'Post notice', done: 'Notice published', held };

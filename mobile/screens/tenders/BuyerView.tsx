@@ -153,7 +153,9 @@ export function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; nav
             <LinkButton icon={editRefusal(tender) ? 'lock' : 'edit'} label="Edit" onPress={go('EditTender')} />
           )}
           {isPublished && <LinkButton icon="update" label="Extend" onPress={() => setDialog('extend')} />}
-          {isPublished && <LinkButton icon="campaign" label="Post a notice" onPress={() => setDialog('notice')} />}
+          {isPublished && tender.termsLocked && (
+            <LinkButton icon="campaign" label="Post a notice" onPress={() => setDialog('notice')} />
+          )}
           <LinkButton icon="content-copy" label="Duplicate" busy={duplication.busy} onPress={duplication.run} />
           {canMove(status, 'cancel') && (
             <LinkButton tone="red" icon="close" label="Cancel" onPress={() => setDialog('cancel')} />

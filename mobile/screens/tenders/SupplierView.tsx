@@ -85,6 +85,14 @@ function Standing({ tender }: { tender: OfferedTender }) {
     );
   if (myInvitation?.status === 'declined')
     return <Callout tone="grey" title="You declined this invitation" text="You can still bid until the deadline." />;
+  if (tender.previousBid && tender.followUpKind === 'correction')
+    return (
+      <Callout
+        tone="amber"
+        title="Your earlier bid no longer counts"
+        text="Next: send it again. The form is filled in for you."
+      />
+    );
   return (
     myInvitation && <Callout icon="mail" title="You are invited" text="Next: send a sealed bid before the deadline." />
   );
