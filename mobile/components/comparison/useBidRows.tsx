@@ -1,4 +1,11 @@
-import { bidSortLabels, isSetAside, valueCost, type ComparedBid, type PublishedTender } from '@tender/models';
+import {
+  bidSortLabels,
+  FELL_THROUGH,
+  isSetAside,
+  valueCost,
+  type ComparedBid,
+  type PublishedTender,
+} from '@tender/models';
 import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -104,7 +111,10 @@ export function useBidRows({ bids, tender, dayValue, picked, onAction }: BidRowO
       { key: 'Rating', width: fit('★ 5.0 (1000) '), alignRight: true, cell: (bid) => <RatingCell bid={bid} /> },
       {
         key: 'Result',
-        width: fit(tender.status === 'cancelled' ? 'Tender cancelled' : 'Awarded ...'),
+        width: fit(
+          tender.status === 'cancelled' ? 'Tender cancelled' : 'Awarded ...',
+          bids.some((bid) => bid.fellThrough) ? `${FELL_THROUGH} ...` : '',
+        ),
         alignRight: true,
         cell: (bid) => (
           <View style={canBeAwarded(bid, tender) && styles.award}>

@@ -30,7 +30,7 @@ export function useFallThrough(
       forget(bidCalls.compared(tender.id));
       return keepTender(tender);
     },
-    done: 'Award struck. The supplier has been told.',
+    done: 'Award struck',
     onDone,
   });
 }

@@ -1,4 +1,5 @@
 import { isolated, type Award, type OwnTenderDetail } from '@tender/models';
+import { View } from 'react-native';
 
 import { BidLines } from '@/components/bids/BidLines';
 import { ButtonRow } from '@/components/buttons/ButtonRow';
@@ -6,6 +7,7 @@ import { LinkButton } from '@/components/buttons/LinkButton';
 import { PushButton } from '@/components/buttons/PushButton';
 import { ReviewCard } from '@/components/reviews/ReviewCard';
 import { AwardPanel, awaitsReview } from '@/components/tenders/AwardPanel';
+import { AppText } from '@/components/ui/AppText';
 import { FailureNote } from '@/components/ui/FailureNote';
 import { useBid } from '@/hooks/bids/useBids';
 import { useItems } from '@/hooks/items/useItems';
@@ -64,13 +66,17 @@ export function AwardSection({ tender, award, navigation, onComplete, onReview, 
           </ButtonRow>
         )}
         {!deliveredAt && (
-          <LinkButton
-            tone="grey"
-            icon="link-off"
-            label="The award fell through"
-            spokenLabel={isSplit ? `The award fell through: ${supplierName}` : undefined}
-            onPress={onFallThrough}
-          />
+          <View>
+            <AppText kind="small" tone="secondary">
+              If this supplier will not deliver:
+            </AppText>
+            <LinkButton
+              icon="link-off"
+              label="The award fell through"
+              spokenLabel={isSplit ? `The award fell through: ${supplierName}` : undefined}
+              onPress={onFallThrough}
+            />
+          </View>
         )}
       </AwardPanel>
       {review && (

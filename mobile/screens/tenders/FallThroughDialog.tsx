@@ -41,7 +41,7 @@ export function FallThroughDialog({ tender, award, navigation, onClose }: FallTh
       danger
       icon="link-off"
       title={`Strike the award to ${isolated(award.supplierName)}?`}
-      text="The supplier is told, and its bid is set aside for good. The award stays in your record."
+      text={`${award.supplierDeleted ? 'Its' : 'The supplier is told, and its'} bid is set aside for good. The award stays in your record.`}
       confirmLabel="Strike award"
       task={entry}
       onClose={onClose}
