@@ -140,7 +140,7 @@ export function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; nav
               onPress={go('Compare')}
             />
           )}
-          {need === 'award' && tender.bidCount > 0 && (
+          {need === 'award' && tender.bidCount > tender.struckAwards.length && (
             <PushButton kind="secondary" label="Award" onPress={go('Compare')} />
           )}
           {sole && need === 'complete' && (
