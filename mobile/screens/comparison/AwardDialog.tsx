@@ -11,7 +11,6 @@ import {
   type ComparedBid,
 } from '@tender/models';
 
-import { AwardFields } from '@/components/comparison/AwardFields';
 import { FlagNotes, SupplierNote } from '@/components/comparison/FlagNotes';
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { AppText } from '@/components/ui/AppText';
@@ -20,6 +19,7 @@ import { useAward } from '@/hooks/comparison/useAward';
 import type { Navigation } from '@/navigation/routes';
 import { amountText, moneyText, signedAmountText } from '@/utils/numberText';
 
+import { AwardFields } from './AwardFields';
 import type { Opened } from './OpenedBids';
 
 /** "+1,840.00, 18 days sooner". */

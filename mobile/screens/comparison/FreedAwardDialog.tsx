@@ -1,6 +1,5 @@
 import { counted, moneySum, nameAndCity, type PublishedTenderDetail } from '@tender/models';
 
-import { AwardFields } from '@/components/comparison/AwardFields';
 import { FlagNotes, OverBudgetNote, SupplierNote } from '@/components/comparison/FlagNotes';
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { AppText } from '@/components/ui/AppText';
@@ -10,6 +9,8 @@ import type { Navigation } from '@/navigation/routes';
 import type { FreedOffer } from '@/utils/freedItems';
 import { itemNamesText, itemNumbersText } from '@/utils/gridRows';
 import { moneyText } from '@/utils/numberText';
+
+import { AwardFields } from './AwardFields';
 
 interface FreedAwardDialogProps {
   tender: PublishedTenderDetail;

@@ -1,6 +1,5 @@
 import { counted, nameAndCity } from '@tender/models';
 
-import { AwardFields } from '@/components/comparison/AwardFields';
 import { FlagNotes, OverBudgetNote, SupplierNote } from '@/components/comparison/FlagNotes';
 import { LabelValue } from '@/components/data/LabelValue';
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
@@ -13,6 +12,7 @@ import type { Navigation } from '@/navigation/routes';
 import { itemNumbersText, type ItemRow } from '@/utils/gridRows';
 import { moneyText } from '@/utils/numberText';
 
+import { AwardFields } from './AwardFields';
 import type { Opened } from './OpenedBids';
 
 type SplitAwardDialogProps = Opened & { rows: ItemRow[]; split: Split; navigation: Navigation; onClose: () => void };

@@ -1,11 +1,11 @@
-import { textLimits } from '@tender/models';
+import { MINUTE, textLimits } from '@tender/models';
 import type { ReactNode } from 'react';
 
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { DeadlineField } from '@/components/form/DeadlineField';
 import { TextField } from '@/components/form/TextField';
+import { useClock } from '@/hooks/core/useClock';
 import type { RoundEntry } from '@/hooks/rounds/useFinalRound';
-import { serverNow } from '@/services/core/serverClock';
 
 interface FinalRoundDialogProps {
   entry: RoundEntry;
@@ -16,6 +16,7 @@ interface FinalRoundDialogProps {
 
 export function FinalRoundDialog({ entry, onClose, children }: FinalRoundDialogProps) {
   const { control } = entry.form;
+  const thisMinute = useClock((now) => now - (now % MINUTE));
   return (
     <ConfirmDialog
       icon="replay"
@@ -26,7 +27,7 @@ export function FinalRoundDialog({ entry, onClose, children }: FinalRoundDialogP
       onClose={onClose}
     >
       {children}
-      <DeadlineField control={control} name="deadline" label="Deadline" required from={serverNow()} />
+      <DeadlineField control={control} name="deadline" label="Deadline" required from={thisMinute} />
       <TextField
         control={control}
         name="message"

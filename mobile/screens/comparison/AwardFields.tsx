@@ -1,13 +1,12 @@
 import { validityState, type AwardInput, type ComparedBid, type PublishedTenderDetail } from '@tender/models';
 import type { Control } from 'react-hook-form';
 
+import { lastValid } from '@/components/comparison/marks';
 import { CheckField } from '@/components/form/Checkbox';
 import { TextField } from '@/components/form/TextField';
-import { OtherRoundWarning } from '@/components/tenders/OtherRoundWarning';
 import { useClock } from '@/hooks/core/useClock';
+import { OtherRoundWarning } from '@/screens/rounds/OtherRoundWarning';
 import { isFinalRound } from '@/utils/rounds';
-
-import { lastValid } from './marks';
 
 interface AwardFieldsProps {
   control: Control<AwardInput>;
