@@ -1,11 +1,11 @@
 import * as z from 'zod';
 
 import { assessmentSchema } from './assessment';
-import { moneySum } from './lineTotals';
-import { requirementAnswerSchema } from './requirement';
 import { bidSchema, isPartBid, type BidStatus } from './bid';
+import { moneySum } from './lineTotals';
 import { decimalNumber, fromHundredths, moneyDifference, toHundredths } from './numbers';
 import { byRating } from './rating';
+import { requirementAnswerSchema } from './requirement';
 import type { TenderStatus } from './tenderRules';
 import { isolated } from './text';
 import { DAY } from './time';

@@ -113,7 +113,7 @@ export function useBidRows({ bids, tender, dayValue, picked, onAction }: BidRowO
         key: 'Result',
         width: fit(
           tender.status === 'cancelled' ? 'Tender cancelled' : 'Awarded ...',
-          bids.some((bid) => bid.fellThrough) ? `${FELL_THROUGH} ...` : '',
+          bids.some((bid) => bid.fellThrough) ? FELL_THROUGH : '',
         ),
         alignRight: true,
         cell: (bid) => (

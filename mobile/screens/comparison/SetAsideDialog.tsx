@@ -1,7 +1,7 @@
-import { nameAndCity, SET_ASIDE, textLimits, type ComparedBid, type OwnTenderDetail } from '@tender/models';
+import { nameAndCity, SET_ASIDE, type ComparedBid, type OwnTenderDetail } from '@tender/models';
 
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
-import { TextField } from '@/components/form/TextField';
+import { PrivateReasonField } from '@/components/form/PrivateReasonField';
 import { useSetAside } from '@/hooks/comparison/useAssessment';
 
 export interface AssessingProps {
@@ -21,15 +21,7 @@ export function SetAsideDialog({ tender, bid, onClose }: AssessingProps) {
       task={entry}
       onClose={onClose}
     >
-      <TextField
-        control={entry.form.control}
-        name="reason"
-        label="Reason"
-        required
-        multiline
-        hint="Private. It goes into your record."
-        countTo={textLimits.prose}
-      />
+      <PrivateReasonField control={entry.form.control} name="reason" />
     </ConfirmDialog>
   );
 }

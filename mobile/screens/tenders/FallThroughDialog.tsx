@@ -1,8 +1,8 @@
-import { isolated, textLimits, type Award, type OwnTenderDetail } from '@tender/models';
+import { isolated, type Award, type OwnTenderDetail } from '@tender/models';
 
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
+import { PrivateReasonField } from '@/components/form/PrivateReasonField';
 import { RadioField } from '@/components/form/RadioField';
-import { TextField } from '@/components/form/TextField';
 import { Callout } from '@/components/ui/Callout';
 import { useFallThrough } from '@/hooks/tenders/useFallThrough';
 import type { Navigation } from '@/navigation/routes';
@@ -48,15 +48,7 @@ export function FallThroughDialog({ tender, award, navigation, onClose }: FallTh
     >
       <Callout text={whatFollows(tender, award)} />
       <RadioField control={control} name="backedOut" label="Did the supplier back out?" required choices={answers} />
-      <TextField
-        control={control}
-        name="reason"
-        label="Reason"
-        required
-        multiline
-        hint="Private. It goes into your record."
-        countTo={textLimits.prose}
-      />
+      <PrivateReasonField control={control} name="reason" />
     </ConfirmDialog>
   );
 }
