@@ -14,6 +14,7 @@ async function scene(server) {
     await server.supplier({ orgName: NAME, categories: ['Metals', 'Building materials', 'Logistics'] }),
   ];
   const review = await server.reviewed(buyer, supplier, { stars: 4, comment: TITLE }, { onTime: true });
+  const awarded = await server.awarded(buyer, supplier);
   const completed = await server.completed(buyer, supplier);
   const { tender: opened, bids } = await server.opened(
     buyer,
@@ -65,13 +66,14 @@ async function scene(server) {
         ['/tenders', 'sealed bid'],
         ['/tenders/new', 'What you need', /^Currency/, 'Add a requirement'],
         [`/tenders/${running.id}`, 'Unclaimed', 'Extend', 'Cancel', 'Answer'],
-        [`/tenders/${running.id}/edit`, 'The terms are locked'],
+        [`/tenders/${running.id}/edit`, 'The terms are locked', 'Post a notice'],
         [`/tenders/${running.id}/invite`, 'Suggested for', 'Invite by link', /same suppliers/],
-        [`/tenders/${opened.id}/compare`, 'Lowest first', /^Award to Rhein/],
+        [`/tenders/${opened.id}/compare`, 'Lowest first', /^Award to Rhein/, 'Ask for final offers'],
         [`/tenders/${opened.id}/compare/${bids.map(({ id }) => id).join()}`, 'Best of these'],
         [`/tenders/${opened.id}/bids/${bids[0].id}`, 'Fingerprint'],
         [`/tenders/${opened.id}/bids/${bids[0].id}/messages`, 'never changes the bid'],
         [`/tenders/${priced.id}/prices`, 'Unit price over', /^Item 1 from.*Lowest/],
+        [`/tenders/${awarded.id}`, 'will not deliver', 'The award fell through'],
         [`/tenders/${review.tenderId}`, 'Your review'],
         [`/tenders/${completed.id}/review`, 'public and final'],
         [`/tenders/${listed.id}/edit`, '1,234.5678', 'Edit item 1', 'Paste cells'],

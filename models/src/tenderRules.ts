@@ -23,7 +23,7 @@ export function canMove(status: TenderStatus, move: TenderMove): boolean {
 }
 
 const TERMS_LOCKED =
-  'The terms and files are locked, because a bid has answered them. Only the deadline can be extended.';
+  'The terms and files are locked, because a bid has answered them. You can extend the deadline, post a notice, or correct and reissue.';
 
 /** Why the terms and files can no longer change, if they cannot. */
 export function editRefusal({ status, termsLocked }: { status: TenderStatus; termsLocked: boolean }): string | null {

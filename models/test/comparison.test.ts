@@ -7,6 +7,9 @@ const bid = (id, price, { deliveryDays = 10, ratingAvg = 0, receivedAt = '2027-0
   id,
   price,
   deliveryDays,
+  setAside: null,
+  adjustments: [],
+  answers: [],
   receipt: { receivedAt },
   supplier: { ratingAvg },
 });
