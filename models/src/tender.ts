@@ -176,6 +176,7 @@ const browsedTenderSchema = publishedTender.extend({
   viewer: z.literal('supplier'),
   buyer: buyerName,
   isFinalRound: z.boolean(),
+  decidedElsewhere: z.boolean().describe('For a finalist: the other of the two rounds was awarded.'),
   myBidStatus: bidStatusSchema.nullable(),
   myInvitationStatus: invitationStatusSchema.nullable(),
 });

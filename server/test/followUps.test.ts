@@ -221,6 +221,7 @@ describe('a final round', () => {
     await world.bid(awarded.suppliers[0], awarded.round, { price: 1 });
     await award(buyer, awarded.first, awarded.bids[1]);
     expect(await Promise.all(awarded.suppliers.map(results))).toEqual([['lost'], ['awarded'], ['lost']]);
+    expect(await awarded.suppliers[0].all('/tenders?invited=true')).toMatchObject([{ decidedElsewhere: true }]);
 
     const cancelled = await running(buyer);
     await buyer.post(`${pathOf(cancelled.first)}/cancel`);

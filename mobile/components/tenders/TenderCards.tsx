@@ -3,7 +3,7 @@ import { counted, DECIDED_ELSEWHERE, nameAndCity, type BrowsedTender, type Need,
 import { Fact } from '@/components/data/Fact';
 import { ItemCard } from '@/components/data/ItemCard';
 import { Across, Lines } from '@/components/layout/Lines';
-import { Pill } from '@/components/ui/Pill';
+import { Pill, type PillProps } from '@/components/ui/Pill';
 import { isFinalRound } from '@/utils/rounds';
 
 import { DeadlineFact } from './DeadlineFact';
@@ -15,11 +15,13 @@ const needWords: Record<Need, string> = {
   review: 'Review the supplier',
 };
 
+const pillOf = ({ status, decidedElsewhere }: OwnTender | BrowsedTender): PillProps =>
+  decidedElsewhere ? decidedPill : tenderPills[status];
+
 export function OwnTenderCard({ tender, onPress }: { tender: OwnTender; onPress: () => void }) {
   const isSealed = tender.bidCount > 0 && tender.openedAt === null;
-  const pill = tender.decidedElsewhere ? decidedPill : tenderPills[tender.status];
   return (
-    <ItemCard title={titleOf(tender)} aside={<Pill {...pill} />} onPress={onPress}>
+    <ItemCard title={titleOf(tender)} aside={<Pill {...pillOf(tender)} />} onPress={onPress}>
       <Fact
         icon={tender.visibility === 'open' ? 'public' : 'group'}
         text={`${tender.reference} · ${isFinalRound(tender) ? FINAL_ROUND : visibilityWords[tender.visibility]}`}
@@ -39,7 +41,7 @@ export function BrowsedTenderCard({ tender, onPress }: { tender: BrowsedTender; 
   const { myBidStatus, myInvitationStatus, buyer } = tender;
   const pills = (
     <Lines gap="xs">
-      {tender.status !== 'published' && <Pill {...tenderPills[tender.status]} />}
+      {tender.status !== 'published' && <Pill {...pillOf(tender)} />}
       {myBidStatus && <Pill label="Bid sent" tone="green" />}
       {myInvitationStatus &&
         (myInvitationStatus === 'declined' ? (

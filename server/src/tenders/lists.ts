@@ -81,6 +81,7 @@ export async function browseTenders(
       'users.orgName',
       'users.city',
       'tenders.followUpKind',
+      'tenders.decidedElsewhereAt',
       'bids.status as bidStatus',
       'invitations.status as invitationStatus',
       'invitations.sentAt',
@@ -101,6 +102,9 @@ export async function browseTenders(
     viewer: 'supplier',
     buyer: { orgName: row.orgName, city: row.city },
     isFinalRound: row.followUpKind === 'final_round',
+    // On the first tender, only a finalist's bid is left as submitted.
+    decidedElsewhere:
+      row.decidedElsewhereAt !== null && (row.followUpKind === 'final_round' || row.bidStatus === 'submitted'),
     myBidStatus: row.bidStatus,
     myInvitationStatus: row.invitationStatus,
   }));
