@@ -111,8 +111,8 @@ test('editing, the lock, extension and cancellation', async ({ server, open }) =
   await server.bid(supplier, tender);
   await app.sees('1 sealed bid');
   await app.tap('Edit');
-  await app.sees('because a bid has answered them');
-  await app.tap('Back to the tender');
+  await app.sees('The terms are locked', 'Post a notice', 'Correct and reissue');
+  await app.page.getByRole('link', { name: 'Tender, back' }).click();
   await app.tap('Extend');
   await app.tap('3 days');
   await app.tap('Extend');

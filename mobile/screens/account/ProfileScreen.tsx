@@ -1,9 +1,9 @@
 import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { LinkButton } from '@/components/buttons/LinkButton';
+import { LinkRow } from '@/components/buttons/LinkRow';
 import { PushButton } from '@/components/buttons/PushButton';
 import { Fact } from '@/components/data/Fact';
 import { Panel } from '@/components/data/Panel';
-import { Across } from '@/components/layout/Lines';
 import { ScreenShell } from '@/components/layout/ScreenShell';
 import { RatingLabel } from '@/components/suppliers/RatingLabel';
 import { LinkedText } from '@/components/ui/LinkedText';
@@ -30,10 +30,10 @@ export function ProfileScreen({ navigation }: TabProps<'Profile'>) {
           <Fact icon="lock-reset" text={`Password reset by a link on ${exactMomentText(user.passwordResetAt)}`} />
         )}
         {isSupplier && <RatingLabel rating={user} />}
-        <Across wrap gap="lg">
+        <LinkRow>
           <LinkButton icon="edit" label="Edit profile" onPress={() => navigation.navigate('EditProfile')} />
           <LinkButton icon="key" label="Change password" onPress={() => navigation.navigate('ChangePassword')} />
-        </Across>
+        </LinkRow>
         {isSupplier && (
           <ButtonRow>
             <PushButton

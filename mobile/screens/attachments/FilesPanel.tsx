@@ -4,8 +4,8 @@ import { Linking } from 'react-native';
 import { AttachedFileRow } from '@/components/attachments/AttachedFileRow';
 import { QueuedFileRow } from '@/components/attachments/QueuedFileRow';
 import { LinkButton } from '@/components/buttons/LinkButton';
+import { LinkRow } from '@/components/buttons/LinkRow';
 import { Panel } from '@/components/data/Panel';
-import { Across } from '@/components/layout/Lines';
 import { AppText } from '@/components/ui/AppText';
 import { Callout } from '@/components/ui/Callout';
 import { FailureNote } from '@/components/ui/FailureNote';
@@ -50,7 +50,7 @@ export function FilesPanel({ files, sending }: { files: FileQueue; sending: Task
         </Callout>
       )}
       {!sending.busy && (
-        <Across wrap gap="lg">
+        <LinkRow>
           <LinkButton
             icon="attach-file"
             label="Document"
@@ -69,7 +69,7 @@ export function FilesPanel({ files, sending }: { files: FileQueue; sending: Task
             spokenLabel="Attach from the camera"
             onPress={() => pick.run('camera')}
           />
-        </Across>
+        </LinkRow>
       )}
     </Panel>
   );

@@ -1,16 +1,16 @@
 import type { SharedTender } from '@tender/models';
 
 import { LinkButton } from '@/components/buttons/LinkButton';
-import { Across } from '@/components/layout/Lines';
+import { LinkRow } from '@/components/buttons/LinkRow';
 import { useOrder } from '@/hooks/bids/useOrder';
 
 /** For either party to an award. */
 export function OrderButtons({ tender, bidId }: { tender: SharedTender; bidId: string }) {
   const { print, spreadsheet } = useOrder(tender.reference, bidId);
   return (
-    <Across wrap gap="lg">
+    <LinkRow>
       <LinkButton icon="print" label="Print order" busy={print.busy} onPress={print.run} />
       <LinkButton icon="grid-on" label="Export order to Excel" busy={spreadsheet.busy} onPress={spreadsheet.run} />
-    </Across>
+    </LinkRow>
   );
 }

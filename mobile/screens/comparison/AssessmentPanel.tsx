@@ -2,9 +2,9 @@ import { isSetAside, SET_ASIDE, type ComparedBid, type OwnTenderDetail } from '@
 import { useState } from 'react';
 
 import { LinkButton } from '@/components/buttons/LinkButton';
+import { LinkRow } from '@/components/buttons/LinkRow';
 import { ValueSum } from '@/components/comparison/ValueSum';
 import { Panel } from '@/components/data/Panel';
-import { Across } from '@/components/layout/Lines';
 import { useAsideToggle } from '@/hooks/comparison/useAssessment';
 
 import { AdjustmentsDialog } from './AdjustmentsDialog';
@@ -29,14 +29,14 @@ export function AssessmentPanel({ tender, bid, dayValue }: AssessmentPanelProps)
     <Panel title="Your private assessment">
       {hasSum && <ValueSum bid={bid} dayValue={dayValue} />}
       {isOpen && (
-        <Across wrap gap="lg">
+        <LinkRow>
           <LinkButton icon="exposure" label="Adjust" onPress={() => setDialog('adjust')} />
           {isSetAside(bid) ? (
             <LinkButton icon="undo" label="Bring back" busy={toggle.busy} onPress={() => toggle.run(bid)} />
           ) : (
             <LinkButton icon="block" label={SET_ASIDE} onPress={() => setDialog('setAside')} />
           )}
-        </Across>
+        </LinkRow>
       )}
       {dialog === 'setAside' && <SetAsideDialog {...assessing} />}
       {dialog === 'adjust' && <AdjustmentsDialog {...assessing} />}

@@ -3,13 +3,13 @@ import { useState } from 'react';
 
 import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { LinkButton } from '@/components/buttons/LinkButton';
+import { LinkRow } from '@/components/buttons/LinkRow';
 import { PushButton } from '@/components/buttons/PushButton';
 import { BidTable } from '@/components/comparison/BidTable';
 import { PriceChart } from '@/components/comparison/PriceChart';
 import { PriceSummary } from '@/components/comparison/PriceSummary';
 import { useSideBySideLayout } from '@/components/comparison/SideBySideTable';
 import type { BidAction } from '@/components/comparison/useBidRows';
-import { Across } from '@/components/layout/Lines';
 import { ScreenShell } from '@/components/layout/ScreenShell';
 import { AppText } from '@/components/ui/AppText';
 import { Callout } from '@/components/ui/Callout';
@@ -96,7 +96,7 @@ function Comparison({ tender, bids, navigation, route: { params } }: Opened & St
           onOpenGrid={() => navigation.navigate('ItemPrices', params)}
         />
       )}
-      <Across wrap gap="lg">
+      <LinkRow>
         {bids.filter((bid) => !isSetAside(bid)).length > 1 && (
           <LinkButton icon="view-column" label="Side by side" onPress={picked ? picking.stop : picking.start} />
         )}
@@ -109,7 +109,7 @@ function Comparison({ tender, bids, navigation, route: { params } }: Opened & St
           onPress={record.spreadsheet.run}
         />
         <AskFinalOffers tender={tender} bids={bids} navigation={navigation} />
-      </Across>
+      </LinkRow>
       <SortControls sorting={sorting} currency={tender.currency} />
     </>
   );

@@ -3,10 +3,10 @@ import { useState } from 'react';
 
 import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { LinkButton } from '@/components/buttons/LinkButton';
+import { LinkRow } from '@/components/buttons/LinkRow';
 import { PushButton } from '@/components/buttons/PushButton';
 import { CardFeed } from '@/components/data/CardFeed';
 import { EmptyNotice } from '@/components/layout/EmptyNotice';
-import { Across } from '@/components/layout/Lines';
 import { Loaded } from '@/components/layout/Loaded';
 import { ScreenShell } from '@/components/layout/ScreenShell';
 import { SupplierCard } from '@/components/suppliers/SupplierCard';
@@ -49,7 +49,7 @@ function Inviting({ tender, navigation }: { tender: OwnTenderDetail; navigation:
           />
         </Callout>
       )}
-      <Across wrap gap="lg">
+      <LinkRow>
         <LinkButton icon="link" label="Invite by link" onPress={() => setDialog('link')} />
         <LinkButton
           icon="history"
@@ -57,7 +57,7 @@ function Inviting({ tender, navigation }: { tender: OwnTenderDetail; navigation:
           spokenLabel="Invite the same suppliers as…"
           onPress={() => setDialog('earlier')}
         />
-      </Across>
+      </LinkRow>
       <DirectoryFilters directory={directory} />
     </>
   );

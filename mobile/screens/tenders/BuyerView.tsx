@@ -3,9 +3,9 @@ import { useState } from 'react';
 
 import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { LinkButton } from '@/components/buttons/LinkButton';
+import { LinkRow } from '@/components/buttons/LinkRow';
 import { PushButton } from '@/components/buttons/PushButton';
 import { Fact } from '@/components/data/Fact';
-import { Across } from '@/components/layout/Lines';
 import { CancelledNote } from '@/components/tenders/CancelledNote';
 import { FreedItemsNote } from '@/components/tenders/FreedItemsNote';
 import { SealedPanel } from '@/components/tenders/SealedPanel';
@@ -148,7 +148,7 @@ export function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; nav
           )}
           {sole && need === 'review' && <PushButton icon="star" label="Review" onPress={() => review(sole)} />}
         </ButtonRow>
-        <Across wrap gap="lg">
+        <LinkRow>
           {isPublished && !isRound && (
             <LinkButton icon={editRefusal(tender) ? 'lock' : 'edit'} label="Edit" onPress={go('EditTender')} />
           )}
@@ -163,7 +163,7 @@ export function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; nav
           {status === 'draft' && (
             <LinkButton tone="red" icon="delete-outline" label="Delete" onPress={() => setDialog('delete')} />
           )}
-        </Across>
+        </LinkRow>
       </TenderHeading>
       {awards.map((award) => (
         <AwardSection

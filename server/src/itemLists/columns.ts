@@ -12,14 +12,14 @@ export interface Parts extends Partial<Record<Exclude<ColumnPart, 'description'>
   description: number[];
 }
 
-export interface Column {
+export interface ListColumn {
   index: number;
   meaning?: Meaning;
   /** Its first cells that hold something. */
   cells: Cell[];
 }
 
-export function columnsOf(header: Header, body: Row[]): Column[] {
+export function columnsOf(header: Header, body: Row[]): ListColumn[] {
   const width = Math.max(header.headings.length, ...body.map(({ cells }) => cells.length));
   // A title or a section heading stands alone in its row, and says nothing of its column.
   const wide = body.filter((row) => textsOf(row).length > 1);
@@ -31,21 +31,21 @@ export function columnsOf(header: Header, body: Row[]): Column[] {
   })).filter(({ index }) => header.headings[index] || body.some((row) => cellAt(row, index).text));
 }
 
-const mostly = ({ cells }: Column, fits: (cell: Cell) => boolean): boolean =>
+const mostly = ({ cells }: ListColumn, fits: (cell: Cell) => boolean): boolean =>
   cells.filter(fits).length > cells.length * 0.6;
 
-const holdsNumbers = (column: Column): boolean => mostly(column, looksLikeQuantity);
-const holdsUnits = (column: Column): boolean => mostly(column, ({ text }) => isUnit(text));
-const holdsCodes = (column: Column): boolean => mostly(column, ({ text }) => /^(\S*\d\S*|\p{L}[.)]?)$/u.test(text));
-const holdsMoney = (column: Column): boolean =>
+const holdsNumbers = (column: ListColumn): boolean => mostly(column, looksLikeQuantity);
+const holdsUnits = (column: ListColumn): boolean => mostly(column, ({ text }) => isUnit(text));
+const holdsCodes = (column: ListColumn): boolean => mostly(column, ({ text }) => /^(\S*\d\S*|\p{L}[.)]?)$/u.test(text));
+const holdsMoney = (column: ListColumn): boolean =>
   mostly(column, ({ text }) => /\p{Sc}|^[\d\s.,]+([A-Z]{3})?$/u.test(text));
-const wordiness = ({ cells }: Column): number =>
+const wordiness = ({ cells }: ListColumn): number =>
   [...new Set(cells.map(({ text }) => text))]
     .filter((text) => !/^(https?:|www\.)/.test(text))
     .reduce((sum, text) => sum + (text.slice(0, 200).match(/\p{L}/gu)?.length ?? 0), 0);
 
 /** 1, 2, 3, or 10, 20, 30, or 1.1, 1.2, or 001, or article numbers such as 40211. */
-function namesRows({ cells }: Column): boolean {
+function namesRows({ cells }: ListColumn): boolean {
   const texts = cells.map(({ text }) => text);
   const step = Number(texts[0]);
   return (
@@ -57,7 +57,7 @@ function namesRows({ cells }: Column): boolean {
 }
 
 /** With no heading to go by: the numbers next to the units, or else the first that do not number or code the rows. */
-function guessQuantity(numeric: Column[], unit: number | undefined): Column | undefined {
+function guessQuantity(numeric: ListColumn[], unit: number | undefined): ListColumn | undefined {
   const amounts = numeric.filter((column) => !namesRows(column));
   return (
     amounts.find(({ index }) => unit !== undefined && Math.abs(index - unit) === 1) ?? amounts[0] ?? numeric.at(-1)
@@ -65,13 +65,13 @@ function guessQuantity(numeric: Column[], unit: number | undefined): Column | un
 }
 
 /** By the headings first, then by what the columns hold. `isGuess` if another column might as well be the quantity. */
-export function findParts(columns: Column[]): { parts: Parts; isGuess: boolean } {
+export function findParts(columns: ListColumn[]): { parts: Parts; isGuess: boolean } {
   const free = new Set(columns);
-  function take(column: Column | undefined): number | undefined {
+  function take(column: ListColumn | undefined): number | undefined {
     if (column) free.delete(column);
     return column?.index;
   }
-  const named = (...kinds: HeadingKind[]): Column[] =>
+  const named = (...kinds: HeadingKind[]): ListColumn[] =>
     [...free]
       .filter(({ meaning }) => meaning && kinds.includes(meaning.kind))
       .sort(
@@ -79,7 +79,7 @@ export function findParts(columns: Column[]): { parts: Parts; isGuess: boolean }
           Number(b.cells.length > 0) - Number(a.cells.length > 0) ||
           Number(b.meaning?.isExact) - Number(a.meaning?.isExact),
       );
-  const unnamed = (): Column[] => [...free].filter(({ meaning, cells }) => !meaning && cells.length > 0);
+  const unnamed = (): ListColumn[] => [...free].filter(({ meaning, cells }) => !meaning && cells.length > 0);
   const hasHeadings = columns.some(({ meaning }) => meaning);
 
   const unit = take(
@@ -107,7 +107,7 @@ export function findParts(columns: Column[]): { parts: Parts; isGuess: boolean }
   const values = named('value').filter((column) => wordiness(column) > 0 && !holdsMoney(column));
   const details = [...named('detail').filter(({ cells }) => cells.length > 0), ...values];
   // With no heading to tell, any other column of words may be needed to buy the right thing.
-  const isWanted = (column: Column): boolean =>
+  const isWanted = (column: ListColumn): boolean =>
     column.index < wordiest!.index ? !holdsCodes(column) : !holdsMoney(column);
   const alongside = hasHeadings ? [] : others.filter((column) => column !== wordiest && isWanted(column));
   const description = [...main, ...details, ...alongside].map((column) => take(column)!).sort((a, b) => a - b);

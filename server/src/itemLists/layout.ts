@@ -1,6 +1,6 @@
 import type { ColumnChoice } from '@tender/models';
 
-import { chosenParts, columnsOf, findParts, type Column, type Parts } from './columns';
+import { chosenParts, columnsOf, findParts, type ListColumn, type Parts } from './columns';
 import { findHeader, headerOf, NO_HEADER, type Header } from './header';
 import { looksLikeQuantity } from './quantities';
 import { meaningOf } from './words';
@@ -11,7 +11,7 @@ export interface Layout {
   header: Header;
   above: Row[];
   body: Row[];
-  columns: Column[];
+  columns: ListColumn[];
   parts: Parts;
   /** What the buyer should check, since no heading says it. */
   doubt?: 'quantity' | 'header';
