@@ -11,10 +11,10 @@ import {
   type RequirementAnswer,
 } from '@tender/models';
 
-import { requirementsOf } from '../items/requirements';
 import { answersOf, type BidRow } from './views';
 import { invalid, requireValid } from '../core/refusal';
 import type { Db } from '../database/tables';
+import { requirementsOf } from '../items/requirements';
 import { quantitiesOf } from '../items/rows';
 import type { TenderChange, TenderRow } from '../tenderChange/change';
 

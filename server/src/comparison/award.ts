@@ -5,13 +5,13 @@ import { freedChoices, winningShares, type WinningShare } from './shares';
 import { strikeAward } from '../awards/fallThrough';
 import { awardsOf, freedItemIdsOf, itemIdsOf, struckAwardsOf } from '../awards/queries';
 import { tenderIdOfBid } from '../bids/queries';
-import { conflict } from '../core/refusal';
-import type { Linked } from '../tenderChange/changeTender';
-import { endOtherRound } from '../tenders/followUps';
 import type { BuyerActor, Context } from '../core/context';
+import { conflict } from '../core/refusal';
 import { bidders } from '../tenderChange/audience';
 import type { TenderChange } from '../tenderChange/change';
+import type { Linked } from '../tenderChange/changeTender';
 import { openedBids } from '../tenderChange/seal';
+import { endOtherRound } from '../tenders/followUps';
 import { changeOwnTender } from '../tenders/steps';
 
 const isComparable = sql`coalesce(${sql.ref('bids.pricedItems')}, 0) = ${sql.ref('tenders.itemCount')} and ${sql.ref('setAside')} is null`;
@@ -56,16 +56,14 @@ async function storeAwards({ db, tender, now }: TenderChange, shares: WinningSha
     .insertInto('awards')
     .values(awards)
     .onConflict((clash) =>
-      clash
-        .column('bidId')
-        .doUpdateSet(({ ref }) => ({
-          amount: ref('excluded.amount'),
-          itemIds: ref('excluded.itemIds'),
-          grownAt: now,
-          reason: sql<
-            string | null
-          >`coalesce(awards.reason || ${'\n'} || excluded.reason, awards.reason, excluded.reason)`,
-        })),
+      clash.column('bidId').doUpdateSet(({ ref }) => ({
+        amount: ref('excluded.amount'),
+        itemIds: ref('excluded.itemIds'),
+        grownAt: now,
+        reason: sql<
+          string | null
+        >`coalesce(awards.reason || ${'\n'} || excluded.reason, awards.reason, excluded.reason)`,
+      })),
     )
     .execute();
   await db

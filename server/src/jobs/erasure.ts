@@ -4,14 +4,14 @@ import { withdraw } from '../bids/actions';
 import { linePricesOf, storeLinePrices } from '../bids/offers';
 import { answersOf } from '../bids/views';
 import { adjustmentsOf } from '../comparison/queries';
-import { requirementsOf } from '../items/requirements';
 import type { Db } from '../database/tables';
 import { deleteAttachments } from '../files/rows';
+import { requirementsOf } from '../items/requirements';
 import type { TenderChange } from '../tenderChange/change';
-import { forgetParty } from '../tenderChange/parties';
 import type { Linked } from '../tenderChange/changeTender';
-import { removeDraft } from '../tenders/drafting';
+import { forgetParty } from '../tenderChange/parties';
 import { cancel } from '../tenders/actions';
+import { removeDraft } from '../tenders/drafting';
 
 /** How a deleted account of one role is taken out of the tenders. Erasing a tender twice changes nothing more. */
 export interface Erasure {

@@ -6,8 +6,8 @@ import type { Updateable } from 'kysely';
 import { questionView } from './queries';
 import type { BuyerActor, Context, SupplierActor } from '../core/context';
 import { conflict, found } from '../core/refusal';
-import { requireBiddingOpen } from '../tenderChange/access';
 import type { Row, Tables } from '../database/tables';
+import { requireBiddingOpen } from '../tenderChange/access';
 import { followers } from '../tenderChange/audience';
 import { changeTender, changeTenderAs } from '../tenderChange/changeTender';
 
