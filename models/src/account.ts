@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { categorySchema } from './category';
 import { knownEmail, newEmail } from './email';
 import { boundedText, textLimits } from './text';
-import { linkToken, timestamp } from './wire';
+import { linkToken, timestamp, timeZoneName } from './wire';
 
 export const DELETION_GRACE_DAYS = 14;
 
@@ -31,10 +31,28 @@ export const profileInput = z.object({
 });
 export type ProfileInput = z.infer<typeof profileInput>;
 
+/** A device may name a zone that is newer than the server's list, which is no reason to refuse it. */
+const deviceZone = timeZoneName
+  .optional()
+  .catch(undefined)
+  .describe('In which deadlines are given in mail and notifications.');
+
+export const accountEdits = profileInput
+  .extend({ wantsMail: z.boolean(), wantsNewTenders: z.boolean(), timeZone: deviceZone })
+  .partial();
+export type AccountEdits = z.infer<typeof accountEdits>;
+
+export const confirmationInput = linkToken.extend({ timeZone: deviceZone });
+export type ConfirmationInput = z.infer<typeof confirmationInput>;
+
+export const forgottenPasswordInput = z.object({ email: knownEmail });
+export type ForgottenPasswordInput = z.infer<typeof forgottenPasswordInput>;
+
 export const signUpInput = profileInput.omit({ description: true }).extend({
   email: newEmail,
   password: newPassword,
   role: roleSchema,
+  timeZone: deviceZone,
   token: linkToken.shape.token
     .optional()
     .describe("Of an invite link, or of the operator's link for a buyer; needed under SIGNUP=invited."),
@@ -61,6 +79,9 @@ export const userSchema = z.object({
   categories: z.array(categorySchema),
   city: z.string(),
   description: z.string(),
+  emailConfirmed: z.boolean(),
+  wantsMail: z.boolean(),
+  wantsNewTenders: z.boolean().describe('For a supplier: to be told of new open tenders in its categories.'),
   pushToken: z.string().nullable(),
   ratingAvg: z.number(),
   ratingCount: z.number(),

@@ -9,6 +9,7 @@ import { requirementAnswerSchema } from './requirement';
 import type { TenderStatus } from './tenderRules';
 import { isolated } from './text';
 import { DAY } from './time';
+import { timeZoneName } from './wire';
 
 export const bidSortSchema = z.enum(['price', 'delivery', 'rating', 'value']);
 export type BidSort = z.infer<typeof bidSortSchema>;
@@ -214,22 +215,9 @@ export function validityState(until: number, now: number): ValidityState {
   return until - now <= 7 * DAY ? 'expiring' : 'valid';
 }
 
-function isTimeZone(timeZone: string): boolean {
-  try {
-    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
-  } catch {
-    return false;
-  }
-}
-
 export const exportRequest = z.object({
   format: z.enum(['html', 'xlsx'], { error: 'The format is html or xlsx.' }).default('html'),
-  timeZone: z
-    .string()
-    .max(64)
-    .refine(isTimeZone, 'Name a time zone such as Europe/Berlin.')
-    .default('UTC')
-    .describe('An IANA name, such as Europe/Berlin.'),
+  timeZone: timeZoneName.default('UTC'),
 });
 export type ExportRequest = z.output<typeof exportRequest>;
 

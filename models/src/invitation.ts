@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { boundedText, textLimits } from './text';
-import { identifier, pageOf, timestamp } from './wire';
+import { identifier, linkToken, pageOf, timestamp } from './wire';
 
 export const MAX_INVITATIONS_PER_CALL = 200;
 export const MAX_INVITATIONS_PER_TENDER = 1000;
@@ -18,6 +18,11 @@ export const invitationsInput = z.object({
 
 export const declineInput = z.object({ reason: boundedText('Reason', { max: textLimits.prose }).optional() });
 export type DeclineInput = z.infer<typeof declineInput>;
+
+export const linkDeclineInput = linkToken.extend(declineInput.shape);
+export type LinkDeclineInput = z.infer<typeof linkDeclineInput>;
+
+export const linkFileInput = linkToken.extend({ attachmentId: identifier });
 
 export const invitationSchema = z.object({
   id: z.string(),
@@ -58,6 +63,3 @@ export const newInviteLinkSchema = inviteLinkSchema.extend({
   reachable: z.boolean().describe("False when PUBLIC_URL only works on the server's own machine."),
 });
 export type NewInviteLink = z.infer<typeof newInviteLinkSchema>;
-
-export const invitePreviewSchema = z.object({ title: z.string(), buyerName: z.string(), deadline: timestamp });
-export type InvitePreview = z.infer<typeof invitePreviewSchema>;

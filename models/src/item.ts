@@ -32,7 +32,7 @@ export const itemListInput = z.object({
   items: longList(itemInput, MAX_ITEMS, { type: 'Send the list as items.', length: TOO_MANY_ITEMS }),
 });
 
-const itemSchema = z.object({
+export const itemSchema = z.object({
   id: z.string(),
   description: z.string(),
   quantity: z.number(),

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { quoted } from './text';
+import { isolated, quoted } from './text';
 import { identifier, MAX_PAGE, pageOf, timestamp } from './wire';
 
 const typeSchema = z.enum([
@@ -17,12 +17,23 @@ export type NotificationType = z.infer<typeof typeSchema>;
 
 interface NoticeWording {
   type: NotificationType;
-  sentence: (title: string) => string;
+  sentence: (title: string, buyer: string, deadline: string) => string;
 }
 
 /** Everything that a user is told about. One with no type of its own is a `tender_updated`, and its name is the detail. */
 const notices = {
-  invited: { type: 'invited', sentence: (title) => `You are invited to bid on ${title}.` },
+  invited: {
+    type: 'invited',
+    sentence: (title, buyer, deadline) => `${buyer} invites you to bid on ${title} by ${deadline}.`,
+  },
+  reminded: {
+    type: 'invited',
+    sentence: (title, buyer, deadline) => `${buyer} reminds you that bidding on ${title} ends on ${deadline}.`,
+  },
+  new_tender: {
+    type: 'tender_updated',
+    sentence: (title, buyer, deadline) => `${buyer} published ${title}, open for bids until ${deadline}.`,
+  },
   bid_received: { type: 'bid_received', sentence: (title) => `A sealed bid arrived for ${title}.` },
   day_left: { type: 'deadline_soon', sentence: (title) => `Bidding on ${title} ends within 24 hours.` },
   hour_left: { type: 'deadline_soon', sentence: (title) => `Bidding on ${title} ends within the hour.` },
@@ -48,15 +59,35 @@ const notices = {
   },
   reinvited: {
     type: 'invited',
-    sentence: (title) => `${title} was corrected and reissued, and you are invited. Bids must be sent again.`,
+    sentence: (title, buyer, deadline) =>
+      `${buyer} corrected and reissued ${title}, and you are invited. Bids must be sent again by ${deadline}.`,
   },
-  final_round: { type: 'invited', sentence: (title) => `The buyer asks for your final offer on ${title}.` },
+  final_round: {
+    type: 'invited',
+    sentence: (title, buyer, deadline) => `${buyer} asks for your final offer on ${title} by ${deadline}.`,
+  },
   fell_through: { type: 'lost', sentence: (title) => `The buyer recorded that your award on ${title} fell through.` },
   award_grew: { type: 'awarded', sentence: (title) => `You were awarded more items of ${title}.` },
   completed: { type: 'tender_updated', sentence: (title) => `The buyer confirmed delivery of ${title}.` },
   replied: { type: 'tender_updated', sentence: (title) => `The supplier replied to your review of ${title}.` },
 } as const satisfies Record<string, NoticeWording>;
 export type NoticeKind = keyof typeof notices;
+
+/** These are mailed at once, and the buyer sees what became of the mail. */
+export const invitingKinds = ['invited', 'reminded', 'reinvited', 'final_round'] as const satisfies NoticeKind[];
+export type InvitingKind = (typeof invitingKinds)[number];
+
+/** For those that often come in numbers. Any other is folded into its plain sentence. */
+const repeats: Partial<Record<string, (count: number, title: string) => string>> = {
+  bid_received: (count, title) => `${count} sealed bids arrived for ${title}.`,
+  bid_withdrawn: (count, title) => `${count} bids on ${title} were withdrawn.`,
+  declined: (count, title) => `${count} suppliers declined your invitation to ${title}.`,
+  link_claimed: (count, title) => `${count} suppliers accepted your links to ${title}.`,
+  asked: (count, title) => `Suppliers asked ${count} questions about ${title}.`,
+  answered: (count, title) => `The buyer answered ${count} questions about ${title}.`,
+  notice_posted: (count, title) => `The buyer posted ${count} notices about ${title}.`,
+  edited: (count, title) => `The terms of ${title} changed ${count} times.`,
+} satisfies Partial<Record<NoticeKind, (count: number, title: string) => string>>;
 
 const notificationSchema = z.object({
   id: z.string(),
@@ -65,15 +96,41 @@ const notificationSchema = z.object({
   detail: z.string().nullable(),
   message: z.string(),
   tenderId: z.string(),
+  tenderTitle: z.string(),
   bidId: z.string().optional().describe('For a message: whose thread it is in.'),
   read: z.boolean(),
   createdAt: timestamp,
 });
 export type Notification = z.infer<typeof notificationSchema>;
 
-export function wordNotice(kind: NoticeKind, tenderTitle: string): Pick<Notification, 'type' | 'detail' | 'message'> {
-  const { type, sentence } = notices[kind];
-  return { type, detail: kind === type ? null : kind, message: sentence(quoted(tenderTitle)) };
+export interface NoticeSubject {
+  title: string;
+  buyerName: string;
+  /** In words, with its zone. */
+  deadline: string;
+}
+
+export function wordNotice(
+  kind: NoticeKind,
+  { title, buyerName, deadline }: NoticeSubject,
+): Pick<Notification, 'type' | 'detail' | 'message'> {
+  const { type, sentence }: NoticeWording = notices[kind];
+  return { type, detail: kind === type ? null : kind, message: sentence(quoted(title), isolated(buyerName), deadline) };
+}
+
+export type FoldedNotification = Notification & { ids: string[] };
+
+/** Notifications that say the same become one, in the place of the first. Read and unread ones stay apart. */
+export function foldRepeats(notifications: readonly Notification[]): FoldedNotification[] {
+  const folded = new Map<string, FoldedNotification>();
+  for (const one of notifications) {
+    const kind = one.detail ?? one.type;
+    const key = [kind, one.tenderId, one.bidId, one.read].join();
+    const row = folded.get(key) ?? { ...one, ids: [] };
+    if (row.ids.push(one.id) > 1) row.message = repeats[kind]?.(row.ids.length, quoted(one.tenderTitle)) ?? row.message;
+    folded.set(key, row);
+  }
+  return [...folded.values()];
 }
 
 export const notificationPageSchema = pageOf(notificationSchema).extend({ unreadCount: z.number() });

@@ -5,7 +5,8 @@ import { bidDetailSchema, bidStatusSchema } from './bid';
 import { categorySchema } from './category';
 import { finalistSchema, followUpKindSchema, followUpMessage, previousBidSchema, tenderLinks } from './followUp';
 import { invitationSchema, invitationStatusSchema } from './invitation';
-import { lineChoicesInput } from './item';
+import { itemSchema, lineChoicesInput } from './item';
+import { noticeSchema } from './notice';
 import { requirementSchema } from './requirement';
 import { awardChoice, reviewSchema } from './review';
 import { tenderStatuses } from './tenderRules';
@@ -191,6 +192,18 @@ const offeredTenderSchema = publishedTender.extend({
   myInvitation: invitationSchema.nullable(),
 });
 export type OfferedTender = z.infer<typeof offeredTenderSchema>;
+
+export const invitePreviewSchema = publishedTender.extend({
+  buyerName: z.string(),
+  buyer: buyerName,
+  message: details.message,
+  items: z.array(itemSchema),
+  attachments: details.attachments,
+  notices: z.array(noticeSchema),
+  contact: z.object({ name: z.string(), email: z.string() }).nullable().describe('Whom the link was made for.'),
+  declined: z.boolean(),
+});
+export type InvitePreview = z.infer<typeof invitePreviewSchema>;
 
 export const tenderDetailSchema = z.discriminatedUnion('viewer', [ownTenderDetailSchema, offeredTenderSchema]);
 export type TenderDetail = z.infer<typeof tenderDetailSchema>;

@@ -17,6 +17,20 @@ export const searchWords = boundedText('The search', { max: textLimits.name });
 /** The secret part of a link. */
 export const linkToken = z.object({ token: boundedText('The token', { min: 1, max: 200 }) });
 
+function isTimeZone(timeZone: string): boolean {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+  } catch {
+    return false;
+  }
+}
+
+export const timeZoneName = z
+  .string()
+  .max(64)
+  .refine(isTimeZone, 'Name a time zone such as Europe/Berlin.')
+  .describe('An IANA name, such as Europe/Berlin.');
+
 const pageSize = `A page holds 1 to ${MAX_PAGE} items.`;
 export const pageRequest = z.object({
   cursor: boundedText('The cursor', { max: 4000 }).optional(),

@@ -64,8 +64,8 @@ test.each([
 
 test('a notification isolates a title that runs right to left, and leaves another as it is', () => {
   const title = 'توريد أنابيب PVC مقاس 110';
-  expect(wordNotice('cancelled', title).message).toBe(`“\u2068${title}\u2069” was cancelled.`);
-  expect(wordNotice('cancelled', 'Pipe').message).toBe('“Pipe” was cancelled.');
+  expect(wordNotice('cancelled', { title, buyerName: '' }).message).toBe(`“\u2068${title}\u2069” was cancelled.`);
+  expect(wordNotice('cancelled', { title: 'Pipe', buyerName: '' }).message).toBe('“Pipe” was cancelled.');
 });
 
 test('stored text cannot break out of its isolate', () => {

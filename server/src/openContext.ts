@@ -42,6 +42,7 @@ export async function openContext(settings: Settings, overrides: ContextOverride
     room: new Room(settings.dataDir),
     quotaBytes: settings.quotaBytes,
     signUp: settings.signUp,
+    sendsMail: settings.mail !== undefined,
     waitingSessions: new Map(),
     news: new News(),
     arrivals: new Arrivals(database),

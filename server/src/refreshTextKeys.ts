@@ -1,6 +1,7 @@
 import type { SelectQueryBuilder } from 'kysely';
 
 import { indexKeyOf, relist } from './accounts/listing';
+import { contactKeys } from './contacts/actions';
 import { readPage, type ListOrder } from './core/paging';
 import type { Database } from './database/database';
 import type { Db, Tables } from './database/tables';
@@ -62,6 +63,12 @@ export async function refreshTextKeys(database: Database): Promise<void> {
       if (searchText !== tender.searchText)
         await db.updateTable('tenders').set({ searchText }).where('num', '=', tender.num).execute();
     },
+  );
+  await forEachRow(
+    database,
+    { 'contacts.id': 'text' },
+    (db) => db.selectFrom('contacts').select(['id', 'name', 'email', 'note']),
+    (db, contact) => db.updateTable('contacts').set(contactKeys(contact)).where('id', '=', contact.id).execute(),
   );
   await database.db.updateTable('textRules').set({ version: TEXT_RULES }).execute();
 }

@@ -21,6 +21,7 @@ export interface Settings {
   quotaBytes: number;
   signUp: 'open' | 'invited';
   s3?: S3Settings;
+  mail?: { smtpUrl: string; from: string };
 }
 
 const PORT_RANGE = 'must be a number from 0 to 65535';
@@ -73,6 +74,8 @@ const variables = z.object({
       'must end with the bucket, as in https://files.example.com/tenders',
     )
     .optional(),
+  SMTP_URL: z.string().optional(),
+  MAIL_FROM: z.string().optional(),
   S3_ACCESS_KEY: z.string().optional(),
   S3_SECRET_KEY: z.string().optional(),
   S3_REGION: z.string().default('us-east-1'),
@@ -100,6 +103,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
   const values = parsed.data;
   const tls = together(values, ['TLS_CERT', 'TLS_KEY']);
   const s3 = together(values, ['S3_URL', 'S3_ACCESS_KEY', 'S3_SECRET_KEY']);
+  const mail = together(values, ['SMTP_URL', 'MAIL_FROM']);
   return {
     host: values.HOST,
     port: values.PORT,
@@ -112,6 +116,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     rateLimits: values.RATE_LIMITS === 'on',
     quotaBytes: values.ACCOUNT_QUOTA_MB * MB,
     signUp: values.SIGNUP,
+    mail: mail && { smtpUrl: mail.SMTP_URL, from: mail.MAIL_FROM },
     s3: s3 && { url: s3.S3_URL, accessKey: s3.S3_ACCESS_KEY, secretKey: s3.S3_SECRET_KEY, region: values.S3_REGION },
   };
 }

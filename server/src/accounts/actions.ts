@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { ProfileInput, Session, SignInInput, SignUpInput, User } from '@tender/models';
+import type { AccountEdits, Session, SignInInput, SignUpInput, User } from '@tender/models';
 import { sql, type UpdateObject } from 'kysely';
 
 import { emailKeyOf, usersByEmail } from './emails';
@@ -83,17 +83,25 @@ function updateAccount(context: Context, actor: Actor, values: UpdateObject<Tabl
       .returningAll();
     const user = found(await update.executeTakeFirst(), 'account');
     await relist(db, user);
+    if (values.wantsMail === 1) await db.deleteFrom('stoppedMailboxes').where('mailbox', '=', user.mailbox).execute();
     return userView(user);
   });
 }
 
+const asBit = (flag: boolean | undefined): 0 | 1 | undefined => (flag === undefined ? undefined : flag ? 1 : 0);
+
 export async function editProfile(
   context: Context,
   actor: Actor,
-  { categories, ...texts }: Partial<ProfileInput>,
+  { categories, wantsMail, wantsNewTenders, ...texts }: AccountEdits,
 ): Promise<User> {
-  const values = categories ? { ...texts, categories: JSON.stringify(categories) } : texts;
-  return Object.keys(values).length > 0
+  const values = {
+    ...texts,
+    categories: categories && JSON.stringify(categories),
+    wantsMail: asBit(wantsMail),
+    wantsNewTenders: asBit(wantsNewTenders),
+  };
+  return Object.values(values).some((value) => value !== undefined)
     ? updateAccount(context, actor, values)
     : userView(await userById(context.db, actor.id));
 }

@@ -2,6 +2,7 @@ import { domainToUnicode } from 'node:url';
 
 import { cleanEmail } from '@tender/models';
 
+import { sha256 } from '../core/secrets';
 import type { Db, Row } from '../database/tables';
 
 const PUNYCODE_LABEL = /(?<=[@.])xn--[a-z\d-]+(?=[^@]*$)/g;
@@ -12,6 +13,9 @@ const MAX_LOOKALIKES = 5;
 export function emailKeyOf(email: string): string {
   return cleanEmail(cleanEmail(email).replace(PUNYCODE_LABEL, (label) => domainToUnicode(label) || label));
 }
+
+/** Stands for an address where it must be recognised, but need not be read. */
+export const mailboxOf = (email: string): string => sha256(emailKeyOf(email));
 
 /** The accounts whose address reads like this one, an exact match first. Only old data has more than one. */
 export function usersByEmail(db: Db, email: string): Promise<Row<'users'>[]> {

@@ -1,8 +1,8 @@
 import {
+  accountEdits,
   linkToken,
   passwordChangeInput,
   passwordResetInput,
-  profileInput,
   resetPreviewSchema,
   revocationInput,
   sessionSchema,
@@ -81,9 +81,9 @@ export const accountRoutes: Endpoint[] = [
   }),
   endpoint({
     route: 'PATCH /account',
-    summary: 'Edit your profile; the role and email cannot change',
+    summary: 'Edit your profile and what you are told of; the role and email cannot change',
     access: 'account',
-    body: profileInput.partial(),
+    body: accountEdits,
     gives: userSchema,
     handle: ({ context, actor, body }) => editProfile(context, actor, body),
     replay: ownAccount,

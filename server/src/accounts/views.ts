@@ -15,6 +15,9 @@ export function userView(user: Row<'users'>): User {
     categories: categoriesOf(user),
     city: user.city,
     description: user.description,
+    emailConfirmed: user.mailbox !== null,
+    wantsMail: user.wantsMail === 1,
+    wantsNewTenders: user.wantsNewTenders === 1,
     // There is no push vendor to issue one.
     pushToken: null,
     ratingAvg: meanRating(user.starSum, user.ratingCount),

@@ -2,6 +2,7 @@ import { findVisibleBid } from '../bids/queries';
 import type { Actor, Context } from '../core/context';
 import { found, notFound } from '../core/refusal';
 import type { AttachmentRow } from '../files/queries';
+import { liveLink } from '../invitations/joining';
 import { canSee, currentTender } from '../tenderChange/access';
 
 /** A file can be seen by exactly those who can see its tender or its bid. */
@@ -13,4 +14,11 @@ export async function visibleAttachment(context: Context, actor: Actor, id: stri
     file.ownerType === 'tender' ? await canSee(db, actor, tender) : await findVisibleBid(db, actor, file.ownerId);
   if (!visible) throw notFound('file');
   return file;
+}
+
+/** A live link opens its tender's own files, and none of a bid. */
+export async function linkedAttachment(context: Context, token: string, id: string): Promise<AttachmentRow> {
+  const { tender } = await liveLink(context, token);
+  const file = context.db.selectFrom('attachments').selectAll().where('id', '=', id).where('ownerId', '=', tender.id);
+  return found(await file.executeTakeFirst(), 'file');
 }

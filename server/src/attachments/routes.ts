@@ -1,14 +1,23 @@
-import { attachmentSchema, fileOwnerSchema, MAX_FILE_BYTES, uploadInput } from '@tender/models';
+import { attachmentSchema, fileOwnerSchema, linkFileInput, MAX_FILE_BYTES, uploadInput } from '@tender/models';
 import { create as contentDisposition } from 'content-disposition';
+import type { FastifyReply } from 'fastify';
 import * as z from 'zod';
 
-import { visibleAttachment } from './access';
+import { linkedAttachment, visibleAttachment } from './access';
 import { attachCopy, attachFile, removeFile } from './actions';
 import { withUpload } from './staging';
-import { alreadyDone, endpoint, type Endpoint } from '../core/endpoint';
+import { alreadyDone, endpoint, type Call, type Endpoint } from '../core/endpoint';
 import { repeatable } from '../core/repeatable';
-import { attachmentView } from '../files/queries';
+import { attachmentView, type AttachmentRow } from '../files/queries';
 import { requireRoom } from '../files/quota';
+
+async function sendFile({ context, reply }: Call, file: AttachmentRow): Promise<FastifyReply> {
+  const bytes = await context.files.read(file.storageKey);
+  return reply
+    .type(file.mimeType)
+    .headers({ 'content-length': file.sizeBytes, 'content-disposition': contentDisposition(file.fileName) })
+    .send(bytes);
+}
 
 export const attachmentRoutes: Endpoint[] = [
   endpoint({
@@ -35,14 +44,15 @@ export const attachmentRoutes: Endpoint[] = [
     route: 'GET /attachments/:id',
     summary: 'Download a file of a tender or bid that you can see',
     access: 'account',
-    async handle({ context, actor, id, reply }) {
-      const file = await visibleAttachment(context, actor, id);
-      const bytes = await context.files.read(file.storageKey);
-      return reply
-        .type(file.mimeType)
-        .headers({ 'content-length': file.sizeBytes, 'content-disposition': contentDisposition(file.fileName) })
-        .send(bytes);
-    },
+    handle: async (call) => sendFile(call, await visibleAttachment(call.context, call.actor, call.id)),
+  }),
+  endpoint({
+    route: 'POST /invite-links/file',
+    summary: 'Download a file of the tender that a link invites to',
+    access: 'anyone',
+    body: linkFileInput,
+    handle: async (call) =>
+      sendFile(call, await linkedAttachment(call.context, call.body.token, call.body.attachmentId)),
   }),
   endpoint({
     route: 'POST /attachments/:id/copy',

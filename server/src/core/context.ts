@@ -35,6 +35,7 @@ export interface Context {
   /** How much in files each account may add. */
   quotaBytes: number;
   signUp: 'open' | 'invited';
+  sendsMail: boolean;
   /** Sign-ins that a full disk could not store yet, by the hash of their token. */
   waitingSessions: Map<string, Pick<Row<'users'>, 'id' | 'passwordHash'>>;
   news: News;

@@ -33,7 +33,8 @@ export interface Endpoint<A extends Access = Access, Body = unknown, Query = unk
   /** Without one, the answer is 204 or the handler's own `reply`. */
   gives?: z.ZodType<Result>;
   /** A rate limit on top of the one for all requests. */
-  limit?: 'signUps' | 'passwordGuesses' | 'uploads' | 'drafts' | 'questions' | 'bidVersions' | 'spreadsheets';
+  limit?:
+    'signUps' | 'passwordGuesses' | 'uploads' | 'drafts' | 'questions' | 'bidVersions' | 'spreadsheets' | 'newLinks';
   /** Asked only of a call that is over `limit`. */
   isUrgent?(call: Call<A, Body, Query>): Promise<boolean>;
   handle(call: Call<A, Body, Query>): Promise<NoInfer<Result> | FastifyReply>;

@@ -15,7 +15,7 @@ export interface Notice {
 export type Notices = Map<string, Notice>;
 
 /** Each inbox lies elsewhere on the disk, so telling many more at once would hold others up. */
-const USERS_AT_ONCE = 200;
+export const USERS_AT_ONCE = 200;
 
 function audiencesOf(notices: Notices): Map<Notice, string[]> {
   const audiences = new Map([...new Set(notices.values())].map((notice): [Notice, string[]] => [notice, []]));

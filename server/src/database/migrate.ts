@@ -10,6 +10,8 @@ import { operations } from './migrations/0006-operations';
 import { itemLists } from './migrations/0007-items';
 import { fairComparison } from './migrations/0008-fairComparison';
 import { secondChances } from './migrations/0009-secondChances';
+import { addressBook } from './migrations/0010-contacts';
+import { mail } from './migrations/0011-mail';
 import type { SchemaDialect } from './migrations/schemaDialect';
 import type { Db } from './tables';
 
@@ -24,6 +26,8 @@ const migrations: Record<string, (dialect: SchemaDialect) => string[]> = {
   '0007-items': itemLists,
   '0008-fairComparison': fairComparison,
   '0009-secondChances': secondChances,
+  '0010-contacts': addressBook,
+  '0011-mail': mail,
 };
 
 /** Applies what is missing in one transaction. Kysely's lock makes servers that start together take turns. */

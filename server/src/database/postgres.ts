@@ -9,6 +9,7 @@ import { Lanes } from './lanes';
 import { migrate } from './migrate';
 import type { SchemaDialect } from './migrations/schemaDialect';
 import { ignoreError, postgresPeers } from './postgresPeers';
+import { likePattern } from './searchText';
 import type { Db, Tables } from './tables';
 
 const schemaDialect: SchemaDialect = {
@@ -71,7 +72,7 @@ export async function openPostgres(connectionString: string, timeout = 15 * SECO
     // Unlike FOR UPDATE, this does not block other transactions' foreign key checks.
     locking: (query) => query.forNoKeyUpdate(),
     containing(table, needles) {
-      const patterns = needles.map((needle) => `%${needle.replace(/[\\%_]/g, '\\$&')}%`);
+      const patterns = needles.map(likePattern);
       const tests = patterns.map((pattern) => sql`${sql.ref(`${table}.searchText`)} like ${pattern}`);
       return Promise.resolve(sql`${sql.join(tests, sql` and `)}`);
     },

@@ -34,3 +34,5 @@ export function needlesOf(query: string): string[] {
     .filter((needle) => needle !== '')
     .map((needle) => (Array.from(needle).length < 3 ? PAD + needle : needle));
 }
+
+export const likePattern = (needle: string): string => `%${needle.replace(/[\\%_]/g, '\\$&')}%`;

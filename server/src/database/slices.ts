@@ -9,6 +9,8 @@ const SLICE_ROWS = 500;
 
 /** The tables that can grow past what one statement should delete, with the columns that name a row. */
 const keyColumns = {
+  contacts: ['id'],
+  knownMailboxes: ['senderId', 'mailbox'],
   notifications: ['userId', 'seq'],
   retryKeys: ['userId', 'keyHash'],
   sessions: ['tokenHash'],

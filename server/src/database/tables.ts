@@ -5,7 +5,9 @@ import type {
   FollowUpKind,
   HistoryEvent,
   InvitationStatus,
+  InvitingKind,
   Item,
+  MailFate,
   Need,
   NoticeKind,
   Role,
@@ -22,6 +24,11 @@ interface Users {
   email: string | null;
   /** The same for addresses that read alike. */
   emailKey: string | null;
+  /** `mailboxOf` its address, once that is confirmed. */
+  mailbox: string | null;
+  wantsMail: Generated<0 | 1>;
+  wantsNewTenders: Generated<0 | 1>;
+  timeZone: string | null;
   passwordHash: string | null;
   role: Role;
   orgName: string;
@@ -193,6 +200,8 @@ interface Invitations {
   supplierId: string;
   status: InvitationStatus;
   reason: string | null;
+  mail: MailFate | null;
+  remindedAt: number | null;
   sentAt: number;
 }
 
@@ -200,11 +209,46 @@ interface InviteLinks {
   id: string;
   tenderId: string;
   label: string;
-  tokenHash: string;
+  contactId: string | null;
+  /** The contact's, when the link was made or renewed. */
+  email: string | null;
+  mail: MailFate | null;
   claimedBy: string | null;
+  /** When the buyer last took it, to send it herself. */
+  sharedAt: number | null;
+  viewedAt: number | null;
+  declinedAt: number | null;
+  reason: string | null;
+  remindedAt: number | null;
   /** When an account was made with it, under SIGNUP=invited. */
   signedUpAt: number | null;
   revokedAt: number | null;
+  createdAt: number;
+}
+
+interface Contacts {
+  id: string;
+  buyerId: string;
+  name: string;
+  email: string;
+  note: string;
+  /** The account that claimed its link. */
+  supplierId: string | null;
+  sortName: string;
+  searchText: string;
+}
+
+interface Outbox {
+  id: string;
+  kind: InvitingKind;
+  address: string;
+  /** Null for a contact. */
+  recipientId: string | null;
+  /** The buyer who invites. */
+  senderId: string | null;
+  /** An account's invitation, or a contact's link. */
+  inviteeId: string | null;
+  dueAt: number;
   createdAt: number;
 }
 
@@ -261,10 +305,10 @@ export interface Tables {
   sessions: { tokenHash: string; userId: string; usedAt: number; endedBy: SessionEnd | null };
   buyerLinks: { tokenHash: string; expiresAt: number };
   resetLinks: { userId: string; tokenHash: string; expiresAt: number };
-  /** The suppliers that can be found, derived from `users`. */
   /** Its one row says which rules the stored keys for searching and sorting follow. */
   textRules: { version: number };
   buyers: { num: GeneratedAlways<number>; buyerId: string; searchText: string };
+  /** The suppliers that can be found, derived from `users`. */
   directory: {
     num: GeneratedAlways<number>;
     supplierId: string;
@@ -301,6 +345,17 @@ export interface Tables {
   looseFiles: { storageKey: string; removeAt: number };
   invitations: Invitations;
   inviteLinks: InviteLinks;
+  /** `mailedTo` is null for a token that the buyer was given. */
+  linkTokens: { tokenHash: string; linkId: string; mailedTo: string | null; replacedAt: number | null };
+  contacts: Contacts;
+  /** A contact or a supplier that a draft will invite at Publish. */
+  waitingInvitees: { id: string; tenderId: string; contactId: string | null; supplierId: string | null };
+  /** A new open tender whose category has been told as far as this supplier. */
+  announcements: { tenderId: string; toldUpTo: string };
+  outbox: Outbox;
+  stoppedMailboxes: { mailbox: string };
+  /** Those that a buyer has mailed. */
+  knownMailboxes: { senderId: string; mailbox: string; firstMailedAt: number };
   questions: Questions;
   notices: { num: GeneratedAlways<number>; id: string; tenderId: string; text: string; createdAt: number };
   reviews: Reviews;

@@ -1,14 +1,16 @@
-import { writeOutcomeSchema } from '@tender/models';
+import { serverInfoSchema, writeOutcomeSchema } from '@tender/models';
 import * as z from 'zod';
 
 import { accountRoutes } from '../accounts/routes';
 import { attachmentRoutes } from '../attachments/routes';
 import { bidRoutes } from '../bids/routes';
 import { comparisonRoutes } from '../comparison/routes';
+import { contactRoutes } from '../contacts/routes';
 import { endpoint, isAccountWrite, type Endpoint } from '../core/endpoint';
 import { idempotencyKeyOf, wasTaken } from '../core/repeatable';
 import { signUpRoute } from '../invitations/admission';
 import { invitationRoutes } from '../invitations/routes';
+import { isReachable } from '../invitations/tokens';
 import { itemListRoutes } from '../itemLists/routes';
 import { messageRoutes } from '../messages/routes';
 import { notificationRoutes } from '../notifications/routes';
@@ -28,6 +30,14 @@ const health = endpoint({
     await context.db.selectFrom('users').select('id').limit(1).execute();
     return { ok: true, writable: await context.room.isWritable() };
   },
+});
+
+const serverInfo = endpoint({
+  route: 'GET /server',
+  summary: 'Ask whether this server sends mail, and whether others can open its links',
+  access: 'anyone',
+  gives: serverInfoSchema,
+  handle: ({ context }) => Promise.resolve({ mail: context.sendsMail, reachable: isReachable(context) }),
 });
 
 const writeOutcome: Endpoint = endpoint({
@@ -52,11 +62,12 @@ export const endpoints: Record<string, Endpoint[]> = {
   Spreadsheets: [...itemListRoutes, ...priceSheetRoutes],
   Bids: bidRoutes,
   Comparison: [...comparisonRoutes, ...messageRoutes, ...recordRoutes],
+  Contacts: contactRoutes,
   Invitations: invitationRoutes,
   Questions: questionRoutes,
   Suppliers: supplierRoutes,
   Reviews: reviewRoutes,
   Attachments: attachmentRoutes,
   Notifications: notificationRoutes,
-  Server: [health, writeOutcome],
+  Server: [health, serverInfo, writeOutcome],
 };

@@ -27,6 +27,7 @@ const limits: Record<NonNullable<Endpoint['limit']> | 'requests', Limit[]> = {
   uploads: [{ what: 'uploads', max: 300, timeWindow: 10 * MINUTE, keyGenerator: byCaller }],
   spreadsheets: [{ what: 'spreadsheets', max: 200, timeWindow: 10 * MINUTE, keyGenerator: byCaller }],
   drafts: [{ what: 'new tenders', max: 300, timeWindow: 10 * MINUTE, keyGenerator: byCaller }],
+  newLinks: [{ what: 'new links', max: 60, timeWindow: HOUR, keyGenerator: byCaller }],
   questions: [{ what: 'questions', max: 100, timeWindow: HOUR, keyGenerator: byCaller }],
   // No longer than the minutes in which it is waived, so whoever is told to wait is still in time.
   bidVersions: [{ what: 'bids and edits', max: 300, timeWindow: LAST_MINUTES, keyGenerator: byCaller }],

@@ -9,6 +9,7 @@ import {
   type SentInvitation,
 } from '@tender/models';
 
+import { tellInvited } from './mailing';
 import { invitationsTo, ownInvitation } from './queries';
 import { invitationView, type InvitationRow } from './views';
 import type { BuyerActor, Context, SupplierActor } from '../core/context';
@@ -19,14 +20,22 @@ import { invitees } from '../tenderChange/audience';
 import type { TenderChange, TenderRow } from '../tenderChange/change';
 import { changeTender, changeTenderAs } from '../tenderChange/changeTender';
 
+export function requireRoomFor(count: number): void {
+  if (count > MAX_INVITATIONS_PER_TENDER)
+    throw conflict('too_many_invitations', `A tender can have at most ${MAX_INVITATIONS_PER_TENDER} invitations.`);
+}
+
 /** Invites those who are not invited yet, and names them. */
-export async function addInvitations(change: TenderChange, supplierIds: string[]): Promise<string[]> {
+export async function addInvitations(
+  change: TenderChange,
+  supplierIds: string[],
+  values: Partial<InvitationRow> = {},
+): Promise<string[]> {
   const invited = new Set(await invitees(change));
   const newcomers = [...new Set(supplierIds)].filter((id) => !invited.has(id));
-  if (invited.size + newcomers.length > MAX_INVITATIONS_PER_TENDER) {
-    throw conflict('too_many_invitations', `A tender can have at most ${MAX_INVITATIONS_PER_TENDER} invitations.`);
-  }
+  requireRoomFor(invited.size + newcomers.length);
   const rows = newcomers.map((supplierId) => ({
+    ...values,
     id: randomUUID(),
     tenderId: change.tender.id,
     supplierId,
@@ -37,7 +46,8 @@ export async function addInvitations(change: TenderChange, supplierIds: string[]
   return newcomers;
 }
 
-async function requireListed(db: Db, supplierIds: string[]): Promise<void> {
+export async function requireListed(db: Db, supplierIds: string[]): Promise<void> {
+  if (supplierIds.length === 0) return;
   const suppliers = await db
     .selectFrom('users')
     .leftJoin('directory', 'directory.supplierId', 'users.id')
@@ -52,9 +62,13 @@ async function requireListed(db: Db, supplierIds: string[]): Promise<void> {
   throw invalid({ supplierIds: `Not in the directory: ${names}. Nobody was invited.` });
 }
 
+export function requireNoFinalRound(tender: TenderRow): void {
+  if (tender.followUpKind === 'final_round') throw conflict('final_round', 'A final round takes no other invitees.');
+}
+
 export function requireInvitable(tender: TenderRow): void {
   requireBiddingOpen(tender);
-  if (tender.followUpKind === 'final_round') throw conflict('final_round', 'A final round takes no other invitees.');
+  requireNoFinalRound(tender);
 }
 
 export function inviteSuppliers(
@@ -66,7 +80,7 @@ export function inviteSuppliers(
   return changeTenderAs(context, buyer, tenderId, async (change) => {
     requireInvitable(change.tender);
     await requireListed(change.db, supplierIds);
-    change.notify(await addInvitations(change, supplierIds), 'invited');
+    await tellInvited(change, await addInvitations(change, supplierIds), 'invited');
     return invitationsTo(change.db, change.tender, supplierIds);
   });
 }

@@ -1,6 +1,6 @@
 import { DAY, sessionSchema, signUpInput, type Role } from '@tender/models';
 
-import { previewLink } from './links';
+import { liveLink } from './joining';
 import { signUp, type Admit } from '../accounts/actions';
 import { deadLink } from '../accounts/passwords';
 import type { Context } from '../core/context';
@@ -28,11 +28,11 @@ async function admitBuyer(db: Db, token: string, now: number): Promise<void> {
 }
 
 /** An invite link makes one account, which then claims it as any supplier does. */
-async function admitSupplier(db: Db, token: string, now: number): Promise<void> {
+async function admitSupplier(db: Db, linkId: string, now: number): Promise<void> {
   const { numUpdatedRows } = await db
     .updateTable('inviteLinks')
     .set({ signedUpAt: now })
-    .where('tokenHash', '=', sha256(token))
+    .where('id', '=', linkId)
     .where('signedUpAt', 'is', null)
     .executeTakeFirst();
   if (numUpdatedRows === 0n)
@@ -49,8 +49,8 @@ async function admissionFor(context: Context, role: Role, token: string | undefi
     );
   }
   if (role === 'buyer') return (db) => admitBuyer(db, token, context.now());
-  await previewLink(context, token);
-  return (db) => admitSupplier(db, token, context.now());
+  const { link } = await liveLink(context, token);
+  return (db) => admitSupplier(db, link.id, context.now());
 }
 
 export const signUpRoute: Endpoint = endpoint({

@@ -1,37 +1,25 @@
-import { createHmac, randomUUID } from 'node:crypto';
+// What a buyer does with links. What their holders do is in joining.ts.
+import { randomUUID } from 'node:crypto';
 
-import {
-  isLoopback,
-  MAX_INVITATIONS_PER_TENDER,
-  toTimestamp,
-  type Invitation,
-  type InviteLink,
-  type InvitePreview,
-  type NewInviteLink,
-} from '@tender/models';
+import { isMailed, MAX_INVITATIONS_PER_TENDER, type InviteLink, type NewInviteLink } from '@tender/models';
 
-import { addInvitations, requireInvitable } from './actions';
-import { invitationOf, linksWithClaimers } from './queries';
-import { invitationView, linkStatus, linkView } from './views';
-import { requireStaying, userById } from '../accounts/queries';
-import type { Actor, BuyerActor, Context } from '../core/context';
-import { conflict, forbidden, found, Refusal } from '../core/refusal';
-import { newSecret, sha256 } from '../core/secrets';
+import { requireInvitable } from './actions';
+import { mailLinks } from './mailing';
+import { linksWithClaimers } from './queries';
+import { addBuyersTokens, buyersToken, isReachable, joinUrl } from './tokens';
+import { linkStatus, linkView } from './views';
+import type { BuyerActor, Context } from '../core/context';
+import { conflict, found } from '../core/refusal';
+import { newSecret } from '../core/secrets';
 import type { Db, Row } from '../database/tables';
 import { currentTender } from '../tenderChange/access';
-import type { TenderRow } from '../tenderChange/change';
+import type { TenderChange, TenderRow } from '../tenderChange/change';
 import { changeTender, changeTenderAs } from '../tenderChange/changeTender';
-import { published } from '../tenderChange/published';
 
-type LinkRow = Row<'inviteLinks'>;
+export type LinkRow = Row<'inviteLinks'>;
+type LinkWork<Link, Result> = (change: TenderChange, link: Link) => Promise<Result>;
 
-async function linkByToken(db: Db, token: string): Promise<LinkRow> {
-  const link = await db.selectFrom('inviteLinks').selectAll().where('tokenHash', '=', sha256(token)).executeTakeFirst();
-  if (!link) throw new Refusal(404, 'not_found', 'This link is not known here. Check that you copied all of it.');
-  return link;
-}
-
-function requireUnclaimed(link: LinkRow, tender: TenderRow): void {
+export function requireUnclaimed(link: LinkRow, tender: TenderRow): void {
   const status = linkStatus(link, tender);
   if (status === 'claimed')
     throw conflict(
@@ -47,14 +35,105 @@ function requireUnclaimed(link: LinkRow, tender: TenderRow): void {
   }
 }
 
-/** Made from the link's random id and a key that is not stored, so that a retry can be given it again. */
-const tokenOf = (linkId: string, key: string): string => createHmac('sha256', key).update(linkId).digest('base64url');
+const UNANSWERED = { viewedAt: null, declinedAt: null, reason: null };
+
+class MovedToCorrection extends Error {}
+
+/** Works on a link under its tender's lock, also if a correction takes the link over just then. */
+export async function changeLink<Link extends LinkRow, Result>(
+  context: Context,
+  find: (db: Db) => Promise<Link>,
+  work: LinkWork<Link, Result>,
+): Promise<Result> {
+  const { tenderId } = await find(context.db);
+  const changing = changeTender(context, tenderId, async (change) => {
+    const link = await find(change.db);
+    if (link.tenderId !== tenderId) throw new MovedToCorrection();
+    return work(change, link);
+  });
+  return changing.catch((error: unknown) => {
+    if (!(error instanceof MovedToCorrection)) throw error;
+    return changeLink(context, find, work);
+  });
+}
+
+export function changeOwnLink<Result>(
+  context: Context,
+  buyer: BuyerActor,
+  id: string,
+  work: LinkWork<LinkRow, Result>,
+): Promise<Result> {
+  const ownLink = (db: Db) =>
+    db
+      .selectFrom('inviteLinks')
+      .innerJoin('tenders', 'tenders.id', 'inviteLinks.tenderId')
+      .selectAll('inviteLinks')
+      .where('inviteLinks.id', '=', id)
+      .where('buyerId', '=', buyer.id);
+  return changeLink(
+    context,
+    async (db) => found(await ownLink(db).executeTakeFirst(), 'link'),
+    (change, link) => {
+      if (link.claimedBy !== null) throw conflict('link_used', 'A supplier has already used this link.');
+      return work(change, link);
+    },
+  );
+}
+
+export async function updateLink({ db }: TenderChange, id: string, values: Partial<LinkRow>): Promise<void> {
+  await db.updateTable('inviteLinks').set(values).where('id', '=', id).execute();
+}
+
+export async function addLinks(
+  { db, tender, now }: TenderChange,
+  links: (Pick<LinkRow, 'label'> & Partial<LinkRow>)[],
+): Promise<LinkRow[]> {
+  if (links.length === 0) return [];
+  const { count } = await db
+    .selectFrom('inviteLinks')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('tenderId', '=', tender.id)
+    .executeTakeFirstOrThrow();
+  if (count + links.length > MAX_INVITATIONS_PER_TENDER)
+    throw conflict('too_many_invitations', `A tender can have at most ${MAX_INVITATIONS_PER_TENDER} links.`);
+  const rows = links.map((link) => ({ ...link, id: randomUUID(), tenderId: tender.id, createdAt: now }));
+  return db.insertInto('inviteLinks').values(rows).returningAll().execute();
+}
+
+/** Mails the links that can be mailed, and names the rest, which the buyer must send herself. */
+export async function sendLinks(
+  change: TenderChange,
+  links: LinkRow[],
+  kind: 'invited' | 'reminded',
+): Promise<string[]> {
+  if (links.length === 0) return [];
+  const { db } = change;
+  const ids = links.map(({ id }) => id);
+  await db.deleteFrom('outbox').where('inviteeId', 'in', ids).execute();
+  await db.updateTable('inviteLinks').set({ mail: null }).where('id', 'in', ids).execute();
+  const addressed = links.flatMap(({ id, email }) => (email === null ? [] : { id, email }));
+  await mailLinks(change, addressed, kind);
+  const fates = await db.selectFrom('inviteLinks').select(['id', 'mail']).where('id', 'in', ids).execute();
+  return fates.filter(({ mail }) => !isMailed(mail)).map(({ id }) => id);
+}
+
+async function handToBuyer(change: TenderChange, id: string, key: string): Promise<void> {
+  await addBuyersTokens(change.db, [id], key);
+  await updateLink(change, id, { sharedAt: change.now });
+}
+
+export async function sendAgain(
+  change: TenderChange,
+  link: LinkRow,
+  kind: 'invited' | 'reminded',
+  key: string,
+): Promise<void> {
+  for (const id of await sendLinks(change, [link], kind)) await handToBuyer(change, id, key);
+}
 
 function withToken(context: Context, link: InviteLink, key: string): NewInviteLink {
-  const token = tokenOf(link.id, key);
-  // The token is in the fragment, which no server or proxy logs.
-  const url = new URL(`${context.publicUrl()}/app/join#${token}`);
-  return { ...link, token, url: url.href, reachable: url.protocol === 'https:' && !isLoopback(url.hostname) };
+  const token = buyersToken(link.id, key);
+  return { ...link, token, url: joinUrl(context, token), reachable: isReachable(context) };
 }
 
 export function createLink(
@@ -64,23 +143,11 @@ export function createLink(
   label: string,
   key: string = newSecret().token,
 ): Promise<NewInviteLink> {
-  return changeTenderAs(context, buyer, tenderId, async ({ db, tender, now }) => {
-    requireInvitable(tender);
-    const { count } = await db
-      .selectFrom('inviteLinks')
-      .select(({ fn }) => fn.countAll<number>().as('count'))
-      .where('tenderId', '=', tenderId)
-      .executeTakeFirstOrThrow();
-    if (count >= MAX_INVITATIONS_PER_TENDER)
-      throw conflict('too_many_invitations', `A tender can have at most ${MAX_INVITATIONS_PER_TENDER} links.`);
-
-    const id = randomUUID();
-    const link = await db
-      .insertInto('inviteLinks')
-      .values({ id, tenderId, label, tokenHash: sha256(tokenOf(id, key)), createdAt: now })
-      .returningAll()
-      .executeTakeFirstOrThrow();
-    return withToken(context, linkView(link, tender, null), key);
+  return changeTenderAs(context, buyer, tenderId, async (change) => {
+    requireInvitable(change.tender);
+    const link = found((await addLinks(change, [{ label }]))[0], 'link');
+    await handToBuyer(change, link.id, key);
+    return withToken(context, linkView(link, change.tender, null), key);
   });
 }
 
@@ -90,55 +157,36 @@ export async function recallLink(context: Context, id: string, key: string): Pro
   return withToken(context, linkView(link, await currentTender(context, link.tenderId), link.orgName), key);
 }
 
-export async function revokeLink(context: Context, buyer: BuyerActor, id: string): Promise<void> {
-  const ownLink = context.db
-    .selectFrom('inviteLinks')
-    .innerJoin('tenders', 'tenders.id', 'inviteLinks.tenderId')
-    .select('tenderId')
-    .where('inviteLinks.id', '=', id)
-    .where('buyerId', '=', buyer.id);
-  const { tenderId } = found(await ownLink.executeTakeFirst(), 'link');
-  await changeTender(context, tenderId, async ({ db, now }) => {
-    const { numUpdatedRows } = await db
-      .updateTable('inviteLinks')
-      .set({ revokedAt: now })
-      .where('id', '=', id)
-      .where('claimedBy', 'is', null)
-      .executeTakeFirst();
-    if (numUpdatedRows === 0n) throw conflict('link_used', 'This link has already been used, so it cannot be revoked.');
+/** What was sent before keeps working. */
+export function shareLink(context: Context, buyer: BuyerActor, id: string, key: string): Promise<void> {
+  return changeOwnLink(context, buyer, id, (change, link) => {
+    requireUnclaimed(link, change.tender);
+    return handToBuyer(change, id, key);
   });
 }
 
-/** What the holder of a link sees before signing up. Looking does not use the link up. */
-export async function previewLink(context: Context, token: string): Promise<InvitePreview> {
-  const link = await linkByToken(context.db, token);
-  const tender = await currentTender(context, link.tenderId);
-  requireUnclaimed(link, tender);
-  const { orgName } = await userById(context.db, tender.buyerId);
-  return { title: tender.title, buyerName: orgName, deadline: toTimestamp(published(tender).deadline) };
+/** What was sent before stops working. The new link goes to the contact's address as it is now. */
+export function renewLink(context: Context, buyer: BuyerActor, id: string, key: string): Promise<void> {
+  return changeOwnLink(context, buyer, id, async (change, link) => {
+    const { db, tender, now } = change;
+    requireInvitable(tender);
+    const contact = db.selectFrom('contacts').select(['name as label', 'email']).where('id', '=', link.contactId);
+    const afresh = { ...(await contact.executeTakeFirst()), ...UNANSWERED, sharedAt: null, revokedAt: null };
+    await db.updateTable('linkTokens').set({ replacedAt: now }).where('linkId', '=', id).execute();
+    await updateLink(change, id, { ...afresh, signedUpAt: null });
+    await sendAgain(change, { ...link, ...afresh }, 'invited', key);
+  });
 }
 
-class MovedToCorrection extends Error {}
+export function revokeLink(context: Context, buyer: BuyerActor, id: string): Promise<void> {
+  return changeOwnLink(context, buyer, id, (change) => updateLink(change, id, { revokedAt: change.now }));
+}
 
-/** The supplier that used a link may use it again, and gets the same invitation. */
-export async function claimLink(context: Context, actor: Actor, token: string): Promise<Invitation> {
-  if (actor.role === 'buyer')
-    throw forbidden('wrong_role', 'This link invites a supplier, and you are signed in with a buyer account.');
-  const { tenderId } = await linkByToken(context.db, token);
-  const claiming = changeTender(context, tenderId, async (change) => {
-    const link = await linkByToken(change.db, token);
-    if (link.tenderId !== tenderId) throw new MovedToCorrection();
-    if (link.claimedBy !== actor.id) {
-      requireUnclaimed(link, change.tender);
-      requireStaying(actor);
-      await change.db.updateTable('inviteLinks').set({ claimedBy: actor.id }).where('id', '=', link.id).execute();
-      await addInvitations(change, [actor.id]);
-      change.notify([change.tender.buyerId], 'link_claimed');
-    }
-    return invitationView(found(await invitationOf(change.db, tenderId, actor.id), 'invitation'));
-  });
-  return claiming.catch((error: unknown) => {
-    if (!(error instanceof MovedToCorrection)) throw error;
-    return claimLink(context, actor, token);
-  });
+/** The links that are still out lead to the correction from now on. */
+export async function takeOverLinks({ db, tender }: TenderChange, originalId: string): Promise<void> {
+  await db
+    .updateTable('inviteLinks')
+    .set({ tenderId: tender.id })
+    .where((eb) => eb.and({ tenderId: originalId, claimedBy: null, revokedAt: null }))
+    .execute();
 }

@@ -40,8 +40,8 @@ export async function ownInvitation(db: Db, supplier: SupplierActor, id: string)
 
 type SortedRow = SentInvitationRow & { sortName: string };
 
-/** The invite list. It says who has bid only once the bids are opened. */
-function sentInvitations(
+/** The invited accounts. It says who has bid only once the bids are opened. */
+export function sentInvitations(
   db: Db,
   tender: TenderRow,
 ): SelectQueryBuilder<Tables & { sent: SortedRow }, 'sent', SortedRow> {

@@ -5,23 +5,80 @@ import {
   invitationsInput,
   inviteLinkInput,
   inviteLinkSchema,
-  invitePreviewSchema,
+  invitedContactsSchema,
+  inviteePageSchema,
+  inviteesInput,
+  linkDeclineInput,
   linkToken,
   newInviteLinkSchema,
   pageOf,
   pageRequest,
+  reachedInviteeSchema,
   sentInvitationSchema,
 } from '@tender/models';
+import type { FastifyRequest } from 'fastify';
 
 import { declineInvitation, inviteSuppliers } from './actions';
-import { claimLink, createLink, previewLink, recallLink, revokeLink } from './links';
+import { listInvitees, reachedInvitee } from './invitees';
+import { claimLink, declineLink } from './joining';
+import { createLink, recallLink, renewLink, revokeLink, shareLink } from './links';
+import { invitedContacts, invitePicks, unpick } from './picks';
 import { invitationsTo, listInvitations, listLinks, ownInvitation } from './queries';
+import { remindInvitee } from './reminding';
 import { invitationView } from './views';
 import { alreadyDone, endpoint, type Endpoint } from '../core/endpoint';
 import { idempotencyKeyOf } from '../core/repeatable';
+import { newSecret } from '../core/secrets';
 import { visibleTender } from '../tenderChange/access';
 
+/** The links that a call hands to the buyer are made from this, so its retry gets the same. */
+const linkKey = (request: FastifyRequest): string => idempotencyKeyOf(request) ?? newSecret().token;
+
+function reaching(route: Endpoint['route'], summary: string, action: typeof remindInvitee): Endpoint {
+  return endpoint({
+    route,
+    summary,
+    access: 'buyer',
+    gives: reachedInviteeSchema,
+    async handle({ context, actor, id, request }) {
+      const key = route + linkKey(request);
+      await action(context, actor, id, key);
+      return reachedInvitee(context, actor, id, key);
+    },
+    replay: ({ context, actor, id, request }) => reachedInvitee(context, actor, id, route + linkKey(request)),
+  });
+}
+
 export const invitationRoutes: Endpoint[] = [
+  endpoint({
+    route: 'GET /tenders/:id/invitees',
+    summary: 'List everyone invited, with or without an account, and what became of it',
+    access: 'buyer',
+    query: pageRequest,
+    gives: inviteePageSchema,
+    handle: ({ context, actor, id, query }) => listInvitees(context, actor, id, query),
+  }),
+  endpoint({
+    route: 'POST /tenders/:id/invite-contacts',
+    summary: 'Invite contacts and suppliers; on a draft, they wait for Publish',
+    access: 'buyer',
+    body: inviteesInput,
+    gives: invitedContactsSchema,
+    async handle({ context, actor, id, body, request }) {
+      const key = linkKey(request);
+      await invitePicks(context, actor, id, body, key);
+      return invitedContacts(context, id, body.contactIds, key);
+    },
+    replay: ({ context, id, body, request }) => invitedContacts(context, id, body.contactIds, linkKey(request)),
+  }),
+  reaching('POST /invitees/:id/remind', 'Remind an invitee, at most once a day', remindInvitee),
+  endpoint({
+    route: 'DELETE /invitees/:id',
+    summary: 'Take an invitee off a draft',
+    access: 'buyer',
+    handle: ({ context, actor, id }) => unpick(context, actor, id),
+    replay: alreadyDone,
+  }),
   endpoint({
     route: 'GET /tenders/:id/invitations',
     summary: 'List the invitations, with totals',
@@ -63,9 +120,8 @@ export const invitationRoutes: Endpoint[] = [
     access: 'buyer',
     body: inviteLinkInput,
     gives: newInviteLinkSchema,
-    handle: ({ context, actor, id, body, request }) =>
-      createLink(context, actor, id, body.label, idempotencyKeyOf(request)),
-    replay: ({ context, request }, linkId) => recallLink(context, linkId, idempotencyKeyOf(request) ?? ''),
+    handle: ({ context, actor, id, body, request }) => createLink(context, actor, id, body.label, linkKey(request)),
+    replay: ({ context, request }, linkId) => recallLink(context, linkId, linkKey(request)),
   }),
   endpoint({
     route: 'DELETE /invite-links/:id',
@@ -74,13 +130,21 @@ export const invitationRoutes: Endpoint[] = [
     handle: ({ context, actor, id }) => revokeLink(context, actor, id),
     replay: alreadyDone,
   }),
+  reaching(
+    'POST /invite-links/:id/share',
+    'Get a link to send yourself; what was sent before keeps working',
+    shareLink,
+  ),
+  {
+    ...reaching('POST /invite-links/:id/renew', 'Send a new link; what was sent before stops working', renewLink),
+    limit: 'newLinks',
+  },
   endpoint({
-    route: 'POST /invite-links/preview',
-    summary: 'See what a link invites to, without using it',
+    route: 'POST /invite-links/decline',
+    summary: 'Decline without an account; the link can still be claimed',
     access: 'anyone',
-    body: linkToken,
-    gives: invitePreviewSchema,
-    handle: ({ context, body }) => previewLink(context, body.token),
+    body: linkDeclineInput,
+    handle: ({ context, body }) => declineLink(context, body),
   }),
   endpoint({
     route: 'POST /invite-links/claim',

@@ -4,6 +4,7 @@ import { withdraw } from '../bids/actions';
 import { linePricesOf, storeLinePrices } from '../bids/offers';
 import { answersOf } from '../bids/views';
 import { adjustmentsOf } from '../comparison/queries';
+import { deleteInSlices } from '../database/slices';
 import type { Db } from '../database/tables';
 import { deleteAttachments } from '../files/rows';
 import { requirementsOf } from '../items/requirements';
@@ -17,6 +18,8 @@ import { removeDraft } from '../tenders/drafting';
 export interface Erasure {
   tendersOf(db: Db, userId: string): Promise<{ tenderId: string }[]>;
   erase(change: TenderChange, userId: string, linked: Linked): Promise<void>;
+  /** What lies under no published tender. */
+  forget(db: Db, userId: string): Promise<void>;
 }
 
 const REMOVED = 'Removed';
@@ -88,6 +91,11 @@ export const buyerErasure: Erasure = {
       cancelReason: null,
     });
   },
+
+  async forget(db, buyerId) {
+    await deleteInSlices(db, 'contacts', 'buyerId', '=', buyerId);
+    await deleteInSlices(db, 'knownMailboxes', 'senderId', '=', buyerId);
+  },
 };
 
 async function eraseBids(change: TenderChange, supplierId: string): Promise<void> {
@@ -157,10 +165,18 @@ export const supplierErasure: Erasure = {
       .where((eb) => eb.and({ tenderId, supplierId }))
       .execute();
     // A buyer's label for a link is usually the supplier's name.
-    await db
+    const links = await db
       .updateTable('inviteLinks')
-      .set({ label: 'Deleted supplier' })
+      .set({ label: 'Deleted supplier', email: null, contactId: null })
       .where((eb) => eb.and({ tenderId, claimedBy: supplierId }))
+      .returning('id')
       .execute();
+    for (const { id } of links)
+      await db.updateTable('linkTokens').set({ mailedTo: null }).where('linkId', '=', id).execute();
+  },
+
+  async forget(db, supplierId) {
+    await db.updateTable('contacts').set({ supplierId: null }).where('supplierId', '=', supplierId).execute();
+    await db.deleteFrom('waitingInvitees').where('supplierId', '=', supplierId).execute();
   },
 };

@@ -59,6 +59,7 @@ export async function purgeAccounts(context: Context): Promise<void> {
   for (const { id, role } of leaving) {
     if (!(await closeAccount(context, id, role, requestedBy))) continue;
     await eraseFromTenders(context, id, erasures[role]);
+    await erasures[role].forget(context.db, id);
     for (const table of ['retryKeys', 'notifications'] as const)
       await deleteInSlices(context.db, table, 'userId', '=', id);
     await context.db.deleteFrom('inboxes').where('userId', '=', id).execute();

@@ -2,6 +2,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 import { DAY, SECOND } from '@tender/models';
 
+import { announceTenders } from './announcements';
 import { purgeAccounts } from './purge';
 import { sendReminders } from './reminders';
 import { endIdleSessions, storeWaitingSessions } from '../accounts/sessions';
@@ -12,7 +13,6 @@ import { deleteInSlices } from '../database/slices';
 import { removeLooseFiles } from '../files/looseFiles';
 import { openDueTenders } from '../tenderChange/opening';
 
-const PAUSE = 10 * SECOND;
 const RETRY_KEY_LIFE = 30 * DAY;
 
 const forgetOldRetryKeys = ({ db, now }: Context): Promise<void> =>
@@ -27,7 +27,12 @@ async function deliverLeftNotices(context: Context): Promise<void> {
   );
 }
 
-const jobs: ((context: Context) => Promise<void>)[] = [
+type Job = (context: Context) => Promise<void>;
+
+/** Someone is waiting for these, so they run every second. */
+const promptJobs: Job[] = [announceTenders];
+
+const jobs: Job[] = [
   openDueTenders,
   sendReminders,
   deliverLeftNotices,
@@ -38,6 +43,7 @@ const jobs: ((context: Context) => Promise<void>)[] = [
   storeWaitingSessions,
   endIdleSessions,
   forgetOldRetryKeys,
+  ...promptJobs,
 ];
 
 /** Every job is safe to run on several servers at once. One that fails does not hold up the rest. */
@@ -52,9 +58,10 @@ export async function sweep(context: Context): Promise<void> {
 export function keepSweeping(context: Context): () => Promise<void> {
   const stopped = new AbortController();
   const loops = jobs.map(async (job) => {
+    const pause = promptJobs.includes(job) ? SECOND : 10 * SECOND;
     while (!stopped.signal.aborted) {
       await job(context).catch(context.reportError);
-      await delay(PAUSE, null, { signal: stopped.signal }).catch(() => undefined);
+      await delay(pause, null, { signal: stopped.signal }).catch(() => undefined);
     }
   });
   return async () => {

@@ -11,9 +11,10 @@ import type { SelectQueryBuilder } from 'kysely';
 
 import type { Context } from '../core/context';
 import { readPage, type ListOrder } from '../core/paging';
+import { timeWithZone } from '../core/timeText';
 import type { Db, Row, Tables } from '../database/tables';
 
-type TitledRow = Row<'notifications'> & { title: string };
+type TitledRow = Row<'notifications'> & { title: string; buyerName: string; deadline: number; timeZone: string | null };
 
 const newestFirst: ListOrder = { direction: 'desc', columns: { 'notifications.seq': 'number' } };
 
@@ -22,19 +23,31 @@ function notificationView(row: TitledRow): Notification {
     id: row.id,
     userId: row.userId,
     tenderId: row.tenderId,
+    tenderTitle: row.title,
     bidId: row.bidId ?? undefined,
     read: row.readAt !== null,
     createdAt: toTimestamp(row.createdAt),
-    ...wordNotice(row.kind, row.title),
+    ...wordNotice(row.kind, { ...row, deadline: timeWithZone(row.deadline, row.timeZone) }),
   };
 }
 
-function notificationsOf(db: Db, userId: string): SelectQueryBuilder<Tables, 'notifications' | 'tenders', TitledRow> {
+function notificationsOf(
+  db: Db,
+  userId: string,
+): SelectQueryBuilder<Tables, 'notifications' | 'tenders' | 'users', TitledRow> {
+  const ownZone = db.selectFrom('users as reader').select('reader.timeZone').where('reader.id', '=', userId);
   return db
     .selectFrom('notifications')
     .innerJoin('tenders', 'tenders.id', 'notifications.tenderId')
+    .innerJoin('users', 'users.id', 'tenders.buyerId')
     .selectAll('notifications')
-    .select('tenders.title')
+    .select(({ fn }) => [
+      'title',
+      'deadline',
+      'orgName as buyerName',
+      fn.coalesce(ownZone, 'users.timeZone').as('timeZone'),
+    ])
+    .$narrowType<{ deadline: number }>()
     .where('userId', '=', userId);
 }
 

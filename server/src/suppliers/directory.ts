@@ -6,6 +6,7 @@ import { readPage, type ListOrder } from '../core/paging';
 import { notFound } from '../core/refusal';
 import { needlesOf } from '../database/searchText';
 import { visibleTender } from '../tenderChange/access';
+import { askedSuppliers } from '../tenderChange/asked';
 
 const byName: ListOrder = {
   direction: 'asc',
@@ -16,11 +17,7 @@ const byName: ListOrder = {
 async function inviteesOf(context: Context, actor: Actor, tenderId: string): Promise<string[]> {
   if (!hasRole(actor, 'buyer')) throw notFound('tender');
   await visibleTender(context, actor, tenderId);
-  const rows = await context.db
-    .selectFrom('invitations')
-    .select('supplierId')
-    .where('tenderId', '=', tenderId)
-    .execute();
+  const rows = await askedSuppliers(context.db, tenderId).execute();
   return rows.map(({ supplierId }) => supplierId);
 }
 

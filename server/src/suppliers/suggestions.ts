@@ -13,6 +13,7 @@ import { userById } from '../accounts/queries';
 import type { BuyerActor, Context } from '../core/context';
 import type { Db } from '../database/tables';
 import { visibleTender } from '../tenderChange/access';
+import { askedSuppliers } from '../tenderChange/asked';
 import type { TenderRow } from '../tenderChange/change';
 import { openedBids, standingAwards } from '../tenderChange/seal';
 
@@ -32,7 +33,7 @@ function passedOver(db: Db, { id, buyerId }: TenderRow) {
         .where('theirs.buyerId', '=', buyerId)
         .whereRef('theirs.supplierId', '=', 'reviews.supplierId'),
     );
-  return db.selectFrom('invitations').select('supplierId').where('tenderId', '=', id).unionAll(poorlyReviewed);
+  return askedSuppliers(db, id).unionAll(poorlyReviewed);
 }
 
 async function recentWinners(db: Db, buyerId: string): Promise<string[]> {

@@ -22,6 +22,7 @@ const moveEvents: Record<TenderMove, HistoryEvent> = {
 export class TenderChange {
   readonly db: Db;
   readonly sending: Sending | undefined;
+  readonly sendsMail: boolean;
 
   private constructor(
     private readonly context: Context,
@@ -33,6 +34,7 @@ export class TenderChange {
   ) {
     this.db = write.db;
     this.sending = context.sending;
+    this.sendsMail = context.sendsMail;
   }
 
   static async lock(context: Context, write: Write, tenderId: string): Promise<TenderChange> {
@@ -45,6 +47,12 @@ export class TenderChange {
   /** Another tender, in the same transaction. */
   lockAlso(tenderId: string): Promise<TenderChange> {
     return TenderChange.lock(this.context, this.write, tenderId);
+  }
+
+  /** For what is counted across all of the buyer's tenders. */
+  lockBuyer(): Promise<Row<'users'>> {
+    const buyer = this.db.selectFrom('users').selectAll().where('id', '=', this.tender.buyerId);
+    return this.context.database.locking(buyer).executeTakeFirstOrThrow();
   }
 
   async update(values: TenderValues): Promise<void> {

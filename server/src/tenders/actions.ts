@@ -14,6 +14,7 @@ import { requireStaying } from '../accounts/queries';
 import { confirmDelivery } from '../awards/delivery';
 import type { BuyerActor, Context } from '../core/context';
 import { invalid, requireValid } from '../core/refusal';
+import { inviteWaiting } from '../invitations/picks';
 import { requireBiddingOpen } from '../tenderChange/access';
 import { followers } from '../tenderChange/audience';
 import type { TenderChange } from '../tenderChange/change';
@@ -28,6 +29,9 @@ export function publishTender(context: Context, buyer: BuyerActor, id: string): 
     if (earlier) await issueFollowUp(change, earlier);
     requireValid(publishingProblems(termsOf(tender), now));
     await change.move('publish', { publishedAt: now, remindAt: nextReminder(published(tender).deadline, now) });
+    await inviteWaiting(change);
+    if (tender.visibility === 'open' && !earlier)
+      await change.db.insertInto('announcements').values({ tenderId: id, toldUpTo: '' }).execute();
   });
 }
 
@@ -55,6 +59,7 @@ export async function cancel(change: TenderChange, { earlier, later }: Linked, r
   if (later?.tender.followUpKind === 'final_round' && canMove(later.tender.status, 'cancel'))
     await cancel(later, {}, reason);
   await change.move('cancel', { cancelReason: reason || null });
+  await change.db.deleteFrom('waitingInvitees').where('tenderId', '=', change.tender.id).execute();
   if (earlier && (followUpKind === 'final_round' || publishedAt === null)) await unlink(earlier, change.tender);
   change.notify(await followers(change), 'cancelled');
 }

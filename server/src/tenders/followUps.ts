@@ -5,6 +5,8 @@ import type { Insertable } from 'kysely';
 import { conflict, invalid, notFound } from '../core/refusal';
 import type { Tables } from '../database/tables';
 import { addInvitations } from '../invitations/actions';
+import { takeOverLinks } from '../invitations/links';
+import { tellInvited } from '../invitations/mailing';
 import { tenderById } from '../tenderChange/access';
 import { bidders, followers, invitees } from '../tenderChange/audience';
 import type { TenderChange, TenderRow } from '../tenderChange/change';
@@ -64,16 +66,11 @@ export function requireSameVisibility({ followUpKind, visibility }: TenderRow, w
 }
 
 async function replaceOriginal(correction: TenderChange, original: TenderChange): Promise<void> {
-  const { db, tender } = correction;
   await correction.update({ visibility: original.tender.visibility });
   await original.move('cancel', { cancelReason: 'Corrected and reissued' });
-  await db
-    .updateTable('inviteLinks')
-    .set({ tenderId: tender.id })
-    .where((eb) => eb.and({ tenderId: original.tender.id, claimedBy: null, revokedAt: null }))
-    .execute();
+  await takeOverLinks(correction, original.tender.id);
   correction.notify(await followers(original), 'corrected');
-  correction.notify(await addInvitations(correction, await invitees(original)), 'reinvited');
+  await tellInvited(correction, await addInvitations(correction, await invitees(original)), 'reinvited');
 }
 
 async function askFinalists(round: TenderChange, first: TenderChange): Promise<void> {
@@ -81,7 +78,7 @@ async function askFinalists(round: TenderChange, first: TenderChange): Promise<v
   // Nothing that the other bidders can read of the first tender changes.
   await first.update({ finalRoundAt: round.now });
   await first.record('final_round_asked');
-  round.notify(await addInvitations(round, finalists), 'final_round');
+  await tellInvited(round, await addInvitations(round, finalists), 'final_round');
 }
 
 /** Part of publishing a follow-up. */

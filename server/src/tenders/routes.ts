@@ -1,4 +1,6 @@
 import {
+  invitePreviewSchema,
+  linkToken,
   cancellationInput,
   categories,
   categorySchema,
@@ -31,6 +33,7 @@ import { createTender, deleteDraft, editTender } from './drafting';
 import { readHistory } from './history';
 import { readItems, replaceItems, savedItems } from './itemList';
 import { browseTenders, listOwnTenders } from './lists';
+import { previewLink } from './preview';
 import { alreadyDone, endpoint, type Call, type Endpoint } from '../core/endpoint';
 
 /** What every write by which a buyer gets a tender back has in common. */
@@ -160,5 +163,13 @@ export const tenderRoutes: Endpoint[] = [
     gives: savedItemListSchema,
     handle: ({ context, actor, id, body }) => replaceItems(context, actor, id, body.items),
     replay: ({ context, actor, id }) => savedItems(context, actor, id),
+  }),
+  endpoint({
+    route: 'POST /invite-links/preview',
+    summary: 'Read the tender that a link invites to, without using the link',
+    access: 'anyone',
+    body: linkToken,
+    gives: invitePreviewSchema,
+    handle: ({ context, body }) => previewLink(context, body.token),
   }),
 ];

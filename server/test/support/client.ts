@@ -94,7 +94,8 @@ export class Client {
   }
 }
 
-export async function signUp(server, role, profile = {}) {
+/** News of others' new tenders comes at no fixed moment, so a test's supplier gets it only if it asks. */
+export async function signUp(server, role, { wantsNewTenders = false, ...profile } = {}) {
   const account = {
     email: `${randomUUID()}@example.com`,
     password: PASSWORD,
@@ -104,5 +105,7 @@ export async function signUp(server, role, profile = {}) {
     city: 'Leeds',
     ...profile,
   };
-  return new Client(server, await new Client(server).post('/auth/signup', account));
+  const client = new Client(server, await new Client(server).post('/auth/signup', account));
+  if (role === 'supplier' && !wantsNewTenders) client.user = await client.patch('/account', { wantsNewTenders });
+  return client;
 }

@@ -1,0 +1,48 @@
+import * as z from 'zod';
+
+import { newEmail } from './email';
+import { boundedText, textLimits } from './text';
+import { identifier, longList, pageOf, pageRequest, searchWords } from './wire';
+
+export const MAX_CONTACTS = 5000;
+export const MAX_CONTACTS_PER_CALL = 500;
+
+export const contactInput = z.object({
+  name: boundedText('Name', { min: 1, max: textLimits.name }),
+  email: newEmail,
+  note: boundedText('Note', { max: textLimits.prose }).optional(),
+});
+export type ContactInput = z.infer<typeof contactInput>;
+
+export const contactsInput = z.object({
+  contacts: longList(contactInput, MAX_CONTACTS_PER_CALL, {
+    type: 'Give a list of contacts.',
+    length: `At most ${MAX_CONTACTS_PER_CALL} contacts can be saved at a time.`,
+  }),
+});
+
+export const contactEdits = contactInput
+  .partial()
+  .extend({ supplierId: z.null().optional().describe('Null unlinks the account that the contact stands for.') });
+export type ContactEdits = z.infer<typeof contactEdits>;
+
+export const contactFilter = pageRequest.extend({
+  q: searchWords.optional(),
+  tenderId: identifier.optional().describe('One of your tenders: marks the contacts already invited to it.'),
+});
+export type ContactFilter = z.output<typeof contactFilter>;
+
+export const contactSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  email: z.string(),
+  note: z.string(),
+  supplier: z
+    .object({ id: z.string(), orgName: z.string() })
+    .nullable()
+    .describe('The account that claimed its link. Invitations go straight there.'),
+  invited: z.boolean().optional(),
+});
+export type Contact = z.infer<typeof contactSchema>;
+
+export const contactPageSchema = pageOf(contactSchema);

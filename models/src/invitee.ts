@@ -1,0 +1,61 @@
+import * as z from 'zod';
+
+import { MAX_CONTACTS_PER_CALL } from './contact';
+import { invitationStatusSchema, MAX_INVITATIONS_PER_CALL } from './invitation';
+import { mailFateSchema } from './mail';
+import { DAY } from './time';
+import { identifier, pageOf, timestamp } from './wire';
+
+export const REMINDER_PAUSE = DAY;
+
+const picks = (max: number, what: string): z.ZodDefault<z.ZodArray<typeof identifier>> =>
+  z
+    .array(identifier, { error: `Give a list of ${what}.` })
+    .max(max, `At most ${max} ${what} can be invited at a time.`)
+    .default([]);
+
+export const inviteesInput = z
+  .object({
+    contactIds: picks(MAX_CONTACTS_PER_CALL, 'contacts'),
+    supplierIds: picks(MAX_INVITATIONS_PER_CALL, 'suppliers').describe('Of the directory, to invite in the same step.'),
+  })
+  .refine(({ contactIds, supplierIds }) => contactIds.length + supplierIds.length > 0, {
+    path: ['contactIds'],
+    error: 'Choose at least one supplier.',
+  });
+export type InviteesInput = z.infer<typeof inviteesInput>;
+
+const linkToSend = z.string().optional().describe('When the server does not mail the link: send it yourself.');
+
+export const invitedContactsSchema = z.object({
+  items: z.array(z.object({ contactId: z.string(), url: linkToSend })),
+});
+export type InvitedContacts = z.infer<typeof invitedContactsSchema>;
+
+const inviteeStatusSchema = z
+  .enum(['waiting', 'unsent', ...invitationStatusSchema.options, 'revoked'])
+  .describe('`waiting` for Publish; `unsent` is a link that was neither mailed nor fetched to be shared.');
+export type InviteeStatus = z.infer<typeof inviteeStatusSchema>;
+
+/** One row of a tender's invite list, however it was invited. */
+const inviteeSchema = z.object({
+  id: z.string().describe('Of its invitation, its link, or its place on a draft.'),
+  name: z.string(),
+  invitedAs: z.string().nullable().describe('Once a link is claimed: the name that you gave it.'),
+  email: z.string().nullable().describe("The contact's address in your book, never an account's."),
+  contactId: z.string().nullable(),
+  supplierId: z.string().nullable().describe('Null until there is an account.'),
+  city: z.string().nullable(),
+  status: inviteeStatusSchema,
+  reason: z.string().nullable(),
+  mail: mailFateSchema.nullable().describe('Of the latest invitation or reminder; null if none was meant for mail.'),
+  remindedAt: timestamp.nullable(),
+  hasBid: z.boolean().optional().describe('Absent until the bids are opened.'),
+});
+export type Invitee = z.infer<typeof inviteeSchema>;
+
+export const inviteePageSchema = pageOf(inviteeSchema).extend({ totals: z.record(inviteeStatusSchema, z.number()) });
+export type InviteePage = z.infer<typeof inviteePageSchema>;
+
+export const reachedInviteeSchema = inviteeSchema.extend({ url: linkToSend });
+export type ReachedInvitee = z.infer<typeof reachedInviteeSchema>;

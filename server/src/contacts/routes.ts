@@ -1,0 +1,43 @@
+import { contactEdits, contactFilter, contactPageSchema, contactSchema, contactsInput } from '@tender/models';
+
+import { deleteContact, editContact, saveContacts } from './actions';
+import { contactsAt, listContacts, ownContact } from './queries';
+import { alreadyDone, endpoint, type Endpoint } from '../core/endpoint';
+import { MB } from '../storage/room';
+
+export const contactRoutes: Endpoint[] = [
+  endpoint({
+    route: 'GET /contacts',
+    summary: 'List or search your address book',
+    access: 'buyer',
+    query: contactFilter,
+    gives: contactPageSchema,
+    handle: ({ context, actor, query }) => listContacts(context, actor, query),
+  }),
+  endpoint({
+    route: 'POST /contacts',
+    summary: 'Save contacts; a known address is updated',
+    access: 'buyer',
+    body: contactsInput,
+    bodyLimit: 2 * MB,
+    gives: contactPageSchema,
+    handle: ({ context, actor, body }) => saveContacts(context, actor, body.contacts),
+    replay: ({ context, actor, body }) => contactsAt(context.db, actor, body.contacts),
+  }),
+  endpoint({
+    route: 'PATCH /contacts/:id',
+    summary: 'Edit a contact, or unlink its account',
+    access: 'buyer',
+    body: contactEdits,
+    gives: contactSchema,
+    handle: ({ context, actor, id, body }) => editContact(context, actor, id, body),
+    replay: ({ context, actor, id }) => ownContact(context.db, actor, id),
+  }),
+  endpoint({
+    route: 'DELETE /contacts/:id',
+    summary: 'Delete a contact; invitations that have gone out stay',
+    access: 'buyer',
+    handle: ({ context, actor, id }) => deleteContact(context, actor, id),
+    replay: alreadyDone,
+  }),
+];
