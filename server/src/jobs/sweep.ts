@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout as delay } from 'node:timers/promises';
 
 import { DAY, SECOND } from '@tender/models';
@@ -57,6 +58,7 @@ export async function sweep(context: Context): Promise<void> {
  */
 export function keepSweeping(context: Context): () => Promise<void> {
   const stopped = new AbortController();
+  setMaxListeners(jobs.length, stopped.signal);
   const loops = jobs.map(async (job) => {
     const pause = promptJobs.includes(job) ? SECOND : 10 * SECOND;
     while (!stopped.signal.aborted) {
