@@ -46,3 +46,21 @@ export const contactSchema = z.object({
 export type Contact = z.infer<typeof contactSchema>;
 
 export const contactPageSchema = pageOf(contactSchema);
+
+const MAX_PASTE = 100_000;
+export const contactPaste = z.object({
+  text: z.string({ error: 'Paste some addresses.' }).max(MAX_PASTE, 'This is too much at once. Paste it in parts.'),
+});
+
+export const contactReadingSchema = z.object({
+  contacts: z.array(
+    z.object({
+      name: z.string(),
+      email: z.string(),
+      note: z.string().optional(),
+      known: z.boolean().describe('Your book has this address already.'),
+    }),
+  ),
+  skipped: z.array(z.object({ text: z.string(), reason: z.string() })),
+});
+export type ContactReading = z.infer<typeof contactReadingSchema>;

@@ -49,6 +49,7 @@ const inviteeSchema = z.object({
   status: inviteeStatusSchema,
   reason: z.string().nullable(),
   mail: mailFateSchema.nullable().describe('Of the latest invitation or reminder; null if none was meant for mail.'),
+  sentAt: timestamp.nullable().describe('Null while it waits for Publish.'),
   remindedAt: timestamp.nullable(),
   hasBid: z.boolean().optional().describe('Absent until the bids are opened.'),
 });

@@ -1,7 +1,16 @@
-import { contactEdits, contactFilter, contactPageSchema, contactSchema, contactsInput } from '@tender/models';
+import {
+  contactEdits,
+  contactFilter,
+  contactPageSchema,
+  contactPaste,
+  contactReadingSchema,
+  contactSchema,
+  contactsInput,
+} from '@tender/models';
 
 import { deleteContact, editContact, saveContacts } from './actions';
 import { contactsAt, listContacts, ownContact } from './queries';
+import { readPaste } from './reading';
 import { alreadyDone, endpoint, type Endpoint } from '../core/endpoint';
 import { MB } from '../storage/room';
 
@@ -23,6 +32,16 @@ export const contactRoutes: Endpoint[] = [
     gives: contactPageSchema,
     handle: ({ context, actor, body }) => saveContacts(context, actor, body.contacts),
     replay: ({ context, actor, body }) => contactsAt(context.db, actor, body.contacts),
+  }),
+  endpoint({
+    route: 'POST /contacts/read',
+    summary: "Read the contacts in spreadsheet rows or a mail's To line; nothing is stored",
+    access: 'buyer',
+    limit: 'spreadsheets',
+    onlyReads: true,
+    body: contactPaste,
+    gives: contactReadingSchema,
+    handle: ({ context, actor, body }) => readPaste(context.db, actor, body.text),
   }),
   endpoint({
     route: 'PATCH /contacts/:id',

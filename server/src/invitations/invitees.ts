@@ -18,8 +18,9 @@ import type { Db, Tables } from '../database/tables';
 import { visibleTender } from '../tenderChange/access';
 import type { TenderRow } from '../tenderChange/change';
 
-type InviteeRow = Omit<Invitee, 'remindedAt' | 'hasBid'> & {
+type InviteeRow = Omit<Invitee, 'sentAt' | 'remindedAt' | 'hasBid'> & {
   sortName: string;
+  sentAt: number | null;
   remindedAt: number | null;
   hasBid: SqlBool;
 };
@@ -33,7 +34,7 @@ function inviteeRows(
   const rows = sql<InviteeRow>`(
     select sent.id, sent."orgName" as name, sent."sortName", link.label as "invitedAs", link.email, link."contactId",
       sent."supplierId", sent.city, sent.status, sent.reason, coalesce(sent.mail, link.mail) as mail, sent."remindedAt",
-      ${tender.openedAt === null ? sql`false` : sql.ref('sent.hasBid')} as "hasBid"
+      sent."sentAt", ${tender.openedAt === null ? sql`false` : sql.ref('sent.hasBid')} as "hasBid"
     from ${sentInvitations(db, tender)} as sent
     left join "inviteLinks" link on link.id = (
       select min(id) from "inviteLinks" where "tenderId" = sent."tenderId" and "claimedBy" = sent."supplierId")
@@ -45,12 +46,12 @@ function inviteeRows(
         when "viewedAt" is not null then 'viewed'
         when "sharedAt" is not null or mail in ('queued', 'sent') then 'sent'
         else 'unsent'
-      end, reason, mail, "remindedAt", false
+      end, reason, mail, "remindedAt", "createdAt", false
     from "inviteLinks" link left join contacts on contacts.id = link."contactId"
     where "tenderId" = ${tender.id} and "claimedBy" is null
 
     union all select pick.id, coalesce(contacts.name, users."orgName"), coalesce(contacts."sortName", users."sortName"), null,
-      contacts.email, "contactId", pick."supplierId", users.city, 'waiting', null, null, null, false
+      contacts.email, "contactId", pick."supplierId", users.city, 'waiting', null, null, null, null, false
     from "waitingInvitees" pick
     left join contacts on contacts.id = pick."contactId" left join users on users.id = pick."supplierId"
     where "tenderId" = ${tender.id}
@@ -70,6 +71,7 @@ function inviteeView(row: InviteeRow, { openedAt }: TenderRow): Invitee {
     status: row.status,
     reason: row.reason,
     mail: row.mail,
+    sentAt: toTimestamp(row.sentAt),
     remindedAt: toTimestamp(row.remindedAt),
     hasBid: openedAt === null ? undefined : Boolean(row.hasBid),
   };
@@ -90,6 +92,13 @@ export async function listInvitees(
   const totals: Record<InviteeStatus, number> = { waiting: 0, unsent: 0, sent: 0, viewed: 0, declined: 0, revoked: 0 };
   for (const { status, count } of await counts.execute()) totals[status] = count;
   return { ...(await readPage(rows, byName, request, (row) => inviteeView(row, tender))), totals };
+}
+
+/** In the order of the screen's list. */
+export async function allInvitees(db: Db, tender: TenderRow): Promise<Invitee[]> {
+  return (await inviteeRows(db, tender).orderBy('sortName').orderBy('id').execute()).map((row) =>
+    inviteeView(row, tender),
+  );
 }
 
 /** Of one of the buyer's own invitations or links. */

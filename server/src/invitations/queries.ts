@@ -1,11 +1,4 @@
-import {
-  MAX_INVITATIONS_PER_TENDER,
-  type InvitationPage,
-  type InviteLink,
-  type Page,
-  type PageRequest,
-  type SentInvitation,
-} from '@tender/models';
+import { type InvitationPage, type InviteLink, type Page, type PageRequest, type SentInvitation } from '@tender/models';
 import type { SelectQueryBuilder } from 'kysely';
 
 import { linkView, sentInvitationView, type InvitationRow, type SentInvitationRow } from './views';
@@ -60,12 +53,6 @@ export function sentInvitations(
 export async function invitationsTo(db: Db, tender: TenderRow, supplierIds: string[]): Promise<Page<SentInvitation>> {
   const rows = await sentInvitations(db, tender).where('supplierId', 'in', supplierIds).orderBy('sortName').execute();
   return { items: rows.map(sentInvitationView), nextCursor: null };
-}
-
-/** In the order of the screen's list. */
-export async function allInvitations(db: Db, tender: TenderRow): Promise<SentInvitation[]> {
-  const whole = { limit: MAX_INVITATIONS_PER_TENDER };
-  return (await readPage(sentInvitations(db, tender), byName, whole, sentInvitationView)).items;
 }
 
 export async function listInvitations(

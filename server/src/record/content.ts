@@ -41,11 +41,11 @@ function termsSection({ tender, earlierReference }: RecordFacts): Section {
   ]);
 }
 
-function inviteesSection({ invitations }: RecordFacts): Section {
-  const rows = invitations.map(({ supplier, sentAt, status, hasBid, reason }) => [
-    supplier.orgName,
-    supplier.city,
-    cells.time(sentAt),
+function inviteesSection({ invitees }: RecordFacts): Section {
+  const rows = invitees.map(({ name, city, sentAt, status, hasBid, reason }) => [
+    name,
+    city ?? '',
+    cells.time(sentAt ?? undefined),
     hasBid ? 'has bid' : status,
     (!hasBid && reason) || '',
   ]);

@@ -9,7 +9,7 @@ import {
   type PublishedTender,
   type PublishedTenderDetail,
   type RecordRequest,
-  type SentInvitation,
+  type Invitee,
   type TenderDetail,
   type TenderNotice,
 } from '@tender/models';
@@ -19,7 +19,7 @@ import type { GridFacts } from '../comparison/grid';
 import { comparedBids, gridFacts, openedTender } from '../comparison/queries';
 import type { Actor, BuyerActor, Context } from '../core/context';
 import { conflict } from '../core/refusal';
-import { allInvitations } from '../invitations/queries';
+import { allInvitees } from '../invitations/invitees';
 import { itemsOf } from '../items/rows';
 import { allMessages } from '../messages/queries';
 import { allNotices } from '../questions/notices';
@@ -42,7 +42,7 @@ export interface RecordFacts {
   earlierReference: string;
   laterReference: string;
   isDecidedElsewhere: boolean;
-  invitations: SentInvitation[];
+  invitees: Invitee[];
   history: ReadableStream<HistoryRow[]>;
 }
 
@@ -68,7 +68,7 @@ export async function recordFacts(
     earlierReference: await referenceOf(tender.follows),
     laterReference: await referenceOf(tender.followedBy),
     isDecidedElsewhere: tender.decidedElsewhereAt !== null,
-    invitations: await allInvitations(db, tender),
+    invitees: await allInvitees(db, tender),
     history: historySlices(db, buyer, tender.id),
   };
 }

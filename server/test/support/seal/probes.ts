@@ -51,6 +51,7 @@ async function contentOf({ headers, body, text, bytes }) {
   if (body?.nextCursor)
     opened = opened.replace(body.nextCursor, () => Buffer.from(body.nextCursor, 'base64url').toString());
   if (body?.token) opened = opened.replaceAll(body.token, 'a new token');
+  opened = opened.replace(/(?<=\/app\/join#)[\w-]{43}/g, 'a new token');
   return [...lines.map((line) => line.join(': ')), opened].join('\n');
 }
 

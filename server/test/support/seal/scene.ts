@@ -70,6 +70,7 @@ async function addSealedTender({ world, people, ids, bidder }, secret, { hours, 
     const { items } = await world.invite(buyer, tender, Alder, Birch, rival);
     ids.invitations.push(...items.map(({ id }) => id));
   }
+  const drawing = invited ? [] : [await buyer.upload('tender', tender.id, 'drawing.pdf', pdf())];
   const [own, bid] = [
     await (listed
       ? world.bidLines(rival, tender, [5, 5, 5], { answers: answering(tender, [{ met: true }, { text: 'Cash' }]) })
@@ -81,7 +82,7 @@ async function addSealedTender({ world, people, ids, bidder }, secret, { hours, 
   for (const edit of edits) await bidder.patch(`/bids/${bid.id}`, edit);
   ids.tenders.push(tender.id);
   ids.bids.push(own.id, bid.id);
-  ids.attachments.push(uploads[0].id, uploads[1].id);
+  ids.attachments.push(uploads[0].id, uploads[1].id, ...drawing.map(({ id }) => id));
   return { tender, bid };
 }
 
@@ -162,5 +163,10 @@ export async function buildScene(secret) {
     invite: (await buyer.post(`${path}/invite-links`, { label: 'To claim' })).token,
     reset: (await createResetLink(world.context, otherBuyer.id)).split('#')[1],
   };
+  const contacts = [{ name: 'Alder, by mail', email: Alder.user.email }];
+  ids.contacts = (await buyer.post('/contacts', { contacts })).items.map(({ id }) => id);
+  const draftPath = `/tenders/${ids.tenders[1]}`;
+  await buyer.post(`${draftPath}/invite-contacts`, { contactIds: ids.contacts });
+  ids.invitees = [...ids.invitations, (await buyer.all(`${draftPath}/invitees`))[0].id];
   return { ...scene, tokens };
 }
