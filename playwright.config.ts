@@ -4,6 +4,11 @@ import { quietBrowser, systemChromium } from './scripts/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
+  projects: [
+    { name: 'app', testIgnore: 'deployed/**' },
+    // This one needs what .ci/run installs.
+    { name: 'deployed', testDir: 'e2e/deployed' },
+  ],
   globalSetup: ['./scripts/builds/server.ts', './scripts/builds/webApp.ts', './e2e/support/certificate.ts'],
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),

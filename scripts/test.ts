@@ -1,4 +1,4 @@
-// `npm test` runs everything that needs no service but a browser; .ci/run adds PostgreSQL, an S3 store and the phone bundles.
+// `npm test` runs everything that needs no service but a browser; .ci/run adds the rest.
 // `npm test -- FILE [arguments]` hands one file to its runner. Each runner's global set-up builds what its tests need.
 import { existsSync } from 'node:fs';
 import { relative, resolve, sep } from 'node:path';
@@ -46,7 +46,7 @@ function testEverything(): void {
   run('npm run typecheck');
   vitest(['models', 'server', 'operations', 'transport'].map((name) => `--project=${name}`));
   jest([]);
-  playwright([]);
+  playwright(['--project=app']);
 }
 
 const [file, ...args] = process.argv.slice(2);

@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { existsSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
@@ -29,6 +29,7 @@ test.each(Object.keys(sources))(
     expect(
       ['expo', 'react-native', 'typescript'].filter((name) => existsSync(join(dir, 'node_modules', name))),
     ).toEqual([]);
+    expect(readdirSync(join(dir, 'node_modules/tender-management/deploy'))).toEqual(readdirSync('deploy'));
 
     const cli = join(dir, 'node_modules/.bin/tender-management');
     expect(await run(dir, cli, '--version')).toBe(version);

@@ -14,7 +14,7 @@ export function runCli(args, settings = {}) {
 }
 
 /** The built server as a process of its own, with a clock that the test can shift. `wrapper` is a command to run it under. */
-export async function launchServer(settings = {}, { shift = 0, wrapper = [], cli = CLI } = {}) {
+export async function launchServer(settings = {}, { shift = 0, wrapper = [], cli = CLI, args = ['serve'] } = {}) {
   const dataDir = settings.DATA_DIR ?? scratchDir();
   let exited;
 
@@ -38,15 +38,15 @@ export async function launchServer(settings = {}, { shift = 0, wrapper = [], cli
         CLOCK_SHIFT: String(shift),
         ...settings,
       };
-      const [command, ...args] = [
+      const [command, ...rest] = [
         ...wrapper,
         process.execPath,
         '--import',
         resolve('server/test/support/shiftedClock.mjs'),
         cli,
-        'serve',
+        ...args,
       ];
-      server.process = spawn(command, args, { env, stdio: ['ignore', 'pipe', 'pipe', 'ipc'] });
+      server.process = spawn(command, rest, { env, stdio: ['ignore', 'pipe', 'pipe', 'ipc'] });
       exited = once(server.process, 'exit');
       server.process.stderr.on('data', (text) => (server.log += text));
       server.url = await new Promise((started, failed) => {
