@@ -12,6 +12,7 @@ import { freePort } from '../../server/test/support/postgresServer';
 export { expect };
 
 export const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   mailpit: async ({}, provide) => {
     const mailpit = await startMailpit();
     await provide(mailpit);
