@@ -27,6 +27,8 @@ export interface DialogProps {
   buttons?: ReactNode;
   /** For content with columns. */
   wide?: boolean;
+  /** Keeps its height while its content changes, so that a box does not jump while typing. A search's always does. */
+  tall?: boolean;
   children: ReactNode;
 }
 
@@ -40,6 +42,7 @@ export function Dialog({
   notice,
   buttons,
   wide,
+  tall = Boolean(top),
   children,
 }: DialogProps) {
   // Read here, since a modal is a window of its own, in which a SafeAreaView finds no insets.
@@ -52,7 +55,7 @@ export function Dialog({
         style={[
           styles.dialog,
           wide && styles.wide,
-          top ? styles.tall : null,
+          tall && styles.tall,
           { marginTop: insets.top, marginBottom: insets.bottom },
         ]}
       >
@@ -99,7 +102,6 @@ const styles = StyleSheet.create({
     boxShadow: shadow.raised,
   },
   wide: { maxWidth: size.column },
-  // A search's dialog keeps its height, so that the box does not jump while typing.
   tall: { height: '85%' },
   content: { gap: space.md, paddingHorizontal: space.xl, paddingBottom: space.xs },
   head: { gap: space.sm, paddingTop: space.xl, backgroundColor: palette.card },

@@ -1,12 +1,12 @@
 import { suggestionReasons, type ListedSupplier, type SuggestionReason } from '@tender/models';
 
-import { LinkButton } from '@/components/buttons/LinkButton';
 import { Fact } from '@/components/data/Fact';
 import { ItemCard } from '@/components/data/ItemCard';
-import { Tick } from '@/components/form/Checkbox';
 import { Across } from '@/components/layout/Lines';
 import { Pill } from '@/components/ui/Pill';
 
+import { PickMark } from './PickMark';
+import { ProfileLink } from './ProfileLink';
 import { RatingLabel } from './RatingLabel';
 
 interface SupplierCardProps {
@@ -19,19 +19,8 @@ interface SupplierCardProps {
 }
 
 export function SupplierCard({ supplier, onPress, picked, onProfile }: SupplierCardProps) {
-  const aside = supplier.invited ? (
-    <Pill label="Invited" tone="blue" />
-  ) : (
-    picked !== undefined && <Tick checked={picked} />
-  );
-  const profile = onProfile && (
-    <LinkButton
-      icon="storefront"
-      label="Profile and reviews"
-      spokenLabel={`Profile and reviews of ${supplier.orgName}`}
-      onPress={onProfile}
-    />
-  );
+  const aside = <PickMark invited={supplier.invited} picked={picked} />;
+  const profile = onProfile && <ProfileLink orgName={supplier.orgName} onPress={onProfile} />;
   return (
     <ItemCard title={supplier.orgName} aside={aside} checked={picked} action={profile} onPress={onPress}>
       <Across wrap gap="md">

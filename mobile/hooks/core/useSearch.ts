@@ -1,4 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+
+import { useSettled } from './useSettled';
 
 const PAUSE = 150;
 
@@ -11,10 +13,5 @@ export interface Search {
 
 export function useSearch(): Search {
   const [typed, setTyped] = useState('');
-  const [q, setQ] = useState('');
-  useEffect(() => {
-    const timer = setTimeout(() => setQ(typed.trim()), PAUSE);
-    return () => clearTimeout(timer);
-  }, [typed]);
-  return { typed, setTyped, q };
+  return { typed, setTyped, q: useSettled(typed.trim(), PAUSE) };
 }

@@ -1,63 +1,89 @@
-import { counted, MAX_INVITATIONS_PER_CALL, MAX_PAGE, type OwnTender, type Suggestion } from '@tender/models';
-import { useState } from 'react';
+import { counted, isolated, MAX_INVITATIONS_PER_CALL, type Contact, type OwnTender, type OwnTenderDetail } from '@tender/models';
 
 import { useFeed } from '@/hooks/core/useFeed';
-import { useRemote } from '@/hooks/core/useRemote';
+import { useKept } from '@/hooks/core/useKept';
 import { useSearch, type Search } from '@/hooks/core/useSearch';
 import { useTask } from '@/hooks/core/useTask';
-import { read } from '@/services/core/calls';
-import { invitationCalls } from '@/services/entities/invitations';
-import { supplierCalls } from '@/services/entities/suppliers';
+import { inviteeCalls } from '@/services/entities/invitees';
 import { tenderCalls } from '@/services/entities/tenders';
-import { Failure } from '@/utils/failure';
+import { batchesOf } from '@/utils/batches';
+import { asFailure, Failure } from '@/utils/failure';
 import { toastSuccess } from '@/utils/toast';
 import type { Feed, Task } from '@/utils/viewState';
 
+import { contactPick, deletedAmong, distinct, invitedAmong, picksFromEarlier, type InvitePick } from './picks';
+
 export interface Inviting {
-  suggestions: Suggestion[];
-  /** The names of the picked suppliers, by id. They stay picked through any search. */
-  picked: ReadonlyMap<string, string>;
-  toggle: (supplier: { id: string; orgName: string }) => void;
-  /** Picks those who were invited to an earlier tender, and are not yet invited to this one. */
+  /** The latest first. They stay picked through any search, and a restart. */
+  picks: InvitePick[];
+  add: (picks: InvitePick[]) => void;
+  drop: (picks: InvitePick[]) => void;
+  /** Picks contacts that were just saved, but for those already invited. */
+  addSaved: (contacts: Contact[]) => void;
+  /** Keeps a pick true to its contact after that was edited or deleted. */
+  followContact: (id: string, changed?: Contact) => void;
   pickFrom: Task<[earlierTenderId: string]>;
   send: Task;
 }
 
-export function useInviting(tenderId: string, onSent: () => void): Inviting {
-  const [picked, setPicked] = useState<ReadonlyMap<string, string>>(new Map());
+export function useInviting({ id: tenderId, status }: OwnTenderDetail, onSent: () => void): Inviting {
+  const [picks, changePicks] = useKept<InvitePick[]>(`picks ${tenderId}`, []);
+  const add = (more: InvitePick[]): void => changePicks((current) => distinct([...more, ...current]));
+  function drop(unwanted: InvitePick[]): void {
+    const ids = new Set(unwanted.map(({ id }) => id));
+    changePicks((current) => current.filter(({ id }) => !ids.has(id)));
+  }
 
-  async function pickFrom(invitedTo: string): Promise<void> {
-    const earlier: [string, string][] = [];
-    let cursor: string | undefined;
-    do {
-      const page = await read(supplierCalls.search({ invitedTo, tenderId }), { cursor, limit: MAX_PAGE });
-      for (const { id, orgName, invited } of page.items) if (!invited) earlier.push([id, orgName]);
-      cursor = page.nextCursor ?? undefined;
-    } while (cursor);
+  function addSaved(contacts: Contact[]): void {
+    const saved = contacts.map(contactPick);
+    add(saved);
+    // If this fails they stay picked, which is harmless: the server invites nobody twice.
+    invitedAmong(saved, tenderId).then(drop, () => undefined);
+  }
+
+  function followContact(id: string, changed?: Contact): void {
+    const before = picks.filter(({ contactId }) => contactId === id);
+    drop(before);
+    if (changed && before.length > 0) add([contactPick(changed)]);
+  }
+
+  async function pickFrom(earlierId: string): Promise<void> {
+    const earlier = await picksFromEarlier(earlierId, tenderId);
     if (earlier.length === 0) throw new Failure('refused', 'That tender has no invited suppliers left to add.');
-    setPicked((current) => new Map([...current, ...earlier]));
+    add(earlier);
     toastSuccess(`Picked ${counted(earlier.length, 'supplier')}`);
   }
 
-  async function send(): Promise<number> {
-    const ids = [...picked.keys()];
-    for (let start = 0; start < ids.length; start += MAX_INVITATIONS_PER_CALL) {
-      await invitationCalls.invite(tenderId, ids.slice(start, start + MAX_INVITATIONS_PER_CALL));
+  async function dropDeleted(error: unknown): Promise<never> {
+    const deleted = asFailure(error).problem?.code === 'not_found' ? await deletedAmong(picks) : [];
+    if (deleted.length === 0) throw error;
+    drop(deleted);
+    const names = deleted.map(({ name }) => isolated(name)).join(', ');
+    throw new Failure('refused', `No longer in My suppliers, and so unpicked: ${names}. Send again for the rest.`);
+  }
+
+  /** Says what came of it. */
+  async function send(): Promise<string> {
+    let byHand = 0;
+    for (const batch of batchesOf(picks, MAX_INVITATIONS_PER_CALL)) {
+      const contactIds = batch.flatMap(({ contactId }) => contactId ?? []);
+      const supplierIds = batch.filter(({ contactId }) => !contactId).map(({ id }) => id);
+      const { items } = await inviteeCalls.invite(tenderId, { contactIds, supplierIds }).catch(dropDeleted);
+      byHand += items.filter(({ url }) => url).length;
+      drop(batch);
     }
-    setPicked((current) => new Map([...current].filter(([id]) => !picked.has(id))));
-    return ids.length;
+    if (status === 'draft') return `Added ${counted(picks.length, 'supplier')} to the draft`;
+    return byHand > 0 ? `${counted(byHand, 'invitation')} ready for you to send` : `Invited ${counted(picks.length, 'supplier')}`;
   }
 
   return {
-    suggestions: useRemote(supplierCalls.suggested(tenderId)).data?.items ?? [],
-    picked,
-    toggle: ({ id, orgName }) =>
-      setPicked((current) => {
-        const next = new Map(current);
-        return next.delete(id) ? next : next.set(id, orgName);
-      }),
+    picks,
+    add,
+    drop,
+    addSaved,
+    followContact,
     pickFrom: useTask(pickFrom, { toast: true, readOnly: true }),
-    send: useTask(send, { toast: true, done: (count) => `Invited ${counted(count, 'supplier')}`, onDone: onSent }),
+    send: useTask(send, { toast: true, done: (outcome) => outcome, onDone: onSent }),
   };
 }
 

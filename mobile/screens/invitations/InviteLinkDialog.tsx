@@ -6,13 +6,14 @@ import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { Dialog } from '@/components/dialogs/Dialog';
 import { TextField } from '@/components/form/TextField';
 import { AppText } from '@/components/ui/AppText';
-import { Callout } from '@/components/ui/Callout';
 import { useLinkMaking } from '@/hooks/invitations/useInvitations';
+
+import { UnreachableNote } from './UnreachableNote';
 
 export function InviteLinkDialog({ tender, onClose }: { tender: PublishedTenderDetail; onClose: () => void }) {
   const { entry, link, message, copied, copy, share, startAnother } = useLinkMaking(tender);
   if (!link) {
-    const text = 'For a supplier with or without an account. You send the link yourself, and it works once.';
+    const text = 'For someone whose address you do not have. You send the link yourself, and it works once.';
     return (
       <ConfirmDialog
         icon="link"
@@ -54,13 +55,7 @@ export function InviteLinkDialog({ tender, onClose }: { tender: PublishedTenderD
       buttons={buttons}
       onClose={onClose}
     >
-      {!link.reachable && (
-        <Callout
-          tone="amber"
-          title="Nobody else can open this link"
-          text="It only works on the server's own machine. Whoever runs the server must set PUBLIC_URL to its public address."
-        />
-      )}
+      <UnreachableNote />
       <AppText kind="small" selectable>
         {message}
       </AppText>

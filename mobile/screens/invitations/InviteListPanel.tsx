@@ -1,128 +1,53 @@
-import { isolated, type InvitationStatus, type InviteLink } from '@tender/models';
-import { useState, type ReactNode } from 'react';
+import { counted, hasPublishedTerms, type Invitee, type InviteePage, type OwnTenderDetail } from '@tender/models';
 
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { Panel } from '@/components/data/Panel';
 import { ShortFeed } from '@/components/data/ShortFeed';
-import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
-import { Across, Lines } from '@/components/layout/Lines';
+import { InviteeRow } from '@/components/invitations/InviteeRow';
 import { AppText } from '@/components/ui/AppText';
-import { FoldedText } from '@/components/ui/FoldedText';
-import { Pill, type PillProps } from '@/components/ui/Pill';
-import { Tappable } from '@/components/ui/Tappable';
-import { useRevocation, type InviteList } from '@/hooks/invitations/useInvitations';
+import { Callout } from '@/components/ui/Callout';
+import { useTakingOff, type InviteList } from '@/hooks/invitations/useInvitees';
 
-const pills: Record<InvitationStatus | 'bid' | InviteLink['status'], PillProps> = {
-  sent: { label: 'Sent', tone: 'blue' },
-  viewed: { label: 'Viewed', tone: 'green' },
-  declined: { label: 'Declined', tone: 'red' },
-  bid: { label: 'Bid', tone: 'teal' },
-  unclaimed: { label: 'Unclaimed', tone: 'amber' },
-  claimed: { label: 'Claimed', tone: 'green' },
-  revoked: { label: 'Revoked', tone: 'grey' },
-  expired: { label: 'Expired', tone: 'grey' },
-};
+import { InviteeActions } from './InviteeActions';
 
-function Invitee({
-  name,
-  note,
-  status,
-  children,
-}: {
-  name: string;
-  note?: string | null;
-  status: keyof typeof pills;
-  children?: ReactNode;
-}) {
-  return (
-    <Across>
-      <Lines gap="xs" fill>
-        <AppText>{name}</AppText>
-        {note ? (
-          <AppText kind="small" tone="secondary">
-            {note}
-          </AppText>
-        ) : null}
-      </Lines>
-      {children}
-      <Lines>
-        <Pill {...pills[status]} />
-      </Lines>
-    </Across>
-  );
+function summaryOf({ status, openedAt }: OwnTenderDetail, count: number, totals: InviteePage['totals']): string {
+  const { waiting, unsent, sent, viewed, declined } = totals;
+  if (waiting > 0) return `${waiting} ${status === 'draft' ? 'will be invited when you publish' : 'picked, but never invited'}.`;
+  // The totals know nothing of bids, so from the opening they would contradict the rows.
+  if (openedAt !== null) return `${count} invited.`;
+  return `${count} invited: ${unsent + sent} not yet viewed, ${viewed} viewed, ${declined} declined.`;
 }
 
-function RevokeDialog({ link, onClose }: { link: InviteLink; onClose: () => void }) {
-  const text = `The link for ${isolated(link.label)} will stop working.`;
-  return (
-    <ConfirmDialog
-      danger
-      icon="link-off"
-      title="Revoke this link?"
-      text={text}
-      confirmLabel="Revoke"
-      task={useRevocation(link.id, onClose)}
-      onClose={onClose}
-    />
-  );
+function TakeOffLink({ invitee: { id, name } }: { invitee: Invitee }) {
+  const { busy, run } = useTakingOff(id);
+  return <LinkButton icon="close" label="Take off" spokenLabel={`Take off ${name}`} busy={busy} onPress={run} />;
 }
 
-export function InviteListPanel({
-  list: { invitations, links },
-  onSupplier,
-}: {
+interface InviteListPanelProps {
+  tender: OwnTenderDetail;
   list: InviteList;
   onSupplier: (id: string) => void;
-}) {
-  const [revoking, setRevoking] = useState<InviteLink>();
-  const { sent = 0, viewed = 0, declined = 0 } = invitations.data?.totals ?? {};
-  const total = sent + viewed + declined;
-  // The totals know nothing of bids, so from the opening they would contradict the rows.
-  const isOpened = invitations.items.some(({ hasBid }) => hasBid !== undefined);
+}
+
+export function InviteListPanel({ tender, list, onSupplier }: InviteListPanelProps) {
+  const totals = list.data?.totals;
+  const isRunning = hasPublishedTerms(tender) && tender.status === 'published';
   return (
     <Panel title="Invitations">
-      {total > 0 && (
-        <AppText kind="small" tone="secondary">
-          {total} invited{isOpened ? '' : `: ${sent} not yet viewed, ${viewed} viewed, ${declined} declined`}.
-        </AppText>
+      {totals && list.count ? <AppText kind="small" tone="secondary">{summaryOf(tender, list.count, totals)}</AppText> : null}
+      {isRunning && totals && totals.unsent > 0 && (
+        <Callout tone="amber" title={`${counted(totals.unsent, 'invitation')} still to send`} text="“Send it yourself” opens your mail program with the message ready." />
       )}
       <ShortFeed
-        source={invitations}
+        source={list}
         empty="No supplier has been invited."
-        renderItem={({ supplier, supplierId, status, reason, hasBid }) => (
-          <Lines gap="xs">
-            <Tappable onPress={() => onSupplier(supplierId)}>
-              <Invitee name={supplier.orgName} note={supplier.city} status={hasBid ? 'bid' : status} />
-            </Tappable>
-            {reason && !hasBid ? <FoldedText text={reason} /> : null}
-          </Lines>
+        renderItem={(invitee) => (
+          <InviteeRow invitee={invitee} onSupplier={onSupplier}>
+            {tender.status === 'draft' && <TakeOffLink invitee={invitee} />}
+            {isRunning && <InviteeActions tender={tender} invitee={invitee} />}
+          </InviteeRow>
         )}
       />
-      {links.items.length > 0 && (
-        <>
-          <AppText bold>Links</AppText>
-          <ShortFeed
-            source={links}
-            renderItem={(link) => (
-              <Invitee
-                name={link.label}
-                note={link.claimedBy && `Claimed by ${isolated(link.claimedBy.orgName)}`}
-                status={link.status}
-              >
-                {link.status === 'unclaimed' && (
-                  <LinkButton
-                    tone="red"
-                    label="Revoke"
-                    spokenLabel={`Revoke the link for ${link.label}`}
-                    onPress={() => setRevoking(link)}
-                  />
-                )}
-              </Invitee>
-            )}
-          />
-        </>
-      )}
-      {revoking && <RevokeDialog link={revoking} onClose={() => setRevoking(undefined)} />}
     </Panel>
   );
 }

@@ -1,44 +1,59 @@
-import { biddingRefusal, counted, hasPublishedTerms, type ListedSupplier, type OwnTenderDetail } from '@tender/models';
-import { useState } from 'react';
+import { hasPublishedTerms, type Contact, type OwnTenderDetail } from '@tender/models';
+import { useState, type ReactNode } from 'react';
 
-import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { LinkRow } from '@/components/buttons/LinkRow';
-import { PushButton } from '@/components/buttons/PushButton';
+import { ContactCard } from '@/components/contacts/ContactCard';
 import { CardFeed } from '@/components/data/CardFeed';
+import { FilterChips } from '@/components/form/FilterChips';
 import { EmptyNotice } from '@/components/layout/EmptyNotice';
 import { Loaded } from '@/components/layout/Loaded';
 import { ScreenShell } from '@/components/layout/ScreenShell';
 import { SupplierCard } from '@/components/suppliers/SupplierCard';
 import { Callout } from '@/components/ui/Callout';
-import { Chip } from '@/components/ui/Chip';
-import { ChipRow } from '@/components/ui/ChipRow';
-import { useOfflineBlock } from '@/hooks/core/useOffline';
+import { useCandidates, type Candidate } from '@/hooks/invitations/useCandidates';
 import { useInviting } from '@/hooks/invitations/useInviting';
-import { useDirectory } from '@/hooks/suppliers/useSuppliers';
 import { useTender } from '@/hooks/tenders/useTender';
 import type { Navigation, StackProps } from '@/navigation/routes';
+import { ConfirmAddressNote } from '@/screens/account/ConfirmAddressNote';
+import { AddContacts } from '@/screens/contacts/AddContacts';
+import { EditContactDialog } from '@/screens/contacts/ContactDialogs';
 import { DirectoryFilters } from '@/screens/suppliers/DirectoryFilters';
+import { supplierLists } from '@/utils/supplierLists';
 
 import { EarlierTenderDialog } from './EarlierTenderDialog';
+import { InviteFooter } from './InviteFooter';
 import { InviteLinkDialog } from './InviteLinkDialog';
+import { UnreachableNote } from './UnreachableNote';
 
 function Inviting({ tender, navigation }: { tender: OwnTenderDetail; navigation: Navigation }) {
   const { id, duplicatedFrom } = tender;
-  const directory = useDirectory(id);
-  const { suggestions, picked, toggle, pickFrom, send } = useInviting(id, () => navigation.popTo('Tender', { id }));
+  const { feed, directory, only, setOnly } = useCandidates(id);
+  const inviting = useInviting(tender, () => navigation.popTo('Tender', { id }));
+  const { picks, add, drop, addSaved, followContact, pickFrom } = inviting;
   const [dialog, setDialog] = useState<'link' | 'earlier'>();
-  const offline = useOfflineBlock();
+  const [editing, setEditing] = useState<Contact>();
   const close = (): void => setDialog(undefined);
-  const openProfile = (supplier: ListedSupplier) => () => navigation.navigate('Supplier', { id: supplier.id });
+  const openProfile = (supplierId: string): void => navigation.navigate('Supplier', { id: supplierId });
 
-  const suggested = directory.isFiltered ? [] : suggestions;
-  const isSuggested = (supplier: ListedSupplier): boolean =>
-    suggested.some((suggestion) => suggestion.id === supplier.id);
-  const items: ListedSupplier[] = [...suggested, ...directory.feed.items.filter((supplier) => !isSuggested(supplier))];
+  function renderCandidate(candidate: Candidate): ReactNode {
+    const pick = { id: candidate.id, name: candidate.name, contactId: candidate.contactId };
+    const picked = picks.some((each) => each.id === pick.id);
+    const toggle = (): void => (picked ? drop([pick]) : add([pick]));
+    if ('contact' in candidate) {
+      const { contact } = candidate;
+      const choice = contact.invited ? undefined : { picked, toggle };
+      return <ContactCard contact={contact} choice={choice} onEdit={() => setEditing(contact)} onSupplier={openProfile} />;
+    }
+    const { supplier } = candidate;
+    const onProfile = (): void => openProfile(supplier.id);
+    if (supplier.invited) return <SupplierCard supplier={supplier} onPress={onProfile} />;
+    return <SupplierCard supplier={supplier} picked={picked} onPress={toggle} onProfile={onProfile} />;
+  }
 
   const header = (
     <>
+      <ConfirmAddressNote />
       {duplicatedFrom && (
         <Callout icon="content-copy" text="This tender is a duplicate.">
           <LinkButton
@@ -49,79 +64,30 @@ function Inviting({ tender, navigation }: { tender: OwnTenderDetail; navigation:
           />
         </Callout>
       )}
+      <UnreachableNote />
+      <AddContacts onSaved={addSaved} />
       <LinkRow>
-        <LinkButton icon="link" label="Invite by link" onPress={() => setDialog('link')} />
-        <LinkButton
-          icon="history"
-          label="Same suppliers as…"
-          spokenLabel="Invite the same suppliers as…"
-          onPress={() => setDialog('earlier')}
-        />
+        <LinkButton icon="history" label="Same suppliers as…" spokenLabel="Invite the same suppliers as…" busy={pickFrom.busy} onPress={() => setDialog('earlier')} />
+        {tender.status === 'published' && <LinkButton icon="link" label="Invite by link" onPress={() => setDialog('link')} />}
       </LinkRow>
-      <DirectoryFilters directory={directory} />
-    </>
-  );
-  const footer = (
-    <>
-      {picked.size > 0 && (
-        <ChipRow scrolls>
-          {[...picked].map(([supplierId, orgName]) => (
-            <Chip
-              key={supplierId}
-              role="button"
-              icon="close"
-              label={orgName}
-              onPress={() => toggle({ id: supplierId, orgName })}
-            />
-          ))}
-        </ChipRow>
-      )}
-      <ButtonRow>
-        <PushButton
-          icon="send"
-          label={picked.size > 0 ? `Send ${counted(picked.size, 'invitation')}` : 'Send'}
-          busy={send.busy}
-          blocked={
-            biddingRefusal(tender.status)?.message ??
-            offline ??
-            (picked.size > 0 ? null : 'Pick at least one supplier first.')
-          }
-          onPress={send.run}
-        />
-      </ButtonRow>
+      <DirectoryFilters directory={directory}>
+        <FilterChips choices={supplierLists} chosen={only} onChange={setOnly} />
+      </DirectoryFilters>
     </>
   );
 
   return (
-    <ScreenShell fixed footer={footer}>
+    <ScreenShell fixed footer={<InviteFooter status={tender.status} inviting={inviting} />}>
       <CardFeed
-        source={{ ...directory.feed, items }}
+        source={feed}
         header={header}
-        groupOf={
-          suggested.length > 0
-            ? (supplier) => (isSuggested(supplier) ? 'Suggested for this tender' : 'Other suppliers')
-            : undefined
-        }
+        groupOf={({ group }) => group}
         empty={
-          <EmptyNotice
-            icon="link"
-            title={directory.isFiltered ? 'No suppliers match' : 'No suppliers here yet'}
-            text="Invite the ones that you know by link. They need no account yet."
-          />
+          <EmptyNotice icon="contacts" title={directory.isFiltered ? 'No suppliers match' : 'No suppliers here yet'} text="Paste or add the ones that you know. They need no account yet." />
         }
-        renderItem={(supplier) =>
-          supplier.invited ? (
-            <SupplierCard supplier={supplier} onPress={openProfile(supplier)} />
-          ) : (
-            <SupplierCard
-              supplier={supplier}
-              picked={picked.has(supplier.id)}
-              onPress={() => toggle(supplier)}
-              onProfile={openProfile(supplier)}
-            />
-          )
-        }
+        renderItem={renderCandidate}
       />
+      {editing && <EditContactDialog contact={editing} onChanged={(changed) => followContact(editing.id, changed)} onClose={() => setEditing(undefined)} />}
       {dialog === 'link' && hasPublishedTerms(tender) && <InviteLinkDialog tender={tender} onClose={close} />}
       {dialog === 'earlier' && <EarlierTenderDialog exceptId={id} onChoose={pickFrom.run} onClose={close} />}
     </ScreenShell>

@@ -12,7 +12,7 @@ import { SealedPanel } from '@/components/tenders/SealedPanel';
 import { StruckAwardPanel } from '@/components/tenders/StruckAwardPanel';
 import { TenderHeading } from '@/components/tenders/TenderHeading';
 import { Callout } from '@/components/ui/Callout';
-import { useInviteList } from '@/hooks/invitations/useInvitations';
+import { useInvitees } from '@/hooks/invitations/useInvitees';
 import { useDuplication } from '@/hooks/tenders/useTenderSteps';
 import type { Navigation } from '@/navigation/routes';
 import { FollowUpNotes } from '@/screens/corrections/FollowUpNotes';
@@ -99,7 +99,7 @@ export function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; nav
   const [dialog, setDialog] = useState<'cancel' | 'delete' | 'extend' | 'notice'>();
   const [completing, setCompleting] = useState<Award>();
   const [striking, setStriking] = useState<Award>();
-  const inviteList = useInviteList(tender);
+  const inviteList = useInvitees(id);
   const duplication = useDuplication(id, (copy) => navigation.push('EditTender', { id: copy.id }));
   const go = (screen: 'EditTender' | 'Invite' | 'Compare') => () => navigation.navigate(screen, { id });
   const review = ({ bidId }: Award): void => navigation.navigate('Review', { id, bidId });
@@ -119,7 +119,7 @@ export function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; nav
         <FollowUpNotes tender={tender} kind="correction" navigation={navigation} />
         <RoundNote tender={tender} navigation={navigation} />
         <FreedItemsNote tender={tender} onAward={go('Compare')} />
-        {isPublished && tender.visibility === 'closed' && inviteList.isEmpty && (
+        {isPublished && tender.visibility === 'closed' && inviteList.count === 0 && (
           <Callout
             tone="amber"
             title="Nobody is invited yet"
@@ -131,7 +131,7 @@ export function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; nav
           {status === 'draft' && !isRound && (
             <PushButton icon="edit" label="Edit and publish" onPress={go('EditTender')} />
           )}
-          {isPublished && !isRound && <PushButton icon="group-add" label="Invite" onPress={go('Invite')} />}
+          {(isPublished || status === 'draft') && !isRound && <PushButton kind={isPublished ? 'primary' : 'secondary'} icon="group-add" label="Invite" onPress={go('Invite')} />}
           {tender.openedAt !== null && tender.bidCount > 0 && (
             <PushButton
               kind={need === 'award' ? 'primary' : 'secondary'}
@@ -180,8 +180,8 @@ export function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; nav
       {tender.struckAwards.map((award) => (
         <StruckAwardPanel key={award.bidId} tender={tender} award={award} />
       ))}
-      {status !== 'draft' && (
-        <InviteListPanel
+      {(status !== 'draft' || inviteList.items.length > 0) && (
+        <InviteListPanel tender={tender}
           list={inviteList}
           onSupplier={(supplierId) => navigation.navigate('Supplier', { id: supplierId })}
         />

@@ -1,4 +1,4 @@
-import { editRefusal, type OwnTenderDetail } from '@tender/models';
+import { counted, editRefusal, type OwnTenderDetail } from '@tender/models';
 
 import { PushButton } from '@/components/buttons/PushButton';
 import { FormFooter } from '@/components/form/FormFooter';
@@ -9,9 +9,11 @@ import { ScreenShell } from '@/components/layout/ScreenShell';
 import { Callout } from '@/components/ui/Callout';
 import { useDeletionBlock } from '@/hooks/account/useDeletionBlock';
 import { useOfflineBlock } from '@/hooks/core/useOffline';
+import { useInvitees } from '@/hooks/invitations/useInvitees';
 import { useTender } from '@/hooks/tenders/useTender';
 import { useTenderForm } from '@/hooks/tenders/useTenderForm';
 import type { Navigation, StackProps } from '@/navigation/routes';
+import { ConfirmAddressNote } from '@/screens/account/ConfirmAddressNote';
 import { FilesPanel } from '@/screens/attachments/FilesPanel';
 import { CorrectionFields } from '@/screens/corrections/CorrectionFields';
 import { LockedTerms } from '@/screens/corrections/LockedTerms';
@@ -20,12 +22,13 @@ import { TermsFields } from './TermsFields';
 
 function TenderForm({ tender, navigation }: { tender?: OwnTenderDetail; navigation: Navigation }) {
   const isCorrection = tender?.followUpKind === 'correction';
+  const waiting = useInvitees(tender?.status === 'draft' ? tender.id : undefined).count ?? 0;
   const { entry, files, list, currencies, isPublished, save, intent } = useTenderForm(tender, (saved) => {
     const { id, visibility } = saved.tender;
     if (!navigation.isFocused()) return;
     // Without that tender below it, this screen is replaced by it.
     navigation.popTo('Tender', { id });
-    if (saved.intent === 'publish' && visibility === 'closed' && !isCorrection) navigation.navigate('Invite', { id });
+    if (saved.intent === 'publish' && visibility === 'closed' && !isCorrection && waiting === 0) navigation.navigate('Invite', { id });
   });
   const [leaving, offline] = [useDeletionBlock(), useOfflineBlock()];
   const button = (purpose: typeof intent) => ({
@@ -40,6 +43,7 @@ function TenderForm({ tender, navigation }: { tender?: OwnTenderDetail; navigati
       {isCorrection && !isPublished && (
         <Callout tone="amber" text="Publishing cancels the original, and its bids must be sent again." />
       )}
+      {waiting > 0 && <Callout icon="send" text={`Publishing invites the ${counted(waiting, 'supplier')} that you picked.`} />}
       <FormFooter task={entry}>
         {!isPublished && <PushButton kind="secondary" label="Save draft" {...button('draft')} />}
         {isPublished ? (
@@ -53,6 +57,7 @@ function TenderForm({ tender, navigation }: { tender?: OwnTenderDetail; navigati
   return (
     <ScreenShell footer={footer}>
       <RestoredNote onDiscard={entry.discard} />
+      {waiting > 0 && <ConfirmAddressNote />}
       {isPublished && (
         <Callout text="Invited suppliers are told of a change. The terms lock at the first bid, and the deadline changes only by extension." />
       )}

@@ -14,6 +14,7 @@ import { AppText } from '@/components/ui/AppText';
 import { useClock } from '@/hooks/core/useClock';
 import type { ItemListDraft } from '@/hooks/items/useItemList';
 import type { TenderFormValues } from '@/hooks/tenders/tenderFormValues';
+import { UnreachableNote } from '@/screens/invitations/UnreachableNote';
 import { ItemListField } from '@/screens/items/ItemListField';
 import { RequirementsField } from '@/screens/requirements/RequirementsField';
 import { numberIn } from '@/utils/typedNumbers';
@@ -101,6 +102,7 @@ export function TermsFields<Output>({
             {visibilityWords[visibility]}. A correction keeps the visibility of the original.
           </AppText>
         )}
+        {visibility === 'closed' && <UnreachableNote />}
         {withDeadline && (
           <DeadlineField
             control={control}

@@ -1,0 +1,68 @@
+import { isMailed, isolated, mailFates, type Invitee, type InviteeStatus } from '@tender/models';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Across, Lines } from '@/components/layout/Lines';
+import { AppText } from '@/components/ui/AppText';
+import { FoldedText } from '@/components/ui/FoldedText';
+import { Pill, type PillProps } from '@/components/ui/Pill';
+import { Tappable } from '@/components/ui/Tappable';
+import { palette, size, space } from '@/styles/tokens';
+import { momentText } from '@/utils/timeText';
+
+const pills: Record<InviteeStatus, PillProps> = {
+  waiting: { label: 'Waiting', tone: 'grey' },
+  unsent: { label: 'Not sent', tone: 'amber' },
+  sent: { label: 'Sent', tone: 'blue' },
+  viewed: { label: 'Viewed', tone: 'green' },
+  declined: { label: 'Declined', tone: 'red' },
+  revoked: { label: 'Revoked', tone: 'grey' },
+};
+
+function pillOf({ status, mail, supplierId, hasBid }: Invitee): PillProps {
+  if (hasBid) return { label: 'Bid', tone: 'teal' };
+  if (status !== 'sent') return pills[status];
+  if (mail && isMailed(mail)) return { ...pills.sent, label: mailFates[mail] };
+  // Whether the buyer went on to send a link that she was given, only she knows.
+  return supplierId ? pills.sent : { ...pills.sent, label: 'Not viewed' };
+}
+
+interface InviteeRowProps {
+  invitee: Invitee;
+  onSupplier: (id: string) => void;
+  /** What can be done about it. */
+  children: ReactNode;
+}
+
+/** Someone who was invited, and what became of it. */
+export function InviteeRow({ invitee, onSupplier, children }: InviteeRowProps) {
+  const { name, invitedAs, email, city, supplierId, status, mail, reason, remindedAt, hasBid } = invitee;
+  const alias = invitedAs && invitedAs !== name ? `Invited as ${isolated(invitedAs)}` : null;
+  const details = [city && isolated(city), alias, email].filter(Boolean).join(' · ');
+  const heading = (
+    <Across top>
+      <Lines gap="xs" fill>
+        <AppText bold>{name}</AppText>
+        {details ? <AppText kind="small" tone="secondary">{details}</AppText> : null}
+      </Lines>
+      <Pill {...pillOf(invitee)} />
+    </Across>
+  );
+  return (
+    <View role="group" aria-label={name} style={styles.row}>
+      {supplierId ? <Tappable onPress={() => onSupplier(supplierId)}>{heading}</Tappable> : heading}
+      {mail && !isMailed(mail) && status !== 'revoked' && (
+        <AppText kind="small" tone={status === 'unsent' ? 'amber' : 'secondary'}>
+          {mailFates[mail]}.{supplierId ? ' They were told in the app.' : ''}
+        </AppText>
+      )}
+      {reason && !hasBid ? <FoldedText text={reason} /> : null}
+      {remindedAt ? <AppText kind="small" tone="secondary">Reminded {momentText(remindedAt)}</AppText> : null}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: space.xs, paddingTop: space.md, borderTopWidth: size.line, borderColor: palette.divider },
+});

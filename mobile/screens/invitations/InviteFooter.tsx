@@ -1,0 +1,51 @@
+import { biddingRefusal, counted, type TenderStatus } from '@tender/models';
+
+import { ButtonRow } from '@/components/buttons/ButtonRow';
+import { PushButton } from '@/components/buttons/PushButton';
+import { AppText } from '@/components/ui/AppText';
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { useOfflineBlock } from '@/hooks/core/useOffline';
+import { useServerInfo } from '@/hooks/mail/useServerInfo';
+import { needsLink } from '@/hooks/invitations/picks';
+import type { Inviting } from '@/hooks/invitations/useInviting';
+
+const MAX_CHIPS = 50;
+
+function sendLabel(count: number, isDraft: boolean): string {
+  if (isDraft) return count > 0 ? `Add ${count} to the draft` : 'Add to the draft';
+  return count > 0 ? `Send ${counted(count, 'invitation')}` : 'Send';
+}
+
+export function InviteFooter({ status, inviting: { picks, drop, send } }: { status: TenderStatus; inviting: Inviting }) {
+  const offline = useOfflineBlock();
+  const isDraft = status === 'draft';
+  const isByHand = useServerInfo()?.mail === false && picks.some(needsLink);
+  const refusal = isDraft ? undefined : biddingRefusal(status)?.message;
+  return (
+    <>
+      {picks.length > 0 && (
+        <ChipRow scrolls>
+          {picks.slice(0, MAX_CHIPS).map((pick) => (
+            <Chip key={pick.id} role="button" icon="close" label={pick.name} onPress={() => drop([pick])} />
+          ))}
+        </ChipRow>
+      )}
+      {(isDraft || isByHand) && (
+        <AppText kind="small" tone="secondary">
+          {isDraft ? 'Nobody is invited until you publish.' : 'This server sends no mail. Next, you send each link from your own mail program.'}
+        </AppText>
+      )}
+      <ButtonRow>
+        {picks.length > 1 && <PushButton kind="secondary" label="Clear" onPress={() => drop(picks)} />}
+        <PushButton
+          icon={isDraft ? 'schedule-send' : 'send'}
+          label={sendLabel(picks.length, isDraft)}
+          busy={send.busy}
+          blocked={refusal ?? offline ?? (picks.length > 0 ? null : 'Pick at least one supplier first.')}
+          onPress={send.run}
+        />
+      </ButtonRow>
+    </>
+  );
+}
