@@ -15,7 +15,9 @@ test('a paste shows what was understood and what was skipped before it is saved'
   await buyer.post('/contacts', { contacts: [{ name: 'Mill', email: 'sales@mill.example', note: 'Net 30' }] });
   const app = await openBook(open, buyer);
   await app.tap('Paste a list');
-  await app.fill({ [PASTE]: 'Hull Mill\tSales@Mill.example\n上海宝山钢铁\tbao@steel.example\t<b>Coils</b>\nThe yard\t0113 496 0000' });
+  await app.fill({
+    [PASTE]: 'Hull Mill\tSales@Mill.example\n上海宝山钢铁\tbao@steel.example\t<b>Coils</b>\nThe yard\t0113 496 0000',
+  });
   await app.sees('2 suppliers understood', '上海宝山钢铁', '<b>Coils</b>', 'Update', '1 skipped', /“The yard/);
   expect(await bookOf(buyer)).toHaveLength(1);
   await app.tap('Save 2 suppliers');
@@ -33,7 +35,7 @@ test('a paste outlasts a failing connection and a reload', async ({ server, rela
   const app = await openBook(open, await server.buyer());
   await app.sees('Keep your own suppliers here');
   await app.tap('Paste a list');
-  const drops = relay.dropBefore('POST /contacts/read', Infinity);
+  const drops = relay.trap('POST /contacts/read', (call) => call.cut(), Infinity);
   await app.fill({ [PASTE]: 'Hull Mill <sales@mill.example>' });
   await expect(app.front.getByRole('button', { name: 'Retry' })).toBeVisible();
   drops.lift();
@@ -85,7 +87,9 @@ test('one supplier is added, edited and deleted', async ({ server, open }) => {
 test('a contact and the account that it stands for are one row, until they are unlinked', async ({ server, open }) => {
   const [buyer, supplier] = [await server.buyer(), await server.supplier({ orgName: 'Humber Steel' })];
   const { items } = await buyer.post('/contacts', { contacts: [{ name: 'The mill', email: 'sales@mill.example' }] });
-  const invited = await buyer.post(`/tenders/${(await server.publish(buyer)).id}/invite-contacts`, { contactIds: [items[0].id] });
+  const invited = await buyer.post(`/tenders/${(await server.publish(buyer)).id}/invite-contacts`, {
+    contactIds: [items[0].id],
+  });
   await supplier.post('/invite-links/claim', { token: invited.items[0].url.split('#')[1] });
 
   const app = await open(buyer, `/tenders/${(await server.publish(buyer)).id}/invite`);

@@ -53,11 +53,15 @@ test('six new suppliers take one paste and four taps', async ({ server, open }) 
   await app.sees('7 invited');
 });
 
-test("without mail, a row opens the buyer's own mail program, to invite, remind and send a new link", async ({ server, open }) => {
+test("without mail, a row opens the buyer's own mail program, to invite, remind and send a new link", async ({
+  server,
+  open,
+}) => {
   const [buyer, title] = [await server.buyer({ orgName: 'Hall & Söhne' }), 'Tube #4 钢管 100% &bcc=x@y.example'];
   const path = `/tenders/${(await server.publish(buyer, { title })).id}`;
   await buyer.post(`${path}/invite-contacts`, { contactIds: await saveContacts(buyer, 'Mill') });
-  const works = async ({ body }) => (await server.stranger.call('POST', '/invite-links/preview', { token: tokenIn(body) })).status === 200;
+  const works = async ({ body }) =>
+    (await server.stranger.call('POST', '/invite-links/preview', { token: tokenIn(body) })).status === 200;
   const app = await open(buyer, path, { ...CLIPBOARD, timezoneId: 'Asia/Tokyo' });
   const nextLetter = await watchMailProgram(app);
 
@@ -93,7 +97,11 @@ test("without mail, a row opens the buyer's own mail program, to invite, remind 
 });
 
 test('a bidder and one who only looked read alike, and each is reminded once a day', async ({ server, open }) => {
-  const [buyer, bidder, other] = [await server.buyer(), await server.supplier({ orgName: 'Alder' }), await server.supplier({ orgName: 'Birch' })];
+  const [buyer, bidder, other] = [
+    await server.buyer(),
+    await server.supplier({ orgName: 'Alder' }),
+    await server.supplier({ orgName: 'Birch' }),
+  ];
   const tender = await server.publish(buyer, { deadline: server.inHours(72) });
   await server.invite(buyer, tender, bidder, other);
   for (const supplier of [bidder, other]) await supplier.get(`/tenders/${tender.id}`);
@@ -135,11 +143,17 @@ test("a draft's invitees wait for Publish, and can be taken off", async ({ serve
   await expect(rowOf(app, 'Alder')).toContainText('Sent');
 });
 
-test("an earlier tender's contacts are picked too, and picks outlast a reload and a deletion elsewhere", async ({ server, open }) => {
+test("an earlier tender's contacts are picked too, and picks outlast a reload and a deletion elsewhere", async ({
+  server,
+  open,
+}) => {
   const [buyer, supplier] = [await server.buyer(), await server.supplier({ orgName: 'Alder' })];
   const [hull, goole, selby] = await saveContacts(buyer, 'Hull', 'Goole', 'Selby', 'Never asked');
   const [earlier, tender] = [await server.publish(buyer, { title: 'Last order' }), await server.publish(buyer)];
-  await buyer.post(`/tenders/${earlier.id}/invite-contacts`, { contactIds: [hull, goole, selby], supplierIds: [supplier.id] });
+  await buyer.post(`/tenders/${earlier.id}/invite-contacts`, {
+    contactIds: [hull, goole, selby],
+    supplierIds: [supplier.id],
+  });
   await buyer.post(`/tenders/${tender.id}/invite-contacts`, { contactIds: [hull] });
   const app = await open(buyer, `/tenders/${tender.id}/invite`);
   await app.tap('Invite the same suppliers as…');
@@ -152,5 +166,9 @@ test("an earlier tender's contacts are picked too, and picks outlast a reload an
   await app.sees('No longer in My suppliers, and so unpicked: Goole.');
   await app.tap('Send 2 invitations');
   await app.sees('3 invited');
-  expect((await buyer.all(`/tenders/${tender.id}/invitees`)).map(({ name }) => name)).toEqual(['Alder', 'Hull', 'Selby']);
+  expect((await buyer.all(`/tenders/${tender.id}/invitees`)).map(({ name }) => name)).toEqual([
+    'Alder',
+    'Hull',
+    'Selby',
+  ]);
 });

@@ -25,7 +25,13 @@ export function ContactCard({ contact, onEdit, onSupplier, choice }: ContactCard
     </LinkRow>
   );
   return (
-    <ItemCard title={name} aside={<PickMark invited={invited} picked={choice?.picked} />} checked={choice?.picked} action={links} onPress={choice?.toggle ?? onEdit}>
+    <ItemCard
+      title={name}
+      aside={<PickMark invited={invited} picked={choice?.picked} />}
+      checked={choice?.picked}
+      action={links}
+      onPress={choice?.toggle ?? onEdit}
+    >
       <Fact icon="mail-outline" text={email} />
       {supplier && <Fact icon="link" text={`Stands for ${isolated(supplier.orgName)}`} />}
       {note ? (

@@ -9,15 +9,29 @@ import { Pill } from '@/components/ui/Pill';
 
 const MORE_AT_A_TIME = 100;
 
-function FirstFew<Item>({ items, count, renderItem }: { items: Item[]; count: number; renderItem: (item: Item) => ReactNode }) {
+function FirstFew<Item>({
+  items,
+  count,
+  renderItem,
+}: {
+  items: Item[];
+  count: number;
+  renderItem: (item: Item) => ReactNode;
+}) {
   const [shown, setShown] = useState(count);
   return (
     <>
       {items.slice(0, shown).map((item, index) => (
-        <Lines key={index} gap="xs">{renderItem(item)}</Lines>
+        <Lines key={index} gap="xs">
+          {renderItem(item)}
+        </Lines>
       ))}
       {items.length > shown && (
-        <LinkButton icon="expand-more" label={`${items.length - shown} more`} onPress={() => setShown(shown + MORE_AT_A_TIME)} />
+        <LinkButton
+          icon="expand-more"
+          label={`${items.length - shown} more`}
+          onPress={() => setShown(shown + MORE_AT_A_TIME)}
+        />
       )}
     </>
   );
@@ -34,14 +48,20 @@ export function PasteReading({ reading: { contacts, skipped } }: { reading: Cont
             count={3}
             renderItem={({ text, reason }) => (
               <>
-                <AppText kind="small" tone="amber" bold numberOfLines={2}>{quoted(text)}</AppText>
-                <AppText kind="small" tone="amber">{reason}</AppText>
+                <AppText kind="small" tone="amber" bold numberOfLines={2}>
+                  {quoted(text)}
+                </AppText>
+                <AppText kind="small" tone="amber">
+                  {reason}
+                </AppText>
               </>
             )}
           />
         </Callout>
       )}
-      <AppText bold aria-live="polite">{counted(contacts.length, 'supplier')} understood</AppText>
+      <AppText bold aria-live="polite">
+        {counted(contacts.length, 'supplier')} understood
+      </AppText>
       <FirstFew
         items={contacts}
         count={20}
@@ -49,8 +69,14 @@ export function PasteReading({ reading: { contacts, skipped } }: { reading: Cont
           <Across top>
             <Lines gap="xs" fill>
               <AppText>{name}</AppText>
-              <AppText kind="small" tone="secondary">{email}</AppText>
-              {note ? <AppText kind="small" tone="secondary" numberOfLines={2}>{note}</AppText> : null}
+              <AppText kind="small" tone="secondary">
+                {email}
+              </AppText>
+              {note ? (
+                <AppText kind="small" tone="secondary" numberOfLines={2}>
+                  {note}
+                </AppText>
+              ) : null}
             </Lines>
             {known ? <Pill label="Update" tone="grey" /> : <Pill label="New" tone="green" />}
           </Across>

@@ -43,7 +43,11 @@ export function InviteeRow({ invitee, onSupplier, children }: InviteeRowProps) {
     <Across top>
       <Lines gap="xs" fill>
         <AppText bold>{name}</AppText>
-        {details ? <AppText kind="small" tone="secondary">{details}</AppText> : null}
+        {details ? (
+          <AppText kind="small" tone="secondary">
+            {details}
+          </AppText>
+        ) : null}
       </Lines>
       <Pill {...pillOf(invitee)} />
     </Across>
@@ -57,7 +61,11 @@ export function InviteeRow({ invitee, onSupplier, children }: InviteeRowProps) {
         </AppText>
       )}
       {reason && !hasBid ? <FoldedText text={reason} /> : null}
-      {remindedAt ? <AppText kind="small" tone="secondary">Reminded {momentText(remindedAt)}</AppText> : null}
+      {remindedAt ? (
+        <AppText kind="small" tone="secondary">
+          Reminded {momentText(remindedAt)}
+        </AppText>
+      ) : null}
       {children}
     </View>
   );

@@ -27,7 +27,8 @@ export function useContactPaste(onSaved: (contacts: Contact[]) => void): Contact
   async function save(): Promise<Contact[]> {
     const understood = (reading.data?.contacts ?? []).map(({ name, email, note }) => ({ name, email, note }));
     const saved: Contact[] = [];
-    for (const batch of batchesOf(understood, MAX_CONTACTS_PER_CALL)) saved.push(...(await contactCalls.save(batch)).items);
+    for (const batch of batchesOf(understood, MAX_CONTACTS_PER_CALL))
+      saved.push(...(await contactCalls.save(batch)).items);
     changeText((current) => (current === text ? '' : current));
     return saved;
   }

@@ -7,7 +7,8 @@ import { contactCalls } from '@/services/entities/contacts';
 import type { Feed, Task } from '@/utils/viewState';
 
 /** With a tender, those already invited to it are marked. */
-export const useContacts = (q: string, tenderId?: string): Feed<Contact> => useFeed(contactCalls.search({ q, tenderId }));
+export const useContacts = (q: string, tenderId?: string): Feed<Contact> =>
+  useFeed(contactCalls.search({ q, tenderId }));
 
 export function useNewContact(onSaved: (contacts: Contact[]) => void): Entry<ContactInput> {
   return useEntry({
@@ -21,7 +22,10 @@ export function useNewContact(onSaved: (contacts: Contact[]) => void): Entry<Con
   });
 }
 
-export function useContactEdits({ id, name, email, note }: Contact, onDone: (contact: Contact) => void): Entry<ContactInput> {
+export function useContactEdits(
+  { id, name, email, note }: Contact,
+  onDone: (contact: Contact) => void,
+): Entry<ContactInput> {
   return useEntry({
     schema: contactInput,
     initial: { name, email, note },

@@ -12,7 +12,11 @@ const remarks: Partial<Record<Occasion, string>> = {
 };
 
 /** What a buyer sends herself, where the server does not mail a link. */
-export function invitationLetter({ buyer, title, deadline }: PublishedTenderDetail, url: string, occasion: Occasion): Letter {
+export function invitationLetter(
+  { buyer, title, deadline }: PublishedTenderDetail,
+  url: string,
+  occasion: Occasion,
+): Letter {
   const paragraphs = [
     remarks[occasion],
     `${isolated(buyer.orgName)} invites you to bid on ${quoted(title)}. Bids are due by ${momentText(deadline)}, and stay sealed until then.`,

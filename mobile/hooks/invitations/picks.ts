@@ -13,7 +13,11 @@ export interface InvitePick {
   contactId?: string;
 }
 
-export const contactPick = ({ id, name, supplier }: Contact): InvitePick => ({ id: supplier?.id ?? id, name, contactId: id });
+export const contactPick = ({ id, name, supplier }: Contact): InvitePick => ({
+  id: supplier?.id ?? id,
+  name,
+  contactId: id,
+});
 export const supplierPick = ({ id, orgName }: ListedSupplier): InvitePick => ({ id, name: orgName });
 export const needsLink = ({ id, contactId }: InvitePick): boolean => id === contactId;
 

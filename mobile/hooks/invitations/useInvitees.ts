@@ -38,4 +38,5 @@ export function useInvitees(tenderId: string | undefined): InviteList {
   return { ...feed, count: totals && Object.values(totals).reduce((sum, count) => sum + count) - totals.revoked };
 }
 
-export const useTakingOff = (id: string): Task => useTask(() => inviteeCalls.takeOff(id), { toast: true, done: 'Taken off the draft' });
+export const useTakingOff = (id: string): Task =>
+  useTask(() => inviteeCalls.takeOff(id), { toast: true, done: 'Taken off the draft' });

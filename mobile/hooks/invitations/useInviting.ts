@@ -1,4 +1,11 @@
-import { counted, isolated, MAX_INVITATIONS_PER_CALL, type Contact, type OwnTender, type OwnTenderDetail } from '@tender/models';
+import {
+  counted,
+  isolated,
+  MAX_INVITATIONS_PER_CALL,
+  type Contact,
+  type OwnTender,
+  type OwnTenderDetail,
+} from '@tender/models';
 
 import { useFeed } from '@/hooks/core/useFeed';
 import { useKept } from '@/hooks/core/useKept';
@@ -73,7 +80,9 @@ export function useInviting({ id: tenderId, status }: OwnTenderDetail, onSent: (
       drop(batch);
     }
     if (status === 'draft') return `Added ${counted(picks.length, 'supplier')} to the draft`;
-    return byHand > 0 ? `${counted(byHand, 'invitation')} ready for you to send` : `Invited ${counted(picks.length, 'supplier')}`;
+    return byHand > 0
+      ? `${counted(byHand, 'invitation')} ready for you to send`
+      : `Invited ${counted(picks.length, 'supplier')}`;
   }
 
   return {

@@ -30,23 +30,36 @@ interface Reaching {
 function handoverOf(letter: Letter, email: string | null): Handover {
   const share = shareText && ((): void => void shareText?.(letter.body));
   const withoutProgram = share ?? ((): void => toastProblem('No mail program opened. Copy the message instead.'));
-  return { message: letter.body, mail: email ? () => void composeMail(email, letter).catch(withoutProgram) : undefined, share };
+  return {
+    message: letter.body,
+    mail: email ? () => void composeMail(email, letter).catch(withoutProgram) : undefined,
+    share,
+  };
 }
 
 /** What a buyer can do about one invitee while bidding is open. */
 export function useReaching(tender: PublishedTenderDetail, { id, remindedAt }: Invitee, onDone: () => void): Reaching {
   const [handover, setHandover] = useState<Handover>();
-  const handOver = (occasion: Occasion) => ({ url, email }: ReachedInvitee): void => {
-    const next = url ? handoverOf(invitationLetter(tender, url, occasion), email) : undefined;
-    onDone();
-    setHandover(next);
-    (next?.mail ?? next?.share)?.();
-  };
-  const outcome = (what: string) => ({ url }: ReachedInvitee): string => `${what} ${url ? 'ready for you to send' : 'sent'}`;
+  const handOver =
+    (occasion: Occasion) =>
+    ({ url, email }: ReachedInvitee): void => {
+      const next = url ? handoverOf(invitationLetter(tender, url, occasion), email) : undefined;
+      onDone();
+      setHandover(next);
+      (next?.mail ?? next?.share)?.();
+    };
+  const outcome =
+    (what: string) =>
+    ({ url }: ReachedInvitee): string =>
+      `${what} ${url ? 'ready for you to send' : 'sent'}`;
 
   return {
     share: useTask(() => inviteeCalls.shareLink(id), { toast: true, onDone: handOver('invitation') }),
-    remind: useTask(() => inviteeCalls.remind(id), { toast: true, done: outcome('Reminder'), onDone: handOver('reminder') }),
+    remind: useTask(() => inviteeCalls.remind(id), {
+      toast: true,
+      done: outcome('Reminder'),
+      onDone: handOver('reminder'),
+    }),
     renew: useTask(() => inviteeCalls.renewLink(id), { done: outcome('New link'), onDone: handOver('renewal') }),
     revoke: useTask(() => inviteeCalls.revokeLink(id), { done: 'Link revoked', onDone }),
     isReminderDue: useClock((now) => remindedAt === null || now - Date.parse(remindedAt) >= REMINDER_PAUSE),

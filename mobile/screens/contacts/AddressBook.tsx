@@ -32,7 +32,9 @@ export function AddressBook({ header, onSupplier }: { header: ReactNode; onSuppl
             text="Paste them from a spreadsheet or a mail, and invite them to any tender. They need no account yet."
           />
         }
-        renderItem={(contact) => <ContactCard contact={contact} onEdit={() => setEditing(contact)} onSupplier={onSupplier} />}
+        renderItem={(contact) => (
+          <ContactCard contact={contact} onEdit={() => setEditing(contact)} onSupplier={onSupplier} />
+        )}
       />
       {editing && <EditContactDialog contact={editing} onClose={() => setEditing(undefined)} />}
     </>

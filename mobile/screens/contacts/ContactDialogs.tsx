@@ -18,7 +18,13 @@ function ContactFields({ control }: { control: Control<ContactInput> }) {
   );
 }
 
-export function NewContactDialog({ onSaved, onClose }: { onSaved: (contacts: Contact[]) => void; onClose: () => void }) {
+export function NewContactDialog({
+  onSaved,
+  onClose,
+}: {
+  onSaved: (contacts: Contact[]) => void;
+  onClose: () => void;
+}) {
   const entry = useNewContact(onSaved);
   return (
     <ConfirmDialog title="Add a supplier" confirmLabel="Save" task={entry} onClose={onClose}>
@@ -47,11 +53,30 @@ export function EditContactDialog({ contact, onChanged, onClose }: EditContactDi
 
   if (asking === 'delete') {
     const text = `${isolated(contact.name)} leaves your list and your drafts. Invitations that have gone out stay.`;
-    return <ConfirmDialog danger icon="delete-outline" title="Delete this supplier?" text={text} confirmLabel="Delete" task={deletion} onClose={back} />;
+    return (
+      <ConfirmDialog
+        danger
+        icon="delete-outline"
+        title="Delete this supplier?"
+        text={text}
+        confirmLabel="Delete"
+        task={deletion}
+        onClose={back}
+      />
+    );
   }
   if (asking === 'unlink') {
     const text = `Your next invitation goes to ${contact.email} as a link. The account keeps the invitations that it has.`;
-    return <ConfirmDialog icon="link-off" title="Unlink this account?" text={text} confirmLabel="Unlink" task={unlinking} onClose={back} />;
+    return (
+      <ConfirmDialog
+        icon="link-off"
+        title="Unlink this account?"
+        text={text}
+        confirmLabel="Unlink"
+        task={unlinking}
+        onClose={back}
+      />
+    );
   }
   return (
     <ConfirmDialog title="Edit supplier" confirmLabel="Save" task={entry} onClose={onClose}>

@@ -11,7 +11,13 @@ import { useContactPaste } from '@/hooks/contacts/useContactPaste';
 
 const LABEL = 'Names and addresses';
 
-export function PasteContactsDialog({ onSaved, onClose }: { onSaved: (contacts: Contact[]) => void; onClose: () => void }) {
+export function PasteContactsDialog({
+  onSaved,
+  onClose,
+}: {
+  onSaved: (contacts: Contact[]) => void;
+  onClose: () => void;
+}) {
   const { text, setText, reading, save } = useContactPaste(onSaved);
   const count = reading?.data?.contacts.length ?? 0;
   return (
@@ -21,9 +27,15 @@ export function PasteContactsDialog({ onSaved, onClose }: { onSaved: (contacts: 
       closeLabel="Back"
       onClose={onClose}
       notice={
-        reading?.failure ? <FailureNote failure={reading.failure} onRetry={reading.reload} /> : count > 0 && <FailureNote failure={save.failure} onRetry={save.run} />
+        reading?.failure ? (
+          <FailureNote failure={reading.failure} onRetry={reading.reload} />
+        ) : (
+          count > 0 && <FailureNote failure={save.failure} onRetry={save.run} />
+        )
       }
-      buttons={count > 0 && <PushButton label={`Save ${counted(count, 'supplier')}`} busy={save.busy} onPress={save.run} />}
+      buttons={
+        count > 0 && <PushButton label={`Save ${counted(count, 'supplier')}`} busy={save.busy} onPress={save.run} />
+      }
     >
       <Labelled label={LABEL} hint="Rows of a spreadsheet, or the To line of a mail. Only you see your list.">
         <TextBox

@@ -6,9 +6,9 @@ import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { useOfflineBlock } from '@/hooks/core/useOffline';
-import { useServerInfo } from '@/hooks/mail/useServerInfo';
 import { needsLink } from '@/hooks/invitations/picks';
 import type { Inviting } from '@/hooks/invitations/useInviting';
+import { useServerInfo } from '@/hooks/mail/useServerInfo';
 
 const MAX_CHIPS = 50;
 
@@ -17,7 +17,13 @@ function sendLabel(count: number, isDraft: boolean): string {
   return count > 0 ? `Send ${counted(count, 'invitation')}` : 'Send';
 }
 
-export function InviteFooter({ status, inviting: { picks, drop, send } }: { status: TenderStatus; inviting: Inviting }) {
+export function InviteFooter({
+  status,
+  inviting: { picks, drop, send },
+}: {
+  status: TenderStatus;
+  inviting: Inviting;
+}) {
   const offline = useOfflineBlock();
   const isDraft = status === 'draft';
   const isByHand = useServerInfo()?.mail === false && picks.some(needsLink);
@@ -33,7 +39,9 @@ export function InviteFooter({ status, inviting: { picks, drop, send } }: { stat
       )}
       {(isDraft || isByHand) && (
         <AppText kind="small" tone="secondary">
-          {isDraft ? 'Nobody is invited until you publish.' : 'This server sends no mail. Next, you send each link from your own mail program.'}
+          {isDraft
+            ? 'Nobody is invited until you publish.'
+            : 'This server sends no mail. Next, you send each link from your own mail program.'}
         </AppText>
       )}
       <ButtonRow>

@@ -12,7 +12,8 @@ import { InviteeActions } from './InviteeActions';
 
 function summaryOf({ status, openedAt }: OwnTenderDetail, count: number, totals: InviteePage['totals']): string {
   const { waiting, unsent, sent, viewed, declined } = totals;
-  if (waiting > 0) return `${waiting} ${status === 'draft' ? 'will be invited when you publish' : 'picked, but never invited'}.`;
+  if (waiting > 0)
+    return `${waiting} ${status === 'draft' ? 'will be invited when you publish' : 'picked, but never invited'}.`;
   // The totals know nothing of bids, so from the opening they would contradict the rows.
   if (openedAt !== null) return `${count} invited.`;
   return `${count} invited: ${unsent + sent} not yet viewed, ${viewed} viewed, ${declined} declined.`;
@@ -34,9 +35,17 @@ export function InviteListPanel({ tender, list, onSupplier }: InviteListPanelPro
   const isRunning = hasPublishedTerms(tender) && tender.status === 'published';
   return (
     <Panel title="Invitations">
-      {totals && list.count ? <AppText kind="small" tone="secondary">{summaryOf(tender, list.count, totals)}</AppText> : null}
+      {totals && list.count ? (
+        <AppText kind="small" tone="secondary">
+          {summaryOf(tender, list.count, totals)}
+        </AppText>
+      ) : null}
       {isRunning && totals && totals.unsent > 0 && (
-        <Callout tone="amber" title={`${counted(totals.unsent, 'invitation')} still to send`} text="“Send it yourself” opens your mail program with the message ready." />
+        <Callout
+          tone="amber"
+          title={`${counted(totals.unsent, 'invitation')} still to send`}
+          text="“Send it yourself” opens your mail program with the message ready."
+        />
       )}
       <ShortFeed
         source={list}

@@ -43,7 +43,9 @@ function Inviting({ tender, navigation }: { tender: OwnTenderDetail; navigation:
     if ('contact' in candidate) {
       const { contact } = candidate;
       const choice = contact.invited ? undefined : { picked, toggle };
-      return <ContactCard contact={contact} choice={choice} onEdit={() => setEditing(contact)} onSupplier={openProfile} />;
+      return (
+        <ContactCard contact={contact} choice={choice} onEdit={() => setEditing(contact)} onSupplier={openProfile} />
+      );
     }
     const { supplier } = candidate;
     const onProfile = (): void => openProfile(supplier.id);
@@ -67,8 +69,16 @@ function Inviting({ tender, navigation }: { tender: OwnTenderDetail; navigation:
       <UnreachableNote />
       <AddContacts onSaved={addSaved} />
       <LinkRow>
-        <LinkButton icon="history" label="Same suppliers as…" spokenLabel="Invite the same suppliers as…" busy={pickFrom.busy} onPress={() => setDialog('earlier')} />
-        {tender.status === 'published' && <LinkButton icon="link" label="Invite by link" onPress={() => setDialog('link')} />}
+        <LinkButton
+          icon="history"
+          label="Same suppliers as…"
+          spokenLabel="Invite the same suppliers as…"
+          busy={pickFrom.busy}
+          onPress={() => setDialog('earlier')}
+        />
+        {tender.status === 'published' && (
+          <LinkButton icon="link" label="Invite by link" onPress={() => setDialog('link')} />
+        )}
       </LinkRow>
       <DirectoryFilters directory={directory}>
         <FilterChips choices={supplierLists} chosen={only} onChange={setOnly} />
@@ -83,11 +93,21 @@ function Inviting({ tender, navigation }: { tender: OwnTenderDetail; navigation:
         header={header}
         groupOf={({ group }) => group}
         empty={
-          <EmptyNotice icon="contacts" title={directory.isFiltered ? 'No suppliers match' : 'No suppliers here yet'} text="Paste or add the ones that you know. They need no account yet." />
+          <EmptyNotice
+            icon="contacts"
+            title={directory.isFiltered ? 'No suppliers match' : 'No suppliers here yet'}
+            text="Paste or add the ones that you know. They need no account yet."
+          />
         }
         renderItem={renderCandidate}
       />
-      {editing && <EditContactDialog contact={editing} onChanged={(changed) => followContact(editing.id, changed)} onClose={() => setEditing(undefined)} />}
+      {editing && (
+        <EditContactDialog
+          contact={editing}
+          onChanged={(changed) => followContact(editing.id, changed)}
+          onClose={() => setEditing(undefined)}
+        />
+      )}
       {dialog === 'link' && hasPublishedTerms(tender) && <InviteLinkDialog tender={tender} onClose={close} />}
       {dialog === 'earlier' && <EarlierTenderDialog exceptId={id} onChoose={pickFrom.run} onClose={close} />}
     </ScreenShell>

@@ -11,7 +11,11 @@ import { useReaching, type Handover } from '@/hooks/invitations/useReaching';
 function HandoverNote({ handover: { message, mail, share } }: { handover: Handover }) {
   const { copied, copy } = useCopy(message);
   return (
-    <Callout live icon="drafts" text={`The message is ready. ${mail ? 'If no mail program opened, copy' : 'Copy'} it and send it your own way.`}>
+    <Callout
+      live
+      icon="drafts"
+      text={`The message is ready. ${mail ? 'If no mail program opened, copy' : 'Copy'} it and send it your own way.`}
+    >
       <LinkRow>
         <LinkButton icon={copied ? 'check' : 'content-copy'} label={copied ? 'Copied' : 'Copy'} onPress={copy} />
         {mail && <LinkButton icon="mail-outline" label="Open mail" onPress={mail} />}
@@ -35,10 +39,21 @@ export function InviteeActions({ tender, invitee }: { tender: PublishedTenderDet
   const isExpanded = hasLiveLink && showsMore;
 
   const sendYourself = (
-    <LinkButton icon="send" label="Send it yourself" spokenLabel={`Send it yourself to ${name}`} busy={share.busy} onPress={share.run} />
+    <LinkButton
+      icon="send"
+      label="Send it yourself"
+      spokenLabel={`Send it yourself to ${name}`}
+      busy={share.busy}
+      onPress={share.run}
+    />
   );
   const sendNew = (
-    <LinkButton icon="autorenew" label="Send a new link" spokenLabel={`Send a new link to ${name}`} onPress={() => setDialog('renew')} />
+    <LinkButton
+      icon="autorenew"
+      label="Send a new link"
+      spokenLabel={`Send a new link to ${name}`}
+      onPress={() => setDialog('renew')}
+    />
   );
   return (
     <>
@@ -46,7 +61,13 @@ export function InviteeActions({ tender, invitee }: { tender: PublishedTenderDet
         {status === 'unsent' && sendYourself}
         {status === 'revoked' && sendNew}
         {(status === 'sent' || status === 'viewed') && isReminderDue && (
-          <LinkButton icon="notifications-none" label="Remind" spokenLabel={`Remind ${name}`} busy={remind.busy} onPress={remind.run} />
+          <LinkButton
+            icon="notifications-none"
+            label="Remind"
+            spokenLabel={`Remind ${name}`}
+            busy={remind.busy}
+            onPress={remind.run}
+          />
         )}
         {hasLiveLink && (
           <LinkButton
@@ -61,15 +82,36 @@ export function InviteeActions({ tender, invitee }: { tender: PublishedTenderDet
         <LinkRow>
           {status !== 'unsent' && sendYourself}
           {sendNew}
-          <LinkButton tone="red" icon="link-off" label="Revoke" spokenLabel={`Revoke the link for ${name}`} onPress={() => setDialog('revoke')} />
+          <LinkButton
+            tone="red"
+            icon="link-off"
+            label="Revoke"
+            spokenLabel={`Revoke the link for ${name}`}
+            onPress={() => setDialog('revoke')}
+          />
         </LinkRow>
       )}
       {hasLiveLink && handover && <HandoverNote handover={handover} />}
       {dialog === 'renew' && (
-        <ConfirmDialog icon="autorenew" title="Send a new link?" text={`Any link that ${isolated(name)} was sent before will stop working.`} confirmLabel="Send a new link" task={renew} onClose={close} />
+        <ConfirmDialog
+          icon="autorenew"
+          title="Send a new link?"
+          text={`Any link that ${isolated(name)} was sent before will stop working.`}
+          confirmLabel="Send a new link"
+          task={renew}
+          onClose={close}
+        />
       )}
       {dialog === 'revoke' && (
-        <ConfirmDialog danger icon="link-off" title="Revoke this link?" text={`The link for ${isolated(name)} will stop working.`} confirmLabel="Revoke" task={revoke} onClose={close} />
+        <ConfirmDialog
+          danger
+          icon="link-off"
+          title="Revoke this link?"
+          text={`The link for ${isolated(name)} will stop working.`}
+          confirmLabel="Revoke"
+          task={revoke}
+          onClose={close}
+        />
       )}
     </>
   );

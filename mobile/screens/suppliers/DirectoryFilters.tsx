@@ -20,7 +20,7 @@ export function DirectoryFilters({
     <>
       <SearchBox label="Search by name, category or city" {...search} />
       <ChipRow scrolls>
-{children}
+        {children}
         <CategoryFilter category={category} onChange={(chosen) => filter({ category: chosen })} />
         <FilterChips choices={ratingChoices} chosen={minRating} onChange={(rating) => filter({ minRating: rating })} />
       </ChipRow>

@@ -131,7 +131,14 @@ export function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; nav
           {status === 'draft' && !isRound && (
             <PushButton icon="edit" label="Edit and publish" onPress={go('EditTender')} />
           )}
-          {(isPublished || status === 'draft') && !isRound && <PushButton kind={isPublished ? 'primary' : 'secondary'} icon="group-add" label="Invite" onPress={go('Invite')} />}
+          {(isPublished || status === 'draft') && !isRound && (
+            <PushButton
+              kind={isPublished ? 'primary' : 'secondary'}
+              icon="group-add"
+              label="Invite"
+              onPress={go('Invite')}
+            />
+          )}
           {tender.openedAt !== null && tender.bidCount > 0 && (
             <PushButton
               kind={need === 'award' ? 'primary' : 'secondary'}
@@ -181,7 +188,8 @@ export function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; nav
         <StruckAwardPanel key={award.bidId} tender={tender} award={award} />
       ))}
       {(status !== 'draft' || inviteList.items.length > 0) && (
-        <InviteListPanel tender={tender}
+        <InviteListPanel
+          tender={tender}
           list={inviteList}
           onSupplier={(supplierId) => navigation.navigate('Supplier', { id: supplierId })}
         />

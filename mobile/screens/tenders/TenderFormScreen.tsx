@@ -28,7 +28,8 @@ function TenderForm({ tender, navigation }: { tender?: OwnTenderDetail; navigati
     if (!navigation.isFocused()) return;
     // Without that tender below it, this screen is replaced by it.
     navigation.popTo('Tender', { id });
-    if (saved.intent === 'publish' && visibility === 'closed' && !isCorrection && waiting === 0) navigation.navigate('Invite', { id });
+    if (saved.intent === 'publish' && visibility === 'closed' && !isCorrection && waiting === 0)
+      navigation.navigate('Invite', { id });
   });
   const [leaving, offline] = [useDeletionBlock(), useOfflineBlock()];
   const button = (purpose: typeof intent) => ({
@@ -43,7 +44,9 @@ function TenderForm({ tender, navigation }: { tender?: OwnTenderDetail; navigati
       {isCorrection && !isPublished && (
         <Callout tone="amber" text="Publishing cancels the original, and its bids must be sent again." />
       )}
-      {waiting > 0 && <Callout icon="send" text={`Publishing invites the ${counted(waiting, 'supplier')} that you picked.`} />}
+      {waiting > 0 && (
+        <Callout icon="send" text={`Publishing invites the ${counted(waiting, 'supplier')} that you picked.`} />
+      )}
       <FormFooter task={entry}>
         {!isPublished && <PushButton kind="secondary" label="Save draft" {...button('draft')} />}
         {isPublished ? (

@@ -8,7 +8,13 @@ export const contactCalls = {
   search: (filter: Partial<ContactFilter>) => source<Page<Contact>>('/contacts', filter),
   readPaste: (text: string) => request<ContactReading>({ method: 'POST', url: '/contacts/read', data: { text } }),
   save: (contacts: ContactInput[]) =>
-    send<Page<Contact>>({ name: 'Saving to My suppliers', method: 'POST', url: '/contacts', data: { contacts }, adds: true }),
+    send<Page<Contact>>({
+      name: 'Saving to My suppliers',
+      method: 'POST',
+      url: '/contacts',
+      data: { contacts },
+      adds: true,
+    }),
   edit: (id: string, data: ContactEdits) =>
     send<Contact>({ name: 'The change to your supplier', method: 'PATCH', url: at`/contacts/${id}`, data }),
   remove: (id: string) => send<void>({ name: 'Deleting the supplier', method: 'DELETE', url: at`/contacts/${id}` }),

@@ -1,4 +1,11 @@
-import type { InvitedContacts, InviteePage, InviteesInput, InviteLinkInput, NewInviteLink, ReachedInvitee } from '@tender/models';
+import type {
+  InvitedContacts,
+  InviteePage,
+  InviteesInput,
+  InviteLinkInput,
+  NewInviteLink,
+  ReachedInvitee,
+} from '@tender/models';
 
 import { at, source } from '@/services/core/calls';
 import { send } from '@/services/core/writes';
@@ -7,12 +14,27 @@ import { send } from '@/services/core/writes';
 export const inviteeCalls = {
   list: (tenderId: string) => source<InviteePage>(at`/tenders/${tenderId}/invitees`),
   invite: (tenderId: string, data: InviteesInput) =>
-    send<InvitedContacts>({ name: 'Inviting', method: 'POST', url: at`/tenders/${tenderId}/invite-contacts`, data, adds: true }),
+    send<InvitedContacts>({
+      name: 'Inviting',
+      method: 'POST',
+      url: at`/tenders/${tenderId}/invite-contacts`,
+      data,
+      adds: true,
+    }),
   takeOff: (id: string) => send<void>({ name: 'Taking the supplier off', method: 'DELETE', url: at`/invitees/${id}` }),
-  remind: (id: string) => send<ReachedInvitee>({ name: 'The reminder', method: 'POST', url: at`/invitees/${id}/remind` }),
+  remind: (id: string) =>
+    send<ReachedInvitee>({ name: 'The reminder', method: 'POST', url: at`/invitees/${id}/remind` }),
   createLink: (tenderId: string, data: InviteLinkInput) =>
-    send<NewInviteLink>({ name: 'The new link', method: 'POST', url: at`/tenders/${tenderId}/invite-links`, data, adds: true }),
-  shareLink: (id: string) => send<ReachedInvitee>({ name: 'The link to send', method: 'POST', url: at`/invite-links/${id}/share` }),
-  renewLink: (id: string) => send<ReachedInvitee>({ name: 'The new link', method: 'POST', url: at`/invite-links/${id}/renew` }),
+    send<NewInviteLink>({
+      name: 'The new link',
+      method: 'POST',
+      url: at`/tenders/${tenderId}/invite-links`,
+      data,
+      adds: true,
+    }),
+  shareLink: (id: string) =>
+    send<ReachedInvitee>({ name: 'The link to send', method: 'POST', url: at`/invite-links/${id}/share` }),
+  renewLink: (id: string) =>
+    send<ReachedInvitee>({ name: 'The new link', method: 'POST', url: at`/invite-links/${id}/renew` }),
   revokeLink: (id: string) => send<void>({ name: 'Revoking the link', method: 'DELETE', url: at`/invite-links/${id}` }),
 };
