@@ -83,6 +83,7 @@ test('a link can be accepted after signing in, revoked, and outlived', async ({ 
   await app.sees('Next: send a sealed bid');
 
   const buyer = await open(account, `/tenders/${tender.id}`);
+  await buyer.tap('More for Revoked');
   await buyer.tap('Revoke the link for Revoked');
   await buyer.tap('Revoke');
   await expect(buyer.button('Revoke the link for Revoked')).toHaveCount(0);

@@ -21,7 +21,9 @@ test('pasted suppliers are invited by the mail program, or by the share sheet on
   Linking.openURL.mockResolvedValueOnce(true).mockRejectedValueOnce(new Error('No app handles mailto'));
   await tap('Send it yourself to Hull Mill');
   await sees('The message is ready');
-  expect(Linking.openURL).toHaveBeenLastCalledWith(expect.stringMatching(/^mailto:sales@mill\.example\?subject=.*join%23/));
+  expect(Linking.openURL).toHaveBeenLastCalledWith(
+    expect.stringMatching(/^mailto:sales@mill\.example\?subject=.*join%23/),
+  );
   expect(share).not.toHaveBeenCalled();
 
   await tap('Send it yourself to Goole Tube');
