@@ -49,6 +49,7 @@ const serverFolders = [
   'itemLists',
   'priceSheets',
   'contacts',
+  'mailer',
   'jobs',
   'http',
   'commands',

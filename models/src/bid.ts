@@ -50,7 +50,7 @@ const receiptStamp = z.object({
   passwordResetAt: timestamp
     .optional()
     .describe(
-      "Present if the supplier's password was reset by the operator's link between publication and this receipt.",
+      "Present if the supplier's password was reset by a link between publication and this receipt.",
     ),
 });
 

@@ -14,7 +14,10 @@ Settings, as environment variables:
   DATABASE_URL       a PostgreSQL database to use instead of SQLite
   TLS_CERT, TLS_KEY  PEM files for HTTPS
   TRUST_PROXY        the addresses or CIDR ranges of the proxy that ends TLS
-  PUBLIC_URL         the base of invite and reset links
+  PUBLIC_URL         the base of every link that is mailed or printed
+  SMTP_URL           your mail server, as smtp://USER:PASSWORD@HOST:587 or smtps://…; without it, no mail is sent.
+                     Off loopback it must speak TLS, unless the URL ends in ?tls=unverified or ?tls=off
+  MAIL_FROM          the sender of mail, such as Purchasing <tenders@example.com>
   CORS_ORIGINS       other web origins that may call the API
   SIGNUP             open, or invited: only by a link
   ACCOUNT_QUOTA_MB   the files that one account may add in 30 days (2000)
@@ -42,6 +45,10 @@ program
   .command('restore <folder>')
   .description('copy a backup into an empty DATA_DIR')
   .action(async (folder: string) => (await import('./commands/backup')).restore(settings(), folder));
+program
+  .command('mail-test <address>')
+  .description('send a test mail, or say why the mail server refuses it')
+  .action(async (address: string) => (await import('./commands/mailTest')).sendTestMail(settings(), address));
 program
   .command('reset-link <email>')
   .description('print a single-use link for choosing a new password')

@@ -44,13 +44,14 @@ export async function startServer(
     });
     const app = await createApp(context, settings, webDir);
     url = ownUrl(settings, await listen(app, settings));
+    const sender = settings.mail && new (await import('./mailer/sender')).Sender(context, settings.mail);
     const stopSweeping = keepSweeping(context);
     return {
       url,
       context,
       async stop() {
         news.close();
-        await Promise.all([app.close(), stopSweeping()]);
+        await Promise.all([app.close(), stopSweeping(), sender?.stop()]);
         context.threads.close();
         await database.close();
       },

@@ -4,6 +4,7 @@ import { resolve } from 'node:path';
 import { isLoopback } from '@tender/models';
 import * as z from 'zod';
 
+import { namedAddress, smtpUrl, type MailSettings } from './mail/settings';
 import { StartupError } from './startupError';
 import { MB } from './storage/room';
 import type { S3Settings } from './storage/s3';
@@ -21,7 +22,7 @@ export interface Settings {
   quotaBytes: number;
   signUp: 'open' | 'invited';
   s3?: S3Settings;
-  mail?: { smtpUrl: string; from: string };
+  mail?: MailSettings;
 }
 
 const PORT_RANGE = 'must be a number from 0 to 65535';
@@ -74,8 +75,8 @@ const variables = z.object({
       'must end with the bucket, as in https://files.example.com/tenders',
     )
     .optional(),
-  SMTP_URL: z.string().optional(),
-  MAIL_FROM: z.string().optional(),
+  SMTP_URL: smtpUrl.optional(),
+  MAIL_FROM: namedAddress.optional(),
   S3_ACCESS_KEY: z.string().optional(),
   S3_SECRET_KEY: z.string().optional(),
   S3_REGION: z.string().default('us-east-1'),
@@ -116,7 +117,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     rateLimits: values.RATE_LIMITS === 'on',
     quotaBytes: values.ACCOUNT_QUOTA_MB * MB,
     signUp: values.SIGNUP,
-    mail: mail && { smtpUrl: mail.SMTP_URL, from: mail.MAIL_FROM },
+    mail: mail && { server: mail.SMTP_URL, from: mail.MAIL_FROM },
     s3: s3 && { url: s3.S3_URL, accessKey: s3.S3_ACCESS_KEY, secretKey: s3.S3_SECRET_KEY, region: values.S3_REGION },
   };
 }

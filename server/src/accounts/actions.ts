@@ -17,8 +17,8 @@ import type { Db, Row, Tables } from '../database/tables';
 const EMAIL_TAKEN = 'This email is already used. Sign in instead.';
 const emailTaken = (): Refusal => conflict('email_taken', EMAIL_TAKEN, { email: EMAIL_TAKEN });
 
-/** Uses up a link, in the transaction that creates its account. */
-export type Admit = (db: Db) => Promise<void>;
+/** Runs in the transaction that creates the account, as to use up its link. */
+export type Admit = (db: Db, user: Row<'users'>) => Promise<void>;
 
 export async function signUp(
   context: Context,
@@ -51,7 +51,7 @@ export function createAccount(
       .returningAll()
       .executeTakeFirst();
     if (!user) throw emailTaken();
-    await admit?.(db);
+    await admit?.(db, user);
     await db.insertInto('inboxes').values({ userId: user.id, lastSeq: 0 }).execute();
     await relist(db, user);
     return { token: await startSession(db, user.id, context.now()), user: userView(user) };

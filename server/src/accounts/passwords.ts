@@ -8,6 +8,7 @@ import {
 } from '@tender/models';
 import pLimit from 'p-limit';
 
+import { usersByEmail } from './emails';
 import { userById } from './queries';
 import { endAccess, startSession } from './sessions';
 import { userView } from './views';
@@ -16,6 +17,7 @@ import { conflict, invalid, type Refusal } from '../core/refusal';
 import { newSecret, sha256 } from '../core/secrets';
 import { write } from '../core/write';
 import type { Row } from '../database/tables';
+import { queueAccountMail, requireMail } from '../mail/outbox';
 
 export const RESET_LINK_HOURS = 24;
 export const WRONG_CREDENTIALS = 'wrong_credentials';
@@ -24,7 +26,7 @@ export const WRONG_CREDENTIALS = 'wrong_credentials';
 const fewAtOnce = pLimit(2);
 
 export const deadLink = (): Refusal =>
-  conflict('link_dead', 'This link was already used or has expired. Ask whoever runs the server for a new one.');
+  conflict('link_dead', 'This link was already used or has expired. Ask for a new one.');
 
 /** argon2id, the library's default. Keyboards differ in how they compose accents, so the text is normalised. */
 export const hashPassword = (password: string): Promise<string> => fewAtOnce(() => hash(password.normalize()));
@@ -49,16 +51,29 @@ export async function changePassword(
   });
 }
 
-/** A new link replaces the account's earlier one. The token is in the fragment, which no server or proxy logs. */
-export async function createResetLink(context: Context, userId: string): Promise<string> {
+/**
+ * Earlier links keep working until one is used, so a stranger who asks for mail cannot spoil the owner's.
+ * The token is in the fragment, which no server or proxy logs.
+ */
+export async function addResetLink({ db, now, publicUrl }: Context, userId: string): Promise<string> {
   const { token, tokenHash } = newSecret();
-  const link = { tokenHash, expiresAt: context.now() + RESET_LINK_HOURS * HOUR };
-  await context.db
-    .insertInto('resetLinks')
-    .values({ userId, ...link })
-    .onConflict((clash) => clash.column('userId').doUpdateSet(link))
-    .execute();
-  return `${context.publicUrl()}/app/reset#${token}`;
+  await db.deleteFrom('resetLinks').where('userId', '=', userId).where('expiresAt', '<=', now()).execute();
+  await db.insertInto('resetLinks').values({ userId, tokenHash, expiresAt: now() + RESET_LINK_HOURS * HOUR }).execute();
+  return `${publicUrl()}/app/reset#${token}`;
+}
+
+/** The operator's link replaces the account's earlier ones. */
+export async function createResetLink(context: Context, userId: string): Promise<string> {
+  await context.db.deleteFrom('resetLinks').where('userId', '=', userId).execute();
+  return addResetLink(context, userId);
+}
+
+/** Says nothing of whether the address has an account. */
+export function mailResetLink(context: Context, email: string): Promise<void> {
+  return write(context, async ({ db }) => {
+    requireMail(context);
+    for (const user of await usersByEmail(db, email)) await queueAccountMail(db, 'reset', user, context.now());
+  });
 }
 
 /** Looking does not use the link up. */

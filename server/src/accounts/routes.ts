@@ -1,5 +1,7 @@
 import {
   accountEdits,
+  confirmationInput,
+  forgottenPasswordInput,
   linkToken,
   passwordChangeInput,
   passwordResetInput,
@@ -12,7 +14,8 @@ import {
 } from '@tender/models';
 
 import { editProfile, requestDeletion, signIn, withdrawDeletion } from './actions';
-import { changePassword, previewReset, resetPassword } from './passwords';
+import { confirmByLink, sendConfirmationAgain } from './confirmation';
+import { changePassword, mailResetLink, previewReset, resetPassword } from './passwords';
 import { userById } from './queries';
 import { endSession, tokenHashOf } from './sessions';
 import { userView } from './views';
@@ -56,6 +59,21 @@ export const accountRoutes: Endpoint[] = [
     secretBody: true,
   }),
   endpoint({
+    route: 'POST /auth/confirm',
+    summary: 'Confirm an address with the link from its mail',
+    access: 'anyone',
+    body: confirmationInput,
+    handle: ({ context, body }) => confirmByLink(context, body),
+  }),
+  endpoint({
+    route: 'POST /auth/forgot',
+    summary: 'Ask for a reset link by mail; the answer is the same for any address',
+    access: 'anyone',
+    limit: 'resets',
+    body: forgottenPasswordInput,
+    handle: ({ context, body }) => mailResetLink(context, body.email),
+  }),
+  endpoint({
     route: 'POST /auth/reset/preview',
     summary: 'See whose password a reset link sets, without using it',
     access: 'anyone',
@@ -65,7 +83,7 @@ export const accountRoutes: Endpoint[] = [
   }),
   endpoint({
     route: 'POST /auth/reset',
-    summary: "Set a new password with the operator's reset link, and sign in",
+    summary: "Set a new password with a reset link, and sign in",
     access: 'anyone',
     limit: 'signUps',
     body: passwordResetInput,
@@ -87,6 +105,14 @@ export const accountRoutes: Endpoint[] = [
     gives: userSchema,
     handle: ({ context, actor, body }) => editProfile(context, actor, body),
     replay: ownAccount,
+  }),
+  endpoint({
+    route: 'POST /account/confirmation',
+    summary: 'Have the confirmation mail sent again',
+    access: 'account',
+    limit: 'confirmations',
+    handle: ({ context, actor }) => sendConfirmationAgain(context, actor),
+    replay: alreadyDone,
   }),
   endpoint({
     route: 'POST /account/deletion',

@@ -13,7 +13,7 @@ const USE_PRECISION = HOUR;
 
 export const endMessages: Record<SessionEnd, string> = {
   password_change: 'You were signed out because your password was changed on another device. Sign in with the new one.',
-  password_reset: 'You were signed out because your password was reset with a link from whoever runs the server.',
+  password_reset: 'You were signed out because your password was reset with a link. Sign in with the new one.',
   suspension: 'This account was suspended. Ask whoever runs the server.',
 };
 
@@ -118,6 +118,7 @@ export async function endAccess(db: Db, userId: string, endedBy: SessionEnd, kep
     .where('tokenHash', '<>', keptTokenHash)
     .execute();
   await db.deleteFrom('resetLinks').where('userId', '=', userId).execute();
+  await db.deleteFrom('outbox').where((eb) => eb.and({ isBulk: 0, kind: 'reset', recipientId: userId })).execute();
 }
 
 export function endIdleSessions({ db, now }: Context): Promise<void> {

@@ -30,11 +30,13 @@ export interface Endpoint<A extends Access = Access, Body = unknown, Query = unk
   query?: z.ZodType<Query>;
   /** The fields of a multipart body, which the handler reads itself. */
   form?: z.ZodType;
+  /** Takes a form, as mail programs send one, and reads nothing of it. */
+  ignoresBody?: true;
   /** Without one, the answer is 204 or the handler's own `reply`. */
   gives?: z.ZodType<Result>;
   /** A rate limit on top of the one for all requests. */
   limit?:
-    'signUps' | 'passwordGuesses' | 'uploads' | 'drafts' | 'questions' | 'bidVersions' | 'spreadsheets' | 'newLinks';
+    'signUps' | 'passwordGuesses' | 'uploads' | 'drafts' | 'questions' | 'bidVersions' | 'spreadsheets' | 'newLinks' | 'confirmations' | 'resets';
   /** Asked only of a call that is over `limit`. */
   isUrgent?(call: Call<A, Body, Query>): Promise<boolean>;
   handle(call: Call<A, Body, Query>): Promise<NoInfer<Result> | FastifyReply>;

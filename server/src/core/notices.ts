@@ -1,8 +1,8 @@
-import type { NoticeKind } from '@tender/models';
-import { sql } from 'kysely';
+import { MINUTE, type NoticeKind } from '@tender/models';
+import { sql, type Expression, type UpdateObject } from 'kysely';
 
-import type { Database } from '../database/database';
-import type { Db } from '../database/tables';
+import type { Context } from './context';
+import type { Db, Tables } from '../database/tables';
 
 export interface Notice {
   kind: NoticeKind;
@@ -16,6 +16,8 @@ export type Notices = Map<string, Notice>;
 
 /** Each inbox lies elsewhere on the disk, so telling many more at once would hold others up. */
 export const USERS_AT_ONCE = 200;
+
+export const UNREAD_BEFORE_MAIL = MINUTE;
 
 function audiencesOf(notices: Notices): Map<Notice, string[]> {
   const audiences = new Map([...new Set(notices.values())].map((notice): [Notice, string[]] => [notice, []]));
@@ -64,12 +66,22 @@ async function insertFor(db: Db, userIds: string[], { kind, tenderId, bidId, cre
     .execute();
 }
 
+/** Starts the wait of an inbox that has none running. What it held before is never mailed. */
+function awaitingMail(now: number, ifWriter: Expression<number>): UpdateObject<Tables, 'inboxes'> {
+  const dueAt = sql.ref('mailDueAt');
+  return {
+    mailDueAt: sql`case when ${ifWriter} = 1 then ${dueAt} else coalesce(${dueAt}, ${now + UNREAD_BEFORE_MAIL}) end`,
+    mailedSeq: sql`case when ${dueAt} is null then ${sql.ref('lastSeq')} else ${sql.ref('mailedSeq')} end`,
+  };
+}
+
 /**
  * Each notification takes the next number of its inbox, whose row then stays locked until the commit.
  * So one user's numbers commit in order, and a poll that resumes from a number skips nothing.
  * The writer is told nothing, but its revision rises, by which its other devices follow. Names all whose polls should wake.
  */
-export async function deliverNotices(database: Database, db: Db, notices: Notices, writerId = ''): Promise<string[]> {
+export async function deliverNotices(context: Context, db: Db, notices: Notices, writerId = ''): Promise<string[]> {
+  const { database, sendsMail, now } = context;
   const userIds = [...notices.keys(), writerId].filter(Boolean);
   if (userIds.length === 0) return [];
   const ifWriter = sql<number>`case when ${sql.ref('userId')} = ${writerId} then 1 else 0 end`;
@@ -78,6 +90,7 @@ export async function deliverNotices(database: Database, db: Db, notices: Notice
   await db
     .updateTable('inboxes')
     .set({ lastSeq: sql`${sql.ref('lastSeq')} + 1 - ${ifWriter}`, revision: sql`revision + ${ifWriter}` })
+    .set(sendsMail ? awaitingMail(now(), ifWriter) : {})
     .where('userId', 'in', database.locking(inOrder))
     .execute();
   for (const [notice, audience] of audiencesOf(notices)) await insertFor(db, audience, notice);

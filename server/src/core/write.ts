@@ -24,7 +24,7 @@ export function write<Result>(
     await storeRetryKey(context, db, result);
     if (sending) notices.delete(sending.senderId);
     const queued = await queueLargeAudiences(db, notices);
-    return { result, queued, woken: await deliverNotices(database, db, notices, sending?.senderId) };
+    return { result, queued, woken: await deliverNotices(context, db, notices, sending?.senderId) };
   }
 
   return writers.run(sending?.senderId, async () => {
@@ -35,6 +35,11 @@ export function write<Result>(
     await deliverQueued(context, queued).catch(context.reportError);
     return result;
   });
+}
+
+/** For a write that a mailed link allows in place of a sign-in. The account's devices follow it as any of its own. */
+export function writeAs(context: Context, userId: string | undefined, work: (write: Write) => Promise<void>): Promise<void> {
+  return write(userId ? { ...context, sending: { senderId: userId, arrivedAt: context.now } } : context, work);
 }
 
 export async function deliverQueued(context: Context, slices: number[]): Promise<void> {

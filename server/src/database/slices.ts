@@ -12,6 +12,7 @@ const keyColumns = {
   contacts: ['id'],
   knownMailboxes: ['senderId', 'mailbox'],
   notifications: ['userId', 'seq'],
+  outbox: ['id'],
   retryKeys: ['userId', 'keyHash'],
   sessions: ['tokenHash'],
 } as const;

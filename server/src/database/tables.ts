@@ -50,7 +50,7 @@ interface Users {
   onTimeCount: Generated<number>;
   lateCount: Generated<number>;
   backedOutCount: Generated<number>;
-  /** When the operator's reset link was last used. */
+  /** When a reset link was last used. */
   passwordResetAt: number | null;
   suspendedAt: number | null;
   /** Cleared once the purge has finished. */
@@ -240,7 +240,7 @@ interface Contacts {
 
 interface Outbox {
   id: string;
-  kind: InvitingKind;
+  kind: InvitingKind | 'confirmation' | 'reset' | 'digest';
   address: string;
   /** Null for a contact. */
   recipientId: string | null;
@@ -248,6 +248,13 @@ interface Outbox {
   senderId: string | null;
   /** An account's invitation, or a contact's link. */
   inviteeId: string | null;
+  /** The notifications that a digest is about. */
+  afterSeq: Generated<number>;
+  upToSeq: Generated<number>;
+  /** Such mail waits for all other. */
+  isBulk: 0 | 1;
+  attempts: Generated<number>;
+  /** Of the next try, which is also when a lease ends. */
   dueAt: number;
   createdAt: number;
 }
@@ -278,6 +285,16 @@ interface Reviews {
   createdAt: number;
 }
 
+interface Inboxes {
+  userId: string;
+  lastSeq: number;
+  /** Counts the account's own writes, of which it gets no notification. */
+  revision: Generated<number>;
+  /** Set while the notifications after `mailedSeq` wait to be read, or else mailed. */
+  mailDueAt: number | null;
+  mailedSeq: Generated<number>;
+}
+
 interface Notifications {
   userId: string;
   seq: number;
@@ -304,6 +321,7 @@ export interface Tables {
   users: Users;
   sessions: { tokenHash: string; userId: string; usedAt: number; endedBy: SessionEnd | null };
   buyerLinks: { tokenHash: string; expiresAt: number };
+  confirmationLinks: { userId: string; tokenHash: string; expiresAt: number };
   resetLinks: { userId: string; tokenHash: string; expiresAt: number };
   /** Its one row says which rules the stored keys for searching and sorting follow. */
   textRules: { version: number };
@@ -353,14 +371,15 @@ export interface Tables {
   /** A new open tender whose category has been told as far as this supplier. */
   announcements: { tenderId: string; toldUpTo: string };
   outbox: Outbox;
+  /** Its one row signs the links that stop mail. */
+  stopKey: { secret: string };
   stoppedMailboxes: { mailbox: string };
   /** Those that a buyer has mailed. */
   knownMailboxes: { senderId: string; mailbox: string; firstMailedAt: number };
   questions: Questions;
   notices: { num: GeneratedAlways<number>; id: string; tenderId: string; text: string; createdAt: number };
   reviews: Reviews;
-  /** `revision` counts the account's own writes, of which it gets no notification. */
-  inboxes: { userId: string; lastSeq: number; revision: Generated<number> };
+  inboxes: Inboxes;
   notifications: Notifications;
   /** A slice of a large audience that has yet to be told. `userIds` is a JSON array. */
   queuedNotices: Pick<Notifications, 'kind' | 'tenderId' | 'createdAt'> & {

@@ -13,6 +13,7 @@ import { addOpenApi } from './openApi';
 import { createRateLimiter, noLimits } from './rateLimits';
 import { addRoutes } from './routing';
 import { addSecurity } from './security';
+import { addStopLink } from './stopLink';
 import { addWebApp } from './webApp';
 
 /** Many clients send a JSON content type with every POST, also one that has no body. */
@@ -60,6 +61,7 @@ export async function createApp(
     limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 10, fieldSize: 4096 },
   });
   await addOpenApi(app);
+  addStopLink(app);
   addRoutes(app, context, settings.rateLimits ? await createRateLimiter(app) : noLimits);
   if (webDir) await addWebApp(app, webDir);
   return app;

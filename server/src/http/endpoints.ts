@@ -12,6 +12,7 @@ import { signUpRoute } from '../invitations/admission';
 import { invitationRoutes } from '../invitations/routes';
 import { isReachable } from '../invitations/tokens';
 import { itemListRoutes } from '../itemLists/routes';
+import { stopRoute } from '../mail/routes';
 import { messageRoutes } from '../messages/routes';
 import { notificationRoutes } from '../notifications/routes';
 import { priceSheetRoutes } from '../priceSheets/routes';
@@ -68,6 +69,6 @@ export const endpoints: Record<string, Endpoint[]> = {
   Suppliers: supplierRoutes,
   Reviews: reviewRoutes,
   Attachments: attachmentRoutes,
-  Notifications: notificationRoutes,
+  Notifications: [...notificationRoutes, stopRoute],
   Server: [health, serverInfo, writeOutcome],
 };

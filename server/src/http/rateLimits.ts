@@ -17,9 +17,10 @@ interface Limit {
 
 // A signed-in request counts against its account, so an office behind one address shares no allowance.
 const byCaller = (request: FastifyRequest): string => request.actor?.id ?? clientAddress(request);
+const byEmail = (request: FastifyRequest): string => emailKeyOf((request.body as { email?: string }).email ?? '');
 // With the address in the key, a stranger's wrong guesses never lock the account's owner out.
 const byCallerAndEmail = (request: FastifyRequest): string =>
-  `${byCaller(request)} ${emailKeyOf((request.body as { email?: string }).email ?? '')}`;
+  `${byCaller(request)} ${byEmail(request)}`;
 
 const limits: Record<NonNullable<Endpoint['limit']> | 'requests', Limit[]> = {
   requests: [{ what: 'requests', max: 3000, timeWindow: MINUTE, keyGenerator: byCaller }],
@@ -28,6 +29,12 @@ const limits: Record<NonNullable<Endpoint['limit']> | 'requests', Limit[]> = {
   spreadsheets: [{ what: 'spreadsheets', max: 200, timeWindow: 10 * MINUTE, keyGenerator: byCaller }],
   drafts: [{ what: 'new tenders', max: 300, timeWindow: 10 * MINUTE, keyGenerator: byCaller }],
   newLinks: [{ what: 'new links', max: 60, timeWindow: HOUR, keyGenerator: byCaller }],
+  confirmations: [{ what: 'confirmation mails', max: 5, timeWindow: HOUR, keyGenerator: byCaller }],
+  // A stranger who uses up an address's allowance locks nobody out: each link that it caused works.
+  resets: [
+    { what: 'reset mails', max: 100, timeWindow: HOUR, keyGenerator: byCaller },
+    { what: 'reset mails to this address', max: 5, timeWindow: HOUR, keyGenerator: byEmail },
+  ],
   questions: [{ what: 'questions', max: 100, timeWindow: HOUR, keyGenerator: byCaller }],
   // No longer than the minutes in which it is waived, so whoever is told to wait is still in time.
   bidVersions: [{ what: 'bids and edits', max: 300, timeWindow: LAST_MINUTES, keyGenerator: byCaller }],

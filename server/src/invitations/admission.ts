@@ -1,13 +1,15 @@
-import { DAY, sessionSchema, signUpInput, type Role } from '@tender/models';
+import { DAY, sessionSchema, signUpInput, type Role, type Session, type SignUpInput } from '@tender/models';
 
 import { liveLink } from './joining';
 import { signUp, type Admit } from '../accounts/actions';
+import { emailKeyOf } from '../accounts/emails';
 import { deadLink } from '../accounts/passwords';
 import type { Context } from '../core/context';
 import { endpoint, type Endpoint } from '../core/endpoint';
-import { conflict, forbidden } from '../core/refusal';
+import { conflict, forbidden, Refusal } from '../core/refusal';
 import { newSecret, sha256 } from '../core/secrets';
 import type { Db } from '../database/tables';
+import { queueAccountMail } from '../mail/outbox';
 
 export const BUYER_LINK_DAYS = 7;
 
@@ -53,6 +55,28 @@ async function admissionFor(context: Context, role: Role, token: string | undefi
   return (db) => admitSupplier(db, link.id, context.now());
 }
 
+/** Whether the account is made with a link that only its address was sent. */
+async function claimWillConfirm(context: Context, { role, email, token }: SignUpInput): Promise<boolean> {
+  if (role !== 'supplier' || !token) return false;
+  try {
+    const { mailedTo } = (await liveLink(context, token)).link;
+    return mailedTo !== null && emailKeyOf(mailedTo) === emailKeyOf(email);
+  } catch (error) {
+    if (error instanceof Refusal) return false;
+    throw error;
+  }
+}
+
+async function register(context: Context, input: SignUpInput): Promise<Session> {
+  const { token, ...account } = input;
+  const admit = await admissionFor(context, account.role, token);
+  const needsMail = context.sendsMail && !(await claimWillConfirm(context, input));
+  return signUp(context, account, async (db, user) => {
+    await admit?.(db, user);
+    if (needsMail) await queueAccountMail(db, 'confirmation', user, context.now());
+  });
+}
+
 export const signUpRoute: Endpoint = endpoint({
   route: 'POST /auth/signup',
   summary: 'Create an account and sign in',
@@ -60,6 +84,5 @@ export const signUpRoute: Endpoint = endpoint({
   limit: 'signUps',
   body: signUpInput,
   gives: sessionSchema,
-  handle: async ({ context, body: { token, ...input } }) =>
-    signUp(context, input, await admissionFor(context, input.role, token)),
+  handle: ({ context, body }) => register(context, body),
 });

@@ -109,8 +109,8 @@ export async function sendLinks(
   if (links.length === 0) return [];
   const { db } = change;
   const ids = links.map(({ id }) => id);
-  await db.deleteFrom('outbox').where('inviteeId', 'in', ids).execute();
   await db.updateTable('inviteLinks').set({ mail: null }).where('id', 'in', ids).execute();
+  await db.deleteFrom('outbox').where('inviteeId', 'in', ids).execute();
   const addressed = links.flatMap(({ id, email }) => (email === null ? [] : { id, email }));
   await mailLinks(change, addressed, kind);
   const fates = await db.selectFrom('inviteLinks').select(['id', 'mail']).where('id', 'in', ids).execute();

@@ -36,9 +36,9 @@ export async function buyersUrls(context: Context, linkIds: string[], key: strin
 }
 
 /** A link that only this address is ever given. */
-export async function mailedUrl(context: Context, linkId: string, mailedTo: string): Promise<string> {
+export async function mailedUrl(context: Context, db: Db, linkId: string, mailedTo: string): Promise<string> {
   const { token, tokenHash } = newSecret();
-  await context.db.insertInto('linkTokens').values({ tokenHash, linkId, mailedTo }).execute();
+  await db.insertInto('linkTokens').values({ tokenHash, linkId, mailedTo }).execute();
   return joinUrl(context, token);
 }
 

@@ -17,6 +17,8 @@ function closeAccount(context: Context, id: string, role: string, requestedBy: n
       .updateTable('users')
       .set({
         email: null,
+        mailbox: null,
+        timeZone: null,
         passwordHash: null,
         orgName: `Deleted ${role}`,
         city: '',
@@ -30,7 +32,7 @@ function closeAccount(context: Context, id: string, role: string, requestedBy: n
       .executeTakeFirst();
     if (!closed) return false;
     await relist(db, closed);
-    for (const table of ['sessions', 'resetLinks'] as const)
+    for (const table of ['sessions', 'resetLinks', 'confirmationLinks'] as const)
       await db.deleteFrom(table).where('userId', '=', id).execute();
     return true;
   });
@@ -48,6 +50,13 @@ async function eraseFromTenders(context: Context, userId: string, erasure: Erasu
   }
 }
 
+async function forgetMail({ db }: Context, userId: string): Promise<void> {
+  for (const party of ['senderId', 'recipientId'] as const) await deleteInSlices(db, 'outbox', party, '=', userId);
+  const waiting = db.updateTable('invitations').set({ mail: null }).where('mail', '=', 'queued');
+  await waiting.where('supplierId', '=', userId).execute();
+  await waiting.where('tenderId', 'in', db.selectFrom('tenders').select('id').where('buyerId', '=', userId)).execute();
+}
+
 /** Every step can be repeated, and the request is cleared last, so the next sweep finishes a purge that was cut short. */
 export async function purgeAccounts(context: Context): Promise<void> {
   const requestedBy = context.now() - DELETION_GRACE_DAYS * DAY;
@@ -60,6 +69,7 @@ export async function purgeAccounts(context: Context): Promise<void> {
     if (!(await closeAccount(context, id, role, requestedBy))) continue;
     await eraseFromTenders(context, id, erasures[role]);
     await erasures[role].forget(context.db, id);
+    await forgetMail(context, id);
     for (const table of ['retryKeys', 'notifications'] as const)
       await deleteInSlices(context.db, table, 'userId', '=', id);
     await context.db.deleteFrom('inboxes').where('userId', '=', id).execute();

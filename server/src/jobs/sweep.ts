@@ -4,6 +4,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { DAY, SECOND } from '@tender/models';
 
 import { announceTenders } from './announcements';
+import { queueDigests } from './digests';
 import { purgeAccounts } from './purge';
 import { sendReminders } from './reminders';
 import { endIdleSessions, storeWaitingSessions } from '../accounts/sessions';
@@ -12,6 +13,7 @@ import type { Context } from '../core/context';
 import { deliverQueued } from '../core/write';
 import { deleteInSlices } from '../database/slices';
 import { removeLooseFiles } from '../files/looseFiles';
+import { abandonStrandedMail } from '../mailer/queue';
 import { openDueTenders } from '../tenderChange/opening';
 
 const RETRY_KEY_LIFE = 30 * DAY;
@@ -31,7 +33,7 @@ async function deliverLeftNotices(context: Context): Promise<void> {
 type Job = (context: Context) => Promise<void>;
 
 /** Someone is waiting for these, so they run every second. */
-const promptJobs: Job[] = [announceTenders];
+const promptJobs: Job[] = [announceTenders, queueDigests];
 
 const jobs: Job[] = [
   openDueTenders,
@@ -44,6 +46,7 @@ const jobs: Job[] = [
   storeWaitingSessions,
   endIdleSessions,
   forgetOldRetryKeys,
+  abandonStrandedMail,
   ...promptJobs,
 ];
 

@@ -2,15 +2,34 @@ import { randomUUID } from 'node:crypto';
 
 import type { Insertable } from 'kysely';
 
-import type { Db, Tables } from '../database/tables';
+import type { Context } from '../core/context';
+import { conflict } from '../core/refusal';
+import type { Db, Row, Tables } from '../database/tables';
 
-type NewMail = Omit<Insertable<Tables['outbox']>, 'id' | 'dueAt' | 'createdAt'>;
+type NewMail = Omit<Insertable<Tables['outbox']>, 'id' | 'isBulk' | 'dueAt' | 'createdAt'>;
 
 /** A row says only what to write about. The text, and any link in it, is made as the mail is sent. */
 export async function queueMail(db: Db, mails: NewMail[], now: number): Promise<void> {
   if (mails.length === 0) return;
-  await db
-    .insertInto('outbox')
-    .values(mails.map((mail) => ({ ...mail, id: randomUUID(), dueAt: now, createdAt: now })))
-    .execute();
+  const rows = mails.map((mail): Insertable<Tables['outbox']> => ({
+    ...mail,
+    id: randomUUID(),
+    isBulk: mail.kind === 'digest' ? 1 : 0,
+    dueAt: now,
+    createdAt: now,
+  }));
+  await db.insertInto('outbox').values(rows).execute();
+}
+
+export async function queueAccountMail(
+  db: Db,
+  kind: 'confirmation' | 'reset',
+  { id, email }: Row<'users'>,
+  now: number,
+): Promise<void> {
+  if (email !== null) await queueMail(db, [{ kind, address: email, recipientId: id }], now);
+}
+
+export function requireMail({ sendsMail }: Context): void {
+  if (!sendsMail) throw conflict('mail_off', 'This server sends no mail. Ask whoever runs it.');
 }

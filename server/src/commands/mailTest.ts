@@ -1,0 +1,34 @@
+import { namedAddress } from '../mail/settings';
+import { ownUrl } from '../http/address';
+import { judgeFailure } from '../mailer/failures';
+import type { Letter } from '../mailer/letter';
+import { openSmtp } from '../mailer/smtp';
+import type { Settings } from '../settings';
+import { StartupError } from '../startupError';
+
+function testLetter(publicUrl: string): Letter {
+  const lines = ['Every link in a mail begins like this one. If suppliers cannot open it, set PUBLIC_URL.'];
+  return {
+    subject: 'A test from Tender Management',
+    heading: 'Mail works',
+    sections: [{ action: 'Open Tender Management', url: `${publicUrl}/app/`, lines }],
+  };
+}
+
+/** Goes straight to the mail server, so it needs no database. */
+export async function sendTestMail(settings: Settings, recipient: string): Promise<void> {
+  const { mail } = settings;
+  if (!mail) throw new StartupError('Mail is off. Set SMTP_URL and MAIL_FROM.');
+  const address = namedAddress.safeParse(recipient).data?.address;
+  if (!address) throw new StartupError(`${recipient} is not an email address.`);
+
+  const smtp = openSmtp(mail);
+  try {
+    await smtp.send(address, testLetter(settings.publicUrl ?? ownUrl(settings, settings.port)));
+  } catch (error) {
+    throw new StartupError(judgeFailure(error, mail).explanation);
+  } finally {
+    smtp.close();
+  }
+  console.log(`The mail server took a test mail for ${address}. If it does not arrive, look in that server's log.`);
+}

@@ -1,0 +1,41 @@
+import { counted, foldRepeats, isolated, type Notification } from '@tender/models';
+
+import { tenderUrl, type Letter, type Section } from './letter';
+import type { QueuedMail } from './queue';
+import type { Context } from '../core/context';
+import { unmailedBetween } from '../notifications/queries';
+
+const MAX_TENDERS = 20;
+
+const isWin = ({ type }: Notification): number => Number(type === 'awarded');
+
+/** What is still unread, by tender. A win leads, and otherwise the latest news. */
+export async function digestLetter(context: Context, mail: QueuedMail, readerId: string): Promise<Letter | null> {
+  const unread = await unmailedBetween(context.db, readerId, mail.afterSeq, mail.upToSeq);
+  unread.sort((one, other) => isWin(other) - isWin(one));
+  const news = foldRepeats(unread);
+  const [first] = news;
+  if (!first) return null;
+
+  const tenders = [...new Map(unread.map((one) => [one.tenderId, one])).values()];
+  const sections = tenders.slice(0, MAX_TENDERS).map(({ tenderId, buyerName, deadline }): Section => ({
+    action: 'Open the tender',
+    url: tenderUrl(context, tenderId),
+    lines: [
+      ...news.filter((one) => one.tenderId === tenderId).map(({ message }) => message),
+      `Buyer: ${isolated(buyerName)} · Deadline: ${deadline}`,
+    ],
+  }));
+  if (tenders.length > MAX_TENDERS) {
+    sections.push({
+      action: 'Open your notifications',
+      url: `${context.publicUrl()}/app/notifications`,
+      lines: [`There is news of ${counted(tenders.length - MAX_TENDERS, 'more tender')}.`],
+    });
+  }
+  return {
+    subject: first.message.replace(/\.$/, news.length > 1 ? ` (and ${news.length - 1} more)` : ''),
+    heading: tenders.length > 1 ? `News of ${tenders.length} tenders` : 'News of a tender',
+    sections,
+  };
+}

@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import { domainToASCII } from 'node:url';
+
+import { MINUTE, SECOND } from '@tender/models';
+import { createTransport } from 'nodemailer';
+
+import { htmlOf, oneLine, textOf, type Letter } from './letter';
+import type { MailSettings } from '../mail/settings';
+
+export const CONNECTIONS = 4;
+
+export interface Smtp {
+  /** Every try of one mail has the same `id`, by which a mailbox can drop a second copy. */
+  send(address: string, letter: Letter, options?: { id: string; signal: AbortSignal }): Promise<void>;
+  close(): void;
+}
+
+export function openSmtp({ server, from }: MailSettings): Smtp {
+  const transport = createTransport({
+    host: server.host,
+    port: server.port,
+    auth: server.auth,
+    secure: server.isSmtps,
+    requireTLS: server.tls !== 'off',
+    ignoreTLS: server.tls === 'off',
+    tls: { rejectUnauthorized: server.tls !== 'unverified' },
+    pool: true,
+    maxConnections: CONNECTIONS,
+    // Trying again is the outbox's job.
+    maxRequeues: 0,
+    connectionTimeout: 20 * SECOND,
+    greetingTimeout: 20 * SECOND,
+    // A server may scan a mail at length before it accepts it, and giving up then would send it twice.
+    socketTimeout: 2 * MINUTE,
+    socketCloseTimeout: 0,
+  });
+
+  return {
+    async send(address, letter, options) {
+      await transport.sendMail({
+        from,
+        to: { name: '', address },
+        messageId: `<${options?.id ?? randomUUID()}@${domainToASCII(from.address.replace(/.*@/, ''))}>`,
+        subject: oneLine(letter.subject),
+        text: textOf(letter),
+        html: htmlOf(letter),
+        headers: {
+          'Auto-Submitted': 'auto-generated',
+          ...(letter.stop && {
+            // On one line, as some mailboxes do not unfold it.
+            'List-Unsubscribe': { prepared: true, value: `<${letter.stop.oneClickUrl}>` },
+            'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+          }),
+        },
+        signal: options?.signal,
+      });
+    },
+    close: () => transport.close(),
+  };
+}
