@@ -7,7 +7,7 @@ import { Client } from './client';
 import { scratchDir } from './files';
 import { scenesOn } from './scenes';
 
-const CLI = resolve('dist/server/cli.js');
+export const CLI = resolve('dist/server/cli.js');
 
 export function runCli(args, settings = {}) {
   return spawnSync(process.execPath, [CLI, ...args], { env: settings, encoding: 'utf8', timeout: 30_000 });
