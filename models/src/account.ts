@@ -86,7 +86,7 @@ export const userSchema = z.object({
   ratingAvg: z.number(),
   ratingCount: z.number(),
   deletionRequestedAt: timestamp.nullable(),
-  passwordResetAt: timestamp.nullable().describe("When a reset link was last used."),
+  passwordResetAt: timestamp.nullable().describe('When a reset link was last used.'),
   createdAt: timestamp,
 });
 export type User = z.infer<typeof userSchema>;

@@ -49,9 +49,7 @@ const receiptStamp = z.object({
   fingerprint: z.string(),
   passwordResetAt: timestamp
     .optional()
-    .describe(
-      "Present if the supplier's password was reset by a link between publication and this receipt.",
-    ),
+    .describe("Present if the supplier's password was reset by a link between publication and this receipt."),
 });
 
 export const receiptSchema = receiptStamp.extend({

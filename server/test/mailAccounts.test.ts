@@ -177,7 +177,11 @@ describe('stopping mail', () => {
     await world.awarded(buyer, supplier);
     await world.stranger.post('/auth/forgot', { email });
     await drain(MINUTE);
-    expect(post.to(email).map(({ link }) => new URL(link).pathname)).toEqual(['/app/join', '/app/confirm', '/app/reset']);
+    expect(post.to(email).map(({ link }) => new URL(link).pathname)).toEqual([
+      '/app/join',
+      '/app/confirm',
+      '/app/reset',
+    ]);
 
     await supplier.patch('/account', { wantsMail: true });
     expect(await inviteAgain()).toEqual(['sent']);

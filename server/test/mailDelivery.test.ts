@@ -136,13 +136,33 @@ describe('a queued invitation is dropped', () => {
 
   test.each([
     ['its address has stopped mail', 'inviteContact', 'stopped', stop],
-    ['its account has switched mail off', 'inviteAccount', 'stopped', ({ supplier }) => supplier.patch('/account', { wantsMail: false })],
-    ['its account is suspended', 'inviteAccount', null, ({ world, supplier }) => setSuspended(world.context, supplier.id, true)],
-    ['its buyer is suspended', 'inviteContact', null, ({ world, buyer }) => setSuspended(world.context, buyer.id, true)],
+    [
+      'its account has switched mail off',
+      'inviteAccount',
+      'stopped',
+      ({ supplier }) => supplier.patch('/account', { wantsMail: false }),
+    ],
+    [
+      'its account is suspended',
+      'inviteAccount',
+      null,
+      ({ world, supplier }) => setSuspended(world.context, supplier.id, true),
+    ],
+    [
+      'its buyer is suspended',
+      'inviteContact',
+      null,
+      ({ world, buyer }) => setSuspended(world.context, buyer.id, true),
+    ],
     ['its link is revoked', 'inviteContact', null, ({ buyer }, id) => buyer.delete(`/invite-links/${id}`)],
     ['its link is claimed', 'inviteContact', null, claim],
     ['it is declined', 'inviteAccount', null, ({ supplier }, id) => supplier.post(`/invitations/${id}/decline`)],
-    ['the tender is cancelled', 'inviteAccount', null, ({ buyer, tender }) => buyer.post(`/tenders/${tender.id}/cancel`)],
+    [
+      'the tender is cancelled',
+      'inviteAccount',
+      null,
+      ({ buyer, tender }) => buyer.post(`/tenders/${tender.id}/cancel`),
+    ],
     ['the deadline has passed', 'inviteContact', null, ({ world, tender }) => world.passDeadline(tender)],
   ])('once %s', async (_when, invite, fate, overtake) => {
     const current = await scene();

@@ -26,7 +26,9 @@ describe('an invitation', () => {
     expect(direct.from).toEqual({ name: 'Tenders', address: 'tenders@example.com' });
     expect(direct.link).toBe(`${world.url}/app/tenders/${tender.id}`);
     expect(linked.link).toBe(`${world.url}/app/join#${linked.token}`);
-    expect(await world.stranger.post('/invite-links/preview', { token: linked.token })).toMatchObject({ title: 'Steel tube' });
+    expect(await world.stranger.post('/invite-links/preview', { token: linked.token })).toMatchObject({
+      title: 'Steel tube',
+    });
     await drain(MINUTE);
     expect(await fates(buyer, tender)).toEqual(['sent', 'sent']);
     expect(post.mails.filter(({ subject }) => subject.includes('Steel tube'))).toHaveLength(2);
@@ -149,7 +151,10 @@ describe('other news', () => {
     await drain(MINUTE);
 
     const { subject, link, text } = digestsTo(post, supplier).at(-1);
-    expect([subject, link]).toEqual(['Your bid won “Steel tube” (and 21 more)', `${world.url}/app/tenders/${tender.id}`]);
+    expect([subject, link]).toEqual([
+      'Your bid won “Steel tube” (and 21 more)',
+      `${world.url}/app/tenders/${tender.id}`,
+    ]);
     expect(text.match(/\/app\/tenders\//g)).toHaveLength(20);
     expect(text).toContain('There is news of 2 more tenders.');
   });

@@ -26,7 +26,9 @@ test.each([
   'smtp://secret@mail.example.com',
   'smtp://me:secret@mail.example.com?tls=no',
   'smtps://me:secret@mail.example.com?tls=off',
-])('SMTP_URL=%s is refused, without its password', (url) => expect(() => mailOf(url)).toThrow(/^SMTP_URL (?!.*secret)/s));
+])('SMTP_URL=%s is refused, without its password', (url) =>
+  expect(() => mailOf(url)).toThrow(/^SMTP_URL (?!.*secret)/s),
+);
 
 test.each([
   ['tenders@localhost', { name: 'Tender Management', address: 'tenders@localhost' }],

@@ -58,7 +58,10 @@ export async function changePassword(
 export async function addResetLink({ db, now, publicUrl }: Context, userId: string): Promise<string> {
   const { token, tokenHash } = newSecret();
   await db.deleteFrom('resetLinks').where('userId', '=', userId).where('expiresAt', '<=', now()).execute();
-  await db.insertInto('resetLinks').values({ userId, tokenHash, expiresAt: now() + RESET_LINK_HOURS * HOUR }).execute();
+  await db
+    .insertInto('resetLinks')
+    .values({ userId, tokenHash, expiresAt: now() + RESET_LINK_HOURS * HOUR })
+    .execute();
   return `${publicUrl()}/app/reset#${token}`;
 }
 

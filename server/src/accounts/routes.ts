@@ -83,7 +83,7 @@ export const accountRoutes: Endpoint[] = [
   }),
   endpoint({
     route: 'POST /auth/reset',
-    summary: "Set a new password with a reset link, and sign in",
+    summary: 'Set a new password with a reset link, and sign in',
     access: 'anyone',
     limit: 'signUps',
     body: passwordResetInput,

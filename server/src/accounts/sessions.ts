@@ -118,7 +118,10 @@ export async function endAccess(db: Db, userId: string, endedBy: SessionEnd, kep
     .where('tokenHash', '<>', keptTokenHash)
     .execute();
   await db.deleteFrom('resetLinks').where('userId', '=', userId).execute();
-  await db.deleteFrom('outbox').where((eb) => eb.and({ isBulk: 0, kind: 'reset', recipientId: userId })).execute();
+  await db
+    .deleteFrom('outbox')
+    .where((eb) => eb.and({ isBulk: 0, kind: 'reset', recipientId: userId }))
+    .execute();
 }
 
 export function endIdleSessions({ db, now }: Context): Promise<void> {

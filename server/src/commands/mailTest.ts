@@ -1,5 +1,5 @@
-import { namedAddress } from '../mail/settings';
 import { ownUrl } from '../http/address';
+import { namedAddress } from '../mail/settings';
 import { judgeFailure } from '../mailer/failures';
 import type { Letter } from '../mailer/letter';
 import { openSmtp } from '../mailer/smtp';

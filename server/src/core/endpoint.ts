@@ -36,7 +36,16 @@ export interface Endpoint<A extends Access = Access, Body = unknown, Query = unk
   gives?: z.ZodType<Result>;
   /** A rate limit on top of the one for all requests. */
   limit?:
-    'signUps' | 'passwordGuesses' | 'uploads' | 'drafts' | 'questions' | 'bidVersions' | 'spreadsheets' | 'newLinks' | 'confirmations' | 'resets';
+    | 'signUps'
+    | 'passwordGuesses'
+    | 'uploads'
+    | 'drafts'
+    | 'questions'
+    | 'bidVersions'
+    | 'spreadsheets'
+    | 'newLinks'
+    | 'confirmations'
+    | 'resets';
   /** Asked only of a call that is over `limit`. */
   isUrgent?(call: Call<A, Body, Query>): Promise<boolean>;
   handle(call: Call<A, Body, Query>): Promise<NoInfer<Result> | FastifyReply>;

@@ -38,7 +38,11 @@ export function write<Result>(
 }
 
 /** For a write that a mailed link allows in place of a sign-in. The account's devices follow it as any of its own. */
-export function writeAs(context: Context, userId: string | undefined, work: (write: Write) => Promise<void>): Promise<void> {
+export function writeAs(
+  context: Context,
+  userId: string | undefined,
+  work: (write: Write) => Promise<void>,
+): Promise<void> {
   return write(userId ? { ...context, sending: { senderId: userId, arrivedAt: context.now } } : context, work);
 }
 

@@ -19,8 +19,7 @@ interface Limit {
 const byCaller = (request: FastifyRequest): string => request.actor?.id ?? clientAddress(request);
 const byEmail = (request: FastifyRequest): string => emailKeyOf((request.body as { email?: string }).email ?? '');
 // With the address in the key, a stranger's wrong guesses never lock the account's owner out.
-const byCallerAndEmail = (request: FastifyRequest): string =>
-  `${byCaller(request)} ${byEmail(request)}`;
+const byCallerAndEmail = (request: FastifyRequest): string => `${byCaller(request)} ${byEmail(request)}`;
 
 const limits: Record<NonNullable<Endpoint['limit']> | 'requests', Limit[]> = {
   requests: [{ what: 'requests', max: 3000, timeWindow: MINUTE, keyGenerator: byCaller }],

@@ -52,7 +52,11 @@ export function settle({ database }: Context, mail: QueuedMail, fate: MailFate |
     if (inviteeId) await database.locking(db.selectFrom(table).select('id').where('id', '=', inviteeId)).execute();
     const { numDeletedRows } = await db.deleteFrom('outbox').where('id', '=', id).executeTakeFirst();
     if (!inviteeId || numDeletedRows === 0n) return;
-    const later = db.selectFrom('outbox').select('id').where('inviteeId', '=', inviteeId).where('createdAt', '>', createdAt);
+    const later = db
+      .selectFrom('outbox')
+      .select('id')
+      .where('inviteeId', '=', inviteeId)
+      .where('createdAt', '>', createdAt);
     if (await later.executeTakeFirst()) return;
     await db.updateTable(table).set({ mail: fate }).where('id', '=', inviteeId).execute();
   });
@@ -68,7 +72,10 @@ export async function retryOrGiveUp(context: Context, mail: QueuedMail): Promise
 /** What was queued before the operator turned mail off. */
 export async function abandonStrandedMail(context: Context): Promise<void> {
   if (context.sendsMail) return;
-  const stranded = context.db.selectFrom('outbox').selectAll().where('dueAt', '<=', context.now() - TRIED_FOR);
+  const stranded = context.db
+    .selectFrom('outbox')
+    .selectAll()
+    .where('dueAt', '<=', context.now() - TRIED_FOR);
   await inSlices(async (limit) => {
     const mails = await stranded.limit(limit).execute();
     for (const mail of mails) await settle(context, mail, 'unreachable');

@@ -1,10 +1,10 @@
 import { execFile } from 'node:child_process';
+import { rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 
 import { MINUTE } from '@tender/models';
 import { createCA, createCert } from 'mkcert';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { rmSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
 
 import { scratchDir } from '../support/files';
 import { CLI, launchServer, runCli } from '../support/launch';
@@ -91,7 +91,10 @@ describe('mail-test', async () => {
   test('says that nothing listens, or that mail is off', async () => {
     const post = await startMailServer();
     await post.stop();
-    expect(await mailTest(post, 'smtp://HOST')).toEqual({ status: 1, said: expect.stringContaining('cannot be reached') });
+    expect(await mailTest(post, 'smtp://HOST')).toEqual({
+      status: 1,
+      said: expect.stringContaining('cannot be reached'),
+    });
     expect(runCli(['mail-test', 'me@example.com']).stderr).toContain('Mail is off');
   });
 });

@@ -30,7 +30,9 @@ const senderOf = ({ link }) => new URL(link).origin;
 test('both send, and no invitation or digest goes twice', async () => {
   const { post, servers, confirmed, inviteAddresses, fates } = await twoServers();
   const buyer = await confirmed('buyer');
-  const suppliers = await Promise.all(Array.from({ length: 30 }, () => confirmed('supplier', { wantsNewTenders: true })));
+  const suppliers = await Promise.all(
+    Array.from({ length: 30 }, () => confirmed('supplier', { wantsNewTenders: true })),
+  );
   post.mails.length = 0;
   const tender = await servers[0].publish(buyer);
   const contacts = Array.from({ length: 200 }, newAddress);
