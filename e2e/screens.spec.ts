@@ -43,6 +43,14 @@ async function scene(server) {
   await server.bid(supplier, running, { note: TITLE, answers });
   await supplier.post(`/tenders/${running.id}/questions`, { text: TITLE });
   const { token } = await buyer.post(`/tenders/${running.id}/invite-links`, { label: NAME });
+  const book = await buyer.post('/contacts', {
+    contacts: [NAME, 'شركة الخليج للحديد'].map((name, index) => ({
+      name,
+      email: `${'verkauf'.repeat(8)}${index}@stahl.example`,
+      note: TITLE,
+    })),
+  });
+  await buyer.post(`/tenders/${running.id}/invite-contacts`, { contactIds: [book.items[0].id] });
   const listed = await server.listed(buyer, [
     { description: TITLE, quantity: 1234.5678, unit: NAME, code: NAME, section: TITLE },
   ]);
@@ -65,9 +73,17 @@ async function scene(server) {
       [
         ['/tenders', 'sealed bid'],
         ['/tenders/new', 'What you need', /^Currency/, 'Add a requirement'],
-        [`/tenders/${running.id}`, 'Unclaimed', 'Extend', 'Cancel', 'Answer'],
+        [`/tenders/${running.id}`, 'Not sent', 'Extend', 'Cancel', 'Answer'],
         [`/tenders/${running.id}/edit`, 'The terms are locked', 'Post a notice'],
-        [`/tenders/${running.id}/invite`, 'Suggested for', 'Invite by link', /same suppliers/],
+        [
+          `/tenders/${running.id}/invite`,
+          'Suggested for',
+          'Paste a list',
+          'Add one',
+          /^Edit Rhein/,
+          'Invite by link',
+          /same suppliers/,
+        ],
         [`/tenders/${opened.id}/compare`, 'Lowest first', /^Award to Rhein/, 'Ask for final offers'],
         [`/tenders/${opened.id}/compare/${bids.map(({ id }) => id).join()}`, 'Best of these'],
         [`/tenders/${opened.id}/bids/${bids[0].id}`, 'Fingerprint'],

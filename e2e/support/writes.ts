@@ -9,6 +9,8 @@ export const untold = {
   'POST /auth/revoke': 'repeated until it is answered',
   'POST /auth/reset/preview': 'only reads',
   'POST /invite-links/preview': 'only reads',
+  'POST /contacts/read': 'only reads',
+  'POST /tenders/:id/invitations': 'the app invites suppliers together with contacts',
   'POST /item-lists': 'only reads',
   'POST /tenders/:id/price-sheet': 'only reads',
 };
@@ -33,6 +35,23 @@ async function asked(server) {
   const scene = await market(server);
   return { ...scene, question: await scene.supplier.post(`${scene.path}/questions`, { text: 'Galvanised?' }) };
 }
+
+async function withContact(server) {
+  const as = await server.buyer();
+  const { items } = await as.post('/contacts', { contacts: [{ name: 'The mill', email: 'sales@mill.example' }] });
+  return { as, contactIds: [items[0].id] };
+}
+
+async function withInvitee(server, makeTender = (buyer) => server.publish(buyer)) {
+  const { as, contactIds } = await withContact(server);
+  const at = `/tenders/${(await makeTender(as)).id}`;
+  await as.post(`${at}/invite-contacts`, { contactIds });
+  return { as, at, invitees: `${at}/invitees` };
+}
+
+/** The page goes on as if a mail program had opened. */
+const withoutMailProgram = (app) => app.page.evaluate(() => void (window.open = () => null));
+const toMySuppliers = (app) => app.choose('My suppliers');
 
 async function withBid(server) {
   const scene = await market(server);
@@ -284,7 +303,53 @@ export const writes = {
     return { as, at: path, prepare, button: 'Publish correction', done: 'Answer corrected', held };
   },
 
-  async 'POST /tenders/:id/invitations'(server) {
+  async 'POST /contacts'(server) {
+    const as = await server.buyer();
+    const prepare = [toMySuppliers, 'Paste a list', { 'Names and addresses': 'sales@mill.example' }];
+    return {
+      as,
+      at: '/suppliers',
+      prepare,
+      button: 'Save 1 supplier',
+      done: 'Saved 1 supplier',
+      held: count(as, '/contacts'),
+    };
+  },
+  async 'PATCH /contacts/:id'(server) {
+    const { as } = await withContact(server);
+    const prepare = [toMySuppliers, 'Edit The mill', { Note: 'Net 30' }];
+    const held = count(as, '/contacts', ({ note }) => note === 'Net 30');
+    return { as, at: '/suppliers', prepare, button: 'Save', done: 'Supplier saved', held };
+  },
+  async 'DELETE /contacts/:id'(server) {
+    const { as } = await withContact(server);
+    const prepare = [toMySuppliers, 'Edit The mill', 'Delete'];
+    const held = holds(as, '/contacts', ({ items }) => items.length === 0);
+    return { as, at: '/suppliers', prepare, button: 'Delete', done: 'Supplier deleted', held };
+  },
+  async 'DELETE /invitees/:id'(server) {
+    const { as, at, invitees } = await withInvitee(server, (buyer) => buyer.post('/tenders', { title: 'Steel tube' }));
+    const held = holds(as, invitees, ({ items }) => items.length === 0);
+    return { as, at, button: 'Take off The mill', done: 'Taken off the draft', held };
+  },
+  async 'POST /invitees/:id/remind'(server) {
+    const { buyer: as, supplier, tender, path } = await market(server);
+    await server.invite(as, tender, supplier);
+    const held = count(supplier, '/notifications', ({ kind }) => kind === 'reminded');
+    return { as, at: path, button: /^Remind /, done: 'Reminder sent', held };
+  },
+  async 'POST /invite-links/:id/share'(server) {
+    const { as, at, invitees } = await withInvitee(server);
+    const held = count(as, invitees, ({ status }) => status === 'sent');
+    return { as, at, prepare: withoutMailProgram, button: /^Send it yourself/, done: 'The message is ready', held };
+  },
+  async 'POST /invite-links/:id/renew'(server) {
+    const { as, at, invitees } = await withInvitee(server);
+    const prepare = [withoutMailProgram, 'More for The mill', 'Send a new link to The mill'];
+    const held = count(as, invitees, ({ status }) => status === 'sent');
+    return { as, at, prepare, button: 'Send a new link', done: 'The message is ready', held };
+  },
+  async 'POST /tenders/:id/invite-contacts'(server) {
     const { buyer: as, supplier, path } = await market(server);
     const { orgName } = supplier.user;
     const prepare = (app) =>
@@ -308,7 +373,8 @@ export const writes = {
     const { buyer: as, path } = await market(server);
     await as.post(`${path}/invite-links`, { label: 'The mill' });
     const held = count(as, `${path}/invite-links`, ({ status }) => status === 'revoked');
-    return { as, at: path, prepare: ['Revoke the link for The mill'], button: 'Revoke', done: 'Link revoked', held };
+    const prepare = ['More for The mill', 'Revoke the link for The mill'];
+    return { as, at: path, prepare, button: 'Revoke', done: 'Link revoked', held };
   },
   async 'POST /invite-links/claim'(server) {
     const { buyer, supplier: as, path } = await market(server);
@@ -337,7 +403,9 @@ export const writes = {
 export async function readyToWrite(route, server, open) {
   const { as, at, prepare = [], ...write } = await writes[route](server);
   const app = await open(as, at);
-  if (!Array.isArray(prepare)) await prepare(app);
-  else for (const step of prepare) await (typeof step === 'string' ? app.tap(step) : app.fill(step));
+  for (const step of [prepare].flat()) {
+    if (typeof step === 'function') await step(app);
+    else await (typeof step === 'string' ? app.tap(step) : app.fill(step));
+  }
   return { ...write, as, app };
 }
