@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { isolated, quoted } from './text';
-import { identifier, MAX_PAGE, pageOf, timestamp } from './wire';
+import { identifier, MAX_PAGE, pageOf, pageRequest, timestamp } from './wire';
 
 const typeSchema = z.enum([
   'invited',
@@ -99,6 +99,7 @@ const notificationSchema = z.object({
   tenderTitle: z.string(),
   bidId: z.string().optional().describe('For a message: whose thread it is in.'),
   read: z.boolean(),
+  count: z.number().optional().describe('In a folded list: how many notifications this one stands for.'),
   createdAt: timestamp,
 });
 export type Notification = z.infer<typeof notificationSchema>;
@@ -118,6 +119,12 @@ export function wordNotice(
   return { type, detail: kind === type ? null : kind, message: sentence(quoted(title), isolated(buyerName), deadline) };
 }
 
+/** One notification, worded to stand for `count` of its kind. */
+export function asRepeated(one: Notification, count: number): Notification {
+  const sentence = count > 1 ? repeats[one.detail ?? one.type] : undefined;
+  return { ...one, count, message: sentence?.(count, quoted(one.tenderTitle)) ?? one.message };
+}
+
 export type FoldedNotification = Notification & { ids: string[] };
 
 /** Notifications that say the same become one, in the place of the first. Read and unread ones stay apart. */
@@ -127,11 +134,20 @@ export function foldRepeats(notifications: readonly Notification[]): FoldedNotif
     const kind = one.detail ?? one.type;
     const key = [kind, one.tenderId, one.bidId, one.read].join();
     const row = folded.get(key) ?? { ...one, ids: [] };
-    if (row.ids.push(one.id) > 1) row.message = repeats[kind]?.(row.ids.length, quoted(one.tenderTitle)) ?? row.message;
+    row.ids.push(one.id);
+    row.message = asRepeated(row, row.ids.length).message;
     folded.set(key, row);
   }
   return [...folded.values()];
 }
+
+export const notificationListRequest = pageRequest.extend({
+  folded: z
+    .stringbool()
+    .optional()
+    .describe('Of those that say the same, give only the newest, with their count. Read and unread ones stay apart.'),
+});
+export type NotificationListRequest = z.output<typeof notificationListRequest>;
 
 export const notificationPageSchema = pageOf(notificationSchema).extend({ unreadCount: z.number() });
 export type NotificationPage = z.infer<typeof notificationPageSchema>;
@@ -159,4 +175,6 @@ export type Poll = z.infer<typeof pollSchema>;
 
 export const markReadInput = z.object({
   ids: z.array(identifier).max(MAX_PAGE, `At most ${MAX_PAGE} notifications can be named at a time.`).optional(),
+  folded: z.boolean().optional().describe('Also mark the earlier ones that say the same as a named one.'),
 });
+export type MarkReadInput = z.infer<typeof markReadInput>;

@@ -25,6 +25,33 @@ test('notifications name their tender, and are marked read by their owner only',
   expect(await buyer.post('/notifications/read')).toEqual({ unreadCount: 0 });
 });
 
+test('a folded list counts repeats across pages, and marking one spares those that came later', async () => {
+  const [buyer, suppliers] = [await world.buyer(), await world.suppliers(3)];
+  const [tube, wire] = [
+    await world.publish(buyer, { title: 'Steel tube' }),
+    await world.publish(buyer, { title: 'Copper wire' }),
+  ];
+  for (const supplier of suppliers) for (const tender of [tube, wire]) await world.bid(supplier, tender);
+  const rows = async () =>
+    (await buyer.all('/notifications?folded=true', 1)).map(({ message, read }) => [message, read]);
+  expect(await rows()).toEqual([
+    ['3 sealed bids arrived for “Copper wire”.', false],
+    ['3 sealed bids arrived for “Steel tube”.', false],
+  ]);
+
+  const [, { id, count }] = await buyer.all('/notifications?folded=true');
+  await world.bid(await world.supplier(), tube);
+  await suppliers[0].post('/notifications/read', { ids: [id], folded: true });
+  expect([count, (await buyer.get('/notifications')).unreadCount]).toEqual([3, 7]);
+  expect(await buyer.post('/notifications/read', { ids: [id], folded: true })).toEqual({ unreadCount: 4 });
+  expect(await rows()).toEqual([
+    ['A sealed bid arrived for “Steel tube”.', false],
+    ['3 sealed bids arrived for “Copper wire”.', false],
+    ['3 sealed bids arrived for “Steel tube”.', true],
+  ]);
+  expect(await buyer.all('/notifications')).toHaveLength(7);
+});
+
 describe('reminders', () => {
   test('go out once at each mark, but not to those who declined', async () => {
     const [buyer, [bidder, invitee, decliner]] = [await world.buyer(), await world.suppliers(3)];

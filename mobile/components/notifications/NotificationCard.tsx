@@ -1,4 +1,4 @@
-import type { Notification, NotificationType } from '@tender/models';
+import type { NoticeKind, Notification, NotificationType } from '@tender/models';
 import { StyleSheet } from 'react-native';
 
 import { Across, Lines } from '@/components/layout/Lines';
@@ -21,8 +21,13 @@ const icons: Record<NotificationType, IconName> = {
   reviewed: 'star',
 };
 
+const detailIcons: Partial<Record<string, IconName>> = {
+  new_tender: 'campaign',
+  reminded: 'notifications-active',
+} satisfies Partial<Record<NoticeKind, IconName>>;
+
 export function NotificationCard({
-  notification: { type, message, createdAt, read },
+  notification: { type, detail, message, createdAt, read },
   onPress,
 }: {
   notification: Notification;
@@ -31,7 +36,7 @@ export function NotificationCard({
   return (
     <Tappable onPress={onPress} style={[shared.card, styles.card]}>
       <Across gap="md" top>
-        <Icon name={icons[type]} size="lg" />
+        <Icon name={detailIcons[detail ?? type] ?? icons[type]} size="lg" />
         <Lines gap="xs" fill>
           <AppText bold={!read}>{message}</AppText>
           <AppText kind="tiny" tone="secondary">

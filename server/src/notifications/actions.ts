@@ -1,4 +1,6 @@
-import { countUnread } from './queries';
+import type { MarkReadInput } from '@tender/models';
+
+import { countUnread, sayingColumns } from './queries';
 import type { Context } from '../core/context';
 import { write } from '../core/write';
 import { inSlices } from '../database/slices';
@@ -7,11 +9,16 @@ import { inSlices } from '../database/slices';
 export async function markRead(
   context: Context,
   userId: string,
-  ids: string[] | undefined,
+  { ids, folded }: MarkReadInput,
 ): Promise<{ unreadCount: number }> {
   const { db, now } = context;
-  let unread = db.selectFrom('notifications').select('seq').where('userId', '=', userId).where('readAt', 'is', null);
-  if (ids) unread = unread.where((eb) => eb.or(ids.map((id) => eb('id', '=', id))));
+  const inbox = db.selectFrom('notifications').select('seq').where('userId', '=', userId);
+  let meant = ids ? inbox.where((eb) => eb.or(ids.map((id) => eb('id', '=', id)))) : inbox;
+  if (ids && folded) {
+    const named = await meant.select(sayingColumns).execute();
+    meant = inbox.where((eb) => eb.or(named.map(({ seq, ...saying }) => eb.and(saying).and('seq', '<=', seq))));
+  }
+  const unread = meant.where('readAt', 'is', null);
   await inSlices(async (limit) => {
     const slice = db.updateTable('notifications').where('userId', '=', userId).where('seq', 'in', unread.limit(limit));
     return (await slice.set({ readAt: now() }).executeTakeFirst()).numUpdatedRows;

@@ -1,9 +1,12 @@
 import {
+  asRepeated,
   MAX_PAGE,
   toTimestamp,
   wordNotice,
   type Notification,
+  type NotificationListRequest,
   type NotificationPage,
+  type Page,
   type PageRequest,
   type Poll,
 } from '@tender/models';
@@ -60,12 +63,30 @@ export async function countUnread(db: Db, userId: string): Promise<number> {
   return (await unread.executeTakeFirstOrThrow()).count;
 }
 
+/** Two notifications say the same if they agree in these. */
+export const sayingColumns = ['kind', 'tenderId', 'bidId'] as const;
+
+/** Repeats are counted over the whole inbox, since any number of pages may lie between them. */
+function foldedPage(db: Db, userId: string, request: PageRequest): Promise<Page<Notification>> {
+  const folds = db
+    .selectFrom('notifications')
+    .select(({ fn }) => [fn.max('seq').as('newest'), fn.countAll<number>().as('count')])
+    .where('userId', '=', userId)
+    .groupBy((eb) => [...sayingColumns, eb('readAt', 'is', null)]);
+  const newest = notificationsOf(db, userId)
+    .innerJoin(folds.as('folds'), 'folds.newest', 'notifications.seq')
+    .select('folds.count');
+  return readPage(newest, newestFirst, request, (row) => asRepeated(notificationView(row), row.count));
+}
+
 export async function listNotifications(
   { db }: Context,
   userId: string,
-  request: PageRequest,
+  request: NotificationListRequest,
 ): Promise<NotificationPage> {
-  const page = await readPage(notificationsOf(db, userId), newestFirst, request, notificationView);
+  const page = request.folded
+    ? await foldedPage(db, userId, request)
+    : await readPage(notificationsOf(db, userId), newestFirst, request, notificationView);
   return { ...page, unreadCount: await countUnread(db, userId) };
 }
 

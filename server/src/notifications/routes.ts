@@ -1,4 +1,10 @@
-import { markReadInput, notificationPageSchema, pageRequest, pollRequest, pollSchema } from '@tender/models';
+import {
+  markReadInput,
+  notificationListRequest,
+  notificationPageSchema,
+  pollRequest,
+  pollSchema,
+} from '@tender/models';
 
 import { markRead } from './actions';
 import { pollNotifications } from './poll';
@@ -10,7 +16,7 @@ export const notificationRoutes: Endpoint[] = [
     route: 'GET /notifications',
     summary: 'List your notifications, newest first',
     access: 'account',
-    query: pageRequest,
+    query: notificationListRequest,
     gives: notificationPageSchema,
     handle: ({ context, actor, query }) => listNotifications(context, actor.id, query),
   }),
@@ -28,7 +34,7 @@ export const notificationRoutes: Endpoint[] = [
     access: 'account',
     body: markReadInput,
     gives: pollSchema.pick({ unreadCount: true }),
-    handle: ({ context, actor, body }) => markRead(context, actor.id, body.ids),
+    handle: ({ context, actor, body }) => markRead(context, actor.id, body),
     replay: async ({ context, actor }) => ({ unreadCount: await countUnread(context.db, actor.id) }),
   }),
 ];
