@@ -35,7 +35,7 @@ test('3. Closed tender visibility', async ({ server, open }) => {
   const a = await open(supplierA);
   await expect(a.button(/Steel tube/)).toContainText('Invited');
   await a.tab('1 Notifications unread');
-  await a.sees('You are invited to bid on “Steel tube”');
+  await a.sees(/invites you to bid on “Steel tube” by .+ UTC/);
 
   const b = await open(supplierB);
   await b.sees('No tenders match');

@@ -13,15 +13,61 @@ test('a bid sent in one browser changes the count and the unread mark in the oth
 
   await server.bid(await server.supplier(), tender);
   await buyer.tab('2 Notifications unread');
-  await buyer
-    .button(/A sealed bid arrived/)
-    .first()
-    .click();
+  await buyer.tap(/2 sealed bids arrived/);
   await buyer.sees('2 sealed bids', 'History');
   await buyer.page.goBack();
-  await buyer.tab('1 Notifications unread');
-  await buyer.tap('Mark all read');
+  await buyer.sees('2 sealed bids arrived');
   await buyer.lacks(/^New$/);
+
+  await server.bid(await server.supplier(), tender);
+  await buyer.tab('1 Notifications unread');
+  await buyer.sees('A sealed bid arrived', '2 sealed bids arrived');
+  await buyer.tap('Mark all read');
+  await buyer.sees('3 sealed bids arrived');
+  await buyer.lacks(/^New$/);
+});
+
+test('repeats that would fill many pages are one row, and one tap reads them all', async ({ server, open }) => {
+  const [buyer, supplier] = [await server.buyer(), await server.supplier()];
+  const [busy, quiet] = [await server.publish(buyer), await server.publish(buyer, { title: 'Copper wire' })];
+  await server.bid(supplier, quiet);
+  for (const bidder of await server.suppliers(13))
+    for (let round = 0; round < 10; round++) await bidder.post(`/bids/${(await server.bid(bidder, busy)).id}/withdraw`);
+
+  const app = await open(buyer, '/notifications');
+  await app.sees(/^130 bids on .* were withdrawn/, /A sealed bid arrived for .Copper wire/);
+  await app.tap(/130 sealed bids arrived/);
+  await expect.poll(async () => (await buyer.get('/notifications')).unreadCount).toBe(131);
+});
+
+test('a supplier hears of new tenders until it turns that off, which its other device shows', async ({
+  server,
+  open,
+}) => {
+  const [buyer, supplier] = [
+    await server.buyer({ orgName: 'Hall Works' }),
+    await server.supplier({ wantsNewTenders: true }),
+  ];
+  const [phone, desk] = [await open(supplier, '/notifications'), await open(supplier, '/profile')];
+  const switchOn = (app) => app.page.getByRole('switch', { name: 'New tenders' });
+  await server.publish(buyer, { title: 'Copper wire' });
+  await phone.sees('Hall Works published “Copper wire”');
+
+  await phone.tab('Profile');
+  await phone.page.context().setOffline(true);
+  await phone.sees(/^Offline/);
+  await switchOn(phone).click();
+  await phone.sees(/nothing was sent/);
+  await expect(switchOn(phone)).toBeChecked();
+  await phone.page.context().setOffline(false);
+  await phone.lacks(/^Offline/);
+
+  await switchOn(phone).click();
+  await expect(switchOn(desk)).not.toBeChecked();
+  await phone.page.reload();
+  await expect(switchOn(phone)).not.toBeChecked();
+  await expect(desk.page.getByRole('switch', { name: 'Mail' })).toHaveCount(0);
+  await desk.lacks('Confirm your address');
 });
 
 test('with permission and the toggle on, a notification raises a system alert', async ({ server, open }) => {

@@ -91,7 +91,7 @@ test('a title that runs right to left keeps its word order in a notification', a
   await buyer.post(`/tenders/${tender.id}/invitations`, { supplierIds: [supplier.id] });
   const app = await open(supplier, '/notifications', { viewport: { width: 1280, height: 800 } });
 
-  const leftToRight = await app.text('You are invited to bid on').evaluate(({ firstChild: text }, all) => {
+  const leftToRight = await app.text('invites you to bid on').evaluate(({ firstChild: text }, all) => {
     const leftOf = (word) => {
       const range = new Range();
       range.setStart(text, text.data.indexOf(word));

@@ -69,7 +69,8 @@ export class App {
   async typeSignUp(orgName, email) {
     await this.fill({ 'Organisation name': orgName, City: 'Leeds', Email: email, Password: PASSWORD });
     await this.tap(/^Categories/);
-    await this.tick('Metals');
+    // An invite link has ticked it already.
+    await this.front.getByRole('checkbox', { name: 'Metals' }).check();
     await this.tap('Done');
   }
 

@@ -3,6 +3,7 @@ import { test as base, expect } from '@playwright/test';
 import { App } from './app';
 import { tlsSettings } from './certificate';
 import { launchServer } from '../../server/test/support/launch';
+import { startMailServer } from '../../server/test/support/mailServer';
 
 /** The browser itself notes each refused or failed request, which many tests bring about on purpose. */
 const BROWSER_NOTE = /^Failed to load resource/;
@@ -11,12 +12,16 @@ export { expect };
 
 export const test = base.extend({
   settings: [{}, { option: true }],
+  /** Gives the server an SMTP server, which tests read as `server.mail`. */
+  mailOn: [false, { option: true }],
 
   /** A real server with an empty database, over HTTPS. */
-  server: async ({ settings }, provide) => {
-    const server = await launchServer({ ...tlsSettings, ...settings });
-    await provide(server);
+  server: async ({ settings, mailOn }, provide) => {
+    const mail = mailOn ? await startMailServer() : undefined;
+    const server = await launchServer({ ...tlsSettings, ...mail?.settings, ...settings });
+    await provide(Object.assign(server, { mail }));
     await server.dispose();
+    await mail?.stop();
     expect(server.log).not.toContain('Error');
   },
 

@@ -1,6 +1,5 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
 
-import { Toasts } from '@/components/ui/Toasts';
 import { useUser } from '@/hooks/account/useUser';
 import { useLiveUpdates } from '@/hooks/notifications/useLiveUpdates';
 import { ChangePasswordScreen } from '@/screens/account/ChangePasswordScreen';
@@ -82,44 +81,41 @@ export function MemberNavigation() {
   const [user, destination] = [useUser(), useSession((state) => state.destination)];
   useLiveUpdates(place);
   return (
-    <>
-      <Navigator ref={container} linking={linking} initialState={destination && stateFor(destination)}>
-        <Stack.Screen name="Home" component={HomeTabs} options={{ headerShown: false }} />
-        <Stack.Screen name="Tender" component={TenderScreen} getId={byId} options={{ title: 'Tender' }} />
-        <Stack.Screen name="Items" component={ItemsScreen} getId={byId} options={{ title: 'Items' }} />
-        <Stack.Screen name="Thread" component={ThreadScreen} getId={byBid} options={{ title: 'Messages' }} />
-        <Stack.Screen name="Supplier" component={SupplierScreen} getId={byId} options={{ title: 'Supplier' }} />
-        <Stack.Screen name="EditProfile" component={EditProfileScreen} options={{ title: 'Edit Profile' }} />
-        <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} options={{ title: 'Change Password' }} />
-        {user?.role === 'buyer' ? (
-          <>
-            <Stack.Screen name="CreateTender" component={CreateTenderScreen} options={{ title: 'Create Tender' }} />
-            <Stack.Screen
-              name="EditTender"
-              component={EditTenderScreen}
-              getId={byId}
-              options={{ title: 'Edit Tender' }}
-            />
-            <Stack.Screen name="Invite" component={InviteScreen} getId={byId} options={{ title: 'Invite Suppliers' }} />
-            <Stack.Screen name="Compare" component={CompareScreen} getId={byId} options={{ title: 'Compare Bids' }} />
-            <Stack.Screen
-              name="ItemPrices"
-              component={ItemPricesScreen}
-              getId={byId}
-              options={{ title: 'Prices by Item' }}
-            />
-            <Stack.Screen name="SideBySide" component={SideBySideScreen} options={{ title: 'Side by Side' }} />
-            <Stack.Screen name="OpenedBid" component={OpenedBidScreen} options={{ title: 'Bid' }} />
-            <Stack.Screen name="Review" component={ReviewScreen} getId={byId} options={{ title: 'Review' }} />
-          </>
-        ) : (
-          <>
-            <Stack.Screen name="BidForm" component={BidFormScreen} getId={byId} options={{ title: 'Submit Bid' }} />
-            <Stack.Screen name="WithdrawnBid" component={WithdrawnBidScreen} getId={byId} options={{ title: 'Bid' }} />
-          </>
-        )}
-      </Navigator>
-      <Toasts />
-    </>
+    <Navigator ref={container} linking={linking} initialState={destination && stateFor(destination)}>
+      <Stack.Screen name="Home" component={HomeTabs} options={{ headerShown: false }} />
+      <Stack.Screen name="Tender" component={TenderScreen} getId={byId} options={{ title: 'Tender' }} />
+      <Stack.Screen name="Items" component={ItemsScreen} getId={byId} options={{ title: 'Items' }} />
+      <Stack.Screen name="Thread" component={ThreadScreen} getId={byBid} options={{ title: 'Messages' }} />
+      <Stack.Screen name="Supplier" component={SupplierScreen} getId={byId} options={{ title: 'Supplier' }} />
+      <Stack.Screen name="EditProfile" component={EditProfileScreen} options={{ title: 'Edit Profile' }} />
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} options={{ title: 'Change Password' }} />
+      {user?.role === 'buyer' ? (
+        <>
+          <Stack.Screen name="CreateTender" component={CreateTenderScreen} options={{ title: 'Create Tender' }} />
+          <Stack.Screen
+            name="EditTender"
+            component={EditTenderScreen}
+            getId={byId}
+            options={{ title: 'Edit Tender' }}
+          />
+          <Stack.Screen name="Invite" component={InviteScreen} getId={byId} options={{ title: 'Invite Suppliers' }} />
+          <Stack.Screen name="Compare" component={CompareScreen} getId={byId} options={{ title: 'Compare Bids' }} />
+          <Stack.Screen
+            name="ItemPrices"
+            component={ItemPricesScreen}
+            getId={byId}
+            options={{ title: 'Prices by Item' }}
+          />
+          <Stack.Screen name="SideBySide" component={SideBySideScreen} options={{ title: 'Side by Side' }} />
+          <Stack.Screen name="OpenedBid" component={OpenedBidScreen} options={{ title: 'Bid' }} />
+          <Stack.Screen name="Review" component={ReviewScreen} getId={byId} options={{ title: 'Review' }} />
+        </>
+      ) : (
+        <>
+          <Stack.Screen name="BidForm" component={BidFormScreen} getId={byId} options={{ title: 'Submit Bid' }} />
+          <Stack.Screen name="WithdrawnBid" component={WithdrawnBidScreen} getId={byId} options={{ title: 'Bid' }} />
+        </>
+      )}
+    </Navigator>
   );
 }

@@ -8,11 +8,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode, Ref } from 'react';
 
 import { OfflineContext } from '@/components/layout/ScreenShell';
+import { Toasts } from '@/components/ui/Toasts';
 import { UnconfirmedContext } from '@/components/ui/UnconfirmedNotes';
 import { useUser } from '@/hooks/account/useUser';
 import { useOffline } from '@/hooks/core/useOffline';
 import { useUnconfirmedWrites } from '@/hooks/core/useUnconfirmed';
+import { ConfirmAddressScreen } from '@/screens/account/ConfirmAddressScreen';
 import { ResetPasswordScreen } from '@/screens/account/ResetPasswordScreen';
+import { StopMailScreen } from '@/screens/account/StopMailScreen';
 import { JoinScreen } from '@/screens/invitations/JoinScreen';
 import { fonts, palette, tones } from '@/styles/tokens';
 
@@ -57,8 +60,11 @@ export function Navigator({ children, ...container }: NavigatorProps) {
             {children}
             <Stack.Screen name="Join" component={JoinScreen} options={{ title: 'Invitation' }} />
             <Stack.Screen name="Reset" component={ResetPasswordScreen} options={{ title: 'New password' }} />
+            <Stack.Screen name="Confirm" component={ConfirmAddressScreen} options={{ title: 'Your address' }} />
+            <Stack.Screen name="StopMail" component={StopMailScreen} options={{ title: 'Mail' }} />
           </Stack.Navigator>
         </NavigationContainer>
+        <Toasts />
       </UnconfirmedContext>
     </OfflineContext>
   );

@@ -20,6 +20,9 @@ interface Links {
   otherwise?: (path: string) => LinkedState;
 }
 
+/** The screens that a link with a token leads to, signed in or not. */
+const linkPaths: PathConfigMap<StackRoutes> = { Join: 'join', Reset: 'reset', Confirm: 'confirm', StopMail: 'stop' };
+
 /** The screens that lie between the first and one of a tender's, so that Back leads the same way after a reload. */
 const screensUnder: Partial<Record<string, (keyof StackRoutes)[]>> = {
   Items: ['Tender'],
@@ -49,7 +52,7 @@ export function linkingFor({
   paths,
   otherwise,
 }: Links): LinkingOptions<StackRoutes> & { stateAt: (path: string) => LinkedState } {
-  const config = { path: 'app', initialRouteName: first, screens: { Join: 'join', Reset: 'reset', ...paths } };
+  const config = { path: 'app', initialRouteName: first, screens: { ...linkPaths, ...paths } };
   function stateAt(link: string): LinkedState {
     const [path = ''] = link.split('#');
     const state = withScreensUnder(getStateFromPath(path, config)) ?? otherwise?.(path);
@@ -67,4 +70,4 @@ export function linkingFor({
   };
 }
 
-const takesToken = new Set<string>(['Join', 'Reset', 'SignIn', 'SignUp'] satisfies (keyof StackRoutes)[]);
+const takesToken = new Set([...Object.keys(linkPaths), 'SignIn', 'SignUp']);

@@ -19,6 +19,8 @@ export type StackRoutes = {
   SignUp: (Destination & { role?: 'buyer' }) | undefined;
   Join: { token?: string; accepted?: boolean } | undefined;
   Reset: { token?: string } | undefined;
+  Confirm: { token?: string } | undefined;
+  StopMail: { token?: string } | undefined;
 
   Home: NavigatorScreenParams<TabRoutes> | undefined;
   Tender: { id: string };

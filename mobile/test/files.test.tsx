@@ -47,6 +47,18 @@ test('a document goes up under its own name, opens twice, and is gone after sign
   expect(existsSync(uri)).toBe(false);
 });
 
+test("the holder of an invite link opens the tender's file without an account", async () => {
+  const buyer = await current.server.buyer();
+  const tender = await current.server.publish(buyer, { visibility: 'closed' });
+  await buyer.upload('tender', tender.id, NAME, pdf('drawing'));
+  const { token } = await buyer.post(`/tenders/${tender.id}/invite-links`, { label: 'The mill' });
+  shareAsync.mockClear();
+  await openAs(null, `/join#${token}`);
+  await tap(/^报价/);
+  await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
+  expect(readFileSync(shareAsync.mock.lastCall[0], 'utf8')).toBe(pdf('drawing').toString());
+});
+
 test('a HEIC photo is shrunk and sent as a JPG', async () => {
   const send = await openBidForm();
   const jpeg = Buffer.from([0xff, 0xd8, 0xff, 0xe0, ...Array(64).fill(0)]);

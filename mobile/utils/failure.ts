@@ -32,6 +32,10 @@ export class Failure extends Error {
 /** For what nobody needs to be told of. */
 export const interrupted = (): Failure => new Failure('dropped', 'This was interrupted.');
 
+/** For a write without an account that got no answer: nothing can be asked about it, so the user repeats it. */
+export const unconfirmed = (name: string, { kind }: Failure): Failure =>
+  new Failure(kind, `${name} is not confirmed yet. Retry cannot do it twice.`);
+
 export function asFailure(error: unknown): Failure {
   return error instanceof Failure
     ? error

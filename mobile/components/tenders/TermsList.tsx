@@ -1,4 +1,4 @@
-import type { TenderDetail } from '@tender/models';
+import type { Attachment, SharedTender } from '@tender/models';
 
 import { FileRow } from '@/components/attachments/FileRow';
 import { LabelValue } from '@/components/data/LabelValue';
@@ -10,7 +10,12 @@ import { moneyText } from '@/utils/numberText';
 
 import { quantityText, visibilityWords } from './wording';
 
-export function TermsList({ tender, opening }: { tender: TenderDetail; opening: FileOpening }) {
+interface TermsListProps {
+  tender: SharedTender & { attachments: Attachment[] };
+  opening: FileOpening;
+}
+
+export function TermsList({ tender, opening }: TermsListProps) {
   return (
     <>
       {tender.description ? <LinkedText text={tender.description} /> : null}

@@ -5,12 +5,12 @@ import {
   type ProfileInput,
   type User,
 } from '@tender/models';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useEntry, type Entry } from '@/hooks/core/useEntry';
 import { useRemote } from '@/hooks/core/useRemote';
 import { useTask } from '@/hooks/core/useTask';
-import { accountCalls } from '@/services/entities/accounts';
+import { accountCalls, type Wish } from '@/services/entities/accounts';
 import { remember } from '@/stores/cache';
 import { setUser, switchSession, useSession } from '@/stores/session';
 import { revokeToken } from '@/stores/signOuts';
@@ -49,6 +49,20 @@ export function useProfileEdit(onDone: () => void): Entry<ProfileInput> {
     done: 'Profile saved',
     onDone,
   });
+}
+
+/** A setting of the account. It moves at once, and moves back if the server does not take it. */
+export function useWish(wish: Wish): { on: boolean; set: (on: boolean) => Promise<void> } {
+  const held = useUser()?.[wish] ?? false;
+  const [asked, setAsked] = useState(held);
+  const { run, busy } = useTask(
+    (on: boolean) => {
+      setAsked(on);
+      return accountCalls.setWish(wish, on).then(keep);
+    },
+    { toast: true },
+  );
+  return { on: busy ? asked : held, set: run };
 }
 
 export function usePasswordChange(onDone: () => void): Entry<PasswordChangeInput> {

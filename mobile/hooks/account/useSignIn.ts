@@ -1,7 +1,9 @@
 import {
+  forgottenPasswordInput,
   passwordResetInput,
   signInInput,
   signUpInput,
+  type ForgottenPasswordInput,
   type PasswordResetInput,
   type ResetPreview,
   type Session,
@@ -13,9 +15,10 @@ import type { z } from 'zod';
 
 import { useEntry, type Entry } from '@/hooks/core/useEntry';
 import { useLookup } from '@/hooks/core/useLookup';
+import { deviceTimeZone } from '@/services/device/locale';
 import { accountCalls } from '@/services/entities/accounts';
 import { switchSession, useSession, type Destination } from '@/stores/session';
-import { asFailure, Failure } from '@/utils/failure';
+import { asFailure, Failure, unconfirmed } from '@/utils/failure';
 import type { Remote } from '@/utils/viewState';
 
 /** Why the server ended the last session, if it did. */
@@ -46,12 +49,15 @@ function useWayIn(name: string): (write: Promise<Session>, credentials: SignInIn
       }
       if (!failure.isUncertain) throw failure;
       isInDoubt.current = true;
-      throw new Failure(failure.kind, `${name} is not confirmed yet. Retry cannot do it twice.`);
+      throw unconfirmed(name, failure);
     });
 }
 
 /** A link is a supplier's invitation, unless it names the buyer's role: the operator's link only opens the door. */
-export function useSignUp(link?: Destination & { role?: 'buyer' }): Entry<z.input<typeof signUpInput>, SignUpInput> {
+export function useSignUp(
+  link?: Destination & { role?: 'buyer' },
+  known?: Partial<SignUpInput>,
+): Entry<z.input<typeof signUpInput>, SignUpInput> {
   const wayIn = useWayIn('Your account');
   return useEntry({
     schema: signUpInput,
@@ -62,12 +68,24 @@ export function useSignUp(link?: Destination & { role?: 'buyer' }): Entry<z.inpu
       categories: [],
       email: '',
       password: '',
+      ...known,
     },
     async send(input) {
       const { email, password } = input;
-      const session = await wayIn(accountCalls.signUp({ ...input, token: link?.token }), { email, password });
+      const signUp = accountCalls.signUp({ ...input, token: link?.token, timeZone: deviceTimeZone() });
+      const session = await wayIn(signUp, { email, password });
       switchSession(session, link?.role ? undefined : link);
     },
+    readOnly: true,
+  });
+}
+
+export function useResetRequest(email: string, onAsked: (email: string) => void): Entry<ForgottenPasswordInput> {
+  return useEntry({
+    schema: forgottenPasswordInput,
+    initial: { email },
+    send: (input) => accountCalls.askForReset(input).then(() => input.email),
+    onDone: onAsked,
     readOnly: true,
   });
 }

@@ -5,12 +5,12 @@ import type { Remote } from '@/utils/viewState';
 
 import { useOffline } from './useOffline';
 
-const INCOMPLETE = new Failure('refused', 'This link is incomplete. Check that you copied all of it.');
+export const INCOMPLETE_LINK = new Failure('refused', 'This link is incomplete. Check that you copied all of it.');
 
 /** Asks once what a link is for, and again when the connection is back. Its token must stay out of the cache. */
 export function useLookup<Answer>(token: string, ask: (token: string) => Promise<Answer>): Remote<Answer> {
   const [outcomes, setOutcomes] = useState(new Map<string, Answer | Failure | undefined>());
-  const outcome = token ? outcomes.get(token) : INCOMPLETE;
+  const outcome = token ? outcomes.get(token) : INCOMPLETE_LINK;
   const failure = outcome instanceof Failure ? outcome : undefined;
   const offline = useOffline();
 

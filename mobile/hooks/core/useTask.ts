@@ -20,7 +20,7 @@ export interface TaskOptions<Result> {
   onDone?: (result: Result) => void;
   /** For a button that has no form or dialog to show a failure in. */
   toast?: boolean;
-  /** For a task that writes nothing: it needs no connection check, and refreshes nothing. */
+  /** For a task that writes nothing as the signed-in account: it needs no connection check, and refreshes nothing. */
   readOnly?: boolean;
 }
 

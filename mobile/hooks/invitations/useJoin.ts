@@ -1,11 +1,16 @@
-import type { InvitePreview, Role } from '@tender/models';
+import { declineInput, type DeclineInput, type InvitePreview, type Role } from '@tender/models';
 import { useEffect, useEffectEvent } from 'react';
 
+import { useDownload } from '@/hooks/attachments/useDownload';
+import { useEntry, type Entry } from '@/hooks/core/useEntry';
 import { useLookup } from '@/hooks/core/useLookup';
 import { useOffline } from '@/hooks/core/useOffline';
 import { useTask } from '@/hooks/core/useTask';
-import { invitationCalls } from '@/services/entities/invitations';
+import { joiningCalls } from '@/services/entities/joining';
+import type { FileOpening } from '@/utils/fileState';
 import type { Remote, Task } from '@/utils/viewState';
+
+import { previewLink } from './useInviteeDetails';
 
 interface JoinOptions {
   token: string;
@@ -19,8 +24,8 @@ export function useJoin({ token, role, accepted, onJoined }: JoinOptions): {
   preview: Remote<InvitePreview>;
   claim: Task;
 } {
-  const preview = useLookup(token, invitationCalls.previewLink);
-  const claim = useTask(() => invitationCalls.claimLink(token), { onDone: ({ tenderId }) => onJoined(tenderId) });
+  const preview = useLookup(token, previewLink);
+  const claim = useTask(() => joiningCalls.claim(token), { onDone: ({ tenderId }) => onJoined(tenderId) });
 
   // The supplier that used the link may come back by it.
   const joinsAtOnce = role === 'supplier' && (accepted || preview.failure?.problem?.code === 'link_used');
@@ -33,4 +38,16 @@ export function useJoin({ token, role, accepted, onJoined }: JoinOptions): {
     preview: isJoining ? { ...preview, failure: claim.failure, reload: () => void claim.run() } : preview,
     claim,
   };
+}
+
+export const useLinkFiles = (token: string): FileOpening => useDownload((file) => joiningCalls.file(token, file));
+
+export function useLinkDecline(token: string, onDeclined: () => void): Entry<DeclineInput> {
+  return useEntry({
+    schema: declineInput,
+    initial: { reason: '' },
+    send: (input) => joiningCalls.decline({ ...input, token }),
+    onDone: onDeclined,
+    readOnly: true,
+  });
 }

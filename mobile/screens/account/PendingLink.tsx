@@ -1,21 +1,18 @@
 import type { ReactNode } from 'react';
 
-import { LinkButton } from '@/components/buttons/LinkButton';
 import { Pending } from '@/components/layout/Loaded';
 import { ScreenShell } from '@/components/layout/ScreenShell';
-import { useUser } from '@/hooks/account/useUser';
-import type { StackProps } from '@/navigation/routes';
 import type { Remote } from '@/utils/viewState';
 
-interface PendingLinkProps {
+import { StartLink, type StartLinkProps } from './StartLink';
+
+interface PendingLinkProps extends StartLinkProps {
   link: Remote<unknown>;
-  navigation: Pick<StackProps<'Home'>['navigation'], 'reset'>;
   children?: ReactNode;
 }
 
-/** A link that is being looked up, or that cannot be used. It is often the app's only screen, so it offers a way on. */
+/** A link that is being looked up, or that cannot be used. */
 export function PendingLink({ link, navigation, children }: PendingLinkProps) {
-  const start = useUser() ? 'Home' : 'Welcome';
   return (
     <ScreenShell width="narrow">
       <Pending
@@ -23,9 +20,7 @@ export function PendingLink({ link, navigation, children }: PendingLinkProps) {
         title={link.failure?.isPassing ? 'This link cannot be opened yet' : 'This link cannot be used'}
       />
       {children}
-      {link.failure && (
-        <LinkButton centred label="Go to the start" onPress={() => navigation.reset({ routes: [{ name: start }] })} />
-      )}
+      {link.failure && <StartLink navigation={navigation} />}
     </ScreenShell>
   );
 }

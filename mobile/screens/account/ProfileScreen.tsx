@@ -12,8 +12,8 @@ import { signOut, useAccount } from '@/hooks/account/useAccount';
 import type { TabProps } from '@/navigation/routes';
 import { exactMomentText } from '@/utils/timeText';
 
-import { AlertsPanel } from './AlertsPanel';
 import { DeletionPanel } from './DeletionPanel';
+import { NewsSettings } from './NewsSettings';
 
 export function ProfileScreen({ navigation }: TabProps<'Profile'>) {
   const user = useAccount();
@@ -44,7 +44,7 @@ export function ProfileScreen({ navigation }: TabProps<'Profile'>) {
           </ButtonRow>
         )}
       </Panel>
-      <AlertsPanel />
+      <NewsSettings role={user.role} />
       <DeletionPanel user={user} />
       <ButtonRow>
         <PushButton kind="secondary" icon="logout" label="Sign out" onPress={signOut} />

@@ -4,15 +4,16 @@ import { Panel } from '@/components/data/Panel';
 import { FormFooter } from '@/components/form/FormFooter';
 import { EmailField, PasswordField } from '@/components/form/TextField';
 import { ScreenShell } from '@/components/layout/ScreenShell';
-import { AppText } from '@/components/ui/AppText';
 import { Callout } from '@/components/ui/Callout';
 import { Masthead } from '@/components/ui/Masthead';
 import { useSignIn, useSignOutReason } from '@/hooks/account/useSignIn';
 import type { StackProps } from '@/navigation/routes';
 
+import { LostPassword } from './LostPassword';
+
 export function SignInScreen({ navigation, route }: StackProps<'SignIn'>) {
   const entry = useSignIn(route.params);
-  const { control, setFocus } = entry.form;
+  const { control, getValues, setFocus } = entry.form;
   const reason = useSignOutReason();
   return (
     <ScreenShell width="narrow">
@@ -33,9 +34,7 @@ export function SignInScreen({ navigation, route }: StackProps<'SignIn'>) {
         </FormFooter>
       </Panel>
       <LinkButton centred label="No account yet? Sign up" onPress={() => navigation.replace('SignUp', route.params)} />
-      <AppText kind="small" tone="secondary" centred>
-        Lost your password? Ask whoever runs this server for a reset link.
-      </AppText>
+      <LostPassword typedEmail={() => getValues('email')} />
     </ScreenShell>
   );
 }

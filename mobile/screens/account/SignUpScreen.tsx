@@ -7,7 +7,9 @@ import { RadioField } from '@/components/form/RadioField';
 import { EmailField, PasswordField } from '@/components/form/TextField';
 import { ScreenShell } from '@/components/layout/ScreenShell';
 import { Callout } from '@/components/ui/Callout';
+import { Spinner } from '@/components/ui/Spinner';
 import { useSignUp } from '@/hooks/account/useSignIn';
+import { useInviteeDetails, type InviteeDetails } from '@/hooks/invitations/useInviteeDetails';
 import type { StackProps } from '@/navigation/routes';
 
 const roles = [
@@ -19,20 +21,22 @@ const roles = [
   { value: 'supplier', label: 'Supplier', hint: 'You find tenders and bid on them. This cannot be changed later.' },
 ];
 
-export function SignUpScreen({ navigation, route }: StackProps<'SignUp'>) {
-  const entry = useSignUp(route.params);
+function welcomeText(isBuyer: boolean, known: InviteeDetails | undefined): string {
+  if (isBuyer) return 'You are invited to create a buyer account.';
+  const next = 'Create your supplier account, and the tender opens next.';
+  return known?.email
+    ? `${next} The name and address are from the invitation: change them if they are not yours.`
+    : next;
+}
+
+function SignUpForm({ navigation, route, known }: StackProps<'SignUp'> & { known?: InviteeDetails }) {
+  const entry = useSignUp(route.params, known);
   const { control } = entry.form;
   return (
     <ScreenShell width="narrow">
       <Panel>
         {route.params?.token ? (
-          <Callout
-            text={
-              route.params.role
-                ? 'You are invited to create a buyer account.'
-                : 'Create your supplier account, and the tender opens next.'
-            }
-          />
+          <Callout text={welcomeText(route.params.role === 'buyer', known)} />
         ) : (
           <RadioField
             control={control}
@@ -65,4 +69,15 @@ export function SignUpScreen({ navigation, route }: StackProps<'SignUp'>) {
       />
     </ScreenShell>
   );
+}
+
+/** Waits for what the link knows, so that nothing is filled in under the user's fingers. Without it, the form is empty. */
+function InvitedSignUp({ token, ...screen }: StackProps<'SignUp'> & { token: string }) {
+  const { data, failure } = useInviteeDetails(token);
+  return data || failure ? <SignUpForm {...screen} known={data} /> : <Spinner />;
+}
+
+export function SignUpScreen(screen: StackProps<'SignUp'>) {
+  const { token, role } = screen.route.params ?? {};
+  return token && !role ? <InvitedSignUp key={token} token={token} {...screen} /> : <SignUpForm {...screen} />;
 }

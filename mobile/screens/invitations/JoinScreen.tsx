@@ -1,17 +1,57 @@
+import type { InvitePreview } from '@tender/models';
+import { useState, type ReactNode } from 'react';
+
 import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { PushButton } from '@/components/buttons/PushButton';
-import { Fact } from '@/components/data/Fact';
-import { Panel } from '@/components/data/Panel';
 import { FormFooter } from '@/components/form/FormFooter';
 import { ScreenShell } from '@/components/layout/ScreenShell';
-import { DeadlineFact } from '@/components/tenders/DeadlineFact';
-import { Callout } from '@/components/ui/Callout';
-import { Masthead } from '@/components/ui/Masthead';
+import { DeclineQuestion } from '@/components/tenders/DeclineQuestion';
+import { TenderPreview } from '@/components/tenders/TenderPreview';
+import { Callout, type CalloutProps } from '@/components/ui/Callout';
 import { useUser } from '@/hooks/account/useUser';
-import { useJoin } from '@/hooks/invitations/useJoin';
+import { useJoin, useLinkDecline, useLinkFiles } from '@/hooks/invitations/useJoin';
 import type { StackProps } from '@/navigation/routes';
 import { PendingLink } from '@/screens/account/PendingLink';
+
+const wrongRole: CalloutProps = {
+  tone: 'amber',
+  text: 'This link invites a supplier, and you are signed in with a buyer account. It has not been used up.',
+};
+const declined: CalloutProps = {
+  live: true,
+  tone: 'grey',
+  title: 'You declined this invitation',
+  text: 'The buyer has been told. You can still bid until the deadline.',
+};
+
+interface LinkedTenderProps {
+  token: string;
+  tender: InvitePreview;
+  isBuyer: boolean;
+  footer: ReactNode;
+}
+
+function LinkedTender({ token, tender, isBuyer, footer }: LinkedTenderProps) {
+  const [step, setStep] = useState<'reading' | 'declining' | 'declined'>(tender.declined ? 'declined' : 'reading');
+  const decline = useLinkDecline(token, () => setStep('declined'));
+  const opening = useLinkFiles(token);
+  const note = isBuyer ? wrongRole : step === 'declined' && declined;
+  return (
+    <ScreenShell fixed footer={footer}>
+      <TenderPreview tender={tender} opening={opening}>
+        {note ? (
+          <Callout {...note} />
+        ) : (
+          <LinkButton icon="do-not-disturb" label="Decline to bid" onPress={() => setStep('declining')} />
+        )}
+      </TenderPreview>
+      {step === 'declining' && (
+        <DeclineQuestion task={decline} control={decline.form.control} onClose={() => setStep('reading')} />
+      )}
+    </ScreenShell>
+  );
+}
 
 export function JoinScreen({ navigation, route }: StackProps<'Join'>) {
   const { token = '', accepted = false } = route.params ?? {};
@@ -28,32 +68,27 @@ export function JoinScreen({ navigation, route }: StackProps<'Join'>) {
       </PendingLink>
     );
   }
-  const { buyerName, title, deadline } = preview.data;
+  const waysIn = {
+    visitor: (
+      <ButtonRow>
+        <PushButton kind="secondary" label="Sign in" onPress={signIn} />
+        <PushButton label="Sign up to bid" onPress={() => navigation.navigate('SignUp', { token })} />
+      </ButtonRow>
+    ),
+    supplier: (
+      <FormFooter task={claim}>
+        <PushButton label="Accept and open the tender" busy={claim.busy} onPress={claim.run} />
+      </FormFooter>
+    ),
+    buyer: null,
+  };
   return (
-    <ScreenShell width="narrow">
-      <Masthead title="You are invited to bid" />
-      <Panel title={title}>
-        <Fact icon="business" text={buyerName} />
-        <DeadlineFact tender={{ status: 'published', deadline }} />
-        <Fact icon="lock" text="Your bid stays sealed until the deadline" />
-      </Panel>
-      {role === 'buyer' && (
-        <Callout
-          tone="amber"
-          text="This link invites a supplier, and you are signed in with a buyer account. It has not been used up."
-        />
-      )}
-      {role === 'supplier' && (
-        <FormFooter task={claim}>
-          <PushButton label="Accept and open the tender" busy={claim.busy} onPress={claim.run} />
-        </FormFooter>
-      )}
-      {!role && (
-        <ButtonRow>
-          <PushButton kind="secondary" label="Sign in" onPress={signIn} />
-          <PushButton label="Sign up to bid" onPress={() => navigation.navigate('SignUp', { token })} />
-        </ButtonRow>
-      )}
-    </ScreenShell>
+    <LinkedTender
+      key={token}
+      token={token}
+      tender={preview.data}
+      isBuyer={role === 'buyer'}
+      footer={waysIn[role ?? 'visitor']}
+    />
   );
 }

@@ -1,3 +1,6 @@
+import { asFailure, unconfirmed } from '@/utils/failure';
+
+import type { Write } from './attempts';
 import { request } from './http';
 
 /** The address of something to read, typed by its answer. It is also that answer's key in the cache. */
@@ -19,4 +22,12 @@ export function at(parts: TemplateStringsArray, ...ids: string[]): string {
 
 export function read<Answer>(url: Source<Answer>, params?: { cursor?: string; limit?: number }): Promise<Answer> {
   return request({ url, params });
+}
+
+/** A write that a link's token allows. It needs no account, and the server does it once however often it is sent. */
+export function sendByLink({ name, url, data }: Pick<Write, 'name' | 'url' | 'data'>): Promise<void> {
+  return request<void>({ method: 'POST', url, data }).catch((error: unknown) => {
+    const failure = asFailure(error);
+    throw failure.isUncertain ? unconfirmed(name, failure) : failure;
+  });
 }

@@ -2,6 +2,7 @@ import { isLoopback, problemSchema, SECOND } from '@tender/models';
 import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 
 import { serverAddress } from '@/services/device/serverAddress';
+import type { RemoteFile } from '@/services/device/types';
 import { asFailure, Failure, interrupted } from '@/utils/failure';
 
 import { setServerTime } from './serverClock';
@@ -67,8 +68,8 @@ function unanswered(error: unknown): Failure {
   return outOfReach(code === 'ECONNABORTED' || code === 'ETIMEDOUT' ? 'timeout' : 'offline');
 }
 
-async function refusalIn({ status, data }: AxiosResponse<unknown>, responseType?: string): Promise<Failure> {
-  const text = responseType === 'blob' ? await (data as Blob).text() : undefined;
+function refusalIn({ status, data }: AxiosResponse<unknown>, responseType?: string): Failure {
+  const text = responseType === 'arraybuffer' ? new TextDecoder().decode(data as ArrayBuffer) : undefined;
   const problem = problemSchema.safeParse(text?.startsWith('{') ? JSON.parse(text) : data).data;
   if (!problem && GATEWAY_STATUSES.includes(status)) return outOfReach('offline');
   return new Failure(
@@ -89,7 +90,7 @@ export async function request<Answer>(config: AxiosRequestConfig): Promise<Answe
 
   if (response.headers['server-time']) setServerTime(Number(response.headers['server-time']));
   if (response.status < 400) return response.data;
-  const failure = await refusalIn(response, config.responseType);
+  const failure = refusalIn(response, config.responseType);
   if (response.status !== 401) throw failure;
   links?.onDeadToken(failure.message);
   throw interrupted();
@@ -121,11 +122,13 @@ export async function untilStalled<Result>(
   }
 }
 
-export function download(url: string, onBytes?: (received: number) => void): Promise<Blob> {
+export function download({ path, body }: RemoteFile, onBytes?: (received: number) => void): Promise<ArrayBuffer> {
   return untilStalled((signal, keepAlive) =>
     request({
-      url,
-      responseType: 'blob',
+      method: body ? 'POST' : 'GET',
+      url: path,
+      data: body,
+      responseType: 'arraybuffer',
       timeout: 0,
       signal,
       onDownloadProgress({ loaded }) {

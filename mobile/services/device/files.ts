@@ -2,12 +2,12 @@ import { mimeTypeOfName } from '@tender/models';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { authHeaders, untilStalled } from '@/services/core/http';
+import { authHeaders, download, untilStalled } from '@/services/core/http';
 import { Failure } from '@/utils/failure';
 
 import { downloadFile, downloads } from './downloads';
 import { serverAddress } from './serverAddress';
-import type { DeviceFiles, LocalFile } from './types';
+import type { DeviceFiles, LocalFile, RemoteFile } from './types';
 
 /** Where Expo's modules leave their copies of printed records and picked files. */
 const LIBRARY_FOLDERS = ['Print', 'DocumentPicker', 'ImagePicker', 'ImageManipulator'];
@@ -17,6 +17,30 @@ function localFile(uri: string, name: string): LocalFile {
   // Android refuses a part without a type.
   const part = { uri, name: 'upload', type: mimeTypeOfName(name) ?? 'application/octet-stream' } as unknown as Blob;
   return { name, size: new File(uri).size, part };
+}
+
+function straightToDisk({ path, name }: RemoteFile, onBytes?: (received: number) => void): Promise<File> {
+  return untilStalled((signal, keepAlive) =>
+    File.downloadFileAsync(serverAddress() + path, downloadFile(name), {
+      headers: authHeaders(),
+      idempotent: true,
+      signal,
+      onProgress({ bytesWritten }) {
+        keepAlive();
+        onBytes?.(bytesWritten);
+      },
+    }),
+  ).catch((error: unknown) => {
+    throw error instanceof Failure ? error : new Failure('server', 'The file could not be downloaded. Try again.');
+  });
+}
+
+/** Expo's own download can only GET. */
+async function throughMemory(remote: RemoteFile, onBytes?: (received: number) => void): Promise<File> {
+  const bytes = new Uint8Array(await download(remote, onBytes));
+  const file = downloadFile(remote.name);
+  file.write(bytes);
+  return file;
 }
 
 export const deviceFiles: DeviceFiles = {
@@ -30,22 +54,10 @@ export const deviceFiles: DeviceFiles = {
 
   read: (uri) => new File(uri).bytes(),
 
-  async open({ path, name, mimeType }, onBytes) {
-    const file = await untilStalled((signal, keepAlive) =>
-      File.downloadFileAsync(serverAddress() + path, downloadFile(name), {
-        headers: authHeaders(),
-        idempotent: true,
-        signal,
-        onProgress({ bytesWritten }) {
-          keepAlive();
-          onBytes?.(bytesWritten);
-        },
-      }),
-    ).catch((error: unknown) => {
-      throw error instanceof Failure ? error : new Failure('server', 'The file could not be downloaded. Try again.');
-    });
+  async open(remote, onBytes) {
+    const file = await (remote.body ? throughMemory : straightToDisk)(remote, onBytes);
     // Android lets no other app read a file:// address; the share sheet hands the file over properly.
-    await shareAsync(file.uri, { mimeType, dialogTitle: name });
+    await shareAsync(file.uri, { mimeType: remote.mimeType, dialogTitle: remote.name });
   },
 
   clearDownloads() {

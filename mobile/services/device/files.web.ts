@@ -17,9 +17,9 @@ export const deviceFiles: DeviceFiles = {
 
   read: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
 
-  async open({ path, name }, onBytes) {
-    const href = URL.createObjectURL(await download(path, onBytes));
-    Object.assign(document.createElement('a'), { href, download: name }).click();
+  async open(file, onBytes) {
+    const href = URL.createObjectURL(new Blob([await download(file, onBytes)], { type: file.mimeType }));
+    Object.assign(document.createElement('a'), { href, download: file.name }).click();
     setTimeout(() => URL.revokeObjectURL(href), MINUTE);
   },
 

@@ -25,6 +25,8 @@ export interface LocalFile {
 
 export interface RemoteFile {
   path: string;
+  /** For a file that is asked for by POST, which keeps a token out of the address. */
+  body?: object;
   name: string;
   mimeType: string;
 }

@@ -1,0 +1,26 @@
+import type { Attachment, Invitation, InvitePreview, LinkDeclineInput } from '@tender/models';
+
+import { sendByLink } from '@/services/core/calls';
+import { request } from '@/services/core/http';
+import { send } from '@/services/core/writes';
+import type { RemoteFile } from '@/services/device/types';
+
+/** What the holder of an invite link can do. */
+export const joiningCalls = {
+  preview: (token: string) => request<InvitePreview>({ method: 'POST', url: '/invite-links/preview', data: { token } }),
+  file: (token: string, { id, fileName, mimeType }: Attachment): RemoteFile => ({
+    path: '/invite-links/file',
+    body: { token, attachmentId: id },
+    name: fileName,
+    mimeType,
+  }),
+  decline: (data: LinkDeclineInput) => sendByLink({ name: 'Declining', url: '/invite-links/decline', data }),
+  claim: (token: string) =>
+    send<Invitation>({
+      name: 'Accepting the invitation',
+      method: 'POST',
+      url: '/invite-links/claim',
+      data: { token },
+      secret: true,
+    }),
+};
