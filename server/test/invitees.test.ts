@@ -53,8 +53,8 @@ describe('inviting a contact', () => {
   test('from a draft waits for Publish, unseen, and can be taken back until then', async () => {
     const { buyer, tender, invite, rows } = await scene('draft');
     const [kept, dropped] = await world.suppliers(2);
-    for (const _ of [1, 2])
-      expect(await invite(tender, { supplierIds: [kept.id, dropped.id] })).not.toHaveProperty('url');
+    for (const supplierIds of [[kept.id], [kept.id, dropped.id]])
+      expect(await invite(tender, { supplierIds })).not.toHaveProperty('url');
     const waiting = await rows();
     expect(waiting.map(({ status }) => status)).toEqual(['waiting', 'waiting', 'waiting']);
     expect([await kept.told(), await kept.all('/tenders?invited=true')]).toEqual([[], []]);

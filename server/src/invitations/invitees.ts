@@ -20,12 +20,15 @@ import type { TenderRow } from '../tenderChange/change';
 
 type InviteeRow = Omit<Invitee, 'sentAt' | 'remindedAt' | 'hasBid'> & {
   sortName: string;
-  sentAt: number | null;
+  sentAt: number;
   remindedAt: number | null;
   hasBid: SqlBool;
 };
 
-const byName: ListOrder = { direction: 'asc', columns: { 'invitee.sortName': 'text', 'invitee.id': 'text' } };
+const byName: ListOrder = {
+  direction: 'asc',
+  columns: { 'invitee.sortName': 'text', 'invitee.sentAt': 'number', 'invitee.id': 'text' },
+};
 
 function inviteeRows(
   db: Db,
@@ -51,7 +54,7 @@ function inviteeRows(
     where "tenderId" = ${tender.id} and "claimedBy" is null
 
     union all select pick.id, coalesce(contacts.name, users."orgName"), coalesce(contacts."sortName", users."sortName"), null,
-      contacts.email, "contactId", pick."supplierId", users.city, 'waiting', null, null, null, null, false
+      contacts.email, "contactId", pick."supplierId", users.city, 'waiting', null, null, null, 0, false
     from "waitingInvitees" pick
     left join contacts on contacts.id = pick."contactId" left join users on users.id = pick."supplierId"
     where "tenderId" = ${tender.id}
@@ -71,7 +74,7 @@ function inviteeView(row: InviteeRow, { openedAt }: TenderRow): Invitee {
     status: row.status,
     reason: row.reason,
     mail: row.mail,
-    sentAt: toTimestamp(row.sentAt),
+    sentAt: row.status === 'waiting' ? null : toTimestamp(row.sentAt),
     remindedAt: toTimestamp(row.remindedAt),
     hasBid: openedAt === null ? undefined : Boolean(row.hasBid),
   };
