@@ -36,7 +36,7 @@ test('the settings keep the data where the unit may write', () => {
 });
 
 test("tender-admin has the unit's user, settings and program", () => {
-  expect(deployFile('tender-admin')).toContain(
-    `-u ${unitValue('User')} -- node --env-file=${unitValue('EnvironmentFile')} ${unitCommand().program} `,
-  );
+  const script = deployFile('tender-admin');
+  expect(script).toContain(`settings=${unitValue('EnvironmentFile')}\n`);
+  expect(script).toContain(`-u ${unitValue('User')} -- node --env-file=$settings ${unitCommand().program} `);
 });
