@@ -82,6 +82,8 @@ test.each([
   ['onSender', 530, 'Authentication required', 'user and password'],
   ['onRecipient', 554, '5.7.1 Relay access denied', 'does not pass on'],
   ['onRecipient', 553, '5.7.1 Sender address rejected: not owned by user', 'MAIL_FROM'],
+  ['onMail', 550, '5.7.60 Client does not have permissions to send as this sender', 'MAIL_FROM'],
+  ['onMail', 550, '5.4.5 Daily sending limit exceeded', 'its limit'],
 ])('%s %d %s is tried again, and not blamed on the address', async (hook, code, words, advice) => {
   const { post, inviteAccount, fates, retriedIn, takeLog, drain } = await scene();
   post.hooks[hook] = refusing(code, words);

@@ -2,7 +2,8 @@ import type { NodemailerError } from 'nodemailer';
 
 import type { MailSettings } from '../mail/settings';
 
-type Cause = 'connection' | 'silence' | 'tls' | 'certificate' | 'login' | 'sender' | 'relay' | 'recipient' | 'message';
+type Cause =
+  'connection' | 'silence' | 'tls' | 'certificate' | 'login' | 'sender' | 'relay' | 'quota' | 'recipient' | 'message';
 
 export interface Failure {
   /** Whether it is about this one mail. Anything else is the operator's to mend, and holds up all mail. */
@@ -24,22 +25,25 @@ const explanations: Record<Cause, string> = {
   login: 'refused the sign-in, or needs one. Check the user and password in SMTP_URL',
   sender: 'refused the sender. Check MAIL_FROM',
   relay: 'does not pass on mail for this machine. Put a user and password in SMTP_URL, or allow this machine there',
+  quota: 'takes no more mail from this sender for now. Raise its limit there',
   recipient: "refused the recipient's address",
   message: 'refused the message',
 };
 
 export const withoutAddresses = (text: string): string => text.replace(/\S+@\S+/g, '…');
 
-/** Many servers keep their objections to the client or the sender until a recipient is named, so the words count too. */
+/** Many servers keep their objections to the client or the sender until the recipient or the message, so the words count too. */
 function causeOf({ code, command, responseCode, message }: NodemailerError): Cause {
   const words = withoutAddresses(message);
+  if (/sender (address|verify)|send ?as/i.test(words)) return 'sender';
+  if (/sending (limit|quota)|rate limit/i.test(words)) return 'quota';
   if (command === 'DATA') return 'message';
   if (!responseCode && /certificate/i.test(words)) return 'certificate';
   if (code === 'ETLS' || /STARTTLS|SSL routines/.test(words)) return 'tls';
   if (code === 'EAUTH' || responseCode === 530) return 'login';
   if (code !== 'EENVELOPE') return code === 'ETIMEDOUT' ? 'silence' : 'connection';
   if (/authentication (is )?required|not authenticated/i.test(words)) return 'login';
-  if (command === 'MAIL FROM' || /sender (address|verify)/i.test(words)) return 'sender';
+  if (command === 'MAIL FROM') return 'sender';
   return /relay(?! recipient)|client host|helo command/i.test(words) ? 'relay' : 'recipient';
 }
 
