@@ -1,5 +1,5 @@
 import { expect, hurryTimeout, test } from './support/relay';
-import { readyToWrite, untold, writes } from './support/writes';
+import { needingMail, readyToWrite, untold, writes } from './support/writes';
 
 const UNCONFIRMED = 'is not confirmed yet';
 
@@ -13,7 +13,8 @@ test('no write of the API is left out of this file', async ({ server }) => {
 });
 
 for (const route of Object.keys(writes)) {
-  test(`${route} tells the truth when it is dropped or late, and happens once`, async ({ server, relay, open }) => {
+  const testOf = needingMail.includes(route) ? test.extend({ mailOn: true }) : test;
+  testOf(`${route} tells the truth when it is dropped or late, and happens once`, async ({ server, relay, open }) => {
     async function sendInto(trap, { isSlow = false } = {}) {
       const write = await readyToWrite(route, server, open);
       const caught = trap(route);

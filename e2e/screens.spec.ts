@@ -64,7 +64,8 @@ async function scene(server) {
         ['/', 'Fair prices'],
         ['/sign-in', 'Lost your password'],
         ['/sign-up', 'One account holds', /^Categories/],
-        [`/join#${token}`, 'Sign up to bid'],
+        [`/join#${token}`, 'Sign up to bid', 'Decline to bid'],
+        [`/sign-up#${token}`, 'the tender opens next'],
         [`/reset#${reset}`, 'Choose a new'],
       ],
     ],
@@ -114,6 +115,32 @@ async function scene(server) {
   ];
 }
 
+async function mailScene(server) {
+  const [buyer, supplier] = [await server.buyer({ orgName: NAME }), await server.supplier({ orgName: NAME })];
+  const { token } = await server.mail.next(buyer.user.email);
+  const listed = await server.listed(buyer, 3);
+  await buyer.post(`/tenders/${listed.id}/notices`, { text: TITLE });
+  const link = await buyer.post(`/tenders/${listed.id}/invite-links`, { label: NAME });
+  await server.stranger.post('/invite-links/decline', { token: link.token });
+  return [
+    [
+      null,
+      [
+        ['/sign-in', 'Forgot password', 'Forgot password'],
+        [`/confirm#${token}`, 'Your address is confirmed'],
+        ['/stop', 'Stop the mail'],
+      ],
+    ],
+    [
+      supplier,
+      [
+        ['/profile', 'Confirm your address'],
+        [`/join#${link.token}`, 'You declined'],
+      ],
+    ],
+  ];
+}
+
 async function seriousFaults(page) {
   const { violations } = await new AxeBuilder({ page }).options({ resultTypes: ['violations'] }).analyze();
   return violations
@@ -140,34 +167,45 @@ function enlargeText() {
   }
 }
 
+async function checkScreens(visits, open, { name, width, largeType }) {
+  let count = 0;
+  for (const [account, screens] of visits) {
+    const app = await open(account, '/', { viewport: { width, height: 844 } });
+    const check = async (what) => {
+      // Asked again while it finds any, as the unread mark has too little contrast while it fades in.
+      await expect.poll(() => seriousFaults(app.page), { message: what }).toEqual([]);
+      expect.soft(await app.page.evaluate(overflowingText), what).toEqual([]);
+      if (process.env.SCREENSHOTS)
+        await app.page.screenshot({
+          path: `${process.env.SCREENSHOTS}/${name}-${String(++count).padStart(2, '0')}.png`,
+        });
+    };
+    for (const [path, loaded, ...dialogs] of screens) {
+      await app.goTo(path);
+      await app.sees(loaded);
+      if (largeType) await app.page.evaluate(enlargeText);
+      await check(path);
+      for (const button of dialogs) {
+        await app.tap(button);
+        await expect(app.page.getByRole('dialog')).toBeVisible();
+        await check(`${path} ${button}`);
+        await app.page.keyboard.press('Escape');
+      }
+    }
+  }
+}
+
 for (const [width, largeType] of [[360], [390], [1280], [360, true]]) {
   const name = `${width}${largeType ? '-large' : ''}`;
   test(`every screen fits and has no serious accessibility fault at ${name}`, async ({ server, open }) => {
     test.slow();
-    let count = 0;
-    for (const [account, screens] of await scene(server)) {
-      const app = await open(account, '/', { viewport: { width, height: 844 } });
-      const check = async (what) => {
-        // Asked again while it finds any, as the unread mark has too little contrast while it fades in.
-        await expect.poll(() => seriousFaults(app.page), { message: what }).toEqual([]);
-        expect.soft(await app.page.evaluate(overflowingText), what).toEqual([]);
-        if (process.env.SCREENSHOTS)
-          await app.page.screenshot({
-            path: `${process.env.SCREENSHOTS}/${name}-${String(++count).padStart(2, '0')}.png`,
-          });
-      };
-      for (const [path, loaded, ...dialogs] of screens) {
-        await app.goTo(path);
-        await app.sees(loaded);
-        if (largeType) await app.page.evaluate(enlargeText);
-        await check(path);
-        for (const button of dialogs) {
-          await app.tap(button);
-          await expect(app.page.getByRole('dialog')).toBeVisible();
-          await check(`${path} ${button}`);
-          await app.page.keyboard.press('Escape');
-        }
-      }
-    }
+    await checkScreens(await scene(server), open, { name, width, largeType });
+  });
+
+  test.describe('with mail on', () => {
+    test.use({ mailOn: true });
+    test(`the further screens fit and have no serious accessibility fault at ${name}`, async ({ server, open }) => {
+      await checkScreens(await mailScene(server), open, { name: `${name}-mail`, width, largeType });
+    });
   });
 }

@@ -8,12 +8,17 @@ export const untold = {
   'POST /auth/logout': 'the app revokes instead',
   'POST /auth/revoke': 'repeated until it is answered',
   'POST /auth/reset/preview': 'only reads',
+  'POST /auth/confirm': 'repeated until it is answered',
+  'POST /auth/forgot': 'changes nothing but to mail a link, and can simply be tried again',
   'POST /invite-links/preview': 'only reads',
+  'POST /invite-links/file': 'only reads',
   'POST /contacts/read': 'only reads',
   'POST /tenders/:id/invitations': 'the app invites suppliers together with contacts',
   'POST /item-lists': 'only reads',
   'POST /tenders/:id/price-sheet': 'only reads',
 };
+
+export const needingMail = ['POST /account/confirmation', 'POST /mail/stop'];
 
 const NEW_PASSWORD = 'another long one';
 
@@ -94,6 +99,24 @@ export const writes = {
     const as = await server.buyer();
     const held = holds(as, '/account', ({ city }) => city === 'Hull');
     return { as, at: '/profile/edit', prepare: [{ City: 'Hull' }], button: 'Save', done: 'Profile saved', held };
+  },
+  async 'POST /account/confirmation'(server) {
+    const as = await server.buyer();
+    await server.mail.next(as.user.email);
+    async function held() {
+      // Once a later mail has come, the outbox holds no earlier one.
+      await server.mail.next((await server.buyer()).user.email);
+      return server.mail.to(as.user.email).length - 1;
+    }
+    return { as, at: '/profile', button: 'Send again', done: 'A new link is on its way', held };
+  },
+  async 'POST /mail/stop'(server) {
+    const { buyer, supplier, tender } = await market(server);
+    await Promise.all([buyer, supplier].map(server.mail.confirm));
+    await server.invite(buyer, tender, supplier);
+    const [at] = /\/stop#\S+/.exec((await server.mail.next(supplier.user.email)).text);
+    const held = holds(supplier, '/account', ({ wantsMail }) => !wantsMail);
+    return { at, button: 'Stop the mail', done: 'The mail has stopped', held };
   },
   async 'POST /account/deletion'(server) {
     const as = await server.buyer();
@@ -375,6 +398,12 @@ export const writes = {
     const held = count(as, `${path}/invite-links`, ({ status }) => status === 'revoked');
     const prepare = ['More for The mill', 'Revoke the link for The mill'];
     return { as, at: path, prepare, button: 'Revoke', done: 'Link revoked', held };
+  },
+  async 'POST /invite-links/decline'(server) {
+    const { buyer, path } = await market(server);
+    const { token } = await buyer.post(`${path}/invite-links`, { label: 'The mill' });
+    const held = count(buyer, '/notifications', ({ detail }) => detail === 'declined');
+    return { at: `/join#${token}`, prepare: ['Decline to bid'], button: 'Decline', done: 'You declined', held };
   },
   async 'POST /invite-links/claim'(server) {
     const { buyer, supplier: as, path } = await market(server);
