@@ -3,7 +3,7 @@ import { counted, foldRepeats, isolated, type Notification } from '@tender/model
 import { tenderUrl, type Letter, type Section } from './letter';
 import type { QueuedMail } from './queue';
 import type { Context } from '../core/context';
-import { unmailedBetween } from '../notifications/unmailed';
+import { unmailedBetween } from '../notifications/queries';
 
 const MAX_TENDERS = 20;
 

@@ -1,8 +1,10 @@
 import {
   asRepeated,
+  invitingKinds,
   MAX_PAGE,
   toTimestamp,
   wordNotice,
+  type NoticeSubject,
   type Notification,
   type NotificationListRequest,
   type NotificationPage,
@@ -90,7 +92,7 @@ export async function listNotifications(
   return { ...page, unreadCount: await countUnread(db, userId) };
 }
 
-export async function inboxOf(db: Db, userId: string): Promise<Omit<Row<'inboxes'>, 'userId'>> {
+export async function inboxOf(db: Db, userId: string): Promise<Pick<Row<'inboxes'>, 'lastSeq' | 'revision'>> {
   const inbox = db.selectFrom('inboxes').select(['lastSeq', 'revision']).where('userId', '=', userId);
   return (await inbox.executeTakeFirst()) ?? { lastSeq: 0, revision: 0 };
 }
@@ -106,6 +108,27 @@ export async function cursorBefore(db: Db, userId: string, time: number): Promis
     .limit(1)
     .executeTakeFirst();
   return last?.seq ?? 0;
+}
+
+/** Those that are unread and had no mail of their own, newest first. */
+export async function unmailedBetween(
+  db: Db,
+  userId: string,
+  afterSeq: number,
+  upToSeq: number,
+): Promise<(Notification & Omit<NoticeSubject, 'title'>)[]> {
+  const rows = await notificationsOf(db, userId)
+    .where('seq', '>', afterSeq)
+    .where('seq', '<=', upToSeq)
+    .where('readAt', 'is', null)
+    .where('kind', 'not in', invitingKinds)
+    .orderBy('seq', 'desc')
+    .execute();
+  return rows.map((row) => ({
+    ...notificationView(row),
+    buyerName: row.buyerName,
+    deadline: timeWithZone(row.deadline, row.timeZone),
+  }));
 }
 
 /** Oldest first. */
