@@ -1,7 +1,8 @@
-// Two worlds differ only in who bid and what. Every route in the OpenAPI document must answer alike in both.
+// Two worlds differ only in who bid and what. Every route in the OpenAPI document must answer alike in both, and every mail read alike.
 import { HOUR } from '@tender/models';
 import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
+import { mailsTo, mailUnread } from './support/seal/mail';
 import { operationsOf, readEverything, writeEverything } from './support/seal/probes';
 import { addFollowUps, buildScene, MARKERS, outsiders, secrets } from './support/seal/scene';
 import { comparable, secretTraces, tracesIn } from './support/seal/traces';
@@ -23,8 +24,11 @@ const stages = {
 /** A world of its own for each test, as the writes use it up. */
 async function sceneAfter(steps, secret) {
   const scene = await buildScene(secret);
-  onTestFinished(scene.world.stop);
-  for (const step of steps) await step(scene);
+  onTestFinished(scene.stop);
+  for (const step of steps) {
+    await step(scene);
+    await mailUnread(scene.world);
+  }
   return scene;
 }
 
@@ -46,7 +50,7 @@ test('every write in the OpenAPI document is tried', async () => {
 });
 
 test.each(Object.keys(stages).map((name, index) => [name, Object.values(stages).slice(0, index + 1)]))(
-  '%s, no read, write or refusal tells the worlds apart or holds a real id or fingerprint',
+  '%s, no read, write, refusal or mail tells the worlds apart or holds a real id or fingerprint',
   async (_name, steps) => {
     const [first, second] = await Promise.all(
       secrets.map(async (secret) => {
@@ -55,7 +59,11 @@ test.each(Object.keys(stages).map((name, index) => [name, Object.values(stages).
         const before = await readEverything(scene, outsiders);
         const written = await writeEverything(scene, outsiders);
         const answers = [...before, ...written, ...(await readEverything(scene, outsiders))];
-        return { written, leaks: tracesAmong(answers, traces), lines: await comparable(scene, answers) };
+        const all = [...answers, ...mailsTo(scene, outsiders)];
+        const lines = await comparable(scene, all);
+        // Mails that go together arrive in any order.
+        lines.push(...lines.splice(answers.length).sort());
+        return { written, leaks: tracesAmong(all, traces), lines };
       }),
     );
     expect([...first.leaks, ...second.leaks]).toEqual([]);
@@ -64,6 +72,7 @@ test.each(Object.keys(stages).map((name, index) => [name, Object.values(stages).
       (line, index) => line === first.lines[index] || expect(line.split(',')).toEqual(first.lines[index].split(',')),
     );
     expect(second.lines).toHaveLength(first.lines.length);
+    expect(first.lines.some((line) => /^buyer: mail .*2 sealed bids arrived/s.test(line))).toBe(true);
     expect(routesNeverAnswered(first.written)).toEqual([]);
   },
   600_000,
@@ -89,8 +98,9 @@ describe('after the award', () => {
     });
     for (const writer of [people.buyer, scene.bidder]) await writer.post(`${bidPath}/messages`, { text: 'Between us' });
     await people.buyer.post(`${path}/award`, { bidId: sealed.extended.bid.id, shareRank: true });
+    await mailUnread(world);
     answers = await readEverything(scene, Object.keys(people));
-    return world.stop;
+    return scene.stop;
   });
 
   test('a bid reaches its buyer and its supplier alone', async () => {
@@ -112,6 +122,14 @@ describe('after the award', () => {
     ['a thread', /Between us/, ['Birch', 'buyer']],
   ])('%s reaches nobody else', (_what, marker, readers) => {
     expect(callersOf(answers.filter(({ content }) => marker.test(content)))).toEqual(readers);
+  });
+
+  test("no mail, not even the buyer's or the winner's, holds anything of a bid or of what is private", async () => {
+    const mails = mailsTo(scene, Object.keys(scene.people));
+    const readersOf = (pattern) => callersOf(mails.filter(({ content }) => pattern.test(content)));
+    expect(readersOf(/Your bid won/)).toEqual(['Birch']);
+    expect([MARKERS, /Assessed|2,?718\.28|31,?415\.92|Between us/].flatMap(readersOf)).toEqual([]);
+    expect(tracesAmong(mails, await secretTraces(scene))).toEqual([]);
   });
 
   test('every read has answered someone', () => expect(routesNeverAnswered(answers)).toEqual([]));

@@ -25,7 +25,7 @@ const STOP = 'Stop all mail to this address';
 const styles = {
   body: 'max-width:560px;margin:0 auto;padding:16px;font:16px/1.5 system-ui,Arial,sans-serif;color:#11181C;background:#fff;overflow-wrap:anywhere',
   heading: 'font-size:20px',
-  action: 'margin-top:24px',
+  action: 'margin-top:20px;padding-top:20px;border-top:1px solid #E1E3E5',
   button:
     'display:inline-block;padding:12px 20px;border-radius:8px;background:#0a7ea4;color:#fff;font-weight:600;text-decoration:none',
   foot: 'margin-top:32px;padding-top:12px;border-top:1px solid #E1E3E5;font-size:14px;color:#687076',

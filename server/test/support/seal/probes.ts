@@ -1,6 +1,7 @@
 // Calls every route in the OpenAPI document, and keeps all that comes back.
 import readXlsxFile from 'read-excel-file/node';
 
+import { mailUnread, outboxEmptied } from './mail';
 import { writes } from './writes';
 import { PASSWORD } from '../client';
 
@@ -56,7 +57,8 @@ async function contentOf({ headers, body, text, bytes }) {
 }
 
 async function probe({ people }, caller, route, path, body?) {
-  const answer = await people[caller].call(route.split(' ')[0], path, body);
+  const request = body instanceof URLSearchParams ? [`${path}?${body}`] : [path, body];
+  const answer = await people[caller].call(route.split(' ')[0], ...request);
   return { caller, route, path, status: answer.status, content: await contentOf(answer) };
 }
 
@@ -77,12 +79,14 @@ export async function writeEverything(scene, callers) {
   const operations = await operationsOf(scene);
   const answers = [];
   for (const [route, bodiesFor] of Object.entries(writes)) {
+    if (route === 'POST /notifications/read') await mailUnread(world);
     for (const path of pathsFor(route.split(' ')[1], ids)) {
       for (const caller of callers) {
         for (const body of [...bodiesFor(scene), ...(operations[route].requestBody ? [{}] : [])]) {
           // Lists break a tie in time by id, which is random.
           world.advance(1);
           answers.push(await probe(scene, caller, route, path, body));
+          await outboxEmptied(world);
         }
       }
     }

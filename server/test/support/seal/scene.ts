@@ -1,7 +1,9 @@
 // The two worlds. Anything new in a bid gets a different value in each of `secrets`.
+import { mailUnread } from './mail';
 import { createResetLink } from '../../../src/accounts/passwords';
 import { jobs } from '../../../src/threadJobs';
 import { pdf } from '../files';
+import { startMailServer } from '../mailServer';
 import { createWorld } from '../world';
 
 export const secrets = [
@@ -117,6 +119,7 @@ export async function addFollowUps(scene) {
   const first = await world.publish(buyer);
   for (const [index, supplier] of [rival, Alder, Birch].entries())
     scene.opened.push({ supplier, ...(await world.bid(supplier, first, { price: 100 + index })) });
+  await mailUnread(world);
   await world.passDeadline(first);
   const bidIds = scene.opened.map(({ id }) => id);
   sealed.finalRound = await issue(first, { kind: 'final_round', bidIds, deadline: world.inHours(100) });
@@ -127,14 +130,15 @@ export async function addFollowUps(scene) {
 }
 
 export async function buildScene(secret) {
-  const world = createWorld({ PUBLIC_URL: 'https://tenders.example.com' });
+  const post = await startMailServer();
+  const world = createWorld({ ...post.settings, PUBLIC_URL: 'https://tenders.example.com' });
   await world.start();
   // Hundreds of exports are read, and starting a thread from source takes a second for each.
   world.context.threads.inThread = async (name, input) => (await jobs[name]())(input);
   const people = { stranger: world.stranger };
   const roles = { buyer: 'buyer', otherBuyer: 'buyer', rival: 'supplier', Alder: 'supplier', Birch: 'supplier' };
   for (const [orgName, role] of Object.entries(roles))
-    people[orgName] = await world[role]({ orgName, email: `${orgName}@example.com` });
+    people[orgName] = await post.confirm(await world[role]({ orgName, email: `${orgName}@example.com` }));
   const { buyer, otherBuyer, rival, Alder, Birch } = people;
 
   /** What is tried in a path, by the segment before the parameter. */
@@ -148,8 +152,11 @@ export async function buildScene(secret) {
     questions: [],
     reviews: [],
   };
-  const scene = { world, people, ids, bidder: people[secret.bidder], secret, sealed: {}, opened: [] };
+  const scene = { world, post, people, ids, bidder: people[secret.bidder], secret, sealed: {}, opened: [] };
   await addUnsealed(scene);
+  await mailUnread(world);
+  // How the news so far was split into mails is a matter of timing, and no secret exists yet.
+  const early = post.mails.splice(0).filter(({ to }) => to === Alder.user.email);
   for (const [name, plan] of Object.entries(sealedTenders)) {
     world.advance(1000);
     scene.sealed[name] = await addSealedTender(scene, secret, plan);
@@ -161,6 +168,8 @@ export async function buildScene(secret) {
   world.advance(1000);
   const tokens = {
     invite: (await buyer.post(`${path}/invite-links`, { label: 'To claim' })).token,
+    confirm: early[0].token,
+    stop: new URL(early.at(-1).stopUrl).searchParams.get('token'),
     reset: (await createResetLink(world.context, otherBuyer.id)).split('#')[1],
   };
   const contacts = [{ name: 'Alder, by mail', email: Alder.user.email }];
@@ -168,5 +177,6 @@ export async function buildScene(secret) {
   const draftPath = `/tenders/${ids.tenders[1]}`;
   await buyer.post(`${draftPath}/invite-contacts`, { contactIds: ids.contacts });
   ids.invitees = [...ids.invitations, (await buyer.all(`${draftPath}/invitees`))[0].id];
-  return { ...scene, tokens };
+  await mailUnread(world);
+  return { ...scene, tokens, stop: () => world.stop().finally(post.stop) };
 }

@@ -10,7 +10,7 @@ const guesses = ({ sealed }) => [guess, onList(sealed.extended.tender, secrets[0
 const upload = (ownerType) => (ownerId) => formWithFile({ ownerType, ownerId }, files[0], pdf());
 
 /**
- * The bodies to send to each route that is not a GET, as JSON or as FormData. The seal's test fails until a new route is here.
+ * The bodies to send to each route that is not a GET, as JSON, FormData or a query. The seal's test fails until a new route is here.
  * They are sent in this order, so a write stands after those that make it possible and before those that end its chance.
  */
 export const writes = {
@@ -95,6 +95,10 @@ export const writes = {
   'POST /notifications/read': () => [{}],
   'POST /account/deletion': NO_BODY,
   'DELETE /account/deletion': NO_BODY,
+  'POST /mail/stop': ({ tokens }) => [new URLSearchParams({ token: tokens.stop })],
+  'POST /account/confirmation': NO_BODY,
+  'POST /auth/confirm': ({ tokens }) => [{ token: tokens.confirm }],
+  'POST /auth/forgot': () => [{ email: 'alder@example.com' }, { email: 'buyer@example.com' }],
   'POST /auth/reset/preview': ({ tokens }) => [{ token: tokens.reset }],
   'POST /auth/reset': ({ tokens }) => [{ token: tokens.reset, newPassword: PASSWORD }],
   'POST /auth/password': () => [{ currentPassword: PASSWORD, newPassword: PASSWORD }],
