@@ -45,7 +45,7 @@ interface Copy {
  */
 async function copySnapshot(from: string, to: string, target: string, earlier: NamedFile[] = []): Promise<Copy> {
   await rm(target, { force: true });
-  const files = snapshotSqlite(sqliteFile(from), target);
+  const files = await snapshotSqlite(sqliteFile(from), target);
   const missing = await copyFiles(files, from, to);
   const missedBefore = keysOf(earlier);
   return missing.every(({ storageKey }) => missedBefore.has(storageKey))
