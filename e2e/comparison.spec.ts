@@ -196,7 +196,9 @@ test('while a long table is sorted, no row ever shows twice', async ({ server, o
   const distinctRows = await app.page.getByRole('table').evaluateHandle((table) => {
     const counts = new Set();
     const count = () =>
-      counts.add(new Set([...table.lastChild.querySelectorAll('[role=row]')].map((row) => row.textContent)).size);
+      counts.add(
+        new Set([...table.querySelectorAll('[role=row]:has([role=cell])')].map((row) => row.textContent)).size,
+      );
     new MutationObserver(count).observe(table, { childList: true, characterData: true, subtree: true });
     return counts;
   });

@@ -1,11 +1,11 @@
 import { execFile, spawnSync } from 'node:child_process';
-import { readdirSync, rmSync, writeFileSync, statSync } from 'node:fs';
+import { readdirSync, readFileSync, rmSync, writeFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
 import { DAY } from '@tender/models';
 import Sqlite from 'better-sqlite3';
-import { beforeEach, expect, onTestFinished, test } from 'vitest';
+import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 
 import { sqliteFile } from '../../src/database/open';
 import { createBidStream } from '../support/bidStream';
@@ -24,6 +24,13 @@ async function launch(settings?, options?) {
   const server = await launchServer(settings, options);
   onTestFinished(server.dispose);
   return server;
+}
+
+async function startWorld() {
+  const world = createWorld();
+  await world.start();
+  onTestFinished(world.stop);
+  return world;
 }
 
 test('a backup taken under load restores whole, and neither command overwrites anything', async () => {
@@ -72,10 +79,49 @@ test('a backup that fails leaves nothing in the way of the next', () => {
   expect(readdirSync(backup)).toEqual([]);
 });
 
+test('a backup needs no log beside it, and is not restored once damaged', async () => {
+  const backup = join(scratch, 'backup');
+  runCli(['backup', backup], { DATA_DIR: (await launch()).dataDir });
+  const copy = new Sqlite(sqliteFile(backup));
+  expect(copy.pragma('journal_mode', { simple: true })).toBe('delete');
+  const { pgoffset, pgsize } = copy.prepare("select * from dbstat where name = 'bids'").get();
+  copy.close();
+
+  writeFileSync(sqliteFile(backup), readFileSync(sqliteFile(backup)).fill(0, pgoffset, pgoffset + pgsize));
+  expect(runCli(['restore', backup], { DATA_DIR: join(scratch, 'restored') })).toMatchObject({
+    status: 1,
+    stderr: expect.stringMatching(/damaged|malformed/),
+  });
+});
+
+test("a purge finds a draft's notifications by an index", async () => {
+  const file = new Sqlite(sqliteFile((await launch()).dataDir));
+  const plan = file.prepare("explain query plan delete from tenders where id = 'a draft'").all();
+  file.close();
+  expect(plan.filter(({ detail }) => detail.includes('notifications'))).toMatchObject([
+    { detail: expect.stringMatching(/^SEARCH/) },
+  ]);
+});
+
+test('a purge does not wait on the event loop for a backup to end', async () => {
+  const world = await startWorld();
+  await (await world.supplier()).post('/account/deletion');
+  const { prepare, pragma } = Sqlite.prototype;
+  const waits = new Set();
+  for (const [name, original] of Object.entries({ prepare, pragma }))
+    vi.spyOn(Sqlite.prototype, name).mockImplementation(function (text, ...rest) {
+      if (text.includes('wal_checkpoint')) waits.add(pragma.call(this, 'busy_timeout', { simple: true }));
+      return original.call(this, text, ...rest);
+    });
+  onTestFinished(() => vi.restoreAllMocks());
+
+  world.advance(14 * DAY);
+  await world.sweep();
+  expect([...waits]).toEqual([0]);
+});
+
 test('what a purge removes during a backup leaves the database files once the backup ends', async () => {
-  const world = createWorld();
-  await world.start();
-  onTestFinished(world.stop);
+  const world = await startWorld();
   const path = sqliteFile(world.dataDir);
   // Another process reads the files, since closing one here would drop this process's locks on it.
   const isStored = () => spawnSync('grep', ['-q', 'Vanishing', path, `${path}-wal`]).status === 0;
