@@ -98,7 +98,7 @@ describe('an invitation', () => {
 });
 
 describe('other news', () => {
-  const digestsTo = (post, { user }) => post.to(user.email).filter(({ text }) => text.startsWith('News of'));
+  const digestsTo = (post, { user }) => post.to(user.email).filter(({ text }) => text.includes('Open the tender'));
 
   test('goes after a minute, once, several to a mail and with nothing of a bid', async () => {
     const { world, post, confirmed, drain } = await mailWorld();

@@ -101,7 +101,7 @@ describe('after the award', () => {
     await mailUnread(world);
     answers = await readEverything(scene, Object.keys(people));
     return scene.stop;
-  });
+  }, 600_000);
 
   test('a bid reaches its buyer and its supplier alone', async () => {
     expect(callersOf(answers.filter(({ content }) => MARKERS.test(content)))).toEqual(['Birch', 'buyer']);

@@ -9,6 +9,7 @@ export async function confirmationLetter(context: Context, reader: Row<'users'>)
   if (reader.mailbox !== null) return null;
   const url = await createConfirmationLink(context, reader.id);
   const lines = [
+    'Someone signed up to Tender Management with this address.',
     reader.role === 'buyer'
       ? 'Once you have confirmed it, your invitations are mailed for you, and news of your tenders reaches you here.'
       : 'Once you have confirmed it, invitations and news of your bids reach you here.',

@@ -23,7 +23,8 @@ export async function digestLetter(context: Context, mail: QueuedMail, readerId:
     url: tenderUrl(context, tenderId),
     lines: [
       ...news.filter((one) => one.tenderId === tenderId).map(({ message }) => message),
-      `Buyer: ${isolated(buyerName)} · Deadline: ${deadline}`,
+      `Buyer: ${isolated(buyerName)}`,
+      `Deadline: ${deadline}`,
     ],
   }));
   if (tenders.length > MAX_TENDERS) {
@@ -35,7 +36,7 @@ export async function digestLetter(context: Context, mail: QueuedMail, readerId:
   }
   return {
     subject: first.message.replace(/\.$/, news.length > 1 ? ` (and ${news.length - 1} more)` : ''),
-    heading: tenders.length > 1 ? `News of ${tenders.length} tenders` : 'News of a tender',
+    heading: isWin(first) ? 'Your bid won' : `News of ${counted(tenders.length, 'tender')}`,
     sections,
   };
 }

@@ -19,13 +19,13 @@ export interface Letter {
   stop?: { pageUrl: string; oneClickUrl: string };
 }
 
-const SIGNATURE = 'Sent by Tender Management. Replies to this mail do not reach the buyer or any supplier.';
+const SIGNATURE = 'Sent by Tender Management. A reply to this mail reaches no buyer or supplier.';
 const STOP = 'Stop all mail to this address';
 
 const styles = {
   body: 'max-width:560px;margin:0 auto;padding:16px;font:16px/1.5 system-ui,Arial,sans-serif;color:#11181C;background:#fff;overflow-wrap:anywhere',
-  heading: 'font-size:20px',
-  action: 'margin-top:20px;padding-top:20px;border-top:1px solid #E1E3E5',
+  heading: 'font-size:20px;color:#11181C;text-decoration:none',
+  section: 'margin-top:20px;border-top:1px solid #E1E3E5',
   button:
     'display:inline-block;padding:12px 20px;border-radius:8px;background:#0a7ea4;color:#fff;font-weight:600;text-decoration:none',
   foot: 'margin-top:32px;padding-top:12px;border-top:1px solid #E1E3E5;font-size:14px;color:#687076',
@@ -50,12 +50,14 @@ export function htmlOf({ heading, sections, stop }: Letter): string {
     '<!doctype html>',
     '<html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width"></head>',
     `<body><div style="${styles.body}">`,
-    `<h1 style="${styles.heading}">${escapeHtml(heading)}</h1>`,
+    // As the heading holds the first link, a button can follow the text that explains it.
+    ...sections.slice(0, 1).map(({ url }) => `<h1>${link(url, heading, styles.heading)}</h1>`),
     ...sections.flatMap(({ action, url, lines }) => [
-      `<p style="${styles.action}">${link(url, action, styles.button)}</p>`,
+      `<div style="${styles.section}">`,
       ...lines.map((line) => `<p>${escapeHtml(line)}</p>`),
+      `<p>${link(url, action, styles.button)}</p></div>`,
     ]),
-    `<p style="${styles.foot}">${SIGNATURE} ${stop ? link(stop.pageUrl, STOP, styles.link) : ''}</p>`,
+    `<p style="${styles.foot}">${SIGNATURE}<br>${stop ? link(stop.pageUrl, STOP, styles.link) : ''}</p>`,
     '</div></body></html>',
   ].join('\n');
 }
