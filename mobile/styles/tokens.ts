@@ -46,6 +46,8 @@ export const size = {
   quantityBox: 92,
   textArea: 112,
   chipLabel: 200,
+  /** The window's width from which the app is laid out for a desk. */
+  desk: 1024,
   narrowColumn: 440,
   column: 720,
   wideColumn: 1120,
