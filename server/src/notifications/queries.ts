@@ -69,16 +69,21 @@ export async function countUnread(db: Db, userId: string): Promise<number> {
 export const sayingColumns = ['kind', 'tenderId', 'bidId'] as const;
 
 /** Repeats are counted over the whole inbox, since any number of pages may lie between them. */
-function foldedPage(db: Db, userId: string, request: PageRequest): Promise<Page<Notification>> {
+async function foldedPage(db: Db, userId: string, request: PageRequest): Promise<Page<Notification>> {
   const folds = db
     .selectFrom('notifications')
-    .select(({ fn }) => [fn.max('seq').as('newest'), fn.countAll<number>().as('count')])
+    .select(({ fn }) => [fn.max('seq').as('seq'), fn.countAll<number>().as('count')])
     .where('userId', '=', userId)
     .groupBy((eb) => [...sayingColumns, eb('readAt', 'is', null)]);
+  const order: ListOrder = { direction: 'desc', columns: { 'folds.seq': 'number' } };
+  const all = db.selectFrom(folds.as('folds')).selectAll();
+  const { items, nextCursor } = await readPage(all, order, request, ({ seq, count }) => [seq, count] as const);
+  const counts = new Map(items);
   const newest = notificationsOf(db, userId)
-    .innerJoin(folds.as('folds'), 'folds.newest', 'notifications.seq')
-    .select('folds.count');
-  return readPage(newest, newestFirst, request, (row) => asRepeated(notificationView(row), row.count));
+    .where('seq', 'in', [...counts.keys()])
+    .orderBy('seq', 'desc');
+  const rows = counts.size > 0 ? await newest.execute() : [];
+  return { items: rows.map((row) => asRepeated(notificationView(row), counts.get(row.seq) ?? 1)), nextCursor };
 }
 
 export async function listNotifications(
