@@ -48,14 +48,17 @@ test('a paste outlasts a failing connection and a reload', async ({ server, rela
   await expect(app.field(PASTE)).toHaveValue('');
 });
 
-test('a list that is longer than one call is saved and invited whole', async ({ server, open }) => {
+test('a paste over the limit names it, and the longest is invited whole', async ({ server, open }) => {
   const buyer = await server.buyer();
   const app = await open(buyer, `/tenders/${(await server.publish(buyer)).id}/invite`);
   await app.tap('Paste a list');
-  await app.fill({ [PASTE]: Array.from({ length: 620 }, (_, n) => `Mill ${n}\tsales@mill${n}.example`).join('\n') });
-  await app.tap('Save 620 suppliers');
-  await app.tap('Send 620 invitations');
-  await app.sees('620 invited');
+  const rows = Array.from({ length: 501 }, (_, n) => `Mill ${n}\tsales@mill${n}.example`);
+  await app.fill({ [PASTE]: rows.join('\n') });
+  await app.sees('At most 500 addresses');
+  await app.fill({ [PASTE]: rows.slice(1).join('\n') });
+  await app.tap('Save 500 suppliers');
+  await app.tap('Send 500 invitations');
+  await app.sees('500 invited');
 });
 
 test('one supplier is added, edited and deleted', async ({ server, open }) => {

@@ -32,7 +32,7 @@ export function ContactCard({ contact, onEdit, onSupplier, choice }: ContactCard
       action={links}
       onPress={choice?.toggle ?? onEdit}
     >
-      <Fact icon="mail-outline" text={email} />
+      {email !== name && <Fact icon="mail-outline" text={email} />}
       {supplier && <Fact icon="link" text={`Stands for ${isolated(supplier.orgName)}`} />}
       {note ? (
         <AppText kind="small" tone="secondary" numberOfLines={2}>

@@ -69,9 +69,11 @@ export function PasteReading({ reading: { contacts, skipped } }: { reading: Cont
           <Across top>
             <Lines gap="xs" fill>
               <AppText>{name}</AppText>
-              <AppText kind="small" tone="secondary">
-                {email}
-              </AppText>
+              {email !== name && (
+                <AppText kind="small" tone="secondary">
+                  {email}
+                </AppText>
+              )}
               {note ? (
                 <AppText kind="small" tone="secondary" numberOfLines={2}>
                   {note}

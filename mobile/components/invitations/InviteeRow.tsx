@@ -37,8 +37,8 @@ interface InviteeRowProps {
 /** Someone who was invited, and what became of it. */
 export function InviteeRow({ invitee, onSupplier, children }: InviteeRowProps) {
   const { name, invitedAs, email, city, supplierId, status, mail, reason, remindedAt, hasBid } = invitee;
-  const alias = invitedAs && invitedAs !== name ? `Invited as ${isolated(invitedAs)}` : null;
-  const details = [city && isolated(city), alias, email].filter(Boolean).join(' · ');
+  const alias = invitedAs && invitedAs !== name && invitedAs !== email ? `Invited as ${isolated(invitedAs)}` : null;
+  const details = [city && isolated(city), alias, email !== name && email].filter(Boolean).join(' · ');
   const heading = (
     <Across top>
       <Lines gap="xs" fill>

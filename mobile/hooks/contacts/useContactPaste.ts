@@ -1,11 +1,10 @@
-import { counted, MAX_CONTACTS_PER_CALL, type Contact, type ContactReading } from '@tender/models';
+import { counted, type Contact, type ContactReading } from '@tender/models';
 
 import { useKept } from '@/hooks/core/useKept';
 import { useLookup } from '@/hooks/core/useLookup';
 import { useSettled } from '@/hooks/core/useSettled';
 import { useTask } from '@/hooks/core/useTask';
 import { contactCalls } from '@/services/entities/contacts';
-import { batchesOf } from '@/utils/batches';
 import type { Remote, Task } from '@/utils/viewState';
 
 const PAUSE = 300;
@@ -26,11 +25,9 @@ export function useContactPaste(onSaved: (contacts: Contact[]) => void): Contact
 
   async function save(): Promise<Contact[]> {
     const understood = (reading.data?.contacts ?? []).map(({ name, email, note }) => ({ name, email, note }));
-    const saved: Contact[] = [];
-    for (const batch of batchesOf(understood, MAX_CONTACTS_PER_CALL))
-      saved.push(...(await contactCalls.save(batch)).items);
+    const { items } = await contactCalls.save(understood);
     changeText((current) => (current === text ? '' : current));
-    return saved;
+    return items;
   }
 
   return {

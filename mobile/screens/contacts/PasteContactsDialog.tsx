@@ -5,6 +5,7 @@ import { PasteReading } from '@/components/contacts/PasteReading';
 import { Dialog } from '@/components/dialogs/Dialog';
 import { Labelled } from '@/components/form/Labelled';
 import { TextBox } from '@/components/form/TextBox';
+import { AppText } from '@/components/ui/AppText';
 import { FailureNote } from '@/components/ui/FailureNote';
 import { Spinner } from '@/components/ui/Spinner';
 import { useContactPaste } from '@/hooks/contacts/useContactPaste';
@@ -50,6 +51,7 @@ export function PasteContactsDialog({
           onChangeText={setText}
         />
       </Labelled>
+      {!reading && <AppText tone="secondary">What is understood shows here, before anything is saved.</AppText>}
       {reading?.data ? <PasteReading reading={reading.data} /> : reading && !reading.failure && <Spinner />}
     </Dialog>
   );

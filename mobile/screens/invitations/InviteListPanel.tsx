@@ -1,11 +1,10 @@
-import { counted, hasPublishedTerms, type Invitee, type InviteePage, type OwnTenderDetail } from '@tender/models';
+import { hasPublishedTerms, type Invitee, type InviteePage, type OwnTenderDetail } from '@tender/models';
 
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { Panel } from '@/components/data/Panel';
 import { ShortFeed } from '@/components/data/ShortFeed';
 import { InviteeRow } from '@/components/invitations/InviteeRow';
 import { AppText } from '@/components/ui/AppText';
-import { Callout } from '@/components/ui/Callout';
 import { useTakingOff, type InviteList } from '@/hooks/invitations/useInvitees';
 
 import { InviteeActions } from './InviteeActions';
@@ -16,7 +15,8 @@ function summaryOf({ status, openedAt }: OwnTenderDetail, count: number, totals:
     return `${waiting} ${status === 'draft' ? 'will be invited when you publish' : 'picked, but never invited'}.`;
   // The totals know nothing of bids, so from the opening they would contradict the rows.
   if (openedAt !== null) return `${count} invited.`;
-  return `${count} invited: ${unsent + sent} not yet viewed, ${viewed} viewed, ${declined} declined.`;
+  const notSent = unsent > 0 ? `${unsent} not sent, ` : '';
+  return `${count} invited: ${notSent}${sent} not yet viewed, ${viewed} viewed, ${declined} declined.`;
 }
 
 function TakeOffLink({ invitee: { id, name } }: { invitee: Invitee }) {
@@ -40,13 +40,6 @@ export function InviteListPanel({ tender, list, onSupplier }: InviteListPanelPro
           {summaryOf(tender, list.count, totals)}
         </AppText>
       ) : null}
-      {isRunning && totals && totals.unsent > 0 && (
-        <Callout
-          tone="amber"
-          title={`${counted(totals.unsent, 'invitation')} still to send`}
-          text="“Send it yourself” opens your mail program with the message ready."
-        />
-      )}
       <ShortFeed
         source={list}
         empty="No supplier has been invited."

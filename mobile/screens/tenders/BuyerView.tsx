@@ -100,6 +100,7 @@ export function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; nav
   const [completing, setCompleting] = useState<Award>();
   const [striking, setStriking] = useState<Award>();
   const inviteList = useInvitees(id);
+  const unsent = inviteList.data?.totals.unsent ?? 0;
   const duplication = useDuplication(id, (copy) => navigation.push('EditTender', { id: copy.id }));
   const go = (screen: 'EditTender' | 'Invite' | 'Compare') => () => navigation.navigate(screen, { id });
   const review = ({ bidId }: Award): void => navigation.navigate('Review', { id, bidId });
@@ -124,6 +125,13 @@ export function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; nav
             tone="amber"
             title="Nobody is invited yet"
             text="This tender is closed, so no supplier can see it until you invite one."
+          />
+        )}
+        {isPublished && unsent > 0 && (
+          <Callout
+            tone="amber"
+            title={`${counted(unsent, 'invitation')} still to send`}
+            text="Next: tap “Send it yourself” below. Your mail program opens with the message ready."
           />
         )}
         <ButtonRow>
