@@ -1,22 +1,13 @@
-import { expect, test as base } from './support/fixtures';
-import { smtpRefusal, startMailServer } from '../server/test/support/mailServer';
+import { expect, test } from './support/fixtures';
+import { smtpRefusal } from '../server/test/support/mailServer';
 
-const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from this pattern.
-  post: async ({}, provide) => {
-    const post = await startMailServer();
-    await provide(post);
-    await post.stop();
-  },
-  settings: ({ post }, provide) => provide(post.settings),
-});
+test.use({ mailOn: true });
 
 test('each row says what became of its mail, and a mistyped address gets a new link once it is mended', async ({
   server,
-  post,
   open,
 }) => {
-  post.hooks.onRecipient = (address) => {
+  server.mail.hooks.onRecipient = (address) => {
     if (address === 'dsek@tube.example') throw smtpRefusal(550, 'No such user');
   };
   const buyer = await server.buyer();
@@ -34,7 +25,7 @@ test('each row says what became of its mail, and a mistyped address gets a new l
   await app.tap('Send 1 invitation');
   await expect(rowOf('Selby Bar')).toContainText(/Not sent.*your own address was not confirmed.*Send it yourself/);
 
-  await post.confirm(buyer);
+  await server.mail.confirm(buyer);
   await paste('Hull Mill <sales@mill.example>; Goole Tube <dsek@tube.example>', 'Save 2 suppliers');
   await app.lacks('Confirm your address');
   await app.tap('Send 2 invitations');
@@ -48,6 +39,6 @@ test('each row says what became of its mail, and a mistyped address gets a new l
   await app.sees('Supplier saved');
   await app.page.goBack();
   for (const step of ['More for Goole Tube', 'Send a new link to Goole Tube', 'Send a new link']) await app.tap(step);
-  await post.next('desk@tube.example', /\/app\/join#/);
+  await server.mail.next('desk@tube.example', /\/app\/join#/);
   await expect(rowOf('Goole Tube')).toContainText('desk@tube.exampleMailed');
 });
