@@ -62,7 +62,8 @@ test('a link takes a stranger to a submitted bid on a closed tender', async ({ s
   expect(requested.join() + server.log).not.toContain(token);
 
   await buyer.goTo(`/tenders/${tender.id}`);
-  await buyer.sees('Claimed by Hull Mill', '1 sealed bid');
+  await expect(buyer.button(/^Hull Mill/)).toContainText('Invited as The mill in Hull');
+  await buyer.sees('1 sealed bid');
   await stranger.goTo(path);
   await stranger.sees('Your bid was received');
   await (await open(await server.supplier(), path)).sees('This link has already been used');
@@ -86,7 +87,8 @@ test('a link can be accepted after signing in, revoked, and outlived', async ({ 
   await buyer.tap('More for Revoked');
   await buyer.tap('Revoke the link for Revoked');
   await buyer.tap('Revoke');
-  await expect(buyer.button('Revoke the link for Revoked')).toHaveCount(0);
+  await expect(buyer.button('More for Revoked')).toHaveCount(0);
+  await expect(buyer.button('Send a new link to Revoked')).toBeVisible();
   await expect(buyer.page.getByRole('dialog')).toHaveCount(0);
   await (await open(null, revoked)).sees('The buyer revoked this link.');
   await server.passDeadline(tender);

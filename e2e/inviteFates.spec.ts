@@ -1,7 +1,7 @@
 import { expect, test } from './support/fixtures';
 import { smtpRefusal } from '../server/test/support/mailServer';
 
-test.use({ mailOn: true });
+test.use({ mailOn: true, loggedError: 'Error: The mail server at' });
 
 test('each row says what became of its mail, and a mistyped address gets a new link once it is mended', async ({
   server,

@@ -14,15 +14,18 @@ export const test = base.extend({
   settings: [{}, { option: true }],
   /** Gives the server an SMTP server, which tests read as `server.mail`. */
   mailOn: [false, { option: true }],
+  /** The start of the one error that the test makes the server log. */
+  loggedError: ['', { option: true }],
 
   /** A real server with an empty database, over HTTPS. */
-  server: async ({ settings, mailOn }, provide) => {
+  server: async ({ settings, mailOn, loggedError }, provide) => {
     const mail = mailOn ? await startMailServer() : undefined;
     const server = await launchServer({ ...tlsSettings, ...mail?.settings, ...settings });
     await provide(Object.assign(server, { mail }));
     await server.dispose();
     await mail?.stop();
-    expect(server.log).not.toContain('Error');
+    expect(server.log).toContain(loggedError);
+    expect(server.log.replace(loggedError, '')).not.toContain('Error');
   },
 
   /** Opens the app in a new browser, signed in as `account` if one is given. Its console must stay clean. */

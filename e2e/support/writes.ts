@@ -358,7 +358,7 @@ export const writes = {
   async 'POST /invitees/:id/remind'(server) {
     const { buyer: as, supplier, tender, path } = await market(server);
     await server.invite(as, tender, supplier);
-    const held = count(supplier, '/notifications', ({ kind }) => kind === 'reminded');
+    const held = count(supplier, '/notifications', ({ message }) => message.includes('reminds you'));
     return { as, at: path, button: /^Remind /, done: 'Reminder sent', held };
   },
   async 'POST /invite-links/:id/share'(server) {
