@@ -125,7 +125,17 @@ const ownTenderSchema = sharedTender.extend({
   openedAt: timestamp.nullable(),
   need: needSchema.nullable(),
 });
-export type OwnTender = z.infer<typeof ownTenderSchema>;
+
+const winnerSchema = z.object({
+  supplierName: z.string().describe('Of the largest award, as at the opening.'),
+  moreCount: z.number().describe('How many other suppliers hold an award.'),
+  total: z.number().describe('Of all the awards that stand.'),
+});
+
+const listedTenderSchema = ownTenderSchema.extend({
+  winner: winnerSchema.optional().describe('On an awarded or completed tender.'),
+});
+export type OwnTender = z.infer<typeof listedTenderSchema>;
 
 const awardSchema = z.object({
   ...betweenParties,
@@ -208,7 +218,9 @@ export type InvitePreview = z.infer<typeof invitePreviewSchema>;
 export const tenderDetailSchema = z.discriminatedUnion('viewer', [ownTenderDetailSchema, offeredTenderSchema]);
 export type TenderDetail = z.infer<typeof tenderDetailSchema>;
 
-export const tenderPageSchema = pageOf(z.discriminatedUnion('viewer', [ownTenderSchema, browsedTenderSchema])).extend({
+export const tenderPageSchema = pageOf(
+  z.discriminatedUnion('viewer', [listedTenderSchema, browsedTenderSchema]),
+).extend({
   needs: z
     .record(needSchema, z.number())
     .optional()

@@ -1,6 +1,7 @@
 import type { SelectQueryBuilder } from 'kysely';
 
 import { indexKeyOf, relist } from './accounts/listing';
+import { relistWinners } from './awards/winners';
 import { contactKeys } from './contacts/actions';
 import { readPage, type ListOrder } from './core/paging';
 import type { Database } from './database/database';
@@ -8,7 +9,7 @@ import type { Db, Tables } from './database/tables';
 import { tenderSearchText } from './tenders/search';
 
 /** Raise it with any change to what `foldText`, `searchTextOf` or `emailKeyOf` gives, or to what they are given. */
-const TEXT_RULES = 1;
+const TEXT_RULES = 2;
 const ROWS_PER_TRANSACTION = 1000;
 
 /** Rows stay locked from reading to writing, as another server may already be taking edits. */
@@ -63,6 +64,12 @@ export async function refreshTextKeys(database: Database): Promise<void> {
       if (searchText !== tender.searchText)
         await db.updateTable('tenders').set({ searchText }).where('num', '=', tender.num).execute();
     },
+  );
+  await forEachRow(
+    database,
+    { 'tenders.num': 'number' },
+    (db) => db.selectFrom('tenders').selectAll().where('awardedBidId', 'is not', null),
+    (db, tender) => relistWinners({ db, tender }),
   );
   await forEachRow(
     database,

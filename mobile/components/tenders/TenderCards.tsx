@@ -4,10 +4,11 @@ import { Fact } from '@/components/data/Fact';
 import { ItemCard } from '@/components/data/ItemCard';
 import { Across, Lines } from '@/components/layout/Lines';
 import { Pill, type PillProps } from '@/components/ui/Pill';
+import { moneyText } from '@/utils/numberText';
 import { isFinalRound } from '@/utils/rounds';
 
 import { DeadlineFact } from './DeadlineFact';
-import { decidedPill, FINAL_ROUND, quantityText, tenderPills, titleOf, visibilityWords } from './wording';
+import { decidedPill, FINAL_ROUND, quantityText, tenderPills, titleOf, visibilityWords, winnerText } from './wording';
 
 const needWords: Record<Need, string> = {
   award: 'Compare the bids and award',
@@ -29,6 +30,12 @@ export function OwnTenderCard({ tender, onPress }: { tender: OwnTender; onPress:
       <DeadlineFact tender={tender} />
       {tender.status !== 'draft' && (
         <Fact icon={isSealed ? 'lock' : 'inbox'} text={counted(tender.bidCount, isSealed ? 'sealed bid' : 'bid')} />
+      )}
+      {tender.winner && (
+        <Fact
+          icon="emoji-events"
+          text={`${winnerText(tender.winner)} · ${moneyText(tender.winner.total, tender.currency)}`}
+        />
       )}
       {tender.inFinalRound && tender.status === 'evaluating' && <Fact icon="replay" text="In its final round" />}
       {tender.decidedElsewhere && <Fact icon="flag" text={DECIDED_ELSEWHERE} />}

@@ -1,4 +1,11 @@
-import { counted, isolated, type SharedTender, type TenderStatus, type Visibility } from '@tender/models';
+import {
+  counted,
+  isolated,
+  type OwnTender,
+  type SharedTender,
+  type TenderStatus,
+  type Visibility,
+} from '@tender/models';
 
 import type { PillProps } from '@/components/ui/Pill';
 import { plainNumber } from '@/utils/numberText';
@@ -24,6 +31,11 @@ export const visibilityWords: Record<Visibility, string> = {
 };
 
 export const titleOf = ({ title }: Pick<SharedTender, 'title'>): string => title || 'Untitled draft';
+
+/** "Alder", or for a split award "Alder and 2 more". */
+export function winnerText({ supplierName, moreCount }: NonNullable<OwnTender['winner']>): string {
+  return moreCount > 0 ? `${isolated(supplierName)} and ${moreCount} more` : isolated(supplierName);
+}
 
 type Amount = Pick<SharedTender, 'quantity' | 'unit'> & { itemCount?: number };
 

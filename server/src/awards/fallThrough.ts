@@ -1,6 +1,7 @@
 import type { FallThroughInput } from '@tender/models';
 
 import { awardsOf, type AwardRow } from './queries';
+import { relistWinners } from './winners';
 import { conflict } from '../core/refusal';
 import type { TenderChange } from '../tenderChange/change';
 
@@ -48,6 +49,7 @@ export async function strikeAward(
     const supplier = db.updateTable('users').where('id', '=', award.supplierId);
     await supplier.set((eb) => ({ backedOutCount: eb('backedOutCount', '+', 1) })).execute();
   }
+  await relistWinners(change);
   await change.record('fell_through');
   const rest = awards.filter((other) => other !== award);
   await (rest.length > 0 ? goOnWith(change, rest) : reopen(change));

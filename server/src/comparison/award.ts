@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { freedChoices, winningShares, type WinningShare } from './shares';
 import { strikeAward } from '../awards/fallThrough';
 import { awardsOf, freedItemIdsOf, itemIdsOf, struckAwardsOf } from '../awards/queries';
+import { relistWinners } from '../awards/winners';
 import { tenderIdOfBid } from '../bids/queries';
 import type { BuyerActor, Context } from '../core/context';
 import { conflict } from '../core/refusal';
@@ -126,9 +127,10 @@ export function awardTender(
   id: string,
   input: AwardInput,
 ): Promise<OwnTenderDetail> {
-  return changeOwnTender(context, buyer, id, (change, linked) =>
-    change.tender.status === 'awarded' ? awardFreedItems(change, input) : awardAfresh(change, linked, input),
-  );
+  return changeOwnTender(context, buyer, id, async (change, linked) => {
+    await (change.tender.status === 'awarded' ? awardFreedItems(change, input) : awardAfresh(change, linked, input));
+    await relistWinners(change);
+  });
 }
 
 export async function fallThrough(

@@ -2,7 +2,7 @@ import type { Expression, SelectQueryBuilder, SqlBool } from 'kysely';
 
 import type { Db } from './tables';
 
-export type SearchedTable = 'tenders' | 'directory' | 'buyers';
+export type SearchedTable = 'tenders' | 'tenderWords' | 'directory' | 'buyers';
 
 /** What one server process does for the others. */
 export interface PeerListener {

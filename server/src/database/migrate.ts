@@ -12,6 +12,7 @@ import { fairComparison } from './migrations/0008-fairComparison';
 import { secondChances } from './migrations/0009-secondChances';
 import { addressBook } from './migrations/0010-contacts';
 import { mail } from './migrations/0011-mail';
+import { winnersAndWords } from './migrations/0012-winners';
 import type { SchemaDialect } from './migrations/schemaDialect';
 import type { Db } from './tables';
 
@@ -28,6 +29,7 @@ const migrations: Record<string, (dialect: SchemaDialect) => string[]> = {
   '0009-secondChances': secondChances,
   '0010-contacts': addressBook,
   '0011-mail': mail,
+  '0012-winners': winnersAndWords,
 };
 
 /** Applies what is missing in one transaction. Kysely's lock makes servers that start together take turns. */

@@ -181,6 +181,19 @@ interface Awards {
   backedOut: Generated<0 | 1>;
 }
 
+/** A tender's standing awards in brief, derived from `awards`. Only its buyer reads or searches it. */
+interface Winners {
+  tenderId: string;
+  buyerId: string;
+  /** Of the largest award. */
+  supplierName: string;
+  moreCount: number;
+  total: number;
+  /** Of the earliest award. */
+  awardedAt: number;
+  searchText: string;
+}
+
 interface Attachments extends FileOwner {
   num: GeneratedAlways<number>;
   id: string;
@@ -342,6 +355,10 @@ export interface Tables {
     ratingCount: number;
   };
   tenders: Tenders;
+  /** The words of a tender's description and items, in pieces that are each quick to index. */
+  tenderWords: { num: GeneratedAlways<number>; tenderId: string; position: number; searchText: string };
+  /** A tender, perhaps deleted, whose words have yet to follow its latest change. */
+  staleWords: { tenderId: string; changeId: string };
   history: { num: GeneratedAlways<number>; tenderId: string; event: HistoryEvent; at: number };
   /** A tender's buyer, bidders and invitees, as they were named at its opening. */
   parties: { tenderId: string; userId: string; orgName: string; city: string; sortName: string };
@@ -358,6 +375,7 @@ export interface Tables {
   };
   messages: { num: GeneratedAlways<number>; id: string; bidId: string; author: Role; text: string; createdAt: number };
   awards: Awards;
+  winners: Winners;
   attachments: Attachments;
   /** Stored files that no attachment names: on their way in, or on their way out. */
   looseFiles: { storageKey: string; removeAt: number };

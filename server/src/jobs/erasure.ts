@@ -1,5 +1,6 @@
 import { canMove, type Role } from '@tender/models';
 
+import { relistWinners } from '../awards/winners';
 import { withdraw } from '../bids/actions';
 import { linePricesOf, storeLinePrices } from '../bids/offers';
 import { answersOf } from '../bids/views';
@@ -148,6 +149,7 @@ export const supplierErasure: Erasure = {
     const tenderId = change.tender.id;
     await eraseBids(change, supplierId);
     await forgetParty(change, supplierId);
+    await relistWinners(change);
     const asked = { tenderId, askerId: supplierId };
     await db
       .deleteFrom('questions')

@@ -2,7 +2,7 @@ import type { BrowsedTender, Need, OwnTenderPage, Page, TenderFilter } from '@te
 import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
 
 import { foundByTerms, foundByTermsOrBuyer } from './search';
-import { ownColumns, ownTenderView, sharedColumns, sharedTenderView } from './views';
+import { ownColumns, ownTenderView, sharedColumns, sharedTenderView, winnerView } from './views';
 import type { Context } from '../core/context';
 import { readPage, type ListOrder } from '../core/paging';
 import type { Db, Tables } from '../database/tables';
@@ -48,11 +48,15 @@ export async function listOwnTenders(context: Context, buyerId: string, filter: 
   const now = context.now();
   const own = context.db
     .selectFrom('tenders')
-    .select([...ownColumns, 'listOrder'])
-    .where('buyerId', '=', buyerId)
+    .leftJoin('winners', 'winners.tenderId', 'tenders.id')
+    .select([...ownColumns, 'listOrder', 'winners.supplierName', 'winners.moreCount', 'winners.total'])
+    .where('tenders.buyerId', '=', buyerId)
     .where(await foundByTerms(context.database, filter.q))
     .where(matching(buyerId, filter));
-  const page = await readPage(own, byStatus, filter, (row) => ownTenderView({ ...row, status: statusAt(row, now) }));
+  const page = await readPage(own, byStatus, filter, (row) => ({
+    ...ownTenderView({ ...row, status: statusAt(row, now) }),
+    winner: winnerView(row),
+  }));
   return filter.cursor ? page : { ...page, needs: await countNeeds(context.db, buyerId) };
 }
 

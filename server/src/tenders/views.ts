@@ -6,8 +6,10 @@ import {
   type SharedTender,
   type Terms,
 } from '@tender/models';
+import type { Nullable } from 'kysely';
 
 import { offeredTermsOf } from './terms';
+import type { Row } from '../database/tables';
 import type { TenderRow } from '../tenderChange/change';
 
 export const sharedColumns = [
@@ -52,6 +54,7 @@ type SharedRow = Pick<
   keyof Terms | 'id' | 'buyerId' | 'reference' | 'status' | 'itemCount' | 'termsVersion' | 'createdAt' | 'updatedAt'
 >;
 type OwnRow = SharedRow & Pick<TenderRow, Exclude<(typeof ownColumns)[number], `tenders.${string}`>>;
+type WinnerRow = Nullable<Pick<Row<'winners'>, 'supplierName' | 'moreCount' | 'total'>>;
 
 /** Nothing here changes when a bid arrives, so a supplier learns nothing of its rivals from it. */
 export function sharedTenderView(tender: SharedRow): SharedTender {
@@ -84,4 +87,9 @@ export function ownTenderView(tender: OwnRow): OwnTender {
     ...sharedTenderView(tender),
     budget: tender.budget === null ? null : fromHundredths(tender.budget),
   };
+}
+
+export function winnerView({ supplierName, moreCount, total }: WinnerRow): OwnTender['winner'] {
+  if (supplierName === null || moreCount === null || total === null) return undefined;
+  return { supplierName, moreCount, total: fromHundredths(total) };
 }
