@@ -1,64 +1,67 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import type { ComponentType } from 'react';
+import { StyleSheet } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon, type IconName } from '@/components/ui/Icon';
-import { useUser } from '@/hooks/account/useUser';
-import { useUnreadCount } from '@/hooks/notifications/useNotifications';
+import { useAtDesk } from '@/components/layout/useAtDesk';
+import { Icon } from '@/components/ui/Icon';
 import { ProfileScreen } from '@/screens/account/ProfileScreen';
 import { MyBidsScreen } from '@/screens/bids/MyBidsScreen';
 import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
 import { SuppliersScreen } from '@/screens/suppliers/SuppliersScreen';
 import { BrowseScreen } from '@/screens/tenders/BrowseScreen';
 import { MyTendersScreen } from '@/screens/tenders/MyTendersScreen';
-import { palette, size, typeSize } from '@/styles/tokens';
+import { palette, size, space, typeSize } from '@/styles/tokens';
 
-import type { TabRoutes } from './routes';
+import type { TabProps, TabRoutes } from './routes';
+import { spokenTitle, useTabs, type Tab } from './tabs';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
-function tab(title: string, icon: IconName, unread = 0): BottomTabNavigationOptions {
-  const badge = unread > 99 ? '99+' : unread || undefined;
-  return {
-    title,
-    tabBarIcon: ({ color }) => <Icon name={icon} size="lg" color={color} />,
-    tabBarBadge: badge,
-    tabBarAccessibilityLabel: badge ? `${badge} ${title} unread` : title,
-  };
-}
+const screens: { [Name in keyof TabRoutes]: ComponentType<TabProps<Name>> } = {
+  MyTenders: MyTendersScreen,
+  Suppliers: SuppliersScreen,
+  Browse: BrowseScreen,
+  MyBids: MyBidsScreen,
+  Notifications: NotificationsScreen,
+  Profile: ProfileScreen,
+};
+
+const optionsOf = (tab: Tab): BottomTabNavigationOptions => ({
+  title: tab.title,
+  tabBarIcon: ({ color }) => <Icon name={tab.icon} size="lg" color={color} />,
+  tabBarBadge: tab.badge,
+  tabBarAccessibilityLabel: spokenTitle(tab),
+});
 
 export function HomeTabs() {
-  const [user, unread, insets] = [useUser(), useUnreadCount(), useSafeAreaInsets()];
+  const [tabs, insets, atDesk] = [useTabs(), useSafeAreaInsets(), useAtDesk()];
   return (
     <Tabs.Navigator
       backBehavior="history"
+      tabBar={atDesk ? () => null : undefined}
       // The tab bar already keeps the screens clear of the home bar.
       screenLayout={({ children }) => (
-        <SafeAreaInsetsContext value={{ ...insets, bottom: 0 }}>{children}</SafeAreaInsetsContext>
+        <SafeAreaInsetsContext value={atDesk ? insets : { ...insets, bottom: 0 }}>{children}</SafeAreaInsetsContext>
       )}
       screenOptions={{
         tabBarInactiveTintColor: palette.secondaryText,
         tabBarStyle: { height: size.tabBar + insets.bottom },
-        tabBarLabelStyle: { fontSize: typeSize.xs },
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: styles.label,
+        tabBarBadgeStyle: [styles.label, styles.besideIcon],
         tabBarHideOnKeyboard: true,
       }}
     >
-      {user?.role === 'buyer' ? (
-        <>
-          <Tabs.Screen name="MyTenders" component={MyTendersScreen} options={tab('My Tenders', 'assignment')} />
-          <Tabs.Screen name="Suppliers" component={SuppliersScreen} options={tab('Suppliers', 'storefront')} />
-        </>
-      ) : (
-        <>
-          <Tabs.Screen name="Browse" component={BrowseScreen} options={tab('Browse', 'search')} />
-          <Tabs.Screen name="MyBids" component={MyBidsScreen} options={tab('My Bids', 'request-quote')} />
-        </>
-      )}
-      <Tabs.Screen
-        name="Notifications"
-        component={NotificationsScreen}
-        options={tab('Notifications', 'notifications', unread)}
-      />
-      <Tabs.Screen name="Profile" component={ProfileScreen} options={tab('Profile', 'person')} />
+      {tabs.map((tab) => (
+        <Tabs.Screen<keyof TabRoutes> key={tab.name} name={tab.name} component={screens[tab.name]} options={optionsOf(tab)} />
+      ))}
     </Tabs.Navigator>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { fontSize: typeSize.xs },
+  // It starts where the icon ends, and grows away from it.
+  besideIcon: { top: 0, end: space.xs / 2, transform: [{ translateX: '100%' }] },
+});

@@ -23,8 +23,10 @@ import { useSession, type Destination } from '@/stores/session';
 
 import { HomeTabs } from './HomeTabs';
 import { linkingFor, type LinkedState } from './linking';
+import { NamedPage } from './NamedPage';
 import { Navigator, Stack } from './Navigator';
 import type { StackRoutes } from './routes';
+import { WithSideBar } from './SideBar';
 
 const linking = linkingFor({
   first: 'Home',
@@ -81,7 +83,15 @@ export function MemberNavigation() {
   const [user, destination] = [useUser(), useSession((state) => state.destination)];
   useLiveUpdates(place);
   return (
-    <Navigator ref={container} linking={linking} initialState={destination && stateFor(destination)}>
+    <Navigator
+      ref={container}
+      linking={linking}
+      layouts={{
+        layout: ({ state, children }) => <WithSideBar state={state}>{children}</WithSideBar>,
+        screenLayout: ({ children }) => <NamedPage>{children}</NamedPage>,
+      }}
+      initialState={destination && stateFor(destination)}
+    >
       <Stack.Screen name="Home" component={HomeTabs} options={{ headerShown: false }} />
       <Stack.Screen name="Tender" component={TenderScreen} getId={byId} options={{ title: 'Tender' }} />
       <Stack.Screen name="Items" component={ItemsScreen} getId={byId} options={{ title: 'Items' }} />

@@ -1,11 +1,12 @@
 import {
   NavigationContainer,
+  type DocumentTitleOptions,
   type NavigationContainerProps,
   type LinkingOptions,
   type NavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode, Ref } from 'react';
+import type { ComponentProps, ReactNode, Ref } from 'react';
 
 import { OfflineContext } from '@/components/layout/ScreenShell';
 import { Toasts } from '@/components/ui/Toasts';
@@ -38,25 +39,27 @@ const theme = {
   },
 };
 
+const documentTitle: DocumentTitleOptions = {
+  formatter: (options) => [options?.subject, options?.title, 'Tender Management'].filter(Boolean).join(' · '),
+};
+
 interface NavigatorProps extends Pick<NavigationContainerProps, 'initialState'> {
   linking: LinkingOptions<StackRoutes>;
   ref?: Ref<NavigationContainerRef<StackRoutes>>;
+  /** What stands around the stack, and around each screen. */
+  layouts?: Pick<ComponentProps<typeof Stack.Navigator>, 'layout' | 'screenLayout'>;
   /** The screens. */
   children: ReactNode;
 }
 
 /** What the stacks before and after sign-in share, the screens that links lead to included. */
-export function Navigator({ children, ...container }: NavigatorProps) {
+export function Navigator({ children, layouts, ...container }: NavigatorProps) {
   const banner = useUser() ? 'Offline. Showing what was last loaded.' : 'Offline. Check your connection.';
   return (
     <OfflineContext value={useOffline() ? banner : null}>
       <UnconfirmedContext value={useUnconfirmedWrites()}>
-        <NavigationContainer
-          theme={theme}
-          documentTitle={{ formatter: (options) => [options?.title, 'Tender Management'].filter(Boolean).join(' · ') }}
-          {...container}
-        >
-          <Stack.Navigator screenOptions={{ headerBackButtonDisplayMode: 'minimal' }}>
+        <NavigationContainer theme={theme} documentTitle={documentTitle} {...container}>
+          <Stack.Navigator {...layouts} screenOptions={{ headerBackButtonDisplayMode: 'minimal' }}>
             {children}
             <Stack.Screen name="Join" component={JoinScreen} options={{ title: 'Invitation' }} />
             <Stack.Screen name="Reset" component={ResetPasswordScreen} options={{ title: 'New password' }} />

@@ -9,6 +9,8 @@ export const palette = {
   outline: '#8A9298',
   page: '#F5F5F5',
   card: '#FFFFFF',
+  /** A row under the pointer. */
+  hovered: '#F3F9FB',
   star: '#B26A00',
   backdrop: 'rgba(0, 0, 0, 0.5)',
   /** The gradient behind the lowest price. */
@@ -46,11 +48,19 @@ export const size = {
   quantityBox: 92,
   textArea: 112,
   chipLabel: 200,
+  sideBar: 224,
   /** The window's width from which the app is laid out for a desk. */
   desk: 1024,
   narrowColumn: 440,
   column: 720,
   wideColumn: 1120,
+} as const;
+
+/** Of a list at a desk. A column is as wide as one of these at least. */
+export const listSize = {
+  row: 46,
+  search: 280,
+  column: { short: 104, medium: 136, long: 184, title: 216 },
 } as const;
 
 /** Of the comparison's tables and chart. */
