@@ -1,5 +1,5 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
-import type { ComponentType } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,18 +13,18 @@ import { BrowseScreen } from '@/screens/tenders/BrowseScreen';
 import { MyTendersScreen } from '@/screens/tenders/MyTendersScreen';
 import { palette, size, space, typeSize } from '@/styles/tokens';
 
-import type { TabProps, TabRoutes } from './routes';
+import type { TabRoutes } from './routes';
 import { spokenTitle, useTabs, type Tab } from './tabs';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
-const screens: { [Name in keyof TabRoutes]: ComponentType<TabProps<Name>> } = {
-  MyTenders: MyTendersScreen,
-  Suppliers: SuppliersScreen,
-  Browse: BrowseScreen,
-  MyBids: MyBidsScreen,
-  Notifications: NotificationsScreen,
-  Profile: ProfileScreen,
+const screens: Record<keyof TabRoutes, ReactElement> = {
+  MyTenders: <Tabs.Screen name="MyTenders" component={MyTendersScreen} />,
+  Suppliers: <Tabs.Screen name="Suppliers" component={SuppliersScreen} />,
+  Browse: <Tabs.Screen name="Browse" component={BrowseScreen} />,
+  MyBids: <Tabs.Screen name="MyBids" component={MyBidsScreen} />,
+  Notifications: <Tabs.Screen name="Notifications" component={NotificationsScreen} />,
+  Profile: <Tabs.Screen name="Profile" component={ProfileScreen} />,
 };
 
 const optionsOf = (tab: Tab): BottomTabNavigationOptions => ({
@@ -54,7 +54,9 @@ export function HomeTabs() {
       }}
     >
       {tabs.map((tab) => (
-        <Tabs.Screen<keyof TabRoutes> key={tab.name} name={tab.name} component={screens[tab.name]} options={optionsOf(tab)} />
+        <Tabs.Group key={tab.name} screenOptions={optionsOf(tab)}>
+          {screens[tab.name]}
+        </Tabs.Group>
       ))}
     </Tabs.Navigator>
   );

@@ -9,10 +9,11 @@ import {
   type Requirement,
 } from '@tender/models';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PinnedTable } from '@/components/data/PinnedTable';
 import { CELL_PADDING, type RowDesign, type TableColumn } from '@/components/data/TableRows';
+import { usePageSize } from '@/components/layout/usePageSize';
 import { timesText } from '@/components/suppliers/wording';
 import { AppText } from '@/components/ui/AppText';
 import { FoldedText } from '@/components/ui/FoldedText';
@@ -51,7 +52,7 @@ const unmarked = (bid: ComparedBid): ComparedBid => ({ ...bid, isFastest: false,
 
 /** A phone has no width for a column of titles, so there each title stands over its row. */
 export function useSideBySideLayout(bids: ComparedBid[], tender: PublishedTender, dayValue: number) {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = usePageSize();
   const figures = bids.flatMap((bid) => [...priceTexts(bid, tender), amountText(valueCost(bid, dayValue))]);
   const textWidth = Math.max(comparisonSize.bid * fontScale, ...figures.map((text) => widthOf(text, fontScale)));
   const titleWidth = width < size.column ? 0 : comparisonSize.title;

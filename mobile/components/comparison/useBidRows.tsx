@@ -7,9 +7,10 @@ import {
   type PublishedTender,
 } from '@tender/models';
 import { useMemo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CELL_PADDING, type RowDesign, type RowLook, type TableColumn } from '@/components/data/TableRows';
+import { usePageSize } from '@/components/layout/usePageSize';
 import { AppText } from '@/components/ui/AppText';
 import { Tappable } from '@/components/ui/Tappable';
 import { useClock } from '@/hooks/core/useClock';
@@ -44,7 +45,7 @@ function lookOf(bid: ComparedBid): RowLook {
 
 /** How the comparison draws a bid. It does not depend on their order, so that sorting redraws no row. */
 export function useBidRows({ bids, tender, dayValue, picked, onAction }: BidRowOptions): RowDesign<ComparedBid> {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = usePageSize();
   const hasBand = useClock((now) => bids.some((bid) => hasRemarks(bid, tender, now)));
 
   return useMemo(() => {

@@ -1,7 +1,8 @@
 import { useDeferredValue, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { LinkButton } from '@/components/buttons/LinkButton';
+import { usePageSize } from '@/components/layout/usePageSize';
 import { AppText } from '@/components/ui/AppText';
 import { shared } from '@/styles/shared';
 import { palette, radius, size, space } from '@/styles/tokens';
@@ -35,7 +36,7 @@ export function PinnedTable<Row extends { id: string }>(props: PinnedTableProps<
   const { columns } = design;
   const pinning = usePinning();
   const scrollSideways = useRef<ScrollSideways>(null);
-  const screenWidth = useWindowDimensions().width;
+  const screenWidth = usePageSize().width;
   const [frameWidth, setFrameWidth] = useState(screenWidth);
   const [isAtEnd, setAtEnd] = useState(false);
   // A long table shows its first rows at once, and the rest, which are out of view, when there is time.

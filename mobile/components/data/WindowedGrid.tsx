@@ -1,6 +1,7 @@
 import { memo, useCallback, useDeferredValue, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { usePageSize } from '@/components/layout/usePageSize';
 import { palette, size } from '@/styles/tokens';
 
 import { PinnedCell, usePinning, type Pinning } from './pinning';
@@ -92,7 +93,7 @@ const Cells = memo(PlainCells) as typeof PlainCells;
 export function WindowedGrid<Row extends Identified, Col extends Identified>(props: WindowedGridProps<Row, Col>) {
   const { label, rows, columns, sizes, cell, heading, above } = props;
   const { rowHeight, firstWidth, columnWidth } = sizes;
-  const screen = useWindowDimensions();
+  const screen = usePageSize();
   const pinning = usePinning();
   const [frameWidth, setFrameWidth] = useState(screen.width);
   const [aboveHeight, setAboveHeight] = useState(0);

@@ -1,10 +1,10 @@
 import { isSetAside, type ComparedBid, type PublishedTender } from '@tender/models';
 import { useCallback, useMemo, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { widthOf } from '@/components/comparison/fitting';
 import { CELL_PADDING } from '@/components/data/TableRows';
 import { WindowedGrid, type GridSizes } from '@/components/data/WindowedGrid';
+import { usePageSize } from '@/components/layout/usePageSize';
 import { gridSize, iconSize, size, space } from '@/styles/tokens';
 import type { GridRow, ItemRow, Winners } from '@/utils/gridRows';
 import { amountText } from '@/utils/numberText';
@@ -25,7 +25,7 @@ interface ItemGridProps {
 
 /** The items by the suppliers. */
 export function ItemGrid({ tender, rows, bids, winners, above, onBid, onItem, onPrice }: ItemGridProps) {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = usePageSize();
   const isNarrow = width < size.column;
   const outcome = tender.status === 'evaluating' ? 'Chosen' : 'Won';
 
