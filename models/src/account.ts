@@ -52,6 +52,7 @@ export const signUpInput = profileInput.omit({ description: true }).extend({
   email: newEmail,
   password: newPassword,
   role: roleSchema,
+  wantsNewTenders: z.boolean().optional(),
   timeZone: deviceZone,
   token: linkToken.shape.token
     .optional()

@@ -165,7 +165,7 @@ describe('reaching an invitee again', () => {
 });
 
 test('a new open tender is told once to each supplier of its category that wants it and is not invited', async () => {
-  const [invited, quiet, ...others] = await manySuppliers(world, 450);
+  const [invited, quiet, ...others] = await manySuppliers(world, 450, 'Hull', true);
   const elsewhere = await world.supplier({ wantsNewTenders: true });
   await quiet.patch('/account', { wantsNewTenders: false });
   const { buyer, tender, invite } = await scene('draft', { visibility: 'open', category: 'Other' });

@@ -3,7 +3,6 @@ import { describe, expect, test, vi } from 'vitest';
 
 import { manySuppliers } from './support/crowd';
 import { sharedWorld } from './support/world';
-import { announceTenders } from '../src/jobs/announcements';
 
 const world = sharedWorld();
 
@@ -51,8 +50,6 @@ test('a folded list counts repeats across pages, and marking one spares those th
     ['3 sealed bids arrived for “Steel tube”.', true],
   ]);
   expect(await buyer.all('/notifications')).toHaveLength(7);
-  // Otherwise the next test's suppliers may hear of these tenders as they sign up.
-  await announceTenders(world.context);
 });
 
 describe('reminders', () => {

@@ -17,6 +17,8 @@ import type { Db, Row, Tables } from '../database/tables';
 const EMAIL_TAKEN = 'This email is already used. Sign in instead.';
 const emailTaken = (): Refusal => conflict('email_taken', EMAIL_TAKEN, { email: EMAIL_TAKEN });
 
+const asBit = (flag: boolean | undefined): 0 | 1 | undefined => (flag === undefined ? undefined : flag ? 1 : 0);
+
 /** Runs in the transaction that creates the account, as to use up its link. */
 export type Admit = (db: Db, user: Row<'users'>) => Promise<void>;
 
@@ -44,6 +46,7 @@ export function createAccount(
         email: emailKeyOf(account.email),
         passwordHash,
         categories: JSON.stringify(account.categories),
+        wantsNewTenders: asBit(account.wantsNewTenders),
         description: '',
         createdAt: context.now(),
       })
@@ -87,8 +90,6 @@ function updateAccount(context: Context, actor: Actor, values: UpdateObject<Tabl
     return userView(user);
   });
 }
-
-const asBit = (flag: boolean | undefined): 0 | 1 | undefined => (flag === undefined ? undefined : flag ? 1 : 0);
 
 export async function editProfile(
   context: Context,

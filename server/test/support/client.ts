@@ -95,7 +95,7 @@ export class Client {
 }
 
 /** News of others' new tenders comes at no fixed moment, so a test's supplier gets it only if it asks. */
-export async function signUp(server, role, { wantsNewTenders = false, ...profile } = {}) {
+export async function signUp(server, role, profile = {}) {
   const account = {
     email: `${randomUUID()}@example.com`,
     password: PASSWORD,
@@ -103,9 +103,8 @@ export async function signUp(server, role, { wantsNewTenders = false, ...profile
     orgName: `A ${role}`,
     categories: ['Metals'],
     city: 'Leeds',
+    wantsNewTenders: false,
     ...profile,
   };
-  const client = new Client(server, await new Client(server).post('/auth/signup', account));
-  if (role === 'supplier' && !wantsNewTenders) client.user = await client.patch('/account', { wantsNewTenders });
-  return client;
+  return new Client(server, await new Client(server).post('/auth/signup', account));
 }

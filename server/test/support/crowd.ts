@@ -2,7 +2,7 @@ import { Client } from './client';
 import { createAccount } from '../../src/accounts/actions';
 
 /** Many suppliers, without the cost of hashing a password for each. */
-export async function manySuppliers(world, count, city = 'Hull') {
+export async function manySuppliers(world, count, city = 'Hull', wantsNewTenders = false) {
   const suppliers = [];
   for (let index = 0; index < count; index++) {
     const account = {
@@ -11,6 +11,7 @@ export async function manySuppliers(world, count, city = 'Hull') {
       orgName: `Mill ${index}`,
       categories: ['Other'],
       city,
+      wantsNewTenders,
     };
     suppliers.push(new Client(world, await createAccount(world.context, account, '')));
   }
