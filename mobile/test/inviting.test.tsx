@@ -8,7 +8,7 @@ const current = serverForEachTest();
 test('pasted suppliers are invited by the mail program, or by the share sheet on a phone that has none', async () => {
   const { server } = current;
   const buyer = await server.buyer({ orgName: 'Hall Works' });
-  const tender = await server.publish(buyer, { visibility: 'closed' });
+  const tender = await server.publish(buyer, { title: 'Steel tube', visibility: 'closed' });
   const share = jest.spyOn(Share, 'share').mockResolvedValue({});
   await openAs(buyer, `/tenders/${tender.id}`);
   await tap('Invite');
