@@ -85,6 +85,11 @@ describe('a paste', () => {
     ['a wrapped header', 'To: “Mill, Sales” <Sales@Mill.example>,\r\n\tyard@steel.example', MILL_AND_YARD],
     ['unquoted names', 'Mill, Sales <mailto:sales@mill.example>; <yard@steel.example>;', MILL_AND_YARD],
     ['CSV rows', 'Name,E-mail\n"Mill, Sales",sales@mill.example\n\n,yard@steel.example', MILL_AND_YARD],
+    [
+      'a CSV cell of two lines',
+      'Tube,a@tube.example,"<b>Hull</b>\nGate 2"',
+      ['Tube|a@tube.example|<b>Hull</b> Gate 2'],
+    ],
     ['the address first', 'sales@mill.example;Mill, Sales\nyard＠steel.example;', MILL_AND_YARD],
     ['repeats', 'sales@mill.example yard@steel.example\n"Mill, Sales" <sales@mill.example>', MILL_AND_YARD],
     ['a name and its address', 'Tube & Bar Ltd. a@tube.example', ['Tube & Bar Ltd.|a@tube.example']],

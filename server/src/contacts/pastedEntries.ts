@@ -18,6 +18,8 @@ const NAME_HEADINGS = [
   /^(full |display )?name$/i,
 ];
 
+/** A line, with any line breaks that stand inside a quoted cell. */
+const RECORD = /(?:(?<=^|[,;])"[^"]*"(?=$|[,;])|.)+/gm;
 const BARE_ADDRESS = /(?<=^|[\s,;:])[(["]?([^\s,;:()[\]"@]+@[^\s,;()[\]"]+)[)\]"]?/;
 const AROUND_A_NAME = /^[ ,;:"/–-]{1,5}|[ ,;:"/–-]{1,5}$/g;
 
@@ -52,13 +54,13 @@ function split(text: string, delimiter: string): string[][] {
 /** A line that lists addresses stays whole, for the address parser. Any other is a row of a CSV file. */
 function cellsOf(line: string): string[] {
   const [cells = []] = split(line, [';', '|'].find((mark) => line.replace(/"[^"]*"/g, '').includes(mark)) ?? ',');
-  const isList = line.includes('<') || (hasAddress(cells[0] ?? '') && cells.filter(hasAddress).length > 1);
+  const isList = /<[^<>@]*@/.test(line) || (hasAddress(cells[0] ?? '') && cells.filter(hasAddress).length > 1);
   return isList ? [line] : cells;
 }
 
 export function pastedRows(pasted: string): string[][] {
   const text = pasted.replace(/\r\n?/g, '\n').replaceAll('＠', '@');
-  const rows = text.includes('\t') ? split(text, '\t') : text.split('\n').filter(Boolean).map(cellsOf);
+  const rows = text.includes('\t') ? split(text, '\t') : (text.match(RECORD) ?? []).map(cellsOf);
   return rows
     .map((cells) => cells.map((cell) => cleanText(cell).replace(/\s+/g, ' ')))
     .filter((cells) => cells.some(Boolean));
