@@ -14,6 +14,8 @@ function requireFew(count: number, limit: number, what: string): void {
 /** What a paste would add to the book. A bare address keeps the name that the book has for it. */
 export async function readPaste(db: Db, buyer: BuyerActor, text: string): Promise<ContactReading> {
   requireFew(text.trim().split('\n').length, 4 * MAX_CONTACTS_PER_CALL, 'lines');
+  // Repeats are allowed for.
+  requireFew(text.split('@').length / 4, MAX_CONTACTS_PER_CALL, 'addresses');
   const reading: ContactReading = { contacts: [], skipped: [] };
   const skip = ({ name, address }: PastedEntry, reason: string): void =>
     void reading.skipped.push({ text: `${name} ${address}`.trim(), reason });
