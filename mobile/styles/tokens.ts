@@ -56,11 +56,17 @@ export const size = {
   wideColumn: 1120,
 } as const;
 
-/** Of a list at a desk. A column is as wide as one of these at least. */
+/** Of a list at a desk. A column has a width, and a share of the spare room. */
 export const listSize = {
   row: 46,
   search: 280,
-  column: { short: 104, medium: 136, long: 184, title: 216 },
+  column: {
+    count: { width: 64, grow: 0 },
+    short: { width: 108, grow: 1 },
+    medium: { width: 160, grow: 1 },
+    long: { width: 220, grow: 1 },
+    title: { width: 240, grow: 5 },
+  },
 } as const;
 
 /** Of the comparison's tables and chart. */

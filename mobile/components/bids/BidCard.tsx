@@ -10,16 +10,20 @@ import { moneyText } from '@/utils/numberText';
 import { bidPillOf } from './bidPills';
 import { bidTotalText } from './OfferList';
 
+/** For a bid that won only some of its lines. */
+export function wonLinesText({ awardedPrice, price, tender }: TenderBid): string | undefined {
+  if (awardedPrice === undefined || awardedPrice === price) return undefined;
+  return `Won lines for ${moneyText(awardedPrice, tender.currency)}`;
+}
+
 export function BidCard({ bid, onPress }: { bid: TenderBid; onPress: () => void }) {
-  const [{ awardedPrice }, { currency }] = [bid, bid.tender];
+  const wonLines = wonLinesText(bid);
   return (
     <ItemCard title={bid.tender.title} aside={<Pill {...bidPillOf(bid)} />} onPress={onPress}>
       {bid.tender.isFinalRound && <Fact icon="replay" text={FINAL_ROUND} />}
       {bid.tender.decidedElsewhere && <Fact icon="flag" text={DECIDED_ELSEWHERE} />}
-      <Fact icon="payments" text={bidTotalText(bid, currency)} />
-      {awardedPrice !== undefined && awardedPrice !== bid.price && (
-        <Fact icon="emoji-events" tone="green" text={`Won lines for ${moneyText(awardedPrice, currency)}`} />
-      )}
+      <Fact icon="payments" text={bidTotalText(bid, bid.tender.currency)} />
+      {wonLines ? <Fact icon="emoji-events" tone="green" text={wonLines} /> : null}
       <Fact icon="local-shipping" text={`Delivery in ${counted(bid.deliveryDays, 'day')}`} />
       <DeadlineFact tender={bid.tender} />
       {bid.rank !== undefined && <Fact icon="leaderboard" text={`${ordinal(bid.rank)} on price`} />}

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { FlatList, RefreshControl, StyleSheet } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { Lines } from '@/components/layout/Lines';
@@ -10,7 +10,9 @@ import { shared } from '@/styles/shared';
 import { palette, size, space } from '@/styles/tokens';
 import type { Feed } from '@/utils/viewState';
 
-interface CardFeedProps<Item> {
+import { stuckAfter } from './pinning';
+
+export interface CardFeedProps<Item> {
   source: Feed<Item>;
   renderItem: (item: Item) => ReactNode;
   empty: ReactElement;
@@ -18,6 +20,8 @@ interface CardFeedProps<Item> {
   header?: ReactNode;
   /** A heading is shown wherever this changes from one item to the next. */
   groupOf?: (item: Item) => string;
+  /** Makes the items the rows of a table, as wide as the page, under these headings. */
+  headings?: ReactElement;
 }
 
 /** A list with endless scroll, pull to refresh, and its loading, empty and error states. */
@@ -27,8 +31,10 @@ export function CardFeed<Item extends { id: string }>({
   empty,
   header,
   groupOf,
+  headings,
 }: CardFeedProps<Item>) {
   const { items } = source;
+  const [headerHeight, setHeaderHeight] = useState(0);
   return (
     <FlatList
       data={items}
@@ -49,11 +55,18 @@ export function CardFeed<Item extends { id: string }>({
         );
       }}
       ListHeaderComponent={
-        <Lines>
-          {header}
-          <StaleNote remote={source} />
-        </Lines>
+        <>
+          <View
+            onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
+            style={[styles.header, headings && styles.overTable]}
+          >
+            {header}
+            <StaleNote remote={source} />
+          </View>
+          {items.length > 0 && headings}
+        </>
       }
+      ListHeaderComponentStyle={headings && stuckAfter(headerHeight)}
       ListEmptyComponent={source.data === undefined ? <Pending remote={source} /> : empty}
       ListFooterComponent={
         source.hasMore ? (
@@ -75,11 +88,14 @@ export function CardFeed<Item extends { id: string }>({
         />
       }
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[shared.column, styles.content]}
+      contentContainerStyle={[styles.content, !headings && [shared.column, styles.cards]]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: space.md, padding: space.lg, paddingBottom: size.roundButton + space.huge },
+  content: { flexGrow: 1, padding: space.lg },
+  cards: { gap: space.md, paddingBottom: size.roundButton + space.huge },
+  header: { gap: space.sm },
+  overTable: { paddingBottom: space.md },
 });

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { memo, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { palette, size, space, tones } from '@/styles/tokens';
 
@@ -12,11 +12,21 @@ export interface TableColumn<Row> {
   key: string;
   /** The least width. Spare room is shared out. */
   width: number;
+  /** Its share of the spare room, 1 unless given. */
+  grow?: number;
   /** For the first column: it stays at the left edge. */
   isPinned?: boolean;
   alignRight?: boolean;
   cell: (row: Row) => ReactNode;
 }
+
+export const widthOfAll = (columns: { width: number }[]): number => columns.reduce((sum, { width }) => sum + width, 0);
+
+export const cellStyle = <Row,>({ width, grow = 1, alignRight }: TableColumn<Row>): StyleProp<ViewStyle> => [
+  styles.cell,
+  { width, flexGrow: grow },
+  alignRight && styles.right,
+];
 
 const fills = { plain: palette.card, highlighted: palette.highlight[0], chosen: tones.teal.tint, muted: palette.page };
 export type RowLook = keyof typeof fills;
@@ -34,7 +44,7 @@ export interface RowDesign<Row> {
 
 interface CellsProps<Row> {
   columns: TableColumn<Row>[];
-  pinned: Pinning['pinned'];
+  pinned?: Pinning['pinned'];
   role: 'cell' | 'columnheader';
   fill: string;
   content: (column: TableColumn<Row>) => ReactNode;
@@ -43,12 +53,7 @@ interface CellsProps<Row> {
 function Cells<Row>({ columns, pinned, role, fill, content }: CellsProps<Row>) {
   return columns.map((column) => {
     const Cell = column.isPinned ? PinnedCell : View;
-    const style = [
-      styles.cell,
-      { width: column.width },
-      column.alignRight && styles.right,
-      column.isPinned && [styles.pinned, pinned, { backgroundColor: fill }],
-    ];
+    const style = [cellStyle(column), column.isPinned && [styles.pinned, pinned, { backgroundColor: fill }]];
     return (
       <Cell key={column.key} role={role} style={style}>
         {content(column)}
@@ -57,11 +62,14 @@ function Cells<Row>({ columns, pinned, role, fill, content }: CellsProps<Row>) {
   });
 }
 
-type HeadingRowProps<Row> = Pick<CellsProps<Row>, 'columns' | 'pinned'> & { heading: CellsProps<Row>['content'] };
+type HeadingRowProps<Row> = Pick<CellsProps<Row>, 'columns' | 'pinned'> & {
+  heading: CellsProps<Row>['content'];
+  style?: StyleProp<ViewStyle>;
+};
 
-export function HeadingRow<Row>({ columns, pinned, heading }: HeadingRowProps<Row>) {
+export function HeadingRow<Row>({ columns, pinned, heading, style }: HeadingRowProps<Row>) {
   return (
-    <View role="row" style={[styles.cells, styles.headings]}>
+    <View role="row" style={[styles.cells, styles.headings, style]}>
       <Cells columns={columns} pinned={pinned} role="columnheader" fill={palette.card} content={heading} />
     </View>
   );
@@ -117,7 +125,7 @@ const styles = StyleSheet.create({
   headings: { borderBottomWidth: size.line, borderColor: palette.outline, backgroundColor: palette.card },
   cells: { flexDirection: 'row' },
   last: { marginBottom: space.sm },
-  cell: { flexGrow: 1, alignItems: 'flex-start', paddingHorizontal: CELL_PADDING },
+  cell: { alignItems: 'flex-start', paddingHorizontal: CELL_PADDING },
   right: { alignItems: 'flex-end' },
   pinned: { zIndex: 1 },
   band: { paddingHorizontal: CELL_PADDING },

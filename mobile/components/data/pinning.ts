@@ -19,6 +19,8 @@ export interface Pinning {
 export const SidewaysScroll = Animated.ScrollView as ComponentType<ScrollViewProps & RefAttributes<ScrollView>>;
 export const PinnedCell = Animated.View as ComponentType<ViewProps>;
 export const offscreenRow: ViewStyle = {};
+/** In a browser, holds a list's header once that much of it has scrolled away. */
+export const stuckAfter = (_height: number): ViewStyle => ({});
 
 /** Moves the first cells along with the scroll, on the native thread. */
 export function usePinning(): Pinning {

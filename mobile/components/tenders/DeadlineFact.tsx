@@ -1,23 +1,41 @@
 import { DAY, type SharedTender } from '@tender/models';
 
+import { CellText } from '@/components/data/CellText';
 import { Fact } from '@/components/data/Fact';
 import { useClock } from '@/hooks/core/useClock';
+import type { Tone } from '@/styles/tokens';
 import { momentText, timeLeftText } from '@/utils/timeText';
 
-function Countdown({ deadline }: { deadline: string }) {
+type Timed = Pick<SharedTender, 'status' | 'deadline'>;
+
+function useCountdown(deadline: string): { left: string; tone?: Tone } {
   const left = useClock((now) => timeLeftText(Date.parse(deadline) - now));
   const isSoon = useClock((now) => Date.parse(deadline) - now < DAY);
-  return <Fact icon="schedule" tone={isSoon ? 'amber' : undefined} text={`${left} · ${momentText(deadline)}`} />;
+  return { left, tone: isSoon ? 'amber' : undefined };
 }
 
+function Countdown({ deadline }: { deadline: string }) {
+  const { left, tone } = useCountdown(deadline);
+  return <Fact icon="schedule" tone={tone} text={`${left} · ${momentText(deadline)}`} />;
+}
+
+function CountdownCell({ deadline }: { deadline: string }) {
+  const { left, tone } = useCountdown(deadline);
+  return <CellText tone={tone} text={left} note={momentText(deadline)} />;
+}
+
+const wasOpened = (status: Timed['status']): boolean => status !== 'draft' && status !== 'cancelled';
+
 /** The deadline in the reader's zone, counting down while bids are taken. */
-export function DeadlineFact({ tender: { status, deadline } }: { tender: Pick<SharedTender, 'status' | 'deadline'> }) {
+export function DeadlineFact({ tender: { status, deadline } }: { tender: Timed }) {
   if (deadline === null) return <Fact icon="schedule" text="No deadline yet" />;
   if (status === 'published') return <Countdown deadline={deadline} />;
-  return (
-    <Fact
-      icon="schedule"
-      text={`${status === 'draft' || status === 'cancelled' ? 'Deadline' : 'Ended'} ${momentText(deadline)}`}
-    />
-  );
+  return <Fact icon="schedule" text={`${wasOpened(status) ? 'Ended' : 'Deadline'} ${momentText(deadline)}`} />;
+}
+
+/** The same, in a table. */
+export function DeadlineCell({ tender: { status, deadline } }: { tender: Timed }) {
+  if (deadline === null) return <CellText text="None yet" />;
+  if (status === 'published') return <CountdownCell deadline={deadline} />;
+  return <CellText text={wasOpened(status) ? 'Ended' : 'Set for'} note={momentText(deadline)} />;
 }

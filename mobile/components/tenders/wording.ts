@@ -1,6 +1,8 @@
 import {
   counted,
   isolated,
+  type BrowsedTender,
+  type Need,
   type OwnTender,
   type SharedTender,
   type TenderStatus,
@@ -9,6 +11,7 @@ import {
 
 import type { PillProps } from '@/components/ui/Pill';
 import { plainNumber } from '@/utils/numberText';
+import { isFinalRound } from '@/utils/rounds';
 
 /** In the order of My Tenders. */
 export const tenderPills: Record<TenderStatus, PillProps> = {
@@ -23,12 +26,34 @@ export const tenderPills: Record<TenderStatus, PillProps> = {
 /** For the round that ended because the other was awarded: nothing was called off. */
 export const decidedPill: PillProps = { label: 'Decided', tone: 'grey' };
 
+export const needWords: Record<Need, string> = {
+  award: 'Compare the bids and award',
+  complete: 'Complete it once delivered',
+  review: 'Review the supplier',
+};
+
+export const tenderPillOf = ({ status, decidedElsewhere }: OwnTender | BrowsedTender): PillProps =>
+  decidedElsewhere ? decidedPill : tenderPills[status];
+
+/** Where a tender stands for the supplier who browses it. */
+export function browsedPills(tender: BrowsedTender): PillProps[] {
+  const pills: PillProps[] = tender.status === 'published' ? [] : [tenderPillOf(tender)];
+  if (tender.myBidStatus) pills.push({ label: 'Bid sent', tone: 'green' });
+  if (tender.myInvitationStatus === 'declined') pills.push({ label: 'Declined', tone: 'grey' });
+  else if (tender.myInvitationStatus) pills.push({ label: 'Invited', tone: 'blue' });
+  return pills;
+}
+
 export const FINAL_ROUND = 'Final round';
+export const IN_FINAL_ROUND = 'In its final round';
 
 export const visibilityWords: Record<Visibility, string> = {
   open: 'Open to all suppliers',
   closed: 'Closed: invited suppliers only',
 };
+
+export const referenceText = (tender: OwnTender): string =>
+  `${tender.reference} · ${isFinalRound(tender) ? FINAL_ROUND : visibilityWords[tender.visibility]}`;
 
 export const titleOf = ({ title }: Pick<SharedTender, 'title'>): string => title || 'Untitled draft';
 

@@ -1,4 +1,4 @@
-import type { Contact, ListedSupplier } from '@tender/models';
+import type { Contact, ListedSupplier, SuggestionReason } from '@tender/models';
 import { useState } from 'react';
 
 import { useContacts } from '@/hooks/contacts/useContacts';
@@ -10,7 +10,12 @@ import type { Feed } from '@/utils/viewState';
 
 import { contactPick, distinct, supplierPick, type InvitePick } from './picks';
 
-export type Candidate = InvitePick & { group: string } & ({ contact: Contact } | { supplier: ListedSupplier });
+export type Candidate = InvitePick & { group: string } & (
+    { contact: Contact } | { supplier: ListedSupplier & { reasons?: SuggestionReason[] } }
+  );
+
+export const isInvited = (candidate: Candidate): boolean =>
+  Boolean('contact' in candidate ? candidate.contact.invited : candidate.supplier.invited);
 
 interface Candidates {
   feed: Feed<Candidate>;

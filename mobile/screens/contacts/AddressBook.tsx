@@ -2,13 +2,15 @@ import type { Contact } from '@tender/models';
 import { useState, type ReactNode } from 'react';
 
 import { ContactCard } from '@/components/contacts/ContactCard';
-import { CardFeed } from '@/components/data/CardFeed';
+import { TableFeed } from '@/components/data/TableFeed';
 import { SearchBox } from '@/components/form/SearchBox';
 import { EmptyNotice } from '@/components/layout/EmptyNotice';
+import { Toolbar } from '@/components/layout/Toolbar';
 import { useContacts } from '@/hooks/contacts/useContacts';
 import { useSearch } from '@/hooks/core/useSearch';
 
 import { AddContacts } from './AddContacts';
+import { contactColumns } from './contactColumns';
 import { EditContactDialog } from './ContactDialogs';
 
 export function AddressBook({ header, onSupplier }: { header: ReactNode; onSupplier: (id: string) => void }) {
@@ -16,13 +18,14 @@ export function AddressBook({ header, onSupplier }: { header: ReactNode; onSuppl
   const [editing, setEditing] = useState<Contact>();
   return (
     <>
-      <CardFeed
+      <TableFeed
         source={useContacts(search.q)}
         header={
           <>
             {header}
-            <SearchBox label="Search by name, address or note" {...search} />
-            <AddContacts onSaved={() => search.setTyped('')} />
+            <Toolbar search={<SearchBox label="Search by name, address or note" {...search} />}>
+              <AddContacts onSaved={() => search.setTyped('')} />
+            </Toolbar>
           </>
         }
         empty={
@@ -32,9 +35,10 @@ export function AddressBook({ header, onSupplier }: { header: ReactNode; onSuppl
             text="Paste them from a spreadsheet or a mail, and invite them to any tender. They need no account yet."
           />
         }
-        renderItem={(contact) => (
-          <ContactCard contact={contact} onEdit={() => setEditing(contact)} onSupplier={onSupplier} />
-        )}
+        label="My suppliers"
+        columns={contactColumns}
+        actionOf={(contact) => ({ name: `Edit ${contact.name}`, onPress: () => setEditing(contact) })}
+        renderCard={(contact, edit) => <ContactCard contact={contact} onEdit={edit} onSupplier={onSupplier} />}
       />
       {editing && <EditContactDialog contact={editing} onClose={() => setEditing(undefined)} />}
     </>

@@ -4,16 +4,19 @@ import { useState, type ReactNode } from 'react';
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { LinkRow } from '@/components/buttons/LinkRow';
 import { ContactCard } from '@/components/contacts/ContactCard';
-import { CardFeed } from '@/components/data/CardFeed';
+import type { RowAction } from '@/components/data/FeedRow';
+import { TableFeed } from '@/components/data/TableFeed';
 import { FilterChips } from '@/components/form/FilterChips';
 import { EmptyNotice } from '@/components/layout/EmptyNotice';
 import { Loaded } from '@/components/layout/Loaded';
 import { ScreenShell } from '@/components/layout/ScreenShell';
+import { Toolbar } from '@/components/layout/Toolbar';
 import { SupplierCard } from '@/components/suppliers/SupplierCard';
 import { Callout } from '@/components/ui/Callout';
-import { useCandidates, type Candidate } from '@/hooks/invitations/useCandidates';
+import { isInvited, useCandidates, type Candidate } from '@/hooks/invitations/useCandidates';
 import { useInviting } from '@/hooks/invitations/useInviting';
 import { useTender } from '@/hooks/tenders/useTender';
+import { linkTo } from '@/navigation/linkTo';
 import type { Navigation, StackProps } from '@/navigation/routes';
 import { ConfirmAddressNote } from '@/screens/account/ConfirmAddressNote';
 import { AddContacts } from '@/screens/contacts/AddContacts';
@@ -21,6 +24,7 @@ import { EditContactDialog } from '@/screens/contacts/ContactDialogs';
 import { DirectoryFilters } from '@/screens/suppliers/DirectoryFilters';
 import { supplierLists } from '@/utils/supplierLists';
 
+import { candidateColumns } from './candidateColumns';
 import { EarlierTenderDialog } from './EarlierTenderDialog';
 import { InviteFooter } from './InviteFooter';
 import { InviteLinkDialog } from './InviteLinkDialog';
@@ -36,21 +40,33 @@ function Inviting({ tender, navigation }: { tender: OwnTenderDetail; navigation:
   const close = (): void => setDialog(undefined);
   const openProfile = (supplierId: string): void => navigation.navigate('Supplier', { id: supplierId });
 
-  function renderCandidate(candidate: Candidate): ReactNode {
-    const pick = { id: candidate.id, name: candidate.name, contactId: candidate.contactId };
-    const picked = picks.some((each) => each.id === pick.id);
-    const toggle = (): void => (picked ? drop([pick]) : add([pick]));
+  const isPicked = (candidate: Candidate): boolean => picks.some((pick) => pick.id === candidate.id);
+
+  function actionOf(candidate: Candidate): RowAction {
+    const { name, contactId } = candidate;
+    if (!isInvited(candidate)) {
+      const checked = isPicked(candidate);
+      return { name, checked, onPress: () => (checked ? drop : add)([{ id: candidate.id, name, contactId }]) };
+    }
+    return 'contact' in candidate
+      ? { name, onPress: () => setEditing(candidate.contact) }
+      : { name, to: linkTo('Supplier', { id: candidate.supplier.id }) };
+  }
+
+  function renderCard(candidate: Candidate, onPress: () => void): ReactNode {
+    const picked = isPicked(candidate);
     if ('contact' in candidate) {
       const { contact } = candidate;
-      const choice = contact.invited ? undefined : { picked, toggle };
+      const choice = contact.invited ? undefined : { picked, toggle: onPress };
       return (
         <ContactCard contact={contact} choice={choice} onEdit={() => setEditing(contact)} onSupplier={openProfile} />
       );
     }
     const { supplier } = candidate;
-    const onProfile = (): void => openProfile(supplier.id);
-    if (supplier.invited) return <SupplierCard supplier={supplier} onPress={onProfile} />;
-    return <SupplierCard supplier={supplier} picked={picked} onPress={toggle} onProfile={onProfile} />;
+    if (supplier.invited) return <SupplierCard supplier={supplier} onPress={onPress} />;
+    return (
+      <SupplierCard supplier={supplier} picked={picked} onPress={onPress} onProfile={() => openProfile(supplier.id)} />
+    );
   }
 
   const header = (
@@ -67,19 +83,21 @@ function Inviting({ tender, navigation }: { tender: OwnTenderDetail; navigation:
         </Callout>
       )}
       <UnreachableNote />
-      <AddContacts onSaved={addSaved} />
-      <LinkRow>
-        <LinkButton
-          icon="history"
-          label="Same suppliers as…"
-          spokenLabel="Invite the same suppliers as…"
-          busy={pickFrom.busy}
-          onPress={() => setDialog('earlier')}
-        />
-        {tender.status === 'published' && (
-          <LinkButton icon="link" label="Invite by link" onPress={() => setDialog('link')} />
-        )}
-      </LinkRow>
+      <Toolbar>
+        <AddContacts onSaved={addSaved} />
+        <LinkRow>
+          <LinkButton
+            icon="history"
+            label="Same suppliers as…"
+            spokenLabel="Invite the same suppliers as…"
+            busy={pickFrom.busy}
+            onPress={() => setDialog('earlier')}
+          />
+          {tender.status === 'published' && (
+            <LinkButton icon="link" label="Invite by link" onPress={() => setDialog('link')} />
+          )}
+        </LinkRow>
+      </Toolbar>
       <DirectoryFilters directory={directory}>
         <FilterChips choices={supplierLists} chosen={only} onChange={setOnly} />
       </DirectoryFilters>
@@ -88,7 +106,7 @@ function Inviting({ tender, navigation }: { tender: OwnTenderDetail; navigation:
 
   return (
     <ScreenShell fixed footer={<InviteFooter status={tender.status} inviting={inviting} />}>
-      <CardFeed
+      <TableFeed
         source={feed}
         header={header}
         groupOf={({ group }) => group}
@@ -99,7 +117,10 @@ function Inviting({ tender, navigation }: { tender: OwnTenderDetail; navigation:
             text="Paste or add the ones that you know. They need no account yet."
           />
         }
-        renderItem={renderCandidate}
+        label="Suppliers to invite"
+        columns={candidateColumns(isPicked, setEditing)}
+        actionOf={actionOf}
+        renderCard={renderCard}
       />
       {editing && (
         <EditContactDialog

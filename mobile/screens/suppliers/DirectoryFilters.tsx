@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { CategoryFilter } from '@/components/form/CategoryFilter';
 import { FilterChips } from '@/components/form/FilterChips';
 import { SearchBox } from '@/components/form/SearchBox';
+import { Toolbar } from '@/components/layout/Toolbar';
 import { ChipRow } from '@/components/ui/ChipRow';
 import type { SupplierDirectory } from '@/hooks/suppliers/useSuppliers';
 
@@ -17,13 +18,12 @@ export function DirectoryFilters({
   children?: ReactNode;
 }) {
   return (
-    <>
-      <SearchBox label="Search by name, category or city" {...search} />
+    <Toolbar search={<SearchBox label="Search by name, category or city" {...search} />}>
       <ChipRow scrolls>
         {children}
         <CategoryFilter category={category} onChange={(chosen) => filter({ category: chosen })} />
         <FilterChips choices={ratingChoices} chosen={minRating} onChange={(rating) => filter({ minRating: rating })} />
       </ChipRow>
-    </>
+    </Toolbar>
   );
 }

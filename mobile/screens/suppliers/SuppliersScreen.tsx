@@ -1,23 +1,25 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { CardFeed } from '@/components/data/CardFeed';
+import { TableFeed } from '@/components/data/TableFeed';
 import { EmptyNotice } from '@/components/layout/EmptyNotice';
 import { ScreenShell } from '@/components/layout/ScreenShell';
 import { SupplierCard } from '@/components/suppliers/SupplierCard';
+import { supplierColumns } from '@/components/suppliers/supplierColumns';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { useDirectory } from '@/hooks/suppliers/useSuppliers';
+import { linkTo } from '@/navigation/linkTo';
 import type { TabProps } from '@/navigation/routes';
 import { AddressBook } from '@/screens/contacts/AddressBook';
 import { supplierLists, type SupplierList } from '@/utils/supplierLists';
 
 import { DirectoryFilters } from './DirectoryFilters';
 
-function Directory({ header, onSupplier }: { header: ReactNode; onSupplier: (id: string) => void }) {
+function Directory({ header }: { header: ReactNode }) {
   const directory = useDirectory();
   return (
-    <CardFeed
+    <TableFeed
       source={directory.feed}
       header={
         <>
@@ -32,14 +34,16 @@ function Directory({ header, onSupplier }: { header: ReactNode; onSupplier: (id:
           text="Add the ones that you know to My suppliers. They need no account yet."
         />
       }
-      renderItem={(supplier) => <SupplierCard supplier={supplier} onPress={() => onSupplier(supplier.id)} />}
+      label="Directory"
+      columns={supplierColumns}
+      actionOf={({ id, orgName }) => ({ name: orgName, to: linkTo('Supplier', { id }) })}
+      renderCard={(supplier, open) => <SupplierCard supplier={supplier} onPress={open} />}
     />
   );
 }
 
 export function SuppliersScreen({ navigation }: TabProps<'Suppliers'>) {
   const [shown, show] = useState<SupplierList>('directory');
-  const List = shown === 'mine' ? AddressBook : Directory;
   const header = (
     <View role="radiogroup" aria-label="Which suppliers">
       <ChipRow>
@@ -51,7 +55,11 @@ export function SuppliersScreen({ navigation }: TabProps<'Suppliers'>) {
   );
   return (
     <ScreenShell fixed>
-      <List header={header} onSupplier={(id) => navigation.navigate('Supplier', { id })} />
+      {shown === 'mine' ? (
+        <AddressBook header={header} onSupplier={(id) => navigation.navigate('Supplier', { id })} />
+      ) : (
+        <Directory header={header} />
+      )}
     </ScreenShell>
   );
 }

@@ -1,14 +1,16 @@
-import { CardFeed } from '@/components/data/CardFeed';
+import { TableFeed } from '@/components/data/TableFeed';
 import { CategoryFilter } from '@/components/form/CategoryFilter';
 import { FilterChips } from '@/components/form/FilterChips';
 import { SearchBox } from '@/components/form/SearchBox';
 import { EmptyNotice } from '@/components/layout/EmptyNotice';
 import { ScreenShell } from '@/components/layout/ScreenShell';
+import { Toolbar } from '@/components/layout/Toolbar';
 import { BrowsedTenderCard } from '@/components/tenders/TenderCards';
+import { browsedTenderColumns } from '@/components/tenders/tenderColumns';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { useBrowse } from '@/hooks/tenders/useTenderLists';
-import type { TabProps } from '@/navigation/routes';
+import { linkTo } from '@/navigation/linkTo';
 
 const deadlineChoices = [
   { value: 1, label: 'Ends in 24 h' },
@@ -16,21 +18,20 @@ const deadlineChoices = [
   { value: 30, label: 'In 30 days' },
 ];
 
-export function BrowseScreen({ navigation }: TabProps<'Browse'>) {
+export function BrowseScreen() {
   const { feed, search, category, invited, withinDays, filter } = useBrowse();
   const header = (
-    <>
-      <SearchBox label="Search tenders" {...search} />
+    <Toolbar search={<SearchBox label="Search tenders" {...search} />}>
       <ChipRow scrolls>
         <Chip label="Invited" selected={invited} onPress={() => filter({ invited: !invited })} />
         <CategoryFilter category={category} onChange={(chosen) => filter({ category: chosen })} />
         <FilterChips choices={deadlineChoices} chosen={withinDays} onChange={(days) => filter({ withinDays: days })} />
       </ChipRow>
-    </>
+    </Toolbar>
   );
   return (
     <ScreenShell fixed>
-      <CardFeed
+      <TableFeed
         source={feed}
         header={header}
         empty={
@@ -40,9 +41,10 @@ export function BrowseScreen({ navigation }: TabProps<'Browse'>) {
             text="Open tenders, and those that you are invited to, appear here."
           />
         }
-        renderItem={(tender) => (
-          <BrowsedTenderCard tender={tender} onPress={() => navigation.navigate('Tender', { id: tender.id })} />
-        )}
+        label="Tenders"
+        columns={browsedTenderColumns}
+        actionOf={({ id, title }) => ({ name: title, to: linkTo('Tender', { id }) })}
+        renderCard={(tender, open) => <BrowsedTenderCard tender={tender} onPress={open} />}
       />
     </ScreenShell>
   );

@@ -1,16 +1,19 @@
 import { needSchema, type Need, type TenderStatus } from '@tender/models';
 
 import { RoundButton } from '@/components/buttons/RoundButton';
-import { CardFeed } from '@/components/data/CardFeed';
 import { SummaryStrip } from '@/components/data/SummaryStrip';
+import { TableFeed } from '@/components/data/TableFeed';
 import { FilterChips } from '@/components/form/FilterChips';
 import { SearchBox } from '@/components/form/SearchBox';
 import { EmptyNotice } from '@/components/layout/EmptyNotice';
 import { ScreenShell } from '@/components/layout/ScreenShell';
+import { Toolbar } from '@/components/layout/Toolbar';
 import { OwnTenderCard } from '@/components/tenders/TenderCards';
-import { tenderPills } from '@/components/tenders/wording';
+import { ownTenderColumns } from '@/components/tenders/tenderColumns';
+import { tenderPills, titleOf } from '@/components/tenders/wording';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { useMyTenders } from '@/hooks/tenders/useTenderLists';
+import { linkTo } from '@/navigation/linkTo';
 import type { TabProps } from '@/navigation/routes';
 
 const statusChoices = Object.entries(tenderPills).map(([value, { label }]) => ({
@@ -31,10 +34,11 @@ export function MyTendersScreen({ navigation }: TabProps<'MyTenders'>) {
   const header = (
     <>
       <SummaryStrip figures={needSchema.options.map(figureOf)} />
-      <SearchBox label="Search your tenders" {...search} />
-      <ChipRow scrolls>
-        <FilterChips choices={statusChoices} chosen={status} onChange={(chosen) => narrow({ status: chosen })} />
-      </ChipRow>
+      <Toolbar search={<SearchBox label="Search your tenders" {...search} />}>
+        <ChipRow scrolls>
+          <FilterChips choices={statusChoices} chosen={status} onChange={(chosen) => narrow({ status: chosen })} />
+        </ChipRow>
+      </Toolbar>
     </>
   );
   const empty = isFiltered ? (
@@ -50,14 +54,15 @@ export function MyTendersScreen({ navigation }: TabProps<'MyTenders'>) {
 
   return (
     <ScreenShell fixed>
-      <CardFeed
+      <TableFeed
         source={feed}
         header={!hasNone && header}
         empty={empty}
         groupOf={(tender) => tenderPills[tender.status].label}
-        renderItem={(tender) => (
-          <OwnTenderCard tender={tender} onPress={() => navigation.navigate('Tender', { id: tender.id })} />
-        )}
+        label="My Tenders"
+        columns={ownTenderColumns}
+        actionOf={(tender) => ({ name: titleOf(tender), to: linkTo('Tender', { id: tender.id }) })}
+        renderCard={(tender, open) => <OwnTenderCard tender={tender} onPress={open} />}
       />
       {!hasNone && <RoundButton label="Create a tender" onPress={create} />}
     </ScreenShell>

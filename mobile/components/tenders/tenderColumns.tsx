@@ -1,0 +1,76 @@
+import { DECIDED_ELSEWHERE, type BrowsedTender, type OwnTender } from '@tender/models';
+
+import { CellText } from '@/components/data/CellText';
+import type { FeedColumn } from '@/components/data/FeedRow';
+import { Across } from '@/components/layout/Lines';
+import { Pill } from '@/components/ui/Pill';
+import { listSize } from '@/styles/tokens';
+import { moneyText } from '@/utils/numberText';
+
+import { DeadlineCell } from './DeadlineFact';
+import {
+  browsedPills,
+  FINAL_ROUND,
+  IN_FINAL_ROUND,
+  needWords,
+  quantityText,
+  referenceText,
+  tenderPillOf,
+  titleOf,
+  winnerText,
+} from './wording';
+
+const { count, short, medium, long, title } = listSize.column;
+
+function bidCountCell({ status, bidCount, openedAt }: OwnTender) {
+  if (status === 'draft') return null;
+  return <CellText text={String(bidCount)} note={bidCount > 0 && openedAt === null && 'sealed'} />;
+}
+
+function nextStepCell({ need, status, inFinalRound, decidedElsewhere }: OwnTender) {
+  if (need) return <CellText tone="teal" text={needWords[need]} />;
+  if (decidedElsewhere) return <CellText text={DECIDED_ELSEWHERE} />;
+  return inFinalRound && status === 'evaluating' && <CellText text={IN_FINAL_ROUND} />;
+}
+
+export const ownTenderColumns: FeedColumn<OwnTender>[] = [
+  { key: 'Tender', ...title, cell: (tender) => <CellText bold text={titleOf(tender)} note={referenceText(tender)} /> },
+  { key: 'Status', ...short, cell: (tender) => <Pill {...tenderPillOf(tender)} /> },
+  { key: 'Deadline', ...medium, cell: (tender) => <DeadlineCell tender={tender} /> },
+  { key: 'Bids', ...count, cell: bidCountCell },
+  {
+    key: 'Winner',
+    ...medium,
+    cell: ({ winner, currency }) =>
+      winner && <CellText text={winnerText(winner)} note={moneyText(winner.total, currency)} />,
+  },
+  { key: 'Next step', ...long, isOptional: true, cell: nextStepCell },
+];
+
+export const browsedTenderColumns: FeedColumn<BrowsedTender>[] = [
+  {
+    key: 'Tender',
+    ...title,
+    cell: (tender) => (
+      <CellText
+        bold
+        text={tender.title}
+        note={tender.isFinalRound ? `${tender.category} · ${FINAL_ROUND}` : tender.category}
+      />
+    ),
+  },
+  { key: 'Buyer', ...long, cell: ({ buyer }) => <CellText text={buyer.orgName} note={buyer.city} /> },
+  { key: 'Quantity', ...short, isOptional: true, cell: (tender) => <CellText text={quantityText(tender)} /> },
+  { key: 'Deadline', ...medium, cell: (tender) => <DeadlineCell tender={tender} /> },
+  {
+    key: 'Status',
+    ...medium,
+    cell: (tender) => (
+      <Across wrap gap="xs">
+        {browsedPills(tender).map((pill) => (
+          <Pill key={pill.label} {...pill} />
+        ))}
+      </Across>
+    ),
+  },
+];
