@@ -45,6 +45,7 @@ const serverFolders = [
   'comparison',
   'attachments',
   'record',
+  'overview',
   'sheets',
   'itemLists',
   'priceSheets',

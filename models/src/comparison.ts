@@ -120,7 +120,7 @@ const sortedPrices = (bids: readonly OpenedBid[]): number[] =>
     .sort(ascending);
 
 /** Twice the median of sorted prices, which is always a whole number of hundredths. */
-function doubleMedian(prices: readonly number[]): number {
+export function doubleMedian(prices: readonly number[]): number {
   const middle = (prices.length - 1) / 2;
   return (prices[Math.floor(middle)] ?? 0) + (prices[Math.ceil(middle)] ?? 0);
 }

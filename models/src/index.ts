@@ -20,6 +20,7 @@ export * from './message';
 export * from './notice';
 export * from './notification';
 export * from './numbers';
+export * from './overview';
 export * from './pastedColumn';
 export * from './priceGrid';
 export * from './question';

@@ -7,6 +7,7 @@ import { readPage, type ListOrder } from './core/paging';
 import type { Database } from './database/database';
 import type { Db, Tables } from './database/tables';
 import { tenderSearchText } from './tenders/search';
+import { reindexWords } from './tenders/words';
 
 /** Raise it with any change to what `foldText`, `searchTextOf` or `emailKeyOf` gives, or to what they are given. */
 const TEXT_RULES = 2;
@@ -56,13 +57,14 @@ export async function refreshTextKeys(database: Database): Promise<void> {
     (db) =>
       db
         .selectFrom('tenders')
-        .select(['num', 'reference', 'title', 'category', 'deliveryPlace', 'searchText'])
+        .select(['num', 'id', 'reference', 'title', 'category', 'deliveryPlace', 'searchText'])
         // A deleted buyer's tenders stay out of search.
         .where('searchText', '<>', ''),
     async (db, tender) => {
       const searchText = tenderSearchText(tender, tender.reference);
       if (searchText !== tender.searchText)
         await db.updateTable('tenders').set({ searchText }).where('num', '=', tender.num).execute();
+      await reindexWords(db, tender.id);
     },
   );
   await forEachRow(

@@ -6,6 +6,7 @@ export const jobs = {
   writeGrid: async () => (await import('./comparison/grid')).writeGrid,
   writeOrder: async () => (await import('./record/write')).writeOrder,
   writeRecord: async () => (await import('./record/write')).writeRecord,
+  writeOverview: async () => (await import('./overview/write')).writeOverview,
   readItemList: async () => (await import('./itemLists/readList')).readItemList,
   writePriceSheet: async () => (await import('./priceSheets/write')).writePriceSheet,
   readPriceSheet: async () => (await import('./priceSheets/read')).readPriceSheet,

@@ -1,11 +1,11 @@
 import type { Contact, ContactFilter, Page } from '@tender/models';
-import { sql, type InferResult, type SqlBool } from 'kysely';
+import type { InferResult } from 'kysely';
 
 import { emailKeyOf } from '../accounts/emails';
 import type { BuyerActor, Context } from '../core/context';
 import { readPage, type ListOrder } from '../core/paging';
 import { found } from '../core/refusal';
-import { likePattern, needlesOf } from '../database/searchText';
+import { holding, needlesOf } from '../database/searchText';
 import type { Db } from '../database/tables';
 import { visibleTender } from '../tenderChange/access';
 import { askedContacts, askedSuppliers } from '../tenderChange/asked';
@@ -46,8 +46,7 @@ export async function listContacts(context: Context, buyer: BuyerActor, filter: 
   const { db } = context;
   let query = bookOf(db, buyer);
   // One book is small enough to be read through, so it has no search index.
-  for (const needle of needlesOf(filter.q ?? ''))
-    query = query.where(sql<SqlBool>`contacts."searchText" like ${likePattern(needle)} escape '\\'`);
+  for (const needle of needlesOf(filter.q ?? '')) query = query.where(holding('contacts', needle));
   if (!filter.tenderId) return readPage(query, byName, filter, contactView);
 
   const { id } = await visibleTender(context, buyer, filter.tenderId);

@@ -2,6 +2,9 @@ import type { Expression, SelectQueryBuilder, SqlBool } from 'kysely';
 
 import type { Db } from './tables';
 
+/** Past this many matches, walking a list in its own order fills a page sooner than sorting the matches would. */
+export const FEW_MATCHES = 400;
+
 export type SearchedTable = 'tenders' | 'tenderWords' | 'directory' | 'buyers';
 
 /** What one server process does for the others. */
@@ -27,6 +30,10 @@ export interface Database {
   ): SelectQueryBuilder<DB, Table, Selected>;
   /** A condition that holds where `searchText` contains every needle. A needle has three characters or more. */
   containing(table: SearchedTable, needles: string[]): Promise<Expression<SqlBool>>;
+  /** The numbers of the rows that contain the needle, or null if there are `FEW_MATCHES` or more. */
+  fewContaining(table: SearchedTable, needle: string): Promise<number[] | null>;
+  /** A condition that leads straight to these rows. */
+  numbered(table: SearchedTable, numbers: number[]): Expression<SqlBool>;
   /** Tells the other server processes, when `trx` commits, that these users have news. */
   announce(trx: Db, userIds: string[]): Promise<void>;
   /** Joins the other server processes: from now on this one hears them, and they wait for it. SQLite allows no others. */

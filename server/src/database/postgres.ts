@@ -4,12 +4,12 @@ import { SECOND } from '@tender/models';
 import { CompiledQuery, Kysely, PostgresDialect, sql, type PostgresDialectConfig } from 'kysely';
 import pg from 'pg';
 
-import type { Database } from './database';
+import { FEW_MATCHES, type Database } from './database';
 import { Lanes } from './lanes';
 import { migrate } from './migrate';
 import type { SchemaDialect } from './migrations/schemaDialect';
 import { ignoreError, postgresPeers } from './postgresPeers';
-import { likePattern } from './searchText';
+import { holding } from './searchText';
 import type { Db, Tables } from './tables';
 
 const schemaDialect: SchemaDialect = {
@@ -19,7 +19,7 @@ const schemaDialect: SchemaDialect = {
   searched: '',
   searchIndex: (table) => [
     'create extension if not exists pg_trgm',
-    `create index "${table}Search" on ${table} using gin ("searchText" gin_trgm_ops)`,
+    `create index "${table}Search" on "${table}" using gin ("searchText" gin_trgm_ops)`,
   ],
 };
 
@@ -72,10 +72,14 @@ export async function openPostgres(connectionString: string, timeout = 15 * SECO
     // Unlike FOR UPDATE, this does not block other transactions' foreign key checks.
     locking: (query) => query.forNoKeyUpdate(),
     containing(table, needles) {
-      const patterns = needles.map(likePattern);
-      const tests = patterns.map((pattern) => sql`${sql.ref(`${table}.searchText`)} like ${pattern}`);
+      const tests = needles.map((needle) => holding(table, needle));
       return Promise.resolve(sql`${sql.join(tests, sql` and `)}`);
     },
+    async fewContaining(table, needle) {
+      const rows = await db.selectFrom(table).select('num').where(holding(table, needle)).limit(FEW_MATCHES).execute();
+      return rows.length < FEW_MATCHES ? rows.map(({ num }) => num) : null;
+    },
+    numbered: (table, numbers) => sql`${sql.ref(`${table}.num`)} = any(${numbers})`,
     ...postgresPeers(config, closing.signal),
     // Autovacuum does it.
     scrub: () => Promise.resolve(),

@@ -1,4 +1,7 @@
 import { foldText } from '@tender/models';
+import { sql, type Expression, type SqlBool } from 'kysely';
+
+import type { Tables } from './tables';
 
 /** A word; or one character, where a script has no spaces or the character is a sign. */
 const TOKEN =
@@ -35,4 +38,8 @@ export function needlesOf(query: string): string[] {
     .map((needle) => (Array.from(needle).length < 3 ? PAD + needle : needle));
 }
 
-export const likePattern = (needle: string): string => `%${needle.replace(/[\\%_]/g, '\\$&')}%`;
+const likePattern = (needle: string): string => `%${needle.replace(/[\\%_]/g, '\\$&')}%`;
+
+/** A condition that holds where the table's `searchText` contains the needle. */
+export const holding = (table: keyof Tables, needle: string): Expression<SqlBool> =>
+  sql`${sql.ref(`${table}.searchText`)} like ${likePattern(needle)} escape '\\'`;

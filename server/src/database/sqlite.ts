@@ -4,7 +4,7 @@ import { SECOND } from '@tender/models';
 import Sqlite from 'better-sqlite3';
 import { Kysely, sql, type Expression, type SqlBool } from 'kysely';
 
-import type { Database, SearchedTable } from './database';
+import { FEW_MATCHES, type Database, type SearchedTable } from './database';
 import { groupCommits } from './groupCommit';
 import { migrate } from './migrate';
 import type { SchemaDialect } from './migrations/schemaDialect';
@@ -13,8 +13,6 @@ import { lockForServing } from './sqliteLock';
 import type { Db, Tables } from './tables';
 import { StartupError } from '../startupError';
 
-/** Past this many matches, walking a list in its own order fills a page sooner than sorting the matches would. */
-const FEW_MATCHES = 400;
 /** How long a write waits for a command that is writing too. */
 const BUSY_TIMEOUT = 5 * SECOND;
 
@@ -37,16 +35,21 @@ const schemaDialect: SchemaDialect = {
   },
 };
 
-async function containing(db: Db, table: SearchedTable, needles: string[]): Promise<Expression<SqlBool>> {
+async function fewContaining(db: Db, table: SearchedTable, needles: string[]): Promise<number[] | null> {
   const index = sql.table(`${table}Search`);
   const phrases = needles.map((needle) => `"${needle.replaceAll('"', '""')}"`).join(' ');
   const { rows } = await sql<{
     rowid: number;
   }>`select rowid from ${index} where ${index} match ${phrases} limit ${sql.lit(FEW_MATCHES)}`.execute(db);
-  if (rows.length < FEW_MATCHES) {
-    const matches = JSON.stringify(rows.map(({ rowid }) => rowid));
-    return sql`${sql.ref(`${table}.num`)} in (select value from json_each(${matches}))`;
-  }
+  return rows.length < FEW_MATCHES ? rows.map(({ rowid }) => rowid) : null;
+}
+
+const numbered: Database['numbered'] = (table, numbers) =>
+  sql`${sql.ref(`${table}.num`)} in (select value from json_each(${JSON.stringify(numbers)}))`;
+
+async function containing(db: Db, table: SearchedTable, needles: string[]): Promise<Expression<SqlBool>> {
+  const few = await fewContaining(db, table, needles);
+  if (few) return numbered(table, few);
   const tests = needles.map((needle) => sql`instr(${sql.ref(`${table}.searchText`)}, ${needle}) > 0`);
   return sql`${sql.join(tests, sql` and `)}`;
 }
@@ -111,6 +114,8 @@ export async function openSqlite(path: string): Promise<Database> {
     },
     awaitPeers: () => Promise.resolve(),
     containing: (table, needles) => containing(db, table, needles),
+    fewContaining: (table, needle) => fewContaining(db, table, [needle]),
+    numbered,
     scrub,
     isOutage: (error) => error instanceof Sqlite.SqliteError && /^SQLITE_(FULL|IOERR|BUSY|CANTOPEN)/.test(error.code),
     async close() {

@@ -15,6 +15,7 @@ import { itemListRoutes } from '../itemLists/routes';
 import { stopRoute } from '../mail/routes';
 import { messageRoutes } from '../messages/routes';
 import { notificationRoutes } from '../notifications/routes';
+import { overviewRoutes } from '../overview/routes';
 import { priceSheetRoutes } from '../priceSheets/routes';
 import { questionRoutes } from '../questions/routes';
 import { recordRoutes } from '../record/routes';
@@ -62,7 +63,7 @@ export const endpoints: Record<string, Endpoint[]> = {
   Tenders: tenderRoutes,
   Spreadsheets: [...itemListRoutes, ...priceSheetRoutes],
   Bids: bidRoutes,
-  Comparison: [...comparisonRoutes, ...messageRoutes, ...recordRoutes],
+  Comparison: [...comparisonRoutes, ...messageRoutes, ...recordRoutes, ...overviewRoutes],
   Contacts: contactRoutes,
   Invitations: invitationRoutes,
   Questions: questionRoutes,

@@ -14,6 +14,7 @@ import type { Linked } from '../tenderChange/changeTender';
 import { forgetParty } from '../tenderChange/parties';
 import { cancel } from '../tenders/actions';
 import { removeDraft } from '../tenders/drafting';
+import { reindexWords } from '../tenders/words';
 
 /** How a deleted account of one role is taken out of the tenders. Erasing a tender twice changes nothing more. */
 export interface Erasure {
@@ -91,6 +92,7 @@ export const buyerErasure: Erasure = {
       followUpMessage: null,
       cancelReason: null,
     });
+    await reindexWords(db, tenderId);
   },
 
   async forget(db, buyerId) {

@@ -7,6 +7,7 @@ import { Refusal } from '../core/refusal';
 import { write } from '../core/write';
 import { deleteInSlices } from '../database/slices';
 import { changeLinked } from '../tenderChange/changeTender';
+import { indexStaleWords } from '../tenders/words';
 
 const erasures: Record<Role, Erasure> = { buyer: buyerErasure, supplier: supplierErasure };
 
@@ -68,6 +69,7 @@ export async function purgeAccounts(context: Context): Promise<void> {
   for (const { id, role } of leaving) {
     if (!(await closeAccount(context, id, role, requestedBy))) continue;
     await eraseFromTenders(context, id, erasures[role]);
+    await indexStaleWords(context.database);
     await erasures[role].forget(context.db, id);
     await forgetMail(context, id);
     for (const table of ['retryKeys', 'notifications'] as const)

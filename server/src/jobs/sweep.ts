@@ -15,6 +15,7 @@ import { deleteInSlices } from '../database/slices';
 import { removeLooseFiles } from '../files/looseFiles';
 import { abandonStrandedMail } from '../mailer/queue';
 import { openDueTenders } from '../tenderChange/opening';
+import { indexStaleWords } from '../tenders/words';
 
 const RETRY_KEY_LIFE = 30 * DAY;
 
@@ -32,8 +33,11 @@ async function deliverLeftNotices(context: Context): Promise<void> {
 
 type Job = (context: Context) => Promise<void>;
 
+/** A few at a time, as a server that stops waits for its jobs. */
+const indexLongTexts: Job = ({ database }) => indexStaleWords(database, 5);
+
 /** Someone is waiting for these, so they run every second. */
-const promptJobs: Job[] = [announceTenders, queueDigests];
+const promptJobs: Job[] = [announceTenders, queueDigests, indexLongTexts];
 
 const jobs: Job[] = [
   openDueTenders,

@@ -1,9 +1,9 @@
-import { fileTypes, priceSheetChoicesSchema, priceSheetReadingSchema } from '@tender/models';
-import { create as contentDisposition } from 'content-disposition';
+import { priceSheetChoicesSchema, priceSheetReadingSchema } from '@tender/models';
 import * as z from 'zod';
 
 import type { PriceSheetFacts } from './write';
 import { endpoint, type Call, type Endpoint } from '../core/endpoint';
+import { sendWorkbook } from '../record/routes';
 import { conflict, Refusal } from '../core/refusal';
 import { itemsOf } from '../items/rows';
 import { readUpload } from '../sheets/upload';
@@ -31,10 +31,7 @@ export const priceSheetRoutes: Endpoint[] = [
     async handle(call) {
       const facts = await factsOf(call);
       const bytes = await call.context.threads.run(call.actor.id, 'writePriceSheet', async () => facts);
-      return call.reply
-        .type(fileTypes.xlsx)
-        .header('content-disposition', contentDisposition('price-sheet.xlsx'))
-        .send(bytes);
+      return sendWorkbook(call.reply, 'price-sheet', bytes);
     },
   }),
   endpoint({

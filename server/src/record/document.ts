@@ -16,12 +16,16 @@ export interface Section {
   slices: Iterable<Cell[][]> | AsyncIterable<Cell[][]>;
 }
 
-export interface RecordDocument {
+/** All that a workbook needs. */
+export interface Sheets {
+  sections: Section[];
+  writeTime: (time: number) => string;
+}
+
+export interface RecordDocument extends Sheets {
   kind: 'Tender record' | 'Order';
   reference: string;
   title: string;
-  sections: Section[];
-  writeTime: (time: number) => string;
 }
 
 const written = (value: number | null, decimals: Decimals, strong?: boolean): Cell =>
@@ -48,18 +52,19 @@ async function* cleaned(slices: Section['slices']): AsyncIterable<Cell[][]> {
     yield rows.map((row) => row.map((cell) => (typeof cell === 'string' ? cleanText(cell) : cell)));
 }
 
+export function sheetsOf(timeZone: string, sections: Section[]): Sheets {
+  const times = new Intl.DateTimeFormat('en-GB', { dateStyle: 'medium', timeStyle: 'long', timeZone });
+  return {
+    writeTime: (time) => times.format(time),
+    sections: sections.map((section) => ({ ...section, slices: cleaned(section.slices) })),
+  };
+}
+
 export function documentOf(
   kind: RecordDocument['kind'],
   { reference, title }: { reference: string; title: string },
   timeZone: string,
   sections: Section[],
 ): RecordDocument {
-  const times = new Intl.DateTimeFormat('en-GB', { dateStyle: 'medium', timeStyle: 'long', timeZone });
-  return {
-    kind,
-    reference,
-    title: cleanText(title),
-    writeTime: (time) => times.format(time),
-    sections: sections.map((section) => ({ ...section, slices: cleaned(section.slices) })),
-  };
+  return { kind, reference, title: cleanText(title), ...sheetsOf(timeZone, sections) };
 }

@@ -6,12 +6,15 @@ import { orderFacts, recordFacts } from './facts';
 import { openedTender } from '../comparison/queries';
 import { endpoint, type Endpoint } from '../core/endpoint';
 
-function sendExport(reply: FastifyReply, { format }: ExportRequest, name: string, bytes: Uint8Array): FastifyReply {
-  if (format === 'html') return reply.type('text/html; charset=utf-8').send(bytes);
+export function sendWorkbook(reply: FastifyReply, name: string, bytes: Uint8Array): FastifyReply {
   return reply
     .type(fileTypes.xlsx)
     .header('content-disposition', contentDisposition(`${name}.xlsx`))
     .send(bytes);
+}
+
+function sendExport(reply: FastifyReply, { format }: ExportRequest, name: string, bytes: Uint8Array): FastifyReply {
+  return format === 'html' ? reply.type('text/html; charset=utf-8').send(bytes) : sendWorkbook(reply, name, bytes);
 }
 
 export const recordRoutes: Endpoint[] = [

@@ -3,7 +3,7 @@ import { buffer } from 'node:stream/consumers';
 
 import excel, { type CellValue, type Style, type Workbook } from 'exceljs';
 
-import type { Cell, RecordDocument, Section } from './document';
+import type { Cell, Section, Sheets } from './document';
 
 const MAX_COLUMN_WIDTH = 70;
 
@@ -23,7 +23,7 @@ function styleOf(cell: Cell): Partial<Style> {
   return numberStyles.get(look)!;
 }
 
-function valueOf(cell: Cell, writeTime: RecordDocument['writeTime']): CellValue {
+function valueOf(cell: Cell, writeTime: Sheets['writeTime']): CellValue {
   // As rich text, a string is written into its cell. The workbook's table of shared strings would stay in memory.
   if (typeof cell === 'string') return cell ? { richText: [{ text: cell }] } : null;
   // A spreadsheet's dates have no zone, so a time is written out with its own.
@@ -44,7 +44,7 @@ function widthsOf(rows: Cell[][]): number[] {
 async function addSheet(
   workbook: Workbook,
   { title, header, slices }: Section,
-  writeTime: RecordDocument['writeTime'],
+  writeTime: Sheets['writeTime'],
 ): Promise<void> {
   // Excel keeps the name History for itself.
   const sheet = workbook.addWorksheet(title === 'History' ? 'Tender history' : title, {
@@ -70,7 +70,7 @@ async function addSheet(
 }
 
 /** One sheet for each section, the bids and the items first. Text is always a string cell, so `=1+1` is never a formula. */
-export async function recordAsXlsx({ sections, writeTime }: RecordDocument): Promise<Buffer> {
+export async function recordAsXlsx({ sections, writeTime }: Sheets): Promise<Buffer> {
   const stream = new PassThrough();
   const bytes = buffer(stream);
   const workbook = new excel.stream.xlsx.WorkbookWriter({ stream, useStyles: true });

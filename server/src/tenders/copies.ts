@@ -5,6 +5,7 @@ import { ownTenderDetail } from './detail';
 import { insertDraft } from './drafting';
 import { followUpValues } from './followUps';
 import { termsOf } from './terms';
+import { reindexWords } from './words';
 import type { BuyerActor, Context } from '../core/context';
 import { conflict } from '../core/refusal';
 import type { Tables } from '../database/tables';
@@ -48,6 +49,7 @@ async function copyTender(
         { ...values, itemCount: tender.itemCount, createdAt: now },
       );
       await storeItems(db, draft.id, withIds(await itemsOf(db, id)));
+      await reindexWords(db, draft.id);
       const placement = {
         ownerType: 'tender',
         ownerId: draft.id,

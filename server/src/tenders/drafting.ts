@@ -17,6 +17,7 @@ import { ownTenderDetail } from './detail';
 import { requireSameVisibility, unlink } from './followUps';
 import { changeOwnTender, changeTenderStep } from './steps';
 import { offeredTermsOf, requireEditable, storedTerms, termsChanged, termsOf } from './terms';
+import { reindexWords } from './words';
 import type { BuyerActor, Context } from '../core/context';
 import { conflict, invalid, requireValid } from '../core/refusal';
 import { write } from '../core/write';
@@ -59,9 +60,11 @@ export async function createTender(
   terms: Partial<Terms>,
 ): Promise<OwnTenderDetail> {
   requireKnownCurrency(terms.currency);
-  return write(context, async ({ db }) =>
-    ownTenderDetail(db, await insertDraft(db, buyer, { ...blankTerms, ...terms }, { createdAt: context.now() })),
-  );
+  return write(context, async ({ db }) => {
+    const draft = await insertDraft(db, buyer, { ...blankTerms, ...terms }, { createdAt: context.now() });
+    await reindexWords(db, draft.id);
+    return ownTenderDetail(db, draft);
+  });
 }
 
 export async function editTender(
@@ -87,6 +90,7 @@ export async function editTender(
     if (message && tender.follows === null)
       throw invalid({ message: 'Only a correction or a final round has a message.' });
     await change.update({ ...values, followUpMessage: message === undefined ? undefined : message || null });
+    if (values.description !== tender.description) await reindexWords(change.db, id);
     // A change to a private budget is no news to suppliers.
     const readTerms = tender.status === 'draft' ? termsOf : offeredTermsOf;
     if (!isDeepStrictEqual(readTerms(values), readTerms(tender))) await termsChanged(change);
@@ -98,6 +102,7 @@ export async function removeDraft({ db, tender }: TenderChange, { earlier }: Lin
   if (earlier) await unlink(earlier, tender);
   await deleteAttachments(db, { ownerId: tender.id });
   await db.deleteFrom('tenders').where('id', '=', tender.id).execute();
+  await reindexWords(db, tender.id);
 }
 
 export async function deleteDraft(context: Context, buyer: BuyerActor, id: string): Promise<void> {

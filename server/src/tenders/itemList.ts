@@ -4,6 +4,7 @@ import { wholeLot, type ItemInput, type ItemList, type SavedItemList } from '@te
 
 import { changeTenderStep } from './steps';
 import { requireEditable, storedTerms, termsChanged, termsOf } from './terms';
+import { reindexWords } from './words';
 import type { Actor, BuyerActor, Context } from '../core/context';
 import { itemsOf, storeItems, withIds } from '../items/rows';
 import { visibleTender } from '../tenderChange/access';
@@ -33,6 +34,7 @@ export function replaceItems(
         ...storedTerms({ ...termsOf(tender), ...amount }, tender),
         itemCount: items.length,
       });
+      await reindexWords(db, id);
       await termsChanged(change);
     }
     return { items, termsVersion: change.tender.termsVersion, version: change.tender.version };

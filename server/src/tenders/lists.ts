@@ -1,7 +1,7 @@
 import type { BrowsedTender, Need, OwnTenderPage, Page, TenderFilter } from '@tender/models';
 import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
 
-import { foundByTerms, foundByTermsOrBuyer } from './search';
+import { foundByBuyer, foundBySupplier } from './search';
 import { ownColumns, ownTenderView, sharedColumns, sharedTenderView, winnerView } from './views';
 import type { Context } from '../core/context';
 import { readPage, type ListOrder } from '../core/paging';
@@ -51,7 +51,7 @@ export async function listOwnTenders(context: Context, buyerId: string, filter: 
     .leftJoin('winners', 'winners.tenderId', 'tenders.id')
     .select([...ownColumns, 'listOrder', 'winners.supplierName', 'winners.moreCount', 'winners.total'])
     .where('tenders.buyerId', '=', buyerId)
-    .where(await foundByTerms(context.database, filter.q))
+    .where(await foundByBuyer(context.database, buyerId, filter.q))
     .where(matching(buyerId, filter));
   const page = await readPage(own, byStatus, filter, (row) => ({
     ...ownTenderView({ ...row, status: statusAt(row, now) }),
@@ -91,7 +91,7 @@ export async function browseTenders(
       'invitations.sentAt',
       'invitations.tenderId',
     ])
-    .where(await foundByTermsOrBuyer(context.database, filter.q))
+    .where(await foundBySupplier(context.database, filter.q))
     .where(matching(supplierId, filter));
   const visible = filter.invited
     ? tenders.where('invitations.supplierId', '=', supplierId)

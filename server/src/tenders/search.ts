@@ -1,8 +1,8 @@
 import { referenceText, type Terms } from '@tender/models';
 import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
 
-import type { Database } from '../database/database';
-import { needlesOf, searchTextOf } from '../database/searchText';
+import { FEW_MATCHES, type Database } from '../database/database';
+import { holding, needlesOf, searchTextOf } from '../database/searchText';
 import type { Tables } from '../database/tables';
 
 /** Up to this many buyers are named in a query, which lets the database go straight to their tenders. */
@@ -17,33 +17,79 @@ export function tenderSearchText(
   return searchTextOf([referenceText(reference), title, category ?? '', deliveryPlace]);
 }
 
-async function inTerms(database: Database, needles: string[]): Promise<Expression<SqlBool>[]> {
-  return needles.length > 0 ? [await database.containing('tenders', needles)] : [];
-}
+/** The tenders that hold a needle in one place: their numbers if they are few, or else a test for each tender. */
+type Matches = number[] | Expression<SqlBool>;
+type Place = (database: Database, needle: string) => Promise<Matches>;
 
-/** Null where no buyer's name holds the needle. */
-async function inBuyersName(database: Database, needle: string): Promise<Expression<SqlBool> | null> {
+const inHeading: Place = async (database, needle) =>
+  (await database.fewContaining('tenders', needle)) ?? holding('tenders', needle);
+
+const inWords: Place = async (database, needle) => {
+  const pieces = await database.fewContaining('tenderWords', needle);
+  if (!pieces) {
+    const own = eb.selectFrom('tenderWords').select('position').whereRef('tenderWords.tenderId', '=', 'tenders.id');
+    return eb.exists(own.where(holding('tenderWords', needle)));
+  }
+  if (pieces.length === 0) return [];
+  const tenders = await database.db
+    .selectFrom('tenderWords')
+    .innerJoin('tenders', 'tenders.id', 'tenderWords.tenderId')
+    .select('tenders.num')
+    .where(database.numbered('tenderWords', pieces))
+    .execute();
+  return tenders.map(({ num }) => num);
+};
+
+const inWinnersOf =
+  (buyerId: string): Place =>
+  async ({ db }, needle) => {
+    const won = db.selectFrom('winners').where('winners.buyerId', '=', buyerId).where(holding('winners', needle));
+    const tenders = await won
+      .innerJoin('tenders', 'tenders.id', 'winners.tenderId')
+      .select('num')
+      .limit(FEW_MATCHES)
+      .execute();
+    return tenders.length < FEW_MATCHES
+      ? tenders.map(({ num }) => num)
+      : eb.exists(
+          eb
+            .selectFrom('winners')
+            .select('total')
+            .whereRef('winners.tenderId', '=', 'tenders.id')
+            .where(holding('winners', needle)),
+        );
+  };
+
+const inBuyersName: Place = async (database, needle) => {
   const named = database.db
     .selectFrom('buyers')
     .select('buyers.buyerId')
     .where(await database.containing('buyers', [needle]));
   const ids = (await named.limit(FEW_BUYERS).execute()).map(({ buyerId }) => buyerId);
-  return ids.length > 0 ? eb('tenders.buyerId', 'in', ids.length < FEW_BUYERS ? ids : named) : null;
-}
+  return ids.length > 0 ? eb('tenders.buyerId', 'in', ids.length < FEW_BUYERS ? ids : named) : [];
+};
 
-/** A buyer's search of her own tenders. */
-export async function foundByTerms(database: Database, query = ''): Promise<Expression<SqlBool>> {
-  return eb.and(await inTerms(database, needlesOf(query)));
-}
-
-/** A supplier's search, where each word may be in the terms or in the buyer's name. */
-export async function foundByTermsOrBuyer(database: Database, query = ''): Promise<Expression<SqlBool>> {
-  const inNoName: string[] = [];
-  const inEither: Expression<SqlBool>[] = [];
+/** Every word of the query must be in one of the places. */
+async function foundIn(database: Database, places: Place[], query = ''): Promise<Expression<SqlBool>> {
+  const conditions: Expression<SqlBool>[] = [];
   for (const needle of needlesOf(query)) {
-    const inName = await inBuyersName(database, needle);
-    if (inName) inEither.push(eb.or([inName, await database.containing('tenders', [needle])]));
-    else inNoName.push(needle);
+    const numbers: number[] = [];
+    const tests: Expression<SqlBool>[] = [];
+    for (const place of places) {
+      const matches = await place(database, needle);
+      if (Array.isArray(matches)) numbers.push(...matches);
+      else tests.push(matches);
+    }
+    conditions.push(eb.or([database.numbered('tenders', numbers), ...tests]));
   }
-  return eb.and([...(await inTerms(database, inNoName)), ...inEither]);
+  return eb.and(conditions);
+}
+
+export function foundByBuyer(database: Database, buyerId: string, query?: string): Promise<Expression<SqlBool>> {
+  return foundIn(database, [inHeading, inWords, inWinnersOf(buyerId)], query);
+}
+
+/** Never by the winner, whom a supplier is not told. */
+export function foundBySupplier(database: Database, query?: string): Promise<Expression<SqlBool>> {
+  return foundIn(database, [inHeading, inBuyersName, inWords], query);
 }
