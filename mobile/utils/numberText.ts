@@ -1,4 +1,4 @@
-import { LINE_DECIMALS, unitPriceDecimals, type DecimalMark } from '@tender/models';
+import { LINE_DECIMALS, sumAsNumber, unitPriceDecimals, type DecimalMark, type Sum } from '@tender/models';
 import { getLocales } from 'expo-localization';
 
 const [{ languageTag, decimalSeparator, digitGroupingSeparator }] = getLocales();
@@ -28,6 +28,12 @@ export const signedAmountText = (amount: number): string => `${amount < 0 ? '−
 /** The no-break space keeps an amount and its currency on one line. */
 export function moneyText(amount: number, currency: string | null): string {
   return currency ? `${twoDecimals(amount)}\u00a0${currency}` : twoDecimals(amount);
+}
+
+/** A sum too large to be an exact number keeps all of its digits, ungrouped. */
+export function sumText(sum: Sum, currency: string): string {
+  const amount = sumAsNumber(sum);
+  return amount === null ? `${sum.replace('.', decimalMark)}\u00a0${currency}` : moneyText(amount, currency);
 }
 
 const unitPriceWriters: ((value: number) => string)[] = [];

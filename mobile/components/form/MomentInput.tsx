@@ -2,7 +2,7 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 
 import { palette } from '@/styles/tokens';
-import { momentText } from '@/utils/timeText';
+import { dayText, momentText } from '@/utils/timeText';
 
 import { PickerButton } from './PickerButton';
 
@@ -12,11 +12,13 @@ export interface MomentInputProps {
   /** Where a picker starts while there is no value. */
   suggestion: Date;
   invalid: boolean;
+  /** Asks for no time. The value is then any moment of the chosen day. */
+  dayOnly?: boolean;
   onChange: (value: Date | null) => void;
 }
 
 /** On iOS, a wheel that unfolds below the field. Android and the web have twins of their own. */
-export function MomentInput({ label, value, suggestion, invalid, onChange }: MomentInputProps) {
+export function MomentInput({ label, value, suggestion, invalid, dayOnly, onChange }: MomentInputProps) {
   const [open, setOpen] = useState(false);
   const toggle = (): void => {
     // The wheel reports only a change, so what it first shows must already be the value.
@@ -27,7 +29,7 @@ export function MomentInput({ label, value, suggestion, invalid, onChange }: Mom
     <>
       <PickerButton
         label={label}
-        value={value && momentText(value.getTime())}
+        value={value && (dayOnly ? dayText : momentText)(value.getTime())}
         icon="event"
         invalid={invalid}
         onPress={toggle}
@@ -35,7 +37,7 @@ export function MomentInput({ label, value, suggestion, invalid, onChange }: Mom
       {open && (
         <DateTimePicker
           testID="moment-wheel"
-          mode="datetime"
+          mode={dayOnly ? 'date' : 'datetime'}
           display="spinner"
           themeVariant="light"
           accentColor={palette.teal}

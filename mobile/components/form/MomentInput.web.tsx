@@ -7,18 +7,21 @@ import { fonts, palette, size, space, typeSize } from '@/styles/tokens';
 
 import type { MomentInputProps } from './MomentInput';
 
-const LOCAL_MINUTE = 'YYYY-MM-DDTHH:mm';
+const minuteInput = { type: 'datetime-local', format: 'YYYY-MM-DDTHH:mm', max: '9999-12-31T23:59', time: '' };
+// A date without a time would be read as UTC.
+const dayInput = { type: 'date', format: 'YYYY-MM-DD', max: '9998-12-31', time: 'T00:00' };
 
-export function MomentInput({ label, value, invalid, onChange }: MomentInputProps) {
+export function MomentInput({ label, value, invalid, dayOnly, onChange }: MomentInputProps) {
+  const { type, format, max, time } = dayOnly ? dayInput : minuteInput;
   return (
     <View style={[shared.control, invalid && shared.invalid]}>
       <input
-        type="datetime-local"
+        type={type}
         aria-label={label}
         aria-invalid={invalid}
-        max="9999-12-31T23:59"
-        value={value ? dayjs(value).format(LOCAL_MINUTE) : ''}
-        onChange={({ target }) => onChange(target.value ? new Date(target.value) : null)}
+        max={max}
+        value={value ? dayjs(value).format(format) : ''}
+        onChange={({ target }) => onChange(target.value ? new Date(target.value + time) : null)}
         style={style}
       />
     </View>

@@ -13,15 +13,20 @@ export interface Exports {
   spreadsheet: Task;
 }
 
+const options = { toast: true, readOnly: true };
+
+export function useWorkbook(name: string, sourceIn: (timeZone: string) => Source<string>): Task {
+  return useTask(
+    () => deviceFiles.open({ path: sourceIn(deviceTimeZone()), name: `${name}.xlsx`, mimeType: fileTypes.xlsx }),
+    options,
+  );
+}
+
 /** A document that the server writes as a page to print or as a workbook, with times in the reader's zone. */
 export function useExports(name: string, sourceOf: (request: ExportRequest) => Source<string>): Exports {
-  const inFormat = (format: ExportRequest['format']) => sourceOf({ format, timeZone: deviceTimeZone() });
-  const options = { toast: true, readOnly: true };
+  const page = () => read(sourceOf({ format: 'html', timeZone: deviceTimeZone() }));
   return {
-    print: useTask(async () => printPage(await read(inFormat('html')), name), options),
-    spreadsheet: useTask(
-      () => deviceFiles.open({ path: inFormat('xlsx'), name: `${name}.xlsx`, mimeType: fileTypes.xlsx }),
-      options,
-    ),
+    print: useTask(async () => printPage(await page(), name), options),
+    spreadsheet: useWorkbook(name, (timeZone) => sourceOf({ format: 'xlsx', timeZone })),
   };
 }
