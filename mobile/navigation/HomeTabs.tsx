@@ -1,6 +1,7 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAtDesk } from '@/components/layout/useAtDesk';
@@ -11,6 +12,7 @@ import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen
 import { SuppliersScreen } from '@/screens/suppliers/SuppliersScreen';
 import { BrowseScreen } from '@/screens/tenders/BrowseScreen';
 import { MyTendersScreen } from '@/screens/tenders/MyTendersScreen';
+import { shared } from '@/styles/shared';
 import { palette, size, space, typeSize } from '@/styles/tokens';
 
 import type { TabRoutes } from './routes';
@@ -34,16 +36,25 @@ const optionsOf = (tab: Tab): BottomTabNavigationOptions => ({
   tabBarAccessibilityLabel: spokenTitle(tab),
 });
 
+/** In a browser, a tab that was left stays in the page. `inert` keeps the keyboard out of it. */
+function TabPage({ children }: { children: ReactElement }) {
+  const [insets, atDesk, isFocused] = [useSafeAreaInsets(), useAtDesk(), useIsFocused()];
+  // The tab bar already keeps the screens clear of the home bar.
+  const bottom = atDesk ? insets.bottom : 0;
+  return (
+    <View {...{ inert: !isFocused }} style={shared.fill}>
+      <SafeAreaInsetsContext value={{ ...insets, bottom }}>{children}</SafeAreaInsetsContext>
+    </View>
+  );
+}
+
 export function HomeTabs() {
   const [tabs, insets, atDesk] = [useTabs(), useSafeAreaInsets(), useAtDesk()];
   return (
     <Tabs.Navigator
       backBehavior="history"
       tabBar={atDesk ? () => null : undefined}
-      // The tab bar already keeps the screens clear of the home bar.
-      screenLayout={({ children }) => (
-        <SafeAreaInsetsContext value={atDesk ? insets : { ...insets, bottom: 0 }}>{children}</SafeAreaInsetsContext>
-      )}
+      screenLayout={({ children }) => <TabPage>{children}</TabPage>}
       screenOptions={{
         tabBarInactiveTintColor: palette.secondaryText,
         tabBarStyle: { height: size.tabBar + insets.bottom },

@@ -61,11 +61,12 @@ export const listSize = {
   row: 46,
   search: 280,
   column: {
-    count: { width: 64, grow: 0 },
-    short: { width: 108, grow: 1 },
-    medium: { width: 160, grow: 1 },
-    long: { width: 220, grow: 1 },
-    title: { width: 240, grow: 5 },
+    count: { width: 80, grow: 0 },
+    pill: { width: 104, grow: 1 },
+    short: { width: 132, grow: 1 },
+    medium: { width: 164, grow: 1 },
+    long: { width: 216, grow: 1, shrink: 1 },
+    title: { width: 240, grow: 5, shrink: 1 },
   },
 } as const;
 

@@ -12,7 +12,8 @@ function zoneName(time: Time): string {
 }
 
 export const dayText = (time: Time): string => dayjs(time).format('D MMM YYYY');
-export const momentText = (time: Time): string => `${dayjs(time).format('D MMM YYYY, HH:mm')} ${zoneName(time)}`;
+export const clockText = (time: Time): string => `${dayjs(time).format('HH:mm')} ${zoneName(time)}`;
+export const momentText = (time: Time): string => `${dayText(time)}, ${clockText(time)}`;
 export const exactMomentText = (time: Time): string =>
   `${dayjs(time).format('D MMM YYYY, HH:mm:ss')} ${zoneName(time)}`;
 

@@ -11,7 +11,7 @@ import { wonLinesText } from './BidCard';
 import { bidPillOf } from './bidPills';
 import { bidTotalText } from './OfferList';
 
-const { short, medium, title } = listSize.column;
+const { count, short, medium, title } = listSize.column;
 
 export const bidColumns: FeedColumn<TenderBid>[] = [
   {
@@ -22,8 +22,8 @@ export const bidColumns: FeedColumn<TenderBid>[] = [
   { key: 'Status', ...short, cell: (bid) => <Pill {...bidPillOf(bid)} /> },
   { key: 'Deadline', ...medium, cell: ({ tender }) => <DeadlineCell tender={tender} /> },
   {
-    key: 'Delivery in',
-    ...short,
+    key: 'Delivery',
+    ...count,
     alignRight: true,
     cell: (bid) => <CellText figure text={counted(bid.deliveryDays, 'day')} />,
   },

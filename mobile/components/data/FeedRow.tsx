@@ -52,7 +52,7 @@ export function FeedRow<Item>({ id, item, columns, action, isLast }: FeedRowProp
         <View
           key={column.key}
           role={index === 0 ? 'rowheader' : 'cell'}
-          style={[cellStyle(column), styles.cell, index === 0 && styles.first, column.hasControls && styles.overTarget]}
+          style={[cellStyle(column), index === 0 && styles.first, column.hasControls && styles.overTarget]}
         >
           {column.cell(item)}
           {index === 0 && <RowTarget action={action} />}
@@ -76,7 +76,6 @@ const styles = StyleSheet.create({
   last: { borderBottomLeftRadius: radius.sm, borderBottomRightRadius: radius.sm },
   hovered: { backgroundColor: palette.hovered },
   checked: { backgroundColor: tones.teal.tint },
-  cell: { flexShrink: 1 },
   first: { position: 'static', zIndex: 1 },
   // The focus ring is drawn inside, or the next row would cover it.
   target: { position: 'absolute', inset: 0, borderRadius: radius.xs, outlineOffset: -2 * size.line },

@@ -14,6 +14,8 @@ export interface TableColumn<Row> {
   width: number;
   /** Its share of the spare room, 1 unless given. */
   grow?: number;
+  /** Its share of what is missing, in a table that does not scroll sideways. */
+  shrink?: number;
   /** For the first column: it stays at the left edge. */
   isPinned?: boolean;
   alignRight?: boolean;
@@ -22,9 +24,14 @@ export interface TableColumn<Row> {
 
 export const widthOfAll = (columns: { width: number }[]): number => columns.reduce((sum, { width }) => sum + width, 0);
 
-export const cellStyle = <Row,>({ width, grow = 1, alignRight }: TableColumn<Row>): StyleProp<ViewStyle> => [
+export const cellStyle = <Row,>({
+  width,
+  grow = 1,
+  shrink = 0,
+  alignRight,
+}: TableColumn<Row>): StyleProp<ViewStyle> => [
   styles.cell,
-  { width, flexGrow: grow },
+  { width, flexGrow: grow, flexShrink: shrink },
   alignRight && styles.right,
 ];
 

@@ -4,7 +4,7 @@ import { CellText } from '@/components/data/CellText';
 import { Fact } from '@/components/data/Fact';
 import { useClock } from '@/hooks/core/useClock';
 import type { Tone } from '@/styles/tokens';
-import { momentText, timeLeftText } from '@/utils/timeText';
+import { clockText, dayText, momentText, timeLeftText } from '@/utils/timeText';
 
 type Timed = Pick<SharedTender, 'status' | 'deadline'>;
 
@@ -37,5 +37,5 @@ export function DeadlineFact({ tender: { status, deadline } }: { tender: Timed }
 export function DeadlineCell({ tender: { status, deadline } }: { tender: Timed }) {
   if (deadline === null) return <CellText text="None yet" />;
   if (status === 'published') return <CountdownCell deadline={deadline} />;
-  return <CellText text={wasOpened(status) ? 'Ended' : 'Set for'} note={momentText(deadline)} />;
+  return <CellText text={dayText(deadline)} note={`${wasOpened(status) ? 'Ended at ' : ''}${clockText(deadline)}`} />;
 }

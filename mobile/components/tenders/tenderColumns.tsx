@@ -20,11 +20,11 @@ import {
   winnerText,
 } from './wording';
 
-const { count, short, medium, long, title } = listSize.column;
+const { count, pill, short, medium, long, title } = listSize.column;
 
 function bidCountCell({ status, bidCount, openedAt }: OwnTender) {
   if (status === 'draft') return null;
-  return <CellText text={String(bidCount)} note={bidCount > 0 && openedAt === null && 'sealed'} />;
+  return <CellText text={bidCount > 0 && openedAt === null ? `${bidCount} sealed` : String(bidCount)} />;
 }
 
 function nextStepCell({ need, status, inFinalRound, decidedElsewhere }: OwnTender) {
@@ -35,16 +35,17 @@ function nextStepCell({ need, status, inFinalRound, decidedElsewhere }: OwnTende
 
 export const ownTenderColumns: FeedColumn<OwnTender>[] = [
   { key: 'Tender', ...title, cell: (tender) => <CellText bold text={titleOf(tender)} note={referenceText(tender)} /> },
-  { key: 'Status', ...short, cell: (tender) => <Pill {...tenderPillOf(tender)} /> },
+  { key: 'Status', ...pill, cell: (tender) => <Pill {...tenderPillOf(tender)} /> },
   { key: 'Deadline', ...medium, cell: (tender) => <DeadlineCell tender={tender} /> },
   { key: 'Bids', ...count, cell: bidCountCell },
   {
     key: 'Winner',
     ...medium,
+    grow: 4,
     cell: ({ winner, currency }) =>
       winner && <CellText text={winnerText(winner)} note={moneyText(winner.total, currency)} />,
   },
-  { key: 'Next step', ...long, isOptional: true, cell: nextStepCell },
+  { key: 'Next step', ...long, grow: 0, isOptional: true, cell: nextStepCell },
 ];
 
 export const browsedTenderColumns: FeedColumn<BrowsedTender>[] = [
@@ -59,7 +60,7 @@ export const browsedTenderColumns: FeedColumn<BrowsedTender>[] = [
       />
     ),
   },
-  { key: 'Buyer', ...long, cell: ({ buyer }) => <CellText text={buyer.orgName} note={buyer.city} /> },
+  { key: 'Buyer', ...medium, grow: 3, cell: ({ buyer }) => <CellText text={buyer.orgName} note={buyer.city} /> },
   { key: 'Quantity', ...short, isOptional: true, cell: (tender) => <CellText text={quantityText(tender)} /> },
   { key: 'Deadline', ...medium, cell: (tender) => <DeadlineCell tender={tender} /> },
   {
@@ -67,8 +68,8 @@ export const browsedTenderColumns: FeedColumn<BrowsedTender>[] = [
     ...medium,
     cell: (tender) => (
       <Across wrap gap="xs">
-        {browsedPills(tender).map((pill) => (
-          <Pill key={pill.label} {...pill} />
+        {browsedPills(tender).map((each) => (
+          <Pill key={each.label} {...each} />
         ))}
       </Across>
     ),

@@ -7,15 +7,18 @@ import { Icon } from '@/components/ui/Icon';
 import { linkTo } from '@/navigation/linkTo';
 import { listSize } from '@/styles/tokens';
 
-const { count, medium, long, title } = listSize.column;
+const { count, long, title } = listSize.column;
 
 export const contactColumns: FeedColumn<Contact>[] = [
-  { key: 'Name', ...long, cell: ({ name }) => <CellText bold text={name} /> },
-  { key: 'Email', ...long, cell: ({ email }) => <CellText text={email} /> },
+  {
+    key: 'Supplier',
+    ...title,
+    cell: ({ name, email }) => <CellText bold text={name} note={email !== name && email} />,
+  },
   { key: 'Note', ...title, cell: ({ note }) => <CellText text={note} /> },
   {
     key: 'Stands for',
-    ...medium,
+    ...long,
     hasControls: true,
     cell: ({ supplier }) =>
       supplier && <CellLink to={linkTo('Supplier', { id: supplier.id })} label={supplier.orgName} />,

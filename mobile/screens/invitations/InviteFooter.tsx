@@ -1,7 +1,10 @@
 import { biddingRefusal, counted, type TenderStatus } from '@tender/models';
+import { StyleSheet, View } from 'react-native';
 
 import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { PushButton } from '@/components/buttons/PushButton';
+import { Lines } from '@/components/layout/Lines';
+import { useAtDesk } from '@/components/layout/useAtDesk';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
@@ -9,6 +12,7 @@ import { useOfflineBlock } from '@/hooks/core/useOffline';
 import { needsLink } from '@/hooks/invitations/picks';
 import type { Inviting } from '@/hooks/invitations/useInviting';
 import { useServerInfo } from '@/hooks/mail/useServerInfo';
+import { space } from '@/styles/tokens';
 
 const MAX_CHIPS = 50;
 
@@ -24,25 +28,29 @@ export function InviteFooter({
   status: TenderStatus;
   inviting: Inviting;
 }) {
-  const offline = useOfflineBlock();
+  const [offline, atDesk] = [useOfflineBlock(), useAtDesk()];
   const isDraft = status === 'draft';
   const isByHand = useServerInfo()?.mail === false && picks.some(needsLink);
   const refusal = isDraft ? undefined : biddingRefusal(status)?.message;
   return (
-    <>
-      {picks.length > 0 && (
-        <ChipRow scrolls>
-          {picks.slice(0, MAX_CHIPS).map((pick) => (
-            <Chip key={pick.id} role="button" icon="close" label={pick.name} onPress={() => drop([pick])} />
-          ))}
-        </ChipRow>
-      )}
-      {(isDraft || isByHand) && (
-        <AppText kind="small" tone="secondary">
-          {isDraft
-            ? 'Nobody is invited until you publish.'
-            : 'This server sends no mail. Next, you send each link from your own mail program.'}
-        </AppText>
+    <View style={[styles.footer, atDesk && styles.line]}>
+      {(picks.length > 0 || isDraft) && (
+        <Lines fill={atDesk} gap={atDesk ? 'xs' : 'sm'}>
+          {picks.length > 0 && (
+            <ChipRow scrolls>
+              {picks.slice(0, MAX_CHIPS).map((pick) => (
+                <Chip key={pick.id} role="button" icon="close" label={pick.name} onPress={() => drop([pick])} />
+              ))}
+            </ChipRow>
+          )}
+          {(isDraft || isByHand) && (
+            <AppText kind="small" tone="secondary">
+              {isDraft
+                ? 'Nobody is invited until you publish.'
+                : 'This server sends no mail. Next, you send each link from your own mail program.'}
+            </AppText>
+          )}
+        </Lines>
       )}
       <ButtonRow>
         {picks.length > 1 && <PushButton kind="secondary" label="Clear" onPress={() => drop(picks)} />}
@@ -54,6 +62,11 @@ export function InviteFooter({
           onPress={send.run}
         />
       </ButtonRow>
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { rowGap: space.sm, columnGap: space.huge },
+  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
+});

@@ -15,7 +15,7 @@ import { isInvited, type Candidate } from '@/hooks/invitations/useCandidates';
 import { linkTo } from '@/navigation/linkTo';
 import { listSize, space, tones } from '@/styles/tokens';
 
-const { medium, long, title } = listSize.column;
+const { short, long, title } = listSize.column;
 
 function nameCell(candidate: Candidate, picked: boolean) {
   const note = 'contact' in candidate ? candidate.contact.email : candidate.supplier.city;
@@ -42,19 +42,19 @@ function linksCell(candidate: Candidate, onEdit: (contact: Contact) => void) {
   const { supplier } = 'contact' in candidate ? candidate.contact : candidate;
   return (
     <LinkRow>
+      {supplier && (
+        <CellLink
+          to={linkTo('Supplier', { id: supplier.id })}
+          label="Profile"
+          spokenLabel={`Profile and reviews of ${supplier.orgName}`}
+        />
+      )}
       {'contact' in candidate && (
         <LinkButton
           icon="edit"
           label="Edit"
           spokenLabel={`Edit ${candidate.name}`}
           onPress={() => onEdit(candidate.contact)}
-        />
-      )}
-      {supplier && (
-        <CellLink
-          to={linkTo('Supplier', { id: supplier.id })}
-          label="Profile"
-          spokenLabel={`Profile and reviews of ${supplier.orgName}`}
         />
       )}
     </LinkRow>
@@ -68,21 +68,22 @@ export const candidateColumns = (
   { key: 'Supplier', ...title, cell: (candidate) => nameCell(candidate, isPicked(candidate)) },
   {
     key: 'Rating',
-    ...medium,
+    ...short,
     cell: (candidate) => 'supplier' in candidate && <RatingLabel rating={candidate.supplier} />,
   },
   {
     key: 'Categories or note',
     ...long,
+    grow: 3,
     isOptional: true,
     cell: (candidate) => (
       <CellText text={'contact' in candidate ? candidate.contact.note : candidate.supplier.categories.join(', ')} />
     ),
   },
-  { key: 'Listed as', ...title, cell: groupCell },
+  { key: 'Listed as', ...long, grow: 2, cell: groupCell },
   {
     key: 'More',
-    ...medium,
+    ...short,
     grow: 0,
     alignRight: true,
     hasControls: true,
