@@ -72,7 +72,7 @@ async function scene(server) {
     [
       buyer,
       [
-        ['/tenders', 'sealed bid'],
+        ['/tenders', '1 sealed'],
         ['/tenders/new', 'What you need', /^Currency/, 'Add a requirement'],
         [`/tenders/${running.id}`, 'Not sent', 'Extend', 'Cancel', 'Answer'],
         [`/tenders/${running.id}/edit`, 'The terms are locked', 'Post a notice'],
@@ -107,7 +107,7 @@ async function scene(server) {
       supplier,
       [
         ['/browse', 'Bid sent'],
-        ['/bids', 'Delivery in'],
+        ['/bids', '14 days'],
         [`/tenders/${running.id}`, 'Private until', 'Receipts', 'Ask a question'],
         [`/tenders/${running.id}/bid`, 'Who sees what'],
       ],
