@@ -3,6 +3,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CrashGuard } from '@/components/layout/CrashGuard';
 import { EmptyNotice } from '@/components/layout/EmptyNotice';
+import { FocusRing } from '@/components/ui/FocusRing';
 import { useStartUp } from '@/hooks/core/useStartUp';
 import { GuestNavigation } from '@/navigation/GuestNavigation';
 import { MemberNavigation } from '@/navigation/members';
@@ -21,6 +22,7 @@ export function App() {
   return (
     <SafeAreaProvider>
       <StatusBar style="dark" />
+      <FocusRing />
       <CrashGuard onRestart={restartApp}>
         <Root />
       </CrashGuard>

@@ -16,6 +16,7 @@ import { ThreadScreen } from '@/screens/messages/ThreadScreen';
 import { openSubject } from '@/screens/notifications/openSubject';
 import { ReviewScreen } from '@/screens/reviews/ReviewScreen';
 import { SupplierScreen } from '@/screens/suppliers/SupplierScreen';
+import { DraftPreviewScreen } from '@/screens/tenders/DraftPreviewScreen';
 import { CreateTenderScreen, EditTenderScreen } from '@/screens/tenders/TenderFormScreen';
 import { TenderScreen } from '@/screens/tenders/TenderScreen';
 import type { TappedAlert } from '@/services/device/types';
@@ -45,6 +46,7 @@ const linking = linkingFor({
     Tender: 'tenders/:id',
     Items: 'tenders/:id/items',
     EditTender: 'tenders/:id/edit',
+    DraftPreview: 'tenders/:id/preview',
     Invite: 'tenders/:id/invite',
     Compare: 'tenders/:id/compare',
     ItemPrices: 'tenders/:id/prices',
@@ -107,6 +109,12 @@ export function MemberNavigation() {
             component={EditTenderScreen}
             getId={byId}
             options={{ title: 'Edit Tender' }}
+          />
+          <Stack.Screen
+            name="DraftPreview"
+            component={DraftPreviewScreen}
+            getId={byId}
+            options={{ title: 'Preview' }}
           />
           <Stack.Screen name="Invite" component={InviteScreen} getId={byId} options={{ title: 'Invite Suppliers' }} />
           <Stack.Screen name="Compare" component={CompareScreen} getId={byId} options={{ title: 'Compare Bids' }} />

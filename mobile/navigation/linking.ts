@@ -27,6 +27,7 @@ const linkPaths: PathConfigMap<StackRoutes> = { Join: 'join', Reset: 'reset', Co
 const screensUnder: Partial<Record<string, (keyof StackRoutes)[]>> = {
   Items: ['Tender'],
   EditTender: ['Tender'],
+  DraftPreview: ['Tender'],
   Invite: ['Tender'],
   Review: ['Tender'],
   BidForm: ['Tender'],

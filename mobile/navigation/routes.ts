@@ -27,6 +27,7 @@ export type StackRoutes = {
   Items: { id: string };
   CreateTender: undefined;
   EditTender: { id: string };
+  DraftPreview: { id: string };
   Invite: { id: string };
   Compare: { id: string; sort?: string; dayValue?: string };
   ItemPrices: StackRoutes['Compare'];

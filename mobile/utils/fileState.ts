@@ -21,3 +21,8 @@ export interface QueuedFile {
   progress?: number;
   failure?: Failure;
 }
+
+export interface DroppedFile {
+  name: string;
+  uri: string;
+}

@@ -90,3 +90,8 @@ export function publishingProblems(terms: Terms, now: number): FieldMessages {
 
 export const currencySchema = z.object({ code: z.string(), name: z.string() });
 export type Currency = z.infer<typeof currencySchema>;
+
+/** The terms as suppliers read them: without a private budget. */
+export function asOffered<Own extends Pick<Terms, 'budget' | 'privateBudget'>>(terms: Own): Own {
+  return terms.privateBudget ? { ...terms, budget: null } : terms;
+}

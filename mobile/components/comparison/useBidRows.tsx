@@ -63,7 +63,7 @@ export function useBidRows({ bids, tender, dayValue, picked, onAction }: BidRowO
         .map((part) => Math.ceil((fit(part) * typeSize.xs) / typeSize.sm)),
     );
     // The supplier gets what is left of a phone by two columns of figures and an edge of the next.
-    const room = Math.min(width, size.wideColumn) - priceWidth - (showsValue ? valueWidth : deliveryWidth) - space.xxl;
+    const room = width - priceWidth - (showsValue ? valueWidth : deliveryWidth) - space.xxl;
     const nameWidth = Math.min(comparisonSize.supplier.most, Math.max(comparisonSize.supplier.least, room));
     const textWidth = nameWidth - 2 * CELL_PADDING - (picked ? TICK_WIDTH : 0);
     const nameLines = bids.some(({ supplier }) => widthOf(supplier.orgName, fontScale) > textWidth) ? 2 : 1;

@@ -44,7 +44,6 @@ export function PinnedTable<Row extends { id: string }>(props: PinnedTableProps<
 
   const width = widthOfAll(columns);
   const hidden = width - frameWidth;
-  const page = [shared.column, styles.page, { maxWidth: Math.max(size.wideColumn, width + 2 * space.lg) }];
   const isCard = frameWidth >= size.column && hidden + 2 * space.lg <= 0;
 
   const reveal = useEffectEvent((key?: string) => {
@@ -57,7 +56,7 @@ export function PinnedTable<Row extends { id: string }>(props: PinnedTableProps<
 
   const pinned = (content: ReactNode) => (
     <PinnedCell style={[pinning.pinned, { maxWidth: frameWidth }]}>
-      <View style={page}>{content}</View>
+      <View style={styles.page}>{content}</View>
     </PinnedCell>
   );
 
@@ -88,7 +87,7 @@ export function PinnedTable<Row extends { id: string }>(props: PinnedTableProps<
           </>,
         )}
         headings={
-          <View style={isCard && page}>
+          <View style={isCard && styles.page}>
             <View style={isCard ? [styles.card, styles.cardTop] : styles.edge}>
               <HeadingRow columns={columns} pinned={pinning.pinned} heading={heading} />
             </View>
@@ -96,7 +95,7 @@ export function PinnedTable<Row extends { id: string }>(props: PinnedTableProps<
         }
         below={pinned(<View style={styles.below}>{below}</View>)}
       >
-        <View role="rowgroup" style={isCard && page}>
+        <View role="rowgroup" style={isCard && styles.page}>
           <View style={isCard && [styles.card, styles.cardBottom]}>
             {(isWhole ? rows : rows.slice(0, FIRST_ROWS)).map((row) => (
               <BodyRow key={row.id} row={row} design={design} pinned={pinning.pinned} viewWidth={frameWidth} />

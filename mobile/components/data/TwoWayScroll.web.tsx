@@ -1,6 +1,7 @@
 import { useImperativeHandle, useRef } from 'react';
 import { ScrollView, View, type ViewStyle } from 'react-native';
 
+import { moveAlongColumn } from './columnKeys';
 import type { TwoWayScrollProps } from './TwoWayScroll';
 
 const bothWays = { overflowX: 'auto' } as ViewStyle;
@@ -27,7 +28,7 @@ export function TwoWayScroll(props: TwoWayScrollProps) {
       contentContainerStyle={{ minWidth: width }}
     >
       {above}
-      <View role="table" aria-label={label} aria-rowcount={rowCount}>
+      <View role="table" aria-label={label} aria-rowcount={rowCount} {...{ onKeyDown: moveAlongColumn }}>
         <View role="rowgroup" style={stuck}>
           {headings}
         </View>

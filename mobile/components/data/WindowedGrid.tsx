@@ -2,6 +2,7 @@ import { memo, useCallback, useDeferredValue, useState, type ReactNode } from 'r
 import { StyleSheet, View } from 'react-native';
 
 import { usePageSize } from '@/components/layout/usePageSize';
+import { shared } from '@/styles/shared';
 import { palette, size } from '@/styles/tokens';
 
 import { PinnedCell, usePinning, type Pinning } from './pinning';
@@ -123,10 +124,7 @@ export function WindowedGrid<Row extends Identified, Col extends Identified>(pro
   };
 
   return (
-    <View
-      onLayout={({ nativeEvent }) => setFrameWidth(nativeEvent.layout.width || screen.width)}
-      style={[styles.frame, { maxWidth: Math.max(size.wideColumn, width + size.touch) }]}
-    >
+    <View onLayout={({ nativeEvent }) => setFrameWidth(nativeEvent.layout.width || screen.width)} style={shared.fill}>
       <TwoWayScroll
         label={label}
         rowCount={rows.length + 1}
@@ -154,7 +152,6 @@ export function WindowedGrid<Row extends Identified, Col extends Identified>(pro
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, width: '100%', alignSelf: 'center' },
   row: {
     flexDirection: 'row',
     borderBottomWidth: size.line,

@@ -32,6 +32,7 @@ export function ConfirmDialog({
     <Dialog
       {...dialog}
       closeLabel={closeLabel}
+      onSubmit={danger ? undefined : task.run}
       iconColor={danger ? tones.red.text : undefined}
       notice={<FailureNote failure={task.failure} onRetry={task.run} />}
       buttons={

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { PushButton } from '@/components/buttons/PushButton';
+import { SubmitContext } from '@/components/form/SubmitContext';
 import { RevealingScroll } from '@/components/layout/RevealingScroll';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -19,6 +20,8 @@ export interface DialogProps {
   iconColor?: string;
   onClose: () => void;
   closeLabel?: string;
+  /** What Enter does in its fields. */
+  onSubmit?: () => void;
   /** Stays in view above the scrolling content. */
   top?: ReactNode;
   /** Stays in view above the buttons. */
@@ -38,6 +41,7 @@ export function Dialog({
   iconColor,
   onClose,
   closeLabel = 'Close',
+  onSubmit,
   top,
   notice,
   buttons,
@@ -76,7 +80,7 @@ export function Dialog({
             </AppText>
             {top}
           </View>
-          {children}
+          <SubmitContext value={onSubmit}>{children}</SubmitContext>
         </RevealingScroll>
         <View style={styles.foot}>
           <UnconfirmedNotes />

@@ -3,6 +3,7 @@ import type { Control, Path } from 'react-hook-form';
 
 import { choicesOf } from '@/components/dialogs/ChoiceDialog';
 
+import { FieldPair } from './FieldPair';
 import { SelectField } from './SelectField';
 import { TextField } from './TextField';
 
@@ -17,8 +18,10 @@ export function ProfileFields<Values extends Shared, Output>({
   const bound = (name: keyof Shared) => ({ control, name: name as Path<Values>, required: true });
   return (
     <>
-      <TextField {...bound('orgName')} label="Organisation name" icon="business" autoComplete="organization" />
-      <TextField {...bound('city')} label="City" icon="place" />
+      <FieldPair>
+        <TextField {...bound('orgName')} label="Organisation name" icon="business" autoComplete="organization" />
+        <TextField {...bound('city')} label="City" icon="place" />
+      </FieldPair>
       <SelectField
         {...bound('categories')}
         label="Categories"

@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps, type TextStyle } from 'react-native';
 
+import { useAtDesk } from '@/components/layout/useAtDesk';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { shared } from '@/styles/shared';
 import { palette, size, space, typeSize } from '@/styles/tokens';
@@ -15,12 +16,15 @@ export interface TextBoxProps extends TextInputProps {
 
 export function TextBox({ icon, invalid, end, onBlur, ...input }: TextBoxProps) {
   const [focused, setFocused] = useState(false);
+  const keepsFocus = useAtDesk();
   return (
     <View style={[shared.control, focused && styles.focused, invalid && shared.invalid]}>
       {icon && <Icon name={icon} color={palette.secondaryText} />}
       <TextInput
         placeholderTextColor={palette.secondaryText}
         aria-invalid={invalid}
+        // The web build does not know `submitBehavior`.
+        blurOnSubmit={keepsFocus ? false : undefined}
         onFocus={() => setFocused(true)}
         onBlur={(event) => {
           setFocused(false);

@@ -1,10 +1,12 @@
 import { countCharacters } from '@tender/models';
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 
 import { IconButton } from '@/components/buttons/IconButton';
+import { useAtDesk } from '@/components/layout/useAtDesk';
 
 import { Labelled, type Bound, type LabelProps } from './Labelled';
+import { SubmitContext } from './SubmitContext';
 import { TextBox, type TextBoxProps } from './TextBox';
 
 type TextFieldProps<Values extends FieldValues, Output> = Bound<Values, Output> &
@@ -25,6 +27,8 @@ export function TextField<Values extends FieldValues, Output>({
 }: TextFieldProps<Values, Output>) {
   const { field, fieldState } = useController({ control, name });
   const { ref, value = '', onChange, onBlur } = field;
+  // A phone's return key is how people put the keyboard away.
+  const submit = useAtDesk() && !box.multiline ? use(SubmitContext) : undefined;
   const counter = countTo ? `${countCharacters(value)} / ${countTo}` : null;
   return (
     <Labelled
@@ -40,6 +44,7 @@ export function TextField<Values extends FieldValues, Output>({
         value={value}
         onChangeText={onChange}
         onBlur={onBlur}
+        onSubmitEditing={submit && (() => submit())}
         invalid={fieldState.invalid}
         {...box}
       />

@@ -3,6 +3,8 @@ import { createContext, use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CompactButtonsContext } from '@/components/buttons/ButtonRow';
+import { SubmitContext } from '@/components/form/SubmitContext';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { UnconfirmedNotes } from '@/components/ui/UnconfirmedNotes';
@@ -10,11 +12,12 @@ import { shared } from '@/styles/shared';
 import { palette, size, space, tones } from '@/styles/tokens';
 
 import { RevealingScroll } from './RevealingScroll';
+import { useAtDesk } from './useAtDesk';
 
 /** What the Offline banner says, while it shows. */
 export const OfflineContext = createContext<string | null>(null);
 
-const widths = { narrow: size.narrowColumn, normal: size.column, wide: size.wideColumn };
+const widths = { narrow: size.narrowColumn, normal: size.column, wide: size.wideColumn, full: '100%' } as const;
 
 interface ScreenShellProps {
   children: ReactNode;
@@ -22,15 +25,19 @@ interface ScreenShellProps {
   footer?: ReactNode;
   /** For a child that scrolls by itself. */
   fixed?: boolean;
+  /** `wide` is for two columns, and so is `normal` below a desk's width. `full` is for a table. */
   width?: keyof typeof widths;
+  /** What Enter does in its fields. */
+  onSubmit?: () => void;
 }
 
 /** The frame of every screen: the Offline banner, a centred column, and room for the keyboard and the home bar. */
-export function ScreenShell({ children, footer, fixed, width = 'normal' }: ScreenShellProps) {
+export function ScreenShell({ children, footer, fixed, width = 'normal', onSubmit }: ScreenShellProps) {
   const headerHeight = use(HeaderHeightContext) ?? 0;
   const offlineText = use(OfflineContext);
   const { top, left, right, bottom } = useSafeAreaInsets();
-  const column = [shared.column, { maxWidth: widths[width] }];
+  const atDesk = useAtDesk();
+  const column = [shared.column, { maxWidth: widths[width === 'wide' && !atDesk ? 'normal' : width] }];
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={headerHeight} style={styles.page}>
       <View
@@ -52,21 +59,25 @@ export function ScreenShell({ children, footer, fixed, width = 'normal' }: Scree
             </AppText>
           </View>
         )}
-        {fixed ? (
-          children
-        ) : (
-          <RevealingScroll
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[column, styles.content, width === 'narrow' && styles.centred]}
-          >
-            {children}
-          </RevealingScroll>
-        )}
+        <SubmitContext value={onSubmit}>
+          {fixed ? (
+            children
+          ) : (
+            <RevealingScroll
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[column, styles.content, width === 'narrow' && styles.centred]}
+            >
+              {children}
+            </RevealingScroll>
+          )}
+        </SubmitContext>
         <UnconfirmedNotes style={[column, styles.footerContent]} />
         {footer ? (
           <View style={[styles.footer, { paddingBottom: bottom }]}>
-            <View style={[column, styles.footerContent]}>{footer}</View>
+            <View style={[column, styles.footerContent]}>
+              <CompactButtonsContext value={atDesk}>{footer}</CompactButtonsContext>
+            </View>
           </View>
         ) : null}
       </View>

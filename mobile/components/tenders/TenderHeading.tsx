@@ -2,7 +2,8 @@ import type { TenderDetail } from '@tender/models';
 import type { ReactNode } from 'react';
 
 import { Panel } from '@/components/data/Panel';
-import { Across } from '@/components/layout/Lines';
+import { Across, Lines } from '@/components/layout/Lines';
+import { useAtDesk } from '@/components/layout/useAtDesk';
 import { AppText } from '@/components/ui/AppText';
 import { Pill } from '@/components/ui/Pill';
 import { isDecidedElsewhere, isFinalRound } from '@/utils/rounds';
@@ -10,10 +11,11 @@ import { isDecidedElsewhere, isFinalRound } from '@/utils/rounds';
 import { DeadlineFact } from './DeadlineFact';
 import { decidedPill, FINAL_ROUND, tenderPills, titleOf } from './wording';
 
-export function TenderHeading({ tender, children }: { tender: TenderDetail; children?: ReactNode }) {
+export function TenderTitle({ tender }: { tender: TenderDetail }) {
+  const atDesk = useAtDesk();
   return (
-    <Panel>
-      <Across spread>
+    <Lines gap={atDesk ? 'xs' : 'md'}>
+      <Across spread={!atDesk}>
         <AppText kind="small" tone="secondary" bold>
           {tender.reference}
           {isFinalRound(tender) && ` · ${FINAL_ROUND}`}
@@ -21,6 +23,16 @@ export function TenderHeading({ tender, children }: { tender: TenderDetail; chil
         <Pill {...(isDecidedElsewhere(tender) ? decidedPill : tenderPills[tender.status])} />
       </Across>
       <AppText kind="title">{titleOf(tender)}</AppText>
+    </Lines>
+  );
+}
+
+/** A tender's top card. At a desk the title is not in it, but over both columns of the page. */
+export function TenderHeading({ tender, children }: { tender: TenderDetail; children?: ReactNode }) {
+  const atDesk = useAtDesk();
+  return (
+    <Panel title={atDesk ? 'Where it stands' : undefined}>
+      {!atDesk && <TenderTitle tender={tender} />}
       <DeadlineFact tender={tender} />
       {children}
     </Panel>

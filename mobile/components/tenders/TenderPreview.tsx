@@ -1,9 +1,10 @@
-import { counted, nameAndCity, quoted, type InvitePreview } from '@tender/models';
+import { counted, nameAndCity, quoted, type InvitePreview, type SharedTender } from '@tender/models';
 import type { ReactNode } from 'react';
 
 import { Fact } from '@/components/data/Fact';
 import { Panel } from '@/components/data/Panel';
 import { WholeList } from '@/components/items/WholeList';
+import { IntroducedList } from '@/components/layout/Columns';
 import { Across, Lines } from '@/components/layout/Lines';
 import { AppText } from '@/components/ui/AppText';
 import { Callout } from '@/components/ui/Callout';
@@ -12,35 +13,38 @@ import type { FileOpening } from '@/utils/fileState';
 import { DeadlineFact } from './DeadlineFact';
 import { NoticeText } from './NoticeText';
 import { TermsList } from './TermsList';
+import { titleOf } from './wording';
 
 interface TenderPreviewProps {
-  tender: InvitePreview;
+  tender: SharedTender & Pick<InvitePreview, 'buyer' | 'message' | 'notices' | 'items' | 'attachments'>;
   opening: FileOpening;
   /** Stands at the foot of the top card. */
   children: ReactNode;
 }
 
-/** The whole of a tender on one scrolling page, for the holder of an invite link. */
+/** The whole of a tender on one scrolling page, for the holder of an invite link, and for a buyer who checks a draft. */
 export function TenderPreview({ tender, opening, children }: TenderPreviewProps) {
-  const { reference, title, buyer, message, notices, items } = tender;
-  const header = (
-    <Lines gap="lg">
-      <Panel>
-        <Across spread>
-          <AppText kind="small" tone="teal" bold>
-            You are invited to bid
-          </AppText>
-          <AppText kind="small" tone="secondary" bold>
-            {reference}
-          </AppText>
-        </Across>
-        <AppText kind="title">{title}</AppText>
-        <Fact icon="business" text={nameAndCity(buyer)} />
-        <DeadlineFact tender={tender} />
-        <Fact icon="lock" text="Your bid stays sealed until the deadline" />
-        {message ? <Callout text={`The buyer writes: ${quoted(message)}`} /> : null}
-        {children}
-      </Panel>
+  const { reference, buyer, message, notices, items } = tender;
+  const topCard = (
+    <Panel>
+      <Across spread>
+        <AppText kind="small" tone="teal" bold>
+          You are invited to bid
+        </AppText>
+        <AppText kind="small" tone="secondary" bold>
+          {reference}
+        </AppText>
+      </Across>
+      <AppText kind="title">{titleOf(tender)}</AppText>
+      <Fact icon="business" text={nameAndCity(buyer)} />
+      <DeadlineFact tender={tender} />
+      <Fact icon="lock" text="Your bid stays sealed until the deadline" />
+      {message ? <Callout text={`The buyer writes: ${quoted(message)}`} /> : null}
+      {children}
+    </Panel>
+  );
+  const terms = (
+    <>
       {notices.length > 0 && (
         <Panel title="Notices">
           {notices.map((notice) => (
@@ -52,7 +56,21 @@ export function TenderPreview({ tender, opening, children }: TenderPreviewProps)
         <TermsList tender={tender} opening={opening} />
       </Panel>
       {items.length > 0 && <AppText kind="heading">{counted(items.length, 'item')}</AppText>}
-    </Lines>
+    </>
   );
-  return <WholeList items={items} header={header} />;
+  return (
+    <IntroducedList introduction={topCard}>
+      {(header) => (
+        <WholeList
+          items={items}
+          header={
+            <Lines gap="lg">
+              {header}
+              {terms}
+            </Lines>
+          }
+        />
+      )}
+    </IntroducedList>
+  );
 }

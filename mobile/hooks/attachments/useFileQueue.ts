@@ -2,7 +2,7 @@ import { counted, isolated, pickedFileRefusal, type Attachment } from '@tender/m
 import { useState } from 'react';
 
 import { useTask } from '@/hooks/core/useTask';
-import { pickFiles, type FileSource } from '@/services/device/pickers';
+import { pickFiles, prepareDocuments, type FileSource } from '@/services/device/pickers';
 import type { LocalFile } from '@/services/device/types';
 import {
   changeFiles,
@@ -17,7 +17,7 @@ import {
   type FileChanges,
 } from '@/stores/unsentFiles';
 import { useUnsentForms } from '@/stores/unsentForms';
-import type { QueuedFile } from '@/utils/fileState';
+import type { DroppedFile, QueuedFile } from '@/utils/fileState';
 import type { Task } from '@/utils/viewState';
 
 import { useFileSaving, type FileSave } from './useFileSaving';
@@ -35,7 +35,7 @@ export interface FileQueue {
   refusals: string[];
   /** The source for which permission was just refused. */
   forbidden: FileSource | null;
-  pick: Task<[FileSource]>;
+  pick: Task<[FileSource | DroppedFile[]]>;
   drop: (key: string) => void;
   toggleRemoval: (id: string) => void;
   /** Extends a form's `discard` to the files that it opened with. */
@@ -81,9 +81,10 @@ export function useFileQueue(
   }
 
   const pick = useTask(
-    async (source: FileSource) => {
-      const files = await pickFiles(source);
-      setForbidden(files ? null : source);
+    async (source: FileSource | DroppedFile[]) => {
+      const isDropped = Array.isArray(source);
+      const files = await (isDropped ? prepareDocuments(source) : pickFiles(source));
+      setForbidden(files || isDropped ? null : source);
       setRefusals((files ?? []).flatMap(add));
     },
     { readOnly: true },

@@ -10,7 +10,7 @@ export function ChangePasswordScreen({ navigation }: StackProps<'ChangePassword'
   const entry = usePasswordChange(() => navigation.goBack());
   const { control } = entry.form;
   return (
-    <ScreenShell>
+    <ScreenShell onSubmit={entry.run}>
       <Panel>
         <PasswordField
           control={control}

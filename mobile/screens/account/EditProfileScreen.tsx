@@ -19,7 +19,7 @@ export function EditProfileScreen({ navigation }: StackProps<'EditProfile'>) {
     </FormFooter>
   );
   return (
-    <ScreenShell footer={footer}>
+    <ScreenShell onSubmit={entry.run} footer={footer}>
       <RestoredNote onDiscard={entry.discard} />
       <Panel>
         <ProfileFields control={control} />

@@ -33,7 +33,7 @@ function SignUpForm({ navigation, route, known }: StackProps<'SignUp'> & { known
   const entry = useSignUp(route.params, known);
   const { control } = entry.form;
   return (
-    <ScreenShell width="narrow">
+    <ScreenShell onSubmit={entry.run} width="narrow">
       <Panel>
         {route.params?.token ? (
           <Callout text={welcomeText(route.params.role === 'buyer', known)} />

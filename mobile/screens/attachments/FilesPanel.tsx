@@ -2,6 +2,7 @@ import { MAX_FILES } from '@tender/models';
 import { Linking } from 'react-native';
 
 import { AttachedFileRow } from '@/components/attachments/AttachedFileRow';
+import { DropZone } from '@/components/attachments/DropZone';
 import { QueuedFileRow } from '@/components/attachments/QueuedFileRow';
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { LinkRow } from '@/components/buttons/LinkRow';
@@ -50,26 +51,28 @@ export function FilesPanel({ files, sending }: { files: FileQueue; sending: Task
         </Callout>
       )}
       {!sending.busy && (
-        <LinkRow>
-          <LinkButton
-            icon="attach-file"
-            label="Document"
-            spokenLabel="Attach a document"
-            onPress={() => pick.run('documents')}
-          />
-          <LinkButton
-            icon="photo-library"
-            label="Gallery"
-            spokenLabel="Attach from the gallery"
-            onPress={() => pick.run('gallery')}
-          />
-          <LinkButton
-            icon="photo-camera"
-            label="Camera"
-            spokenLabel="Attach from the camera"
-            onPress={() => pick.run('camera')}
-          />
-        </LinkRow>
+        <DropZone onDrop={pick.run}>
+          <LinkRow>
+            <LinkButton
+              icon="attach-file"
+              label="Document"
+              spokenLabel="Attach a document"
+              onPress={() => pick.run('documents')}
+            />
+            <LinkButton
+              icon="photo-library"
+              label="Gallery"
+              spokenLabel="Attach from the gallery"
+              onPress={() => pick.run('gallery')}
+            />
+            <LinkButton
+              icon="photo-camera"
+              label="Camera"
+              spokenLabel="Attach from the camera"
+              onPress={() => pick.run('camera')}
+            />
+          </LinkRow>
+        </DropZone>
       )}
     </Panel>
   );

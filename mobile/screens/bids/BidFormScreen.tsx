@@ -2,6 +2,7 @@ import type { OfferedTender } from '@tender/models';
 
 import { Panel } from '@/components/data/Panel';
 import { RestoredNote } from '@/components/form/RestoredNote';
+import { Column, Columns } from '@/components/layout/Columns';
 import { Loaded } from '@/components/layout/Loaded';
 import { ScreenShell } from '@/components/layout/ScreenShell';
 import { DeadlineFact } from '@/components/tenders/DeadlineFact';
@@ -21,7 +22,11 @@ function BidForm({ tender, onSent }: { tender: OfferedTender; onSent: () => void
   const { entry, files, total, termsChanged, acceptTerms } = form;
   const { control } = entry.form;
   return (
-    <ScreenShell footer={<BidFooter tender={tender} form={form} />}>
+    <ScreenShell
+      width="wide"
+      onSubmit={tender.status === 'published' ? entry.run : undefined}
+      footer={<BidFooter tender={tender} form={form} />}
+    >
       <RestoredNote onDiscard={entry.discard} />
       {termsChanged && <ChangedTerms tender={tender} onRead={acceptTerms} />}
       <CarriedBidNote
@@ -32,14 +37,20 @@ function BidForm({ tender, onSent }: { tender: OfferedTender; onSent: () => void
           'Give a new price, as the quantity, unit or currency has changed.'
         }
       />
-      <Panel title={tender.title}>
-        <DeadlineFact tender={tender} />
-        <PriceField control={control} tender={tender} total={total} />
-        <ConditionFields control={control} />
-      </Panel>
-      <AnswerFields control={control} requirements={tender.requirements} />
-      <FilesPanel files={files} sending={entry} />
-      <WhoSeesWhat />
+      <Columns>
+        <Column>
+          <Panel title={tender.title}>
+            <DeadlineFact tender={tender} />
+            <PriceField control={control} tender={tender} total={total} />
+            <ConditionFields control={control} />
+          </Panel>
+          <AnswerFields control={control} requirements={tender.requirements} />
+        </Column>
+        <Column side>
+          <FilesPanel files={files} sending={entry} />
+          <WhoSeesWhat />
+        </Column>
+      </Columns>
     </ScreenShell>
   );
 }

@@ -124,7 +124,7 @@ function Comparison({ tender, bids, navigation, route: { params } }: Opened & St
   );
 
   return (
-    <ScreenShell fixed width="wide" footer={footer}>
+    <ScreenShell fixed width="full" footer={footer}>
       <BidTable
         bids={bids}
         sorted={sorting.sorted}

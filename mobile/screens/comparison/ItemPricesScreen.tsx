@@ -81,7 +81,7 @@ function Prices({ tender, bids, list, navigation, route }: PricesProps & { list:
   );
 
   return (
-    <ScreenShell fixed width="wide" footer={footer}>
+    <ScreenShell fixed width="full" footer={footer}>
       <ItemGrid
         tender={tender}
         rows={filter.shown}

@@ -13,6 +13,7 @@ import { markTones } from '@/components/comparison/marks';
 import { ThreadLink } from '@/components/comparison/ThreadLink';
 import { LabelValue } from '@/components/data/LabelValue';
 import { Panel } from '@/components/data/Panel';
+import { Column, Columns } from '@/components/layout/Columns';
 import { Across } from '@/components/layout/Lines';
 import { Loaded } from '@/components/layout/Loaded';
 import { ScreenShell } from '@/components/layout/ScreenShell';
@@ -53,45 +54,51 @@ function OpenedBid({ tender, bids, navigation, route: { params } }: Opened & Sta
   return (
     <Loaded remote={remote}>
       {(detail) => (
-        <ScreenShell footer={footer}>
-          <Panel
-            title={nameAndCity(bid.supplier)}
-            aside={
-              isSetAside(bid) && !bid.fellThrough ? (
-                <Pill label={SET_ASIDE} tone="grey" />
-              ) : (
-                <Pill {...bidPillOf(detail)} />
-              )
-            }
-          >
-            <Across wrap spread>
-              <RatingLabel rating={bid.supplier} />
-              {!bid.supplier.deleted && (
-                <LinkButton
-                  icon="storefront"
-                  label="Profile and reviews"
-                  onPress={() => navigation.navigate('Supplier', { id: bid.supplierId })}
+        <ScreenShell width="wide" footer={footer}>
+          <Columns>
+            <Column>
+              <Panel
+                title={nameAndCity(bid.supplier)}
+                aside={
+                  isSetAside(bid) && !bid.fellThrough ? (
+                    <Pill label={SET_ASIDE} tone="grey" />
+                  ) : (
+                    <Pill {...bidPillOf(detail)} />
+                  )
+                }
+              >
+                <Across wrap spread>
+                  <RatingLabel rating={bid.supplier} />
+                  {!bid.supplier.deleted && (
+                    <LinkButton
+                      icon="storefront"
+                      label="Profile and reviews"
+                      onPress={() => navigation.navigate('Supplier', { id: bid.supplierId })}
+                    />
+                  )}
+                </Across>
+                <Across wrap gap="xs">
+                  {merits.map((mark) => bid[mark] && <Pill key={mark} label={bidMarks[mark]} tone={markTones[mark]} />)}
+                </Across>
+                <OfferList bid={detail} tender={tender} items={items} opening={opening} />
+                <LabelValue
+                  label="Above the lowest"
+                  value={!bid.isLowest && bid.gapToLowest !== null && moneyText(bid.gapToLowest, tender.currency)}
                 />
-              )}
-            </Across>
-            <Across wrap gap="xs">
-              {merits.map((mark) => bid[mark] && <Pill key={mark} label={bidMarks[mark]} tone={markTones[mark]} />)}
-            </Across>
-            <OfferList bid={detail} tender={tender} items={items} opening={opening} />
-            <LabelValue
-              label="Above the lowest"
-              value={!bid.isLowest && bid.gapToLowest !== null && moneyText(bid.gapToLowest, tender.currency)}
-            />
-            <ThreadLink bid={bid} onPress={openThread} />
-          </Panel>
-          <FlagNotes bid={bid} tender={tender} onConfirm={openThread} />
-          <AssessmentPanel tender={tender} bid={bid} dayValue={dayValueOf(params, tender.currency)} />
-          <Panel title="Receipt">
-            <ReceiptStamp receipt={detail.receipt} />
-            <AppText kind="small" tone="secondary">
-              The supplier holds the same time and fingerprint. If yours match, what was opened is what was sent.
-            </AppText>
-          </Panel>
+                <ThreadLink bid={bid} onPress={openThread} />
+              </Panel>
+            </Column>
+            <Column side>
+              <FlagNotes bid={bid} tender={tender} onConfirm={openThread} />
+              <AssessmentPanel tender={tender} bid={bid} dayValue={dayValueOf(params, tender.currency)} />
+              <Panel title="Receipt">
+                <ReceiptStamp receipt={detail.receipt} />
+                <AppText kind="small" tone="secondary">
+                  The supplier holds the same time and fingerprint. If yours match, what was opened is what was sent.
+                </AppText>
+              </Panel>
+            </Column>
+          </Columns>
           {awarding && (
             <AwardDialog
               tender={tender}

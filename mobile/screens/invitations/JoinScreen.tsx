@@ -38,7 +38,7 @@ function LinkedTender({ token, tender, isBuyer, footer }: LinkedTenderProps) {
   const opening = useLinkFiles(token);
   const note = isBuyer ? wrongRole : step === 'declined' && declined;
   return (
-    <ScreenShell fixed footer={footer}>
+    <ScreenShell fixed width="wide" footer={footer}>
       <TenderPreview tender={tender} opening={opening}>
         {note ? (
           <Callout {...note} />

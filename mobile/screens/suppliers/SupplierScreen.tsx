@@ -4,6 +4,7 @@ import { CardFeed } from '@/components/data/CardFeed';
 import { Fact } from '@/components/data/Fact';
 import { Panel } from '@/components/data/Panel';
 import { FilterChips } from '@/components/form/FilterChips';
+import { IntroducedList } from '@/components/layout/Columns';
 import { Lines } from '@/components/layout/Lines';
 import { Loaded } from '@/components/layout/Loaded';
 import { ScreenShell } from '@/components/layout/ScreenShell';
@@ -34,10 +35,9 @@ export function SupplierScreen({ navigation, route }: StackProps<'Supplier'>) {
     <Loaded remote={useSupplierProfile(id)}>
       {(profile) => (
         <ScreenShell fixed>
-          <CardFeed
-            source={feed}
-            header={
-              <Lines gap="md">
+          <IntroducedList
+            introduction={
+              <>
                 {isOwn && (
                   <Callout
                     icon="visibility"
@@ -52,22 +52,34 @@ export function SupplierScreen({ navigation, route }: StackProps<'Supplier'>) {
                 </Panel>
                 <ReputationPanel profile={profile} />
                 {profile.dealings && <DealingsPanel dealings={profile.dealings} onOpen={openTender} />}
-                {profile.ratingCount > 0 && (
-                  <ChipRow scrolls>
-                    <FilterChips choices={starChoices} chosen={stars} onChange={setStars} />
-                  </ChipRow>
-                )}
-              </Lines>
+              </>
             }
-            empty={
-              <AppText tone="secondary" centred>
-                {stars
-                  ? `No review gives ${counted(stars, 'star')}.`
-                  : 'Reviews appear here once a buyer completes a tender.'}
-              </AppText>
-            }
-            renderItem={(review) => <Card review={review} onOpenTender={openTender} />}
-          />
+          >
+            {(header) => (
+              <CardFeed
+                source={feed}
+                header={
+                  <Lines gap="md">
+                    {header}
+                    <AppText kind="heading">What buyers say</AppText>
+                    {profile.ratingCount > 0 && (
+                      <ChipRow scrolls>
+                        <FilterChips choices={starChoices} chosen={stars} onChange={setStars} />
+                      </ChipRow>
+                    )}
+                  </Lines>
+                }
+                empty={
+                  <AppText tone="secondary" centred>
+                    {stars
+                      ? `No review gives ${counted(stars, 'star')}.`
+                      : 'Reviews appear here once a buyer completes a tender.'}
+                  </AppText>
+                }
+                renderItem={(review) => <Card review={review} onOpenTender={openTender} />}
+              />
+            )}
+          </IntroducedList>
         </ScreenShell>
       )}
     </Loaded>

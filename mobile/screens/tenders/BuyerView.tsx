@@ -102,7 +102,8 @@ export function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; nav
   const inviteList = useInvitees(id);
   const unsent = inviteList.data?.totals.unsent ?? 0;
   const duplication = useDuplication(id, (copy) => navigation.push('EditTender', { id: copy.id }));
-  const go = (screen: 'EditTender' | 'Invite' | 'Compare') => () => navigation.navigate(screen, { id });
+  const go = (screen: 'EditTender' | 'Invite' | 'Compare' | 'DraftPreview') => () =>
+    navigation.navigate(screen, { id });
   const review = ({ bidId }: Award): void => navigation.navigate('Review', { id, bidId });
   const sole = awards.length === 1 ? awards[0] : undefined;
   const close = (): void => setDialog(undefined);
@@ -170,6 +171,9 @@ export function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; nav
           {isPublished && <LinkButton icon="update" label="Extend" onPress={() => setDialog('extend')} />}
           {isPublished && tender.termsLocked && (
             <LinkButton icon="campaign" label="Post a notice" onPress={() => setDialog('notice')} />
+          )}
+          {status === 'draft' && (
+            <LinkButton icon="visibility" label="Preview as a supplier" onPress={go('DraftPreview')} />
           )}
           <LinkButton icon="content-copy" label="Duplicate" busy={duplication.busy} onPress={duplication.run} />
           {canMove(status, 'cancel') && (

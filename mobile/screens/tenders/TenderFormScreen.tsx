@@ -58,7 +58,7 @@ function TenderForm({ tender, navigation }: { tender?: OwnTenderDetail; navigati
     </>
   );
   return (
-    <ScreenShell footer={footer}>
+    <ScreenShell width="wide" footer={footer}>
       <RestoredNote onDiscard={entry.discard} />
       {waiting > 0 && <ConfirmAddressNote />}
       {isPublished && (
@@ -71,8 +71,9 @@ function TenderForm({ tender, navigation }: { tender?: OwnTenderDetail; navigati
         withDeadline={!isPublished}
         withVisibility={!isCorrection}
         list={list}
-      />
-      <FilesPanel files={files} sending={entry} />
+      >
+        <FilesPanel files={files} sending={entry} />
+      </TermsFields>
     </ScreenShell>
   );
 }

@@ -3,8 +3,11 @@ import { historyLabels } from '@tender/models';
 import { LabelValue } from '@/components/data/LabelValue';
 import { Panel } from '@/components/data/Panel';
 import { ShortFeed } from '@/components/data/ShortFeed';
+import { Column, Columns } from '@/components/layout/Columns';
 import { Loaded, StaleNote } from '@/components/layout/Loaded';
 import { ScreenShell } from '@/components/layout/ScreenShell';
+import { useAtDesk } from '@/components/layout/useAtDesk';
+import { TenderTitle } from '@/components/tenders/TenderHeading';
 import { TermsList } from '@/components/tenders/TermsList';
 import { useOpenFile } from '@/hooks/attachments/useOpenFile';
 import { useHistory, useTender } from '@/hooks/tenders/useTender';
@@ -32,25 +35,34 @@ function HistoryPanel({ id }: { id: string }) {
 export function TenderScreen({ navigation, route }: StackProps<'Tender'>) {
   const remote = useTender(route.params.id);
   const opening = useOpenFile();
+  const atDesk = useAtDesk();
   return (
     <Loaded remote={remote}>
       {(tender) => (
-        <ScreenShell>
+        <ScreenShell width="wide">
           <StaleNote remote={remote} />
-          {tender.viewer === 'buyer' ? (
-            <BuyerView tender={tender} navigation={navigation} />
-          ) : (
-            <SupplierView tender={tender} navigation={navigation} />
-          )}
-          {tender.status !== 'draft' && <NoticesPanel tenderId={tender.id} />}
-          <Panel title="Terms">
-            <TermsList tender={tender} opening={opening} />
-          </Panel>
-          {tender.itemCount > 0 && (
-            <ItemsPanel tender={tender} onWhole={() => navigation.navigate('Items', { id: tender.id })} />
-          )}
-          {tender.status !== 'draft' && <QuestionsPanel tender={tender} />}
-          {tender.status !== 'draft' && <HistoryPanel id={tender.id} />}
+          {atDesk && <TenderTitle tender={tender} />}
+          <Columns reversed>
+            <Column side>
+              {tender.viewer === 'buyer' ? (
+                <BuyerView tender={tender} navigation={navigation} />
+              ) : (
+                <SupplierView tender={tender} navigation={navigation} />
+              )}
+              {tender.status !== 'draft' && atDesk && <HistoryPanel id={tender.id} />}
+            </Column>
+            <Column>
+              {tender.status !== 'draft' && <NoticesPanel tenderId={tender.id} />}
+              <Panel title="Terms">
+                <TermsList tender={tender} opening={opening} />
+              </Panel>
+              {tender.itemCount > 0 && (
+                <ItemsPanel tender={tender} onWhole={() => navigation.navigate('Items', { id: tender.id })} />
+              )}
+              {tender.status !== 'draft' && <QuestionsPanel tender={tender} />}
+              {tender.status !== 'draft' && !atDesk && <HistoryPanel id={tender.id} />}
+            </Column>
+          </Columns>
         </ScreenShell>
       )}
     </Loaded>

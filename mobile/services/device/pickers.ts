@@ -2,6 +2,8 @@ import { fileTypes } from '@tender/models';
 import { getDocumentAsync } from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
 
+import type { DroppedFile } from '@/utils/fileState';
+
 import { deviceFiles } from './files';
 import { PHOTO_QUALITY, prepareDocument, preparePhoto } from './photos';
 import type { LocalFile } from './types';
@@ -18,13 +20,18 @@ async function prepareEach<Asset>(
   return files;
 }
 
+/** Dropped files take the same way as picked ones. */
+export function prepareDocuments(files: DroppedFile[] | null): Promise<LocalFile[]> {
+  return prepareEach(files, ({ uri, name }) => prepareDocument(uri, name));
+}
+
 async function pickDocuments(): Promise<LocalFile[]> {
   const { assets } = await getDocumentAsync({
     type: [...new Set(Object.values(fileTypes))],
     multiple: true,
     copyToCacheDirectory: true,
   });
-  return prepareEach(assets, ({ uri, name }) => prepareDocument(uri, name));
+  return prepareDocuments(assets);
 }
 
 /** Any file may be picked: devices disagree about the type of a CSV file, and the server goes by its content. */

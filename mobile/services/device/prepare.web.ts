@@ -14,3 +14,12 @@ window.addEventListener('popstate', (event) => {
   event.stopImmediatePropagation();
   window.location.reload();
 });
+
+// The browser would leave the app to show a file that is dropped where nothing takes it.
+function refuseStrayFile(event: DragEvent): void {
+  if (event.defaultPrevented || !event.dataTransfer?.types.includes('Files')) return;
+  event.preventDefault();
+  event.dataTransfer.dropEffect = 'none';
+}
+window.addEventListener('dragover', refuseStrayFile);
+window.addEventListener('drop', refuseStrayFile);

@@ -1,4 +1,5 @@
 import {
+  asOffered,
   editRefusal,
   fromHundredths,
   fromThousandths,
@@ -37,7 +38,7 @@ export function termsOf(tender: StoredTerms): Terms & { requirements: Requiremen
 
 /** The terms as suppliers read them. */
 export function offeredTermsOf(tender: StoredTerms): ReturnType<typeof termsOf> {
-  return termsOf(tender.privateBudget === 1 ? { ...tender, budget: null } : tender);
+  return asOffered(termsOf(tender));
 }
 
 export function storedTerms(
