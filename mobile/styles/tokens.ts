@@ -38,6 +38,7 @@ export const iconSize = { sm: 16, md: 20, lg: 24, xl: 40, huge: 48 } as const;
 
 export const size = {
   line: 1,
+  focusRing: 2,
   bar: 8,
   chip: 34,
   touch: 44,
@@ -51,6 +52,10 @@ export const size = {
   sideBar: 224,
   /** The window's width from which the app is laid out for a desk. */
   desk: 1024,
+  /** The least widths, at a desk, of a field beside another, a footer's buttons, and a page's lesser column. */
+  pairedField: 200,
+  footerButtons: 280,
+  sideColumn: 340,
   narrowColumn: 440,
   column: 720,
   wideColumn: 1120,
