@@ -55,8 +55,8 @@ test('resizing loses nothing that a buyer types', async ({ server, open }) => {
 
 test('resizing loses nothing that a supplier types', async ({ server, open }) => {
   const [buyer, supplier] = [await server.buyer(), await server.supplier()];
-  const [plain, listed] = [await server.publish(buyer), await server.listed(buyer, 3)];
   await server.reviewed(buyer, supplier, { stars: 4 });
+  const [plain, listed] = [await server.publish(buyer), await server.listed(buyer, 3)];
   const { token } = await buyer.post(`/tenders/${plain.id}/invite-links`, { label: 'Alder' });
   const app = await open(supplier, `/tenders/${plain.id}/bid`);
   await typeWhileResizing(app, 'Note');

@@ -55,8 +55,8 @@ test('from sign-up to a review by keyboard alone', async ({ server, open }) => {
   await buyer.use('button', 'Award');
   await expect(buyer.app.rows).toHaveText([/Awarded/]);
 
-  await buyer.use('link', 'My Tenders');
-  await buyer.use('link', /Steel tube/);
+  await buyer.use('link', /back$/i);
+  await expect(buyer.app.button('Compare Bids')).toBeFocused();
   await buyer.use('button', 'Complete');
   await expect(buyer.app.page.getByRole('dialog')).toBeVisible();
   await buyer.use('button', 'Complete');

@@ -54,6 +54,7 @@ async function scene(server) {
   const listed = await server.listed(buyer, [
     { description: TITLE, quantity: 1234.5678, unit: NAME, code: NAME, section: TITLE },
   ]);
+  const draft = await server.draft(buyer, { title: TITLE, deliveryPlace: TITLE });
   const reset = runCli(['reset-link', supplier.user.email], { DATA_DIR: server.dataDir }).stdout.trim().split('#')[1];
 
   // Each screen: its address, text that shows that it has loaded, and buttons that open its dialogs.
@@ -95,6 +96,7 @@ async function scene(server) {
         [`/tenders/${completed.id}/review`, 'public and final'],
         [`/tenders/${listed.id}/edit`, '1,234.5678', 'Edit item 1', 'Paste cells'],
         [`/tenders/${listed.id}/items`, '1,234.5678'],
+        [`/tenders/${draft.id}/preview`, 'This is a preview'],
         ['/suppliers', 'No reviews'],
         [`/suppliers/${supplier.id}`, 'Very good'],
         ['/notifications', 'Mark all read'],
@@ -195,7 +197,7 @@ async function checkScreens(visits, open, { name, width, largeType }) {
   }
 }
 
-for (const [width, largeType] of [[360], [390], [1280], [360, true]]) {
+for (const [width, largeType] of [[360], [390], [1280], [360, true], [1024, true]]) {
   const name = `${width}${largeType ? '-large' : ''}`;
   test(`every screen fits and has no serious accessibility fault at ${name}`, async ({ server, open }) => {
     test.slow();

@@ -52,10 +52,11 @@ export const size = {
   sideBar: 224,
   /** The window's width from which the app is laid out for a desk. */
   desk: 1024,
-  /** The least widths, at a desk, of a field beside another, a footer's buttons, and a page's lesser column. */
+  /** The least widths, at a desk, of a field beside another, a footer's buttons, the lesser column, and a term. */
   pairedField: 200,
   footerButtons: 280,
   sideColumn: 340,
+  term: 192,
   narrowColumn: 440,
   column: 720,
   wideColumn: 1120,
@@ -77,7 +78,7 @@ export const listSize = {
 
 /** Of the comparison's tables and chart. */
 export const comparisonSize = {
-  supplier: { least: 124, most: 280 },
+  supplier: { least: 124, readable: 160, most: 280 },
   title: 160,
   bid: 100,
   chartRow: 40,
@@ -87,7 +88,7 @@ export const comparisonSize = {
 /** Of the price grid. */
 export const gridSize = {
   row: { narrow: 80, wide: 64 },
-  item: { least: 120, most: 380 },
+  item: { least: 120, readable: 260, most: 380 },
   headings: 84,
   price: 104,
   basket: 360,

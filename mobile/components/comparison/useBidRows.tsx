@@ -9,7 +9,7 @@ import {
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CELL_PADDING, type RowDesign, type RowLook, type TableColumn } from '@/components/data/TableRows';
+import { CELL_PADDING, widthOfAll, type RowDesign, type RowLook, type TableColumn } from '@/components/data/TableRows';
 import { usePageSize } from '@/components/layout/usePageSize';
 import { AppText } from '@/components/ui/AppText';
 import { Tappable } from '@/components/ui/Tappable';
@@ -62,24 +62,7 @@ export function useBidRows({ bids, tender, dayValue, picked, onAction }: BidRowO
         .flatMap((bid) => valueParts(bid, worth))
         .map((part) => Math.ceil((fit(part) * typeSize.xs) / typeSize.sm)),
     );
-    // The supplier gets what is left of a phone by two columns of figures and an edge of the next.
-    const room = width - priceWidth - (showsValue ? valueWidth : deliveryWidth) - space.xxl;
-    const nameWidth = Math.min(comparisonSize.supplier.most, Math.max(comparisonSize.supplier.least, room));
-    const textWidth = nameWidth - 2 * CELL_PADDING - (picked ? TICK_WIDTH : 0);
-    const nameLines = bids.some(({ supplier }) => widthOf(supplier.orgName, fontScale) > textWidth) ? 2 : 1;
-    const underName = hasMustHaves(tender) ? 2 : 1;
-    const height = Math.max(heightOf(nameLines, underName, fontScale), heightOf(1, 2, fontScale));
-
     const unlessPicking = (action: BidAction, bid: ComparedBid) => () => onAction(picked ? 'pick' : action, bid);
-    const supplierCell = (bid: ComparedBid) => (
-      <SupplierCell
-        bid={bid}
-        tender={tender}
-        textWidth={textWidth}
-        picked={isSetAside(bid) ? undefined : picked?.includes(bid.id)}
-        onPress={unlessPicking('openSupplier', bid)}
-      />
-    );
     const priceCell = (bid: ComparedBid) => (
       <Tappable accessibilityHint="Opens the bid" onPress={unlessPicking('openBid', bid)} style={styles.figure}>
         <PriceCell bid={bid} tender={tender} />
@@ -91,8 +74,7 @@ export function useBidRows({ bids, tender, dayValue, picked, onAction }: BidRowO
       </Tappable>
     );
 
-    const columns: TableColumn<ComparedBid>[] = [
-      { key: 'Supplier', width: nameWidth, isPinned: true, cell: supplierCell },
+    const figures: TableColumn<ComparedBid>[] = [
       { key: 'Price', width: priceWidth, alignRight: true, cell: priceCell },
       ...(showsValue ? [{ key: bidSortLabels.value, width: valueWidth, alignRight: true, cell: valueCell }] : []),
       { key: 'Delivery', width: deliveryWidth, alignRight: true, cell: (bid) => <DeliveryCell bid={bid} /> },
@@ -124,6 +106,28 @@ export function useBidRows({ bids, tender, dayValue, picked, onAction }: BidRowO
         ),
       },
     ];
+
+    // The supplier gets what is left of a phone by two columns of figures and an edge of the next.
+    // A wider page keeps all the columns in view for as long as the names stay readable.
+    const room = isNarrow
+      ? width - priceWidth - (showsValue ? valueWidth : deliveryWidth) - space.xxl
+      : Math.max(comparisonSize.supplier.readable, width - widthOfAll(figures) - space.lg);
+    const nameWidth = Math.min(comparisonSize.supplier.most, Math.max(comparisonSize.supplier.least, room));
+    const textWidth = nameWidth - 2 * CELL_PADDING - (picked ? TICK_WIDTH : 0);
+    const nameLines = bids.some(({ supplier }) => widthOf(supplier.orgName, fontScale) > textWidth) ? 2 : 1;
+    const underName = hasMustHaves(tender) ? 2 : 1;
+    const height = Math.max(heightOf(nameLines, underName, fontScale), heightOf(1, 2, fontScale));
+
+    const supplierCell = (bid: ComparedBid) => (
+      <SupplierCell
+        bid={bid}
+        tender={tender}
+        textWidth={textWidth}
+        picked={isSetAside(bid) ? undefined : picked?.includes(bid.id)}
+        onPress={unlessPicking('openSupplier', bid)}
+      />
+    );
+    const columns = [{ key: 'Supplier', width: nameWidth, isPinned: true, cell: supplierCell }, ...figures];
     const remarks = (bid: ComparedBid) => (
       <BidRemarks
         bid={bid}

@@ -8,7 +8,7 @@ import { shared } from '@/styles/shared';
 import { palette, radius, size, space } from '@/styles/tokens';
 
 import { PinnedCell, usePinning } from './pinning';
-import { BodyRow, HeadingRow, type RowDesign, type TableColumn } from './TableRows';
+import { BodyRow, HeadingRow, widthOfAll, type RowDesign, type TableColumn } from './TableRows';
 import { TwoWayScroll, type ScrollSideways } from './TwoWayScroll';
 
 const FIRST_ROWS = 6;
@@ -27,8 +27,6 @@ interface PinnedTableProps<Row> {
   above: ReactNode;
   below?: ReactNode;
 }
-
-const widthOfAll = (columns: { width: number }[]): number => columns.reduce((sum, { width }) => sum + width, 0);
 
 /** A page around a table. The headings stay at the top, and what does not fit scrolls sideways under the first column. */
 export function PinnedTable<Row extends { id: string }>(props: PinnedTableProps<Row>) {

@@ -35,7 +35,10 @@ export function ItemGrid({ tender, rows, bids, winners, above, onBid, onItem, on
     const textWidth = Math.max(widthOf(longest, fontScale) + iconSize.sm, gridSize.price * fontScale);
     const columnWidth = textWidth + 2 * CELL_PADDING;
     // On a phone, two suppliers fit beside the item, and the edge of a third shows that there are more.
-    const room = width - 2 * columnWidth - space.md;
+    // A wider page shows as many as leave the items readable.
+    const room = isNarrow
+      ? width - 2 * columnWidth - space.md
+      : Math.max(gridSize.item.readable, width - bids.length * columnWidth - space.lg);
     const hasLongName = bids.some(({ supplier }) => widthOf(supplier.orgName, fontScale) > textWidth);
     return {
       rowHeight: Math.ceil(gridSize.row[isNarrow ? 'narrow' : 'wide'] * fontScale),

@@ -13,6 +13,7 @@ import { palette, size, space, tones } from '@/styles/tokens';
 
 import { RevealingScroll } from './RevealingScroll';
 import { useAtDesk } from './useAtDesk';
+import { useFocusReturn } from './useFocusReturn';
 
 /** What the Offline banner says, while it shows. */
 export const OfflineContext = createContext<string | null>(null);
@@ -25,7 +26,7 @@ interface ScreenShellProps {
   footer?: ReactNode;
   /** For a child that scrolls by itself. */
   fixed?: boolean;
-  /** `wide` is for two columns, and so is `normal` below a desk's width. `full` is for a table. */
+  /** `wide` is for two columns, and `full` for a table. Below a desk's width, both are `normal`. */
   width?: keyof typeof widths;
   /** What Enter does in its fields. */
   onSubmit?: () => void;
@@ -37,10 +38,12 @@ export function ScreenShell({ children, footer, fixed, width = 'normal', onSubmi
   const offlineText = use(OfflineContext);
   const { top, left, right, bottom } = useSafeAreaInsets();
   const atDesk = useAtDesk();
-  const column = [shared.column, { maxWidth: widths[width === 'wide' && !atDesk ? 'normal' : width] }];
+  const focusReturn = useFocusReturn();
+  const column = [shared.column, { maxWidth: widths[atDesk || width === 'narrow' ? width : 'normal'] }];
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={headerHeight} style={styles.page}>
       <View
+        {...focusReturn}
         style={[
           shared.fill,
           {

@@ -50,21 +50,19 @@ export function BidFooter({
   const isNoted = useUnconfirmedWrites().length > 0;
   if (tender.status === 'cancelled') return <Callout tone="red" text={biddingRefusal(tender.status)?.message} />;
   if (tender.status !== 'published') return <LastWord tender={tender} isHeld={isHeld} />;
+  const note = !(isNoted && (state === 'unconfirmed' || state === 'uploading')) && (
+    <SendingNote state={state} files={files.summary} />
+  );
   return (
-    <>
-      {!(isNoted && (state === 'unconfirmed' || state === 'uploading')) && (
-        <SendingNote state={state} files={files.summary} />
-      )}
-      <FormFooter task={entry}>
-        <PushButton
-          icon="send"
-          label={tender.myBid ? 'Save bid' : 'Send bid'}
-          busy={entry.busy}
-          blocked={leaving ?? offline}
-          onPress={entry.run}
-        />
-      </FormFooter>
-    </>
+    <FormFooter task={entry} note={note}>
+      <PushButton
+        icon="send"
+        label={tender.myBid ? 'Save bid' : 'Send bid'}
+        busy={entry.busy}
+        blocked={leaving ?? offline}
+        onPress={entry.run}
+      />
+    </FormFooter>
   );
 }
 

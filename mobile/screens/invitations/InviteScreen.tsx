@@ -105,7 +105,7 @@ function Inviting({ tender, navigation }: { tender: OwnTenderDetail; navigation:
   );
 
   return (
-    <ScreenShell fixed footer={<InviteFooter status={tender.status} inviting={inviting} />}>
+    <ScreenShell fixed width="full" footer={<InviteFooter status={tender.status} inviting={inviting} />}>
       <TableFeed
         source={feed}
         header={header}
