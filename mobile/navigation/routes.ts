@@ -3,10 +3,11 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Destination } from '@/stores/session';
+import type { SupplierList } from '@/utils/supplierLists';
 
 export type TabRoutes = {
   MyTenders: undefined;
-  Suppliers: undefined;
+  Suppliers: { list?: SupplierList } | undefined;
   Browse: undefined;
   MyBids: undefined;
   Notifications: undefined;

@@ -78,6 +78,6 @@ const styles = StyleSheet.create({
   checked: { backgroundColor: tones.teal.tint },
   first: { position: 'static', zIndex: 1 },
   // The focus ring is drawn inside, or the next row would cover it.
-  target: { position: 'absolute', inset: 0, borderRadius: radius.xs, outlineOffset: -2 * size.line },
+  target: { position: 'absolute', inset: 0, borderRadius: radius.xs, outlineOffset: -size.focusRing },
   overTarget: { zIndex: 2, pointerEvents: 'box-none' },
 });

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { TableFeed } from '@/components/data/TableFeed';
@@ -42,8 +42,9 @@ function Directory({ header }: { header: ReactNode }) {
   );
 }
 
-export function SuppliersScreen({ navigation }: TabProps<'Suppliers'>) {
-  const [shown, show] = useState<SupplierList>('directory');
+export function SuppliersScreen({ navigation, route }: TabProps<'Suppliers'>) {
+  const shown = route.params?.list === 'mine' ? 'mine' : 'directory';
+  const show = (list: SupplierList): void => navigation.setParams({ list });
   const header = (
     <View role="radiogroup" aria-label="Which suppliers">
       <ChipRow>
