@@ -4,6 +4,7 @@ import { useUser } from '@/hooks/account/useUser';
 import { useLiveUpdates } from '@/hooks/notifications/useLiveUpdates';
 import { ChangePasswordScreen } from '@/screens/account/ChangePasswordScreen';
 import { EditProfileScreen } from '@/screens/account/EditProfileScreen';
+import { AwardsScreen } from '@/screens/awards/AwardsScreen';
 import { BidFormScreen } from '@/screens/bids/BidFormScreen';
 import { WithdrawnBidScreen } from '@/screens/bids/WithdrawnBidScreen';
 import { CompareScreen } from '@/screens/comparison/CompareScreen';
@@ -42,6 +43,7 @@ const linking = linkingFor({
         Profile: 'profile',
       },
     },
+    Awards: 'awards',
     CreateTender: 'tenders/new',
     Tender: 'tenders/:id',
     Items: 'tenders/:id/items',
@@ -103,6 +105,7 @@ export function MemberNavigation() {
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} options={{ title: 'Change Password' }} />
       {user?.role === 'buyer' ? (
         <>
+          <Stack.Screen name="Awards" component={AwardsScreen} options={{ title: 'Awards and Savings' }} />
           <Stack.Screen name="CreateTender" component={CreateTenderScreen} options={{ title: 'Create Tender' }} />
           <Stack.Screen
             name="EditTender"

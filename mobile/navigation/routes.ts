@@ -26,6 +26,7 @@ export type StackRoutes = {
   Home: NavigatorScreenParams<TabRoutes> | undefined;
   Tender: { id: string };
   Items: { id: string };
+  Awards: undefined;
   CreateTender: undefined;
   EditTender: { id: string };
   DraftPreview: { id: string };

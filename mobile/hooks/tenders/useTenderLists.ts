@@ -31,6 +31,8 @@ interface MyTenders extends Narrowing {
   isFiltered: boolean;
   /** The buyer has no tenders at all. */
   hasNone: boolean;
+  /** There is one on the first page, or there are more pages. */
+  mayHaveAwards: boolean;
 }
 
 export function useMyTenders(): MyTenders {
@@ -47,6 +49,7 @@ export function useMyTenders(): MyTenders {
     narrow,
     isFiltered: Boolean(search.q || narrowing.status || narrowing.need),
     hasNone: whole?.items.length === 0,
+    mayHaveAwards: Boolean(whole?.nextCursor || whole?.items.some(({ winner }) => winner)),
   };
 }
 

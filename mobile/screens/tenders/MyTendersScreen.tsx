@@ -1,5 +1,6 @@
 import { needSchema, type Need, type TenderStatus } from '@tender/models';
 
+import { LinkButton } from '@/components/buttons/LinkButton';
 import { RoundButton } from '@/components/buttons/RoundButton';
 import { SummaryStrip } from '@/components/data/SummaryStrip';
 import { TableFeed } from '@/components/data/TableFeed';
@@ -22,7 +23,7 @@ const statusChoices = Object.entries(tenderPills).map(([value, { label }]) => ({
 }));
 
 export function MyTendersScreen({ navigation }: TabProps<'MyTenders'>) {
-  const { feed, needs, search, status, need, narrow, isFiltered, hasNone } = useMyTenders();
+  const { feed, needs, search, status, need, narrow, isFiltered, hasNone, mayHaveAwards } = useMyTenders();
   const create = (): void => navigation.navigate('CreateTender');
   const figureOf = (step: Need) => ({
     label: `To ${step}`,
@@ -38,6 +39,9 @@ export function MyTendersScreen({ navigation }: TabProps<'MyTenders'>) {
         <ChipRow scrolls>
           <FilterChips choices={statusChoices} chosen={status} onChange={(chosen) => narrow({ status: chosen })} />
         </ChipRow>
+        {mayHaveAwards && (
+          <LinkButton icon="bar-chart" label="Awards and savings" onPress={() => navigation.navigate('Awards')} />
+        )}
       </Toolbar>
     </>
   );
