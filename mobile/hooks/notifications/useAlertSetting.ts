@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
+import { create } from 'zustand';
 
 import { systemAlerts } from '@/services/device/alerts';
 import type { AlertPermission } from '@/services/device/types';
@@ -7,19 +8,33 @@ import { useAlertsWanted } from '@/stores/inbox';
 
 import { useForeground } from './useForeground';
 
-export function useAlertSetting(): { on: boolean; refused: boolean; set: (wanted: boolean) => Promise<void> } {
-  const wanted = useAlertsWanted((state) => state.wanted);
-  const [permission, setPermission] = useState<AlertPermission>('unasked');
-  const foreground = useForeground();
-  // The permission may have been changed in the system's settings meanwhile.
-  useEffect(() => void (foreground && systemAlerts.permission().then(setPermission)), [foreground]);
+export interface AlertSetting {
+  on: boolean;
+  /** Unknown until the system has answered. */
+  permission?: AlertPermission;
+  /** Whether the user has neither been asked nor turned alerts off. */
+  isUndecided: boolean;
+  /** Call it straight from a tap, or a browser shows no prompt. */
+  set: (wanted: boolean) => Promise<void>;
+}
 
-  return {
-    on: wanted && permission === 'granted',
-    refused: permission === 'refused',
-    async set(nowWanted) {
-      useAlertsWanted.setState({ wanted: nowWanted });
-      if (nowWanted) setPermission((await pushChannel.requestPermission()) ? 'granted' : 'refused');
-    },
-  };
+/** Shared, as Profile stays mounted under a tender that asks. */
+const usePermission = create<{ permission?: AlertPermission }>(() => ({}));
+
+async function readPermission(): Promise<void> {
+  usePermission.setState({ permission: await systemAlerts.permission() });
+}
+
+async function set(wanted: boolean): Promise<void> {
+  useAlertsWanted.setState({ wanted });
+  if (!wanted) return;
+  await pushChannel.requestPermission();
+  await readPermission();
+}
+
+export function useAlertSetting(): AlertSetting {
+  const [{ wanted }, { permission }, foreground] = [useAlertsWanted(), usePermission(), useForeground()];
+  // The permission may have been changed in the system's settings meanwhile.
+  useEffect(() => void (foreground && readPermission()), [foreground]);
+  return { on: wanted && permission === 'granted', permission, isUndecided: wanted && permission === 'unasked', set };
 }

@@ -18,6 +18,7 @@ import type { Navigation } from '@/navigation/routes';
 import { FollowUpNotes } from '@/screens/corrections/FollowUpNotes';
 import { InviteListPanel } from '@/screens/invitations/InviteListPanel';
 import { NoticeDialog } from '@/screens/notices/NoticeDialog';
+import { AlertOffer } from '@/screens/notifications/AlertOffer';
 import { FinalistsPanel } from '@/screens/rounds/FinalistsPanel';
 import { PublishRound } from '@/screens/rounds/PublishRound';
 import { RoundNote } from '@/screens/rounds/RoundNote';
@@ -182,6 +183,7 @@ export function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; nav
           {status === 'draft' && (
             <LinkButton tone="red" icon="delete-outline" label="Delete" onPress={() => setDialog('delete')} />
           )}
+          {isPublished && <AlertOffer />}
         </LinkRow>
       </TenderHeading>
       {awards.map((award) => (

@@ -18,6 +18,7 @@ import { WithdrawDialog } from '@/screens/bids/WithdrawDialog';
 import { ChangesPanel } from '@/screens/corrections/ChangesPanel';
 import { FollowUpNotes } from '@/screens/corrections/FollowUpNotes';
 import { DeclineDialog } from '@/screens/invitations/DeclineDialog';
+import { AlertOffer } from '@/screens/notifications/AlertOffer';
 import { ReceivedReview } from '@/screens/reviews/ReceivedReview';
 import { finalistStanding } from '@/screens/rounds/finalistStanding';
 import { moneyText } from '@/utils/numberText';
@@ -130,6 +131,7 @@ export function SupplierView({ tender, navigation }: { tender: OfferedTender; na
             />
           </ButtonRow>
         )}
+        {tender.status === 'published' && myBid && <AlertOffer />}
       </TenderHeading>
       {tender.status === 'published' && correctedIdOf(tender) ? <ChangesPanel tender={tender} /> : null}
       {tender.review && <ReceivedReview title="The buyer's review" review={tender.review} />}

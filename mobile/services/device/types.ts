@@ -2,7 +2,8 @@ import type { Notification } from '@tender/models';
 
 // What a module here and its web twin both implement.
 
-export type AlertPermission = 'granted' | 'refused' | 'unasked';
+/** `unsupported` is for a browser or device that has no alerts, whatever the user would allow. */
+export type AlertPermission = 'granted' | 'refused' | 'unasked' | 'unsupported';
 
 export type TappedAlert = Pick<Notification, 'id' | 'tenderId' | 'bidId'>;
 
