@@ -56,7 +56,7 @@ export const size = {
   pairedField: 200,
   footerButtons: 280,
   sideColumn: 340,
-  term: 192,
+  term: 174,
   narrowColumn: 440,
   column: 720,
   wideColumn: 1120,

@@ -7,6 +7,9 @@ import { size, space } from '@/styles/tokens';
 
 import { LabelValue } from './LabelValue';
 
+/** A value with more characters than this has a line to itself. */
+const LONG = 40;
+
 /** Rows of LabelValue. A desk's card would part a value too far from its label, so there each stands under its own. */
 export function ValueGrid({ values }: { values: ComponentProps<typeof LabelValue>[] }) {
   const given = values.filter(({ value }) => value);
@@ -14,7 +17,7 @@ export function ValueGrid({ values }: { values: ComponentProps<typeof LabelValue
   return (
     <View style={styles.grid}>
       {given.map(({ label, value }) => (
-        <View key={label} style={styles.entry}>
+        <View key={label} style={String(value).length > LONG ? styles.long : styles.entry}>
           <AppText kind="small" tone="secondary">
             {label}
           </AppText>
@@ -27,5 +30,6 @@ export function ValueGrid({ values }: { values: ComponentProps<typeof LabelValue
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.lg, paddingVertical: space.xs },
-  entry: { minWidth: size.term, maxWidth: '100%' },
+  entry: { width: size.term },
+  long: { width: '100%' },
 });

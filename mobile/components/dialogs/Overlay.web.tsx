@@ -6,6 +6,8 @@ import { palette, space } from '@/styles/tokens';
 
 import type { OverlayProps } from './Overlay';
 
+const FIELDS = 'input, textarea, [role="checkbox"], [role="radio"]';
+
 /** react-native-modal listens for Android's back button, which on the web logs an error. */
 export function Overlay({ label, onClose, children }: OverlayProps) {
   const backdrop = useRef<View & HTMLElement>(null);
@@ -16,7 +18,7 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
 
   function focusFirstField(): void {
     // On a phone, the keyboard would cover what the dialog says.
-    if (atDesk) backdrop.current?.querySelector<HTMLElement>('input, textarea')?.focus({ preventScroll: true });
+    if (atDesk) backdrop.current?.querySelector<HTMLElement>(FIELDS)?.focus({ preventScroll: true });
   }
 
   return (
