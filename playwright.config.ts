@@ -5,9 +5,10 @@ import { quietBrowser, systemChromium } from './scripts/chromium';
 export default defineConfig({
   testDir: 'e2e',
   projects: [
-    { name: 'app', testIgnore: 'deployed/**' },
-    // This one needs what .ci/run installs.
+    { name: 'app', testIgnore: ['deployed/**', 'engines/**'] },
+    // These two need what .ci/run installs.
     { name: 'deployed', testDir: 'e2e/deployed' },
+    { name: 'engines', testDir: 'e2e/engines', timeout: 360_000, expect: { timeout: 60_000 } },
   ],
   globalSetup: ['./scripts/builds/server.ts', './scripts/builds/webApp.ts', './e2e/support/certificate.ts'],
   fullyParallel: true,

@@ -7,9 +7,12 @@ import { expect } from '@playwright/test';
 import { scratchDir } from '../../server/test/support/files';
 
 /** Runs a program with a home folder of its own, and waits until `readyUrl` answers. Gives the way to stop it. */
-export async function startProgram(command, args, { readyUrl, input = '' }) {
+export async function startProgram(command, args, { readyUrl, input = '', env = {} }) {
   const home = scratchDir();
-  const program = spawn(command, args, { cwd: home, env: { PATH: process.env.PATH, HOME: home, TMPDIR: home } });
+  const program = spawn(command, args, {
+    cwd: home,
+    env: { PATH: process.env.PATH, HOME: home, TMPDIR: home, ...env },
+  });
   await once(program, 'spawn');
   const exited = once(program, 'exit');
   let log = '';
