@@ -73,6 +73,7 @@ async function scene(server) {
     [
       buyer,
       [
+        ['/awards', 'By supplier'],
         ['/tenders', '1 sealed'],
         ['/tenders/new', 'What you need', /^Currency/, 'Add a requirement'],
         [`/tenders/${running.id}`, 'Not sent', 'Extend', 'Cancel', 'Answer'],

@@ -1,6 +1,7 @@
 import { needSchema, type Need, type TenderStatus } from '@tender/models';
 
 import { LinkButton } from '@/components/buttons/LinkButton';
+import { LinkRow } from '@/components/buttons/LinkRow';
 import { RoundButton } from '@/components/buttons/RoundButton';
 import { SummaryStrip } from '@/components/data/SummaryStrip';
 import { TableFeed } from '@/components/data/TableFeed';
@@ -40,7 +41,9 @@ export function MyTendersScreen({ navigation }: TabProps<'MyTenders'>) {
           <FilterChips choices={statusChoices} chosen={status} onChange={(chosen) => narrow({ status: chosen })} />
         </ChipRow>
         {mayHaveAwards && (
-          <LinkButton icon="bar-chart" label="Awards and savings" onPress={() => navigation.navigate('Awards')} />
+          <LinkRow>
+            <LinkButton icon="bar-chart" label="Awards and savings" onPress={() => navigation.navigate('Awards')} />
+          </LinkRow>
         )}
       </Toolbar>
     </>

@@ -77,17 +77,21 @@ function storePiece(db: Db, tenderId: string, position: number, piece: string | 
 }
 
 /**
- * Follows any change to a tender's description or items, in its transaction. One piece is indexed at once, and
- * more are left to `indexStaleWords`.
+ * Follows any change to a tender's description or items, in its transaction. A short text is indexed at once, and
+ * a long one is left to `indexStaleWords`.
  */
 export async function reindexWords(db: Db, tenderId: string): Promise<void> {
   // This stops any work on an earlier change.
   await db.deleteFrom('staleWords').where('tenderId', '=', tenderId).execute();
   const { description, itemCount } = await described(db, tenderId);
-  const { pieces } = new Words().add([description, ...(itemCount > 0 ? await itemTexts(db, tenderId, 0) : [])]);
-  await storePiece(db, tenderId, 0, pieces[0]);
-  if (pieces.length > 1 || itemCount > SLICE_ITEMS || (await storedEnd(db, tenderId)) > 1)
-    await db.insertInto('staleWords').values({ tenderId, changeId: randomUUID() }).execute();
+  if (itemCount <= SLICE_ITEMS) {
+    const { pieces } = new Words().add([description, ...(itemCount > 0 ? await itemTexts(db, tenderId, 0) : [])]);
+    if (pieces.length <= 1 && (await storedEnd(db, tenderId)) <= 1) {
+      await storePiece(db, tenderId, 0, pieces[0]);
+      return;
+    }
+  }
+  await db.insertInto('staleWords').values({ tenderId, changeId: randomUUID() }).execute();
 }
 
 async function allPieces(db: Db, tenderId: string): Promise<string[]> {
@@ -105,7 +109,7 @@ async function indexChange(database: Database, { tenderId, changeId }: Row<'stal
   const { db } = database;
   const pieces = await allPieces(db, tenderId);
   const end = Math.max(pieces.length, await storedEnd(db, tenderId));
-  for (let position = 1; position < end; position++) {
+  for (let position = 0; position < end; position++) {
     const isLatest = await database.transact(async (trx) => {
       const change = trx
         .selectFrom('staleWords')
