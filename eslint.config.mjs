@@ -65,7 +65,7 @@ const unplaced = readdirSync(new URL('server/src', import.meta.url), { withFileT
 if (unplaced) throw new Error(`Give server/src/${unplaced.name} its place in serverFolders.`);
 
 export default defineConfig(
-  globalIgnores(['dist', '.cache', '**/.expo', 'data', 'demo-data', 'test-results']),
+  globalIgnores(['dist', '.cache', '**/.expo', 'mobile/android', 'mobile/ios', 'data', 'demo-data', 'test-results']),
   expo,
   {
     settings: {

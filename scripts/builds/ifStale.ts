@@ -2,7 +2,8 @@ import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-const NOT_SOURCE = /^(node_modules|test|\.expo)$/;
+/** `expo run` makes the last two, and fills them with gigabytes and with links to folders. */
+const NOT_SOURCE = /^(node_modules|test|\.expo|android|ios)$/;
 const SHARED_SOURCES = ['package.json', 'package-lock.json', 'tsconfig.base.json'];
 
 export function filesUnder(dir: string): string[] {
