@@ -21,6 +21,8 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'UTC',
     actionTimeout: 20_000,
+    // A worker would hide requests from the tests that intercept them.
+    serviceWorkers: 'block',
     // The certificate comes from an authority that the tests make for themselves.
     ignoreHTTPSErrors: true,
     launchOptions: { executablePath: systemChromium(), args: quietBrowser },

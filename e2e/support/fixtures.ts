@@ -5,8 +5,8 @@ import { tlsSettings } from './certificate';
 import { launchServer } from '../../server/test/support/launch';
 import { startMailServer } from '../../server/test/support/mailServer';
 
-/** The browser itself notes each refused or failed request, which many tests bring about on purpose. */
-const BROWSER_NOTE = /^Failed to load resource/;
+/** The browser itself notes each refused or failed request, and a blocked worker, which tests bring about on purpose. */
+const BROWSER_NOTE = /^(Failed to load resource|Service Worker registration blocked by Playwright)/;
 
 export { expect };
 
