@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { copyFile, mkdir, readdir, rename, rm } from 'node:fs/promises';
+import { mkdir, readdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { counted } from '@tender/models';
@@ -8,7 +8,7 @@ import { sqliteFile } from '../database/open';
 import { snapshotSqlite, type NamedFile } from '../database/sqliteSnapshot';
 import type { Settings } from '../settings';
 import { StartupError } from '../startupError';
-import { filesDir, syncPath } from '../storage/disk';
+import { copySynced, filesDir, syncFile, syncFolder } from '../storage/disk';
 
 const keysOf = (files: NamedFile[]): Set<string> => new Set(files.map(({ storageKey }) => storageKey));
 
@@ -24,8 +24,7 @@ async function copyFiles(files: NamedFile[], from: string, to: string): Promise<
     const target = join(filesDir(to), file.storageKey);
     if (existsSync(target)) continue;
     try {
-      await copyFile(join(filesDir(from), file.storageKey), target);
-      await syncPath(target);
+      await copySynced(join(filesDir(from), file.storageKey), target);
     } catch (error) {
       if ((error as NodeJS.ErrnoException).code !== 'ENOENT') throw error;
       missing.push(file);
@@ -59,9 +58,9 @@ async function fill(from: string, to: string): Promise<Copy> {
   const copy = await copySnapshot(from, to, partial);
   const named = keysOf(copy.files);
   for (const key of await readdir(filesDir(to))) if (!named.has(key)) await rm(join(filesDir(to), key));
-  await Promise.all([partial, filesDir(to)].map(syncPath));
+  await Promise.all([syncFile(partial), syncFolder(filesDir(to))]);
   await rename(partial, sqliteFile(to));
-  await syncPath(to);
+  await syncFolder(to);
   return copy;
 }
 

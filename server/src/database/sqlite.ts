@@ -61,6 +61,8 @@ function openFile(path: string): Sqlite.Database {
     for (const pragma of [
       'journal_mode=WAL',
       'synchronous=FULL',
+      // On macOS, a plain sync leaves the bytes in the drive's cache.
+      'fullfsync=ON',
       'foreign_keys=ON',
       'secure_delete=ON',
       'temp_store=MEMORY',
