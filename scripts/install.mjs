@@ -1,6 +1,10 @@
 // Installs the dependencies unless they match the lock file. It is plain JavaScript because nothing is installed yet.
 import { spawnSync } from 'node:child_process';
-import { existsSync, statSync } from 'node:fs';
+import { existsSync, readFileSync, statSync } from 'node:fs';
+
+import { requireNode } from '../server/src/nodeVersion.js';
+
+requireNode(JSON.parse(readFileSync('package.json', 'utf8')).engines.node);
 
 const installed = 'node_modules/.package-lock.json';
 

@@ -3,9 +3,10 @@ import { fileURLToPath } from 'node:url';
 
 import { program } from 'commander';
 
+import { requireNode } from './nodeVersion';
 import { readSettings, type Settings } from './settings';
 import { StartupError } from './startupError';
-import { description, version } from '../../package.json';
+import { description, engines, version } from '../../package.json';
 
 const SETTINGS_HELP = `
 Settings, as environment variables:
@@ -29,6 +30,7 @@ Settings, as environment variables:
 const webDir = fileURLToPath(new URL('../web', import.meta.url));
 const settings = (): Settings => readSettings(process.env);
 
+requireNode(engines.node);
 // Whatever any command writes is readable by its owner only.
 process.umask(0o077);
 
