@@ -71,8 +71,18 @@ function stateFor({ token, next }: Destination): LinkedState {
 }
 
 const container = createNavigationContainerRef<StackRoutes>();
+
+/** An alert that starts the app is tapped before there are any screens. */
+function openWhenReady(subject: TappedAlert): void {
+  if (container.isReady()) return openSubject(container, subject);
+  const stopWaiting = container.addListener('ready', () => {
+    stopWaiting();
+    openSubject(container, subject);
+  });
+}
+
 const place = {
-  open: (subject: TappedAlert): void => openSubject(container, subject),
+  open: openWhenReady,
   showsUnread: (): boolean => container.getRootState()?.routes.at(-1)?.name === 'Home',
   showsThread(bidId: string): boolean {
     const route = container.getCurrentRoute();

@@ -1,11 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import * as Notifications from 'expo-notifications';
-import { Modal, Share } from 'react-native';
+import { act, cleanupAsync, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking, Modal, Share } from 'react-native';
 
+import { systemAlerts } from '@/services/device/alerts';
 import { localMessages, pushChannel } from '@/services/push/pushChannel';
 import { remember, useCache } from '@/stores/cache';
 
+import { centre, scheduleNotificationAsync } from './support/notifications';
 import { coldStart, fill, lacks, openAs, sees, serverForEachTest, tap } from './support/phone';
 import { PASSWORD } from '../../server/test/support/client';
 
@@ -52,23 +53,64 @@ test.each(['http://tenders.example.com', 'http://127.0.0.1.example.com', 'http:/
   },
 );
 
-test('a notification raises an alert whose tap opens the tender and marks it read', async () => {
+test('a notification raises a banner whose tap opens the tender and marks it read', async () => {
   const { server } = current;
   const buyer = await server.buyer();
   const tender = await server.publish(buyer);
-  Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
+  centre.isAllowed = true;
   await openAs(buyer);
   await sees('0 bids');
   await server.bid(await server.supplier(), tender);
   await sees('1 sealed bid');
-  await waitFor(() => expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(1));
+  await waitFor(() =>
+    expect(centre.alerts).toMatchObject([{ text: expect.stringContaining('A sealed bid arrived'), hasBanner: true }]),
+  );
 
-  const [request] = Notifications.scheduleNotificationAsync.mock.lastCall;
-  expect(request.content.body).toContain('A sealed bid arrived');
-  act(() => Notifications.addNotificationResponseReceivedListener.mock.lastCall[0]({ notification: { request } }));
+  act(() => centre.tap(centre.alerts[0]));
   await sees('History');
   await waitFor(async () => expect(await buyer.all('/notifications')).toMatchObject([{ read: true }]));
   expect(await pushChannel.getToken()).toBeNull();
+});
+
+test('a buyer turns alerts on from her tender, and one that starts the app opens that tender, once', async () => {
+  const { server } = current;
+  const buyer = await server.buyer();
+  const tender = await server.publish(buyer);
+  await openAs(buyer, `/tenders/${tender.id}`);
+  await tap('Turn on alerts');
+  await lacks('Turn on alerts');
+  await server.bid(await server.supplier(), tender);
+  await waitFor(() => expect(centre.alerts).toHaveLength(1));
+
+  const [alert] = centre.alerts;
+  await cleanupAsync();
+  centre.tap(alert);
+  await coldStart();
+  await sees('History');
+  await waitFor(async () => expect(await buyer.all('/notifications')).toMatchObject([{ read: true }]));
+  await coldStart();
+  await sees('Steel tube');
+  expect(screen.queryByText('History')).toBeNull();
+});
+
+test('a phone that was never asked is not called refused, and is asked only by a tap after a bid', async () => {
+  const { server } = current;
+  const supplier = await server.supplier();
+  const tender = await server.publish(await server.buyer());
+  expect(await systemAlerts.permission()).toBe('unasked');
+  await openAs(supplier, `/tenders/${tender.id}`);
+  await sees('History');
+  expect(screen.queryByText('Turn on alerts')).toBeNull();
+  await tap('Bid');
+  await fill({ 'Price in EUR': '1500', 'Delivery days': '10' });
+  await tap('Send bid');
+  await sees('Turn on alerts');
+  expect(centre.prompts).toBe(0);
+
+  centre.userAgrees = false;
+  await tap('Turn on alerts');
+  await lacks('Turn on alerts');
+  expect([centre.prompts, await systemAlerts.permission()]).toEqual([1, 'refused']);
 });
 
 test("the alert of a buyer's message opens its thread, where the supplier answers", async () => {
@@ -76,17 +118,15 @@ test("the alert of a buyer's message opens its thread, where the supplier answer
   const buyer = await server.buyer();
   const { suppliers, bids } = await server.opened(buyer, [{}]);
   const thread = `/bids/${bids[0].id}/messages`;
-  Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
+  centre.isAllowed = true;
   await openAs(suppliers[0], `/tenders/${bids[0].tenderId}`);
   await sees('Bidding has ended');
   await buyer.post(thread, { text: 'Is that for the year?' });
   await sees('It is your turn');
-  const alerts = () => Notifications.scheduleNotificationAsync.mock.calls.map(([request]) => request);
-  const isMessage = ({ content }) => content.body.includes('The buyer wrote');
-  await waitFor(() => expect(alerts().some(isMessage)).toBe(true));
+  const isMessage = ({ text }) => text.includes('The buyer wrote');
+  await waitFor(() => expect(centre.alerts.some(isMessage)).toBe(true));
 
-  const request = alerts().find(isMessage);
-  act(() => Notifications.addNotificationResponseReceivedListener.mock.lastCall[0]({ notification: { request } }));
+  act(() => centre.tap(centre.alerts.find(isMessage)));
   await sees('Is that for the year?');
   await fill({ Message: 'For one month.' });
   await tap('Send message');
@@ -104,15 +144,13 @@ test('fifty notifications that arrive together make one refresh', async () => {
 });
 
 test('with permission refused, Settings shows the hint and no alert is raised', async () => {
-  const refused = { granted: false, status: 'denied' };
-  Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, status: 'undetermined' });
-  Notifications.requestPermissionsAsync.mockResolvedValue(refused);
-  Notifications.scheduleNotificationAsync.mockClear();
+  centre.userAgrees = false;
+  scheduleNotificationAsync.mockClear();
   await openAs(await current.server.supplier(), '/profile');
   fireEvent(await screen.findByLabelText('Push alerts'), 'valueChange', true);
   await sees('Notifications still appear in the app');
   await act(async () => localMessages.emit('message', { id: 'by-hand', message: 'News', tenderId: 'none' }));
-  expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
+  expect(scheduleNotificationAsync).not.toHaveBeenCalled();
 });
 
 test("an invite link goes out by the share sheet and opens the app, and the device's back closes a dialog", async () => {
@@ -134,4 +172,20 @@ test("an invite link goes out by the share sheet and opens the app, and the devi
   await fill({ Email: supplier.user.email, Password: PASSWORD });
   await tap('Sign in');
   await sees('Next: send a sealed bid');
+});
+
+test('a tendermanagement:// link waits for the sign-in, and another moves the running app', async () => {
+  const { server } = current;
+  const [buyer, supplier] = [await server.buyer(), await server.supplier()];
+  const open = await server.publish(buyer);
+  const closed = await server.publish(buyer, { title: 'Copper wire', visibility: 'closed' });
+  const { token } = await buyer.post(`/tenders/${closed.id}/invite-links`, { label: 'The mill' });
+  await coldStart(`tendermanagement://app/tenders/${open.id}`);
+  await fill({ Email: supplier.user.email, Password: PASSWORD });
+  await tap('Sign in');
+  await sees('Gate 2, Leeds');
+
+  const [, onLink] = Linking.addEventListener.mock.lastCall;
+  await act(async () => onLink({ url: `tendermanagement://app/join#${token}` }));
+  await sees('Copper wire');
 });

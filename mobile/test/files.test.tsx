@@ -1,17 +1,21 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 
 import { waitFor } from '@testing-library/react-native';
-import { getDocumentAsync } from 'expo-document-picker';
+import { isRunningInExpoGo } from 'expo';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
-import { shareAsync } from 'expo-sharing';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
-import { fileOnDevice, fill, openAs, sees, serverForEachTest, tap } from './support/phone';
+import { pickFiles } from '@/services/device/pickers';
+
+import { fileOnDevice, pathOf } from './support/fileSystem';
+import { otherApps } from './support/otherApps';
+import { fill, openAs, sees, serverForEachTest, tap } from './support/phone';
 import { MB, pdf } from '../../server/test/support/files';
 
 const current = serverForEachTest();
 const NAME = '报价 Müller #2 (50%).pdf';
+const JPEG = Buffer.from([0xff, 0xd8, 0xff, 0xe0, ...Array(64).fill(0)]);
 
 async function openBidForm() {
   const { server } = current;
@@ -27,44 +31,64 @@ async function openBidForm() {
 
 test('a document goes up under its own name, opens twice, and is gone after sign-out', async () => {
   const send = await openBidForm();
-  // The picker's own figure for the size is not believed.
-  const assets = [
-    { uri: fileOnDevice(pdf('offer')), name: NAME },
-    { uri: fileOnDevice(pdf('', 25 * MB)), name: 'big.pdf', size: 1 },
-  ];
-  getDocumentAsync.mockResolvedValue({ assets });
+  otherApps.documents = { [NAME]: pdf('offer'), 'big.pdf': pdf('', 25 * MB) };
   await tap('Attach a document');
   await sees('big.pdf: This file is too large');
   expect(await send()).toMatchObject([{ fileName: NAME }]);
 
   for (const times of [1, 2]) {
     await tap(/^报价/);
-    await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(times));
+    await waitFor(() => expect(otherApps.received).toHaveLength(times));
   }
-  const [uri, { mimeType }] = shareAsync.mock.lastCall;
-  expect([readFileSync(uri, 'utf8'), mimeType]).toEqual([pdf('offer').toString(), 'application/pdf']);
+  const opened = otherApps.received.at(-1);
+  expect(opened).toMatchObject({
+    by: Platform.select({ android: 'viewer', ios: 'share sheet' }),
+    text: pdf('offer').toString(),
+    mimeType: 'application/pdf',
+  });
   await openAs(null);
-  expect(existsSync(uri)).toBe(false);
+  expect(existsSync(pathOf(opened.uri))).toBe(false);
 });
 
-test("the holder of an invite link opens the tender's file without an account", async () => {
+test("the holder of an invite link opens the tender's file without an account, by the share sheet if no app views it", async () => {
   const buyer = await current.server.buyer();
   const tender = await current.server.publish(buyer, { visibility: 'closed' });
   await buyer.upload('tender', tender.id, NAME, pdf('drawing'));
   const { token } = await buyer.post(`/tenders/${tender.id}/invite-links`, { label: 'The mill' });
-  shareAsync.mockClear();
+  otherApps.hasViewer = false;
   await openAs(null, `/join#${token}`);
   await tap(/^报价/);
-  await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
-  expect(readFileSync(shareAsync.mock.lastCall[0], 'utf8')).toBe(pdf('drawing').toString());
+  await waitFor(() =>
+    expect(otherApps.received).toMatchObject([{ by: 'share sheet', text: pdf('drawing').toString() }]),
+  );
+});
+
+describe("within Expo Go's sandbox", () => {
+  beforeEach(() => void isRunningInExpoGo.mockReturnValue(true));
+
+  test('the record is printed', async () => {
+    const buyer = await current.server.buyer();
+    const { tender } = await current.server.opened(buyer, [{ orgName: 'Müller' }]);
+    await openAs(buyer, `/tenders/${tender.id}/compare`);
+    await tap('Print record');
+    await waitFor(() =>
+      expect(otherApps.received).toMatchObject([
+        { mimeType: 'application/pdf', text: expect.stringContaining('Müller') },
+      ]),
+    );
+  });
+
+  test('a picture is picked as a document', async () => {
+    otherApps.documents = { 'scan.jpg': JPEG };
+    expect(await pickFiles('documents')).toMatchObject([{ name: 'scan.jpg', size: JPEG.length }]);
+  });
 });
 
 test('a HEIC photo is shrunk and sent as a JPG', async () => {
   const send = await openBidForm();
-  const jpeg = Buffer.from([0xff, 0xd8, 0xff, 0xe0, ...Array(64).fill(0)]);
   const edit = {
     resize: jest.fn(),
-    renderAsync: async () => ({ saveAsync: async () => ({ uri: fileOnDevice(jpeg) }) }),
+    renderAsync: async () => ({ saveAsync: async () => ({ uri: fileOnDevice(JPEG) }) }),
   };
   ImageManipulator.manipulate.mockReturnValue(edit);
   ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: true });
@@ -74,7 +98,7 @@ test('a HEIC photo is shrunk and sent as a JPG', async () => {
   await tap('Attach from the gallery');
   await sees('IMG_1.jpg');
   expect(edit.resize).toHaveBeenCalledWith({ height: 2560 });
-  expect(await send()).toMatchObject([{ fileName: 'IMG_1.jpg', mimeType: 'image/jpeg', sizeBytes: jpeg.length }]);
+  expect(await send()).toMatchObject([{ fileName: 'IMG_1.jpg', mimeType: 'image/jpeg', sizeBytes: JPEG.length }]);
 });
 
 test('a refused camera explains the need and offers Settings', async () => {

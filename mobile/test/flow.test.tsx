@@ -1,7 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
-import { printToFileAsync } from 'expo-print';
-import { shareAsync } from 'expo-sharing';
 
+import { otherApps } from './support/otherApps';
 import { fill, lacks, openAs, pickDeadline, sees, serverForEachTest, tap } from './support/phone';
 import { PASSWORD } from '../../server/test/support/client';
 
@@ -117,14 +116,12 @@ test('the comparison opens by itself, sorts, shows bids side by side, awards a d
   await tap('Award');
   await sees('Lost');
 
-  shareAsync.mockClear();
   await tap('Print record');
   await tap('Export to Excel');
   await screen.findByRole('button', { name: 'Export to Excel', busy: false });
   await screen.findByRole('button', { name: 'Print record', busy: false });
-  expect(printToFileAsync.mock.lastCall[0].html).toContain('The crane is booked');
-  expect(shareAsync.mock.calls.map(([uri]) => uri.split('/').at(-1)).sort()).toEqual([
-    'T-0001_record.pdf',
-    'T-0001_record.xlsx',
+  expect(otherApps.received.sort((a, b) => a.name.localeCompare(b.name))).toMatchObject([
+    { name: 'T-0001_record.pdf', by: 'share sheet', text: expect.stringContaining('The crane is booked') },
+    { name: 'T-0001_record.xlsx' },
   ]);
 });

@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getDocumentAsync } from 'expo-document-picker';
 
 import { roomyStorage } from '@/services/device/storage';
 
-import { fileOnDevice, fill, openAs, sees, serverForEachTest, tap } from './support/phone';
+import { otherApps } from './support/otherApps';
+import { fill, openAs, sees, serverForEachTest, tap } from './support/phone';
 
 const current = serverForEachTest();
 
@@ -11,8 +11,7 @@ test('a buyer makes a list from a picked file and from pasted cells', async () =
   const buyer = await current.server.buyer();
   await openAs(buyer, '/tenders/new');
   await tap(/Make a list/);
-  const uri = fileOnDevice('Description;Quantity;Unit\nBolt;10;pcs\nNut;;pcs\n');
-  getDocumentAsync.mockResolvedValue({ assets: [{ uri, name: 'parts.csv' }] });
+  otherApps.documents = { 'parts.csv': 'Description;Quantity;Unit\nBolt;10;pcs\nNut;;pcs\n' };
   await tap('Pick a spreadsheet');
   await fill({ 'Quantity of row 3': '20' });
   await tap('Add 2 items');

@@ -1,9 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { getDocumentAsync } from 'expo-document-picker';
-import { printToFileAsync } from 'expo-print';
 import { Keyboard, TextInput } from 'react-native';
 
-import { fileOnDevice, fill, lacks, openAs, sees, serverForEachTest, tap } from './support/phone';
+import { otherApps } from './support/otherApps';
+import { fill, lacks, openAs, sees, serverForEachTest, tap } from './support/phone';
 import { itemScenesOn } from '../../server/test/support/itemScenes';
 
 const current = serverForEachTest();
@@ -17,8 +16,7 @@ test('a list is imported and typed, priced, awarded in a split, delivered and re
   const { id } = await server.draft(buyer);
   await openAs(buyer, `/tenders/${id}/edit`);
   await tap(/Make a list/);
-  const uri = fileOnDevice('Description;Quantity;Unit\nHex bolt;3;box\nSquare tube;12,5;m\n');
-  getDocumentAsync.mockResolvedValue({ assets: [{ uri, name: 'parts.csv' }] });
+  otherApps.documents = { 'parts.csv': 'Description;Quantity;Unit\nHex bolt;3;box\nSquare tube;12,5;m\n' };
   await tap('Pick a spreadsheet');
   await tap('Add 2 items');
   await tap('Add an item');
@@ -69,7 +67,7 @@ test('a list is imported and typed, priced, awarded in a split, delivered and re
   await sees("The buyer's review");
   await tap('Print order');
   await screen.findByRole('button', { name: 'Print order', busy: false });
-  const [{ html }] = printToFileAsync.mock.lastCall;
+  const html = otherApps.received.at(-1).text;
   expect(html).toContain('Washer');
   expect(html).not.toContain('Square tube');
 });

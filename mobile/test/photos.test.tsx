@@ -1,16 +1,11 @@
-import { rmSync } from 'node:fs';
-
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
 import { pickFiles } from '@/services/device/pickers';
 
-import { Paths } from './support/fileSystem';
-import { fileOnDevice } from './support/phone';
+import { fileOnDevice } from './support/fileSystem';
 import { MB } from '../../server/test/support/files';
-
-afterAll(() => rmSync(Paths.cache, { recursive: true }));
 
 const GPS = '\x25\x88\x04\0\x01\0\0\0';
 const jpeg = (notes) => Buffer.from(`\xff\xd8\xff\xe1${notes}`, 'latin1');

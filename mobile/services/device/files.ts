@@ -1,6 +1,5 @@
 import { mimeTypeOfName } from '@tender/models';
 import { Directory, File, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
 
 import { authHeaders, download, untilStalled } from '@/services/core/http';
 import { Failure } from '@/utils/failure';
@@ -8,6 +7,7 @@ import { Failure } from '@/utils/failure';
 import { downloadFile, downloads } from './downloads';
 import { serverAddress } from './serverAddress';
 import type { DeviceFiles, LocalFile, RemoteFile } from './types';
+import { viewFile } from './viewer';
 
 /** Where Expo's modules leave their copies of printed records and picked files. */
 const LIBRARY_FOLDERS = ['Print', 'DocumentPicker', 'ImagePicker', 'ImageManipulator'];
@@ -56,8 +56,7 @@ export const deviceFiles: DeviceFiles = {
 
   async open(remote, onBytes) {
     const file = await (remote.body ? throughMemory : straightToDisk)(remote, onBytes);
-    // Android lets no other app read a file:// address; the share sheet hands the file over properly.
-    await shareAsync(file.uri, { mimeType: remote.mimeType, dialogTitle: remote.name });
+    await viewFile(file, remote);
   },
 
   clearDownloads() {

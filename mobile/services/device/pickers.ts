@@ -1,6 +1,8 @@
 import { fileTypes } from '@tender/models';
+import { isRunningInExpoGo } from 'expo';
 import { getDocumentAsync } from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import type { DroppedFile } from '@/utils/fileState';
 
@@ -9,6 +11,9 @@ import { PHOTO_QUALITY, prepareDocument, preparePhoto } from './photos';
 import type { LocalFile } from './types';
 
 export type FileSource = 'documents' | 'gallery' | 'camera';
+
+/** In Expo Go on Android, the picker's copy lies outside what the app may read, so the original is used. */
+const canReadCopy = (): boolean => !(Platform.OS === 'android' && isRunningInExpoGo());
 
 /** One at a time, as each decoded picture takes tens of megabytes. */
 async function prepareEach<Asset>(
@@ -29,14 +34,14 @@ async function pickDocuments(): Promise<LocalFile[]> {
   const { assets } = await getDocumentAsync({
     type: [...new Set(Object.values(fileTypes))],
     multiple: true,
-    copyToCacheDirectory: true,
+    copyToCacheDirectory: canReadCopy(),
   });
   return prepareDocuments(assets);
 }
 
 /** Any file may be picked: devices disagree about the type of a CSV file, and the server goes by its content. */
 export async function pickSheet(): Promise<LocalFile | undefined> {
-  const [asset] = (await getDocumentAsync({ copyToCacheDirectory: true })).assets ?? [];
+  const [asset] = (await getDocumentAsync({ copyToCacheDirectory: canReadCopy() })).assets ?? [];
   return asset && deviceFiles.describe(asset.uri, asset.name);
 }
 

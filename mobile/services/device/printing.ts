@@ -1,4 +1,3 @@
-import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
@@ -9,8 +8,9 @@ const PAGE = { width: 842, height: 595 };
 
 /** Makes a PDF and opens the share sheet, from which it is saved, sent or printed. */
 export async function printPage(html: string, name: string): Promise<void> {
-  const { uri } = await printToFileAsync({ html, ...PAGE });
+  // In Expo Go, the file that expo-print writes lies outside what the app may read.
+  const { base64 = '' } = await printToFileAsync({ html, ...PAGE, base64: true });
   const named = downloadFile(`${name}.pdf`);
-  await new File(uri).move(named, { overwrite: true });
+  named.write(base64, { encoding: 'base64' });
   await shareAsync(named.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
 }

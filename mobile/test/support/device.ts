@@ -1,5 +1,22 @@
 // Stand-ins for the device's own modules. Everything else is real: the app, its navigation, HTTP and the server.
+import { readFileSync, rmSync } from 'node:fs';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
+import { isRunningInExpoGo } from 'expo';
+import { Platform } from 'react-native';
+
+import { disk, pathOf } from './fileSystem';
+import { resetCentre } from './notifications';
+import { resetOtherApps } from './otherApps';
+
+beforeEach(async () => {
+  isRunningInExpoGo.mockReturnValue(false);
+  resetCentre();
+  resetOtherApps();
+  await AsyncStorage.clear();
+});
+afterAll(() => rmSync(disk, { recursive: true }));
 
 configure({ asyncUtilTimeout: 20_000 });
 // A real server's answers arrive when they will, not inside act().
@@ -7,13 +24,22 @@ const logError = console.error;
 console.error = (message, ...rest) => String(message).includes('not wrapped in act') || logError(message, ...rest);
 
 // Hermes lacks these, so the app must not need them.
+delete Array.prototype.toSorted;
+delete Object.groupBy;
+delete Map.groupBy;
+delete Intl.DisplayNames;
+delete Intl.ListFormat;
+delete Intl.PluralRules;
+delete Intl.Segmenter;
 delete Intl.RelativeTimeFormat;
 delete Intl.NumberFormat.prototype.formatToParts;
 
 /** Takes React Native's `{ uri }` parts, as the phone's networking does. */
 class PhoneFormData extends nodeGlobals.FormData {
   append(name, value) {
-    super.append(name, ...(value.uri ? [new Blob([require('node:fs').readFileSync(value.uri)]), value.name] : [value]));
+    if (!value.uri) return super.append(name, value);
+    if (Platform.OS === 'android' && !value.type) throw new Error('Binary FormData part needs a content-type header.');
+    super.append(name, new Blob([readFileSync(pathOf(value.uri))]), encodeURIComponent(value.name));
   }
 }
 Object.assign(global, nodeGlobals, { FormData: PhoneFormData });
@@ -22,6 +48,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn() }));
 jest.mock('expo-crypto', () => {
   const { hash, randomUUID } = require('node:crypto');
   return {
@@ -36,16 +63,10 @@ jest.mock('expo-localization', () => ({
   getCalendars: () => [{ timeZone: 'UTC' }],
 }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: () => undefined }) }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-print', () => ({
-  printToFileAsync: jest.fn(async ({ html }) => {
-    const { File, Paths } = require('./fileSystem');
-    const file = new File(Paths.cache, 'printed.pdf');
-    file.write(html);
-    return { uri: file.uri };
-  }),
-}));
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => require('./otherApps').sharing);
+jest.mock('expo-intent-launcher', () => require('./otherApps').intentLauncher);
+jest.mock('expo-print', () => require('./otherApps').print);
+jest.mock('expo-document-picker', () => require('./otherApps').documentPicker);
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
@@ -57,17 +78,7 @@ jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
   UIImagePickerPreferredAssetRepresentationMode: { Compatible: 'compatible' },
 }));
-jest.mock('expo-notifications', () => ({
-  PermissionStatus: { DENIED: 'denied' },
-  AndroidImportance: { HIGH: 6 },
-  getPermissionsAsync: jest.fn(async () => ({ granted: false, status: 'undetermined' })),
-  requestPermissionsAsync: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-  scheduleNotificationAsync: jest.fn(),
-  setNotificationHandler: jest.fn(),
-  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: () => undefined })),
-  dismissAllNotificationsAsync: jest.fn(),
-}));
+jest.mock('expo-notifications', () => require('./notifications'));
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: require('react-native').View,

@@ -1,47 +1,77 @@
 // expo-file-system's File API over a real folder, with the refusals that its native side makes.
 import fs from 'node:fs';
 import { join } from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+
+import { isRunningInExpoGo } from 'expo';
+import { Platform } from 'react-native';
 
 import { scratchDir } from '../../../server/test/support/files';
 
-export const Paths = { cache: scratchDir() };
+/** The whole phone's. The app may use only its own cache, and what it is given a content:// address for. */
+export const disk = scratchDir();
+
+export const pathOf = (uri) => fileURLToPath(uri.replace(/^content:/, 'file:'));
+export const contentUriOf = (uri) => uri.replace(/^file:/, 'content:');
+export const textAt = (uri) => fs.readFileSync(pathOf(uri), 'utf8');
+
+function folder(name) {
+  fs.mkdirSync(join(disk, name), { recursive: true });
+  return pathToFileURL(join(disk, name)).href;
+}
+
+export function fileOnDevice(bytes, folderName = 'cache') {
+  const uri = `${folder(folderName)}/${crypto.randomUUID()}`;
+  fs.writeFileSync(pathOf(uri), bytes);
+  return uri;
+}
+
+/** Where expo-print and expo-document-picker write. On Android that is the installed app's cache, which may be Expo Go's. */
+export const hostCache = () => (Platform.OS === 'android' && isRunningInExpoGo() ? 'expo-go' : 'cache');
+
+export function allowedPath(uri) {
+  if (!uri.startsWith('content:') && !uri.startsWith(Paths.cache.uri)) throw new Error(`Missing permission for ${uri}`);
+  return pathOf(uri);
+}
 
 class Entry {
   uri;
 
   constructor(...parts) {
-    this.uri = join(...parts.map((part) => part.uri ?? part));
+    this.uri = parts.map((part) => part.uri ?? part).join('/');
   }
 
   get exists() {
-    return fs.existsSync(this.uri);
+    return fs.existsSync(pathOf(this.uri));
   }
 
-  delete = () => fs.rmSync(this.uri, { recursive: true });
+  delete = () => fs.rmSync(allowedPath(this.uri), { recursive: true });
 }
 
 export class Directory extends Entry {
-  create = ({ idempotent }) => fs.mkdirSync(this.uri, { recursive: idempotent });
+  create = ({ idempotent }) => fs.mkdirSync(allowedPath(this.uri), { recursive: idempotent });
 }
 
 export class File extends Entry {
   get size() {
-    return fs.statSync(this.uri).size;
+    return fs.statSync(pathOf(this.uri)).size;
   }
 
-  write = (content) => fs.writeFileSync(this.uri, content);
-  bytes = async () => new Uint8Array(fs.readFileSync(this.uri));
-
-  async move(to, { overwrite }) {
-    if (to.exists && !overwrite) throw new Error('Destination already exists');
-    fs.renameSync(this.uri, to.uri);
+  get contentUri() {
+    allowedPath(this.uri);
+    return Platform.OS === 'android' ? contentUriOf(this.uri) : undefined;
   }
+
+  write = (content, options) => fs.writeFileSync(allowedPath(this.uri), content, options?.encoding);
+  bytes = async () => new Uint8Array(fs.readFileSync(allowedPath(this.uri)));
 
   static async downloadFileAsync(url, file, { headers, idempotent, signal }) {
     if (/[#%]/.test(file.uri) || (file.exists && !idempotent)) throw new Error('Unable to download');
     const response = await fetch(url, { headers, signal });
     if (!response.ok) throw new Error(`Response has status ${response.status}`);
-    fs.writeFileSync(file.uri, Buffer.from(await response.arrayBuffer()));
+    file.write(Buffer.from(await response.arrayBuffer()));
     return file;
   }
 }
+
+export const Paths = { cache: new Directory(folder('cache')) };

@@ -1,9 +1,6 @@
-import { rmSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
-
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, cleanup, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { Linking, Modal, Platform } from 'react-native';
 
 import { App } from '@/App';
@@ -11,7 +8,6 @@ import { useCache } from '@/stores/cache';
 import { useConnection } from '@/stores/connection';
 import { switchSession, useSession } from '@/stores/session';
 
-import { Paths } from './fileSystem';
 import { launchServer } from '../../../server/test/support/launch';
 
 /** A real server for each test of the file. */
@@ -22,17 +18,16 @@ export function serverForEachTest() {
     process.env.EXPO_PUBLIC_API_URL = current.server.url;
   });
   afterEach(async () => {
-    cleanup();
+    await cleanupAsync();
     switchSession(null);
     await current.server.dispose();
   });
-  afterAll(() => rmSync(Paths.cache, { recursive: true }));
   return current;
 }
 
 /** Starts the app afresh, with only what the device has stored. */
 export async function coldStart(link = null) {
-  cleanup();
+  await cleanupAsync();
   useCache.setState({ answers: new Map() });
   useConnection.setState({ offline: false });
   const stored = await AsyncStorage.getItem('session');
@@ -44,7 +39,7 @@ export async function coldStart(link = null) {
 
 /** Opens the app at a path, signed in as `account`. */
 export async function openAs(account, path = '') {
-  cleanup();
+  await cleanupAsync();
   switchSession(account && { token: account.token, user: account.user });
   await coldStart(path && `tendermanagement://app${path}`);
 }
@@ -79,10 +74,4 @@ export async function pickDeadline(timestamp) {
     expect(picker.mode).toBe(mode);
     await act(async () => picker.onValueChange({}, moment));
   }
-}
-
-export function fileOnDevice(bytes) {
-  const uri = join(Paths.cache, crypto.randomUUID());
-  writeFileSync(uri, bytes);
-  return uri;
 }
