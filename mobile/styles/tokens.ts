@@ -68,7 +68,7 @@ export const listSize = {
   search: 280,
   column: {
     count: { width: 80, grow: 0 },
-    pill: { width: 104, grow: 1 },
+    pill: { width: 120, grow: 1 },
     short: { width: 132, grow: 1 },
     medium: { width: 164, grow: 1 },
     long: { width: 216, grow: 1, shrink: 1 },
