@@ -15,6 +15,7 @@ import { MyTendersScreen } from '@/screens/tenders/MyTendersScreen';
 import { shared } from '@/styles/shared';
 import { palette, size, space, typeSize } from '@/styles/tokens';
 
+import { NewReleaseNote } from './NewReleaseNote';
 import type { TabRoutes } from './routes';
 import { spokenTitle, useTabs, type Tab } from './tabs';
 
@@ -44,6 +45,7 @@ function TabPage({ children }: { children: ReactElement }) {
   return (
     <View {...{ inert: !isFocused }} style={shared.fill}>
       <SafeAreaInsetsContext value={{ ...insets, bottom }}>{children}</SafeAreaInsetsContext>
+      {isFocused && <NewReleaseNote />}
     </View>
   );
 }

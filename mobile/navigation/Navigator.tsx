@@ -12,6 +12,7 @@ import { OfflineContext } from '@/components/layout/ScreenShell';
 import { Toasts } from '@/components/ui/Toasts';
 import { UnconfirmedContext } from '@/components/ui/UnconfirmedNotes';
 import { useUser } from '@/hooks/account/useUser';
+import { useReleaseWatch } from '@/hooks/core/useNewRelease';
 import { useOffline } from '@/hooks/core/useOffline';
 import { useUnconfirmedWrites } from '@/hooks/core/useUnconfirmed';
 import { ConfirmAddressScreen } from '@/screens/account/ConfirmAddressScreen';
@@ -55,6 +56,7 @@ interface NavigatorProps extends Pick<NavigationContainerProps, 'initialState'> 
 /** What the stacks before and after sign-in share, the screens that links lead to included. */
 export function Navigator({ children, layouts, ...container }: NavigatorProps) {
   const banner = useUser() ? 'Offline. Showing what was last loaded.' : 'Offline. Check your connection.';
+  useReleaseWatch();
   return (
     <OfflineContext value={useOffline() ? banner : null}>
       <UnconfirmedContext value={useUnconfirmedWrites()}>

@@ -38,6 +38,10 @@ export const contentOf = (picked: PickedFile): LocalFile | undefined => contents
 
 export const isMissing = (picked: PickedFile): boolean => !picked.isCopy && !contentOf(picked);
 
+/** Whether a restart would lose the content of a file that waits in any form. */
+export const holdsPickedFiles = ({ forms }: { forms: Record<string, Partial<FileChanges>> }): boolean =>
+  Object.entries(forms).some(([name, { picked }]) => name.startsWith(formName('')) && picked?.some(contentOf));
+
 /** Starts a form's files from those of an earlier bid. */
 export function withCarried(changes: FileChanges, carried: Attachment[]): FileChanges {
   if (carried.length === 0 || changes.hasCarried) return changes;

@@ -26,7 +26,7 @@ export function useWorkbook(name: string, sourceIn: (timeZone: string) => Source
 export function useExports(name: string, sourceOf: (request: ExportRequest) => Source<string>): Exports {
   const page = () => read(sourceOf({ format: 'html', timeZone: deviceTimeZone() }));
   return {
-    print: useTask(async () => printPage(await page(), name), options),
+    print: useTask(() => printPage(page, name), options),
     spreadsheet: useWorkbook(name, (timeZone) => sourceOf({ format: 'xlsx', timeZone })),
   };
 }

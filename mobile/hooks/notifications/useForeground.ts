@@ -6,5 +6,6 @@ function subscribe(onChange: () => void): () => void {
   return () => changes.remove();
 }
 
-export const useForeground = (): boolean =>
-  useSyncExternalStore(subscribe, () => AppState.currentState !== 'background');
+export const isForeground = (): boolean => AppState.currentState !== 'background';
+
+export const useForeground = (): boolean => useSyncExternalStore(subscribe, isForeground);

@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { useOffline } from '@/hooks/core/useOffline';
 import { useWriteChecks } from '@/hooks/core/useUnconfirmed';
 import { systemAlerts } from '@/services/device/alerts';
+import { runInBackground } from '@/services/device/background';
 import type { TappedAlert } from '@/services/device/types';
 import { createPoll } from '@/services/push/poll';
 import { pushChannel } from '@/services/push/pushChannel';
@@ -11,7 +12,7 @@ import { refreshAll } from '@/stores/cache';
 import { setUnreadCount, useAlertsWanted } from '@/stores/inbox';
 import { toastNews } from '@/utils/toast';
 
-import { useForeground } from './useForeground';
+import { isForeground, useForeground } from './useForeground';
 import { markRead } from './useNotifications';
 
 async function raiseAlert(notification: Notification): Promise<void> {
@@ -26,19 +27,29 @@ interface Place {
   showsThread: (bidId: string) => boolean;
 }
 
-/** What arrives in one go makes one refresh and one toast. Without a notification, it is just a change. */
-function gatherer({ showsUnread }: Place): (notification?: Notification) => void {
-  let arrived: Notification[] | undefined;
+/**
+ * What arrives in one go, or while the app is out of view, makes one refresh and one toast. Without a notification, it
+ * is just a change.
+ */
+function gatherer({ showsUnread, showsThread }: Place): (notification?: Notification) => void {
+  const arrived: Notification[] = [];
+  let isQueued = false;
+  const isInOpenThread = ({ bidId }: Notification): boolean => Boolean(bidId && showsThread(bidId));
   function tell(): void {
-    const [first, ...more] = arrived ?? [];
-    arrived = undefined;
+    isQueued = false;
+    if (!isForeground()) return;
+    const news = arrived.splice(0);
+    // A message that arrives in its open thread is read, and a toast would cover the box for the answer.
+    for (const { id } of news.filter(isInOpenThread)) markRead(id);
+    const [first, ...more] = news.filter((notification) => !isInOpenThread(notification));
     refreshAll();
     if (first && !showsUnread())
       toastNews(more.length > 0 ? counted(more.length + 1, 'new notification') : first.message);
   }
   return (notification) => {
-    if (!arrived) queueMicrotask(tell);
-    arrived = [...(arrived ?? []), ...(notification ? [notification] : [])];
+    if (notification) arrived.push(notification);
+    if (!isQueued) queueMicrotask(tell);
+    isQueued = true;
   };
 }
 
@@ -50,14 +61,15 @@ export function useLiveUpdates(place: Place): void {
   useWriteChecks();
 
   useEffect(() => {
-    if (!foreground || offline) return;
+    if (offline) return;
     const paused = new AbortController();
-    void poll(paused.signal);
+    if (foreground) void poll(paused.signal);
+    else runInBackground(poll, paused.signal);
     return () => paused.abort();
   }, [poll, foreground, offline]);
 
   // Coming back to the app shows what is true now.
-  useEffect(() => (foreground ? undefined : refreshAll), [foreground]);
+  useEffect(() => (foreground ? undefined : gather), [foreground, gather]);
 
   useEffect(() => {
     const stopTaps = systemAlerts.onTap((tapped) => {
@@ -65,11 +77,7 @@ export function useLiveUpdates(place: Place): void {
       place.open(tapped);
     });
     const stopMessages = pushChannel.onMessage((notification) => {
-      // A message that arrives in its open thread is read, and a toast would cover the box for the answer.
-      if (notification.bidId && place.showsThread(notification.bidId)) {
-        markRead(notification.id);
-        gather();
-      } else gather(notification);
+      gather(notification);
       // The list has it either way.
       raiseAlert(notification).catch(() => undefined);
     });

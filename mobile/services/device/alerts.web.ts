@@ -1,5 +1,7 @@
 import type { AlertPermission, SystemAlerts, TappedAlert } from './types';
 
+const TITLE = 'Tender Management';
+
 const permissions: Record<NotificationPermission, AlertPermission> = {
   granted: 'granted',
   denied: 'refused',
@@ -8,25 +10,43 @@ const permissions: Record<NotificationPermission, AlertPermission> = {
 /** Safari on a phone has no such API. */
 const isSupported = (): boolean => 'Notification' in window;
 
-const shown = new Set<Notification>();
+const workers = navigator.serviceWorker as ServiceWorkerContainer | undefined;
+
+/** The alerts that the page raised itself, for want of a worker. */
+const ownAlerts = new Set<Notification>();
 let open: ((tapped: TappedAlert) => void) | undefined;
 
+function showFromPage(options: NotificationOptions): void {
+  const alert = new Notification(TITLE, options);
+  ownAlerts.add(alert);
+  alert.onclose = () => ownAlerts.delete(alert);
+  alert.onclick = () => {
+    window.focus();
+    open?.(options.data as TappedAlert);
+  };
+}
+
+workers?.addEventListener('message', ({ data }: MessageEvent<TappedAlert>) => open?.(data));
+
 export const systemAlerts: SystemAlerts = {
-  permission: () => Promise.resolve(isSupported() ? permissions[Notification.permission] : 'refused'),
-  request: async () => (isSupported() ? permissions[await Notification.requestPermission()] : 'refused'),
+  permission: () => Promise.resolve(isSupported() ? permissions[Notification.permission] : 'unsupported'),
+  request: async () => (isSupported() ? permissions[await Notification.requestPermission()] : 'unsupported'),
   async show({ id, message, tenderId, bidId }) {
+    const data: TappedAlert = { id, tenderId, bidId };
     // The tag makes two open tabs raise one alert.
-    const alert = new Notification('Tender Management', { body: message, tag: id });
-    shown.add(alert);
-    alert.onclose = () => shown.delete(alert);
-    alert.onclick = () => {
-      window.focus();
-      open?.({ id, tenderId, bidId });
-    };
+    const options = { body: message, tag: id, icon: '/app/icons/icon-192.png', data };
+    // Chrome on Android shows only a worker's alerts.
+    const registration = await workers?.getRegistration();
+    if (registration?.active) await registration.showNotification(TITLE, options);
+    else showFromPage(options);
   },
   onTap(handler) {
     open = handler;
     return () => (open = undefined);
   },
-  clear: async () => shown.forEach((alert) => alert.close()),
+  async clear() {
+    if (!isSupported()) return;
+    const workersAlerts = await (await workers?.getRegistration())?.getNotifications();
+    for (const alert of [...ownAlerts, ...(workersAlerts ?? [])]) alert.close();
+  },
 };
