@@ -7,9 +7,9 @@ import { downloadFile } from './downloads';
 const PAGE = { width: 842, height: 595 };
 
 /** Makes a PDF and opens the share sheet, from which it is saved, sent or printed. */
-export async function printPage(html: string, name: string): Promise<void> {
+export async function printPage(load: () => Promise<string>, name: string): Promise<void> {
   // In Expo Go, the file that expo-print writes lies outside what the app may read.
-  const { base64 = '' } = await printToFileAsync({ html, ...PAGE, base64: true });
+  const { base64 = '' } = await printToFileAsync({ html: await load(), ...PAGE, base64: true });
   const named = downloadFile(`${name}.pdf`);
   named.write(base64, { encoding: 'base64' });
   await shareAsync(named.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });

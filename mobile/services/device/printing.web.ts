@@ -4,7 +4,11 @@ const TAB_STYLE = `
   button { display: block; min-height: 44px; margin-bottom: 12px; padding: 0 16px; font: 600 16px system-ui, sans-serif;
     color: ${palette.card}; background: ${palette.teal}; border: 0; border-radius: ${radius.sm}px }
   button:active { opacity: ${opacity.pressed} }
-  @media screen { tbody th { width: 35% } }
+  @media screen {
+    table:has(thead) { display: block; overflow-x: auto }
+    thead th { overflow-wrap: normal }
+    tbody th { width: 35% }
+  }
   @media print { button { display: none } }`;
 
 async function printInFrame(html: string, name: string): Promise<void> {
