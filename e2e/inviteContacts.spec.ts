@@ -28,11 +28,8 @@ test('six new suppliers take one paste and four taps', async ({ server, open }) 
   const app = await open(buyer, path, CLIPBOARD);
   const toLine =
     '"Mill, Sales" <sales@mill.example>; yard@steel.example; Goole Tube <a@goole.example>; Selby Bar <b@selby.example>; Сталь-Юг <c@stal.example>; 宝山钢铁 <d@bao.example>';
-  await app.page.evaluate((text) => {
-    window.taps = 0;
-    addEventListener('pointerdown', () => window.taps++, true);
-    return navigator.clipboard.writeText(text);
-  }, toLine);
+  await app.page.evaluate((text) => navigator.clipboard.writeText(text), toLine);
+  const taps = await app.countTaps();
 
   await app.tap('Invite');
   await app.tap('Paste a list');
@@ -42,7 +39,7 @@ test('six new suppliers take one paste and four taps', async ({ server, open }) 
   await app.sees('This server sends no mail');
   await app.tap('Send 6 invitations');
   await app.sees('6 invited', '6 invitations still to send', 'Mill, Sales', 'Сталь-Юг');
-  expect(await app.page.evaluate(() => window.taps)).toBe(4);
+  expect(await taps()).toBe(4);
   expect(await buyer.all(`${path}/invitees`)).toHaveLength(6);
 
   await app.tap('Invite');

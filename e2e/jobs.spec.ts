@@ -1,6 +1,40 @@
-// Three real jobs, each from start to end.
+// Real jobs, each from start to end.
 import { expect, test } from './support/fixtures';
+import { PASSWORD } from '../server/test/support/client';
 import { pdf } from '../server/test/support/files';
+
+test('buy a pallet of paper: 11 taps from sign-up to a published tender, and 4 from a link to a sent bid', async ({
+  open,
+}) => {
+  const buyer = await open();
+  const herTaps = await buyer.countTaps();
+  await buyer.signUp('Buyer', 'Print Room', 'print@example.com');
+  await buyer.tap('Create tender');
+  await buyer.fill({
+    Title: 'A pallet of A4 paper',
+    Description: 'White copy paper of 80 grams, in boxes of five reams.',
+    Quantity: '1',
+    Unit: 'pallet',
+    'Delivery place': 'Goods in, Leeds',
+  });
+  await buyer.select('Category', 'Other');
+  await buyer.tap('2 weeks');
+  await buyer.tap('Publish');
+  await buyer.sees('Published');
+  expect(await herTaps()).toBe(11);
+
+  await buyer.tap('Invite');
+  await buyer.tap('Invite by link');
+  await buyer.fill({ 'Who is it for?': 'The paper mill' });
+  await buyer.tap('Make link');
+  const mill = await open(null, (await buyer.text('/app/join#').textContent()).split('/app')[1]);
+  const theirTaps = await mill.countTaps();
+  await mill.tap('Sign up to bid');
+  await mill.fill({ 'Organisation name': 'Paper Mill', City: 'Hull', Email: 'mill@example.com', Password: PASSWORD });
+  await mill.tap('Create account');
+  await mill.bid('780', '3');
+  expect(await theirTaps()).toBe(4);
+});
 
 test('buy 40 t of steel tube from six suppliers, three without accounts, pass over the cheapest and print the record', async ({
   server,

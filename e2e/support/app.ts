@@ -32,6 +32,15 @@ export class App {
 
   lacks = (text) => expect(this.text(text)).toHaveCount(0);
 
+  /** Gives a function that tells how many taps there have been since. Going into a text field is not one. */
+  async countTaps() {
+    await this.page.evaluate(() => {
+      window.taps = 0;
+      addEventListener('pointerdown', () => window.taps++, true);
+    });
+    return () => this.page.evaluate(() => window.taps);
+  }
+
   async fill(values) {
     for (const [label, value] of Object.entries(values)) await this.field(label).fill(value);
   }
