@@ -9,7 +9,7 @@ test('buy a pallet of paper: 11 taps from sign-up to a published tender, and 4 f
   const buyer = await open();
   const herTaps = await buyer.countTaps();
   await buyer.signUp('Buyer', 'Print Room', 'print@example.com');
-  await buyer.tap('Create tender');
+  await buyer.tap('Create');
   await buyer.fill({
     Title: 'A pallet of A4 paper',
     Description: 'White copy paper of 80 grams, in boxes of five reams.',

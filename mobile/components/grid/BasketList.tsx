@@ -30,7 +30,7 @@ function basketText(basket: Basket, first: Basket): string {
 
 function hintText({ status, partialBids }: PublishedTender, baskets: Basket[]): string | null {
   if (status !== 'evaluating') return null;
-  if (partialBids) return 'Tap one to fill in that award. You can then move single lines.';
+  if (partialBids) return 'Select one to fill in that award. You can then move single lines.';
   return baskets.length > 1 ? 'This tender did not allow part bids, so only one supplier can be awarded.' : null;
 }
 

@@ -89,7 +89,7 @@ export function LinePages({ lines, file, inView, onShow, onQuantity, onRemove, o
       ))}
       {onEdit && shown.length > 0 && (
         <AppText kind="small" tone="secondary">
-          Tap an item to change it.
+          Select an item to change it.
         </AppText>
       )}
       {/* Below the lines, so that they do not move as it comes and goes. */}

@@ -63,7 +63,7 @@ function Comparison({ tender, bids, navigation, route: { params } }: Opened & St
       <PushButton kind="secondary" label="Done" onPress={picking.stop} />
       <PushButton
         label={picked.length < 2 ? `Pick ${howMany} bids` : `Show ${picked.length} side by side`}
-        blocked={picked.length < 2 ? `Tap ${howMany} bids first.` : null}
+        blocked={picked.length < 2 ? `Select ${howMany} bids first.` : null}
         onPress={() => {
           picking.stop();
           navigation.navigate('SideBySide', { ...params, bids: picked.join() });
@@ -116,7 +116,7 @@ function Comparison({ tender, bids, navigation, route: { params } }: Opened & St
   const below = (
     <>
       <AppText kind="tiny" tone="secondary">
-        Tap a row for the bid and its files
+        Select a row for the bid and its files
         {tender.status === 'evaluating' && ', and to ask its supplier, adjust it or set it aside'}.
       </AppText>
       <PriceChart bids={bids} budget={tender.budget} />

@@ -71,8 +71,8 @@ function Prices({ tender, bids, list, navigation, route }: PricesProps & { list:
         <FilterChips choices={filter.choices} chosen={filter.chosen} onChange={filter.choose} />
       </ChipRow>
       <AppText kind="tiny" tone="grey">
-        {filter.shown.length === 0 ? 'No item matches.' : 'Tap an item for its ranked prices and notes.'}
-        {isSplitting && ' Tap a price to buy the line there.'}
+        {filter.shown.length === 0 ? 'No item matches.' : 'Select an item for its ranked prices and notes.'}
+        {isSplitting && ' Select a price to buy the line there.'}
       </AppText>
     </View>
   );

@@ -133,7 +133,7 @@ export function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; nav
           <Callout
             tone="amber"
             title={`${counted(unsent, 'invitation')} still to send`}
-            text="Next: tap “Send it yourself” below. Your mail program opens with the message ready."
+            text="Next: press “Send it yourself” below. Your mail program opens with the message ready."
           />
         )}
         <ButtonRow>
