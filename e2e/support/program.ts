@@ -1,14 +1,19 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { rmSync } from 'node:fs';
+import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
 
 import { expect } from '@playwright/test';
 
 import { scratchDir } from '../../server/test/support/files';
 
-/** Runs a program with a home folder of its own, and waits until `readyUrl` answers. Gives the way to stop it. */
-export async function startProgram(command, args, { readyUrl, input = '', env = {} }) {
+/** Runs a program in a new home folder that holds `files`, and waits until `readyUrl` answers. Gives the way to stop it. */
+export async function startProgram(command, args, { readyUrl, input = '', env = {}, files = {} }) {
   const home = scratchDir();
+  for (const [name, text] of Object.entries(files)) {
+    mkdirSync(join(home, dirname(name)), { recursive: true });
+    writeFileSync(join(home, name), text);
+  }
   const program = spawn(command, args, {
     cwd: home,
     env: { PATH: process.env.PATH, HOME: home, TMPDIR: home, ...env },
@@ -22,7 +27,7 @@ export async function startProgram(command, args, { readyUrl, input = '', env = 
   async function stop() {
     program.kill('SIGKILL');
     await exited;
-    rmSync(home, { recursive: true });
+    rmSync(home, { recursive: true, maxRetries: 10 });
   }
 
   try {
