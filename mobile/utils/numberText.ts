@@ -1,9 +1,17 @@
 import { LINE_DECIMALS, sumAsNumber, unitPriceDecimals, type DecimalMark, type Sum } from '@tender/models';
 import { getLocales } from 'expo-localization';
 
+/** On Linux, Chromium can report en-US@posix and WebKit just C. Intl refuses both, but has a default of its own. */
+function usableLocale(tag: string): string | undefined {
+  try {
+    return Intl.getCanonicalLocales(tag.split('@')[0])[0];
+  } catch {
+    return undefined;
+  }
+}
+
 const [{ languageTag, decimalSeparator, digitGroupingSeparator }] = getLocales();
-/** Chromium on Linux can report en-US@posix, which Intl refuses. */
-const [locale] = languageTag.split('@');
+const locale = usableLocale(languageTag);
 
 export const decimalMark: DecimalMark = decimalSeparator === ',' ? ',' : '.';
 export const groupMark = digitGroupingSeparator ?? '';
