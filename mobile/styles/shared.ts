@@ -18,5 +18,6 @@ export const shared = StyleSheet.create({
     borderRadius: radius.sm,
     backgroundColor: palette.card,
   },
+  focused: { borderColor: palette.teal, boxShadow: `0 0 0 ${size.line}px ${palette.teal}` },
   invalid: { borderColor: tones.red.text },
 });

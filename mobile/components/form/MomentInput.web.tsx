@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import type { CSSProperties } from 'react';
+import { useState, type CSSProperties } from 'react';
 import { View } from 'react-native';
 
 import { shared } from '@/styles/shared';
@@ -12,9 +12,10 @@ const minuteInput = { type: 'datetime-local', format: 'YYYY-MM-DDTHH:mm', max: '
 const dayInput = { type: 'date', format: 'YYYY-MM-DD', max: '9998-12-31', time: 'T00:00' };
 
 export function MomentInput({ label, value, invalid, dayOnly, onChange }: MomentInputProps) {
+  const [focused, setFocused] = useState(false);
   const { type, format, max, time } = dayOnly ? dayInput : minuteInput;
   return (
-    <View style={[shared.control, invalid && shared.invalid]}>
+    <View style={[shared.control, focused && shared.focused, invalid && shared.invalid]}>
       <input
         type={type}
         aria-label={label}
@@ -22,6 +23,8 @@ export function MomentInput({ label, value, invalid, dayOnly, onChange }: Moment
         max={max}
         value={value ? dayjs(value).format(format) : ''}
         onChange={({ target }) => onChange(target.value ? new Date(target.value + time) : null)}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
         style={style}
       />
     </View>
@@ -34,6 +37,7 @@ const style: CSSProperties = {
   minHeight: size.touch,
   marginRight: space.md,
   border: 'none',
+  outline: 'none',
   background: 'none',
   font: `${typeSize.md}px ${fonts.drawn}`,
   color: palette.text,

@@ -18,7 +18,7 @@ export function TextBox({ icon, invalid, end, onBlur, ...input }: TextBoxProps) 
   const [focused, setFocused] = useState(false);
   const keepsFocus = useAtDesk();
   return (
-    <View style={[shared.control, focused && styles.focused, invalid && shared.invalid]}>
+    <View style={[shared.control, focused && shared.focused, invalid && shared.invalid]}>
       {icon && <Icon name={icon} color={palette.secondaryText} />}
       <TextInput
         placeholderTextColor={palette.secondaryText}
@@ -42,7 +42,6 @@ export function TextBox({ icon, invalid, end, onBlur, ...input }: TextBoxProps) 
 const noOutline: TextStyle = { outlineWidth: 0, outlineStyle: 'solid' };
 
 const styles = StyleSheet.create({
-  focused: { borderColor: palette.teal, boxShadow: `0 0 0 ${size.line}px ${palette.teal}` },
   input: {
     flex: 1,
     minWidth: 0,
