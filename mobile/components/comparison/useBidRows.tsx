@@ -111,7 +111,7 @@ export function useBidRows({ bids, tender, dayValue, picked, onAction }: BidRowO
     // A wider page keeps all the columns in view for as long as the names stay readable.
     const room = isNarrow
       ? width - priceWidth - (showsValue ? valueWidth : deliveryWidth) - space.xxl
-      : Math.max(comparisonSize.supplier.readable, width - widthOfAll(figures) - space.lg);
+      : Math.max(comparisonSize.supplier.readable * fontScale, width - widthOfAll(figures) - space.lg);
     const nameWidth = Math.min(comparisonSize.supplier.most, Math.max(comparisonSize.supplier.least, room));
     const textWidth = nameWidth - 2 * CELL_PADDING - (picked ? TICK_WIDTH : 0);
     const nameLines = bids.some(({ supplier }) => widthOf(supplier.orgName, fontScale) > textWidth) ? 2 : 1;
