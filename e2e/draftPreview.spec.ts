@@ -4,7 +4,10 @@ import { pdf } from '../server/test/support/files';
 const termsOf = (app) => app.page.getByRole('heading', { name: 'Terms' }).locator('../..').innerText();
 
 for (const width of [390, 1440]) {
-  test(`a draft's preview has the terms that a supplier gets, and no private budget, at ${width}`, async ({ server, open }) => {
+  test(`a draft's preview has the terms that a supplier gets, and no private budget, at ${width}`, async ({
+    server,
+    open,
+  }) => {
     const buyer = await server.buyer();
     const { id } = await server.draft(buyer, { budget: 7654, privateBudget: true });
     const items = [{ description: 'Angle iron', quantity: 12, unit: 'm' }];

@@ -48,7 +48,9 @@ test('a bid takes a dropped file, and one dropped beside the target does nothing
   // A browser without a window opens no dropped file anyway, so this reads whether the page forbids it.
   const forbidden = await app.page.evaluateHandle(() => {
     const seen = [];
-    addEventListener('dragover', (event) => seen.push(event.defaultPrevented && event.dataTransfer.dropEffect === 'none'));
+    addEventListener('dragover', (event) =>
+      seen.push(event.defaultPrevented && event.dataTransfer.dropEffect === 'none'),
+    );
     return seen;
   });
   await drop(app, app.text('Who sees what'), { 'stray.pdf': pdf('stray') });

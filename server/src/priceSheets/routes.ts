@@ -3,9 +3,9 @@ import * as z from 'zod';
 
 import type { PriceSheetFacts } from './write';
 import { endpoint, type Call, type Endpoint } from '../core/endpoint';
-import { sendWorkbook } from '../record/routes';
 import { conflict, Refusal } from '../core/refusal';
 import { itemsOf } from '../items/rows';
+import { sendWorkbook } from '../record/routes';
 import { readUpload } from '../sheets/upload';
 import { visibleTender } from '../tenderChange/access';
 
