@@ -8,6 +8,8 @@ import { useAlertsWanted } from '@/stores/inbox';
 
 import { useForeground } from './useForeground';
 
+export type { AlertPermission };
+
 export interface AlertSetting {
   on: boolean;
   /** Unknown until the system has answered. */

@@ -4,8 +4,7 @@ import { SwitchPanel } from '@/components/form/SwitchPanel';
 import { Callout, type CalloutProps } from '@/components/ui/Callout';
 import { useWish } from '@/hooks/account/useAccount';
 import { useServerInfo } from '@/hooks/mail/useServerInfo';
-import { useAlertSetting } from '@/hooks/notifications/useAlertSetting';
-import type { AlertPermission } from '@/services/device/types';
+import { useAlertSetting, type AlertPermission } from '@/hooks/notifications/useAlertSetting';
 
 import { ConfirmAddressNote } from './ConfirmAddressNote';
 
