@@ -6,7 +6,7 @@ import { EmptyNotice } from '@/components/layout/EmptyNotice';
 import { FocusRing } from '@/components/ui/FocusRing';
 import { useStartUp } from '@/hooks/core/useStartUp';
 import { GuestNavigation } from '@/navigation/GuestNavigation';
-import { MemberNavigation } from '@/navigation/members';
+import { BuyerNavigation, SupplierNavigation } from '@/navigation/members';
 import { restartApp } from '@/services/device/restart';
 import { useSession } from '@/stores/session';
 
@@ -15,7 +15,9 @@ function Root() {
   const session = useSession((state) => state.session);
   if (problem) return <EmptyNotice icon="lock" title="This app cannot reach its server" text={problem} />;
   if (!ready) return null;
-  return session ? <MemberNavigation key={session.token} /> : <GuestNavigation />;
+  if (!session) return <GuestNavigation />;
+  const Screens = session.user.role === 'buyer' ? BuyerNavigation : SupplierNavigation;
+  return <Screens key={session.token} />;
 }
 
 export function App() {

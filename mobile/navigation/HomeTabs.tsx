@@ -1,17 +1,13 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAtDesk } from '@/components/layout/useAtDesk';
 import { Icon } from '@/components/ui/Icon';
 import { ProfileScreen } from '@/screens/account/ProfileScreen';
-import { MyBidsScreen } from '@/screens/bids/MyBidsScreen';
 import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
-import { SuppliersScreen } from '@/screens/suppliers/SuppliersScreen';
-import { BrowseScreen } from '@/screens/tenders/BrowseScreen';
-import { MyTendersScreen } from '@/screens/tenders/MyTendersScreen';
 import { shared } from '@/styles/shared';
 import { palette, size, space, typeSize } from '@/styles/tokens';
 
@@ -19,16 +15,7 @@ import { NewReleaseNote } from './NewReleaseNote';
 import type { TabRoutes } from './routes';
 import { spokenTitle, useTabs, type Tab } from './tabs';
 
-const Tabs = createBottomTabNavigator<TabRoutes>();
-
-const screens: Record<keyof TabRoutes, ReactElement> = {
-  MyTenders: <Tabs.Screen name="MyTenders" component={MyTendersScreen} />,
-  Suppliers: <Tabs.Screen name="Suppliers" component={SuppliersScreen} />,
-  Browse: <Tabs.Screen name="Browse" component={BrowseScreen} />,
-  MyBids: <Tabs.Screen name="MyBids" component={MyBidsScreen} />,
-  Notifications: <Tabs.Screen name="Notifications" component={NotificationsScreen} />,
-  Profile: <Tabs.Screen name="Profile" component={ProfileScreen} />,
-};
+export const Tabs = createBottomTabNavigator<TabRoutes>();
 
 const optionsOf = (tab: Tab): BottomTabNavigationOptions => ({
   title: tab.title,
@@ -50,7 +37,8 @@ function TabPage({ children }: { children: ReactElement }) {
   );
 }
 
-export function HomeTabs() {
+/** `children` are the screens of the role's own two tabs. */
+export function HomeTabs({ children }: { children: ReactNode }) {
   const [tabs, insets, atDesk] = [useTabs(), useSafeAreaInsets(), useAtDesk()];
   return (
     <Tabs.Navigator
@@ -66,11 +54,11 @@ export function HomeTabs() {
         tabBarHideOnKeyboard: true,
       }}
     >
-      {tabs.map((tab) => (
-        <Tabs.Group key={tab.name} screenOptions={optionsOf(tab)}>
-          {screens[tab.name]}
-        </Tabs.Group>
-      ))}
+      <Tabs.Group screenOptions={({ route }) => optionsOf(tabs.find(({ name }) => name === route.name)!)}>
+        {children}
+        <Tabs.Screen name="Notifications" component={NotificationsScreen} />
+        <Tabs.Screen name="Profile" component={ProfileScreen} />
+      </Tabs.Group>
     </Tabs.Navigator>
   );
 }

@@ -1,29 +1,16 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 
-import { useUser } from '@/hooks/account/useUser';
 import { useLiveUpdates } from '@/hooks/notifications/useLiveUpdates';
 import { ChangePasswordScreen } from '@/screens/account/ChangePasswordScreen';
 import { EditProfileScreen } from '@/screens/account/EditProfileScreen';
-import { AwardsScreen } from '@/screens/awards/AwardsScreen';
-import { BidFormScreen } from '@/screens/bids/BidFormScreen';
-import { WithdrawnBidScreen } from '@/screens/bids/WithdrawnBidScreen';
-import { CompareScreen } from '@/screens/comparison/CompareScreen';
-import { ItemPricesScreen } from '@/screens/comparison/ItemPricesScreen';
-import { OpenedBidScreen } from '@/screens/comparison/OpenedBidScreen';
-import { SideBySideScreen } from '@/screens/comparison/SideBySideScreen';
-import { InviteScreen } from '@/screens/invitations/InviteScreen';
 import { ItemsScreen } from '@/screens/items/ItemsScreen';
 import { ThreadScreen } from '@/screens/messages/ThreadScreen';
 import { openSubject } from '@/screens/notifications/openSubject';
-import { ReviewScreen } from '@/screens/reviews/ReviewScreen';
 import { SupplierScreen } from '@/screens/suppliers/SupplierScreen';
-import { DraftPreviewScreen } from '@/screens/tenders/DraftPreviewScreen';
-import { CreateTenderScreen, EditTenderScreen } from '@/screens/tenders/TenderFormScreen';
-import { TenderScreen } from '@/screens/tenders/TenderScreen';
 import type { TappedAlert } from '@/services/device/types';
 import { useSession, type Destination } from '@/stores/session';
 
-import { HomeTabs } from './HomeTabs';
 import { linkingFor, type LinkedState } from './linking';
 import { NamedPage } from './NamedPage';
 import { Navigator, Stack } from './Navigator';
@@ -90,11 +77,12 @@ const place = {
   },
 };
 /** Another tender is another screen, with its own state. */
-const byId = ({ params }: { params: { id: string } }): string => params.id;
+export const byId = ({ params }: { params: { id: string } }): string => params.id;
 const byBid = ({ params }: { params: { bidId: string } }): string => params.bidId;
 
-export function MemberNavigation() {
-  const [user, destination] = [useUser(), useSession((state) => state.destination)];
+/** What buyers and suppliers share. `children` are the role's own screens, with Home first. */
+export function MemberNavigation({ children }: { children: ReactNode }) {
+  const destination = useSession((state) => state.destination);
   useLiveUpdates(place);
   return (
     <Navigator
@@ -106,47 +94,12 @@ export function MemberNavigation() {
       }}
       initialState={destination && stateFor(destination)}
     >
-      <Stack.Screen name="Home" component={HomeTabs} options={{ headerShown: false }} />
-      <Stack.Screen name="Tender" component={TenderScreen} getId={byId} options={{ title: 'Tender' }} />
+      {children}
       <Stack.Screen name="Items" component={ItemsScreen} getId={byId} options={{ title: 'Items' }} />
       <Stack.Screen name="Thread" component={ThreadScreen} getId={byBid} options={{ title: 'Messages' }} />
       <Stack.Screen name="Supplier" component={SupplierScreen} getId={byId} options={{ title: 'Supplier' }} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} options={{ title: 'Edit Profile' }} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} options={{ title: 'Change Password' }} />
-      {user?.role === 'buyer' ? (
-        <>
-          <Stack.Screen name="Awards" component={AwardsScreen} options={{ title: 'Awards and Savings' }} />
-          <Stack.Screen name="CreateTender" component={CreateTenderScreen} options={{ title: 'Create Tender' }} />
-          <Stack.Screen
-            name="EditTender"
-            component={EditTenderScreen}
-            getId={byId}
-            options={{ title: 'Edit Tender' }}
-          />
-          <Stack.Screen
-            name="DraftPreview"
-            component={DraftPreviewScreen}
-            getId={byId}
-            options={{ title: 'Preview' }}
-          />
-          <Stack.Screen name="Invite" component={InviteScreen} getId={byId} options={{ title: 'Invite Suppliers' }} />
-          <Stack.Screen name="Compare" component={CompareScreen} getId={byId} options={{ title: 'Compare Bids' }} />
-          <Stack.Screen
-            name="ItemPrices"
-            component={ItemPricesScreen}
-            getId={byId}
-            options={{ title: 'Prices by Item' }}
-          />
-          <Stack.Screen name="SideBySide" component={SideBySideScreen} options={{ title: 'Side by Side' }} />
-          <Stack.Screen name="OpenedBid" component={OpenedBidScreen} options={{ title: 'Bid' }} />
-          <Stack.Screen name="Review" component={ReviewScreen} getId={byId} options={{ title: 'Review' }} />
-        </>
-      ) : (
-        <>
-          <Stack.Screen name="BidForm" component={BidFormScreen} getId={byId} options={{ title: 'Submit Bid' }} />
-          <Stack.Screen name="WithdrawnBid" component={WithdrawnBidScreen} getId={byId} options={{ title: 'Bid' }} />
-        </>
-      )}
     </Navigator>
   );
 }

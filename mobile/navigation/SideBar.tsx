@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import mark from '@/assets/mark.png';
 import { useAtDesk } from '@/components/layout/useAtDesk';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -50,7 +51,7 @@ function SideBar({ state }: { state: NavigationState }) {
       style={[styles.bar, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
     >
       <View style={styles.account}>
-        <Image aria-hidden source={require('@/assets/mark.png')} style={styles.mark} />
+        <Image aria-hidden source={mark} style={styles.mark} />
         <AppText kind="small" bold numberOfLines={2}>
           {user?.orgName}
         </AppText>

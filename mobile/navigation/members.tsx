@@ -1,1 +1,2 @@
-export { MemberNavigation } from './MemberNavigation';
+export { BuyerNavigation } from './BuyerNavigation';
+export { SupplierNavigation } from './SupplierNavigation';

@@ -2,18 +2,21 @@ import { useEffect, useState, type ComponentType } from 'react';
 
 import { Spinner } from '@/components/ui/Spinner';
 
-/**
- * A script of its own, so that Sign in does not wait for it; and only one, so that going offline later breaks no screen.
- * React's `lazy` would hold the spinner for 300 ms however fast the script came.
- */
-export function MemberNavigation() {
-  const [{ Screens, error }, setLoaded] = useState<{ Screens?: ComponentType; error?: unknown }>({});
-  useEffect(() => {
-    import('./MemberNavigation').then(
-      (script) => setLoaded({ Screens: script.MemberNavigation }),
-      (failure: unknown) => setLoaded({ error: failure }),
-    );
-  }, []);
-  if (error) throw error;
-  return Screens ? <Screens /> : <Spinner />;
+/** React's `lazy` would hold the spinner for 300 ms however fast the script came. */
+function loadedOnUse(load: () => Promise<ComponentType>): ComponentType {
+  return function Loading() {
+    const [{ Screens, error }, setLoaded] = useState<{ Screens?: ComponentType; error?: unknown }>({});
+    useEffect(() => {
+      load().then(
+        (loaded) => setLoaded({ Screens: loaded }),
+        (failure: unknown) => setLoaded({ error: failure }),
+      );
+    }, []);
+    if (error) throw error;
+    return Screens ? <Screens /> : <Spinner />;
+  };
 }
+
+// Sign in waits for neither. A role's screens come all at once, so that going offline later breaks none of them.
+export const BuyerNavigation = loadedOnUse(async () => (await import('./BuyerNavigation')).BuyerNavigation);
+export const SupplierNavigation = loadedOnUse(async () => (await import('./SupplierNavigation')).SupplierNavigation);

@@ -1,5 +1,6 @@
 import { Image, StyleSheet, View } from 'react-native';
 
+import mark from '@/assets/mark.png';
 import { radius, size, space } from '@/styles/tokens';
 
 import { AppText } from './AppText';
@@ -8,7 +9,7 @@ import { AppText } from './AppText';
 export function Masthead({ title, text }: { title: string; text?: string }) {
   return (
     <View style={styles.masthead}>
-      <Image aria-hidden source={require('@/assets/mark.png')} style={styles.mark} />
+      <Image aria-hidden source={mark} style={styles.mark} />
       <AppText kind="title" centred>
         {title}
       </AppText>

@@ -11,7 +11,7 @@ import { TenderHeading } from '@/components/tenders/TenderHeading';
 import { Callout } from '@/components/ui/Callout';
 import { useDeletionBlock } from '@/hooks/account/useDeletionBlock';
 import { correctedIdOf } from '@/hooks/corrections/useCorrection';
-import type { Navigation } from '@/navigation/routes';
+import type { Navigation, StackProps } from '@/navigation/routes';
 import { MyBidPanel } from '@/screens/bids/MyBidPanel';
 import { OrderButtons } from '@/screens/bids/OrderButtons';
 import { WithdrawDialog } from '@/screens/bids/WithdrawDialog';
@@ -22,6 +22,8 @@ import { AlertOffer } from '@/screens/notifications/AlertOffer';
 import { ReceivedReview } from '@/screens/reviews/ReceivedReview';
 import { finalistStanding } from '@/screens/rounds/finalistStanding';
 import { moneyText } from '@/utils/numberText';
+
+import { TenderPage } from './TenderPage';
 
 /** Where the tender stands for this supplier. */
 function Standing({ tender }: { tender: OfferedTender }) {
@@ -99,7 +101,7 @@ function Standing({ tender }: { tender: OfferedTender }) {
   );
 }
 
-export function SupplierView({ tender, navigation }: { tender: OfferedTender; navigation: Navigation }) {
+function SupplierView({ tender, navigation }: { tender: OfferedTender; navigation: Navigation }) {
   const { id, buyer, myBid, myInvitation } = tender;
   // A dialog is about one bid or invitation, so it cannot come back over a later one.
   const [askedAbout, setAskedAbout] = useState<string>();
@@ -142,5 +144,13 @@ export function SupplierView({ tender, navigation }: { tender: OfferedTender; na
         <DeclineDialog invitationId={myInvitation.id} onClose={close} />
       )}
     </>
+  );
+}
+
+export function SupplierTenderScreen({ navigation, route }: StackProps<'Tender'>) {
+  return (
+    <TenderPage id={route.params.id} navigation={navigation}>
+      {(tender) => tender.viewer === 'supplier' && <SupplierView tender={tender} navigation={navigation} />}
+    </TenderPage>
   );
 }

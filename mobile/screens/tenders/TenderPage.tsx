@@ -1,4 +1,5 @@
-import { historyLabels } from '@tender/models';
+import { historyLabels, type TenderDetail } from '@tender/models';
+import type { ReactNode } from 'react';
 
 import { LabelValue } from '@/components/data/LabelValue';
 import { Panel } from '@/components/data/Panel';
@@ -11,14 +12,11 @@ import { TenderTitle } from '@/components/tenders/TenderHeading';
 import { TermsList } from '@/components/tenders/TermsList';
 import { useOpenFile } from '@/hooks/attachments/useOpenFile';
 import { useHistory, useTender } from '@/hooks/tenders/useTender';
-import type { StackProps } from '@/navigation/routes';
+import type { Navigation } from '@/navigation/routes';
 import { ItemsPanel } from '@/screens/items/ItemsPanel';
 import { NoticesPanel } from '@/screens/notices/NoticesPanel';
 import { QuestionsPanel } from '@/screens/questions/QuestionsPanel';
 import { momentText } from '@/utils/timeText';
-
-import { BuyerView } from './BuyerView';
-import { SupplierView } from './SupplierView';
 
 function HistoryPanel({ id }: { id: string }) {
   return (
@@ -32,8 +30,15 @@ function HistoryPanel({ id }: { id: string }) {
   );
 }
 
-export function TenderScreen({ navigation, route }: StackProps<'Tender'>) {
-  const remote = useTender(route.params.id);
+interface TenderPageProps {
+  id: string;
+  navigation: Navigation;
+  /** Where the tender stands for this viewer, and the next step. */
+  children: (tender: TenderDetail) => ReactNode;
+}
+
+export function TenderPage({ id, navigation, children }: TenderPageProps) {
+  const remote = useTender(id);
   const opening = useOpenFile();
   const atDesk = useAtDesk();
   return (
@@ -44,11 +49,7 @@ export function TenderScreen({ navigation, route }: StackProps<'Tender'>) {
           {atDesk && <TenderTitle tender={tender} />}
           <Columns reversed>
             <Column side>
-              {tender.viewer === 'buyer' ? (
-                <BuyerView tender={tender} navigation={navigation} />
-              ) : (
-                <SupplierView tender={tender} navigation={navigation} />
-              )}
+              {children(tender)}
               {tender.status !== 'draft' && atDesk && <HistoryPanel id={tender.id} />}
             </Column>
             <Column>

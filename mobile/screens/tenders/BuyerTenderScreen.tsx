@@ -14,7 +14,7 @@ import { TenderHeading } from '@/components/tenders/TenderHeading';
 import { Callout } from '@/components/ui/Callout';
 import { useInvitees } from '@/hooks/invitations/useInvitees';
 import { useDuplication } from '@/hooks/tenders/useTenderSteps';
-import type { Navigation } from '@/navigation/routes';
+import type { Navigation, StackProps } from '@/navigation/routes';
 import { FollowUpNotes } from '@/screens/corrections/FollowUpNotes';
 import { InviteListPanel } from '@/screens/invitations/InviteListPanel';
 import { NoticeDialog } from '@/screens/notices/NoticeDialog';
@@ -28,6 +28,7 @@ import { AwardSection } from './AwardSection';
 import { CancelDialog, DeleteDraftDialog } from './EndingDialogs';
 import { FallThroughDialog } from './FallThroughDialog';
 import { CompleteDialog, ExtendDialog } from './TenderDialogs';
+import { TenderPage } from './TenderPage';
 
 /** Where the tender stands, and what the buyer does next. */
 function Standing({ tender }: { tender: OwnTenderDetail }) {
@@ -95,7 +96,7 @@ function Standing({ tender }: { tender: OwnTenderDetail }) {
   return null;
 }
 
-export function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; navigation: Navigation }) {
+function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; navigation: Navigation }) {
   const { id, status, need, awards } = tender;
   const [dialog, setDialog] = useState<'cancel' | 'delete' | 'extend' | 'notice'>();
   const [completing, setCompleting] = useState<Award>();
@@ -232,5 +233,13 @@ export function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; nav
         />
       )}
     </>
+  );
+}
+
+export function BuyerTenderScreen({ navigation, route }: StackProps<'Tender'>) {
+  return (
+    <TenderPage id={route.params.id} navigation={navigation}>
+      {(tender) => tender.viewer === 'buyer' && <BuyerView tender={tender} navigation={navigation} />}
+    </TenderPage>
   );
 }

@@ -1,0 +1,11 @@
+declare module '*.png' {
+  import type { ImageSourcePropType } from 'react-native';
+
+  const picture: ImageSourcePropType;
+  export default picture;
+}
+
+declare module '*.ttf' {
+  const address: string;
+  export default address;
+}
