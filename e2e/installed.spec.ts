@@ -46,12 +46,18 @@ test('after one visit the app starts at any address with the server away', async
   expect((await cachedPaths(app)).filter((path) => !path.startsWith('/app/'))).toEqual([]);
 });
 
-test('the worker fetches no script that the page has not used', async ({ server, open }) => {
+test("a guest fetches no member's screens, and a supplier none of the buyer's", async ({ server, open }) => {
   const app = await open(null, '/sign-in');
-  await installed(app);
-  expect((await cachedPaths(app)).join()).not.toContain('MemberNavigation');
+  async function holds(words) {
+    await installed(app);
+    const scripts = scriptsIn(await cachedPaths(app)).map((path) => server.stranger.call('GET', path));
+    return (await Promise.all(scripts)).some(({ text }) => text.includes(words));
+  }
+  const [ofSuppliers, ofBuyers] = ['Your bid was not chosen', 'Only you can see this draft'];
+  expect([await holds(ofSuppliers), await holds(ofBuyers)]).toEqual([false, false]);
   await app.signIn((await server.supplier()).user.email);
-  await expect.poll(async () => (await cachedPaths(app)).join()).toContain('MemberNavigation');
+  await app.sees('My Bids');
+  expect([await holds(ofSuppliers), await holds(ofBuyers)]).toEqual([true, false]);
 });
 
 test('an upgrade leaves a half-typed bid alone, and the new release starts offline with it', async ({

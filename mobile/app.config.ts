@@ -31,7 +31,6 @@ const config: ExpoConfig = {
     ],
     adaptiveIcon: { foregroundImage: './assets/icon.png', backgroundColor: TEAL },
   },
-  web: { output: 'single', favicon: './assets/mark.png' },
   experiments: { baseUrl: '/app' },
   plugins: [
     // Built with Xcode 27, an app without scenes is stopped at launch.

@@ -7,17 +7,17 @@ import { buildServiceWorker } from '../../scripts/builds/serviceWorker';
 import { launchServer } from '../../server/test/support/launch';
 
 /**
- * Turns a web build into another release, as an export of changed sources would: every script has another hash, the
+ * Turns a web build into another release, as a build of changed sources would: every script has another hash, the
  * old ones are gone, and the worker is built for the new ones. Each script notes its release in `window.releases`.
  */
 async function reissue(webDir, release) {
   const rehashed = (text) =>
-    text.replace(/[0-9a-f]{32}(?=\.js\b)/g, (hash) => createHash('md5').update(hash).digest('hex'));
+    text.replace(/(?<=-)[\w-]{8}(?=\.js\b)/g, (hash) => createHash('md5').update(hash).digest('hex').slice(0, 8));
   for (const { parentPath, name } of readdirSync(webDir, { recursive: true, withFileTypes: true })) {
     const file = join(parentPath, name);
     if (/\.(br|gz)$/.test(name)) rmSync(file);
     if (!/\.(js|html)$/.test(name)) continue;
-    const note = name.endsWith('.js') ? `\n;(window.releases ??= {})[document.currentScript.src] = ${release};` : '';
+    const note = name.endsWith('.js') ? `\n;(window.releases ??= {})[import.meta.url] = ${release};` : '';
     writeFileSync(file, rehashed(readFileSync(file, 'utf8')) + note);
     renameSync(file, join(parentPath, rehashed(name)));
   }
@@ -40,7 +40,7 @@ export async function installed(app) {
   const loaded = await app.page.evaluate(() =>
     performance.getEntriesByType('resource').map(({ name }) => new URL(name).pathname),
   );
-  const used = loaded.filter((path) => /^\/app\/(_expo|assets)\//.test(path));
+  const used = loaded.filter((path) => path.startsWith('/app/assets/'));
   await expect.poll(() => cachedPaths(app)).toEqual(expect.arrayContaining(used));
 }
 

@@ -8,7 +8,7 @@ const cacheName = 'used-files';
 const pathOf = (url: string): string => new URL(url).pathname;
 
 /** What a file is called in every release. */
-const withoutHash = (path: string): string => path.replace(/[0-9a-f]{32}/, '');
+const withoutHash = (path: string): string => path.replace(/-[\w-]{8}(?=\.\w+$)/, '');
 
 /** Keeps those of a release's `files` that this browser uses, and fetches none of the others. */
 export function cacheAsUsed(files: string[]): void {

@@ -1,20 +1,19 @@
 import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
-import { join, relative, sep } from 'node:path';
+import { join } from 'node:path';
 
 import { build } from 'esbuild';
 
-/** Writes the worker for the exported app in `webDir`. It names every file, so it changes whenever one of them does. */
+/** Writes the worker for the built app in `webDir`. It names every file, so it changes whenever one of them does. */
 export async function buildServiceWorker(webDir: string): Promise<void> {
-  const urlOf = (file: string): string => encodeURI(`/app/${relative(webDir, file).replaceAll(sep, '/')}`);
   const page = readFileSync(join(webDir, 'index.html'), 'utf8');
-  const hashed = ['_expo', 'assets']
-    .flatMap((folder) => readdirSync(join(webDir, folder), { recursive: true, withFileTypes: true }))
-    .filter((entry) => entry.isFile())
-    .map(({ parentPath, name }) => urlOf(join(parentPath, name)));
-  const unhashed = ['index.html', 'favicon.ico', 'manifest.webmanifest', 'icons/icon-192.png']
-    .map((name) => join(webDir, name))
-    .map((file) => ({ url: urlOf(file), revision: createHash('sha256').update(readFileSync(file)).digest('hex') }));
+  const hashed = readdirSync(join(webDir, 'assets')).map((name) => `/app/assets/${name}`);
+  const unhashed = ['index.html', 'manifest.webmanifest', 'icons/icon-192.png'].map((name) => ({
+    url: `/app/${name}`,
+    revision: createHash('sha256')
+      .update(readFileSync(join(webDir, name)))
+      .digest('hex'),
+  }));
   const firstScripts = hashed.filter((url) => page.includes(url)).map((url) => ({ url, revision: null }));
 
   await build({

@@ -1,10 +1,11 @@
-import MaterialIcons from '@expo/vector-icons/MaterialIcons';
-import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 
+import type { IconName } from '@/styles/icons';
 import { iconSize, palette } from '@/styles/tokens';
 
-export type IconName = ComponentProps<typeof MaterialIcons>['name'];
+import { Glyph } from './Glyph';
+
+export type { IconName };
 
 interface IconProps {
   name: IconName;
@@ -17,7 +18,7 @@ export function Icon({ name, size = 'md', color = palette.teal }: IconProps) {
   const side = iconSize[size];
   return (
     <View aria-hidden style={{ width: side, height: side }}>
-      <MaterialIcons name={name} size={side} color={color} />
+      <Glyph name={name} size={side} color={color} />
     </View>
   );
 }

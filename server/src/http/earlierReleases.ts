@@ -3,8 +3,8 @@ import { existsSync, statSync } from 'node:fs';
 import { cp, readdir, readFile, rename, rm, utimes } from 'node:fs/promises';
 import { join } from 'node:path';
 
-/** The build names everything under these after its content. */
-export const HASHED_FOLDERS = ['_expo', 'assets'];
+/** The build names everything in this folder after its content. */
+export const HASHED_FOLDER = 'assets';
 
 const EARLIER_RELEASES_KEPT = 5;
 
@@ -18,7 +18,7 @@ export async function archiveRelease(webDir: string, dataDir: string): Promise<s
   const own = join(archive, createHash('sha256').update(page).digest('hex').slice(0, 16));
   if (!existsSync(own)) {
     const draft = join(archive, 'draft');
-    for (const folder of HASHED_FOLDERS) await cp(join(webDir, folder), join(draft, folder), { recursive: true });
+    await cp(join(webDir, HASHED_FOLDER), join(draft, HASHED_FOLDER), { recursive: true });
     await rename(draft, own);
   }
   await utimes(own, new Date(), new Date());

@@ -4,10 +4,10 @@ import { join } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
-import { archiveRelease, HASHED_FOLDERS } from './earlierReleases';
+import { archiveRelease, HASHED_FOLDER } from './earlierReleases';
 import { notFound } from '../core/refusal';
 
-const UNHASHED_FILE = /^(favicon\.ico|manifest\.webmanifest|service-worker\.js|icons\/[\w-]+\.png)$/;
+const UNHASHED_FILE = /^(manifest\.webmanifest|service-worker\.js|icons\/[\w-]+\.png)$/;
 
 /** Serves the web build under /app/. Any other path there is a screen, which the app itself finds. */
 export async function addWebApp(app: FastifyInstance, webDir: string, dataDir: string): Promise<void> {
@@ -19,7 +19,7 @@ export async function addWebApp(app: FastifyInstance, webDir: string, dataDir: s
   app.get<{ Params: { '*': string } }>('/app/*', (request, reply) => {
     const path = request.params['*'];
     if (path.includes('\0')) throw notFound('page');
-    if (HASHED_FOLDERS.some((folder) => path.startsWith(`${folder}/`))) {
+    if (path.startsWith(`${HASHED_FOLDER}/`)) {
       const release = releases.find((folder) => existsSync(join(folder, path)));
       return reply.sendFile(path, release ?? webDir, { immutable: true, maxAge: '1y' });
     }

@@ -72,7 +72,7 @@ test('the web app has a content security policy, and other origins get in only w
     'x-content-type-options': 'nosniff',
   });
   expect((await server.stranger.call('GET', '/docs')).text).toContain('Tender Management API');
-  for (const path of ['/app/assets/%2e%2e/%2e%2e/server/cli.js', '/app/_expo/missing.js', '/app/%00', '/app/%zz']) {
+  for (const path of ['/app/assets/%2e%2e/%2e%2e/server/cli.js', '/app/assets/missing.js', '/app/%00', '/app/%zz']) {
     expect(Math.floor((await ask(http, server, { path })).statusCode / 100), path).toBe(4);
   }
 

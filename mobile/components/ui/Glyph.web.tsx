@@ -1,0 +1,15 @@
+import font from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialIcons.ttf';
+import codePoints from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialIcons.json';
+
+import type { GlyphProps } from './Glyph';
+
+// The web build cuts both imports down to the icons in styles/icons.ts.
+document.fonts.add(new FontFace('icons', `url("${font}")`, { display: 'block' }));
+
+export function Glyph({ name, size, color }: GlyphProps) {
+  return (
+    <span style={{ color, font: `${size}px/1 icons`, userSelect: 'none' }}>
+      {String.fromCodePoint(codePoints[name])}
+    </span>
+  );
+}
