@@ -15,6 +15,10 @@ const calendar =
   };
 
 export const periodPresets = {
+  'Last 12 months': (now: number): Days => ({
+    first: dayjs(now).subtract(1, 'year').add(1, 'day').toDate(),
+    last: new Date(now),
+  }),
   'This month': calendar('month', 0),
   'Last month': calendar('month', 1),
   'This year': calendar('year', 0),

@@ -14,7 +14,7 @@ const daysOf = (preset: PeriodPreset): Days & { preset?: PeriodPreset } => ({
 });
 
 function usePeriodChoice(): PeriodChoice {
-  const [chosen, setChosen] = useState(() => daysOf('This year'));
+  const [chosen, setChosen] = useState(() => daysOf('Last 12 months'));
   return {
     ...chosen,
     error: isBackwards(chosen) ? 'The period ends before it starts.' : undefined,
