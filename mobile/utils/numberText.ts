@@ -28,8 +28,6 @@ export const plainNumber = writer({ maximumFractionDigits: 3 });
 export const lineQuantityText = writer({ maximumFractionDigits: LINE_DECIMALS });
 export const linePriceText = writer({ minimumFractionDigits: 2, maximumFractionDigits: LINE_DECIMALS });
 export const amountText = twoDecimals;
-/** A median of two prices may end in half a hundredth. */
-export const medianText = writer({ minimumFractionDigits: 2, maximumFractionDigits: 3 });
 
 export const signedAmountText = (amount: number): string => `${amount < 0 ? '−' : '+'}${twoDecimals(Math.abs(amount))}`;
 

@@ -1,7 +1,7 @@
 import { isSetAside, summarisePrices, type ComparedBid } from '@tender/models';
 
 import { SummaryStrip } from '@/components/data/SummaryStrip';
-import { amountText, medianText } from '@/utils/numberText';
+import { amountText } from '@/utils/numberText';
 
 export function PriceSummary({ bids, budget }: { bids: ComparedBid[]; budget: number | null }) {
   const summary = summarisePrices(bids, budget);
@@ -14,7 +14,7 @@ export function PriceSummary({ bids, budget }: { bids: ComparedBid[]; budget: nu
       figures={[
         { label: bids.length === 1 ? 'Bid' : 'Bids', value: count },
         { label: 'Lowest', value: amountText(lowest) },
-        { label: 'Median', value: medianText(median) },
+        { label: 'Median', value: amountText(median) },
         ...(saving === null
           ? []
           : [{ label: saving < 0 ? 'Over budget' : 'Under budget', value: amountText(Math.abs(saving)) }]),

@@ -173,7 +173,7 @@ const styles = StyleSheet.create({
   heading: { justifyContent: 'flex-start', paddingVertical: space.sm },
   right: { alignItems: 'flex-end' },
   // Not set to the right, where a browser would cut off the ellipsis.
-  name: { maxWidth: '100%' },
+  name: { maxWidth: '100%', textAlign: 'right' },
   across: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   from: { maxWidth: '30%', textAlign: 'right' },
   aside: { backgroundColor: palette.page },

@@ -27,7 +27,7 @@ export const tenderPills: Record<TenderStatus, PillProps> = {
 export const decidedPill: PillProps = { label: 'Decided', tone: 'grey' };
 
 export const needWords: Record<Need, string> = {
-  award: 'Compare the bids and award',
+  award: 'Compare and award',
   complete: 'Complete it once delivered',
   review: 'Review the supplier',
 };

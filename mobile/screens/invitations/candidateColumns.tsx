@@ -74,13 +74,13 @@ export const candidateColumns = (
   {
     key: 'Categories or note',
     ...long,
-    grow: 3,
+    grow: 1,
     isOptional: true,
     cell: (candidate) => (
       <CellText text={'contact' in candidate ? candidate.contact.note : candidate.supplier.categories.join(', ')} />
     ),
   },
-  { key: 'Listed as', ...long, grow: 2, cell: groupCell },
+  { key: 'Listed as', ...long, grow: 12, cell: groupCell },
   {
     key: 'More',
     ...short,
