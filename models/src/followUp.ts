@@ -93,11 +93,15 @@ export function pairedItems<Later extends ItemInput>(
   return pairedWithEarlier(later, earlier, goodsKeyOf);
 }
 
-/** The lowest first offer less the lowest final one. Null unless both rounds have a bid for the whole purchase. */
+/**
+ * The lowest first offer less the lowest final one. Null unless both rounds have a bid for the whole purchase.
+ * A supplier whose award fell through counts in neither.
+ */
 export function roundSaving(finalists: readonly Finalist[], finalBids: readonly OpenedBid[]): number | null {
   const lowestOf = (bids: readonly { price: number }[]): number => Math.min(...bids.map(({ price }) => price));
+  const struck = new Set(finalBids.filter((bid) => bid.fellThrough).map((bid) => bid.supplierId));
   const [first, last] = [
-    lowestOf(finalists.filter((bid) => !isPartBid(bid))),
+    lowestOf(finalists.filter((bid) => !isPartBid(bid) && !struck.has(bid.supplierId))),
     lowestOf(finalBids.filter(isComparable)),
   ];
   return Number.isFinite(first) && Number.isFinite(last) ? moneyDifference(first, last) : null;
