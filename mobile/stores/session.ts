@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
 import { useAttempts } from '@/services/core/attempts';
+import { restoreServerClock } from '@/services/core/serverClock';
 import { abandonWrites } from '@/services/core/writes';
 import { deviceFiles } from '@/services/device/files';
 import { restartApp } from '@/services/device/restart';
@@ -78,5 +79,6 @@ export async function restoreSession(): Promise<void> {
     useUnsentItems.persist.rehydrate(),
     useAttempts.persist.rehydrate(),
     restoreSignOuts(),
+    restoreServerClock(),
   ]);
 }
