@@ -42,5 +42,6 @@ test('a dialog says when it holds earlier text, and asks for a confirmation anew
   await expect(app.field('Message to the others')).toHaveValue('Thank you all.');
   await expect(app.page.getByRole('checkbox', { name: 'The supplier has confirmed' })).not.toBeChecked();
   await app.tap('Discard it');
+  await app.tap('Discard');
   await expect(app.field('Message to the others')).toHaveValue('');
 });

@@ -47,6 +47,7 @@ test('a removal can be undone, and Discard drops every change to the files', asy
   await app.page.goBack();
   await app.tap('Edit Bid');
   await app.tap('Discard it');
+  await app.tap('Discard');
   await app.sees('The server holds this offer');
   await app.lacks('new.pdf');
 });

@@ -1,11 +1,23 @@
+import { useState } from 'react';
+
 import { LinkButton } from '@/components/buttons/LinkButton';
+import { LinkRow } from '@/components/buttons/LinkRow';
 import { Callout } from '@/components/ui/Callout';
 
+/** It asks in place, as it may stand in a dialog. */
 export function RestoredNote({ onDiscard }: { onDiscard: (() => void) | undefined }) {
+  const [isAsking, setAsking] = useState(false);
   if (!onDiscard) return null;
   return (
-    <Callout icon="restore" text="This form still holds what you typed earlier.">
-      <LinkButton label="Discard it" onPress={onDiscard} />
+    <Callout
+      live={isAsking}
+      icon="restore"
+      text={isAsking ? 'Discard all that you have not sent?' : 'This form still holds what you typed earlier.'}
+    >
+      <LinkRow>
+        <LinkButton label={isAsking ? 'Keep it' : 'Discard it'} onPress={() => setAsking(!isAsking)} />
+        {isAsking && <LinkButton tone="red" label="Discard" onPress={onDiscard} />}
+      </LinkRow>
     </Callout>
   );
 }
