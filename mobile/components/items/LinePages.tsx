@@ -43,6 +43,7 @@ export function LinePages({ lines, file, inView, onShow, onQuantity, onRemove, o
   const pageCount = Math.max(1, Math.ceil(matches.length / PAGE));
   const page = Math.min(pageCount - 1, words ? search.page : Math.floor((inView?.index ?? 0) / PAGE));
   const shown = matches.slice(page * PAGE, (page + 1) * PAGE);
+  const later = matches.length - (page + 1) * PAGE;
   const faults = faultsIn(lines);
 
   function turn(by: number): void {
@@ -87,6 +88,13 @@ export function LinePages({ lines, file, inView, onShow, onQuantity, onRemove, o
           />
         </View>
       ))}
+      {later > 0 && !words && (
+        <LinkButton
+          icon="chevron-right"
+          label={counted(later, 'more item')}
+          onPress={() => onShow({ index: (page + 1) * PAGE, reveal: true })}
+        />
+      )}
       {onEdit && shown.length > 0 && (
         <AppText kind="small" tone="secondary">
           Select an item to change it.
