@@ -3,6 +3,7 @@ import { FlatList, StyleSheet, useWindowDimensions, View, type TextInput } from 
 
 import { headingOver } from '@/components/items/wording';
 import { RevealContext } from '@/components/layout/RevealingScroll';
+import { useAtDesk } from '@/components/layout/useAtDesk';
 import { shared } from '@/styles/shared';
 import { size, space } from '@/styles/tokens';
 import type { FormLine } from '@/utils/typedLines';
@@ -31,6 +32,7 @@ interface PriceListProps extends Pick<RowActions, 'onType' | 'onPaste' | 'onOpen
 /** A box for each item's unit price. Only the rows in and near the view are drawn. */
 export function PriceList({ lines, isRequired, onType, onPaste, onOpen, onEnd, header, footer, ref }: PriceListProps) {
   const { width, fontScale } = useWindowDimensions();
+  const atDesk = useAtDesk();
   const isWide = width >= size.column;
   const room = useMemo(() => ({ isWide, fontScale }), [isWide, fontScale]);
   const [headerHeight, setHeaderHeight] = useState(0);
@@ -123,11 +125,12 @@ export function PriceList({ lines, isRequired, onType, onPaste, onOpen, onEnd, h
       // Android cannot focus a box that has been clipped.
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={shared.column}
+      contentContainerStyle={[shared.column, atDesk && styles.wide]}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  wide: { maxWidth: size.wideColumn },
   part: { gap: space.lg, padding: space.lg },
 });

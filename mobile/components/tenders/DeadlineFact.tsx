@@ -1,4 +1,4 @@
-import { DAY, type SharedTender } from '@tender/models';
+import { DAY, HOUR, type SharedTender } from '@tender/models';
 
 import { CellText } from '@/components/data/CellText';
 import { Fact } from '@/components/data/Fact';
@@ -33,7 +33,13 @@ export function DeadlineFact({ tender: { status, deadline } }: { tender: Timed }
   return <Fact icon="schedule" text={`${wasOpened(status) ? 'Ended' : 'Deadline'} ${momentText(deadline)}`} />;
 }
 
-/** The same, in a table. */
+/** For the foot of a form whose deadline has scrolled away. It shows in the last hour only. */
+export function LastHour({ tender: { status, deadline } }: { tender: Timed }) {
+  const isNear = useClock((now) => deadline !== null && Date.parse(deadline) - now < HOUR);
+  return status === 'published' && deadline !== null && isNear ? <Countdown deadline={deadline} /> : null;
+}
+
+/** The deadline in a table. */
 export function DeadlineCell({ tender: { status, deadline } }: { tender: Timed }) {
   if (deadline === null) return <CellText text="None yet" />;
   if (status === 'published') return <CountdownCell deadline={deadline} />;

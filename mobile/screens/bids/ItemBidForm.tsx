@@ -11,7 +11,7 @@ import { ScreenShell } from '@/components/layout/ScreenShell';
 import { NoteDialog } from '@/components/pricing/NoteDialog';
 import { PriceList, type PriceListHandle } from '@/components/pricing/PriceList';
 import { RunningTotal } from '@/components/pricing/RunningTotal';
-import { DeadlineFact } from '@/components/tenders/DeadlineFact';
+import { DeadlineFact, LastHour } from '@/components/tenders/DeadlineFact';
 import { AppText } from '@/components/ui/AppText';
 import { Callout } from '@/components/ui/Callout';
 import { usePastedPrices } from '@/hooks/bids/usePastedPrices';
@@ -89,8 +89,10 @@ function PricingForm({ tender, list, remote, onSent }: FormProps & { list: ItemL
   return (
     <ScreenShell
       fixed
+      width="wide"
       footer={
         <>
+          <LastHour tender={tender} />
           <RunningTotal
             tender={tender}
             lines={lines}
