@@ -84,18 +84,9 @@ test('buy 40 t of steel tube from six suppliers, three without accounts, pass ov
   await buyer.tap('Award');
   await buyer.sees('The bidders have been told');
 
-  // The print dialog is the device's; the page that it is given is ours.
-  await buyer.page.evaluate(() => {
-    const catchPrint = ({ target }) =>
-      (target.contentWindow.print = () => (window.printed = target.contentDocument.body.textContent));
-    document.addEventListener('load', (event) => event.target.contentWindow && catchPrint(event), true);
-  });
-  await buyer.tap('Print record');
-  await expect
-    .poll(() => buyer.page.evaluate(() => window.printed))
-    .toMatch(
-      /Awarded toSupplier 1.*The crane is booked for week 12.*Mill 1.*42,800\.00.*Lowest price.*Fingerprint.*Invitees/s,
-    );
+  expect(await buyer.print('Print record')).toMatch(
+    /Awarded toSupplier 1.*The crane is booked for week 12.*Mill 1.*42,800\.00.*Lowest price.*Fingerprint.*Invitees/s,
+  );
 });
 
 test('bid from a German phone on a bad connection, three minutes before a deadline in another time zone', async ({

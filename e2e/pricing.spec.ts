@@ -20,12 +20,7 @@ async function scene(server, open, list, overrides?, options?) {
   const tender = await itemScenesOn(server).listed(buyer, list, overrides);
   const app = await open(supplier, `/tenders/${tender.id}/bid`, options);
   const cell = (number) => app.field(`Unit price of line ${number}`);
-  async function paste(number, text) {
-    await app.page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
-    await cell(number).click();
-    await app.page.evaluate((copied) => navigator.clipboard.writeText(copied), text);
-    await app.page.keyboard.press('ControlOrMeta+V');
-  }
+  const paste = (number, text) => app.paste(`Unit price of line ${number}`, text);
   const sentPrices = async () => (await supplier.get(`/tenders/${tender.id}`)).myBid.prices;
   return { buyer, supplier, tender, app, cell, paste, sentPrices };
 }

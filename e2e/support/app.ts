@@ -45,6 +45,13 @@ export class App {
     for (const [label, value] of Object.entries(values)) await this.field(label).fill(value);
   }
 
+  async paste(label, text) {
+    await this.page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+    await this.field(label).click();
+    await this.page.evaluate((copied) => navigator.clipboard.writeText(copied), text);
+    await this.page.keyboard.press('ControlOrMeta+V');
+  }
+
   async select(label, choice) {
     await this.tap(new RegExp(`^${label}`));
     await this.search(choice);
@@ -68,6 +75,19 @@ export class App {
       name: download.suggestedFilename(),
       bytes: Buffer.concat(await (await download.createReadStream()).toArray()),
     };
+  }
+
+  /** The text of the page that goes to the print dialog, which is the device's own. */
+  async print(buttonName) {
+    await this.page.evaluate(() => {
+      window.printed = undefined;
+      const catchPrint = ({ target }) =>
+        (target.contentWindow.print = () => (window.printed = target.contentDocument.body.textContent));
+      document.addEventListener('load', (event) => event.target.contentWindow && catchPrint(event), true);
+    });
+    await this.tap(buttonName);
+    await expect.poll(() => this.page.evaluate(() => window.printed)).toBeDefined();
+    return this.page.evaluate(() => window.printed);
   }
 
   async signIn(email, password = PASSWORD) {
