@@ -71,9 +71,10 @@ export function remembered<Answer>(source: Source<Answer>): Answer | undefined {
 export function remember<Answer>(source: Source<Answer>, answer: Answer): void {
   // An unchanged answer keeps its identity, so that nothing is drawn again.
   const known = remembered(source);
+  const isSame = known === answer || (known !== undefined && JSON.stringify(known) === JSON.stringify(answer));
   change((answers) => {
     answers.delete(source);
-    answers.set(source, known === answer || JSON.stringify(known) === JSON.stringify(answer) ? known : answer);
+    answers.set(source, isSame ? known : answer);
     for (const key of [...answers.keys()].slice(0, -MAX_ENTRIES)) answers.delete(key);
   });
 }

@@ -8,13 +8,16 @@ export interface ItemRow extends GridLine {
   item: Item;
 }
 
+type Sums = ReturnType<typeof subtotalsOf>;
+
 /** A section's heading, or the foot of the list, with each bid's sum. */
 export interface SumRow {
   kind: 'section' | 'total';
   id: string;
   title: string;
   itemCount: number;
-  sums: ReturnType<typeof subtotalsOf>;
+  /** Added up once the row is drawn, which most never are. */
+  sums: () => Sums;
 }
 
 export type GridRow = ItemRow | SumRow;
@@ -31,7 +34,14 @@ export function itemRowsOf(items: readonly Item[], lines: readonly GridLine[]): 
 export const isOnOffer = ({ prices }: GridLine): boolean => prices.some(({ isLowest }) => isLowest);
 
 function sumRow(kind: SumRow['kind'], title: string, rows: readonly ItemRow[]): SumRow {
-  return { kind, id: `${kind} ${rows[0]?.id}`, title, itemCount: rows.length, sums: subtotalsOf(rows) };
+  let sums: Sums | undefined;
+  return {
+    kind,
+    id: `${kind} ${rows[0]?.id}`,
+    title,
+    itemCount: rows.length,
+    sums: () => (sums ??= subtotalsOf(rows)),
+  };
 }
 
 /** The whole list, each section under its subtotals, and the totals last. */
@@ -44,13 +54,18 @@ export function withSums(rows: readonly ItemRow[]): GridRow[] {
   return [...body, sumRow('total', 'Total', rows)];
 }
 
+const searchTexts = new WeakMap<Item, string>();
+
+function searchTextOf(item: Item): string {
+  const text = searchTexts.get(item) ?? foldText(`${item.code} ${item.description} ${item.section}`);
+  searchTexts.set(item, text);
+  return text;
+}
+
 export function rowsMatching(rows: ItemRow[], typed: string): ItemRow[] {
   const words = foldText(typed).split(/\s+/).filter(Boolean);
   if (words.length === 0) return rows;
-  return rows.filter(({ item }) => {
-    const text = foldText(`${item.code} ${item.description} ${item.section}`);
-    return words.every((word) => text.includes(word));
-  });
+  return rows.filter(({ item }) => words.every((word) => searchTextOf(item).includes(word)));
 }
 
 /** A line's prices, the lowest first. Equal totals share a rank. */

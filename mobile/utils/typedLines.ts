@@ -2,6 +2,7 @@ import {
   LINE_DECIMALS,
   linePriceInput,
   lineTotal,
+  moneySum,
   unitPriceSchema,
   writeTypedNumber,
   type Item,
@@ -35,6 +36,8 @@ export const EMPTY_LINE: TypedLine = { price: '', note: '' };
 
 export const isRequantified = ({ item, offered, quantity = item.quantity }: FormLine): boolean =>
   offered !== undefined && quantity !== item.quantity;
+
+export const totalOf = (lines: FormLine[]): number => moneySum(lines.map(({ total = 0 }) => total));
 
 export function typedUnitPrice(unitPrice: number | null): string {
   const isInCents = unitPrice !== null && Number(unitPrice.toFixed(2)) === unitPrice;

@@ -56,9 +56,10 @@ export function useBidRows({ bids, tender, dayValue, picked, onAction }: BidRowO
     const deliveryWidth = fit('365 days');
     const worth = dayValue ?? 0;
     const showsValue = dayValue !== null && (worth > 0 || bids.some((bid) => bid.adjustments.length > 0));
+    const valued = showsValue ? bids : [];
     const valueWidth = Math.max(
-      fit('Best value ↑', ...bids.map((bid) => amountText(valueCost(bid, worth)))),
-      ...bids
+      fit('Best value ↑', ...valued.map((bid) => amountText(valueCost(bid, worth)))),
+      ...valued
         .flatMap((bid) => valueParts(bid, worth))
         .map((part) => Math.ceil((fit(part) * typeSize.xs) / typeSize.sm)),
     );

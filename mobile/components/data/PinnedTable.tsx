@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { startTransition, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LinkButton } from '@/components/buttons/LinkButton';
@@ -37,8 +37,12 @@ export function PinnedTable<Row extends { id: string }>(props: PinnedTableProps<
   const screenWidth = usePageSize().width;
   const [frameWidth, setFrameWidth] = useState(screenWidth);
   const [isAtEnd, setAtEnd] = useState(false);
-  // A long table shows its first rows at once, and the rest, which are out of view, when there is time.
-  const isWhole = useDeferredValue(true, false);
+  // A long table shows its first rows at once, and then twice as many whenever there is time.
+  const [drawn, setDrawn] = useState(FIRST_ROWS);
+  const isWhole = drawn >= rows.length;
+  useEffect(() => {
+    if (!isWhole) startTransition(() => setDrawn(2 * drawn));
+  }, [isWhole, drawn]);
 
   const width = widthOfAll(columns);
   const hidden = width - frameWidth;
@@ -91,11 +95,11 @@ export function PinnedTable<Row extends { id: string }>(props: PinnedTableProps<
             </View>
           </View>
         }
-        below={pinned(<View style={styles.below}>{below}</View>)}
+        below={isWhole && pinned(<View style={styles.below}>{below}</View>)}
       >
         <View role="rowgroup" style={isCard && styles.page}>
           <View style={isCard && [styles.card, styles.cardBottom]}>
-            {(isWhole ? rows : rows.slice(0, FIRST_ROWS)).map((row) => (
+            {rows.slice(0, drawn).map((row) => (
               <BodyRow key={row.id} row={row} design={design} pinned={pinning.pinned} viewWidth={frameWidth} />
             ))}
           </View>

@@ -1,4 +1,4 @@
-import { memo, useCallback, useDeferredValue, useState, type ReactNode } from 'react';
+import { memo, useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePageSize } from '@/components/layout/usePageSize';
@@ -7,9 +7,10 @@ import { palette, size } from '@/styles/tokens';
 
 import { PinnedCell, usePinning, type Pinning } from './pinning';
 import { TwoWayScroll } from './TwoWayScroll';
+import { useDrawnSpan } from './useDrawnSpan';
 
 /** Drawn beyond each edge of the view, so that scrolling and the Tab key find them ready. */
-const SPARE = { rows: 5, columns: 2 };
+const SPARE = { rows: 5, columns: 1 };
 
 interface Identified {
   id: string;
@@ -91,37 +92,32 @@ function PlainCells<Row, Col extends Identified>(props: CellsProps<Row, Col>) {
 const Cells = memo(PlainCells) as typeof PlainCells;
 
 /** A table that fills the screen, with its headings and first column pinned. It draws only the cells in view. */
-export function WindowedGrid<Row extends Identified, Col extends Identified>(props: WindowedGridProps<Row, Col>) {
+export function WindowedGrid<Row, Col extends Identified>(props: WindowedGridProps<Row, Col>) {
   const { label, rows, columns, sizes, cell, heading, above } = props;
-  const { rowHeight, firstWidth, columnWidth } = sizes;
+  const { rowHeight, headingHeight, firstWidth, columnWidth } = sizes;
   const screen = usePageSize();
   const pinning = usePinning();
   const [frameWidth, setFrameWidth] = useState(screen.width);
   const [aboveHeight, setAboveHeight] = useState(0);
   // Counted in whole rows and columns, so that most scroll events change nothing.
-  const [rowsPassed, setRowsPassed] = useState(0);
+  const [rowsPassed, setRowsPassed] = useState<number>();
   const [columnsPassed, setColumnsPassed] = useState(0);
   const onMove = useCallback(
     ({ x, y }: { x?: number; y?: number }) => {
       if (x !== undefined) setColumnsPassed(Math.floor(x / columnWidth));
-      if (y !== undefined) setRowsPassed(Math.floor(y / rowHeight));
+      if (y !== undefined) setRowsPassed(Math.floor((y - aboveHeight) / rowHeight));
     },
-    [columnWidth, rowHeight],
+    [columnWidth, rowHeight, aboveHeight],
   );
 
-  // The first drawing is the one that the reader waits for, so the spare rows follow it.
-  const spareRows = useDeferredValue(SPARE.rows, 0);
   const width = firstWidth + columns.length * columnWidth;
-  const topRow = rowsPassed - Math.floor(aboveHeight / rowHeight);
-  const firstRow = Math.max(0, topRow - spareRows);
-  const lastRow = Math.max(0, topRow + Math.ceil(screen.height / rowHeight)) + spareRows;
-  const across = {
-    columns,
-    sizes,
-    pinned: pinning.pinned,
-    from: Math.max(0, columnsPassed - SPARE.columns),
-    to: columnsPassed + Math.ceil((frameWidth - firstWidth) / columnWidth) + SPARE.columns,
-  };
+  const topRow = rowsPassed ?? Math.floor(-aboveHeight / rowHeight);
+  // One more of each, as the first may be partly out of view.
+  const rowsInView = Math.ceil((screen.height - headingHeight) / rowHeight) + 1;
+  const columnsInView = Math.ceil((frameWidth - firstWidth) / columnWidth) + 1;
+  const down = useDrawnSpan(rows, { from: topRow, to: topRow + rowsInView }, SPARE.rows);
+  const sideways = useDrawnSpan(columns, { from: columnsPassed, to: columnsPassed + columnsInView }, SPARE.columns);
+  const across = { ...sideways, columns, sizes, pinned: pinning.pinned };
 
   return (
     <View onLayout={({ nativeEvent }) => setFrameWidth(nativeEvent.layout.width || screen.width)} style={shared.fill}>
@@ -142,8 +138,9 @@ export function WindowedGrid<Row extends Identified, Col extends Identified>(pro
         headings={<Cells {...across} row={null} cell={(_row, column) => heading(column)} />}
       >
         <View role="rowgroup" style={{ height: rows.length * rowHeight }}>
-          {rows.slice(firstRow, lastRow).map((row, index) => (
-            <Cells key={row.id} {...across} row={row} place={firstRow + index} cell={cell} />
+          {rows.slice(down.from, down.to).map((row, index) => (
+            // Keyed by place, so that a filter refills the cells that are there.
+            <Cells key={down.from + index} {...across} row={row} place={down.from + index} cell={cell} />
           ))}
         </View>
       </TwoWayScroll>

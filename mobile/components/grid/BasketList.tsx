@@ -6,6 +6,7 @@ import {
   type ComparedBid,
   type PublishedTender,
 } from '@tender/models';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Lines } from '@/components/layout/Lines';
@@ -49,9 +50,11 @@ interface BasketListProps {
 
 /** The cheapest ways to buy the list, in plain words. */
 export function BasketList({ tender, bids, rows, baskets, current, onFill, onAward }: BasketListProps) {
-  const unpriced = rows.filter((row) => !isOnOffer(row));
-  const used = new Set(baskets.flatMap(({ bidIds }) => bidIds));
-  const suspect = rows.filter(({ prices }) => prices.some(({ bidId, farOff }) => farOff === 'low' && used.has(bidId)));
+  const unpriced = useMemo(() => rows.filter((row) => !isOnOffer(row)), [rows]);
+  const suspect = useMemo(() => {
+    const used = new Set(baskets.flatMap(({ bidIds }) => bidIds));
+    return rows.filter(({ prices }) => prices.some(({ bidId, farOff }) => farOff === 'low' && used.has(bidId)));
+  }, [rows, baskets]);
   const hint = hintText(tender, baskets);
 
   const card = (basket: Basket) => {

@@ -28,11 +28,16 @@ export function CornerCell({ currency }: { currency: string }) {
   );
 }
 
-export function BidHeading({ bid, onPress }: { bid: ComparedBid; onPress: () => void }) {
+interface BidHeadingProps {
+  bid: ComparedBid;
+  onOpen: (bid: ComparedBid) => void;
+}
+
+export const BidHeading = memo(function BidHeading({ bid, onOpen }: BidHeadingProps) {
   return (
     <Tappable
       accessibilityHint="Opens the bid"
-      onPress={onPress}
+      onPress={() => onOpen(bid)}
       style={[styles.cell, styles.heading, styles.right, isSetAside(bid) && styles.aside]}
     >
       <AppText kind="small" tone="teal" bold numberOfLines={2} style={styles.name}>
@@ -51,7 +56,7 @@ export function BidHeading({ bid, onPress }: { bid: ComparedBid; onPress: () => 
       )}
     </Tappable>
   );
-}
+});
 
 interface ItemCellProps {
   row: ItemRow;
@@ -151,7 +156,7 @@ export function SumTitle({ row }: { row: SumRow }) {
 }
 
 export function SumCell({ row: { sums, itemCount }, bid }: { row: SumRow; bid: ComparedBid }) {
-  const sum = sums.get(bid.id);
+  const sum = sums().get(bid.id);
   return (
     <View style={[styles.cell, styles.right, styles.sum]}>
       {sum ? (

@@ -17,8 +17,8 @@ interface ItemGridProps {
   bids: ComparedBid[];
   winners: Winners | null;
   above: ReactNode;
+  /** These three must keep their identity. */
   onBid: (bid: ComparedBid) => void;
-  /** These two must keep their identity. */
   onItem: (row: ItemRow) => void;
   onPrice: (row: ItemRow, bid: ComparedBid) => void;
 }
@@ -86,9 +86,7 @@ export function ItemGrid({ tender, rows, bids, winners, above, onBid, onItem, on
       columns={columns}
       sizes={sizes}
       cell={cell}
-      heading={(bid) =>
-        bid ? <BidHeading bid={bid} onPress={() => onBid(bid)} /> : <CornerCell currency={tender.currency} />
-      }
+      heading={(bid) => (bid ? <BidHeading bid={bid} onOpen={onBid} /> : <CornerCell currency={tender.currency} />)}
       above={above}
     />
   );

@@ -1,5 +1,5 @@
 import { counted } from '@tender/models';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/buttons/IconButton';
@@ -44,7 +44,8 @@ export function LinePages({ lines, file, inView, onShow, onQuantity, onRemove, o
   const page = Math.min(pageCount - 1, words ? search.page : Math.floor((inView?.index ?? 0) / PAGE));
   const shown = matches.slice(page * PAGE, (page + 1) * PAGE);
   const later = matches.length - (page + 1) * PAGE;
-  const faults = faultsIn(lines);
+  // The first page does not wait for a thousand lines to be checked.
+  const faults = faultsIn(useDeferredValue(lines, []));
 
   function turn(by: number): void {
     const next = (page + by + pageCount) % pageCount;

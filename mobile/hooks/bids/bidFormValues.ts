@@ -3,7 +3,6 @@ import {
   offerSchema,
   pricingProblems,
   counted,
-  totalOfLines,
   writeTypedNumber,
   type ItemList,
   type Offer,
@@ -14,7 +13,7 @@ import * as z from 'zod';
 
 import { answerValues, type AnswerValues } from '@/hooks/requirements/answerFields';
 import { decimalMark } from '@/utils/numberText';
-import { typedLinesOf, type FormLine, type TypedLines } from '@/utils/typedLines';
+import { totalOf, typedLinesOf, type FormLine, type TypedLines } from '@/utils/typedLines';
 import { typedNumber } from '@/utils/typedNumbers';
 
 export type BidFormOutput = Offer & { termsVersion: number };
@@ -48,12 +47,11 @@ export function itemBidFormSchema(
     const problem =
       wrong > 0 ? `Correct ${counted(wrong, 'line')}.` : pricingProblems(list.items, prices, partialBids).prices;
     if (problem) context.addIssue(problem);
-    return prices;
+    return { prices, price: totalOf(lines) };
   });
   return conditions.extend({ price: z.string(), lines: linesField }).transform(({ lines, termsVersion, ...offer }) => ({
     ...offer,
-    price: totalOfLines(list.items, lines),
-    prices: lines,
+    ...lines,
     // The list may lag behind terms that were accepted, and a bid answers only what was on the screen.
     termsVersion: Math.min(termsVersion, list.termsVersion),
   }));

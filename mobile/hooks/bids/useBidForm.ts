@@ -63,7 +63,7 @@ export function useBidForm(tender: OfferedTender, onSent: () => void, itemSchema
   const entry = useEntry({
     schema,
     keepAs: `bid ${id}`,
-    initial: bidFormValues(tender),
+    initial: useMemo(() => bidFormValues(tender), [tender]),
     staysForMore: true,
     send: (input) => sendBid(tender, input, files),
     done: 'Bid received',

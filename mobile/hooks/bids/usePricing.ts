@@ -1,8 +1,8 @@
-import { moneySum, type Item, type ItemList, type OfferedTender } from '@tender/models';
+import type { Item, ItemList, OfferedTender } from '@tender/models';
 import { useCallback, useMemo } from 'react';
 import { useController, type RefCallBack } from 'react-hook-form';
 
-import { EMPTY_LINE, linesReader, withLines, type FormLine, type TypedLines } from '@/utils/typedLines';
+import { EMPTY_LINE, linesReader, totalOf, withLines, type FormLine, type TypedLines } from '@/utils/typedLines';
 
 import { itemBidFormSchema } from './bidFormValues';
 import { useBidForm, type BidFormState } from './useBidForm';
@@ -54,7 +54,7 @@ export function usePricing(tender: OfferedTender, list: ItemList, onSent: () => 
   return {
     form,
     lines,
-    total: moneySum(lines.map(({ total = 0 }) => total)),
+    total: totalOf(lines),
     refusal: fieldState.error?.message,
     removed: Object.keys(typed).length - lines.filter(({ item }) => item.id in typed).length,
     fieldRef: ref,

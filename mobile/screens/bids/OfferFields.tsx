@@ -1,4 +1,5 @@
 import { textLimits, type OfferedTender } from '@tender/models';
+import { memo } from 'react';
 import type { Control } from 'react-hook-form';
 
 import { perUnitText } from '@/components/bids/OfferList';
@@ -35,7 +36,7 @@ export function PriceField({ control, tender, total }: FieldsProps & { tender: O
   );
 }
 
-export function ConditionFields({ control }: FieldsProps) {
+export const ConditionFields = memo(function ConditionFields({ control }: FieldsProps) {
   return (
     <>
       <Across top gap="md">
@@ -63,4 +64,4 @@ export function ConditionFields({ control }: FieldsProps) {
       <TextField control={control} name="note" label="Note" multiline countTo={textLimits.prose} />
     </>
   );
-}
+});

@@ -16,6 +16,7 @@ import { useBidSorting } from '@/hooks/comparison/useComparison';
 import { useGridFilter } from '@/hooks/comparison/useGridFilter';
 import { usePriceGrid, type PricedList } from '@/hooks/comparison/usePriceGrid';
 import { useSplit } from '@/hooks/comparison/useSplit';
+import { useSteadyCallback } from '@/hooks/core/useSteadyCallback';
 import type { StackProps } from '@/navigation/routes';
 import { space } from '@/styles/tokens';
 import { canWin } from '@/utils/bidRemarks';
@@ -40,6 +41,9 @@ function Prices({ tender, bids, list, navigation, route }: PricesProps & { list:
   const [awarding, setAwarding] = useState<ComparedBid | 'split'>();
   const closeAward = (): void => setAwarding(undefined);
 
+  const openBid = useSteadyCallback((bid: ComparedBid) =>
+    navigation.navigate('OpenedBid', { ...route.params, bidId: bid.id }),
+  );
   const { move } = split;
   const isSplitting = split.isOpen && split.winners !== null;
   const onPrice = useCallback(
@@ -88,7 +92,7 @@ function Prices({ tender, bids, list, navigation, route }: PricesProps & { list:
         bids={sorted}
         winners={split.winners}
         above={above}
-        onBid={(bid) => navigation.navigate('OpenedBid', { ...route.params, bidId: bid.id })}
+        onBid={openBid}
         onItem={setLine}
         onPrice={onPrice}
       />
