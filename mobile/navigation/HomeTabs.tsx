@@ -49,6 +49,8 @@ export function HomeTabs({ children }: { children: ReactNode }) {
         tabBarInactiveTintColor: palette.secondaryText,
         tabBarStyle: { height: size.tabBar + insets.bottom },
         tabBarLabelPosition: 'below-icon',
+        // Four larger labels would each be cut short.
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: styles.label,
         tabBarBadgeStyle: [styles.label, styles.besideIcon],
         tabBarHideOnKeyboard: true,

@@ -29,7 +29,7 @@ export function TextField<Values extends FieldValues, Output>({
   const { ref, value = '', onChange, onBlur } = field;
   // A phone's return key is how people put the keyboard away.
   const submit = useAtDesk() && !box.multiline ? use(SubmitContext) : undefined;
-  const counter = countTo ? `${countCharacters(value)} / ${countTo}` : null;
+  const counter = countTo ? `${countCharacters(value)}\u00a0/\u00a0${countTo}` : null;
   return (
     <Labelled
       label={label}
