@@ -12,6 +12,7 @@ export default defineConfig({
   ],
   globalSetup: ['./scripts/builds/server.ts', './scripts/builds/webApp.ts', './e2e/support/certificate.ts'],
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,

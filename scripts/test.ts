@@ -4,7 +4,7 @@ import { existsSync } from 'node:fs';
 import { relative, resolve, sep } from 'node:path';
 
 import { systemChromium } from './chromium';
-import { run } from './run';
+import { run, runBeside } from './run';
 
 function installChromium(): void {
   if (systemChromium()) return;
@@ -41,14 +41,15 @@ function testFile(typed: string, args: string[]): void {
   process.exitCode = 1;
 }
 
-function testEverything(): void {
-  run('npm run lint');
-  run('npm run typecheck');
+async function testEverything(): Promise<void> {
+  // These two keep only one core busy, so the tests run beside them.
+  const checked = runBeside('npm run typecheck && npm run lint');
   vitest(['models', 'server', 'operations', 'transport'].map((name) => `--project=${name}`));
   jest([]);
   playwright(['--project=app']);
+  await checked;
 }
 
 const [file, ...args] = process.argv.slice(2);
 if (file) testFile(file, args);
-else testEverything();
+else await testEverything();
