@@ -9,8 +9,10 @@ import { version } from '../../../package.json';
 import { scratchDir } from '../support/files';
 import { launchServer } from '../support/launch';
 
+// Optimising SQLite, which each install may compile, would take most of the test's time.
+const env = { ...process.env, CFLAGS: '-O0' };
 const run = async (cwd, command, ...args) =>
-  (await promisify(execFile)(command, args, { cwd, maxBuffer: 2 ** 26 })).stdout.trim();
+  (await promisify(execFile)(command, args, { cwd, env, maxBuffer: 2 ** 26 })).stdout.trim();
 
 const sources = {
   'npm pack': async (dir) =>
