@@ -69,7 +69,6 @@ export const writeHeaders = z.object({
 });
 
 export const writeOutcomeSchema = z.object({ taken: z.boolean() });
-export type WriteOutcome = z.infer<typeof writeOutcomeSchema>;
 
 /** For a large body: a list that is too long is refused for that, without every entry being checked first. */
 export function longList<Entry extends z.ZodType>(entry: Entry, max: number, errors: { type: string; length: string }) {

@@ -6,14 +6,14 @@ import { size, space } from '@/styles/tokens';
 
 import { useAtDesk } from './useAtDesk';
 
-/** Two of Column: one under the other on a phone, and side by side at a desk, where `reversed` puts the first at the right. */
+/** Two of Pane: one under the other on a phone, and side by side at a desk, where `reversed` puts the first at the right. */
 export function Columns({ reversed, children }: { reversed?: boolean; children: ReactNode }) {
   const atDesk = useAtDesk();
   return <View style={[styles.spaced, atDesk && (reversed ? styles.reversed : styles.across)]}>{children}</View>;
 }
 
 /** The `side` one is the narrower. */
-export function Column({ side, children }: { side?: boolean; children: ReactNode }) {
+export function Pane({ side, children }: { side?: boolean; children: ReactNode }) {
   const atDesk = useAtDesk();
   return <View style={[styles.spaced, atDesk && (side ? styles.side : styles.main)]}>{children}</View>;
 }

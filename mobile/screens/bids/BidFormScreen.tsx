@@ -2,7 +2,7 @@ import type { OfferedTender } from '@tender/models';
 
 import { Panel } from '@/components/data/Panel';
 import { RestoredNote } from '@/components/form/RestoredNote';
-import { Column, Columns } from '@/components/layout/Columns';
+import { Columns, Pane } from '@/components/layout/Columns';
 import { Loaded } from '@/components/layout/Loaded';
 import { ScreenShell } from '@/components/layout/ScreenShell';
 import { DeadlineFact } from '@/components/tenders/DeadlineFact';
@@ -38,18 +38,18 @@ function BidForm({ tender, onSent }: { tender: OfferedTender; onSent: () => void
         }
       />
       <Columns>
-        <Column>
+        <Pane>
           <Panel title={tender.title}>
             <DeadlineFact tender={tender} />
             <PriceField control={control} tender={tender} total={total} />
             <ConditionFields control={control} />
           </Panel>
           <AnswerFields control={control} requirements={tender.requirements} />
-        </Column>
-        <Column side>
+        </Pane>
+        <Pane side>
           <FilesPanel files={files} sending={entry} />
           <WhoSeesWhat />
-        </Column>
+        </Pane>
       </Columns>
     </ScreenShell>
   );

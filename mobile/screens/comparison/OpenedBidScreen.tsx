@@ -13,7 +13,7 @@ import { markTones } from '@/components/comparison/marks';
 import { ThreadLink } from '@/components/comparison/ThreadLink';
 import { LabelValue } from '@/components/data/LabelValue';
 import { Panel } from '@/components/data/Panel';
-import { Column, Columns } from '@/components/layout/Columns';
+import { Columns, Pane } from '@/components/layout/Columns';
 import { Across } from '@/components/layout/Lines';
 import { Loaded } from '@/components/layout/Loaded';
 import { ScreenShell } from '@/components/layout/ScreenShell';
@@ -56,7 +56,7 @@ function OpenedBid({ tender, bids, navigation, route: { params } }: Opened & Sta
       {(detail) => (
         <ScreenShell width="wide" footer={footer}>
           <Columns>
-            <Column>
+            <Pane>
               <Panel
                 title={nameAndCity(bid.supplier)}
                 aside={
@@ -87,8 +87,8 @@ function OpenedBid({ tender, bids, navigation, route: { params } }: Opened & Sta
                 />
                 <ThreadLink bid={bid} onPress={openThread} />
               </Panel>
-            </Column>
-            <Column side>
+            </Pane>
+            <Pane side>
               <FlagNotes bid={bid} tender={tender} onConfirm={openThread} />
               <AssessmentPanel tender={tender} bid={bid} dayValue={dayValueOf(params, tender.currency)} />
               <Panel title="Receipt">
@@ -97,7 +97,7 @@ function OpenedBid({ tender, bids, navigation, route: { params } }: Opened & Sta
                   The supplier holds the same time and fingerprint. If yours match, what was opened is what was sent.
                 </AppText>
               </Panel>
-            </Column>
+            </Pane>
           </Columns>
           {awarding && (
             <AwardDialog

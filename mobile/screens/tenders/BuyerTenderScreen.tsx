@@ -6,9 +6,9 @@ import { LinkButton } from '@/components/buttons/LinkButton';
 import { LinkRow } from '@/components/buttons/LinkRow';
 import { PushButton } from '@/components/buttons/PushButton';
 import { Fact } from '@/components/data/Fact';
+import { BuyerStanding } from '@/components/tenders/BuyerStanding';
 import { CancelledNote } from '@/components/tenders/CancelledNote';
 import { FreedItemsNote } from '@/components/tenders/FreedItemsNote';
-import { SealedPanel } from '@/components/tenders/SealedPanel';
 import { StruckAwardPanel } from '@/components/tenders/StruckAwardPanel';
 import { TenderHeading } from '@/components/tenders/TenderHeading';
 import { Callout } from '@/components/ui/Callout';
@@ -29,72 +29,6 @@ import { CancelDialog, DeleteDraftDialog } from './EndingDialogs';
 import { FallThroughDialog } from './FallThroughDialog';
 import { CompleteDialog, ExtendDialog } from './TenderDialogs';
 import { TenderPage } from './TenderPage';
-
-/** Where the tender stands, and what the buyer does next. */
-function Standing({ tender }: { tender: OwnTenderDetail }) {
-  const { status, bidCount, need, openedAt, struckAwards } = tender;
-  if (status === 'draft')
-    return (
-      <Callout
-        tone="grey"
-        icon="edit"
-        title="Only you can see this draft"
-        text={`Next: ${isFinalRound(tender) ? 'set its deadline' : 'finish the terms'} and publish it.`}
-      />
-    );
-  if (hasPublishedTerms(tender) && (status === 'published' || (bidCount > 0 && openedAt === null)))
-    return <SealedPanel tender={tender} />;
-  if (tender.inFinalRound) return null;
-  if (status === 'evaluating' && bidCount === 0 && isFinalRound(tender))
-    return <Callout tone="amber" title="No final offers arrived" text="Next: award one of the first offers." />;
-  if (status === 'evaluating' && struckAwards.length > 0)
-    return (
-      <Callout
-        tone="amber"
-        icon="link-off"
-        title="The award fell through"
-        text={
-          bidCount > struckAwards.length
-            ? 'Next: award another bid, or cancel the tender.'
-            : 'Next: duplicate the tender to try again, or cancel it.'
-        }
-      />
-    );
-  if (need === 'award')
-    return (
-      <Callout
-        tone="amber"
-        icon="lock-open"
-        title={`${counted(bidCount, 'bid')} opened`}
-        text={
-          tender.partialBids
-            ? 'Next: compare them, and award one or split the list.'
-            : 'Next: compare them and award one.'
-        }
-      />
-    );
-  if (need === 'complete')
-    return (
-      <Callout
-        icon="local-shipping"
-        title="Waiting for delivery"
-        text={
-          tender.awards.length > 1
-            ? 'Next: complete each order below once it has arrived.'
-            : 'Next: complete the tender once it has arrived.'
-        }
-      />
-    );
-  if (need === 'review')
-    return (
-      <Callout tone="amber" icon="star" title="Your review is waiting" text="Next: tell other buyers how it went." />
-    );
-  if (status === 'evaluating')
-    return (
-      <Callout tone="amber" title="No bids arrived" text="Next: duplicate the tender to try again, or cancel it." />
-    );
-  return null;
-}
 
 function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; navigation: Navigation }) {
   const { id, status, need, awards } = tender;
@@ -119,7 +53,7 @@ function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; navigation
           <Fact icon="inbox" text={counted(tender.bidCount, 'bid')} />
         )}
         {status === 'cancelled' && <CancelledNote tender={tender} />}
-        <Standing tender={tender} />
+        <BuyerStanding tender={tender} />
         <FollowUpNotes tender={tender} kind="correction" navigation={navigation} />
         <RoundNote tender={tender} navigation={navigation} />
         <FreedItemsNote tender={tender} onAward={go('Compare')} />

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { LabelValue } from '@/components/data/LabelValue';
 import { Panel } from '@/components/data/Panel';
 import { ShortFeed } from '@/components/data/ShortFeed';
-import { Column, Columns } from '@/components/layout/Columns';
+import { Columns, Pane } from '@/components/layout/Columns';
 import { Loaded, StaleNote } from '@/components/layout/Loaded';
 import { ScreenShell } from '@/components/layout/ScreenShell';
 import { useAtDesk } from '@/components/layout/useAtDesk';
@@ -48,11 +48,11 @@ export function TenderPage({ id, navigation, children }: TenderPageProps) {
           <StaleNote remote={remote} />
           {atDesk && <TenderTitle tender={tender} />}
           <Columns reversed>
-            <Column side>
+            <Pane side>
               {children(tender)}
               {tender.status !== 'draft' && atDesk && <HistoryPanel id={tender.id} />}
-            </Column>
-            <Column>
+            </Pane>
+            <Pane>
               {tender.status !== 'draft' && <NoticesPanel tenderId={tender.id} />}
               <Panel title="Terms">
                 <TermsList tender={tender} opening={opening} />
@@ -62,7 +62,7 @@ export function TenderPage({ id, navigation, children }: TenderPageProps) {
               )}
               {tender.status !== 'draft' && <QuestionsPanel tender={tender} />}
               {tender.status !== 'draft' && !atDesk && <HistoryPanel id={tender.id} />}
-            </Column>
+            </Pane>
           </Columns>
         </ScreenShell>
       )}

@@ -10,7 +10,7 @@ import { FieldPair } from '@/components/form/FieldPair';
 import { RadioField } from '@/components/form/RadioField';
 import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
-import { Column, Columns } from '@/components/layout/Columns';
+import { Columns, Pane } from '@/components/layout/Columns';
 import { Across, Lines } from '@/components/layout/Lines';
 import { quantityText, visibilityWords } from '@/components/tenders/wording';
 import { AppText } from '@/components/ui/AppText';
@@ -52,7 +52,7 @@ export function TermsFields<Output>({
   const currencyChoices = currencies.map(({ code, name }) => ({ value: code, label: `${code} · ${name}` }));
   return (
     <Columns>
-      <Column>
+      <Pane>
         <Panel title="What you need">
           <TextField control={control} name="title" label="Title" required />
           <TextField
@@ -101,8 +101,8 @@ export function TermsFields<Output>({
           </Lines>
         </ItemListField>
         <RequirementsField control={control} />
-      </Column>
-      <Column side>
+      </Pane>
+      <Pane side>
         <Panel title="Bidding">
           <SelectField control={control} name="currency" label="Currency" required choices={currencyChoices} />
           <BudgetFields control={control} />
@@ -126,7 +126,7 @@ export function TermsFields<Output>({
           )}
         </Panel>
         {children}
-      </Column>
+      </Pane>
     </Columns>
   );
 }
