@@ -1,5 +1,5 @@
 import { counted } from '@tender/models';
-import { useDeferredValue, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/buttons/IconButton';
@@ -47,6 +47,15 @@ export function LinePages({ lines, file, inView, onShow, onQuantity, onRemove, o
   // The first page does not wait for a thousand lines to be checked.
   const faults = faultsIn(useDeferredValue(lines, []));
 
+  const count = lines.length;
+  const isSearching = words !== '';
+  const onNext = useCallback(
+    (index: number) => {
+      if (!isSearching && index + 1 < count) onShow({ index: index + 1, focus: true });
+    },
+    [isSearching, count, onShow],
+  );
+
   function turn(by: number): void {
     const next = (page + by + pageCount) % pageCount;
     if (words) setSearch({ ...search, page: next });
@@ -78,14 +87,15 @@ export function LinePages({ lines, file, inView, onShow, onQuantity, onRemove, o
           <SectionHeading item={line} previous={shown[place - 1]?.line} />
           <LineRow
             line={line}
+            index={index}
             number={number}
             noun={file ? 'row' : 'item'}
             remark={file?.remarks.get(number)}
             asked={asked?.index === index ? asked : undefined}
-            onQuantity={(quantity) => onQuantity(index, quantity)}
-            onNext={() => !words && index + 1 < lines.length && onShow({ index: index + 1, focus: true })}
-            onRemove={() => onRemove(index)}
-            onEdit={onEdit && (() => onEdit(index))}
+            onQuantity={onQuantity}
+            onNext={onNext}
+            onRemove={onRemove}
+            onEdit={onEdit}
           />
         </View>
       ))}

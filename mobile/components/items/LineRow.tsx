@@ -1,5 +1,5 @@
 import { LINE_DECIMALS } from '@tender/models';
-import { use, useEffect, useRef } from 'react';
+import { memo, use, useEffect, useRef } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { IconButton } from '@/components/buttons/IconButton';
@@ -18,6 +18,7 @@ import { ItemLabel } from './ItemLabel';
 
 interface LineRowProps {
   line: ItemLine;
+  index: number;
   number: number;
   /** "item" or "row": what `number` counts. */
   noun: string;
@@ -25,14 +26,16 @@ interface LineRowProps {
   remark?: string;
   /** Set while this is the line that was last asked for. */
   asked?: LineInView;
-  onQuantity: (typed: string) => void;
-  onNext: () => void;
-  onRemove: () => void;
-  onEdit?: () => void;
+  /** While these four keep their identity, a key redraws only its own row. */
+  onQuantity: (index: number, typed: string) => void;
+  onNext: (index: number) => void;
+  onRemove: (index: number) => void;
+  onEdit?: (index: number) => void;
 }
 
 /** A line of the buyer's list, with its quantity ready to be typed over. */
-export function LineRow({ line, number, noun, remark, asked, onQuantity, onNext, onRemove, onEdit }: LineRowProps) {
+export const LineRow = memo(function LineRow(props: LineRowProps) {
+  const { line, index, number, noun, remark, asked, onQuantity, onNext, onRemove, onEdit } = props;
   const [view, box] = [useRef<View>(null), useRef<TextInput>(null)];
   const reveal = use(RevealContext);
   useEffect(() => {
@@ -49,7 +52,7 @@ export function LineRow({ line, number, noun, remark, asked, onQuantity, onNext,
       <Across gap="xs">
         <View style={shared.fill}>
           {onEdit ? (
-            <Tappable aria-label={`Edit ${noun} ${number}`} onPress={onEdit}>
+            <Tappable aria-label={`Edit ${noun} ${number}`} onPress={() => onEdit(index)}>
               {label}
             </Tappable>
           ) : (
@@ -66,11 +69,11 @@ export function LineRow({ line, number, noun, remark, asked, onQuantity, onNext,
             submitBehavior="submit"
             value={line.quantity}
             invalid={fault !== undefined}
-            onChangeText={onQuantity}
-            onSubmitEditing={onNext}
+            onChangeText={(typed) => onQuantity(index, typed)}
+            onSubmitEditing={() => onNext(index)}
           />
         </View>
-        <IconButton icon="delete-outline" label={`Remove ${noun} ${number}`} onPress={onRemove} />
+        <IconButton icon="delete-outline" label={`Remove ${noun} ${number}`} onPress={() => onRemove(index)} />
       </Across>
       {message ? (
         <AppText kind="small" tone={fault ? 'red' : 'amber'}>
@@ -79,7 +82,7 @@ export function LineRow({ line, number, noun, remark, asked, onQuantity, onNext,
       ) : null}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { paddingVertical: space.sm, borderBottomWidth: size.line, borderColor: palette.divider },

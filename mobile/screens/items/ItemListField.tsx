@@ -9,6 +9,7 @@ import { Pending } from '@/components/layout/Loaded';
 import { AppText } from '@/components/ui/AppText';
 import { Callout } from '@/components/ui/Callout';
 import { FailureNote } from '@/components/ui/FailureNote';
+import { useSteadyCallback } from '@/hooks/core/useSteadyCallback';
 import type { ItemListDraft } from '@/hooks/items/useItemList';
 import { useListImport } from '@/hooks/items/useListImport';
 import type { ItemLine } from '@/utils/itemLines';
@@ -57,8 +58,8 @@ function ListEditor({ list, lines, children }: ItemListFieldProps & { lines: Ite
         lines={lines}
         inView={list.inView}
         onShow={list.show}
-        onQuantity={list.setQuantity}
-        onRemove={list.remove}
+        onQuantity={useSteadyCallback(list.setQuantity)}
+        onRemove={useSteadyCallback(list.remove)}
         onEdit={setDialog}
       />
       {list.undo && (
