@@ -88,15 +88,16 @@ async function purchasesOf(db: Db, buyerId: string, slice: Dated[]): Promise<Pur
 }
 
 /** The earliest first. They are read in slices, with other work let in between. */
-export async function purchasesIn(db: Db, buyerId: string, period: Period): Promise<Purchase[]> {
-  // By reference, as a tender that is awarded anew during the reading comes up twice.
-  const purchases = new Map<number, Purchase>();
+export async function* purchasesIn(db: Db, buyerId: string, period: Period): AsyncGenerator<Purchase[]> {
+  // A tender that is awarded anew during the reading comes up twice.
+  const seen = new Set<number>();
   let cursor: string | undefined;
   do {
     const { items, nextCursor } = await awardedIn(db, buyerId, period, cursor);
-    for (const purchase of await purchasesOf(db, buyerId, items)) purchases.set(purchase.reference, purchase);
+    const slice = (await purchasesOf(db, buyerId, items)).filter(({ reference }) => !seen.has(reference));
+    for (const { reference } of slice) seen.add(reference);
+    yield slice;
     cursor = nextCursor ?? undefined;
     await nextTurn();
   } while (cursor);
-  return [...purchases.values()];
 }

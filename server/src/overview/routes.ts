@@ -1,3 +1,6 @@
+import { Readable } from 'node:stream';
+import { ReadableStream } from 'node:stream/web';
+
 import { awardOverviewSchema, overviewExportRequest, periodSchema } from '@tender/models';
 
 import { purchasesIn } from './queries';
@@ -12,7 +15,7 @@ export const overviewRoutes: Endpoint[] = [
     access: 'buyer',
     query: periodSchema,
     gives: awardOverviewSchema,
-    handle: async ({ context, actor, query }) => overviewOf(await purchasesIn(context.db, actor.id, query)),
+    handle: ({ context, actor, query }) => overviewOf(purchasesIn(context.db, actor.id, query)),
   }),
   endpoint({
     route: 'GET /awards/export',
@@ -21,7 +24,8 @@ export const overviewRoutes: Endpoint[] = [
     query: overviewExportRequest,
     async handle({ context, actor, query, reply }) {
       const bytes = await context.threads.run(actor.id, 'writeOverview', async () => ({
-        purchases: await purchasesIn(context.db, actor.id, query),
+        // Read before the thread's time starts, and handed over slice by slice, as one copy would hold others up.
+        slices: ReadableStream.from(await Readable.from(purchasesIn(context.db, actor.id, query)).toArray()),
         request: query,
       }));
       return sendWorkbook(reply, 'Awards', bytes);

@@ -1,55 +1,98 @@
-import { sumOfHundredths, type AwardOverview, type CurrencyTotals, type Saving, type Sum } from '@tender/models';
+import {
+  sumOfHundredths,
+  type AwardOverview,
+  type Category,
+  type CurrencyTotals,
+  type Saving,
+  type Sum,
+} from '@tender/models';
 
 import type { Purchase } from './queries';
 
-/** As `Map.groupBy`, which Node 20 lacks. */
-function grouped<Item, Key>(items: Item[], keyOf: (item: Item) => Key): Map<Key, Item[]> {
-  const groups = new Map(items.map((item): [Key, Item[]] => [keyOf(item), []]));
-  for (const item of items) groups.get(keyOf(item))?.push(item);
-  return groups;
-}
-
-const added = (amounts: number[]): bigint => amounts.reduce((sum, amount) => sum + BigInt(amount), 0n);
-
 /** Of one amount for each tender. */
-function tallyOf(amounts: number[]): { tenderCount: number; total: Sum } {
-  return { tenderCount: amounts.length, total: sumOfHundredths(added(amounts)) };
+class Tally {
+  count = 0;
+  sum = 0n;
+
+  add(hundredths: number): void {
+    this.count++;
+    this.sum += BigInt(hundredths);
+  }
+
+  view(): { tenderCount: number; total: Sum } {
+    return { tenderCount: this.count, total: sumOfHundredths(this.sum) };
+  }
 }
 
-const totalsOf = (purchases: Purchase[]): number[] => purchases.map(({ total }) => total);
-const largestFirst = (a: { total: Sum }, b: { total: Sum }): number => Number(b.total) - Number(a.total);
-
-function savingOf(purchases: Purchase[], measure: 'budget' | 'median'): Saving {
-  const totals = totalsOf(purchases.filter((purchase) => purchase[measure] !== null));
-  if (totals.length === 0) return null;
-  const against = added(purchases.flatMap((purchase) => purchase[measure] ?? []));
-  return { ...tallyOf(totals), against: sumOfHundredths(against), saved: sumOfHundredths(against - added(totals)) };
+class SupplierTally extends Tally {
+  orgName = '';
+  city = '';
 }
 
-function currencyTotals(currency: string, purchases: Purchase[]): CurrencyTotals {
-  const bySupplier = grouped(
-    purchases.flatMap(({ awards }) => awards),
-    ({ supplierId }) => supplierId,
-  );
-  const byCategory = grouped(purchases, ({ category }) => category);
-  return {
-    currency,
-    ...tallyOf(totalsOf(purchases)),
-    budget: savingOf(purchases, 'budget'),
-    median: savingOf(purchases, 'median'),
-    suppliers: Array.from(bySupplier, ([id, awards]) => {
-      const { orgName, city } = awards.at(-1)!;
-      return { id, orgName, city, ...tallyOf(awards.map(({ amount }) => amount)) };
-    }).sort(largestFirst),
-    categories: Array.from(byCategory, ([category, some]) => ({ category, ...tallyOf(totalsOf(some)) })).sort(
-      largestFirst,
-    ),
-  };
+/** Of the tenders that have something to be held against. */
+class SavingTally {
+  private readonly awarded = new Tally();
+  private against = 0n;
+
+  add(total: number, against: number | null): void {
+    if (against === null) return;
+    this.awarded.add(total);
+    this.against += BigInt(against);
+  }
+
+  view(): Saving {
+    const { awarded, against } = this;
+    if (awarded.count === 0) return null;
+    return { ...awarded.view(), against: sumOfHundredths(against), saved: sumOfHundredths(against - awarded.sum) };
+  }
 }
 
-/** `purchases` come earliest first. */
-export function overviewOf(purchases: Purchase[]): AwardOverview {
-  const byCurrency = grouped(purchases, ({ currency }) => currency);
-  const currencies = Array.from(byCurrency, ([currency, some]) => currencyTotals(currency, some));
+function entryOf<Key, Entry>(entries: Map<Key, Entry>, key: Key, Blank: new () => Entry): Entry {
+  if (!entries.has(key)) entries.set(key, new Blank());
+  return entries.get(key)!;
+}
+
+const largestFirst = <Key, Entry extends Tally>(tallies: Map<Key, Entry>): [Key, Entry][] =>
+  [...tallies].sort(([, a], [, b]) => Number(b.sum - a.sum));
+
+class CurrencyTally {
+  private readonly all = new Tally();
+  private readonly budget = new SavingTally();
+  private readonly median = new SavingTally();
+  private readonly suppliers = new Map<string, SupplierTally>();
+  private readonly categories = new Map<Category, Tally>();
+
+  add({ total, budget, median, category, awards }: Purchase): void {
+    this.all.add(total);
+    this.budget.add(total, budget);
+    this.median.add(total, median);
+    entryOf(this.categories, category, Tally).add(total);
+    for (const { supplierId, orgName, city, amount } of awards)
+      Object.assign(entryOf(this.suppliers, supplierId, SupplierTally), { orgName, city }).add(amount);
+  }
+
+  view(currency: string): CurrencyTotals {
+    return {
+      currency,
+      ...this.all.view(),
+      budget: this.budget.view(),
+      median: this.median.view(),
+      suppliers: largestFirst(this.suppliers).map(([id, tally]) => ({
+        id,
+        orgName: tally.orgName,
+        city: tally.city,
+        ...tally.view(),
+      })),
+      categories: largestFirst(this.categories).map(([category, tally]) => ({ category, ...tally.view() })),
+    };
+  }
+}
+
+/** Purchases come earliest first. Each slice is added as it comes, so a long period holds nobody up. */
+export async function overviewOf(slices: AsyncIterable<Purchase[]> | Purchase[][]): Promise<AwardOverview> {
+  const tallies = new Map<string, CurrencyTally>();
+  for await (const slice of slices)
+    for (const purchase of slice) entryOf(tallies, purchase.currency, CurrencyTally).add(purchase);
+  const currencies = Array.from(tallies, ([currency, tally]) => tally.view(currency));
   return { currencies: currencies.sort((a, b) => b.tenderCount - a.tenderCount) };
 }

@@ -116,19 +116,22 @@ function purchaseSections(purchases: Purchase[]): Section[] {
   ];
 }
 
-export function writeOverview({
-  purchases,
+export async function writeOverview({
+  slices,
   request,
 }: {
-  purchases: Purchase[];
+  slices: AsyncIterable<Purchase[]>;
   request: OverviewExportRequest;
 }): Promise<Uint8Array> {
+  const purchases: Purchase[] = [];
+  for await (const slice of slices) purchases.push(...slice);
+  const { currencies } = await overviewOf([purchases]);
   const about = labelled('About', [
     ['Awarded from', cells.time(request.from)],
     ['Awarded before', cells.time(request.before)],
     ['Budget', savingRules.budget],
     ['Median bid', savingRules.median],
   ]);
-  const sections = [...totalSections(overviewOf(purchases).currencies), ...purchaseSections(purchases), about];
+  const sections = [...totalSections(currencies), ...purchaseSections(purchases), about];
   return recordAsXlsx(sheetsOf(request.timeZone, sections));
 }
