@@ -125,15 +125,17 @@ export function doubleMedian(prices: readonly number[]): number {
   return (prices[Math.floor(middle)] ?? 0) + (prices[Math.ceil(middle)] ?? 0);
 }
 
-/** Each bid with how it stands among the others and against the budget. */
-export function assessBids(bids: readonly OpenedBid[], budget: number | null): ComparedBid[] {
+type Standing = Omit<ComparedBid, keyof OpenedBid>;
+
+/** Gives how a bid stands among these and against the budget. */
+export function standingAmong(bids: readonly OpenedBid[], budget: number | null): (bid: OpenedBid) => Standing {
   const prices = sortedPrices(bids);
   const [lowest = 0, nextLowest = 0] = prices;
   const remaining = bids.filter((bid) => !isSetAside(bid));
   const fastest = remaining.reduce((days, bid) => Math.min(days, bid.deliveryDays), Infinity);
   const bestRating = remaining.reduce((rating, bid) => Math.max(rating, bid.supplier.ratingAvg), 0);
 
-  return bids.map((bid) => {
+  return (bid) => {
     const price = toHundredths(bid.price);
     const [remains, counts] = [!isSetAside(bid), isComparable(bid)];
     // 40% under the median, or 30% under the next: the thresholds of Ukraine's Prozorro. It takes the mean, which
@@ -141,7 +143,6 @@ export function assessBids(bids: readonly OpenedBid[], budget: number | null): C
     const farUnderMedian = price * 20 <= doubleMedian(prices) * 6;
     const farUnderNext = price === lowest && price * 10 <= nextLowest * 7;
     return {
-      ...bid,
       gapToLowest: counts ? fromHundredths(price - lowest) : null,
       isLowest: counts && price === lowest,
       meetsRequirements: bid.answers.every(({ met }) => met !== false),
@@ -150,7 +151,12 @@ export function assessBids(bids: readonly OpenedBid[], budget: number | null): C
       overBudget: remains && budget !== null && bid.price > budget,
       unusuallyLow: counts && prices.length > 1 && (farUnderMedian || farUnderNext),
     };
-  });
+  };
+}
+
+export function assessBids(bids: readonly OpenedBid[], budget: number | null): ComparedBid[] {
+  const standingOf = standingAmong(bids, budget);
+  return bids.map((bid) => ({ ...bid, ...standingOf(bid) }));
 }
 
 export function costOfWaiting(bid: OpenedBid, dayValue: number): number {

@@ -3,6 +3,7 @@ import { DAY, HOUR } from '@tender/models';
 import type { Actor, Context } from '../core/context';
 import { Refusal } from '../core/refusal';
 import { newSecret, sha256 } from '../core/secrets';
+import { prepared, type Slots } from '../database/prepared';
 import { deleteInSlices } from '../database/slices';
 import type { Db, Row, SessionEnd } from '../database/tables';
 import { isFullDisk } from '../storage/room';
@@ -76,18 +77,21 @@ export async function storeWaitingSessions(context: Context): Promise<void> {
   }
 }
 
+const sessionWith = prepared(({ db }, slot: Slots<{ tokenHash: string }>) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select([...actorColumns, 'sessions.usedAt', 'sessions.endedBy'])
+    .where('tokenHash', '=', slot('tokenHash')),
+);
+
 export async function authenticate(context: Context, tokenHash: string): Promise<Actor> {
   const credentials = context.waitingSessions.get(tokenHash);
   const waiting = credentials && (await actorWith(context, context.db, credentials));
   if (waiting) return waiting;
 
   const now = context.now();
-  const session = await context.db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select([...actorColumns, 'sessions.usedAt', 'sessions.endedBy'])
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
+  const [session] = await sessionWith(context.database, { tokenHash });
   if (session?.endedBy) throw new Refusal(401, 'signed_out', endMessages[session.endedBy]);
   if (!session || session.usedAt <= now - IDLE_LIMIT)
     throw new Refusal(401, 'signed_out', 'You are signed out. Sign in again.');

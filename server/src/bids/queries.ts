@@ -51,12 +51,11 @@ export async function visibleBid(db: Db, actor: Actor, id: string): Promise<BidR
 async function bidDetail(db: Db, bid: BidRow, tender: TenderRow): Promise<BidDetail> {
   const stored = db.selectFrom('awards').select(['amount', 'itemIds']).where('bidId', '=', bid.id);
   const award = bid.status === 'awarded' || bid.status === 'lost' ? await stored.executeTakeFirst() : undefined;
-  return {
-    ...tenderBidView({ ...bid, awardedAmount: award?.amount ?? null }, tender),
+  return Object.assign(tenderBidView({ ...bid, awardedAmount: award?.amount ?? null }, tender), {
     attachments: bid.documentCount > 0 ? await attachmentsOf(db, bid.id) : [],
     prices: await linePricesOf(db, bid),
     awardedItemIds: award && bid.status === 'awarded' ? itemIdsOf(award) : undefined,
-  };
+  });
 }
 
 /** Its version tells how often a bid was edited, which is for its supplier alone to know. */

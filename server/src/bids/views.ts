@@ -79,8 +79,7 @@ export function tenderBidView(
   const fellThrough = bid.status === 'lost' && bid.awardedAmount !== null;
   // Those who were not finalists have lost, and know of no other round.
   const decidedElsewhere = bid.status === 'submitted' && tender.decidedElsewhereAt !== null;
-  return {
-    ...bidView(bid),
+  return Object.assign(bidView(bid), {
     tender: {
       title: tender.title,
       status: tender.status,
@@ -94,5 +93,5 @@ export function tenderBidView(
     awardedPrice: bid.awardedAmount === null || fellThrough ? undefined : fromHundredths(bid.awardedAmount),
     withdrawnAt: toTimestamp(bid.withdrawnAt) ?? undefined,
     rank: bid.sharedRank ?? undefined,
-  };
+  });
 }

@@ -1,7 +1,7 @@
 import {
-  assessBids,
   meanRating,
   sortBids,
+  standingAmong,
   type Adjustment,
   type BidOrder,
   type ComparedBid,
@@ -10,7 +10,6 @@ import {
 } from '@tender/models';
 
 import type { GridFacts } from './grid';
-import { struckAwardsOf } from '../awards/queries';
 import { answersOf, bidColumns, bidView } from '../bids/views';
 import type { BuyerActor, Context } from '../core/context';
 import { forbidden } from '../core/refusal';
@@ -33,6 +32,7 @@ export const adjustmentsOf = ({ adjustments }: { adjustments: string }): Adjustm
 async function bidsOn(db: Db, tender: TenderRow): Promise<OpenedBid[]> {
   const rows = await openedBids(db, tender.buyerId)
     .innerJoin('users', 'users.id', 'bids.supplierId')
+    .leftJoin('awards', 'awards.bidId', 'bids.id')
     .select([
       ...bidColumns,
       ...partyColumns,
@@ -41,33 +41,34 @@ async function bidsOn(db: Db, tender: TenderRow): Promise<OpenedBid[]> {
       'adjustments',
       'deletionRequestedAt',
       'deletedAt',
+      'awards.struckAt',
     ])
     .select(tender.awardedBidId === null ? presentStanding : standingAtAward)
     .$narrowType<Record<(typeof presentStanding)[number], number>>()
     .where('tenders.id', '=', tender.id)
     .execute();
   const firstPrices = new Map((await finalistsOf(db, tender)).map(({ supplierId, price }) => [supplierId, price]));
-  const struck = new Set((await struckAwardsOf(db, tender)).map(({ bidId }) => bidId));
-  return rows.map((row) => ({
-    ...bidView(row),
-    answers: answersOf(row) ?? [],
-    setAside: row.setAside,
-    fellThrough: struck.has(row.id) || undefined,
-    adjustments: adjustmentsOf(row),
-    firstPrice: firstPrices.get(row.supplierId),
-    documentCount: row.documentCount,
-    supplier: {
-      id: row.supplierId,
-      orgName: row.orgName,
-      city: row.city,
-      ratingAvg: meanRating(row.starSum, row.ratingCount),
-      ratingCount: row.ratingCount,
-      onTimeShare: onTimeShareOf(row),
-      backedOutCount: row.backedOutCount,
-      leaving: row.deletionRequestedAt !== null && row.deletedAt === null,
-      deleted: row.deletedAt !== null,
-    },
-  }));
+  return rows.map((row) =>
+    Object.assign(bidView(row), {
+      answers: answersOf(row) ?? [],
+      setAside: row.setAside,
+      fellThrough: row.struckAt !== null || undefined,
+      adjustments: adjustmentsOf(row),
+      firstPrice: firstPrices.get(row.supplierId),
+      documentCount: row.documentCount,
+      supplier: {
+        id: row.supplierId,
+        orgName: row.orgName,
+        city: row.city,
+        ratingAvg: meanRating(row.starSum, row.ratingCount),
+        ratingCount: row.ratingCount,
+        onTimeShare: onTimeShareOf(row),
+        backedOutCount: row.backedOutCount,
+        leaving: row.deletionRequestedAt !== null && row.deletedAt === null,
+        deleted: row.deletedAt !== null,
+      },
+    }),
+  );
 }
 
 const whySealed: Partial<Record<TenderStatus, string>> = {
@@ -83,7 +84,13 @@ export async function openedTender(context: Context, buyer: BuyerActor, tenderId
 
 /** The comparison, for the screen and the record alike. */
 export async function comparedBids(db: Db, tender: TenderRow, order: BidOrder): Promise<ComparedBid[]> {
-  return sortBids(assessBids(await bidsOn(db, tender), termsOf(tender).budget), order);
+  const bids = await bidsOn(db, tender);
+  const standingOf = standingAmong(bids, termsOf(tender).budget);
+  // Adding to a spread copy of each bid would take a third of the request's time.
+  return sortBids(
+    bids.map((bid) => Object.assign(bid, standingOf(bid))),
+    order,
+  );
 }
 
 export async function gridFacts(db: Db, tender: TenderRow): Promise<GridFacts> {

@@ -2,6 +2,7 @@ import { MINUTE, type NoticeKind } from '@tender/models';
 import { sql, type Expression, type UpdateObject } from 'kysely';
 
 import type { Context } from './context';
+import { prepared, type Slots } from '../database/prepared';
 import type { Db, Tables } from '../database/tables';
 
 export interface Notice {
@@ -45,35 +46,53 @@ export async function takeQueued(db: Db, num: number, notices: Notices): Promise
   for (const userId of JSON.parse(slice.userIds) as string[]) notices.set(userId, slice);
 }
 
-async function insertFor(db: Db, userIds: string[], { kind, tenderId, bidId, createdAt }: Notice): Promise<void> {
-  await db
-    .insertInto('notifications')
-    .columns(['userId', 'seq', 'id', 'kind', 'tenderId', 'bidId', 'createdAt'])
-    .expression(
-      db
-        .selectFrom('inboxes')
-        .select(({ fn, val, cast }) => [
-          'userId',
-          'lastSeq',
-          cast(fn('gen_random_uuid'), 'text').as('id'),
-          val(kind).as('kind'),
-          val(tenderId).as('tenderId'),
-          val(bidId ?? null).as('bidId'),
-          cast(val(createdAt), 'bigint').as('createdAt'),
-        ])
-        .where('userId', 'in', userIds),
-    )
-    .execute();
-}
+/** `userIds` is a JSON list, here and below. */
+const addNotifications = prepared(
+  ({ db, oneOf }, slot: Slots<Omit<Notice, 'bidId'> & { bidId: string | null; userIds: string }>) =>
+    db
+      .insertInto('notifications')
+      .columns(['userId', 'seq', 'id', 'kind', 'tenderId', 'bidId', 'createdAt'])
+      .expression(
+        db
+          .selectFrom('inboxes')
+          .select(({ fn, cast }) => [
+            'userId',
+            'lastSeq',
+            cast(fn('gen_random_uuid'), 'text').as('id'),
+            slot('kind').as('kind'),
+            slot('tenderId').as('tenderId'),
+            slot('bidId').as('bidId'),
+            cast(slot('createdAt'), 'bigint').as('createdAt'),
+          ])
+          .where(oneOf('userId', slot('userIds'))),
+      ),
+);
 
 /** Starts the wait of an inbox that has none running. What it held before is never mailed. */
-function awaitingMail(now: number, ifWriter: Expression<number>): UpdateObject<Tables, 'inboxes'> {
+function awaitingMail(until: Expression<number>, ifWriter: Expression<number>): UpdateObject<Tables, 'inboxes'> {
   const dueAt = sql.ref('mailDueAt');
   return {
-    mailDueAt: sql`case when ${ifWriter} = 1 then ${dueAt} else coalesce(${dueAt}, ${now + UNREAD_BEFORE_MAIL}) end`,
+    mailDueAt: sql`case when ${ifWriter} = 1 then ${dueAt} else coalesce(${dueAt}, ${until}) end`,
     mailedSeq: sql`case when ${dueAt} is null then ${sql.ref('lastSeq')} else ${sql.ref('mailedSeq')} end`,
   };
 }
+
+const advancingInboxes = (sendsMail: boolean) =>
+  prepared(({ db, locking, oneOf }, slot: Slots<{ userIds: string; writerId: string; mailDueAt: number }>) => {
+    const ifWriter = sql<number>`case when ${sql.ref('userId')} = ${slot('writerId')} then 1 else 0 end`;
+    // Inboxes are locked last and in one order, so no two writes wait for each other. A deleted account has none.
+    const inOrder = db
+      .selectFrom('inboxes')
+      .select('userId')
+      .where(oneOf('userId', slot('userIds')))
+      .orderBy('userId');
+    return db
+      .updateTable('inboxes')
+      .set({ lastSeq: sql`${sql.ref('lastSeq')} + 1 - ${ifWriter}`, revision: sql`revision + ${ifWriter}` })
+      .set(sendsMail ? awaitingMail(slot('mailDueAt'), ifWriter) : {})
+      .where('userId', 'in', locking(inOrder));
+  });
+const [advanceWithMail, advanceWithoutMail] = [advancingInboxes(true), advancingInboxes(false)];
 
 /**
  * Each notification takes the next number of its inbox, whose row then stays locked until the commit.
@@ -84,16 +103,10 @@ export async function deliverNotices(context: Context, db: Db, notices: Notices,
   const { database, sendsMail, now } = context;
   const userIds = [...notices.keys(), writerId].filter(Boolean);
   if (userIds.length === 0) return [];
-  const ifWriter = sql<number>`case when ${sql.ref('userId')} = ${writerId} then 1 else 0 end`;
-  // Inboxes are locked last and in one order, so no two writes wait for each other. A deleted account has none.
-  const inOrder = db.selectFrom('inboxes').select('userId').where('userId', 'in', userIds).orderBy('userId');
-  await db
-    .updateTable('inboxes')
-    .set({ lastSeq: sql`${sql.ref('lastSeq')} + 1 - ${ifWriter}`, revision: sql`revision + ${ifWriter}` })
-    .set(sendsMail ? awaitingMail(now(), ifWriter) : {})
-    .where('userId', 'in', database.locking(inOrder))
-    .execute();
-  for (const [notice, audience] of audiencesOf(notices)) await insertFor(db, audience, notice);
+  const advance = sendsMail ? advanceWithMail : advanceWithoutMail;
+  await advance(database, { userIds: JSON.stringify(userIds), writerId, mailDueAt: now() + UNREAD_BEFORE_MAIL }, db);
+  for (const [{ kind, tenderId, bidId = null, createdAt }, audience] of audiencesOf(notices))
+    await addNotifications(database, { kind, tenderId, bidId, createdAt, userIds: JSON.stringify(audience) }, db);
   await database.announce(db, userIds);
   return userIds;
 }

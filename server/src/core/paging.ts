@@ -29,6 +29,9 @@ function afterCursor({ direction, columns }: ListOrder, cursor: string): Express
   return sql`(${sql.join(Object.keys(columns).map(sql.ref))}) ${sql.raw(direction === 'asc' ? '>' : '<')} (${keys})`;
 }
 
+/** The extra row tells that there is another page. As a parameter, it would have SQLite plan the query anew at every run. */
+const oneMoreThan = (limit: number): Expression<number> => sql.lit(limit + 1);
+
 export async function readPage<DB, Table extends keyof DB, Row extends object, Item>(
   query: SelectQueryBuilder<DB, Table, Row>,
   order: ListOrder,
@@ -38,8 +41,7 @@ export async function readPage<DB, Table extends keyof DB, Row extends object, I
   const columns = Object.keys(order.columns);
   let rest = cursor ? query.where(afterCursor(order, cursor)) : query;
   for (const column of columns) rest = rest.orderBy(sql.ref(column), order.direction);
-  // One row more than asked for tells that there is another page.
-  const rows = await rest.limit(limit + 1).execute();
+  const rows = await rest.limit(oneMoreThan(limit)).execute();
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     items: rows.slice(0, limit).map(view),
@@ -54,10 +56,7 @@ export async function readCountedPage<DB, Table extends keyof DB, Row extends ob
   view: (row: Row) => Item,
 ): Promise<Page<Item>> {
   const offset = cursor ? Math.max(0, Number(readCursor(cursor, ['number'])[0])) : 0;
-  const rows = await query
-    .limit(limit + 1)
-    .offset(offset)
-    .execute();
+  const rows = await query.limit(oneMoreThan(limit)).offset(offset).execute();
   return {
     items: rows.slice(0, limit).map(view),
     nextCursor: rows.length > limit ? writeCursor([offset + limit]) : null,

@@ -34,6 +34,8 @@ export interface Database {
   fewContaining(table: SearchedTable, needle: string): Promise<number[] | null>;
   /** A condition that leads straight to these rows. */
   numbered(table: SearchedTable, numbers: number[]): Expression<SqlBool>;
+  /** A condition that holds where the column is in a JSON list of texts. Its SQL is the same however many they are. */
+  oneOf(column: string, list: Expression<string>): Expression<SqlBool>;
   /** Tells the other server processes, when `trx` commits, that these users have news. */
   announce(trx: Db, userIds: string[]): Promise<void>;
   /** Joins the other server processes: from now on this one hears them, and they wait for it. SQLite allows no others. */

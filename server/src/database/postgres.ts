@@ -80,6 +80,7 @@ export async function openPostgres(connectionString: string, timeout = 15 * SECO
       return rows.length < FEW_MATCHES ? rows.map(({ num }) => num) : null;
     },
     numbered: (table, numbers) => sql`${sql.ref(`${table}.num`)} = any(${numbers})`,
+    oneOf: (column, list) => sql`${sql.ref(column)} = any(array(select json_array_elements_text(${list})))`,
     ...postgresPeers(config, closing.signal),
     // Autovacuum does it.
     scrub: () => Promise.resolve(),

@@ -118,6 +118,7 @@ export async function openSqlite(path: string): Promise<Database> {
     containing: (table, needles) => containing(db, table, needles),
     fewContaining: (table, needle) => fewContaining(db, table, [needle]),
     numbered,
+    oneOf: (column, list) => sql`${sql.ref(column)} in (select value from json_each(${list}))`,
     scrub,
     isOutage: (error) => error instanceof Sqlite.SqliteError && /^SQLITE_(FULL|IOERR|BUSY|CANTOPEN)/.test(error.code),
     async close() {

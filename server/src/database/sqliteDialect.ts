@@ -26,6 +26,25 @@ class TransactionalDdlAdapter extends SqliteAdapter {
   }
 }
 
+/** The driver takes twice as long to make a row's object as it takes to make one here from the row's values. */
+function namingValues(statement: Sqlite.Statement): SqliteStatement {
+  // The columns of a `*` can change while the statement is kept.
+  if (!statement.reader || statement.source.includes('*')) return statement;
+  const names = statement.columns().map(({ name }) => name);
+  const blank: Record<string, unknown> = Object.fromEntries(names.map((name) => [name, null]));
+  function rowOf(values: unknown): unknown {
+    const row = { ...blank };
+    for (let index = 0; index < names.length; index++) row[names[index]!] = (values as unknown[])[index];
+    return row;
+  }
+  return {
+    reader: true,
+    all: (parameters) => statement.raw(true).all(parameters).map(rowOf),
+    iterate: (parameters) => statement.raw(false).iterate(parameters),
+    run: (parameters) => statement.run(parameters),
+  };
+}
+
 function cachingStatements(file: Sqlite.Database): SqliteDatabase {
   const statements = new Map<string, SqliteStatement>();
   return {
@@ -37,7 +56,7 @@ function cachingStatements(file: Sqlite.Database): SqliteDatabase {
       let statement = statements.get(text);
       if (!statement) {
         if (statements.size >= CACHED_STATEMENTS) statements.clear();
-        statements.set(text, (statement = file.prepare(text)));
+        statements.set(text, (statement = namingValues(file.prepare(text))));
       }
       return statement;
     },

@@ -1,12 +1,13 @@
 import multipart from '@fastify/multipart';
 import { MAX_FILE_BYTES, MAX_JSON_BYTES, MINUTE } from '@tender/models';
 import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 
 import type { Context } from '../core/context';
 import { notFound } from '../core/refusal';
 import type { Settings } from '../settings';
 import { speaksHttps } from './address';
+import { answerWriter } from './answers';
 import { serverCertificate } from './certificate';
 import { sendError } from './errors';
 import { addOpenApi } from './openApi';
@@ -48,8 +49,7 @@ export async function createApp(
     frameworkErrors: (error, _request, reply) => sendError(context, error, reply),
   });
   app.setValidatorCompiler(validatorCompiler);
-  // An answer leaves through its schema, which strips any field that it does not name.
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(answerWriter);
   app.setErrorHandler<FastifyError>((error, _request, reply) => sendError(context, error, reply));
   app.setNotFoundHandler((_request, reply) => sendError(context, notFound('page'), reply));
   acceptEmptyJson(app);

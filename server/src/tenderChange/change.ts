@@ -4,6 +4,7 @@ import type { Updateable } from 'kysely';
 import { timeOf, type Context, type Sending } from '../core/context';
 import { conflict, found } from '../core/refusal';
 import { write, type Write } from '../core/write';
+import { prepared, type Slots } from '../database/prepared';
 import type { Db, Row, Tables } from '../database/tables';
 
 export type TenderRow = Row<'tenders'>;
@@ -17,6 +18,14 @@ const moveEvents: Record<TenderMove, HistoryEvent> = {
   complete: 'completed',
   cancel: 'cancelled',
 };
+
+const lockedTender = prepared((database, slot: Slots<{ id: string }>) =>
+  database.locking(database.db.selectFrom('tenders').selectAll().where('id', '=', slot('id'))),
+);
+
+const addToHistory = prepared(({ db }, slot: Slots<{ tenderId: string; event: HistoryEvent; at: number }>) =>
+  db.insertInto('history').values({ tenderId: slot('tenderId'), event: slot('event'), at: slot('at') }),
+);
 
 /** A write in progress on one locked tender, or on something under it. */
 export class TenderChange {
@@ -38,8 +47,8 @@ export class TenderChange {
   }
 
   static async lock(context: Context, write: Write, tenderId: string): Promise<TenderChange> {
-    const stored = context.database.locking(write.db.selectFrom('tenders').selectAll().where('id', '=', tenderId));
-    const tender = found(await stored.executeTakeFirst(), 'tender');
+    const [stored] = await lockedTender(context.database, { id: tenderId }, write.db);
+    const tender = found(stored, 'tender');
     // A write that had to wait for the opening must not seem to come before it.
     return new TenderChange(context, write, tender, Math.max(timeOf(context), tender.openedAt ?? 0));
   }
@@ -87,7 +96,7 @@ export class TenderChange {
   }
 
   async record(event: HistoryEvent): Promise<void> {
-    await this.db.insertInto('history').values({ tenderId: this.tender.id, event, at: this.now }).execute();
+    await addToHistory(this.context.database, { tenderId: this.tender.id, event, at: this.now }, this.db);
   }
 
   /** A change tells each user one thing: the last for which the user is named. */

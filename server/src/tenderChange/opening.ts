@@ -1,12 +1,13 @@
 import type { TenderStatus } from '@tender/models';
-import type { ExpressionOrFactory, SqlBool } from 'kysely';
+import { sql, type Expression, type ExpressionOrFactory, type SqlBool } from 'kysely';
 import pLimit from 'p-limit';
 
 import { bidders, WITHDRAWN } from './audience';
 import { withLockedTender, type TenderChange, type TenderRow } from './change';
 import { keepParties } from './parties';
 import { timeOf, type Context } from '../core/context';
-import type { Tables } from '../database/tables';
+import { prepared, type Slots } from '../database/prepared';
+import type { Db, Tables } from '../database/tables';
 
 /** For all readers and the sweep together: enough to share a commit, and few enough that no bid queues behind them. */
 const fewAtOnce = pLimit(4);
@@ -64,16 +65,26 @@ export async function tryToOpen(context: Context, tender: { id: string; deadline
   return openTender(context, tender).catch(context.reportError);
 }
 
+const dueAt = (db: Db, time: number | Expression<number>) =>
+  db
+    .selectFrom('tenders')
+    .select(['id', 'deadline'])
+    .where('status', '=', sql.lit('published' as const))
+    .where('deadline', '<=', time);
+
+const anyDue = prepared(({ db }, slot: Slots<{ time: number }>) =>
+  dueAt(db, slot('time')).orderBy('deadline').limit(sql.lit(1)),
+);
+
 /** Opens the tenders whose deadline has passed: all of them for the sweep, and for a list those `among` its own. */
 export async function openDueTenders(
   context: Context,
   among: ExpressionOrFactory<Tables, 'tenders', SqlBool> = (eb) => eb.and([]),
 ): Promise<void> {
-  const due = await context.db
-    .selectFrom('tenders')
-    .select(['id', 'deadline'])
-    .where('status', '=', 'published')
-    .where('deadline', '<=', timeOf(context))
+  const time = timeOf(context);
+  // Every list asks, and nearly always none is.
+  if ((await anyDue(context.database, { time })).length === 0) return;
+  const due = await dueAt(context.db, time)
     .where(among)
     .$narrowType<{ deadline: number }>()
     // Once the latest deadline has been waited for, so have the others.

@@ -5,7 +5,8 @@ import { foundByBuyer, foundBySupplier } from './search';
 import { ownColumns, ownTenderView, sharedColumns, sharedTenderView, winnerView } from './views';
 import type { Context } from '../core/context';
 import { readPage, type ListOrder } from '../core/paging';
-import type { Db, Tables } from '../database/tables';
+import { prepared, type Slots } from '../database/prepared';
+import type { Tables } from '../database/tables';
 import { WITHDRAWN } from '../tenderChange/audience';
 import { openDueTenders, statusAt } from '../tenderChange/opening';
 import { published } from '../tenderChange/published';
@@ -29,17 +30,19 @@ function matching(readerId: string, filter: TenderFilter): Expression<SqlBool> {
   return eb.and(conditions);
 }
 
-async function countNeeds(db: Db, buyerId: string): Promise<Record<Need, number>> {
-  const counts = await db
+const needCounts = prepared(({ db }, slot: Slots<{ buyerId: string }>) =>
+  db
     .selectFrom('tenders')
     .select(({ fn }) => ['need', fn.countAll<number>().as('count')])
-    .where('buyerId', '=', buyerId)
+    .where('buyerId', '=', slot('buyerId'))
     .where('need', 'is not', null)
     .$narrowType<{ need: Need }>()
-    .groupBy('need')
-    .execute();
+    .groupBy('need'),
+);
+
+async function countNeeds({ database }: Context, buyerId: string): Promise<Record<Need, number>> {
   const needs = { award: 0, complete: 0, review: 0 };
-  for (const { need, count } of counts) needs[need] = count;
+  for (const { need, count } of await needCounts(database, { buyerId })) needs[need] = count;
   return needs;
 }
 
@@ -53,11 +56,10 @@ export async function listOwnTenders(context: Context, buyerId: string, filter: 
     .where('tenders.buyerId', '=', buyerId)
     .where(await foundByBuyer(context.database, buyerId, filter.q))
     .where(matching(buyerId, filter));
-  const page = await readPage(own, byStatus, filter, (row) => ({
-    ...ownTenderView({ ...row, status: statusAt(row, now) }),
-    winner: winnerView(row),
-  }));
-  return filter.cursor ? page : { ...page, needs: await countNeeds(context.db, buyerId) };
+  const page = await readPage(own, byStatus, filter, (row) =>
+    Object.assign(ownTenderView(row), { status: statusAt(row, now), winner: winnerView(row) }),
+  );
+  return filter.cursor ? page : { ...page, needs: await countNeeds(context, buyerId) };
 }
 
 export async function browseTenders(
@@ -100,16 +102,17 @@ export async function browseTenders(
         .where('tenders.deadline', '>', now)
         .where((eb) => eb.or([eb('tenders.visibility', '=', 'open'), eb('invitations.status', 'is not', null)]));
 
-  return readPage(visible, filter.invited ? latestInvitation : soonestFirst, filter, (row) => ({
-    ...published(sharedTenderView(row)),
-    status: statusAt(row, now),
-    viewer: 'supplier',
-    buyer: { orgName: row.orgName, city: row.city },
-    isFinalRound: row.followUpKind === 'final_round',
-    // On the first tender, only a finalist's bid is left as submitted.
-    decidedElsewhere:
-      row.decidedElsewhereAt !== null && (row.followUpKind === 'final_round' || row.bidStatus === 'submitted'),
-    myBidStatus: row.bidStatus,
-    myInvitationStatus: row.invitationStatus,
-  }));
+  return readPage(visible, filter.invited ? latestInvitation : soonestFirst, filter, (row) =>
+    Object.assign(published(sharedTenderView(row)), {
+      status: statusAt(row, now),
+      viewer: 'supplier' as const,
+      buyer: { orgName: row.orgName, city: row.city },
+      isFinalRound: row.followUpKind === 'final_round',
+      // On the first tender, only a finalist's bid is left as submitted.
+      decidedElsewhere:
+        row.decidedElsewhereAt !== null && (row.followUpKind === 'final_round' || row.bidStatus === 'submitted'),
+      myBidStatus: row.bidStatus,
+      myInvitationStatus: row.invitationStatus,
+    }),
+  );
 }

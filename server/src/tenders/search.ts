@@ -70,9 +70,9 @@ const inBuyersName: Place = async (database, needle) => {
 };
 
 /** Every word of the query must be in one of the places. */
-async function foundIn(database: Database, places: Place[], query = ''): Promise<Expression<SqlBool>> {
+async function foundIn(database: Database, places: Place[], query?: string): Promise<Expression<SqlBool>> {
   const conditions: Expression<SqlBool>[] = [];
-  for (const needle of needlesOf(query)) {
+  for (const needle of query ? needlesOf(query) : []) {
     const numbers: number[] = [];
     const tests: Expression<SqlBool>[] = [];
     for (const place of places) {
