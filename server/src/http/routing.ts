@@ -1,4 +1,5 @@
 import { PassThrough } from 'node:stream';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { identifier, problemSchema } from '@tender/models';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
@@ -101,12 +102,24 @@ async function answer(
   return result ?? (reply.sent ? reply : reply.status(204).send());
 }
 
+/** A request runs on after its client has gone, and must end before the database closes. */
+function awaitedOnClose(app: FastifyInstance): (work: Promise<unknown>) => Promise<unknown> {
+  const running = new Set<Promise<unknown>>();
+  app.addHook('onClose', async () => {
+    // One that has just been admitted goes on to its handler.
+    while (running.size > 0) await Promise.allSettled(running).then(() => nextTurn());
+  });
+  return (work) => {
+    const watched = work.finally(() => running.delete(watched));
+    running.add(watched);
+    return watched;
+  };
+}
+
 export function addRoutes(app: FastifyInstance, context: Context, limiter: RateLimiter): void {
   app.decorateRequest('actor', null).decorateRequest('arrival', null);
   app.server.on('connection', () => context.turns.noteConnection());
-  // A handler runs on after its client has gone, and must end before the database closes.
-  const running = new Set<Promise<unknown>>();
-  app.addHook('onClose', () => Promise.allSettled(running));
+  const beforeClosing = awaitedOnClose(app);
   for (const [tag, group] of Object.entries(endpoints)) {
     for (const endpoint of group) {
       const [method = '', url = ''] = endpoint.route.split(' ');
@@ -123,8 +136,7 @@ export function addRoutes(app: FastifyInstance, context: Context, limiter: RateL
             request.arrival && !endpoint.form
               ? payload.pipe(new PassThrough({ highWaterMark: request.routeOptions.bodyLimit }))
               : payload;
-          await context.turns.next();
-          await admit(context, limiter, endpoint, request, reply);
+          await beforeClosing(context.turns.next().then(() => admit(context, limiter, endpoint, request, reply)));
           return body;
         },
         preValidation(request, _reply, done) {
@@ -138,11 +150,7 @@ export function addRoutes(app: FastifyInstance, context: Context, limiter: RateL
           void reply.headers({ 'cache-control': 'no-store', 'server-time': context.now() });
           done(null, payload);
         },
-        handler(request, reply) {
-          const answering = answer(context, limiter, endpoint, request, reply).finally(() => running.delete(answering));
-          running.add(answering);
-          return answering;
-        },
+        handler: (request, reply) => beforeClosing(answer(context, limiter, endpoint, request, reply)),
       });
     }
   }
