@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { existsSync, statSync } from 'node:fs';
-import { cp, readdir, readFile, rename, rm, utimes } from 'node:fs/promises';
+import { chmod, cp, readdir, readFile, rename, rm, utimes } from 'node:fs/promises';
 import { join } from 'node:path';
 
 /** The build names everything in this folder after its content. */
@@ -19,6 +19,9 @@ export async function archiveRelease(webDir: string, dataDir: string): Promise<s
   if (!existsSync(own)) {
     const draft = join(archive, 'draft');
     await cp(join(webDir, HASHED_FOLDER), join(draft, HASHED_FOLDER), { recursive: true });
+    // A copy keeps its original's permissions, and everything in the data folder is for its owner only.
+    for (const name of await readdir(draft, { recursive: true }))
+      await chmod(join(draft, name), statSync(join(draft, name)).isDirectory() ? 0o700 : 0o600);
     await rename(draft, own);
   }
   await utimes(own, new Date(), new Date());
