@@ -51,9 +51,9 @@ export type ItemList = z.infer<typeof itemListSchema>;
 export const savedItemListSchema = itemListSchema.extend({ version: z.number().describe("The tender's.") });
 export type SavedItemList = z.infer<typeof savedItemListSchema>;
 
-/** Two items with the same key are the same goods, so a unit price for one holds for the other. */
+/** Two items with the same key are the same goods, so a unit price for one holds for the other. No text has a NUL. */
 export const goodsKeyOf = ({ code = '', description, unit = '' }: Omit<ItemInput, 'quantity'>): string =>
-  JSON.stringify([code, description, unit]);
+  [code, description, unit].join('\0');
 
 export const unitPriceSchema = decimalNumber('Unit price', LINE_DECIMALS, MAX_LINE_NUMBER).nonnegative(
   'Unit price must be 0 or more.',

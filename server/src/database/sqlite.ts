@@ -67,7 +67,6 @@ function openFile(path: string): Sqlite.Database {
       'secure_delete=ON',
       'temp_store=MEMORY',
       'cache_size=-8000',
-      'wal_autocheckpoint=4000',
     ])
       file.pragma(pragma);
     // As PostgreSQL has it.

@@ -99,6 +99,8 @@ async function answer(
   const result = await run(endpoint, call);
   // A guess is counted first and forgiven if right, so that many sent at once cannot slip past the limit.
   if (endpoint.limit === 'passwordGuesses') await limiter.refund(endpoint.limit, request);
+  // A whole list is long to store and long to write back, so others get a turn in between.
+  if (endpoint.bodyLimit) await nextTurn();
   return result ?? (reply.sent ? reply : reply.status(204).send());
 }
 
