@@ -4,7 +4,10 @@ import codePoints from '@expo/vector-icons/build/vendor/react-native-vector-icon
 import type { GlyphProps } from './Glyph';
 
 // The web build cuts both imports down to the icons in styles/icons.ts.
-document.fonts.add(new FontFace('icons', `url("${font}")`, { display: 'block' }));
+const face = new FontFace('icons', `url("${font}")`, { display: 'block' });
+document.fonts.add(face);
+// Left to itself, the browser would wait for the first icon, and the connection may be gone by then.
+face.load().catch(() => undefined);
 
 export function Glyph({ name, size, color }: GlyphProps) {
   return (
