@@ -21,8 +21,10 @@ function vitest(args: string[]): void {
   run(['vitest', 'run', ...args, ...(namesProject ? [] : ['--project=!postgres'])]);
 }
 
+const JEST = ['jest', '--config', 'mobile/jest.config.js'] as const;
+
 function jest(args: string[]): void {
-  run(['jest', '--config', 'mobile/jest.config.js', ...args]);
+  run([...JEST, ...args]);
 }
 
 function playwright(args: string[]): void {
@@ -42,12 +44,11 @@ function testFile(typed: string, args: string[]): void {
 }
 
 async function testEverything(): Promise<void> {
-  // These two keep only one core busy, so the tests run beside them.
-  const checked = runBeside('npm run typecheck && npm run lint');
+  // The checks keep only one core busy, and so does the last of the server's tests, so these run side by side.
+  const beside = runBeside(`npm run typecheck && npm run lint && ${JEST.join(' ')}`);
   vitest(['models', 'server', 'operations', 'transport'].map((name) => `--project=${name}`));
-  jest([]);
+  await beside;
   playwright(['--project=app']);
-  await checked;
 }
 
 const [file, ...args] = process.argv.slice(2);
