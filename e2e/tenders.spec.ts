@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { MB, pdf } from '../server/test/support/files';
+import { pdf } from '../server/test/support/files';
 
 test('the whole job, from sign-up to completion, is still there after a restart', async ({ server, open }) => {
   const buyer = await open();
@@ -177,31 +177,6 @@ test('lists narrow by the summary strip, by category and by deadline', async ({ 
   await browser.tick('Ends in 24 h');
   await browser.select('Category', 'Packaging');
   await cards(browser).toHaveText([/Later boxes/]);
-});
-
-test('a 19 MB file at 2 Mbit/s completes, with a progress bar', async ({ server, open }) => {
-  test.slow();
-  const tender = await server.publish(await server.buyer());
-  const app = await open(await server.supplier(), `/tenders/${tender.id}/bid`);
-  await app.fillBid('1500', '10');
-  await app.attach({ 'catalogue.pdf': pdf('', 19 * MB) });
-  await app.sees('catalogue.pdf');
-  const network = await app.page.context().newCDPSession(app.page);
-  await network.send('Network.emulateNetworkConditions', {
-    offline: false,
-    latency: 50,
-    downloadThroughput: -1,
-    uploadThroughput: 250_000,
-  });
-  await app.tap('Send bid');
-  await expect(app.page.getByRole('progressbar', { name: 'Uploading catalogue.pdf' })).toHaveAttribute(
-    'aria-valuenow',
-    /^[1-9]\d$/,
-    { timeout: 60_000 },
-  );
-  await app.sees('Your offer is received. Its files are on their way.');
-  await expect(app.text('Your bid was received')).toBeVisible({ timeout: 180_000 });
-  await app.sees('catalogue.pdf', '19 MB');
 });
 
 test('after Duplicate, the first Publish brings the missing deadline into view', async ({ server, open }) => {

@@ -3,6 +3,7 @@
 import { existsSync } from 'node:fs';
 import { relative, resolve, sep } from 'node:path';
 
+import buildServer from './builds/server';
 import { systemChromium } from './chromium';
 import { run, runBeside } from './run';
 
@@ -44,10 +45,12 @@ function testFile(typed: string, args: string[]): void {
 }
 
 async function testEverything(): Promise<void> {
-  // The checks keep only one core busy, and so does the last of the server's tests, so these run side by side.
-  const beside = runBeside(`npm run typecheck && npm run lint && ${JEST.join(' ')}`);
+  // Both runners launch it, and must not build it at the same time.
+  await buildServer();
+  // Each check keeps only one core busy, as does the last of the server's tests, so these run side by side.
+  const beside = ['npm run lint', `npm run typecheck && ${JEST.join(' ')}`].map(runBeside);
   vitest(['models', 'server', 'operations', 'transport'].map((name) => `--project=${name}`));
-  await beside;
+  await Promise.all(beside);
   playwright(['--project=app']);
 }
 
