@@ -49,7 +49,7 @@ async function testEverything(): Promise<void> {
   await buildServer();
   // Each check keeps only one core busy, as does the last of the server's tests, so these run side by side.
   const beside = ['npm run lint', `npm run typecheck && ${JEST.join(' ')}`].map(runBeside);
-  vitest(['models', 'server', 'operations', 'transport'].map((name) => `--project=${name}`));
+  vitest(['confidentiality', 'models', 'server', 'operations', 'transport'].map((name) => `--project=${name}`));
   await Promise.all(beside);
   playwright(['--project=app']);
 }
