@@ -2,14 +2,16 @@ import { defineConfig } from '@playwright/test';
 
 import { quietBrowser, systemChromium } from './scripts/chromium';
 
-/** Every screen at every size, and every write on a failing connection. They are slow, so only .ci/run runs them. */
-const SWEEPS = ['screens.spec.ts', 'everyWrite.spec.ts'];
+/** Whole jobs, every screen at every size, and every write on a failing connection. Only .ci/run runs them. */
+const SLOW = ['jobs', 'itemFlow', 'cleaningContract', 'lastMinutes', 'keyboard', 'screens', 'everyWrite'].map(
+  (name) => `${name}.spec.ts`,
+);
 
 export default defineConfig({
   testDir: 'e2e',
   projects: [
-    { name: 'app', testIgnore: ['deployed/**', 'engines/**', ...SWEEPS] },
-    { name: 'sweeps', testMatch: SWEEPS },
+    { name: 'app', testIgnore: ['deployed/**', 'engines/**', ...SLOW] },
+    { name: 'slow', testMatch: SLOW },
     // These two need what .ci/run installs.
     { name: 'deployed', testDir: 'e2e/deployed' },
     { name: 'engines', testDir: 'e2e/engines', timeout: 360_000, expect: { timeout: 60_000 } },

@@ -1,4 +1,4 @@
-// `npm test` runs what needs no service but a browser; .ci/run adds the slow sweeps and the rest.
+// `npm test` runs what needs no service but a browser; .ci/run adds the slow browser tests and the rest.
 // `npm test -- FILE [arguments]` hands one file to its runner. Each runner's global set-up builds what its tests need.
 import { existsSync } from 'node:fs';
 import { relative, resolve, sep } from 'node:path';
