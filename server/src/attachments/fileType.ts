@@ -2,8 +2,10 @@ import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 
 import { fileRefusals, fileTypes } from '@tender/models';
+import { fileTypeFromFile } from 'file-type';
 
 import { Refusal } from '../core/refusal';
+import { DamagedArchive, readZip, type Zip } from '../core/zip';
 
 type Extension = keyof typeof fileTypes;
 
@@ -19,33 +21,27 @@ const MAX_PART_LIST_BYTES = 2 * 1024 * 1024;
 const mainParts = { docx: 'wordprocessingml.document.main+xml', xlsx: 'spreadsheetml.sheet.main+xml' } as const;
 
 /** An Office file lists the types of its parts in one small part, which may lie anywhere. No other is unpacked. */
-async function partListOf(path: string): Promise<string> {
-  const { openPromise } = await import('yauzl');
-  const zip = await openPromise(path, { autoClose: false });
-  try {
-    if (zip.entryCount > MAX_PARTS) return '';
-    for await (const entry of zip.eachEntry()) {
-      if (entry.fileName.toLowerCase() !== '[content_types].xml') continue;
-      // The reader stops with an error once a part outgrows its stated size.
-      if (entry.uncompressedSize > MAX_PART_LIST_BYTES) return '';
-      const list = await buffer(await zip.openReadStreamPromise(entry));
-      return list.toString(list[0] === 0xff ? 'utf16le' : 'utf8');
-    }
-    return '';
-  } finally {
-    zip.close();
-  }
+async function partListIn(zip: Zip): Promise<string> {
+  if (zip.partCount > MAX_PARTS) return '';
+  const part = (await zip.parts()).find(({ name }) => name.toLowerCase() === '[content_types].xml');
+  if (!part || part.size > MAX_PART_LIST_BYTES) return '';
+  const list = await part.unpack();
+  return list.toString(list[0] === 0xff ? 'utf16le' : 'utf8');
+}
+
+async function officeTypeOf(path: string): Promise<string | undefined> {
+  const list = await readZip(path, partListIn).catch((error: unknown) => {
+    if (error instanceof DamagedArchive) return '';
+    throw error;
+  });
+  return Object.entries(mainParts).find(([, mainPart]) => list.includes(mainPart))?.[0];
 }
 
 async function contentTypeOf(path: string): Promise<string | undefined> {
-  const head = (await buffer(createReadStream(path, { end: HEAD_BYTES - 1 }))).toString();
-  if (head.startsWith('PK')) {
-    const list = await partListOf(path).catch(() => '');
-    return Object.entries(mainParts).find(([, mainPart]) => list.includes(mainPart))?.[0];
-  }
-  const { fileTypeFromFile } = await import('file-type');
-  const type = await fileTypeFromFile(path).catch(() => undefined);
-  return type?.ext ?? (PDF_HEADER.test(head) ? 'pdf' : undefined);
+  const head = await buffer(createReadStream(path, { end: HEAD_BYTES - 1 }));
+  if (head.toString().startsWith('PK')) return officeTypeOf(path);
+  const type = await fileTypeFromFile(path);
+  return type?.ext ?? (PDF_HEADER.test(head.toString()) ? 'pdf' : undefined);
 }
 
 /** The extension that a file's content deserves. Refuses any type that is not allowed. */

@@ -17,7 +17,6 @@ import {
 } from '@tender/models';
 import type { FastifyRequest } from 'fastify';
 
-import { trueExtension } from './fileType';
 import type { Context } from '../core/context';
 import { filePartOf } from '../core/filePart';
 import { invalid, Refusal } from '../core/refusal';
@@ -73,6 +72,7 @@ async function saveTo(path: string, part: MultipartFile): Promise<Pick<StoredFil
 
 /** The content decides the type. A name that claims no allowed type gets the true extension, so it cannot run as a program. */
 async function identify(path: string, givenName: string): Promise<Pick<StoredFile, 'fileName' | 'mimeType'>> {
+  const { trueExtension } = await import('./fileType');
   const extension = await trueExtension(path, givenName);
   const fileName = givenName.replace(/[\\/\p{Cc}\p{Bidi_Control}]/gu, '_');
   return { fileName: mimeTypeOfName(fileName) ? fileName : `${fileName}.${extension}`, mimeType: fileTypes[extension] };
