@@ -2,9 +2,7 @@ import type { Session, User } from '@tender/models';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
-import { useAttempts } from '@/services/core/attempts';
 import { restoreServerClock } from '@/services/core/serverClock';
-import { abandonWrites } from '@/services/core/writes';
 import { deviceFiles } from '@/services/device/files';
 import { restartApp } from '@/services/device/restart';
 import { deviceStorage } from '@/services/device/storage';
@@ -12,8 +10,7 @@ import { deviceStorage } from '@/services/device/storage';
 import { loadCache, resetCache } from './cache';
 import { setUnreadCount } from './inbox';
 import { restoreSignOuts } from './signOuts';
-import { useUnsentForms } from './unsentForms';
-import { useUnsentItems } from './unsentItems';
+import { closeUnsent, forgetUnsent, openUnsent } from './unsent';
 
 /** Where someone was going when they had to sign in: a path in the app, or an invite link's token. */
 export interface Destination {
@@ -43,7 +40,7 @@ declare const module: { hot?: { dispose: (callback: () => void) => void } };
 if (__DEV__) module.hot?.dispose(restartApp);
 
 function replaceSession(state: SessionState): void {
-  abandonWrites();
+  closeUnsent();
   useSession.setState({ endedBecause: undefined, ...state });
   resetCache(state.session?.user.id);
   setUnreadCount(0);
@@ -52,17 +49,12 @@ function replaceSession(state: SessionState): void {
 
 /** Signs in, or with null signs out. Either way, nothing of another person stays on the device. */
 export function switchSession(session: Session | null, destination: Destination = {}): void {
-  const ownerId = session?.user.id;
   replaceSession({ session, destination });
-  if (ownerId && ownerId === useUnsentForms.getState().ownerId) return;
-  useUnsentForms.setState({ ownerId, forms: {} });
-  useUnsentItems.setState({ lists: {} });
-  useAttempts.setState({ attempts: [] });
+  void (session ? openUnsent(session.user.id) : forgetUnsent());
 }
 
 /** The server has ended the session. What is unsent or unconfirmed waits for the same account to sign in again. */
 export function loseSession(endedBecause: string): void {
-  useUnsentForms.setState({ ownerId: useSession.getState().session?.user.id });
   replaceSession({ session: null, destination: {}, endedBecause });
 }
 
@@ -75,9 +67,7 @@ export async function restoreSession(): Promise<void> {
   const { session } = useSession.getState();
   await Promise.allSettled([
     session && loadCache(session.user.id),
-    useUnsentForms.persist.rehydrate(),
-    useUnsentItems.persist.rehydrate(),
-    useAttempts.persist.rehydrate(),
+    session && openUnsent(session.user.id),
     restoreSignOuts(),
     restoreServerClock(),
   ]);
