@@ -15,6 +15,13 @@ export type Adjustment = z.infer<typeof adjustmentInput>;
 
 export const setAsideReason = boundedText('Reason', { min: 1, max: textLimits.prose });
 
+/** The buyer's own view of a bid, which no supplier ever gets. */
+export const assessmentSchema = z.object({
+  setAside: z.string().nullable().describe('The reason, if it is set aside.'),
+  adjustments: z.array(z.object({ label: z.string(), amount: z.number() })),
+});
+export type Assessment = z.infer<typeof assessmentSchema>;
+
 /** A field that is left out stays as it is. */
 export const assessmentInput = z.object({
   setAside: setAsideReason.nullable().optional().describe('Why the bid is set aside; null brings it back.'),
@@ -22,11 +29,21 @@ export const assessmentInput = z.object({
     .array(adjustmentInput, { error: 'Send adjustments as a list.' })
     .max(MAX_ADJUSTMENTS, `A bid can have at most ${MAX_ADJUSTMENTS} adjustments.`)
     .optional(),
+  replaces: assessmentSchema
+    .partial()
+    .optional()
+    .describe('These fields as they were last read. If one has been changed since, the answer is 409.'),
 });
 export type AssessmentInput = z.infer<typeof assessmentInput>;
 
-/** The buyer's own view of a bid, which no supplier ever gets. */
-export const assessmentSchema = z.object({
-  setAside: z.string().nullable().describe('The reason, if it is set aside.'),
-  adjustments: z.array(z.object({ label: z.string(), amount: z.number() })),
-});
+const contentOf = (part: Assessment[keyof Assessment]): string =>
+  JSON.stringify(Array.isArray(part) ? part.map(({ label, amount }) => [label, amount]) : part);
+
+/** Whether `input` would overwrite something that its sender has not seen. Two who make the same change do not clash. */
+export function clashesWith(held: Assessment, input: AssessmentInput): boolean {
+  return assessmentSchema.keyof().options.some((part) => {
+    const [seen, wanted] = [input.replaces?.[part], input[part]];
+    if (seen === undefined || wanted === undefined) return false;
+    return ![seen, wanted].map(contentOf).includes(contentOf(held[part]));
+  });
+}

@@ -157,6 +157,18 @@ test('adjustments change Best value and nothing else', async () => {
   expect((await assess(buyer, bids[2], { adjustments: Array(11).fill(adjustments[0]) })).body.message).toContain('10');
 });
 
+test('an assessment that names what it replaces is refused once that has changed', async () => {
+  const { buyer, tender, bids } = await cleaning();
+  const [freight, keys] = [[{ label: 'Freight', amount: 400 }], [{ label: 'Keys', amount: 9.5 }]];
+  await assess(buyer, bids[0], { adjustments: freight, replaces: { adjustments: [] } });
+  const late = await assess(buyer, bids[0], { adjustments: keys, replaces: { adjustments: [] } });
+  expect(late).toMatchObject({ status: 409, body: { code: 'changed_meanwhile' } });
+  expect((await compared(buyer, tender))[0].adjustments).toEqual(freight);
+
+  await assess(buyer, bids[0], { adjustments: keys, replaces: { adjustments: freight } });
+  expect((await compared(buyer, tender))[0].adjustments).toEqual(keys);
+});
+
 test('a thread is begun by the buyer after the opening, tells the other party, and changes no bid', async () => {
   const { buyer, bids, suppliers } = await cleaning();
   const [bidder, rival] = suppliers;

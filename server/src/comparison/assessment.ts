@@ -1,6 +1,6 @@
-import type { AssessedBid, AssessmentInput } from '@tender/models';
+import { clashesWith, type AssessedBid, type AssessmentInput } from '@tender/models';
 
-import { comparedBids } from './queries';
+import { adjustmentsOf, comparedBids } from './queries';
 import { tenderIdOfBid, visibleBid } from '../bids/queries';
 import type { BuyerActor, Context } from '../core/context';
 import { conflict, found } from '../core/refusal';
@@ -40,6 +40,11 @@ export async function assessBid(
     const bid = await visibleBid(db, buyer, id);
     // While a tender is evaluating, a lost bid is one whose award was struck.
     if (bid.status === 'lost') throw conflict('award_struck', "This bid's award fell through, so it stays set aside.");
+    if (clashesWith({ setAside: bid.setAside, adjustments: adjustmentsOf(bid) }, input))
+      throw conflict(
+        'changed_meanwhile',
+        'Your assessment of this bid has been changed since. Look at it as it is now, then try again.',
+      );
     const { setAside = bid.setAside } = input;
     const adjustments = input.adjustments ? JSON.stringify(input.adjustments) : bid.adjustments;
     await db.updateTable('bids').set({ setAside, adjustments }).where('id', '=', id).execute();
