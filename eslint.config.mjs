@@ -109,6 +109,19 @@ export default defineConfig(
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_' }],
     },
   },
+  {
+    files: ['server/src/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ImportExpression:not([source.value=/^\\./])',
+          message:
+            'In the bundle, a late import of a CommonJS package gives only `default`. Import the package at the top of a module of ours, and load that late.',
+        },
+      ],
+    },
+  },
   // A jest mock's factory cannot use imports.
   { files: ['mobile/test/support/device.ts'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
 );

@@ -1,12 +1,26 @@
+import { resolve } from 'node:path';
+
 import { defineConfig } from 'vitest/config';
 
-const [SERVER, WEB_APP] = ['scripts/builds/server.ts', 'scripts/builds/webApp.ts'];
+const [SERVER, MODULES, WEB_APP] = ['server', 'serverModules', 'webApp'].map((name) => `scripts/builds/${name}.ts`);
+const MODULES_DIR = resolve('.cache/server-modules');
 /** The one file that loads the web app has a project of its own, so that no other waits for the export. */
 const TRANSPORT = 'server/test/operations/transport.test.ts';
 /** By far the longest file. Projects start in the order of their names, so its own project starts it first. */
 const SEAL = 'server/test/seal.test.ts';
 
-const project = (name, files, options = {}) => ({ extends: true, test: { name, include: [files], ...options } });
+/** An import of the server's source gives that module of the bundle, which Node loads as it does the one that ships. */
+const serverProject = (name, files, { exclude = [], setUp = [] } = {}) => ({
+  extends: true,
+  test: {
+    name,
+    include: [files],
+    exclude,
+    globalSetup: [MODULES, ...setUp],
+    alias: [{ find: /^(?:\.\.\/)+(?:server\/)?src\/(.+)$/, replacement: `${MODULES_DIR}/$1.js` }],
+    server: { deps: { external: [/\/server-modules\//] } },
+  },
+});
 
 export default defineConfig({
   test: {
@@ -14,14 +28,14 @@ export default defineConfig({
     hookTimeout: 120_000,
     expect: { poll: { timeout: 30_000 } },
     projects: [
-      project('confidentiality', SEAL),
-      project('models', 'models/test/*.test.ts'),
-      project('server', 'server/test/*.test.ts', { exclude: [SEAL] }),
-      project('operations', 'server/test/operations/*.test.ts', { exclude: [TRANSPORT], globalSetup: SERVER }),
-      project('transport', TRANSPORT, { globalSetup: [SERVER, WEB_APP] }),
+      serverProject('confidentiality', SEAL),
+      { extends: true, test: { name: 'models', include: ['models/test/*.test.ts'] } },
+      serverProject('server', 'server/test/*.test.ts', { exclude: [SEAL] }),
+      serverProject('operations', 'server/test/operations/*.test.ts', { exclude: [TRANSPORT], setUp: [SERVER] }),
+      serverProject('transport', TRANSPORT, { setUp: [SERVER, WEB_APP] }),
       // These two need what .ci/run installs.
-      project('postgres', 'server/test/*.test.ts', { globalSetup: 'server/test/support/postgresForAll.ts' }),
-      project('services', 'server/test/services/*.test.ts', { globalSetup: SERVER }),
+      serverProject('postgres', 'server/test/*.test.ts', { setUp: ['server/test/support/postgresForAll.ts'] }),
+      serverProject('services', 'server/test/services/*.test.ts', { setUp: [SERVER] }),
     ],
   },
 });

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 
 /** `expo run` makes the last two, and fills them with gigabytes and with links to folders. */
 const NOT_SOURCE = /^(node_modules|test|\.expo|android|ios)$/;
@@ -12,9 +12,9 @@ export function filesUnder(dir: string): string[] {
     .flatMap((entry) => (entry.isDirectory() ? filesUnder(join(dir, entry.name)) : [join(dir, entry.name)]));
 }
 
-/** Makes dist/`name` afresh, unless it was made from these very sources. */
+/** Makes `outDir` afresh, unless it was made from these very sources. */
 export async function buildIfStale(
-  name: string,
+  outDir: string,
   sourceDirs: string[],
   make: (outDir: string) => Promise<void>,
 ): Promise<void> {
@@ -22,7 +22,7 @@ export async function buildIfStale(
   for (const file of [...SHARED_SOURCES, ...['scripts/builds', ...sourceDirs].flatMap(filesUnder)].sort())
     hash.update(file).update(readFileSync(file));
   const fingerprint = hash.digest('hex');
-  const [outDir, stamp] = [join('dist', name), join('.cache', `${name}.built`)];
+  const stamp = join('.cache', `${basename(outDir)}.built`);
   if (existsSync(outDir) && existsSync(stamp) && readFileSync(stamp, 'utf8') === fingerprint) return;
 
   console.error(`Building ${outDir}…`);

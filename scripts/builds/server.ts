@@ -5,11 +5,16 @@ import { build } from 'esbuild';
 
 import { buildIfStale } from './ifStale';
 
+export const SERVER_SOURCE = 'server/src';
+export const SERVER_INPUTS = ['models', SERVER_SOURCE];
+/** The files that Node starts, by their names in the bundle. */
+export const SERVER_ENTRIES = { cli: 'server/src/cli.ts', thread: 'server/src/threadJobs.ts' };
+
 /** One bundle starts far sooner than a tree of modules. Only what has binaries or assets of its own stays outside. */
-async function bundle(outdir: string): Promise<void> {
+export async function bundleServer(outdir: string, entryPoints: Record<string, string>): Promise<void> {
   const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8')) as { dependencies: object };
   await build({
-    entryPoints: { cli: 'server/src/cli.ts', thread: 'server/src/threadJobs.ts' },
+    entryPoints,
     outdir,
     bundle: true,
     splitting: true,
@@ -32,5 +37,5 @@ async function bundle(outdir: string): Promise<void> {
 
 /** Also the global set-up of every test runner that launches the built server. */
 export default function buildServer(): Promise<void> {
-  return buildIfStale('server', ['models', 'server/src'], bundle);
+  return buildIfStale('dist/server', SERVER_INPUTS, (outdir) => bundleServer(outdir, SERVER_ENTRIES));
 }

@@ -26,5 +26,5 @@ async function buildInto(outDir: string): Promise<void> {
 
 /** Also the global set-up of every test runner that loads the web app. */
 export default function buildWebApp(): Promise<void> {
-  return buildIfStale('web', ['models', 'mobile'], buildInto);
+  return buildIfStale('dist/web', ['models', 'mobile'], buildInto);
 }

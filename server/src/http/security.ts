@@ -1,3 +1,4 @@
+import cors from '@fastify/cors';
 import { isLoopback } from '@tender/models';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import helmet from 'helmet';
@@ -60,7 +61,7 @@ export async function addSecurity(app: FastifyInstance, settings: Settings): Pro
   }
 
   if (settings.corsOrigins) {
-    await app.register(import('@fastify/cors'), {
+    await app.register(cors, {
       origin: settings.corsOrigins,
       methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
       exposedHeaders: ['Server-Time'],

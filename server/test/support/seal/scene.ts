@@ -133,7 +133,7 @@ export async function buildScene(secret) {
   const post = await startMailServer();
   const world = createWorld({ ...post.settings, PUBLIC_URL: 'https://tenders.example.com' });
   await world.start();
-  // Hundreds of exports are read, and starting a thread from source takes a second for each.
+  // Hundreds of exports are read, and starting a thread for each would take minutes.
   world.context.threads.inThread = async (name, input) => (await jobs[name]())(input);
   const people = { stranger: world.stranger };
   const roles = { buyer: 'buyer', otherBuyer: 'buyer', rival: 'supplier', Alder: 'supplier', Birch: 'supplier' };
