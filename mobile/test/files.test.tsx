@@ -4,6 +4,7 @@ import { waitFor } from '@testing-library/react-native';
 import { isRunningInExpoGo } from 'expo';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { printToFileAsync } from 'expo-print';
 import { Linking, Platform } from 'react-native';
 
 import { pickFiles } from '@/services/device/pickers';
@@ -66,7 +67,7 @@ test("the holder of an invite link opens the tender's file without an account, b
 describe("within Expo Go's sandbox", () => {
   beforeEach(() => void isRunningInExpoGo.mockReturnValue(true));
 
-  test('the record is printed', async () => {
+  test('the record is printed, with margins that an iPhone takes too', async () => {
     const buyer = await current.server.buyer();
     const { tender } = await current.server.opened(buyer, [{ orgName: 'Müller' }]);
     await openAs(buyer, `/tenders/${tender.id}/compare`);
@@ -76,6 +77,7 @@ describe("within Expo Go's sandbox", () => {
         { mimeType: 'application/pdf', text: expect.stringContaining('Müller') },
       ]),
     );
+    expect(printToFileAsync.mock.lastCall[0].margins).toEqual({ top: 40, right: 40, bottom: 40, left: 40 });
   });
 
   test('a picture is picked as a document', async () => {
@@ -91,7 +93,6 @@ test('a HEIC photo is shrunk and sent as a JPG', async () => {
     renderAsync: async () => ({ saveAsync: async () => ({ uri: fileOnDevice(JPEG) }) }),
   };
   ImageManipulator.manipulate.mockReturnValue(edit);
-  ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: true });
   ImagePicker.launchImageLibraryAsync.mockResolvedValue({
     assets: [{ uri: fileOnDevice('ftypheic'), fileName: 'IMG_1.HEIC', width: 3000, height: 4000, fileSize: 30 * MB }],
   });

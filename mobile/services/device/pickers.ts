@@ -4,6 +4,8 @@ import { getDocumentAsync } from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
 
+import { nativeCodeOf } from '@/utils/errorKinds';
+import { Failure } from '@/utils/failure';
 import type { DroppedFile } from '@/utils/fileState';
 
 import { deviceFiles } from './files';
@@ -45,20 +47,33 @@ export async function pickSheet(): Promise<LocalFile | undefined> {
   return asset && deviceFiles.describe(asset.uri, asset.name);
 }
 
-/** Lets the user choose files. Null means that permission was refused. */
-export async function pickFiles(source: FileSource): Promise<LocalFile[] | null> {
-  if (source === 'documents') return pickDocuments();
-  const isCamera = source === 'camera';
-  const { granted } = await (isCamera
-    ? ImagePicker.requestCameraPermissionsAsync()
-    : ImagePicker.requestMediaLibraryPermissionsAsync());
-  if (!granted) return null;
+const PHOTO_OPTIONS: ImagePicker.ImagePickerOptions = {
+  mediaTypes: ['images'],
+  quality: PHOTO_QUALITY,
+  preferredAssetRepresentationMode: ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
+};
 
-  const { assets } = await (isCamera ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync)({
-    mediaTypes: ['images'],
-    quality: PHOTO_QUALITY,
-    allowsMultipleSelection: !isCamera,
-    preferredAssetRepresentationMode: ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
-  });
+/** The system's picker hands over only what is chosen in it, so it needs no permission. */
+async function pickPhotos(): Promise<LocalFile[]> {
+  const { assets } = await ImagePicker.launchImageLibraryAsync({ ...PHOTO_OPTIONS, allowsMultipleSelection: true });
   return prepareEach(assets, preparePhoto);
 }
+
+async function takePhoto(): Promise<LocalFile[] | null> {
+  if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) return null;
+  try {
+    return await prepareEach((await ImagePicker.launchCameraAsync(PHOTO_OPTIONS)).assets, preparePhoto);
+  } catch (error) {
+    const code = nativeCodeOf(error);
+    // Before Android 10, the camera also asks for the storage.
+    if (code === 'ERR_USER_REJECTED_PERMISSIONS') return null;
+    if (code === 'ERR_MISSING_ACTIVITY_TO_HANDLE_INTENT')
+      throw new Failure('refused', 'This device has no camera that the app can use.');
+    throw error;
+  }
+}
+
+const pickers = { documents: pickDocuments, gallery: pickPhotos, camera: takePhoto };
+
+/** Lets the user choose files. Null means that permission was refused. */
+export const pickFiles = (source: FileSource): Promise<LocalFile[] | null> => pickers[source]();
