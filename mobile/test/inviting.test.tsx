@@ -1,6 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 import { Linking, Share } from 'react-native';
 
+import { nativeError } from './support/nativeError';
 import { fill, lacks, openAs, sees, serverForEachTest, tap } from './support/phone';
 
 const current = serverForEachTest();
@@ -18,7 +19,9 @@ test('pasted suppliers are invited by the mail program, or by the share sheet on
   await tap('Send 2 invitations');
   await sees('2 invitations still to send');
 
-  Linking.openURL.mockResolvedValueOnce(true).mockRejectedValueOnce(new Error('No app handles mailto'));
+  Linking.openURL
+    .mockResolvedValueOnce(true)
+    .mockRejectedValueOnce(nativeError('EUNSPECIFIED', 'No app handles mailto'));
   await tap('Send it yourself to Hull Mill');
   await sees('The message is ready');
   expect(Linking.openURL).toHaveBeenLastCalledWith(

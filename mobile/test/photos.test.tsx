@@ -3,8 +3,10 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
 import { pickFiles } from '@/services/device/pickers';
+import { asFailure } from '@/utils/failure';
 
 import { fileOnDevice } from './support/fileSystem';
+import { nativeError } from './support/nativeError';
 import { MB } from '../../server/test/support/files';
 
 const GPS = '\x25\x88\x04\0\x01\0\0\0';
@@ -30,8 +32,36 @@ test.each(
   const saveAsync = async (saving) => ({ uri: redrawn[saving.format] });
   ImageManipulator.manipulate.mockReturnValue({ renderAsync: async () => ({ saveAsync }) });
   getDocumentAsync.mockResolvedValue({ assets: [{ uri, name: given }] });
-  ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: true });
   ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri, fileName: given, width: 9, height: 9 }] });
 
   expect(await pickFiles(source)).toMatchObject([{ name, part: { uri: redrawn[format] ?? uri } }]);
+});
+
+test('the gallery opens without a permission, and asks for none', async () => {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: fileOnDevice(png(2)), fileName: 'a.png' }] });
+  expect(await pickFiles('gallery')).toMatchObject([{ name: 'a.png' }]);
+  expect(ImagePicker.requestMediaLibraryPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('a camera that is refused its storage counts as refused', async () => {
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  ImagePicker.launchCameraAsync.mockRejectedValue(nativeError('ERR_USER_REJECTED_PERMISSIONS'));
+  expect(await pickFiles('camera')).toBeNull();
+});
+
+test("a picture is blamed only when it cannot be decoded, and a fault of the app's is reported", async () => {
+  const reported = jest.spyOn(console, 'error').mockImplementation();
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({
+    assets: [{ uri: fileOnDevice('heic'), fileName: 'a.heic' }],
+  });
+  function failureFrom(error) {
+    ImageManipulator.manipulate.mockReturnValue({ renderAsync: () => Promise.reject(error) });
+    return pickFiles('gallery').catch(asFailure);
+  }
+  const fault = new TypeError('undefined is not a function');
+
+  expect((await failureFrom(nativeError('ERR_IMAGE_LOADING_FAILED'))).message).toContain('cannot be read here');
+  expect((await failureFrom(fault)).kind).toBe('unexpected');
+  expect(reported.mock.calls).toEqual([[fault]]);
+  reported.mockRestore();
 });

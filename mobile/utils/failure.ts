@@ -1,7 +1,9 @@
 import type { Problem } from '@tender/models';
 
+import { reportError } from './report';
+
 /** `offline` is no answer from the server itself; `blocked` is a write that the app held back because of that. */
-export type FailureKind = 'refused' | 'offline' | 'timeout' | 'server' | 'blocked' | 'dropped';
+export type FailureKind = 'refused' | 'offline' | 'timeout' | 'server' | 'blocked' | 'dropped' | 'unexpected';
 
 /** Why something that the user asked for did not happen. Its message is fit to show. */
 export class Failure extends Error {
@@ -36,8 +38,14 @@ export const interrupted = (): Failure => new Failure('dropped', 'This was inter
 export const unconfirmed = (name: string, { kind }: Failure): Failure =>
   new Failure(kind, `${name} is not confirmed yet. Retry cannot do it twice.`);
 
+export const isFailure = (error: unknown): error is Failure => error instanceof Failure;
+
+/** The server's refusal, if that is what `error` is. */
+export const problemIn = (error: unknown): Problem | undefined => (isFailure(error) ? error.problem : undefined);
+
+/** For a catch that shows the user why it failed. Any other error is a fault of the app's, and is reported. */
 export function asFailure(error: unknown): Failure {
-  return error instanceof Failure
-    ? error
-    : new Failure('refused', error instanceof Error ? error.message : 'Something went wrong. Try again.');
+  if (isFailure(error)) return error;
+  reportError(error);
+  return new Failure('unexpected', 'Something went wrong in the app. Try again, and restart it if that does not help.');
 }

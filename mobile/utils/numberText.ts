@@ -5,8 +5,9 @@ import { getLocales } from 'expo-localization';
 function usableLocale(tag: string): string | undefined {
   try {
     return Intl.getCanonicalLocales(tag.split('@')[0])[0];
-  } catch {
-    return undefined;
+  } catch (error) {
+    if (error instanceof RangeError) return undefined;
+    throw error;
   }
 }
 

@@ -5,3 +5,9 @@
 export function reportError(error: unknown): void {
   console.error(error);
 }
+
+/** A catch for work that the app can do without: it takes what is expected in silence, and reports the rest. */
+export const reportUnless =
+  (isExpected: (error: unknown) => boolean) =>
+  (error: unknown): undefined =>
+    void (isExpected(error) || reportError(error));

@@ -14,7 +14,8 @@ import { useTask } from '@/hooks/core/useTask';
 import { inviteeCalls } from '@/services/entities/invitees';
 import { tenderCalls } from '@/services/entities/tenders';
 import { batchesOf } from '@/utils/batches';
-import { asFailure, Failure } from '@/utils/failure';
+import { Failure, isFailure, problemIn } from '@/utils/failure';
+import { reportUnless } from '@/utils/report';
 import { toastSuccess } from '@/utils/toast';
 import type { Feed, Task } from '@/utils/viewState';
 
@@ -45,7 +46,7 @@ export function useInviting({ id: tenderId, status }: OwnTenderDetail, onSent: (
     const saved = contacts.map(contactPick);
     add(saved);
     // If this fails they stay picked, which is harmless: the server invites nobody twice.
-    invitedAmong(saved, tenderId).then(drop, () => undefined);
+    invitedAmong(saved, tenderId).then(drop, reportUnless(isFailure));
   }
 
   function followContact(id: string, changed?: Contact): void {
@@ -62,7 +63,7 @@ export function useInviting({ id: tenderId, status }: OwnTenderDetail, onSent: (
   }
 
   async function dropDeleted(error: unknown): Promise<never> {
-    const deleted = asFailure(error).problem?.code === 'not_found' ? await deletedAmong(picks) : [];
+    const deleted = problemIn(error)?.code === 'not_found' ? await deletedAmong(picks) : [];
     if (deleted.length === 0) throw error;
     drop(deleted);
     const names = deleted.map(({ name }) => isolated(name)).join(', ');

@@ -32,7 +32,7 @@ function handoverOf(letter: Letter, email: string | null): Handover {
   const withoutProgram = share ?? ((): void => toastProblem('No mail program opened. Copy the message instead.'));
   return {
     message: letter.body,
-    mail: email ? () => void composeMail(email, letter).catch(withoutProgram) : undefined,
+    mail: email ? () => void composeMail(email, letter).then((opened) => opened || withoutProgram()) : undefined,
     share,
   };
 }

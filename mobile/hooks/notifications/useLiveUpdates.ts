@@ -10,6 +10,7 @@ import { createPoll } from '@/services/push/poll';
 import { pushChannel } from '@/services/push/pushChannel';
 import { refreshAll } from '@/stores/cache';
 import { setUnreadCount, useAlertsWanted } from '@/stores/inbox';
+import { reportError } from '@/utils/report';
 import { toastNews } from '@/utils/toast';
 
 import { isForeground, useForeground } from './useForeground';
@@ -79,7 +80,7 @@ export function useLiveUpdates(place: Place): void {
     const stopMessages = pushChannel.onMessage((notification) => {
       gather(notification);
       // The list has it either way.
-      raiseAlert(notification).catch(() => undefined);
+      raiseAlert(notification).catch(reportError);
     });
     return () => {
       stopTaps();

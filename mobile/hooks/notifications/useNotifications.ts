@@ -5,6 +5,8 @@ import { useFeed } from '@/hooks/core/useFeed';
 import { useTask } from '@/hooks/core/useTask';
 import { notificationCalls } from '@/services/entities/notifications';
 import { setUnreadCount, useUnread } from '@/stores/inbox';
+import { isFailure } from '@/utils/failure';
+import { reportUnless } from '@/utils/report';
 import type { Feed, Task } from '@/utils/viewState';
 
 export const useUnreadCount = (): number => useUnread((state) => state.unreadCount);
@@ -13,7 +15,7 @@ const showUnread = ({ unreadCount }: { unreadCount: number }): void => setUnread
 
 /** The tender opens even when this fails; the notification then simply stays unread. */
 export function markRead(id: string): void {
-  notificationCalls.markRead(id).then(showUnread, () => undefined);
+  notificationCalls.markRead(id).then(showUnread, reportUnless(isFailure));
 }
 
 interface Inbox {

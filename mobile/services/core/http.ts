@@ -1,5 +1,5 @@
 import { isLoopback, problemSchema, SECOND } from '@tender/models';
-import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { create, isAxiosError, isCancel, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 
 import { serverAddress } from '@/services/device/serverAddress';
 import type { RemoteFile } from '@/services/device/types';
@@ -62,10 +62,11 @@ function outOfReach(kind: 'offline' | 'timeout'): Failure {
   );
 }
 
+/** An error of axios that has no `request` is about how it was called, and says nothing of the connection. */
 function unanswered(error: unknown): Failure {
-  const code = isAxiosError(error) ? error.code : undefined;
-  if (code === 'ERR_CANCELED') return interrupted();
-  return outOfReach(code === 'ECONNABORTED' || code === 'ETIMEDOUT' ? 'timeout' : 'offline');
+  if (isCancel(error)) return interrupted();
+  if (!isAxiosError(error) || !error.request) return asFailure(error);
+  return outOfReach(error.code === 'ECONNABORTED' || error.code === 'ETIMEDOUT' ? 'timeout' : 'offline');
 }
 
 function refusalIn({ status, data }: AxiosResponse<unknown>, responseType?: string): Failure {

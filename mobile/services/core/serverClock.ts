@@ -1,5 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { SECOND } from '@tender/models';
+
+import { savedValues } from '@/services/device/savedValues';
 
 const STORAGE_KEY = 'clock';
 
@@ -10,12 +11,12 @@ export function setServerTime(time: number): void {
   offset = time - Date.now();
   if (Math.abs(offset - savedOffset) < SECOND) return;
   savedOffset = offset;
-  AsyncStorage.setItem(STORAGE_KEY, String(offset)).catch(() => undefined);
+  void savedValues.setItem(STORAGE_KEY, String(offset));
 }
 
 /** Keeps countdowns right on a device with a wrong clock that starts offline. */
 export async function restoreServerClock(): Promise<void> {
-  offset = savedOffset = Number(await AsyncStorage.getItem(STORAGE_KEY)) || 0;
+  offset = savedOffset = Number(await savedValues.getItem(STORAGE_KEY)) || 0;
 }
 
 /** The server's clock decides deadlines, so countdowns follow it and not the device's. */

@@ -1,6 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 
+import { savedValues } from './savedValues';
 import type { AlertPermission, SystemAlerts, TappedAlert } from './types';
 
 const CHANNEL = 'tenders';
@@ -10,7 +10,7 @@ const ASKED = 'alerts asked';
 async function permission(): Promise<AlertPermission> {
   const { status, canAskAgain } = await Notifications.getPermissionsAsync();
   if (status === Notifications.PermissionStatus.GRANTED) return 'granted';
-  return canAskAgain && !(await AsyncStorage.getItem(ASKED)) ? 'unasked' : 'refused';
+  return canAskAgain && !(await savedValues.getItem(ASKED)) ? 'unasked' : 'refused';
 }
 
 /** Android needs a channel to prompt and to show. Before version 13 it never prompts. On iOS this does nothing. */
@@ -26,7 +26,7 @@ export const systemAlerts: SystemAlerts = {
   async request() {
     await ensureChannel();
     await Notifications.requestPermissionsAsync();
-    await AsyncStorage.setItem(ASKED, 'yes').catch(() => undefined);
+    await savedValues.setItem(ASKED, 'yes');
     return permission();
   },
   async show({ id, message, tenderId, bidId }) {

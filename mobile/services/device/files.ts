@@ -2,6 +2,7 @@ import { mimeTypeOfName } from '@tender/models';
 import { Directory, File, Paths } from 'expo-file-system';
 
 import { authHeaders, download, untilStalled } from '@/services/core/http';
+import { nativeCodeOf } from '@/utils/errorKinds';
 import { Failure } from '@/utils/failure';
 
 import { downloadFile, downloads } from './downloads';
@@ -31,7 +32,9 @@ function straightToDisk({ path, name }: RemoteFile, onBytes?: (received: number)
       },
     }),
   ).catch((error: unknown) => {
-    throw error instanceof Failure ? error : new Failure('server', 'The file could not be downloaded. Try again.');
+    // Android passes a lost connection on as it is, which Expo then calls unexpected.
+    if (!['ERR_UNABLE_TO_DOWNLOAD', 'ERR_UNEXPECTED'].includes(nativeCodeOf(error) ?? '')) throw error;
+    throw new Failure('server', 'The file could not be downloaded. Try again.');
   });
 }
 

@@ -2,6 +2,7 @@ import { MAX_FILE_BYTES, mimeTypeOfName, quoted } from '@tender/models';
 import { ImageManipulator, SaveFormat, type SaveOptions } from 'expo-image-manipulator';
 import type { ImagePickerAsset } from 'expo-image-picker';
 
+import { nativeCodeOf } from '@/utils/errorKinds';
 import { Failure } from '@/utils/failure';
 import { isPng, mayBeTransparent, mayHoldPosition } from '@/utils/pictureBytes';
 
@@ -18,13 +19,22 @@ const EXTENSION = /\.\w+$/;
 
 type Size = { width: number } | { height: number };
 
+/** How iOS and Android say that a picture cannot be decoded. */
+const UNREADABLE = ['ERR_IMAGE_LOADING_FAILED', 'ERR_IMAGE_NOT_FOUND', 'ERR_CORRUPTED_IMAGE_DATA'];
+
+/** On the web, the library rejects with its empty canvas instead. */
+const isUnreadable = (error: unknown): boolean =>
+  UNREADABLE.includes(nativeCodeOf(error) ?? '') ||
+  (typeof HTMLCanvasElement !== 'undefined' && error instanceof HTMLCanvasElement);
+
 /** Only the pixels are saved, turned upright, so the position and all other notes in the file are left behind. */
 async function redraw(uri: string, name: string, saving: SaveOptions, size?: Size): Promise<LocalFile> {
   try {
     const edit = ImageManipulator.manipulate(uri);
     if (size) edit.resize(size);
     return await deviceFiles.describe((await (await edit.renderAsync()).saveAsync(saving)).uri, name);
-  } catch {
+  } catch (error) {
+    if (!isUnreadable(error)) throw error;
     throw new Failure(
       'refused',
       `${quoted(name.replace(EXTENSION, ''))} cannot be read here. Save it as JPG or PNG and try again.`,

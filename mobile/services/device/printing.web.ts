@@ -1,4 +1,5 @@
 import { opacity, palette, radius } from '@/styles/tokens';
+import { Failure } from '@/utils/failure';
 
 const TAB_STYLE = `
   button { display: block; min-height: 44px; margin-bottom: 12px; padding: 0 16px; font: 600 16px system-ui, sans-serif;
@@ -33,7 +34,8 @@ async function printInFrame(html: string, name: string): Promise<void> {
 async function openInTab(load: () => Promise<string>, name: string): Promise<void> {
   // A pop-up blocker lets a tab open only straight after the tap, so it opens before the page is fetched.
   const tab = window.open();
-  if (!tab) throw new Error('Your browser blocked the new tab. Allow pop-ups for this site, then try again.');
+  if (!tab)
+    throw new Failure('refused', 'Your browser blocked the new tab. Allow pop-ups for this site, then try again.');
   tab.document.write('<meta name="viewport" content="width=device-width"><p style="font-family: system-ui">Loading…');
   tab.document.close();
   const html = await load().catch((error: unknown) => {

@@ -1,7 +1,15 @@
 import { HOUR, SECOND } from '@tender/models';
 
+import { isNamed } from '@/utils/errorKinds';
+import { reportUnless } from '@/utils/report';
+
 /** Leaves the line to the first screen's own calls. */
 const HEAD_START = SECOND;
+
+/** What a browser calls a fetch that got no answer, the worker's own included. */
+const OUT_OF_REACH = 'TypeError';
+/** The browser allows no worker here, as with a certificate that it does not trust. */
+const isForbidden = isNamed('SecurityError', 'NotSupportedError');
 
 /** Some private windows, and the browsers inside some apps, have none. */
 const workers = navigator.serviceWorker as ServiceWorkerContainer | undefined;
@@ -16,15 +24,20 @@ async function renewWorker(): Promise<void> {
   await document.fonts.ready;
   usedFiles.observe({ type: 'resource', buffered: true });
   const registration = await workers?.getRegistration();
-  await (registration ? registration.update() : workers?.register('/app/service-worker.js'));
+  const renewal = registration ? registration.update() : workers?.register('/app/service-worker.js');
+  await renewal?.catch(reportUnless(isNamed(OUT_OF_REACH, 'AbortError', 'InvalidStateError')));
 }
 
 const scriptsOf = ({ scripts }: Document): string[] =>
   [...scripts].flatMap((script) => script.getAttribute('src') ?? []);
 
-/** Whether a reload would start another release. The page comes from the worker or, without one, from the server. */
-async function isOutdated(): Promise<boolean> {
-  const page = new DOMParser().parseFromString(await (await fetch('/app/index.html')).text(), 'text/html');
+/** Whether a reload would start another release, if that can be told. The page comes from the worker or, without one, from the server. */
+async function isOutdated(): Promise<boolean | undefined> {
+  const html = await fetch('/app/index.html')
+    .then((answer) => answer.text())
+    .catch(reportUnless(isNamed(OUT_OF_REACH, 'AbortError')));
+  if (html === undefined) return undefined;
+  const page = new DOMParser().parseFromString(html, 'text/html');
   return scriptsOf(page).some((path) => path.startsWith('/app/') && !scriptsOf(document).includes(path));
 }
 
@@ -32,8 +45,8 @@ async function isOutdated(): Promise<boolean> {
 export function watchReleases(onChecked: (isOutdated: boolean) => void): (() => void) | undefined {
   if (__DEV__) return undefined;
   // Whatever fails here is tried again at the next check, and the app works without it.
-  const compare = (): void => void isOutdated().then(onChecked, () => undefined);
-  const check = (): void => void renewWorker().then(compare, compare);
+  const compare = (): void => void isOutdated().then((found) => found === undefined || onChecked(found));
+  const check = (): void => void renewWorker().catch(reportUnless(isForbidden)).then(compare);
   const [soon, hourly] = [setTimeout(check, HEAD_START), setInterval(check, HOUR)];
   workers?.addEventListener('controllerchange', compare);
   return () => {

@@ -3,6 +3,8 @@ import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
+import { nativeCodeOf } from '@/utils/errorKinds';
+
 import type { RemoteFile } from './types';
 
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
@@ -15,5 +17,9 @@ export async function viewFile(file: File, { name, mimeType }: RemoteFile): Prom
     data: file.contentUri,
     type: mimeType,
     flags: FLAG_GRANT_READ_URI_PERMISSION,
-  }).catch(share);
+  }).catch((error: unknown) => {
+    // Android's ActivityNotFoundException has no code of its own in Expo.
+    if (nativeCodeOf(error) !== 'ERR_UNEXPECTED') throw error;
+    return share();
+  });
 }

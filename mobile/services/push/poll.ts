@@ -1,6 +1,8 @@
 import { SECOND, type Poll } from '@tender/models';
 
 import { notificationCalls } from '@/services/entities/notifications';
+import { isFailure } from '@/utils/failure';
+import { reportError } from '@/utils/report';
 import { wait } from '@/utils/wait';
 
 import { localMessages } from './pushChannel';
@@ -27,7 +29,8 @@ export function createPoll({ onUnreadCount, onChange }: PollListeners): (signal:
         failures = 0;
         onUnreadCount(poll.unreadCount);
         for (const item of poll.items) localMessages.emit('message', item);
-      } catch {
+      } catch (error) {
+        if (!isFailure(error)) reportError(error);
         // The random part keeps every app from returning at the same instant after an outage.
         await wait(Math.min(LONGEST_PAUSE, SECOND * 2 ** failures++) * (0.5 + Math.random() / 2), signal);
       }

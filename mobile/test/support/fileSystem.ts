@@ -6,6 +6,7 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 import { isRunningInExpoGo } from 'expo';
 import { Platform } from 'react-native';
 
+import { nativeError } from './nativeError';
 import { scratchDir } from '../../../server/test/support/files';
 
 /** The whole phone's. The app may use only its own cache, and what it is given a content:// address for. */
@@ -68,7 +69,7 @@ export class File extends Entry {
   static async downloadFileAsync(url, file, { headers, idempotent, signal }) {
     if (/[#%]/.test(file.uri) || (file.exists && !idempotent)) throw new Error('Unable to download');
     const response = await fetch(url, { headers, signal });
-    if (!response.ok) throw new Error(`Response has status ${response.status}`);
+    if (!response.ok) throw nativeError('ERR_UNABLE_TO_DOWNLOAD', `Response has status ${response.status}`);
     file.write(Buffer.from(await response.arrayBuffer()));
     return file;
   }

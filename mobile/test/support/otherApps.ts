@@ -2,6 +2,7 @@
 import { Platform } from 'react-native';
 
 import { allowedPath, contentUriOf, fileOnDevice, hostCache, textAt } from './fileSystem';
+import { nativeError } from './nativeError';
 
 const READ_GRANTED = 1;
 
@@ -31,7 +32,8 @@ export const sharing = {
 export const intentLauncher = {
   async startActivityAsync(action, { data, type, flags }) {
     if (Platform.OS !== 'android') throw new Error('IntentLauncher.startActivityAsync is not available');
-    if (action !== 'android.intent.action.VIEW' || !otherApps.hasViewer) throw new Error('No Activity found');
+    if (action !== 'android.intent.action.VIEW' || !otherApps.hasViewer)
+      throw nativeError('ERR_UNEXPECTED', 'No Activity found');
     if (!data.startsWith('content:')) throw new Error(`${data} exposed beyond app`);
     // Without the grant the viewer starts, but cannot read.
     if (flags & READ_GRANTED) receive('viewer', data, type);
@@ -41,10 +43,10 @@ export const intentLauncher = {
 
 export const print = {
   /** The page itself stands for its PDF. */
-  printToFileAsync: async ({ html, base64 }) => ({
+  printToFileAsync: jest.fn(async ({ html, base64 }) => ({
     uri: fileOnDevice(html, `${hostCache()}/Print`),
     base64: base64 ? Buffer.from(html).toString('base64') : null,
-  }),
+  })),
 };
 
 export const documentPicker = {
