@@ -11,7 +11,7 @@ export const mailFates = {
   queued: 'Being mailed',
   sent: 'Mailed',
   sender_unconfirmed: 'Not mailed: your own address was not confirmed',
-  daily_limit: 'Not mailed: you had reached the limit of new addresses for a day',
+  daily_limit: 'Not mailed: you had reached a day’s limit of mails',
   unconfirmed: 'Not mailed: they have not confirmed their address',
   stopped: 'Not mailed: they asked for no mail',
   refused: 'Could not be mailed: the mail server refused it',

@@ -63,17 +63,38 @@ test('mail is given up after a day', async () => {
 });
 
 test.each([
-  ['onRecipient', (address) => `5.1.1 <${address}>: User unknown in relay recipient table`],
-  ['onMail', ({ link, stopUrl }) => `Blocked for ${link} and ${stopUrl}`],
-])('a refusal for good (%s) is final, and is logged without address or token', async (hook, words) => {
+  [550, (address) => `5.1.1 <${address}>: User unknown in relay recipient table`],
+  [552, () => '5.2.2 Over quota'],
+  [550, () => 'No such user'],
+])('a refusal of the recipient (%d, %#) is final, and is logged without the address', async (code, words) => {
   const { post, inviteContact, fates, takeLog, drain } = await scene();
-  post.hooks[hook] = (what) => Promise.reject(smtpRefusal(550, words(what)));
+  post.hooks.onRecipient = (address) => Promise.reject(smtpRefusal(code, words(address)));
   await inviteContact();
   await drain();
   expect(await fates()).toEqual(['refused']);
+  expect(takeLog()).toEqual([expect.stringMatching(/^[^@]*refused the recipient[^@]*$/)]);
+});
+
+test('a refusal that quotes the mail is logged without its tokens', async () => {
+  const { post, inviteContact, retriedIn, takeLog } = await scene();
+  post.hooks.onMail = ({ link, stopUrl }) => Promise.reject(smtpRefusal(550, `Blocked for ${link} and ${stopUrl}`));
+  await inviteContact();
+  await retriedIn(2 * SECOND);
   const [line] = takeLog();
-  expect(line).toMatch(/refused the .*550/);
-  expect(line).not.toMatch(/@|#\w|token=\w/);
+  expect(line).toMatch(/refused the message.*550/);
+  expect(line).not.toMatch(/#\w|token=\w/);
+});
+
+test('a refusal with no status code is not final from a mail server that has taken nothing yet', async () => {
+  const { world, post, inviteContact, fates, retriedIn, takeLog, drain } = await scene();
+  await world.restart();
+  post.hooks.onRecipient = refusing(550, 'relay not permitted');
+  await inviteContact();
+  await retriedIn(2 * SECOND);
+  expect(takeLog()).toEqual([expect.stringContaining('does not pass on')]);
+  post.hooks = {};
+  await drain(2 * SECOND);
+  expect(await fates()).toEqual(['sent']);
 });
 
 test.each([
@@ -81,9 +102,10 @@ test.each([
   ['onSender', 553, 'Not your address', 'MAIL_FROM'],
   ['onSender', 530, 'Authentication required', 'user and password'],
   ['onRecipient', 554, '5.7.1 Relay access denied', 'does not pass on'],
-  ['onRecipient', 553, '5.7.1 Sender address rejected: not owned by user', 'MAIL_FROM'],
-  ['onMail', 550, '5.7.60 Client does not have permissions to send as this sender', 'MAIL_FROM'],
-  ['onMail', 550, '5.4.5 Daily sending limit exceeded', 'its limit'],
+  ['onRecipient', 550, '5.1.8 Sender address rejected: Domain not found', 'MAIL_FROM'],
+  ['onMail', 554, '5.2.0 STOREDRV.Submission.Exception:SubmissionQuotaExceededException', 'its limits'],
+  ['onMail', 550, 'The from address does not match a verified Sender Identity', 'MAIL_FROM'],
+  ['onMail', 554, 'Message rejected: Email address is not verified', 'MAIL_FROM'],
 ])('%s %d %s is tried again, and not blamed on the address', async (hook, code, words, advice) => {
   const { post, inviteAccount, fates, retriedIn, takeLog, drain } = await scene();
   post.hooks[hook] = refusing(code, words);
@@ -126,6 +148,58 @@ test('an invitation goes before 50,000 digests', async () => {
   await inviteContact();
   const before = post.mails.length;
   expect(post.mails.indexOf(await post.next(email)) - before).toBeLessThan(100);
+});
+
+/** Lets all connections hang on a mail each. `release` gives the addresses of the mails that then follow, in order. */
+async function holdMail(post, cause) {
+  const held = [];
+  post.hooks.onMail = () => new Promise((accept) => held.push(accept));
+  await cause();
+  await expect.poll(() => held).toHaveLength(3);
+  return {
+    /** Frees one connection, so that the order is the queue's. */
+    async release(count) {
+      const before = post.mails.length + 1;
+      post.hooks = {};
+      held[0]();
+      await expect.poll(() => post.mails.length).toBeGreaterThanOrEqual(before + count);
+      for (const accept of held) accept();
+      return post.mails.slice(before, before + count).map(({ to }) => to);
+    },
+  };
+}
+
+test('reset and confirmation go first, and buyers take turns', async () => {
+  const { world, post, buyer, supplier, tender, confirmed, inviteAddresses } = await scene();
+  const other = await confirmed('buyer');
+  const [many, few] = [Array.from({ length: 20 }, newAddress), [newAddress(), newAddress()]];
+  const { release } = await holdMail(post, () => inviteAddresses(buyer, tender, ...many));
+  world.advance(SECOND);
+  await inviteAddresses(other, await world.publish(other), ...few);
+  const newcomer = await world.supplier();
+  await world.stranger.post('/auth/forgot', { email: supplier.user.email });
+
+  const [first, second, ...invited] = await release(6);
+  expect([first, second]).toEqual([supplier.user.email, newcomer.user.email]);
+  expect(invited.map((address) => few.includes(address))).toEqual([true, false, true, false]);
+});
+
+test.each([
+  ['https://tenders.example.com', 'tenders.example.com'],
+  ['http://127.0.0.1:8080', '[127.0.0.1]'],
+  ['http://[::1]:8080', '[ipv6:::1]'],
+])('with PUBLIC_URL %s it greets as %s, on three connections', async (PUBLIC_URL, greeting) => {
+  const greetings = new Map();
+  const onMailFrom = (_from, { id, hostNameAppearsAs }, done) => done(void greetings.set(id, hostNameAppearsAs));
+  const { world, post, confirmed, inviteAddresses, drain } = await mailWorld({ PUBLIC_URL }, { onMailFrom });
+  const buyer = await confirmed('buyer');
+  const tender = await world.publish(buyer);
+  const { release } = await holdMail(post, () =>
+    inviteAddresses(buyer, tender, ...Array.from({ length: 9 }, newAddress)),
+  );
+  await release(1);
+  await drain();
+  expect([...greetings.values()]).toEqual([greeting, greeting, greeting]);
 });
 
 describe('a queued invitation is dropped', () => {

@@ -11,6 +11,34 @@ async function sweepAfter(hours) {
   await Promise.all([world.sweep(), world.sweep()]);
 }
 
+test('a tender that is closed to a supplier shows nothing more by any route, until it is invited', async () => {
+  const [buyer, supplier] = [await world.buyer(), await world.supplier({ wantsNewTenders: true })];
+  const { cursor } = await supplier.get('/notifications/poll');
+  const tender = await world.publish(buyer);
+  const ask = () =>
+    supplier.call('POST', `/tenders/${tender.id}/questions`, { text: 'Is it painted?' }, { 'idempotency-key': 'one' });
+  const question = (await ask()).body;
+  await world.sweep();
+  await buyer.post(`/tenders/${tender.id}/notices`, { text: 'Use gate 3.' });
+  expect(await supplier.told(tender.id)).toEqual(['new_tender', 'notice_posted']);
+
+  await buyer.patch(`/tenders/${tender.id}`, { visibility: 'closed', title: 'A secret purchase' });
+  await buyer.post(`/questions/${question.id}/answer`, { text: 'A secret answer' });
+  for (const path of ['/notifications', '/notifications?folded=true'])
+    expect(await supplier.get(path)).toEqual({ items: [], nextCursor: null, unreadCount: 0 });
+  expect(await supplier.get(`/notifications/poll?after=${cursor}`)).toMatchObject({
+    items: [],
+    cursor: '2',
+    unreadCount: 0,
+  });
+  expect((await ask()).status).toBe(404);
+  expect(await supplier.all('/tenders?q=secret')).toEqual([]);
+
+  await world.invite(buyer, tender, supplier);
+  expect(await supplier.told(tender.id)).toEqual(['new_tender', 'notice_posted', 'invited']);
+  await supplier.patch('/account', { wantsNewTenders: false });
+});
+
 test('notifications name their tender, and are marked read by their owner only', async () => {
   const [buyer, suppliers] = [await world.buyer(), await world.suppliers(3)];
   const tender = await world.publish(buyer);

@@ -124,7 +124,7 @@ export async function endAccess(db: Db, userId: string, endedBy: SessionEnd, kep
   await db.deleteFrom('resetLinks').where('userId', '=', userId).execute();
   await db
     .deleteFrom('outbox')
-    .where((eb) => eb.and({ isBulk: 0, kind: 'reset', recipientId: userId }))
+    .where((eb) => eb.and({ kind: 'reset', recipientId: userId }))
     .execute();
 }
 

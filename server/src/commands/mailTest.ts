@@ -1,6 +1,6 @@
 import { ownUrl } from '../http/address';
 import { namedAddress } from '../mail/settings';
-import { judgeFailure } from '../mailer/failures';
+import { isSmtpError, judgeFailure } from '../mailer/failures';
 import type { Letter } from '../mailer/letter';
 import { openSmtp } from '../mailer/smtp';
 import type { Settings } from '../settings';
@@ -22,10 +22,12 @@ export async function sendTestMail(settings: Settings, recipient: string): Promi
   const address = namedAddress.safeParse(recipient).data?.address;
   if (!address) throw new StartupError(`${recipient} is not an email address.`);
 
-  const smtp = openSmtp(mail);
+  const publicUrl = settings.publicUrl ?? ownUrl(settings, settings.port);
+  const smtp = openSmtp(mail, publicUrl);
   try {
-    await smtp.send(address, testLetter(settings.publicUrl ?? ownUrl(settings, settings.port)));
+    await smtp.send(address, testLetter(publicUrl));
   } catch (error) {
+    if (!isSmtpError(error)) throw error;
     throw new StartupError(judgeFailure(error, mail).explanation);
   } finally {
     smtp.close();

@@ -13,6 +13,7 @@ import { secondChances } from './migrations/0009-secondChances';
 import { addressBook } from './migrations/0010-contacts';
 import { mail } from './migrations/0011-mail';
 import { winnersAndWords } from './migrations/0012-winners';
+import { limits } from './migrations/0013-limits';
 import type { SchemaDialect } from './migrations/schemaDialect';
 import type { Db } from './tables';
 
@@ -30,6 +31,7 @@ const migrations: Record<string, (dialect: SchemaDialect) => string[]> = {
   '0010-contacts': addressBook,
   '0011-mail': mail,
   '0012-winners': winnersAndWords,
+  '0013-limits': limits,
 };
 
 /** Applies what is missing in one transaction. Kysely's lock makes servers that start together take turns. */

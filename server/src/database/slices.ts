@@ -14,7 +14,9 @@ const keyColumns = {
   notifications: ['userId', 'seq'],
   outbox: ['id'],
   retryKeys: ['userId', 'keyHash'],
+  sendings: ['id'],
   sessions: ['tokenHash'],
+  storedBytes: ['userId', 'tenderId', 'day'],
 } as const;
 
 /** Repeats a statement that changes at most `limit` rows and says how many, with other work let in between, until none is left. */

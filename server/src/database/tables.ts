@@ -251,9 +251,12 @@ interface Contacts {
   searchText: string;
 }
 
+/** The mails that gather unread notifications: those of new open tenders, and all others. */
+export type DigestKind = 'digest' | 'new_tenders';
+
 interface Outbox {
   id: string;
-  kind: InvitingKind | 'confirmation' | 'reset' | 'digest';
+  kind: InvitingKind | DigestKind | 'confirmation' | 'reset';
   address: string;
   /** Null for a contact. */
   recipientId: string | null;
@@ -264,8 +267,6 @@ interface Outbox {
   /** The notifications that a digest is about. */
   afterSeq: Generated<number>;
   upToSeq: Generated<number>;
-  /** Such mail waits for all other. */
-  isBulk: 0 | 1;
   attempts: Generated<number>;
   /** Of the next try, which is also when a lease ends. */
   dueAt: number;
@@ -306,6 +307,10 @@ interface Inboxes {
   /** Set while the notifications after `mailedSeq` wait to be read, or else mailed. */
   mailDueAt: number | null;
   mailedSeq: Generated<number>;
+  /** The same two for news of open tenders, and when that was last mailed. */
+  newsDueAt: number | null;
+  newsMailedSeq: Generated<number>;
+  newsMailedAt: number | null;
 }
 
 interface Notifications {
@@ -392,7 +397,9 @@ export interface Tables {
   /** Its one row signs the links that stop mail. */
   stopKey: { secret: string };
   stoppedMailboxes: { mailbox: string };
-  /** Those that a buyer has mailed. */
+  /** What buyers have sent within the last day. `target` is a mailbox, or the tender that was announced. */
+  sendings: { id: string; senderId: string; allowance: string; target: string; sentAt: number };
+  /** The contacts that a buyer has mailed. */
   knownMailboxes: { senderId: string; mailbox: string; firstMailedAt: number };
   questions: Questions;
   notices: { num: GeneratedAlways<number>; id: string; tenderId: string; text: string; createdAt: number };
@@ -405,6 +412,8 @@ export interface Tables {
     userIds: string;
   };
   retryKeys: RetryKeys;
+  /** What an account wrote to the database on a day since 1970, under one tender or, with an empty id, elsewhere. */
+  storedBytes: { userId: string; tenderId: string; day: number; bytes: number };
 }
 
 export type Db = Kysely<Tables>;

@@ -1,10 +1,13 @@
 import { DAY, type InvitingKind, type MailFate } from '@tender/models';
 
 import { mailboxOf } from '../accounts/emails';
+import { spend } from '../mail/allowances';
 import { queueMail } from '../mail/outbox';
 import type { TenderChange } from '../tenderChange/change';
 
 const NEW_ADDRESSES_A_DAY = 200;
+
+type InviteeTable = 'invitations' | 'inviteLinks';
 
 interface Addressee {
   /** Of the invitation or the link. */
@@ -15,28 +18,48 @@ interface Addressee {
   bar?: MailFate;
 }
 
-/** Counts the addresses that the buyer has never mailed against her day's allowance, and bars those beyond it. */
-async function withinAllowance({ db, tender, now }: TenderChange, addressees: Addressee[]): Promise<Addressee[]> {
+const mailboxOfAddressee = ({ address }: Addressee): string => mailboxOf(address);
+
+/** Beside her allowance of mails, a buyer reaches only so many addresses a day that she has never mailed. */
+async function allowedContacts(change: TenderChange, contacts: Addressee[]): Promise<Addressee[]> {
+  const { db, tender, now } = change;
   const senderId = tender.buyerId;
   const hers = db.selectFrom('knownMailboxes').select('mailbox').where('senderId', '=', senderId);
-  const wanted = addressees.filter(({ bar }) => !bar).map(({ address }) => mailboxOf(address));
-  if (wanted.length === 0) return addressees;
-
-  const allowed = new Set((await hers.where('mailbox', 'in', wanted).execute()).map(({ mailbox }) => mailbox));
+  const wanted = contacts.map(mailboxOfAddressee);
+  const known = new Set((await hers.where('mailbox', 'in', wanted).execute()).map(({ mailbox }) => mailbox));
   const left = NEW_ADDRESSES_A_DAY - (await hers.where('firstMailedAt', '>', now - DAY).execute()).length;
-  const admitted = [...new Set(wanted)].filter((mailbox) => !allowed.has(mailbox)).slice(0, Math.max(0, left));
-  for (const mailbox of admitted) allowed.add(mailbox);
-  const rows = admitted.map((mailbox) => ({ senderId, mailbox, firstMailedAt: now }));
+  const unknown = [...new Set(wanted)].filter((mailbox) => !known.has(mailbox));
+  const tooMany = new Set(unknown.slice(Math.max(0, left)));
+
+  const admitted = contacts.filter((one) => !tooMany.has(mailboxOfAddressee(one)));
+  const allowed = await spend(change, 'contactMails', admitted, mailboxOfAddressee);
+  const rows = [...new Set(allowed.map(mailboxOfAddressee))]
+    .filter((mailbox) => !known.has(mailbox))
+    .map((mailbox) => ({ senderId, mailbox, firstMailedAt: now }));
   if (rows.length > 0) await db.insertInto('knownMailboxes').values(rows).execute();
-  return addressees.map((one) =>
-    one.bar || allowed.has(mailboxOf(one.address)) ? one : { ...one, bar: 'daily_limit' },
+  return allowed;
+}
+
+/** Bars those beyond the buyer's allowance for the day. */
+async function withinAllowance(
+  change: TenderChange,
+  table: InviteeTable,
+  addressees: Addressee[],
+): Promise<Addressee[]> {
+  const wanted = addressees.filter(({ bar }) => !bar);
+  if (wanted.length === 0) return addressees;
+  const allowed = new Set(
+    table === 'inviteLinks'
+      ? await allowedContacts(change, wanted)
+      : await spend(change, 'accountMails', wanted, mailboxOfAddressee),
   );
+  return addressees.map((one) => (one.bar || allowed.has(one) ? one : { ...one, bar: 'daily_limit' }));
 }
 
 /** Queues the mail that may go, and notes on every row what became of its own. */
 async function mailInvitees(
   change: TenderChange,
-  table: 'invitations' | 'inviteLinks',
+  table: InviteeTable,
   kind: InvitingKind,
   addressees: Addressee[],
 ): Promise<void> {
@@ -45,7 +68,7 @@ async function mailInvitees(
   const judged =
     mailbox === null
       ? addressees.map((one): Addressee => ({ ...one, bar: 'sender_unconfirmed' }))
-      : await withinAllowance(change, addressees);
+      : await withinAllowance(change, table, addressees);
 
   const mails = judged
     .filter(({ bar }) => !bar)

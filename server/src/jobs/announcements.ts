@@ -1,10 +1,12 @@
+import { awaitNewsMail } from './digests';
 import type { Context } from '../core/context';
 import { USERS_AT_ONCE } from '../core/notices';
 import { write, type Write } from '../core/write';
 import { tenderById } from '../tenderChange/access';
 
 /** Tells the next few suppliers of the tender's category, and says whether more are left. It locks no tender, so no bid waits. */
-async function tellNext({ database, now }: Context, { db, notices }: Write, tenderId: string): Promise<boolean> {
+async function tellNext(context: Context, { db, notices }: Write, tenderId: string): Promise<boolean> {
+  const { database, now } = context;
   const progress = await database
     .locking(db.selectFrom('announcements').select('toldUpTo').where('tenderId', '=', tenderId))
     .executeTakeFirst();
@@ -26,6 +28,7 @@ async function tellNext({ database, now }: Context, { db, notices }: Write, tend
   const notice = { kind: 'new_tender', tenderId, createdAt: now() } as const;
   for (const { id, wantsNewTenders, invitationId } of suppliers)
     if (wantsNewTenders && invitationId === null) notices.set(id, notice);
+  await awaitNewsMail(context, db, [...notices.keys()]);
 
   const last = suppliers[USERS_AT_ONCE - 1];
   if (last) await db.updateTable('announcements').set({ toldUpTo: last.id }).where('tenderId', '=', tenderId).execute();

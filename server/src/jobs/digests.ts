@@ -1,74 +1,111 @@
-import { invitingKinds } from '@tender/models';
+import { DAY } from '@tender/models';
 
 import type { Context } from '../core/context';
 import { UNREAD_BEFORE_MAIL, USERS_AT_ONCE } from '../core/notices';
 import { write } from '../core/write';
-import type { Db, Row } from '../database/tables';
+import type { Db, DigestKind, Row } from '../database/tables';
 import { queueMail } from '../mail/outbox';
+import { goesIn } from '../notifications/mailed';
 
-type DueInbox = Pick<Row<'inboxes'>, 'userId' | 'mailedSeq' | 'lastSeq'> &
-  Pick<Row<'users'>, 'email' | 'mailbox' | 'wantsMail'> & { unreadSince: number | null };
+/** Each kind of digest has a wait of its own in the inbox, so that the daily one delays no other news. */
+const waits = {
+  digest: { dueAt: 'mailDueAt', afterSeq: 'mailedSeq' },
+  new_tenders: { dueAt: 'newsDueAt', afterSeq: 'newsMailedSeq' },
+} as const satisfies Record<DigestKind, Record<string, keyof Row<'inboxes'>>>;
 
-/** Those of the inboxes that no other server has dealt with. They are locked in the order that every write keeps. */
-async function lockDue({ database }: Context, db: Db, userIds: string[], now: number): Promise<DueInbox[]> {
-  const due = db.selectFrom('inboxes').select('userId').where('userId', 'in', userIds).orderBy('userId');
-  const locked = await database.locking(due.select('mailDueAt')).execute();
-  const stillDue = locked.filter(({ mailDueAt }) => mailDueAt !== null && mailDueAt <= now).map(({ userId }) => userId);
-  if (stillDue.length === 0) return [];
+type DueInbox = Pick<Row<'inboxes'>, 'userId' | 'lastSeq' | 'newsMailedAt'> &
+  Pick<Row<'users'>, 'email' | 'mailbox' | 'wantsMail'> & { afterSeq: number; unreadSince: number | null };
+
+/** In the order that every write keeps. */
+const lockInboxes = ({ database }: Context, db: Db, userIds: string[]) =>
+  database.locking(db.selectFrom('inboxes').select('userId').where('userId', 'in', userIds).orderBy('userId'));
+
+/** Starts the wait for news of open tenders where none is running. It comes before the notifications are numbered. */
+export async function awaitNewsMail(context: Context, db: Db, userIds: string[]): Promise<void> {
+  if (!context.sendsMail || userIds.length === 0) return;
+  await lockInboxes(context, db, userIds).execute();
+  await db
+    .updateTable('inboxes')
+    .set(({ ref }) => ({ newsDueAt: context.now() + UNREAD_BEFORE_MAIL, newsMailedSeq: ref('lastSeq') }))
+    .where('userId', 'in', userIds)
+    .where('newsDueAt', 'is', null)
+    .execute();
+}
+
+/** Those of the inboxes that no other server has dealt with. */
+async function lockDue(context: Context, db: Db, kind: DigestKind, userIds: string[]): Promise<DueInbox[]> {
+  const { dueAt, afterSeq } = waits[kind];
+  const now = context.now();
+  await lockInboxes(context, db, userIds).execute();
   return db
     .selectFrom('inboxes')
-    .innerJoin('users', 'users.id', 'inboxes.userId')
-    .select(['userId', 'mailedSeq', 'lastSeq', 'email', 'mailbox', 'wantsMail'])
+    .innerJoin('users as reader', 'reader.id', 'inboxes.userId')
+    .select(['userId', `${afterSeq} as afterSeq`, 'lastSeq', 'newsMailedAt', 'email', 'mailbox', 'wantsMail'])
     .select((eb) =>
       eb
-        .selectFrom('notifications as unread')
-        .select('unread.createdAt')
-        .whereRef('unread.userId', '=', 'inboxes.userId')
-        .whereRef('seq', '>', 'mailedSeq')
+        .selectFrom('notifications')
+        .innerJoin('tenders', 'tenders.id', 'notifications.tenderId')
+        .innerJoin('users', 'users.id', 'tenders.buyerId')
+        .select('notifications.createdAt')
+        .whereRef('notifications.userId', '=', 'inboxes.userId')
+        .whereRef('seq', '>', afterSeq)
         .where('readAt', 'is', null)
-        .where('kind', 'not in', invitingKinds)
+        .where(goesIn(kind, now))
         .orderBy('seq')
         .limit(1)
         .as('unreadSince'),
     )
-    .where('userId', 'in', stillDue)
+    .where('userId', 'in', userIds)
+    .where(dueAt, '<=', now)
     .execute();
 }
 
-async function queueFor(context: Context, db: Db, userIds: string[]): Promise<void> {
+async function queueFor(context: Context, db: Db, kind: DigestKind, userIds: string[]): Promise<void> {
   const now = context.now();
+  const isDaily = kind === 'new_tenders';
   const mails = [];
-  const settled = [];
-  for (const inbox of await lockDue(context, db, userIds, now)) {
-    const { userId, email: address, unreadSince, mailedSeq: afterSeq, lastSeq: upToSeq } = inbox;
+  // The inboxes by when they are due next: null for those that wait no longer.
+  const nextDue = new Map<number | null, string[]>();
+  for (const inbox of await lockDue(context, db, kind, userIds)) {
+    const { userId, email: address, unreadSince, newsMailedAt, afterSeq, lastSeq: upToSeq } = inbox;
+    let dueAt = null;
     if (context.sendsMail && address && inbox.mailbox && inbox.wantsMail && unreadSince !== null) {
-      const mailDueAt = unreadSince + UNREAD_BEFORE_MAIL;
-      // The first ones were read in time, and the rest have not had their minute.
-      if (mailDueAt > now) {
-        await db.updateTable('inboxes').set({ mailDueAt }).where('userId', '=', userId).execute();
-        continue;
-      }
-      mails.push({ kind: 'digest', address, recipientId: userId, afterSeq, upToSeq } as const);
+      // The first ones may have been read in time, while the rest have not had their minute.
+      const earliest = Math.max(unreadSince + UNREAD_BEFORE_MAIL, isDaily && newsMailedAt ? newsMailedAt + DAY : 0);
+      if (earliest > now) dueAt = earliest;
+      else mails.push({ kind, address, recipientId: userId, afterSeq, upToSeq });
     }
-    settled.push(userId);
+    nextDue.set(dueAt, [...(nextDue.get(dueAt) ?? []), userId]);
   }
   await queueMail(db, mails, now);
-  if (settled.length > 0)
-    await db.updateTable('inboxes').set({ mailDueAt: null }).where('userId', 'in', settled).execute();
+
+  const inboxes = (ids: string[]) => db.updateTable('inboxes').where('userId', 'in', ids);
+  for (const [dueAt, ids] of nextDue) await inboxes(ids).set(waits[kind].dueAt, dueAt).execute();
+  const mailed = mails.map(({ recipientId }) => recipientId);
+  if (isDaily && mailed.length > 0) await inboxes(mailed).set({ newsMailedAt: now }).execute();
 }
 
-/** Once a notification has been unread for a minute, queues one mail for it and all that came after it. */
-export async function queueDigests(context: Context): Promise<void> {
+async function queueAllDue(context: Context, kind: DigestKind): Promise<void> {
+  const { dueAt } = waits[kind];
   while (!context.news.closed) {
     const due = await context.db
       .selectFrom('inboxes')
       .select('userId')
-      .where('mailDueAt', '<=', context.now())
-      .orderBy('mailDueAt')
+      .where(dueAt, '<=', context.now())
+      .orderBy(dueAt)
       .limit(USERS_AT_ONCE)
       .execute();
     const userIds = due.map(({ userId }) => userId);
     if (userIds.length === 0) return;
-    await write(context, ({ db }) => queueFor(context, db, userIds));
+    await write(context, ({ db }) => queueFor(context, db, kind, userIds));
   }
+}
+
+/**
+ * Once a notification has been unread for a minute, queues one mail for it and all that came after it. News of open
+ * tenders has a mail of its own, which goes at most once a day.
+ */
+export async function queueDigests(context: Context): Promise<void> {
+  await queueAllDue(context, 'digest');
+  await queueAllDue(context, 'new_tenders');
 }

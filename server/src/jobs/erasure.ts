@@ -97,7 +97,8 @@ export const buyerErasure: Erasure = {
 
   async forget(db, buyerId) {
     await deleteInSlices(db, 'contacts', 'buyerId', '=', buyerId);
-    await deleteInSlices(db, 'knownMailboxes', 'senderId', '=', buyerId);
+    for (const table of ['knownMailboxes', 'sendings'] as const)
+      await deleteInSlices(db, table, 'senderId', '=', buyerId);
   },
 };
 

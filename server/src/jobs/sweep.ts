@@ -13,6 +13,7 @@ import type { Context } from '../core/context';
 import { deliverQueued } from '../core/write';
 import { deleteInSlices } from '../database/slices';
 import { removeLooseFiles } from '../files/looseFiles';
+import { forgetOldSendings } from '../mail/allowances';
 import { abandonStrandedMail } from '../mailer/queue';
 import { openDueTenders } from '../tenderChange/opening';
 import { indexStaleWords } from '../tenders/words';
@@ -50,6 +51,7 @@ const jobs: Job[] = [
   storeWaitingSessions,
   endIdleSessions,
   forgetOldRetryKeys,
+  forgetOldSendings,
   abandonStrandedMail,
   ...promptJobs,
 ];

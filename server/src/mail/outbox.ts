@@ -6,7 +6,7 @@ import type { Context } from '../core/context';
 import { conflict } from '../core/refusal';
 import type { Db, Row, Tables } from '../database/tables';
 
-type NewMail = Omit<Insertable<Tables['outbox']>, 'id' | 'isBulk' | 'dueAt' | 'createdAt'>;
+type NewMail = Omit<Insertable<Tables['outbox']>, 'id' | 'dueAt' | 'createdAt'>;
 
 /** A row says only what to write about. The text, and any link in it, is made as the mail is sent. */
 export async function queueMail(db: Db, mails: NewMail[], now: number): Promise<void> {
@@ -14,7 +14,6 @@ export async function queueMail(db: Db, mails: NewMail[], now: number): Promise<
   const rows = mails.map((mail): Insertable<Tables['outbox']> => ({
     ...mail,
     id: randomUUID(),
-    isBulk: mail.kind === 'digest' ? 1 : 0,
     dueAt: now,
     createdAt: now,
   }));

@@ -26,8 +26,9 @@ function credentialsOf({ username, password }: URL): SmtpServer['auth'] | null {
   if (!username && !password) return undefined;
   try {
     return username && password ? { user: decodeURIComponent(username), pass: decodeURIComponent(password) } : null;
-  } catch {
-    return null;
+  } catch (error) {
+    if (error instanceof URIError) return null;
+    throw error;
   }
 }
 

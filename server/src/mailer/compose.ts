@@ -28,7 +28,8 @@ export async function compose(context: Context, mail: QueuedMail): Promise<Lette
 
   const mailbox = mailboxOf(address);
   if (reader?.wantsMail === 0 || (await isStopped(db, mailbox))) return 'stopped';
-  if (kind === 'digest') return reader && withStop(context, mailbox, await digestLetter(context, mail, reader.id));
+  if (kind === 'digest' || kind === 'new_tenders')
+    return reader && withStop(context, mailbox, await digestLetter(context, { ...mail, kind }, reader));
   const inviting = { ...mail, kind };
   const letter = reader ? await invitationLetter(context, inviting, reader) : await linkLetter(context, inviting);
   return withStop(context, mailbox, letter);

@@ -3,15 +3,21 @@ import { counted, foldRepeats, isolated, type Notification } from '@tender/model
 import { tenderUrl, type Letter, type Section } from './letter';
 import type { QueuedMail } from './queue';
 import type { Context } from '../core/context';
-import { unmailedBetween } from '../notifications/queries';
+import type { DigestKind } from '../database/tables';
+import { notificationsToMail } from '../notifications/mailed';
+import type { Reader } from '../tenderChange/access';
 
 const MAX_TENDERS = 20;
 
 const isWin = ({ type }: Notification): number => Number(type === 'awarded');
 
 /** What is still unread, by tender. A win leads, and otherwise the latest news. */
-export async function digestLetter(context: Context, mail: QueuedMail, readerId: string): Promise<Letter | null> {
-  const unread = await unmailedBetween(context.db, readerId, mail.afterSeq, mail.upToSeq);
+export async function digestLetter(
+  context: Context,
+  mail: QueuedMail & { kind: DigestKind },
+  reader: Reader,
+): Promise<Letter | null> {
+  const unread = await notificationsToMail(context, reader, mail);
   unread.sort((one, other) => isWin(other) - isWin(one));
   const news = foldRepeats(unread);
   const [first] = news;

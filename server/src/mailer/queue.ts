@@ -19,20 +19,34 @@ function updateIfUntouched({ database }: Context, mail: QueuedMail, values: Part
   });
 }
 
-/** What someone waits for comes before any digest. */
-export function dueMail({ db, now }: Context, limit: number): Promise<QueuedMail[]> {
-  return (
-    db
-      .selectFrom('outbox')
-      .selectAll()
-      // Naming both values lets the index skip what is not due.
-      .where('isBulk', 'in', [0, 1])
-      .where('dueAt', '<=', now())
-      .orderBy('isBulk')
-      .orderBy('dueAt')
-      .limit(limit)
-      .execute()
-  );
+/**
+ * Someone sits waiting for a reset or a confirmation, so those go first. Invitations follow, one for each buyer in
+ * turn, then digests, and last the news of open tenders.
+ */
+export async function nextMail(
+  { db, now }: Context,
+  { lastSenderId, underWay }: { lastSenderId: string; underWay: string[] },
+): Promise<QueuedMail | undefined> {
+  const due = db
+    .selectFrom('outbox')
+    .selectAll()
+    .where('dueAt', '<=', now())
+    .$if(underWay.length > 0, (mails) => mails.where('id', 'not in', underWay));
+  const ofKind = (kind: QueuedMail['kind']) => due.where('kind', '=', kind);
+  const ofBuyerAfter = (senderId: string) => due.where('senderId', '>', senderId).orderBy('senderId');
+  const queues = [
+    ofKind('reset'),
+    ofKind('confirmation'),
+    ofBuyerAfter(lastSenderId),
+    ofBuyerAfter(''),
+    ofKind('digest'),
+    ofKind('new_tenders'),
+  ];
+  for (const queue of queues) {
+    const mail = await queue.orderBy('dueAt').limit(1).executeTakeFirst();
+    if (mail) return mail;
+  }
+  return undefined;
 }
 
 export async function takeLease(context: Context, mail: QueuedMail): Promise<QueuedMail | null> {

@@ -3,8 +3,8 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { SECOND, type MailFate } from '@tender/models';
 
 import { compose, withdrawLink } from './compose';
-import { judgeFailure, withoutAddresses } from './failures';
-import { dueMail, renewLease, retryOrGiveUp, settle, takeLease, type QueuedMail } from './queue';
+import { isSmtpError, judgeFailure, withoutAddresses } from './failures';
+import { nextMail, renewLease, retryOrGiveUp, settle, takeLease, type QueuedMail } from './queue';
 import { CONNECTIONS, openSmtp, type Smtp } from './smtp';
 import type { Context } from '../core/context';
 import type { MailSettings } from '../mail/settings';
@@ -23,12 +23,15 @@ export class Sender {
   private readonly running: Promise<void>;
   private isStopping = false;
   private lastComplaint = '';
+  private lastSenderId = '';
+  /** Whether the mail server has taken any mail from this process. */
+  private isKnownToRelay = false;
 
   constructor(
     private readonly context: Context,
     private readonly settings: MailSettings,
   ) {
-    this.smtp = openSmtp(settings);
+    this.smtp = openSmtp(settings, context.publicUrl());
     this.running = this.run();
   }
 
@@ -49,8 +52,13 @@ export class Sender {
   }
 
   private async startDue(): Promise<void> {
-    for (const mail of await dueMail(this.context, CONNECTIONS)) {
-      if (this.underWay.size === CONNECTIONS || this.underWay.has(mail.id)) continue;
+    while (this.underWay.size < CONNECTIONS && !this.isStopping) {
+      const mail = await nextMail(this.context, {
+        lastSenderId: this.lastSenderId,
+        underWay: [...this.underWay.keys()],
+      });
+      if (!mail) return;
+      this.lastSenderId = mail.senderId ?? this.lastSenderId;
       const cutOff = new AbortController();
       const done = this.handle(mail, cutOff)
         .catch(this.complain)
@@ -78,10 +86,12 @@ export class Sender {
     try {
       await this.smtp.send(mail.address, letter, { id: mail.id, signal });
       this.lastComplaint = '';
+      this.isKnownToRelay = true;
       return 'sent';
     } catch (error) {
       if (signal.aborted) return 'retry';
-      const { isOwn, isFinal, mayHaveArrived, explanation } = judgeFailure(error, this.settings);
+      if (!isSmtpError(error)) throw error;
+      const { isOwn, isFinal, mayHaveArrived, explanation } = judgeFailure(error, this.settings, this.isKnownToRelay);
       if (!mayHaveArrived) await withdrawLink(this.context, letter);
       const complaint = new Error(withoutAddresses(explanation));
       if (!isOwn) throw complaint;

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { isIPv4 } from 'node:net';
 import { domainToASCII } from 'node:url';
 
 import { MINUTE, SECOND } from '@tender/models';
@@ -7,7 +8,8 @@ import { createTransport } from 'nodemailer';
 import { htmlOf, oneLine, textOf, type Letter } from './letter';
 import type { MailSettings } from '../mail/settings';
 
-export const CONNECTIONS = 4;
+/** Microsoft 365 allows no more. */
+export const CONNECTIONS = 3;
 
 export interface Smtp {
   /** Every try of one mail has the same `id`, by which a mailbox can drop a second copy. */
@@ -15,8 +17,15 @@ export interface Smtp {
   close(): void;
 }
 
-export function openSmtp({ server, from }: MailSettings): Smtp {
+/** RFC 5321 has a client greet with its domain, or with its IP address in brackets. */
+function greetingOf(publicUrl: string): string {
+  const { hostname } = new URL(publicUrl);
+  return isIPv4(hostname) ? `[${hostname}]` : hostname.replace(/^\[/, '[IPv6:');
+}
+
+export function openSmtp({ server, from }: MailSettings, publicUrl: string): Smtp {
   const transport = createTransport({
+    name: greetingOf(publicUrl),
     host: server.host,
     port: server.port,
     auth: server.auth,

@@ -4,15 +4,16 @@ import { countUnread, sayingColumns } from './queries';
 import type { Context } from '../core/context';
 import { write } from '../core/write';
 import { inSlices } from '../database/slices';
+import type { Reader } from '../tenderChange/access';
 
 /** Marks the named notifications read, or all of them without `ids`. */
 export async function markRead(
   context: Context,
-  userId: string,
+  reader: Reader,
   { ids, folded }: MarkReadInput,
 ): Promise<{ unreadCount: number }> {
   const { db, now } = context;
-  const inbox = db.selectFrom('notifications').select('seq').where('userId', '=', userId);
+  const inbox = db.selectFrom('notifications').select('seq').where('userId', '=', reader.id);
   let meant = ids ? inbox.where((eb) => eb.or(ids.map((id) => eb('id', '=', id)))) : inbox;
   if (ids && folded) {
     const named = await meant.select(sayingColumns).execute();
@@ -20,9 +21,12 @@ export async function markRead(
   }
   const unread = meant.where('readAt', 'is', null);
   await inSlices(async (limit) => {
-    const slice = db.updateTable('notifications').where('userId', '=', userId).where('seq', 'in', unread.limit(limit));
+    const slice = db
+      .updateTable('notifications')
+      .where('userId', '=', reader.id)
+      .where('seq', 'in', unread.limit(limit));
     return (await slice.set({ readAt: now() }).executeTakeFirst()).numUpdatedRows;
   });
   // As a write, this stores the request's key and tells the account's other devices.
-  return write(context, async (current) => ({ unreadCount: await countUnread(current.db, userId) }));
+  return write(context, async (current) => ({ unreadCount: await countUnread(current.db, reader) }));
 }

@@ -1,10 +1,8 @@
 import {
   asRepeated,
-  invitingKinds,
   MAX_PAGE,
   toTimestamp,
   wordNotice,
-  type NoticeSubject,
   type Notification,
   type NotificationListRequest,
   type NotificationPage,
@@ -18,12 +16,13 @@ import type { Context } from '../core/context';
 import { readPage, type ListOrder } from '../core/paging';
 import { timeWithZone } from '../core/timeText';
 import type { Db, Row, Tables } from '../database/tables';
+import { visibleTo, type Reader } from '../tenderChange/access';
 
 type TitledRow = Row<'notifications'> & { title: string; buyerName: string; deadline: number; timeZone: string | null };
 
 const newestFirst: ListOrder = { direction: 'desc', columns: { 'notifications.seq': 'number' } };
 
-function notificationView(row: TitledRow): Notification {
+export function notificationView(row: TitledRow): Notification {
   return {
     id: row.id,
     userId: row.userId,
@@ -36,14 +35,21 @@ function notificationView(row: TitledRow): Notification {
   };
 }
 
-function notificationsOf(
-  db: Db,
-  userId: string,
-): SelectQueryBuilder<Tables, 'notifications' | 'tenders' | 'users', TitledRow> {
-  const ownZone = db.selectFrom('users as reader').select('reader.timeZone').where('reader.id', '=', userId);
+/** Every read of an inbox starts here. A notification is worded from its tender as it is now, so it shows only while that does. */
+function shownTo(db: Db, reader: Reader): SelectQueryBuilder<Tables, 'notifications' | 'tenders', object> {
   return db
     .selectFrom('notifications')
     .innerJoin('tenders', 'tenders.id', 'notifications.tenderId')
+    .where('userId', '=', reader.id)
+    .where(visibleTo(reader));
+}
+
+export function notificationsOf(
+  db: Db,
+  reader: Reader,
+): SelectQueryBuilder<Tables, 'notifications' | 'tenders' | 'users', TitledRow> {
+  const ownZone = db.selectFrom('users as reader').select('reader.timeZone').where('reader.id', '=', reader.id);
+  return shownTo(db, reader)
     .innerJoin('users', 'users.id', 'tenders.buyerId')
     .selectAll('notifications')
     .select(({ fn }) => [
@@ -52,15 +58,12 @@ function notificationsOf(
       'orgName as buyerName',
       fn.coalesce(ownZone, 'users.timeZone').as('timeZone'),
     ])
-    .$narrowType<{ deadline: number }>()
-    .where('userId', '=', userId);
+    .$narrowType<{ deadline: number }>();
 }
 
-export async function countUnread(db: Db, userId: string): Promise<number> {
-  const unread = db
-    .selectFrom('notifications')
+export async function countUnread(db: Db, reader: Reader): Promise<number> {
+  const unread = shownTo(db, reader)
     .select(({ fn }) => fn.countAll<number>().as('count'))
-    .where('userId', '=', userId)
     .where('readAt', 'is', null);
   return (await unread.executeTakeFirstOrThrow()).count;
 }
@@ -69,17 +72,15 @@ export async function countUnread(db: Db, userId: string): Promise<number> {
 export const sayingColumns = ['kind', 'tenderId', 'bidId'] as const;
 
 /** Repeats are counted over the whole inbox, since any number of pages may lie between them. */
-async function foldedPage(db: Db, userId: string, request: PageRequest): Promise<Page<Notification>> {
-  const folds = db
-    .selectFrom('notifications')
+async function foldedPage(db: Db, reader: Reader, request: PageRequest): Promise<Page<Notification>> {
+  const folds = shownTo(db, reader)
     .select(({ fn }) => [fn.max('seq').as('seq'), fn.countAll<number>().as('count')])
-    .where('userId', '=', userId)
     .groupBy((eb) => [...sayingColumns, eb('readAt', 'is', null)]);
   const order: ListOrder = { direction: 'desc', columns: { 'folds.seq': 'number' } };
   const all = db.selectFrom(folds.as('folds')).selectAll();
   const { items, nextCursor } = await readPage(all, order, request, ({ seq, count }) => [seq, count] as const);
   const counts = new Map(items);
-  const newest = notificationsOf(db, userId)
+  const newest = notificationsOf(db, reader)
     .where('seq', 'in', [...counts.keys()])
     .orderBy('seq', 'desc');
   const rows = counts.size > 0 ? await newest.execute() : [];
@@ -88,13 +89,13 @@ async function foldedPage(db: Db, userId: string, request: PageRequest): Promise
 
 export async function listNotifications(
   { db }: Context,
-  userId: string,
+  reader: Reader,
   request: NotificationListRequest,
 ): Promise<NotificationPage> {
   const page = request.folded
-    ? await foldedPage(db, userId, request)
-    : await readPage(notificationsOf(db, userId), newestFirst, request, notificationView);
-  return { ...page, unreadCount: await countUnread(db, userId) };
+    ? await foldedPage(db, reader, request)
+    : await readPage(notificationsOf(db, reader), newestFirst, request, notificationView);
+  return { ...page, unreadCount: await countUnread(db, reader) };
 }
 
 export async function inboxOf(db: Db, userId: string): Promise<Pick<Row<'inboxes'>, 'lastSeq' | 'revision'>> {
@@ -115,33 +116,18 @@ export async function cursorBefore(db: Db, userId: string, time: number): Promis
   return last?.seq ?? 0;
 }
 
-/** Those that are unread and had no mail of their own, newest first. */
-export async function unmailedBetween(
-  db: Db,
-  userId: string,
-  afterSeq: number,
-  upToSeq: number,
-): Promise<(Notification & Omit<NoticeSubject, 'title'>)[]> {
-  const rows = await notificationsOf(db, userId)
-    .where('seq', '>', afterSeq)
-    .where('seq', '<=', upToSeq)
-    .where('readAt', 'is', null)
-    .where('kind', 'not in', invitingKinds)
-    .orderBy('seq', 'desc')
-    .execute();
-  return rows.map((row) => ({
-    ...notificationView(row),
-    buyerName: row.buyerName,
-    deadline: timeWithZone(row.deadline, row.timeZone),
-  }));
-}
-
-/** Oldest first. */
+/** Oldest first. The inbox is known to hold all up to `lastSeq`, so the cursor passes those that do not show. */
 export async function notificationsAfter(
   db: Db,
-  userId: string,
+  reader: Reader,
   cursor: number,
+  lastSeq: number,
 ): Promise<Pick<Poll, 'items' | 'cursor'>> {
-  const rows = await notificationsOf(db, userId).where('seq', '>', cursor).orderBy('seq').limit(MAX_PAGE).execute();
-  return { items: rows.map(notificationView), cursor: String(rows.at(-1)?.seq ?? cursor) };
+  const rows = await notificationsOf(db, reader)
+    .where('seq', '>', cursor)
+    .where('seq', '<=', lastSeq)
+    .orderBy('seq')
+    .limit(MAX_PAGE)
+    .execute();
+  return { items: rows.map(notificationView), cursor: String(rows[MAX_PAGE - 1]?.seq ?? lastSeq) };
 }

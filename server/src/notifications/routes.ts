@@ -18,7 +18,7 @@ export const notificationRoutes: Endpoint[] = [
     access: 'account',
     query: notificationListRequest,
     gives: notificationPageSchema,
-    handle: ({ context, actor, query }) => listNotifications(context, actor.id, query),
+    handle: ({ context, actor, query }) => listNotifications(context, actor, query),
   }),
   endpoint({
     route: 'GET /notifications/poll',
@@ -26,7 +26,7 @@ export const notificationRoutes: Endpoint[] = [
     access: 'account',
     query: pollRequest,
     gives: pollSchema,
-    handle: ({ context, actor, query }) => pollNotifications(context, actor.id, query),
+    handle: ({ context, actor, query }) => pollNotifications(context, actor, query),
   }),
   endpoint({
     route: 'POST /notifications/read',
@@ -34,7 +34,7 @@ export const notificationRoutes: Endpoint[] = [
     access: 'account',
     body: markReadInput,
     gives: pollSchema.pick({ unreadCount: true }),
-    handle: ({ context, actor, body }) => markRead(context, actor.id, body),
-    replay: async ({ context, actor }) => ({ unreadCount: await countUnread(context.db, actor.id) }),
+    handle: ({ context, actor, body }) => markRead(context, actor, body),
+    replay: async ({ context, actor }) => ({ unreadCount: await countUnread(context.db, actor) }),
   }),
 ];

@@ -2,8 +2,9 @@ import { toTimestamp, type Page, type PageRequest, type Question } from '@tender
 
 import type { Actor, Context } from '../core/context';
 import { readPage, type ListOrder } from '../core/paging';
+import { found } from '../core/refusal';
 import type { Db, Row } from '../database/tables';
-import { visibleTender } from '../tenderChange/access';
+import { visibleTender, visibleTo } from '../tenderChange/access';
 
 const newestFirst: ListOrder = {
   direction: 'desc',
@@ -24,12 +25,15 @@ export function questionView(question: Row<'questions'>, reader: Actor): Questio
   };
 }
 
-/** For the answer to a retry, whose first call has already been allowed. */
+/** For the answer to a retry. The tender may have been closed to the asker since. */
 export async function questionById(db: Db, reader: Actor, id: string): Promise<Question> {
-  return questionView(
-    await db.selectFrom('questions').selectAll().where('id', '=', id).executeTakeFirstOrThrow(),
-    reader,
-  );
+  const question = db
+    .selectFrom('questions')
+    .innerJoin('tenders', 'tenders.id', 'questions.tenderId')
+    .selectAll('questions')
+    .where('questions.id', '=', id)
+    .where(visibleTo(reader));
+  return questionView(found(await question.executeTakeFirst(), 'question'), reader);
 }
 
 export async function listQuestions(

@@ -56,7 +56,10 @@ export class Room {
 
   /** As far as there is room. The bytes are random, since a disk that compresses would store no zeros. */
   private async fillReserve(): Promise<void> {
-    const { size } = await stat(this.reserve).catch(() => ({ size: 0 }));
+    const { size } = await stat(this.reserve).catch((error: NodeJS.ErrnoException) => {
+      if (error.code === 'ENOENT') return { size: 0 };
+      throw error;
+    });
     if (size >= RESERVE_BYTES) return;
     await appendFile(this.reserve, randomBytes(RESERVE_BYTES - size)).catch((error: unknown) => {
       if (!isFullDisk(error)) throw error;

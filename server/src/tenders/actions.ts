@@ -15,11 +15,18 @@ import { confirmDelivery } from '../awards/delivery';
 import type { BuyerActor, Context } from '../core/context';
 import { invalid, requireValid } from '../core/refusal';
 import { inviteWaiting } from '../invitations/picks';
+import { spend } from '../mail/allowances';
 import { requireBiddingOpen } from '../tenderChange/access';
 import { followers } from '../tenderChange/audience';
 import type { TenderChange } from '../tenderChange/change';
 import type { Linked } from '../tenderChange/changeTender';
 import { published } from '../tenderChange/published';
+
+/** Has the suppliers of its category told. Beyond the buyer's allowance, they find the tender in Browse alone. */
+async function announce(change: TenderChange): Promise<void> {
+  for (const tenderId of await spend(change, 'announcements', [change.tender.id], (id) => id))
+    await change.db.insertInto('announcements').values({ tenderId, toldUpTo: '' }).execute();
+}
 
 export function publishTender(context: Context, buyer: BuyerActor, id: string): Promise<OwnTenderDetail> {
   return changeOwnTender(context, buyer, id, async (change, { earlier }) => {
@@ -30,8 +37,7 @@ export function publishTender(context: Context, buyer: BuyerActor, id: string): 
     requireValid(publishingProblems(termsOf(tender), now));
     await change.move('publish', { publishedAt: now, remindAt: nextReminder(published(tender).deadline, now) });
     await inviteWaiting(change);
-    if (tender.visibility === 'open' && !earlier)
-      await change.db.insertInto('announcements').values({ tenderId: id, toldUpTo: '' }).execute();
+    if (tender.visibility === 'open' && !earlier) await announce(change);
   });
 }
 

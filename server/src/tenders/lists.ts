@@ -7,6 +7,7 @@ import type { Context } from '../core/context';
 import { readPage, type ListOrder } from '../core/paging';
 import { prepared, type Slots } from '../database/prepared';
 import type { Tables } from '../database/tables';
+import { visibleTo } from '../tenderChange/access';
 import { WITHDRAWN } from '../tenderChange/audience';
 import { openDueTenders, statusAt } from '../tenderChange/opening';
 import { published } from '../tenderChange/published';
@@ -94,15 +95,13 @@ export async function browseTenders(
       'invitations.tenderId',
     ])
     .where(await foundBySupplier(context.database, filter.q))
+    .where(visibleTo({ id: supplierId, role: 'supplier' }))
     .where(matching(supplierId, filter));
-  const visible = filter.invited
+  const listed = filter.invited
     ? tenders.where('invitations.supplierId', '=', supplierId)
-    : tenders
-        .where('tenders.status', '=', 'published')
-        .where('tenders.deadline', '>', now)
-        .where((eb) => eb.or([eb('tenders.visibility', '=', 'open'), eb('invitations.status', 'is not', null)]));
+    : tenders.where('tenders.status', '=', 'published').where('tenders.deadline', '>', now);
 
-  return readPage(visible, filter.invited ? latestInvitation : soonestFirst, filter, (row) =>
+  return readPage(listed, filter.invited ? latestInvitation : soonestFirst, filter, (row) =>
     Object.assign(published(sharedTenderView(row)), {
       status: statusAt(row, now),
       viewer: 'supplier' as const,
