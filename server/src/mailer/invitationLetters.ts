@@ -5,7 +5,7 @@ import { tenderUrl, type Letter } from './letter';
 import type { QueuedMail } from './queue';
 import { isActive, userById } from '../accounts/queries';
 import type { Context } from '../core/context';
-import { found } from '../core/refusal';
+import { found, Refusal } from '../core/refusal';
 import { timeWithZone } from '../core/timeText';
 import type { Db, Row } from '../database/tables';
 import { changeLink } from '../invitations/links';
@@ -51,10 +51,9 @@ export async function invitationLetter(
 }
 
 /** The token is made under the tender's lock, so a link that is renewed just then gives none to its old address. */
-export async function linkLetter(context: Context, mail: InvitingMail): Promise<Letter | null> {
+export function linkLetter(context: Context, mail: InvitingMail): Promise<Letter | null> {
   const linkIn = (db: Db): Promise<Row<'inviteLinks'> | undefined> =>
     db.selectFrom('inviteLinks').selectAll().where('id', '=', mail.inviteeId).executeTakeFirst();
-  if (!(await linkIn(context.db))) return null;
   return changeLink(
     context,
     async (db) => found(await linkIn(db), 'link'),
@@ -66,5 +65,9 @@ export async function linkLetter(context: Context, mail: InvitingMail): Promise<
       const url = await mailedUrl(context, db, link.id, mail.address);
       return { ...letterOf(mail.kind, url, sentence, NO_ACCOUNT_NEEDED), minted: { url, table: 'linkTokens' } };
     },
-  );
+  ).catch((error: unknown) => {
+    // The link was revoked, and a new one has taken its place.
+    if (error instanceof Refusal && error.status === 404) return null;
+    throw error;
+  });
 }
