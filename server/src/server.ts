@@ -40,6 +40,7 @@ export async function startServer(
     await database.listen({
       onNews: (userId) => news.wake(userId),
       onGap: () => news.wakeAll(),
+      onError: context.reportError,
       settle: (time) => context.arrivals.settleOwn(time),
     });
     const app = await createApp(context, settings, webDir);

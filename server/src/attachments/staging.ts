@@ -18,7 +18,8 @@ import {
 import type { FastifyRequest } from 'fastify';
 
 import type { Context } from '../core/context';
-import { filePartOf } from '../core/filePart';
+import { ignoring } from '../core/expected';
+import { filePartOf, isSendersFault } from '../core/filePart';
 import { invalid, Refusal } from '../core/refusal';
 import type { StoredFile } from '../files/rows';
 
@@ -61,9 +62,8 @@ async function saveTo(path: string, part: MultipartFile): Promise<Pick<StoredFil
       }
     },
     output,
-  ).catch((error: NodeJS.ErrnoException) => {
-    // Only the disk's own errors name a system call; the rest are the client's.
-    throw error.syscall === 'write' || error.syscall === 'open' ? error : malformed();
+  ).catch((error: unknown) => {
+    throw isSendersFault(error) ? malformed() : error;
   });
   // The parser cuts a file at the limit and carries on as if nothing were wrong.
   if (part.file.truncated) throw new Refusal(413, 'file_too_large', fileRefusals.size);
@@ -100,7 +100,7 @@ export async function withUpload<Result>(
 export async function removeAbandonedUploads({ stagingDir }: Context): Promise<void> {
   for (const name of await readdir(stagingDir)) {
     const path = join(stagingDir, name);
-    const file = await stat(path).catch(() => null);
+    const file = await stat(path).catch(ignoring('ENOENT'));
     if (file && file.mtimeMs < Date.now() - ABANDONED_AFTER) await rm(path, { force: true });
   }
 }

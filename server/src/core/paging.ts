@@ -2,6 +2,7 @@ import type { Page, PageRequest } from '@tender/models';
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import * as z from 'zod';
 
+import { jsonIn } from './expected';
 import { invalid } from './refusal';
 
 const keySchemas = { number: z.int(), text: z.string().regex(/^[^\0]*$/) };
@@ -15,12 +16,12 @@ export interface ListOrder {
 const writeCursor = (keys: unknown[]): string => Buffer.from(JSON.stringify(keys)).toString('base64url');
 
 function readCursor(cursor: string, kinds: (keyof typeof keySchemas)[]): (string | number)[] {
-  try {
-    const keys = z.array(z.unknown()).parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
-    return kinds.map((kind, index) => keySchemas[kind].parse(keys[index]));
-  } catch {
-    throw invalid({ cursor: 'Pass the nextCursor of an earlier page of this list.' });
-  }
+  const keys = jsonIn(Buffer.from(cursor, 'base64url').toString());
+  return kinds.map((kind, index) => {
+    const key = keySchemas[kind].safeParse(Array.isArray(keys) ? keys[index] : undefined);
+    if (!key.success) throw invalid({ cursor: 'Pass the nextCursor of an earlier page of this list.' });
+    return key.data;
+  });
 }
 
 /** The rows after a cursor. A page is found by its keys rather than by an offset, so the last costs what the first does. */

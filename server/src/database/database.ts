@@ -12,6 +12,8 @@ export interface PeerListener {
   onNews(userId: string): void;
   /** Some news may have been missed. */
   onGap(): void;
+  /** Work that no request waits for has failed. */
+  onError: (error: unknown) => void;
   /** Resolves once the writes that reached this process before `time` have been dealt with. */
   settle(time: number): Promise<void>;
 }

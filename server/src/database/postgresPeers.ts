@@ -19,6 +19,10 @@ const RECOUNT_AFTER = SECOND / 4;
 /** A broken connection also fails the query that is using it, which is where it is reported. */
 export const ignoreError = (): void => undefined;
 
+function unlessAborted(error: Error): void {
+  if (error.name !== 'AbortError') throw error;
+}
+
 /** The talk between server processes, on a connection of its own, so that a busy pool does not delay it. */
 export function postgresPeers(
   config: pg.ClientConfig,
@@ -42,7 +46,7 @@ export function postgresPeers(
         listener
           .settle(Number(time))
           .then(() => tell(client, channels.answer, id))
-          .catch(ignoreError);
+          .catch(listener.onError);
       }
     });
     const end = (): void => void client.end();
@@ -52,7 +56,7 @@ export function postgresPeers(
       connection = undefined;
       closed.removeEventListener('abort', end);
       await delay(SECOND, null, { ref: false });
-      if (!closed.aborted) await listen(listener).then(() => listener.onGap(), ignoreError);
+      if (!closed.aborted) await listen(listener).then(() => listener.onGap(), listener.onError);
     });
     await client.connect();
     for (const channel of Object.values(channels)) await client.query(`listen ${channel}`);
@@ -73,7 +77,7 @@ export function postgresPeers(
     try {
       await tell(client, channels.ask, `${time} ${id}`);
       while (awaited.size > 0 && !giveUp.aborted) {
-        await once(answers, id, { signal: AbortSignal.timeout(RECOUNT_AFTER) }).catch(ignoreError);
+        await once(answers, id, { signal: AbortSignal.timeout(RECOUNT_AFTER) }).catch(unlessAborted);
         const alive = await others();
         for (const pid of awaited) if (!alive.includes(pid)) awaited.delete(pid);
       }

@@ -76,6 +76,9 @@ function openFile(path: string): Sqlite.Database {
   }
 }
 
+const isOutage = (error: unknown): boolean =>
+  error instanceof Sqlite.SqliteError && /^SQLITE_(FULL|IOERR|BUSY|CANTOPEN)/.test(error.code);
+
 /** Empties the log into the database file, unless a backup is reading. Waiting for that would stop the event loop. */
 function checkpoint(db: Db, file: Sqlite.Database): Promise<boolean> {
   return db.connection().execute(() => {
@@ -93,13 +96,17 @@ export async function openSqlite(path: string): Promise<Database> {
   const db = new Kysely<Tables>({ dialect: sqliteDialect(file) });
   await migrate(db, schemaDialect);
   let unlock: (() => void) | undefined;
+  let report: PeerListener['onError'] | undefined;
   let nextScrub: NodeJS.Timeout | undefined;
 
   /** Tries until it succeeds: a backup ends, and a full disk gets room. */
   async function scrub(): Promise<void> {
-    const isDone = await checkpoint(db, file).catch(() => false);
+    const isDone = await checkpoint(db, file).catch((error: unknown) => {
+      if (isOutage(error)) return false;
+      throw error;
+    });
     clearTimeout(nextScrub);
-    if (!isDone && file.open) nextScrub = setTimeout(() => void scrub(), SECOND).unref();
+    if (!isDone && file.open) nextScrub = setTimeout(() => void scrub().catch(report), SECOND).unref();
   }
 
   return {
@@ -108,7 +115,8 @@ export async function openSqlite(path: string): Promise<Database> {
     // `begin immediate` has already locked the whole database, and one process serves it.
     locking: (query) => query,
     announce: () => Promise.resolve(),
-    async listen() {
+    async listen({ onError }) {
+      report = onError;
       unlock = lockForServing(path);
       // The last server may have ended with a scrub still to do.
       await scrub();
@@ -119,7 +127,7 @@ export async function openSqlite(path: string): Promise<Database> {
     numbered,
     oneOf: (column, list) => sql`${sql.ref(column)} in (select value from json_each(${list}))`,
     scrub,
-    isOutage: (error) => error instanceof Sqlite.SqliteError && /^SQLITE_(FULL|IOERR|BUSY|CANTOPEN)/.test(error.code),
+    isOutage,
     async close() {
       clearTimeout(nextScrub);
       await db.destroy();

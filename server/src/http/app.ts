@@ -63,6 +63,6 @@ export async function createApp(
   await addOpenApi(app);
   addStopLink(app);
   addRoutes(app, context, settings.rateLimits ? await createRateLimiter(app) : noLimits);
-  if (webDir) await addWebApp(app, webDir, settings.dataDir);
+  if (webDir) await addWebApp(app, context, webDir, settings.dataDir);
   return app;
 }

@@ -5,15 +5,16 @@ import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
 import { archiveRelease, HASHED_FOLDER } from './earlierReleases';
+import type { Context } from '../core/context';
 import { notFound } from '../core/refusal';
 
 const UNHASHED_FILE = /^(manifest\.webmanifest|service-worker\.js|icons\/[\w-]+\.png)$/;
 
 /** Serves the web build under /app/. Any other path there is a screen, which the app itself finds. */
-export async function addWebApp(app: FastifyInstance, webDir: string, dataDir: string): Promise<void> {
+export async function addWebApp(app: FastifyInstance, { reportError }: Context, webDir: string, dataDir: string): Promise<void> {
   await app.register(fastifyStatic, { root: webDir, serve: false, preCompressed: true });
   // The server must start on a full disk too. A tab that then misses a script offers to restart.
-  const releases = [webDir, ...(await archiveRelease(webDir, dataDir).catch(() => []))];
+  const releases = [webDir, ...((await archiveRelease(webDir, dataDir).catch(reportError)) ?? [])];
   for (const path of ['/', '/app']) app.get(path, (_request, reply) => reply.redirect('/app/'));
 
   app.get<{ Params: { '*': string } }>('/app/*', (request, reply) => {

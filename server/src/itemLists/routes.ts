@@ -2,16 +2,11 @@ import { columnChoiceSchema, listChoicesSchema, listReadingSchema } from '@tende
 import * as z from 'zod';
 
 import { endpoint, type Endpoint } from '../core/endpoint';
+import { jsonIn } from '../core/expected';
 import { readUpload } from '../sheets/upload';
 
 /** What is not JSON stays as it is, for the schema to refuse. */
-function fromJson(field: unknown): unknown {
-  try {
-    return typeof field === 'string' ? JSON.parse(field) : field;
-  } catch {
-    return field;
-  }
-}
+const fromJson = (field: unknown): unknown => (typeof field === 'string' ? (jsonIn(field) ?? field) : field);
 
 const listFields = listChoicesSchema.extend({ columns: z.preprocess(fromJson, columnChoiceSchema.optional()) });
 

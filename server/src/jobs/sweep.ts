@@ -10,6 +10,7 @@ import { sendReminders } from './reminders';
 import { endIdleSessions, storeWaitingSessions } from '../accounts/sessions';
 import { removeAbandonedUploads } from '../attachments/staging';
 import type { Context } from '../core/context';
+import { ignoring } from '../core/expected';
 import { deliverQueued } from '../core/write';
 import { deleteInSlices } from '../database/slices';
 import { removeLooseFiles } from '../files/looseFiles';
@@ -72,7 +73,7 @@ export function keepSweeping(context: Context): () => Promise<void> {
     const pause = promptJobs.includes(job) ? SECOND : 10 * SECOND;
     while (!stopped.signal.aborted) {
       await job(context).catch(context.reportError);
-      await delay(pause, null, { signal: stopped.signal }).catch(() => undefined);
+      await delay(pause, null, { signal: stopped.signal }).catch(ignoring('ABORT_ERR'));
     }
   });
   return async () => {

@@ -16,10 +16,12 @@ async function factsOf({ context, actor, id }: Call<'account' | 'supplier'>): Pr
   return { title, currency, partialBids: Boolean(partialBids), items };
 }
 
-/** An error may quote a cell, which is sealed like a bid, so none reaches the log. */
-function unlogged(error: unknown): { refusal: string } {
+/** An error's message may quote a cell, which is sealed like a bid, so only its class and its frames go on to the log. */
+function withoutMessage(error: Error): never {
   if (error instanceof Refusal) throw error;
-  return { refusal: 'This file could not be read. Open it, save it again as XLSX, and send that.' };
+  const headLines = error.message.split('\n').length;
+  const frames = error.stack?.split('\n').slice(headLines) ?? [];
+  throw Object.assign(new Error(), { stack: [`${error.name} while reading a price sheet`, ...frames].join('\n') });
 }
 
 export const priceSheetRoutes: Endpoint[] = [
@@ -48,7 +50,7 @@ export const priceSheetRoutes: Endpoint[] = [
       return readUpload(call, priceSheetChoicesSchema, (file, choices) =>
         call.context.threads
           .run(call.actor.id, 'readPriceSheet', async () => ({ file, terms, choices }))
-          .catch(unlogged),
+          .catch(withoutMessage),
       );
     },
   }),

@@ -25,6 +25,9 @@ export interface Sheet {
 /** Its message tells the sender what to do about the file. */
 export class UnreadableFile extends Error {}
 
+export const damagedWorkbook = (): UnreadableFile =>
+  new UnreadableFile('This workbook is damaged or incomplete. Open it, save it again as XLSX, and send that.');
+
 export const MAX_COLUMNS = 256;
 /** Stands for any error, such as #REF!, and for a formula that was never worked out. */
 export const NO_RESULT = '#VALUE!';

@@ -4,7 +4,7 @@ import { posix } from 'node:path';
 import { SaxesParser } from 'saxes';
 
 import type { PartReader } from './archive';
-import { columnOf, requireWithinLimits } from './cells';
+import { columnOf, damagedWorkbook, requireWithinLimits } from './cells';
 
 export interface CellLook {
   isBold?: boolean;
@@ -30,6 +30,9 @@ type Attributes = Record<string, string | undefined>;
 function eachTag(xml: string, onTag: (name: string, attributes: Attributes) => void, onText?: () => void): void {
   const parser = new SaxesParser();
   parser.on('opentag', ({ name, attributes }) => onTag(name.slice(name.indexOf(':') + 1), attributes));
+  parser.on('error', () => {
+    throw damagedWorkbook();
+  });
   if (onText) parser.on('text', onText);
   if (xml) parser.write(xml).close();
 }

@@ -17,12 +17,7 @@ async function sheetsIn(bytes: Buffer, hasHeader: (rows: Row[]) => boolean): Pro
     );
   }
   if (signature !== ZIP) return [{ name: null, rows: (await import('./delimited')).readDelimited(bytes, hasHeader) }];
-
-  const { readSheets } = await import('./workbook');
-  return readSheets(bytes).catch((error: unknown) => {
-    if (error instanceof UnreadableFile) throw error;
-    throw new UnreadableFile('This workbook is damaged or incomplete. Open it, save it again as XLSX, and send that.');
-  });
+  return (await import('./workbook')).readSheets(bytes);
 }
 
 /** Tells a file's type by its content, and gives its visible sheets that hold anything, at least one, to `read`. */

@@ -5,7 +5,7 @@ import type { z } from 'zod';
 
 import type { FileOutcome } from './readFile';
 import type { Call } from '../core/endpoint';
-import { filePartOf } from '../core/filePart';
+import { filePartOf, unlessOurFault } from '../core/filePart';
 import { invalid, Refusal } from '../core/refusal';
 import { Lanes } from '../database/lanes';
 
@@ -23,7 +23,7 @@ export function readUpload<Choices, Reading>(
 ): Promise<Reading> {
   return senders.run(actor.id, async () => {
     const part = await filePartOf(request);
-    const file = part && (await buffer(part.file).catch(() => undefined));
+    const file = part && (await buffer(part.file).catch(unlessOurFault));
     if (!file) throw malformed();
     if (part.file.truncated) throw new Refusal(413, 'file_too_large', fileRefusals.size);
 

@@ -1,9 +1,10 @@
 import { cleanText } from '@tender/models';
-import readWorkbook from 'read-excel-file/universal';
+import readWorkbook, { InvalidInputError, InvalidSpreadsheetError } from 'read-excel-file/universal';
 
-import { openArchive } from './archive';
+import { partReaderOf } from './archive';
 import {
   cellAt,
+  damagedWorkbook,
   EMPTY_CELL,
   letterOf,
   MAX_COLUMNS,
@@ -14,6 +15,7 @@ import {
   type Sheet,
 } from './cells';
 import { sheetLooks, type CellLook, type SheetLook } from './looks';
+import { DamagedArchive, readZip } from '../core/zip';
 
 /** All that a spreadsheet shows of a number. */
 const SHOWN_DIGITS = 15;
@@ -69,9 +71,14 @@ function sheetOf(values: unknown[][], look: SheetLook): Sheet {
   return { name: look.name, rows };
 }
 
+function asDamage(error: unknown): never {
+  const isDamage = [DamagedArchive, InvalidInputError, InvalidSpreadsheetError].some((kind) => error instanceof kind);
+  throw isDamage ? damagedWorkbook() : error;
+}
+
 /** The visible sheets of an XLSX file. */
 export async function readSheets(bytes: Buffer): Promise<Sheet[]> {
-  const looks = await sheetLooks(await openArchive(bytes));
-  const sheets = await readWorkbook(new Blob([bytes as BlobPart]));
+  const looks = await readZip(bytes, async (zip) => sheetLooks(await partReaderOf(zip))).catch(asDamage);
+  const sheets = await readWorkbook(new Blob([bytes as BlobPart])).catch(asDamage);
   return looks.map((look) => sheetOf(sheets.find(({ sheet }) => sheet === look.name)?.data ?? [], look));
 }
