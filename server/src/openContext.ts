@@ -14,6 +14,7 @@ import type { Settings } from './settings';
 import { StartupError } from './startupError';
 import { openDiskStore } from './storage/disk';
 import { Room } from './storage/room';
+import { requireWhole } from './storage/unfinishedCopy';
 
 export type ContextOverrides = Partial<Pick<Context, 'now' | 'publicUrl' | 'reportError'>>;
 
@@ -24,6 +25,7 @@ function logError(error: unknown): void {
 
 /** Opens the database and the file store. The caller closes `database`. */
 export async function openContext(settings: Settings, overrides: ContextOverrides = {}): Promise<Context> {
+  requireWhole(settings.dataDir);
   const stagingDir = join(settings.dataDir, 'staging');
   await mkdir(stagingDir, { recursive: true, mode: 0o700 }).catch((error: unknown) => {
     throw new StartupError('DATA_DIR cannot be used', error);

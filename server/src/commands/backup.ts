@@ -1,14 +1,16 @@
 import { existsSync } from 'node:fs';
-import { mkdir, readdir, rename, rm } from 'node:fs/promises';
+import { mkdir, readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { counted } from '@tender/models';
 
 import { sqliteFile } from '../database/open';
+import { lockFile } from '../database/sqliteLock';
 import { snapshotSqlite, type NamedFile } from '../database/sqliteSnapshot';
 import type { Settings } from '../settings';
 import { StartupError } from '../startupError';
 import { copySynced, filesDir, syncFile, syncFolder } from '../storage/disk';
+import { requireWhole, unfinishedMark } from '../storage/unfinishedCopy';
 
 const keysOf = (files: NamedFile[]): Set<string> => new Set(files.map(({ storageKey }) => storageKey));
 
@@ -52,32 +54,49 @@ async function copySnapshot(from: string, to: string, target: string, earlier: N
     : copySnapshot(from, to, target, missing);
 }
 
-/** The database comes into place last, so a copy that was cut short is never taken for a whole one. */
 async function fill(from: string, to: string): Promise<Copy> {
-  const partial = `${sqliteFile(to)}.partial`;
-  const copy = await copySnapshot(from, to, partial);
+  await mkdir(filesDir(to), { mode: 0o700 });
+  const copy = await copySnapshot(from, to, sqliteFile(to));
   const named = keysOf(copy.files);
   for (const key of await readdir(filesDir(to))) if (!named.has(key)) await rm(join(filesDir(to), key));
-  await Promise.all([syncFile(partial), syncFolder(filesDir(to))]);
-  await rename(partial, sqliteFile(to));
-  await syncFolder(to);
+  await Promise.all([syncFile(sqliteFile(to)), syncFolder(filesDir(to)), syncFolder(to)]);
   return copy;
+}
+
+/** Removes what a copy writes, and nothing that anyone else has put there. */
+async function removeCopy(folder: string): Promise<void> {
+  const database = ['', '-journal', '-wal', '-shm'].map((ending) => sqliteFile(folder) + ending);
+  for (const path of [filesDir(folder), ...database]) await rm(path, { recursive: true, force: true });
+}
+
+/** Keeps the folder marked as unfinished while `copy` fills it. The mark is also the lock against a second command. */
+async function whileMarked(folder: string, copy: () => Promise<Copy>): Promise<Copy> {
+  const mark = unfinishedMark(folder);
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  if (!existsSync(mark) && (await readdir(folder)).length > 0)
+    throw new StartupError(`${folder} is not empty. Name a new folder, or move what it holds away.`);
+  const unlock = lockFile(mark, `Another backup or restore is writing to ${folder}.`);
+  await syncFolder(folder);
+  await removeCopy(folder);
+  async function unmark(): Promise<void> {
+    unlock();
+    await rm(mark);
+    await syncFolder(folder);
+  }
+  const done = await copy().catch(async (error: unknown) => {
+    await removeCopy(folder);
+    await unmark();
+    throw new StartupError(`Nothing was copied to ${folder}`, error);
+  });
+  await unmark();
+  return done;
 }
 
 /** Makes `to` a data folder with what `from` holds, even while a server uses `from`. Says how many files it copied. */
 async function copyData(from: string, to: string): Promise<number> {
+  requireWhole(from);
   if (!existsSync(sqliteFile(from))) throw new StartupError(`${from} holds no Tender Management data.`);
-  await mkdir(to, { recursive: true, mode: 0o700 });
-  if ((await readdir(to)).length > 0)
-    throw new StartupError(`${to} is not empty. Name a new folder, or move what it holds away.`);
-  // Of two commands that found the folder empty, only one gets past this.
-  await mkdir(filesDir(to), { mode: 0o700 });
-
-  const { files, missing } = await fill(from, to).catch(async (error: unknown) => {
-    // Half a copy would be in the way of the next try.
-    for (const name of await readdir(to)) await rm(join(to, name), { recursive: true });
-    throw new StartupError(`Nothing was copied to ${to}`, error);
-  });
+  const { files, missing } = await whileMarked(to, () => fill(from, to));
   for (const { storageKey, fileName } of missing)
     console.error(`Missing, so not copied: ${join(filesDir(from), storageKey)} (${fileName})`);
   return files.length - missing.length;

@@ -1,5 +1,6 @@
-import { execFile, spawnSync } from 'node:child_process';
-import { readdirSync, readFileSync, rmSync, writeFileSync, statSync } from 'node:fs';
+import { execFile, spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
@@ -11,7 +12,7 @@ import { sqliteFile } from '../../src/database/open';
 import { createBidStream } from '../support/bidStream';
 import { PASSWORD } from '../support/client';
 import { pdf, scratchDir } from '../support/files';
-import { launchServer, runCli } from '../support/launch';
+import { CLI, launchServer, runCli } from '../support/launch';
 import { createWorld } from '../support/world';
 
 let scratch;
@@ -70,6 +71,32 @@ test('a backup is made although a stored file is missing, and names it', async (
   expect(runCli(['backup', backup], { DATA_DIR: server.dataDir })).toMatchObject(named);
   expect(runCli(['restore', backup], { DATA_DIR })).toMatchObject(named);
   expect((await buyer.at(await launch({ DATA_DIR })).call('GET', `/attachments/${kept.id}`)).text).toContain('kept');
+});
+
+test('after a restore is killed, the server refuses to start until the restore is run again', async () => {
+  const [backup, DATA_DIR] = [join(scratch, 'backup'), join(scratch, 'restored')];
+  const server = await launch();
+  const buyer = await server.buyer();
+  const { id } = await buyer.upload('tender', (await server.draft(buyer)).id, 'kept.pdf', pdf('kept'));
+  runCli(['backup', backup], { DATA_DIR: server.dataDir });
+
+  // Reading from a pipe in place of the stored file holds the restore up halfway.
+  const stored = join(backup, 'files', readdirSync(join(backup, 'files'))[0]);
+  renameSync(stored, `${stored}.away`);
+  spawnSync('mkfifo', [stored]);
+  const restore = spawn(process.execPath, [CLI, 'restore', backup], { env: { DATA_DIR } });
+  onTestFinished(() => void restore.kill('SIGKILL'));
+  await expect.poll(() => existsSync(sqliteFile(DATA_DIR))).toBe(true);
+  expect(runCli(['restore', backup], { DATA_DIR }).stderr).toContain('Another backup or restore');
+  restore.kill('SIGKILL');
+  await once(restore, 'exit');
+  renameSync(`${stored}.away`, stored);
+
+  const unfinished = { status: 1, stderr: expect.stringContaining('run the same command again') };
+  expect(runCli(['serve'], { DATA_DIR, PORT: '0' })).toMatchObject(unfinished);
+  expect(runCli(['backup', join(scratch, 'second')], { DATA_DIR })).toMatchObject(unfinished);
+  expect(runCli(['restore', backup], { DATA_DIR }).status).toBe(0);
+  expect((await buyer.at(await launch({ DATA_DIR })).call('GET', `/attachments/${id}`)).text).toContain('kept');
 });
 
 test('a backup that fails leaves nothing in the way of the next', () => {
