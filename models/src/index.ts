@@ -23,6 +23,7 @@ export * from './numbers';
 export * from './overview';
 export * from './pastedColumn';
 export * from './priceGrid';
+export * from './priceTable';
 export * from './question';
 export * from './rating';
 export * from './requirement';

@@ -1,12 +1,10 @@
 import * as z from 'zod';
 
-import { cheapestBaskets } from './baskets';
-import type { LineChoice, LinePrice } from './item';
-import { lineTotal, moneySum, type Quantity } from './lineTotals';
-import { fromHundredths, toHundredths } from './numbers';
+import type { LineChoice } from './item';
+import { moneySum } from './lineTotals';
 
 /** A slip of a decimal point makes ten times, and honest prices differ too. */
-const FAR_OFF = 5;
+export const FAR_OFF = 5;
 
 const gridPriceSchema = z.object({
   bidId: z.string(),
@@ -18,7 +16,7 @@ const gridPriceSchema = z.object({
 });
 export type GridPrice = z.infer<typeof gridPriceSchema>;
 
-const gridLineSchema = z.object({
+export const gridLineSchema = z.object({
   itemId: z.string(),
   prices: z.array(gridPriceSchema).describe('Earliest bid first.'),
 });
@@ -32,79 +30,6 @@ export const priceGridSchema = z.object({
   baskets: z.array(basketSchema).describe('From the fewest suppliers up; each is cheaper than the one before.'),
 });
 export type PriceGrid = z.infer<typeof priceGridSchema>;
-
-export interface PricedBid {
-  id: string;
-  prices: readonly LinePrice[];
-  /** Its prices are shown, and count for nothing. */
-  isSetAside?: boolean;
-}
-
-/** Gives what a unit price is held against: the line's median or, of two prices, the other one. */
-function usualAmong(unitPrices: number[]): (unitPrice: number) => number {
-  const sorted = [...unitPrices].sort((a, b) => a - b);
-  const [lower = 0, upper = 0] = [sorted[Math.floor((sorted.length - 1) / 2)], sorted[Math.floor(sorted.length / 2)]];
-  if (sorted.length === 2) return (unitPrice) => (unitPrice === lower ? upper : lower);
-  return () => (lower + upper) / 2;
-}
-
-function farOffFrom(usual: number, unitPrice: number): GridPrice['farOff'] {
-  if (usual === 0) return undefined;
-  if (unitPrice >= usual * FAR_OFF) return 'high';
-  return unitPrice * FAR_OFF <= usual ? 'low' : undefined;
-}
-
-/** Every item with each price that was given for it. `bids` come earliest first, which is how ties are settled. */
-export function gridLinesOf(items: readonly Quantity[], bids: readonly PricedBid[]): GridLine[] {
-  const offered = new Map(items.map(({ id }): [string, { bid: PricedBid; price: LinePrice }[]] => [id, []]));
-  for (const bid of bids) for (const price of bid.prices) offered.get(price.itemId)?.push({ bid, price });
-
-  return items.map(({ id, quantity }) => {
-    const offers = offered.get(id) ?? [];
-    const remaining = offers.filter(({ bid }) => !bid.isSetAside).map(({ price }) => price.unitPrice);
-    const lowest = remaining.length > 0 ? lineTotal(quantity, Math.min(...remaining)) : undefined;
-    const usual = usualAmong(remaining);
-    const prices = offers.map(({ bid, price: { unitPrice, note } }) => {
-      const total = lineTotal(quantity, unitPrice);
-      return {
-        bidId: bid.id,
-        unitPrice,
-        total,
-        isLowest: !bid.isSetAside && total === lowest,
-        farOff: bid.isSetAside ? undefined : farOffFrom(usual(unitPrice), unitPrice),
-        note,
-      };
-    });
-    return { itemId: id, prices };
-  });
-}
-
-function basketsOf(lines: readonly GridLine[], bidIds: readonly string[]): Basket[] {
-  const priced = lines.filter(({ prices }) => prices.some(({ isLowest }) => isLowest));
-  const costs = new Map(bidIds.map((id) => [id, new Float64Array(priced.length).fill(Infinity)]));
-  priced.forEach(({ prices }, item) => {
-    for (const { bidId, total } of prices) {
-      const ofBid = costs.get(bidId);
-      if (ofBid) ofBid[item] = toHundredths(total);
-    }
-  });
-  return cheapestBaskets([...costs.values()]).map(({ bids, cost }) => ({
-    bidIds: bids.map((bid) => bidIds[bid]!),
-    total: fromHundredths(cost),
-  }));
-}
-
-/** The items by the bids, with the cheapest ways to buy them. `bids` come earliest first. */
-export function priceGridOf(items: readonly Quantity[], bids: readonly PricedBid[]): PriceGrid {
-  const lines = gridLinesOf(items, bids);
-  return {
-    items: lines,
-    baskets: basketsOf(
-      lines,
-      bids.filter(({ isSetAside }) => !isSetAside).map(({ id }) => id),
-    ),
-  };
-}
 
 /** The award that buys from these bids alone: each item from the cheapest of them that priced it. */
 export function choicesFrom(lines: readonly GridLine[], bidIds: readonly string[]): LineChoice[] {
@@ -123,7 +48,7 @@ export interface Share {
 }
 
 /** Choices gathered by bid, the largest share first. A choice that its bid did not price counts for nothing. */
-export function sharesOf(lines: readonly GridLine[], choices: readonly LineChoice[]): Share[] {
+export function sharesOf(lines: Iterable<GridLine>, choices: readonly LineChoice[]): Share[] {
   const chosen = new Map(choices.map(({ itemId, bidId }) => [itemId, bidId]));
   const shares = new Map<string, Share>();
   for (const { itemId, prices } of lines) {
@@ -138,11 +63,13 @@ export function sharesOf(lines: readonly GridLine[], choices: readonly LineChoic
 }
 
 /** Each bid's sum over some lines, such as a section's, with how many of them it priced. */
-export function subtotalsOf(lines: readonly GridLine[]): Map<string, { total: number; pricedItems: number }> {
+export function subtotalsOf(lines: Iterable<GridLine>): Map<string, { total: number; pricedItems: number }> {
   const subtotals = new Map<string, { total: number; pricedItems: number }>();
-  for (const { bidId, total } of lines.flatMap(({ prices }) => prices)) {
-    const soFar = subtotals.get(bidId) ?? { total: 0, pricedItems: 0 };
-    subtotals.set(bidId, { total: moneySum([soFar.total, total]), pricedItems: soFar.pricedItems + 1 });
+  for (const { prices } of lines) {
+    for (const { bidId, total } of prices) {
+      const soFar = subtotals.get(bidId) ?? { total: 0, pricedItems: 0 };
+      subtotals.set(bidId, { total: moneySum([soFar.total, total]), pricedItems: soFar.pricedItems + 1 });
+    }
   }
   return subtotals;
 }

@@ -67,3 +67,9 @@ export const quoted = (text: string): string => `“${isolated(text)}”`;
 export function counted(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
+
+/** The start of a text, on one line, to name it by. */
+export function excerpt(text: string): string {
+  const characters = [...text.slice(0, 400).replace(/\s+/g, ' ')];
+  return characters.length > 80 ? `${characters.slice(0, 79).join('')}…` : characters.join('');
+}

@@ -1,13 +1,15 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { choicesFrom, lineTotal, priceGridOf, pricingProblems, sharesOf, subtotalsOf, totalOfLines } from '../src';
+import { choicesFrom, lineTotal, PriceTable, pricingProblems, sharesOf, subtotalsOf, totalOfLines } from '../src';
 
 const cents = (amount) => Math.round(amount * 100);
 const itemsOf = (...quantities) => quantities.map((quantity, index) => ({ id: `i${index}`, quantity }));
 const pricesOf = (unitPrices) =>
   unitPrices.flatMap((unitPrice, index) => (unitPrice === null ? [] : [{ itemId: `i${index}`, unitPrice }]));
 const bidsOf = (...rows) => rows.map((unitPrices, index) => ({ id: `b${index}`, prices: pricesOf(unitPrices) }));
+
+const priceGridOf = (items, bids) => new PriceTable(items, bids).grid();
 
 test('each line is rounded half up before the lines are added', () => {
   expect(lineTotal(3, 0.335)).toBe(1.01);

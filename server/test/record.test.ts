@@ -264,3 +264,27 @@ test("a split's record holds the grid in number cells, and each winner's order h
   expect((await suppliers[0].call('GET', path)).text).not.toMatch(/Supplier 2|Nuts|Private/);
   expect(await suppliers[1].call('GET', path)).toMatchObject(refusal(404));
 });
+
+test('a printed record describes each item once, however many bids there are', async () => {
+  const buyer = await world.buyer();
+  const description = `Bolts ${'of a very particular kind '.repeat(20)}with a last word`;
+  const rows = Array.from({ length: 9 }, (_, index) => [index + 1]);
+  const { tender } = await world.listOpened(buyer, [{ description, quantity: 2 }], rows);
+  const page = await printed(buyer, tender);
+  expect(page.match(/with a last word/g)).toHaveLength(1);
+  expect(page.match(/Bolts of a very/g)).toHaveLength(3);
+  expect(page).toContain('<td class="number">18.00</td>');
+});
+
+test('a record past its limit is refused before any work, with what does work', async () => {
+  const buyer = await world.buyer();
+  const { tender } = await world.listOpened(buyer, 1000, [Array(1000).fill(1)]);
+  const withBids = async (bidCount, format) => {
+    await world.context.db.updateTable('tenders').set({ bidCount }).where('id', '=', tender.id).execute();
+    return buyer.call('GET', `/tenders/${tender.id}/record?format=${format}`);
+  };
+  expect((await withBids(250, 'html')).status).toBe(200);
+  expect((await withBids(251, 'html')).body).toMatchObject({ message: expect.stringContaining('Export it to Excel') });
+  expect((await withBids(1000, 'xlsx')).status).toBe(200);
+  expect((await withBids(1001, 'xlsx')).body).toMatchObject({ message: expect.stringContaining('on its page') });
+});

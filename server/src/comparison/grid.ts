@@ -1,24 +1,38 @@
-import { priceGridOf, priceGridSchema, type LinePrice, type PriceGrid, type Quantity } from '@tender/models';
+import { buffer } from 'node:stream/consumers';
 
-/** What a grid is made from. Each bid's prices are still JSON, so that reading them is part of the work that moves to a thread. */
+import { gridLineSchema, priceGridSchema, PriceTable, type LinePrice, type Quantity } from '@tender/models';
+
+/** A bid's prices are still JSON, so that reading them is part of the work that moves to a thread. */
+export interface StoredPrices {
+  id: string;
+  isSetAside: boolean;
+  prices: string;
+}
+
+/** What a grid is made from. */
 export interface GridFacts {
-  items: Quantity[];
-  /** Earliest first. */
-  bids: { id: string; setAside: string | null; prices: string }[];
+  quantities: Quantity[];
+  /** A few bids at a time, earliest first. */
+  prices: ReadableStream<StoredPrices[]>;
 }
 
-export function gridOf({ items, bids }: GridFacts): PriceGrid {
-  return priceGridOf(
-    items,
-    bids.map(({ id, setAside, prices }) => ({
-      id,
-      isSetAside: setAside !== null,
-      prices: JSON.parse(prices) as LinePrice[],
-    })),
-  );
+export async function priceTableOf({ quantities, prices }: GridFacts): Promise<PriceTable> {
+  const table = new PriceTable(quantities);
+  for await (const bids of prices)
+    for (const bid of bids) table.add({ ...bid, prices: JSON.parse(bid.prices) as LinePrice[] });
+  return table;
 }
 
-/** Runs in a worker thread. The answer passes through its schema here, as every answer must. */
-export async function writeGrid(facts: GridFacts): Promise<Uint8Array> {
-  return new TextEncoder().encode(JSON.stringify(priceGridSchema.parse(gridOf(facts))));
+/** The answer passes through its schema, as every answer must, but a line at a time. */
+async function* gridAsJson(table: PriceTable): AsyncIterable<Buffer> {
+  let comma = '';
+  yield Buffer.from('{"items":[');
+  for (const line of table.lines()) {
+    yield Buffer.from(comma + JSON.stringify(gridLineSchema.parse(line)));
+    comma = ',';
+  }
+  yield Buffer.from(`],"baskets":${JSON.stringify(priceGridSchema.shape.baskets.parse(table.baskets()))}}`);
 }
+
+/** Runs in a worker thread. */
+export const writeGrid = async (facts: GridFacts): Promise<Uint8Array> => buffer(gridAsJson(await priceTableOf(facts)));

@@ -13,6 +13,7 @@ import type { GridFacts } from './grid';
 import { answersOf, bidColumns, bidView } from '../bids/views';
 import type { BuyerActor, Context } from '../core/context';
 import { forbidden } from '../core/refusal';
+import { streamOfSlices } from '../database/slices';
 import type { Db } from '../database/tables';
 import { quantitiesOf } from '../items/rows';
 import { onTimeShareOf } from '../suppliers/views';
@@ -93,13 +94,24 @@ export async function comparedBids(db: Db, tender: TenderRow, order: BidOrder): 
   );
 }
 
+/** Few enough that reading them holds nobody up. */
+const PRICES_AT_ONCE = 10_000;
+
 export async function gridFacts(db: Db, tender: TenderRow): Promise<GridFacts> {
-  const bids = await openedBids(db, tender.buyerId)
-    .innerJoin('linePrices', 'linePrices.bidId', 'bids.id')
-    .select(['bids.id', 'setAside', 'prices'])
+  const unread = await openedBids(db, tender.buyerId)
+    .select(['bids.id', 'setAside'])
     .where('tenders.id', '=', tender.id)
+    .where('tenders.itemCount', '>', 0)
     .orderBy('bids.updatedAt')
     .orderBy('bids.id')
     .execute();
-  return { items: await quantitiesOf(db, tender.id), bids };
+  const prices = streamOfSlices(async () => {
+    const bids = unread.splice(0, PRICES_AT_ONCE / Math.max(tender.itemCount, 20));
+    if (bids.length === 0) return [];
+    const ids = bids.map(({ id }) => id);
+    const rows = await db.selectFrom('linePrices').select(['bidId', 'prices']).where('bidId', 'in', ids).execute();
+    const byBid = new Map(rows.map((row) => [row.bidId, row.prices]));
+    return bids.map(({ id, setAside }) => ({ id, isSetAside: setAside !== null, prices: byBid.get(id)! }));
+  });
+  return { quantities: await quantitiesOf(db, tender.id), prices };
 }

@@ -11,7 +11,7 @@ import {
 
 import { assessBid, readAssessedBid } from './assessment';
 import { awardTender, fallThrough } from './award';
-import { gridOf } from './grid';
+import { priceTableOf } from './grid';
 import { comparedBids, gridFacts, openedTender } from './queries';
 import { endpoint, type Endpoint } from '../core/endpoint';
 import { buyersStep } from '../tenders/routes';
@@ -40,7 +40,7 @@ export const comparisonRoutes: Endpoint[] = [
       const tender = await openedTender(context, actor, id);
       const facts = () => gridFacts(context.db, tender);
       if (tender.itemCount * tender.bidCount <= QUICK_GRID.prices && tender.bidCount <= QUICK_GRID.bids)
-        return gridOf(await facts());
+        return (await priceTableOf(await facts())).grid();
       return reply
         .type('application/json; charset=utf-8')
         .send(await context.threads.run(actor.id, 'writeGrid', facts));

@@ -1,6 +1,6 @@
 import {
   fromHundredths,
-  gridLinesOf,
+  PriceTable,
   sharesOf,
   validityState,
   validUntil,
@@ -78,7 +78,7 @@ async function splitShares(
   if (unpriced >= 0) throw invalid({ [`items.${unpriced}.bidId`]: 'This bid gives no price for this item.' });
 
   const supplierIds = new Map(winners.map(({ id, supplierId }) => [id, supplierId]));
-  const shares = sharesOf(gridLinesOf(await quantitiesOf(db, tender.id), winners), choices);
+  const shares = sharesOf(new PriceTable(await quantitiesOf(db, tender.id), winners).lines(), choices);
   return shares.map((share) => ({ ...share, supplierId: supplierIds.get(share.bidId)! }));
 }
 

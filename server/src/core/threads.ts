@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { ReadableStream } from 'node:stream/web';
 import { Worker } from 'node:worker_threads';
 
-import { MINUTE } from '@tender/models';
+import { SECOND } from '@tender/models';
 import pLimit from 'p-limit';
 
 import { Refusal } from './refusal';
@@ -11,7 +11,8 @@ import { Lanes } from '../database/lanes';
 const THREADS_AT_ONCE = 2;
 /** Left to itself, V8 lets short-lived garbage take several times this. */
 const YOUNG_MEGABYTES = 8;
-const DEFAULT_LIMITS = { heapMegabytes: 256, milliseconds: MINUTE };
+/** The time includes a job's wait, and is less than a connection may stay silent, so that its caller always hears. */
+const DEFAULT_LIMITS = { heapMegabytes: 256, milliseconds: 50 * SECOND };
 
 type JobTable = Record<string, (input: never) => Promise<unknown>>;
 
@@ -39,7 +40,10 @@ export class Threads<Jobs extends JobTable> {
     name: Name,
     gather: () => Promise<Parameters<Jobs[Name]>[0] & object>,
   ): Promise<Awaited<ReturnType<Jobs[Name]>>> {
-    const done = this.users.run(userId, () => this.fewAtOnce(async () => this.inThread(name, await gather())));
+    const timeLimit = AbortSignal.timeout(this.limits.milliseconds);
+    const done = this.users.run(userId, () =>
+      this.fewAtOnce(async () => this.inThread(name, await gather(), timeLimit)),
+    );
     return done as Promise<Awaited<ReturnType<Jobs[Name]>>>;
   }
 
@@ -48,13 +52,12 @@ export class Threads<Jobs extends JobTable> {
     this.closing.abort();
   }
 
-  private async inThread(name: keyof Jobs, input: object): Promise<unknown> {
+  private async inThread(name: keyof Jobs, input: object, timeLimit: AbortSignal): Promise<unknown> {
     const thread = new Worker(this.entry, {
       // Node keeps quiet about a library's deprecated calls, but in a bundle takes them for ours, once for each thread.
       execArgv: ['--no-deprecation'],
       resourceLimits: { maxYoungGenerationSizeMb: YOUNG_MEGABYTES, maxOldGenerationSizeMb: this.limits.heapMegabytes },
     });
-    const timeLimit = AbortSignal.timeout(this.limits.milliseconds);
     try {
       const streams = Object.values(input).filter((value) => value instanceof ReadableStream);
       thread.postMessage({ name, input }, streams);

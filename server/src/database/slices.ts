@@ -38,3 +38,14 @@ export function deleteInSlices<Table extends keyof typeof keyColumns>(
     return (await slice.execute(db)).numAffectedRows ?? 0;
   });
 }
+
+/** A long read, in which each slice is read only when it is asked for. An empty slice ends it. */
+export function streamOfSlices<Row>(readSlice: () => Promise<Row[]>): ReadableStream<Row[]> {
+  return new ReadableStream({
+    async pull(stream) {
+      const slice = await readSlice();
+      if (slice.length > 0) stream.enqueue(slice);
+      else stream.close();
+    },
+  });
+}

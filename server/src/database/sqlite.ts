@@ -4,7 +4,7 @@ import { SECOND } from '@tender/models';
 import Sqlite from 'better-sqlite3';
 import { Kysely, sql, type Expression, type SqlBool } from 'kysely';
 
-import { FEW_MATCHES, type Database, type SearchedTable } from './database';
+import { FEW_MATCHES, type Database, type PeerListener, type SearchedTable } from './database';
 import { groupCommits } from './groupCommit';
 import { migrate } from './migrate';
 import type { SchemaDialect } from './migrations/schemaDialect';

@@ -11,10 +11,16 @@ import { notFound } from '../core/refusal';
 const UNHASHED_FILE = /^(manifest\.webmanifest|service-worker\.js|icons\/[\w-]+\.png)$/;
 
 /** Serves the web build under /app/. Any other path there is a screen, which the app itself finds. */
-export async function addWebApp(app: FastifyInstance, { reportError }: Context, webDir: string, dataDir: string): Promise<void> {
+export async function addWebApp(
+  app: FastifyInstance,
+  { reportError }: Context,
+  webDir: string,
+  dataDir: string,
+): Promise<void> {
   await app.register(fastifyStatic, { root: webDir, serve: false, preCompressed: true });
   // The server must start on a full disk too. A tab that then misses a script offers to restart.
-  const releases = [webDir, ...((await archiveRelease(webDir, dataDir).catch(reportError)) ?? [])];
+  const earlier = existsSync(webDir) && (await archiveRelease(webDir, dataDir).catch(reportError));
+  const releases = [webDir, ...(earlier || [])];
   for (const path of ['/', '/app']) app.get(path, (_request, reply) => reply.redirect('/app/'));
 
   app.get<{ Params: { '*': string } }>('/app/*', (request, reply) => {

@@ -1,7 +1,7 @@
-import { LINE_DECIMALS, quoted, type DecimalMark } from '@tender/models';
+import { excerpt, LINE_DECIMALS, quoted, type DecimalMark } from '@tender/models';
 
 import { isUnit } from './words';
-import { excerpt, NO_RESULT, type Cell } from '../sheets/cells';
+import { NO_RESULT, type Cell } from '../sheets/cells';
 import { ambiguityOf, isAmbiguous, roundedForLine, valueOf } from '../sheets/numbers';
 
 const WITH_TAIL = /^([\d.,'’\s]{0,30}\d)\s*([\p{L}×].{0,15})$/u;

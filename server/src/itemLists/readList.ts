@@ -1,8 +1,8 @@
-import { quoted, type ListChoices, type ListReading } from '@tender/models';
+import { excerpt, quoted, type ListChoices, type ListReading } from '@tender/models';
 
 import { findHeader, NO_HEADER, strengthOf } from './header';
 import { readSheet, type SheetReading } from './readSheet';
-import { excerpt, UnreadableFile, type Sheet } from '../sheets/cells';
+import { UnreadableFile, type Sheet } from '../sheets/cells';
 import { readFile, type FileOutcome } from '../sheets/readFile';
 
 interface Candidate {

@@ -1,4 +1,5 @@
 import {
+  excerpt,
   itemInput,
   MAX_ITEMS,
   quoted,
@@ -17,7 +18,7 @@ import { linesOf, type Line } from './lines';
 import { readQuantity } from './quantities';
 import { kindsOf, type RowKind } from './rowKinds';
 import { placeItems, type Placing } from './sections';
-import { cellAt, excerpt, letterOf, textsOf, type Cell, type Row } from '../sheets/cells';
+import { cellAt, letterOf, textsOf, type Cell, type Row } from '../sheets/cells';
 import { markQuestion, settledMark } from '../sheets/numbers';
 
 export type SheetReading = Omit<ListReading, 'sheets' | 'sheet'>;

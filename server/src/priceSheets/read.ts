@@ -1,4 +1,5 @@
 import {
+  excerpt,
   linePriceInput,
   quoted,
   unitPriceSchema,
@@ -9,7 +10,7 @@ import {
 } from '@tender/models';
 
 import { priceSheetHeadings, type PriceSheetColumn } from './columns';
-import { cellAt, excerpt, UnreadableFile, type Cell, type Row, type Sheet } from '../sheets/cells';
+import { cellAt, UnreadableFile, type Cell, type Row, type Sheet } from '../sheets/cells';
 import { ambiguityOf, isAmbiguous, markQuestion, readCell, settledMark, valueOf } from '../sheets/numbers';
 import { readFile, type FileOutcome } from '../sheets/readFile';
 

@@ -60,14 +60,14 @@ function historySection({ history }: RecordFacts): Section {
 }
 
 /** What the record says, in either format. */
-export function recordOf(facts: RecordFacts): RecordDocument {
+export async function recordOf(facts: RecordFacts): Promise<RecordDocument> {
   return documentOf('Tender record', facts.tender, facts.request.timeZone, [
     ...decisionSections(facts),
     ...struckSections(facts),
     ...bidSections(facts),
     ...roundSections(facts),
     ...assessmentSections(facts),
-    ...itemSections(facts),
+    ...(await itemSections(facts)),
     receiptsSection(facts),
     termsSection(facts),
     ...noticeSections(facts),

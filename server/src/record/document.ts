@@ -46,6 +46,19 @@ export const labelled = (title: string, rows: [string, Cell][]): Section => ({
   slices: [rows.filter(([, value]) => value !== '')],
 });
 
+const SLICE_CELLS = 20_000;
+
+/** Gathers rows that are made one at a time. There is always a slice, if only an empty one. */
+export function* slicesOf(rows: Iterable<Cell[]>): Iterable<Cell[][]> {
+  let slice: Cell[][] = [];
+  for (const row of rows) {
+    if (slice.push(row) * row.length < SLICE_CELLS) continue;
+    yield slice;
+    slice = [];
+  }
+  yield slice;
+}
+
 /** Text that an earlier release stored was not cleaned on its way in. */
 async function* cleaned(slices: Section['slices']): AsyncIterable<Cell[][]> {
   for await (const rows of slices)

@@ -29,13 +29,12 @@ import { ownTenderDetail } from '../tenders/detail';
 import { historySlices, type HistoryRow } from '../tenders/history';
 
 /** What a record is made from: the very answers that the buyer's screens get. */
-export interface RecordFacts {
+export interface RecordFacts extends GridFacts {
   request: RecordRequest;
   now: number;
   tender: PublishedTenderDetail;
   bids: ComparedBid[];
   items: Item[];
-  grid: GridFacts;
   messages: Message[];
   notices: TenderNotice[];
   /** Of the tender that this one follows and of its follow-up; empty without one. */
@@ -62,7 +61,7 @@ export async function recordFacts(
     tender: published(await ownTenderDetail(db, tender)),
     bids: await comparedBids(db, tender, request),
     items: await itemsOf(db, tender.id),
-    grid: await gridFacts(db, tender),
+    ...(await gridFacts(db, tender)),
     messages: await allMessages(db, tender),
     notices: await allNotices(db, tender.id),
     earlierReference: await referenceOf(tender.follows),

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 
 import { isolated } from '@tender/models';
@@ -84,5 +85,6 @@ export async function recordAsHtml({ kind, reference, title, sections, writeTime
     }
     yield '\n</body>\n</html>';
   }
-  return buffer(pageHtml());
+  // As bytes, what has been written lies outside the thread's heap.
+  return buffer(Readable.from(pageHtml(), { objectMode: false }));
 }

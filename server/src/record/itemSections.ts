@@ -1,24 +1,32 @@
 import {
   coverageText,
+  excerpt,
   moneyDifference,
   nameAndCity,
   sectionsOf,
   subtotalsOf,
+  type Basket,
   type ComparedBid,
-  type GridLine,
   type Item,
-  type PriceGrid,
+  type PriceTable,
 } from '@tender/models';
 
-import { cells, type Cell, type Section } from './document';
+import { cells, slicesOf, type Cell, type Section } from './document';
 import type { RecordFacts } from './facts';
-import { gridOf } from '../comparison/grid';
+import { priceTableOf } from '../comparison/grid';
 
-/** What fits across a page beside the item's own columns. */
-const BIDS_ON_A_PAGE = 4;
+/** What fits across a page, or within a sheet's columns, beside the item's own. */
+const BIDS_IN_A_TABLE = { html: 4, xlsx: 5000 };
 const farOffWords = { low: 'Far below the others', high: 'Far above the others' };
 
-type Line = Item & GridLine & { number: number };
+type Line = Item & { place: number };
+
+/** The columns that say which item a row is about. */
+interface Stub {
+  header: string[];
+  ofLine: (line: Line) => Cell[];
+  ofCaption: (text: string) => Cell[];
+}
 
 export const itemHeader = ['No.', 'Code', 'Description', 'Quantity', 'Unit'];
 
@@ -29,59 +37,76 @@ export function itemCells({ code, description, quantity, unit }: Item, number: n
 /** A heading or a sum's name stands in the description's column. */
 export const captionCells = (text: string): Cell[] => ['', '', text, '', ''];
 
-function gridSection({ tender }: RecordFacts, title: string, lines: Line[], bids: ComparedBid[]): Section {
+function fullStub({ tender }: RecordFacts): Stub {
   const winners = new Map(
     tender.awards.flatMap(({ itemIds, supplierName: orgName, supplierCity: city }) =>
       itemIds.map((id) => [id, nameAndCity({ orgName, city })]),
     ),
   );
-  const ifAwarded = (cell: Cell): Cell[] => (tender.award ? [cell] : []);
-
-  function lineRow(line: Line): Cell[] {
-    const prices = new Map(line.prices.map((price) => [price.bidId, price]));
-    const offers = bids.flatMap(({ id }) => {
-      const price = prices.get(id);
-      return [cells.unitPrice(price?.unitPrice ?? null), cells.money(price?.total ?? null, price?.isLowest)];
-    });
-    return [...itemCells(line, line.number), ...ifAwarded(winners.get(line.id) ?? 'Not bought'), ...offers];
-  }
-
-  function sumRow(name: string, some: Line[]): Cell[] {
-    const subtotals = subtotalsOf(some);
-    const sums = bids.flatMap(({ id }) => {
-      const { total = null, pricedItems = 0 } = subtotals.get(id) ?? {};
-      return [pricedItems < some.length ? coverageText(pricedItems, some.length) : '', cells.money(total)];
-    });
-    return [...captionCells(name), ...ifAwarded(''), ...sums];
-  }
-
-  const rows = sectionsOf(lines).flatMap(({ heading, items }) =>
-    heading
-      ? [captionCells(heading), ...items.map(lineRow), sumRow(`Subtotal: ${heading}`, items)]
-      : items.map(lineRow),
-  );
-  const bidHeader = bids.flatMap(({ supplier }) =>
-    ['unit price', 'total'].map((figure) => `${nameAndCity(supplier)}: ${figure}`),
-  );
+  const ifAwarded = <Shown>(cell: Shown): Shown[] => (tender.award ? [cell] : []);
   return {
-    title,
-    caption: `In ${tender.currency}. The lowest total of each line is in bold.`,
-    header: [...itemHeader, ...(tender.award ? ['Awarded to'] : []), ...bidHeader],
-    slices: [[...rows, sumRow('Total', lines)]],
+    header: [...itemHeader, ...ifAwarded('Awarded to')],
+    ofLine: (line) => [...itemCells(line, line.place + 1), ...ifAwarded(winners.get(line.id) ?? 'Not bought')],
+    ofCaption: (text) => [...captionCells(text), ...ifAwarded('')],
   };
 }
 
-/** A sheet has room for every bid. On paper they come a few at a time. */
-function gridSections(facts: RecordFacts, lines: Line[]): Section[] {
-  const { bids, request } = facts;
-  if (request.format === 'xlsx' || bids.length <= BIDS_ON_A_PAGE) return [gridSection(facts, 'Items', lines, bids)];
-  return Array.from({ length: Math.ceil(bids.length / BIDS_ON_A_PAGE) }, (_, page) => {
-    const some = bids.slice(page * BIDS_ON_A_PAGE, (page + 1) * BIDS_ON_A_PAGE);
-    return gridSection(facts, `Items, part ${page + 1}`, lines, some);
+/** The first table describes each item whole, so the later ones only name it. */
+const shortStub: Stub = {
+  header: ['No.', 'Item'],
+  ofLine: ({ place, description }) => [cells.whole(place + 1), excerpt(description)],
+  ofCaption: (text) => ['', text],
+};
+
+/** One row at a time, so that a wide table is never in memory whole. */
+function* gridRows(table: PriceTable, lines: Line[], bidIds: string[], stub: Stub): Iterable<Cell[]> {
+  function lineRow(line: Line): Cell[] {
+    const prices = new Map(table.lineAt(line.place, bidIds).prices.map((price) => [price.bidId, price]));
+    const offers = bidIds.flatMap((id) => {
+      const price = prices.get(id);
+      return [cells.unitPrice(price?.unitPrice ?? null), cells.money(price?.total ?? null, price?.isLowest)];
+    });
+    return [...stub.ofLine(line), ...offers];
+  }
+
+  function sumRow(name: string, some: Line[]): Cell[] {
+    const places = some.map(({ place }) => place);
+    const subtotals = subtotalsOf(table.lines(places, bidIds));
+    const sums = bidIds.flatMap((id) => {
+      const { total = null, pricedItems = 0 } = subtotals.get(id) ?? {};
+      return [pricedItems < some.length ? coverageText(pricedItems, some.length) : '', cells.money(total)];
+    });
+    return [...stub.ofCaption(name), ...sums];
+  }
+
+  for (const { heading, items } of sectionsOf(lines)) {
+    if (heading) yield stub.ofCaption(heading);
+    for (const line of items) yield lineRow(line);
+    if (heading) yield sumRow(`Subtotal: ${heading}`, items);
+  }
+  yield sumRow('Total', lines);
+}
+
+function gridSections(facts: RecordFacts, table: PriceTable): Section[] {
+  const { tender, bids, items, request } = facts;
+  const lines = items.map((item, place) => ({ ...item, place }));
+  const width = BIDS_IN_A_TABLE[request.format];
+  const headerOf = ({ supplier }: ComparedBid): string[] =>
+    ['unit price', 'total'].map((figure) => `${nameAndCity(supplier)}: ${figure}`);
+  return Array.from({ length: Math.max(1, Math.ceil(bids.length / width)) }, (_, part) => {
+    const some = bids.slice(part * width, (part + 1) * width);
+    const bidIds = some.map(({ id }) => id);
+    const stub = part === 0 ? fullStub(facts) : shortStub;
+    return {
+      title: bids.length > width ? `Items, part ${part + 1}` : 'Items',
+      caption: `In ${tender.currency}. The lowest total of each line is in bold.`,
+      header: [...stub.header, ...some.flatMap(headerOf)],
+      slices: slicesOf(gridRows(table, lines, bidIds, stub)),
+    };
   });
 }
 
-function basketsSection({ tender }: RecordFacts, { baskets }: PriceGrid, nameOf: (bidId: string) => string): Section {
+function basketsSection({ tender }: RecordFacts, baskets: Basket[], nameOf: (bidId: string) => string): Section {
   const rows = baskets.map(({ bidIds, total }, index) => [
     cells.whole(bidIds.length),
     bidIds.map(nameOf).join('\n'),
@@ -96,26 +121,33 @@ function basketsSection({ tender }: RecordFacts, { baskets }: PriceGrid, nameOf:
   };
 }
 
-export function itemSections(facts: RecordFacts): Section[] {
+function* remarkRows(table: PriceTable, items: Item[], nameOf: (bidId: string) => string): Iterable<Cell[]> {
+  for (const place of items.keys()) {
+    for (const { bidId, unitPrice, note = '', farOff } of table.lineAt(place).prices) {
+      if (note || farOff)
+        yield [
+          cells.whole(place + 1),
+          nameOf(bidId),
+          cells.unitPrice(unitPrice),
+          farOff ? farOffWords[farOff] : '',
+          note,
+        ];
+    }
+  }
+}
+
+export async function itemSections(facts: RecordFacts): Promise<Section[]> {
   if (facts.items.length === 0) return [];
-  const grid = gridOf(facts.grid);
-  const lines = facts.items.map((item, index) => ({ ...item, ...grid.items[index]!, number: index + 1 }));
+  const table = await priceTableOf(facts);
   const names = new Map(facts.bids.map(({ id, supplier }) => [id, nameAndCity(supplier)]));
   const nameOf = (bidId: string): string => names.get(bidId) ?? '';
-  const remarks = lines.flatMap(({ number, prices }) =>
-    prices
-      .filter(({ note, farOff }) => note ?? farOff)
-      .map(({ bidId, unitPrice, note = '', farOff }) => [
-        cells.whole(number),
-        nameOf(bidId),
-        cells.unitPrice(unitPrice),
-        farOff ? farOffWords[farOff] : '',
-        note,
-      ]),
-  );
   return [
-    basketsSection(facts, grid, nameOf),
-    ...gridSections(facts, lines),
-    { title: 'Line notes', header: ['No.', 'Supplier', 'Unit price', 'Flag', 'Note'], slices: [remarks] },
+    basketsSection(facts, table.baskets(), nameOf),
+    ...gridSections(facts, table),
+    {
+      title: 'Line notes',
+      header: ['No.', 'Supplier', 'Unit price', 'Flag', 'Note'],
+      slices: slicesOf(remarkRows(table, facts.items, nameOf)),
+    },
   ];
 }

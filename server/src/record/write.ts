@@ -11,5 +11,6 @@ async function written(document: RecordDocument, { format }: ExportRequest): Pro
   return (format === 'html' ? recordAsHtml : (await import('./xlsx')).recordAsXlsx)(document);
 }
 
-export const writeRecord = (facts: RecordFacts): Promise<Uint8Array> => written(recordOf(facts), facts.request);
+export const writeRecord = async (facts: RecordFacts): Promise<Uint8Array> =>
+  written(await recordOf(facts), facts.request);
 export const writeOrder = (facts: OrderFacts): Promise<Uint8Array> => written(orderOf(facts), facts.request);

@@ -52,9 +52,3 @@ export const letterOf = (column: number): string =>
 
 export const columnOf = (letters: string): number =>
   [...letters].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0) - 1;
-
-/** The start of a text, on one line, to name it by. */
-export function excerpt(text: string): string {
-  const characters = [...text.slice(0, 400).replace(/\s+/g, ' ')];
-  return characters.length > 80 ? `${characters.slice(0, 79).join('')}…` : characters.join('');
-}

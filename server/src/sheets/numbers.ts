@@ -1,4 +1,5 @@
 import {
+  excerpt,
   LINE_DECIMALS,
   markShownBy,
   quoted,
@@ -8,7 +9,7 @@ import {
   type NumberReading,
 } from '@tender/models';
 
-import { excerpt, type Cell } from './cells';
+import { type Cell } from './cells';
 
 /** Any number of decimals is read, so that the caller can tell noise from too many. */
 const ALL_PLACES = 30;

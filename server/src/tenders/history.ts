@@ -3,6 +3,7 @@ import type { SelectQueryBuilder } from 'kysely';
 
 import type { Actor, Context } from '../core/context';
 import { readCountedPage } from '../core/paging';
+import { streamOfSlices } from '../database/slices';
 import type { Db, Row, Tables } from '../database/tables';
 import { visibleTender } from '../tenderChange/access';
 
@@ -28,14 +29,10 @@ function historyOf(db: Db, reader: Actor, tenderId: string): SelectQueryBuilder<
 /** The whole history, which can be very long. Each slice is read only when it is asked for. */
 export function historySlices(db: Db, reader: Actor, tenderId: string): ReadableStream<HistoryRow[]> {
   let after = 0;
-  return new ReadableStream({
-    async pull(stream) {
-      const slice = await historyOf(db, reader, tenderId).where('num', '>', after).limit(SLICE_ROWS).execute();
-      const last = slice.at(-1);
-      if (!last) return stream.close();
-      after = last.num;
-      stream.enqueue(slice);
-    },
+  return streamOfSlices(async () => {
+    const slice = await historyOf(db, reader, tenderId).where('num', '>', after).limit(SLICE_ROWS).execute();
+    after = slice.at(-1)?.num ?? after;
+    return slice;
   });
 }
 
