@@ -1,7 +1,7 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { use, type ReactElement, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAtDesk } from '@/components/layout/useAtDesk';
@@ -14,8 +14,12 @@ import { palette, size, space, typeSize } from '@/styles/tokens';
 import { NewReleaseNote } from './NewReleaseNote';
 import type { TabRoutes } from './routes';
 import { spokenTitle, useTabs, type Tab } from './tabs';
+import { TabsDrawnContext } from './VisitPage';
 
 export const Tabs = createBottomTabNavigator<TabRoutes>();
+
+/** A browser's Back retraces every step. Android's passes each tab once. */
+const BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'history';
 
 const optionsOf = (tab: Tab): BottomTabNavigationOptions => ({
   title: tab.title,
@@ -27,6 +31,7 @@ const optionsOf = (tab: Tab): BottomTabNavigationOptions => ({
 /** In a browser, a tab that was left stays in the page. `inert` keeps the keyboard out of it. */
 function TabPage({ children }: { children: ReactElement }) {
   const [insets, atDesk, isFocused] = [useSafeAreaInsets(), useAtDesk(), useIsFocused()];
+  if (!use(TabsDrawnContext)) return null;
   // The tab bar already keeps the screens clear of the home bar.
   const bottom = atDesk ? insets.bottom : 0;
   return (
@@ -42,7 +47,7 @@ export function HomeTabs({ children }: { children: ReactNode }) {
   const [tabs, insets, atDesk] = [useTabs(), useSafeAreaInsets(), useAtDesk()];
   return (
     <Tabs.Navigator
-      backBehavior="history"
+      backBehavior={BACK_BEHAVIOR}
       tabBar={atDesk ? () => null : undefined}
       screenLayout={({ children }) => <TabPage>{children}</TabPage>}
       screenOptions={{

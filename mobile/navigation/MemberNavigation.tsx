@@ -16,6 +16,7 @@ import { NamedPage } from './NamedPage';
 import { Navigator, Stack } from './Navigator';
 import type { StackRoutes } from './routes';
 import { WithSideBar } from './SideBar';
+import { VisitPage } from './VisitPage';
 
 const linking = linkingFor({
   first: 'Home',
@@ -90,7 +91,11 @@ export function MemberNavigation({ children }: { children: ReactNode }) {
       linking={linking}
       layouts={{
         layout: ({ state, children }) => <WithSideBar state={state}>{children}</WithSideBar>,
-        screenLayout: ({ children }) => <NamedPage>{children}</NamedPage>,
+        screenLayout: ({ route, children }) => (
+          <VisitPage route={route}>
+            <NamedPage>{children}</NamedPage>
+          </VisitPage>
+        ),
       }}
       initialState={destination && stateFor(destination)}
     >

@@ -22,6 +22,7 @@ import { JoinScreen } from '@/screens/invitations/JoinScreen';
 import { fonts, palette, tones } from '@/styles/tokens';
 
 import type { StackRoutes } from './routes';
+import { withinVisit } from './visits';
 
 export const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -61,7 +62,11 @@ export function Navigator({ children, layouts, ...container }: NavigatorProps) {
     <OfflineContext value={useOffline() ? banner : null}>
       <UnconfirmedContext value={useUnconfirmedWrites()}>
         <NavigationContainer theme={theme} documentTitle={documentTitle} {...container}>
-          <Stack.Navigator {...layouts} screenOptions={{ headerBackButtonDisplayMode: 'minimal' }}>
+          <Stack.Navigator
+            {...layouts}
+            UNSTABLE_router={withinVisit}
+            screenOptions={{ headerBackButtonDisplayMode: 'minimal' }}
+          >
             {children}
             <Stack.Screen name="Join" component={JoinScreen} options={{ title: 'Invitation' }} />
             <Stack.Screen name="Reset" component={ResetPasswordScreen} options={{ title: 'New password' }} />

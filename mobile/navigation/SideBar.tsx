@@ -19,7 +19,7 @@ function TabLink({ tab, isCurrent }: { tab: Tab; isCurrent: boolean }) {
   const [isHovered, setHovered] = useState(false);
   return (
     <PageLink
-      to={linkTo('Home', { screen: tab.name }, { pop: true })}
+      to={linkTo('Home', { screen: tab.name })}
       aria-label={spokenTitle(tab)}
       aria-current={isCurrent ? 'page' : undefined}
       onHoverIn={() => setHovered(true)}

@@ -5,6 +5,7 @@ import { useUser } from '@/hooks/account/useUser';
 import { useUnreadCount } from '@/hooks/notifications/useNotifications';
 
 import type { TabRoutes } from './routes';
+import { currentVisit } from './visits';
 
 export interface Tab {
   name: keyof TabRoutes;
@@ -49,7 +50,7 @@ const tabsOfTender: Tab['name'][] = ['MyTenders', 'Browse', 'MyBids'];
 
 /** The tab that the page in view belongs to; of several, the one that it was opened from. */
 export function currentTab(tabs: Tab[], { routes, index }: NavigationState): Tab | undefined {
-  const [home, page = 'Home'] = [routes[0], routes[index]?.name];
+  const [home, page = 'Home'] = [currentVisit(routes)[0], routes[index]?.name];
   const openedFrom = home && getFocusedRouteNameFromRoute(home);
   const owners = page === 'Home' ? tabs : tabs.filter(({ name }) => (tabsOfPage[page] ?? tabsOfTender).includes(name));
   return owners.find(({ name }) => name === openedFrom) ?? owners[0];
