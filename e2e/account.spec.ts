@@ -1,3 +1,5 @@
+import { DELETION_PENDING } from '@tender/models';
+
 import { expect, test } from './support/fixtures';
 import { runCli } from '../server/test/support/launch';
 
@@ -112,4 +114,24 @@ test('the profile form sends only what was changed in it, also after a restart',
     city: 'Hull',
     description: 'Halls and sheds.',
   });
+});
+
+test('a new name and a withdrawn deletion request follow from another device, on any screen', async ({
+  server,
+  open,
+}) => {
+  const buyer = await server.buyer();
+  buyer.user = await buyer.post('/account/deletion');
+  const app = await open(buyer, '/tenders/new', { viewport: { width: 1440, height: 900 } });
+  await app.tap('Publish');
+  await app.sees(DELETION_PENDING);
+
+  await buyer.succeed('DELETE', '/account/deletion');
+  await buyer.patch('/account', { orgName: 'Hall & Daughters' });
+  await app.sees('Hall & Daughters');
+  await app.tap('Publish');
+  await app.sees('Title needs at least 5 characters.');
+  await app.page.route('**/account', (route) => route.abort());
+  await app.page.reload();
+  await app.sees('Hall & Daughters');
 });

@@ -3,13 +3,13 @@ import { SignUpScreen } from '@/screens/account/SignUpScreen';
 import { WelcomeScreen } from '@/screens/account/WelcomeScreen';
 import { useSession } from '@/stores/session';
 
-import { linkingFor } from './linking';
+import { linkingFor, signInPaths } from './linking';
 import { Navigator, Stack } from './Navigator';
 
 const signIn = (params?: { next: string }) => ({ routes: [{ name: 'SignIn', params }] });
 
 const linking = linkingFor({
-  paths: { Welcome: '', SignIn: 'sign-in', SignUp: 'sign-up' },
+  paths: { Welcome: '', ...signInPaths },
   // Any other address is for members, and is opened after signing in.
   otherwise: (next) => (/app\/./.test(next) ? signIn({ next }) : undefined),
 });

@@ -1,6 +1,7 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { useAccountUpdates } from '@/hooks/account/useAccount';
 import { useLiveUpdates } from '@/hooks/notifications/useLiveUpdates';
 import { ChangePasswordScreen } from '@/screens/account/ChangePasswordScreen';
 import { EditProfileScreen } from '@/screens/account/EditProfileScreen';
@@ -11,7 +12,7 @@ import { SupplierScreen } from '@/screens/suppliers/SupplierScreen';
 import type { TappedAlert } from '@/services/device/types';
 import { useSession, type Destination } from '@/stores/session';
 
-import { linkingFor, type LinkedState } from './linking';
+import { destinationAt, linkingFor, type LinkedState } from './linking';
 import { NamedPage } from './NamedPage';
 import { Navigator, Stack } from './Navigator';
 import type { StackRoutes } from './routes';
@@ -50,11 +51,14 @@ const linking = linkingFor({
     EditProfile: 'profile/edit',
     ChangePassword: 'profile/password',
   },
+  // A tab that was waiting at Sign in when another signed in goes on to where it was heading.
+  otherwise: (path): LinkedState => stateFor(destinationAt(path), false),
 });
 
-function stateFor({ token, next }: Destination): LinkedState {
+/** `accepted` is whether the user chose, in this tab, to accept an invite link by signing in. */
+function stateFor({ token, next }: Destination, accepted: boolean): LinkedState {
   const home = { name: 'Home' };
-  if (token) return { routes: [home, { name: 'Join', params: { token, accepted: true } }] };
+  if (token) return { routes: [home, { name: 'Join', params: { token, accepted } }] };
   return (next && linking.stateAt(next)) || { routes: [home] };
 }
 
@@ -85,6 +89,7 @@ const byBid = ({ params }: { params: { bidId: string } }): string => params.bidI
 export function MemberNavigation({ children }: { children: ReactNode }) {
   const destination = useSession((state) => state.destination);
   useLiveUpdates(place);
+  useAccountUpdates();
   return (
     <Navigator
       ref={container}
@@ -97,7 +102,7 @@ export function MemberNavigation({ children }: { children: ReactNode }) {
           </VisitPage>
         ),
       }}
-      initialState={destination && stateFor(destination)}
+      initialState={destination && stateFor(destination, true)}
     >
       {children}
       <Stack.Screen name="Items" component={ItemsScreen} getId={byId} options={{ title: 'Items' }} />

@@ -7,6 +7,7 @@ import {
 } from '@react-navigation/native';
 
 import { linkFragment } from '@/services/device/linkFragment';
+import type { Destination } from '@/stores/session';
 
 import type { StackRoutes } from './routes';
 
@@ -47,6 +48,14 @@ function withScreensUnder(state: LinkedState): LinkedState {
   return { ...state, routes, index: routes.length - 1 };
 }
 
+export const signInPaths: PathConfigMap<StackRoutes> = { SignIn: 'sign-in', SignUp: 'sign-up' };
+
+/** Where someone at this address would have gone after signing in. */
+export function destinationAt(link: string): Destination {
+  const state = getStateFromPath(link.split('#')[0] ?? '', { path: 'app', screens: signInPaths });
+  return state ? { ...findFocusedRoute(state)?.params, token: linkFragment(link) } : {};
+}
+
 /** A link's secret is the `token` of its screen. It stays in the fragment, which is never sent to a server. */
 export function linkingFor({
   first,
@@ -71,4 +80,4 @@ export function linkingFor({
   };
 }
 
-const takesToken = new Set([...Object.keys(linkPaths), 'SignIn', 'SignUp']);
+const takesToken = new Set([...Object.keys(linkPaths), ...Object.keys(signInPaths)]);

@@ -1,39 +1,34 @@
-import {
-  passwordChangeInput,
-  profileInput,
-  type PasswordChangeInput,
-  type ProfileInput,
-  type User,
-} from '@tender/models';
+import { passwordChangeInput, profileInput, type PasswordChangeInput, type ProfileInput } from '@tender/models';
 import { useEffect, useState } from 'react';
 
+import { keepFresh } from '@/hooks/core/keepFresh';
 import { useEntry, type Entry } from '@/hooks/core/useEntry';
-import { useRemote } from '@/hooks/core/useRemote';
 import { useTask } from '@/hooks/core/useTask';
+import { read } from '@/services/core/calls';
 import { accountCalls, type Wish } from '@/services/entities/accounts';
-import { remember } from '@/stores/cache';
-import { setUser, switchSession, useSession } from '@/stores/session';
+import { endSession, setUser, useSession } from '@/stores/session';
 import { revokeToken } from '@/stores/signOuts';
+import { isFailure } from '@/utils/failure';
 import type { Task } from '@/utils/viewState';
 
 import { useUser } from './useUser';
 
-function keep(user: User): void {
-  remember(accountCalls.own, user);
-  setUser(user);
-}
-
-/** The signed-in user, kept up to date with the server. */
-export function useAccount(): User | undefined {
-  const { data } = useRemote(accountCalls.own);
-  useEffect(() => data && setUser(data), [data]);
-  return useUser();
+/** For as long as someone is signed in: the account follows the server, whichever screen is in view. */
+export function useAccountUpdates(): void {
+  useEffect(
+    () =>
+      keepFresh(
+        () => read(accountCalls.own),
+        (outcome) => void (isFailure(outcome) || setUser(outcome.answer)),
+      ),
+    [],
+  );
 }
 
 /** Works offline too: the device forgets at once, and the server is told at the next contact. */
-export function signOut(): void {
+export async function signOut(): Promise<void> {
   const { session } = useSession.getState();
-  switchSession(null);
+  await endSession();
   if (session) void revokeToken(session.token);
 }
 
@@ -45,7 +40,7 @@ export function useProfileEdit(onDone: () => void): Entry<ProfileInput> {
     keepAs: 'profile',
     keepOnlyChanged: true,
     staysForMore: true,
-    send: (_whole, changed) => accountCalls.edit(changed).then(keep),
+    send: (_whole, changed) => accountCalls.edit(changed).then(setUser),
     done: 'Profile saved',
     onDone,
   });
@@ -58,7 +53,7 @@ export function useWish(wish: Wish): { on: boolean; set: (on: boolean) => Promis
   const { run, busy } = useTask(
     (on: boolean) => {
       setAsked(on);
-      return accountCalls.setWish(wish, on).then(keep);
+      return accountCalls.setWish(wish, on).then(setUser);
     },
     { toast: true },
   );
@@ -77,7 +72,7 @@ export function usePasswordChange(onDone: () => void): Entry<PasswordChangeInput
 
 export function useDeletion(onDone: () => void): { request: Task; withdraw: Task } {
   return {
-    request: useTask(() => accountCalls.requestDeletion().then(keep), { done: 'Deletion requested', onDone }),
-    withdraw: useTask(() => accountCalls.withdrawDeletion().then(keep), { done: 'Request withdrawn', toast: true }),
+    request: useTask(() => accountCalls.requestDeletion().then(setUser), { done: 'Deletion requested', onDone }),
+    withdraw: useTask(() => accountCalls.withdrawDeletion().then(setUser), { done: 'Request withdrawn', toast: true }),
   };
 }

@@ -17,18 +17,25 @@ import { useEntry, type Entry } from '@/hooks/core/useEntry';
 import { useLookup } from '@/hooks/core/useLookup';
 import { deviceTimeZone } from '@/services/device/locale';
 import { accountCalls } from '@/services/entities/accounts';
-import { switchSession, useSession, type Destination } from '@/stores/session';
+import { startSession, useSession, type Destination } from '@/stores/session';
+import { revokeToken } from '@/stores/signOuts';
 import { asFailure, Failure, unconfirmed } from '@/utils/failure';
 import type { Remote } from '@/utils/viewState';
 
 /** Why the server ended the last session, if it did. */
 export const useSignOutReason = (): string | undefined => useSession((state) => state.endedBecause);
 
+/** A device has one sign-in, so one that this replaces is ended on the server too. */
+async function enter(session: Session, destination?: Destination): Promise<void> {
+  const replaced = await startSession(session, destination);
+  if (replaced) void revokeToken(replaced.token);
+}
+
 export function useSignIn(destination?: Destination): Entry<SignInInput> {
   return useEntry({
     schema: signInInput,
     initial: { email: '', password: '' },
-    send: async (input) => switchSession(await accountCalls.signIn(input), destination),
+    send: async (input) => enter(await accountCalls.signIn(input), destination),
     readOnly: true,
   });
 }
@@ -74,7 +81,7 @@ export function useSignUp(
       const { email, password } = input;
       const signUp = accountCalls.signUp({ ...input, token: link?.token, timeZone: deviceTimeZone() });
       const session = await wayIn(signUp, { email, password });
-      switchSession(session, link?.role ? undefined : link);
+      await enter(session, link?.role ? undefined : link);
     },
     readOnly: true,
   });
@@ -98,7 +105,7 @@ export function usePasswordReset(token: string, email: string): Entry<Omit<Passw
     schema: passwordResetInput.omit({ token: true }),
     initial: { newPassword: '' },
     send: async ({ newPassword }) =>
-      switchSession(await wayIn(accountCalls.resetPassword({ token, newPassword }), { email, password: newPassword })),
+      enter(await wayIn(accountCalls.resetPassword({ token, newPassword }), { email, password: newPassword })),
     readOnly: true,
   });
 }

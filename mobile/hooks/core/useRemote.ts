@@ -3,8 +3,10 @@ import { useCallback, useState } from 'react';
 
 import { read, type Source } from '@/services/core/calls';
 import { forget, refreshAll, remember, useCache } from '@/stores/cache';
-import { asFailure, Failure } from '@/utils/failure';
+import { Failure } from '@/utils/failure';
 import type { Remote } from '@/utils/viewState';
+
+import { keepFresh } from './keepFresh';
 
 /** After these, what was read before must not be shown any more. */
 const GONE = ['not_found', 'sealed'];
@@ -24,26 +26,15 @@ export function useRemote<Answer>(
   useFocusEffect(
     useCallback(() => {
       if (source === null) return;
-      let latest = 0;
-      async function refresh(wanted: Source<Answer>): Promise<void> {
-        const turn = ++latest;
-        const outcome = await load(wanted).then((answer) => ({ answer }), asFailure);
-        // Something has changed since this was asked for, or the screen has been left.
-        if (turn !== latest) return;
-        if (!(outcome instanceof Failure)) remember(wanted, outcome.answer);
-        else if (GONE.includes(outcome.problem?.code ?? '')) forget(wanted);
-        setFailed(outcome instanceof Failure ? { source: wanted, failure: outcome } : undefined);
-        setReloading(false);
-      }
-
-      void refresh(source);
-      const stopWatching = useCache.subscribe(({ revision }, earlier) => {
-        if (revision !== earlier.revision) void refresh(source);
-      });
-      return () => {
-        latest++;
-        stopWatching();
-      };
+      return keepFresh(
+        () => load(source),
+        (outcome) => {
+          if (!(outcome instanceof Failure)) remember(source, outcome.answer);
+          else if (GONE.includes(outcome.problem?.code ?? '')) forget(source);
+          setFailed(outcome instanceof Failure ? { source, failure: outcome } : undefined);
+          setReloading(false);
+        },
+      );
     }, [source, load]),
   );
 

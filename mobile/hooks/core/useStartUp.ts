@@ -3,8 +3,11 @@ import { addNetworkStateListener } from 'expo-network';
 import { useEffect, useState } from 'react';
 
 import { addressProblem, linkHttp, probe } from '@/services/core/http';
+import { restoreServerClock } from '@/services/core/serverClock';
 import { setReachable } from '@/stores/connection';
-import { loseSession, restoreSession, useSession } from '@/stores/session';
+import { watchAlertsWanted } from '@/stores/inbox';
+import { watchSignIn } from '@/stores/savedSignIn';
+import { followSession, loseSession, restoreSession, useSession } from '@/stores/session';
 import { reportSignOuts } from '@/stores/signOuts';
 
 import { useOffline } from './useOffline';
@@ -23,7 +26,7 @@ function useOfflineWatch(offline: boolean): void {
   }, [offline]);
 }
 
-/** Joins the HTTP client to the stores and loads what the device has saved. */
+/** Joins the HTTP client to the stores, loads what the device has saved, and follows the browser's other tabs. */
 export function useStartUp(): { ready: boolean; problem: string | null } {
   const [ready, setReady] = useState(false);
   const problem = addressProblem();
@@ -34,10 +37,13 @@ export function useStartUp(): { ready: boolean; problem: string | null } {
     if (problem) return;
     linkHttp({
       token: () => useSession.getState().session?.token,
-      onDeadToken: loseSession,
+      onDeadToken: (reason) => void loseSession(reason),
       onReachable: setReachable,
     });
-    void restoreSession().then(() => setReady(true));
+    void Promise.all([restoreSession(), restoreServerClock()]).then(() => setReady(true));
+    return watchSignIn(() => void followSession());
   }, [problem]);
-  return { ready, problem };
+  useEffect(() => watchAlertsWanted(), []);
+  const isSwitching = useSession((state) => state.isSwitching);
+  return { ready: ready && !isSwitching, problem };
 }

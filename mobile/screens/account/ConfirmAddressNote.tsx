@@ -1,6 +1,6 @@
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { Callout } from '@/components/ui/Callout';
-import { useAccount } from '@/hooks/account/useAccount';
+import { useUser } from '@/hooks/account/useUser';
 import { useConfirmationResend } from '@/hooks/mail/useConfirmation';
 import { useServerInfo } from '@/hooks/mail/useServerInfo';
 
@@ -10,7 +10,7 @@ const untilThen = {
 };
 
 function UnconfirmedAddress() {
-  const [user, resend] = [useAccount(), useConfirmationResend()];
+  const [user, resend] = [useUser(), useConfirmationResend()];
   if (!user || user.emailConfirmed) return null;
   return (
     <Callout

@@ -8,7 +8,8 @@ import { ScreenShell } from '@/components/layout/ScreenShell';
 import { RatingLabel } from '@/components/suppliers/RatingLabel';
 import { LinkedText } from '@/components/ui/LinkedText';
 import { Pill } from '@/components/ui/Pill';
-import { signOut, useAccount } from '@/hooks/account/useAccount';
+import { signOut } from '@/hooks/account/useAccount';
+import { useUser } from '@/hooks/account/useUser';
 import type { TabProps } from '@/navigation/routes';
 import { exactMomentText } from '@/utils/timeText';
 
@@ -16,7 +17,7 @@ import { DeletionPanel } from './DeletionPanel';
 import { NewsSettings } from './NewsSettings';
 
 export function ProfileScreen({ navigation }: TabProps<'Profile'>) {
-  const user = useAccount();
+  const user = useUser();
   if (!user) return null;
   const isSupplier = user.role === 'supplier';
   return (

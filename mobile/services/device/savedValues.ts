@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { isNamed } from '@/utils/errorKinds';
-import { reportUnless } from '@/utils/report';
+import { reportError, reportUnless } from '@/utils/report';
 
 /** A browser's storage may be full or switched off. A phone's errors have no kind to go by, so they are all reported. */
 const carryOn = reportUnless(isNamed('QuotaExceededError', 'SecurityError'));
@@ -13,3 +13,13 @@ export const savedValues = {
   setItem: (name: string, value: string): Promise<void> => AsyncStorage.setItem(name, value).catch(carryOn),
   removeItem: (name: string): Promise<void> => AsyncStorage.removeItem(name).catch(carryOn),
 };
+
+/** A saved value that is damaged is reported, and counts as missing. */
+export function parseSaved<Value>(text: string | null): Value | undefined {
+  try {
+    return text === null ? undefined : (JSON.parse(text) as Value);
+  } catch (error) {
+    reportError(error);
+    return undefined;
+  }
+}

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, cleanupAsync, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { Linking, Modal, Platform } from 'react-native';
@@ -6,7 +5,7 @@ import { Linking, Modal, Platform } from 'react-native';
 import { App } from '@/App';
 import { useCache } from '@/stores/cache';
 import { useConnection } from '@/stores/connection';
-import { switchSession, useSession } from '@/stores/session';
+import { endSession, startSession, useSession } from '@/stores/session';
 
 import { launchServer } from '../../../server/test/support/launch';
 
@@ -19,7 +18,7 @@ export function serverForEachTest() {
   });
   afterEach(async () => {
     await cleanupAsync();
-    switchSession(null);
+    await endSession();
     await current.server.dispose();
   });
   return current;
@@ -30,9 +29,7 @@ export async function coldStart(link = null) {
   await cleanupAsync();
   useCache.setState({ answers: new Map() });
   useConnection.setState({ offline: false });
-  const stored = await AsyncStorage.getItem('session');
-  useSession.setState({ session: null, destination: undefined });
-  await AsyncStorage.setItem('session', stored ?? '{}');
+  useSession.setState({ session: null }, true);
   Linking.getInitialURL.mockResolvedValue(link);
   render(<App />);
 }
@@ -40,7 +37,7 @@ export async function coldStart(link = null) {
 /** Opens the app at a path, signed in as `account`. */
 export async function openAs(account, path = '') {
   await cleanupAsync();
-  switchSession(account && { token: account.token, user: account.user });
+  await (account ? startSession({ token: account.token, user: account.user }) : endSession());
   await coldStart(path && `tendermanagement://app${path}`);
 }
 
