@@ -21,7 +21,7 @@ Settings, as environment variables:
   MAIL_FROM          the sender of mail, such as Purchasing <tenders@example.com>
   CORS_ORIGINS       other web origins that may call the API
   SIGNUP             open, or invited: only by a link
-  ACCOUNT_QUOTA_MB   the files that one account may add in 30 days (2000)
+  ACCOUNT_QUOTA_MB   how much one account may store in 30 days (2000)
   RATE_LIMITS        off, for benchmarks
   S3_URL, S3_ACCESS_KEY, S3_SECRET_KEY, S3_REGION
                      an S3-compatible bucket to keep files in`;

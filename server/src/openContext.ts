@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { Arrivals } from './core/arrivals';
 import type { Context } from './core/context';
 import { News } from './core/news';
+import { Quota } from './core/quota';
 import { Threads } from './core/threads';
 import { Turns } from './core/turns';
 import { Lanes } from './database/lanes';
@@ -36,13 +37,14 @@ export async function openContext(settings: Settings, overrides: ContextOverride
   const database = await openDatabase(settings);
   await refreshTextKeys(database);
   const { now = () => Date.now() } = overrides;
+  const room = new Room(settings.dataDir, { holdsDatabase: settings.databaseUrl === undefined });
   return {
     database,
     db: database.db,
     files,
     stagingDir,
-    room: new Room(settings.dataDir),
-    quotaBytes: settings.quotaBytes,
+    room,
+    quota: new Quota(settings.quotaBytes, room),
     signUp: settings.signUp,
     sendsMail: settings.mail !== undefined,
     waitingSessions: new Map(),

@@ -26,6 +26,11 @@ export async function confirmAddress(db: Db, userId: string, address: string): P
 export async function createConfirmationLink(context: Context, userId: string): Promise<string> {
   const { token, tokenHash } = newSecret();
   const expiresAt = context.now() + CONFIRMATION_LINK_DAYS * DAY;
+  await context.db
+    .deleteFrom('confirmationLinks')
+    .where('userId', '=', userId)
+    .where('expiresAt', '<=', context.now())
+    .execute();
   await context.db.insertInto('confirmationLinks').values({ tokenHash, userId, expiresAt }).execute();
   return `${context.publicUrl()}/app/confirm#${token}`;
 }

@@ -9,6 +9,8 @@ import type { Db, Row, SessionEnd } from '../database/tables';
 import { isFullDisk } from '../storage/room';
 
 const IDLE_LIMIT = 30 * DAY;
+/** Of one account, which is a whole company. */
+const MAX_SESSIONS = 1000;
 /** A session's last use is stored this coarsely, so that reading does not mean writing. */
 const USE_PRECISION = HOUR;
 
@@ -46,11 +48,20 @@ function actorWith({ database }: Context, db: Db, { id, passwordHash }: Credenti
   return database.locking(unchanged).executeTakeFirst();
 }
 
+/** Ends the sign-ins that were used longest ago, so that the new one is never refused. */
+async function makeRoomForSession(db: Db, userId: string): Promise<void> {
+  const own = db.selectFrom('sessions').select('tokenHash').where('userId', '=', userId);
+  const kept = own.orderBy('usedAt', 'desc').limit(MAX_SESSIONS - 1);
+  await db.deleteFrom('sessions').where('userId', '=', userId).where('tokenHash', 'not in', kept).execute();
+}
+
 function storeSession(context: Context, tokenHash: string, credentials: Credentials): Promise<boolean> {
   return context.database.transact(async (db) => {
     const actor = await actorWith(context, db, credentials);
-    if (actor) await insertSession(db, tokenHash, actor.id, context.now());
-    return actor !== undefined;
+    if (!actor) return false;
+    await makeRoomForSession(db, actor.id);
+    await insertSession(db, tokenHash, actor.id, context.now());
+    return true;
   });
 }
 

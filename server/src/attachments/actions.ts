@@ -10,7 +10,7 @@ import { conflict, forbidden, notFound } from '../core/refusal';
 import { withCopies } from '../files/copies';
 import { removeLooseFiles, withNewFiles } from '../files/looseFiles';
 import { attachmentRowsOf, attachmentView } from '../files/queries';
-import { requireQuota, requireRoom } from '../files/quota';
+import { requireRoom } from '../files/room';
 import { deleteAttachments, insertAttachment, type StoredFile } from '../files/rows';
 import type { TenderChange } from '../tenderChange/change';
 import { changeTenderAs } from '../tenderChange/changeTender';
@@ -45,7 +45,6 @@ function attachStored(context: Context, actor: Actor, owner: FileOwner, file: St
   return changeFiles(context, actor, owner, async ({ db, tender, now }) => {
     if ((await attachmentRowsOf(db, owner.ownerId)).length >= MAX_FILES)
       throw conflict('too_many_files', fileRefusals.count);
-    await requireQuota(context, db, actor.id, file.sizeBytes);
     return attachmentView(
       await insertAttachment(db, file, { ...owner, tenderId: tender.id, uploaderId: actor.id, uploadedAt: now }),
     );

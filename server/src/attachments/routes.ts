@@ -9,7 +9,7 @@ import { withUpload } from './staging';
 import { alreadyDone, endpoint, type Call, type Endpoint } from '../core/endpoint';
 import { repeatable } from '../core/repeatable';
 import { attachmentView, type AttachmentRow } from '../files/queries';
-import { requireRoom } from '../files/quota';
+import { requireRoom } from '../files/room';
 
 async function sendFile({ context, reply }: Call, file: AttachmentRow): Promise<FastifyReply> {
   const bytes = await context.files.read(file.storageKey);

@@ -2,6 +2,7 @@ import type { Role } from '@tender/models';
 
 import type { Arrivals } from './arrivals';
 import type { News } from './news';
+import type { Quota } from './quota';
 import type { Threads } from './threads';
 import type { Turns } from './turns';
 import type { Database } from '../database/database';
@@ -32,8 +33,7 @@ export interface Context {
   /** Where uploads wait while they are checked. */
   stagingDir: string;
   room: Room;
-  /** How much in files each account may add. */
-  quotaBytes: number;
+  quota: Quota;
   signUp: 'open' | 'invited';
   sendsMail: boolean;
   /** Sign-ins that a full disk could not store yet, by the hash of their token. */

@@ -18,6 +18,9 @@ export type Notices = Map<string, Notice>;
 /** Each inbox lies elsewhere on the disk, so telling many more at once would hold others up. */
 export const USERS_AT_ONCE = 200;
 
+/** With its entries in indexes. */
+export const NOTIFICATION_BYTES = 300;
+
 export const UNREAD_BEFORE_MAIL = MINUTE;
 
 function audiencesOf(notices: Notices): Map<Notice, string[]> {

@@ -2,7 +2,7 @@ import type { FileOwner } from '@tender/models';
 
 import { withNewFiles } from './looseFiles';
 import type { AttachmentRow } from './queries';
-import { requireQuota, requireRoom } from './quota';
+import { requireRoom } from './room';
 import type { StoredFile } from './rows';
 import type { Context } from '../core/context';
 
@@ -17,12 +17,8 @@ export function withCopies<Result>(
   attach: (copies: StoredFile[]) => Promise<Result>,
 ): Promise<Result> {
   async function copy(newKey: () => Promise<string>): Promise<Result> {
-    await requireQuota(
-      context,
-      context.db,
-      uploaderId,
-      originals.reduce((sum, file) => sum + file.sizeBytes, 0),
-    );
+    const bytes = originals.reduce((sum, file) => sum + file.sizeBytes, 0);
+    await context.quota.requireRoomFor(context.db, uploaderId, bytes, context.now());
     const copies: StoredFile[] = [];
     for (const file of originals) {
       await requireRoom(context, ownerType, file.sizeBytes);

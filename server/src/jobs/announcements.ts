@@ -1,6 +1,7 @@
 import { awaitNewsMail } from './digests';
 import type { Context } from '../core/context';
-import { USERS_AT_ONCE } from '../core/notices';
+import { NOTIFICATION_BYTES, USERS_AT_ONCE } from '../core/notices';
+import { addUsage } from '../core/usage';
 import { write, type Write } from '../core/write';
 import { tenderById } from '../tenderChange/access';
 
@@ -12,7 +13,7 @@ async function tellNext(context: Context, { db, notices }: Write, tenderId: stri
     .executeTakeFirst();
   if (!progress) return false;
 
-  const { category, status, visibility } = await tenderById(db, tenderId);
+  const { buyerId, category, status, visibility } = await tenderById(db, tenderId);
   const next = db
     .selectFrom('directoryCategories as listed')
     .innerJoin('users', 'users.id', 'listed.supplierId')
@@ -28,6 +29,7 @@ async function tellNext(context: Context, { db, notices }: Write, tenderId: stri
   const notice = { kind: 'new_tender', tenderId, createdAt: now() } as const;
   for (const { id, wantsNewTenders, invitationId } of suppliers)
     if (wantsNewTenders && invitationId === null) notices.set(id, notice);
+  await addUsage(db, buyerId, new Map([[tenderId, notices.size * NOTIFICATION_BYTES]]), now());
   await awaitNewsMail(context, db, [...notices.keys()]);
 
   const last = suppliers[USERS_AT_ONCE - 1];

@@ -72,7 +72,7 @@ export async function purgeAccounts(context: Context): Promise<void> {
     await indexStaleWords(context.database);
     await erasures[role].forget(context.db, id);
     await forgetMail(context, id);
-    for (const table of ['retryKeys', 'notifications'] as const)
+    for (const table of ['retryKeys', 'notifications', 'storedBytes'] as const)
       await deleteInSlices(context.db, table, 'userId', '=', id);
     await context.db.deleteFrom('inboxes').where('userId', '=', id).execute();
     await context.db.updateTable('users').set({ deletionRequestedAt: null }).where('id', '=', id).execute();

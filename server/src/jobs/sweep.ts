@@ -11,6 +11,7 @@ import { endIdleSessions, storeWaitingSessions } from '../accounts/sessions';
 import { removeAbandonedUploads } from '../attachments/staging';
 import type { Context } from '../core/context';
 import { ignoring } from '../core/expected';
+import { forgetOldUsage } from '../core/usage';
 import { deliverQueued } from '../core/write';
 import { deleteInSlices } from '../database/slices';
 import { removeLooseFiles } from '../files/looseFiles';
@@ -53,6 +54,7 @@ const jobs: Job[] = [
   endIdleSessions,
   forgetOldRetryKeys,
   forgetOldSendings,
+  ({ db, now }) => forgetOldUsage(db, now()),
   abandonStrandedMail,
   ...promptJobs,
 ];

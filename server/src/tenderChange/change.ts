@@ -103,6 +103,7 @@ export class TenderChange {
   notify(userIds: readonly string[], kind: NoticeKind, bidId?: string): void {
     const notice = { kind, bidId, tenderId: this.tender.id, createdAt: this.now };
     for (const userId of userIds) this.write.notices.set(userId, notice);
+    if (this.tender.buyerId === this.sending?.senderId) this.write.ownNews.add(this.tender.id);
   }
 }
 

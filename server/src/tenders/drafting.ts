@@ -20,6 +20,7 @@ import { offeredTermsOf, requireEditable, storedTerms, termsChanged, termsOf } f
 import { reindexWords } from './words';
 import type { BuyerActor, Context } from '../core/context';
 import { conflict, invalid, requireValid } from '../core/refusal';
+import { freeUsage } from '../core/usage';
 import { write } from '../core/write';
 import type { Db, Tables } from '../database/tables';
 import { removeLooseFiles } from '../files/looseFiles';
@@ -103,6 +104,7 @@ export async function removeDraft({ db, tender }: TenderChange, { earlier }: Lin
   await deleteAttachments(db, { ownerId: tender.id });
   await db.deleteFrom('tenders').where('id', '=', tender.id).execute();
   await reindexWords(db, tender.id);
+  await freeUsage(db, tender.buyerId, tender.id);
 }
 
 export async function deleteDraft(context: Context, buyer: BuyerActor, id: string): Promise<void> {

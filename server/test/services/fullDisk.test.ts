@@ -8,6 +8,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { createBidStream } from '../support/bidStream';
 import { Client, PASSWORD } from '../support/client';
 import { MB, pdf } from '../support/files';
+import { floodsOn, untilRefused } from '../support/floods';
 import { launchServer } from '../support/launch';
 import { finishUpload, startUpload } from '../support/slowUpload';
 import { refusal } from '../support/world';
@@ -113,6 +114,29 @@ test("tenders' files leave room for a bid and its files", async () => {
   await supplier.upload('bid', bid.id, 'offer.pdf', pdf('', 8 * MB));
   expect(await supplier.tryUpload('bid', bid.id, 'more.pdf', pdf('', 4 * MB))).toMatchObject(full);
   expect((await supplier.patch(`/bids/${bid.id}`, { price: 900 })).price).toBe(900);
+});
+
+test("neither duplicates nor a bid's edits take the room of another's bid", async () => {
+  const server = await launchOnSmallDisk();
+  const { longDraft, editUntilRefused } = floodsOn(server);
+  const [flooder, buyer] = [await server.buyer(), await server.buyer()];
+  const [editor, supplier] = await server.suppliers(2);
+  const [draft, tender] = [await longDraft(flooder, 1000), await server.listed(buyer, 1000)];
+  server.leaveFree(30 * MB);
+
+  const full = refusal(507, 'storage_full');
+  expect(await untilRefused(() => flooder.call('POST', `/tenders/${draft.id}/duplicate`))).toMatchObject(full);
+  expect((await editUntilRefused(editor, tender)).refused).toMatchObject(full);
+  expect(
+    (
+      await server.bidLines(
+        supplier,
+        tender,
+        tender.items.map(() => 1),
+      )
+    ).status,
+  ).toBe('submitted');
+  expect(await server.stranger.get('/health')).toEqual({ ok: true, writable: true });
 });
 
 test('when the disk fills during an upload, the next request on that connection is answered', async () => {
