@@ -68,6 +68,28 @@ test('an account is mailed 30 invitations of one buyer a day, and told of the re
   expect([tally(all), (await supplier.told()).length]).toEqual([{ queued: 30, daily_limit: 1 }, 31]);
 });
 
+test("an invitee is mailed one buyer's news 30 times a day, and without limit once it has bid", async () => {
+  const { world, post, confirmed, drain, rowsOf } = await mailWorld();
+  const [buyer, invitee, bidder] = [await confirmed('buyer'), await confirmed('supplier'), await confirmed('supplier')];
+  const tender = await world.publish(buyer, { deadline: world.inHours(100) });
+  await world.invite(buyer, tender, invitee);
+  await world.bid(bidder, tender);
+  const extend = () => buyer.post(`/tenders/${tender.id}/extend`, { deadline: world.inHours(101) });
+  const extensionsTo = (reader) => subjectsTo(post, reader).filter((subject) => subject.includes('extended')).length;
+  await extend();
+  await drain(MINUTE);
+  // Sending all 30 would take long, so the first stands for 28 more.
+  const first = (await rowsOf('sendings')).find(({ target }) => target === invitee.id);
+  const more = Array.from({ length: 28 }, (_, index) => ({ ...first, id: String(index) }));
+  await world.context.db.insertInto('sendings').values(more).execute();
+  for (let round = 0; round < 2; round++) await extend().then(() => drain(MINUTE));
+  expect([extensionsTo(invitee), extensionsTo(bidder)]).toEqual([2, 3]);
+  world.advance(DAY);
+  await extend();
+  await drain(MINUTE);
+  expect(extensionsTo(invitee)).toBe(3);
+});
+
 describe('of an unconfirmed buyer', () => {
   test('nothing is mailed to the category or to invitees, who are told in the app', async () => {
     const { world, post, confirmed, drain } = await mailWorld();

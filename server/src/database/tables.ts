@@ -397,7 +397,7 @@ export interface Tables {
   /** Its one row signs the links that stop mail. */
   stopKey: { secret: string };
   stoppedMailboxes: { mailbox: string };
-  /** What buyers have sent within the last day. `target` is a mailbox, or the tender that was announced. */
+  /** What buyers have sent within the last day. `target` is a mailbox, a reader or an announced tender. */
   sendings: { id: string; senderId: string; allowance: string; target: string; sentAt: number };
   /** The contacts that a buyer has mailed. */
   knownMailboxes: { senderId: string; mailbox: string; firstMailedAt: number };

@@ -18,6 +18,9 @@ const allowances = {
 } as const;
 type Allowance = keyof typeof allowances;
 
+/** Anyone can be invited, and then told of each edit. A bidder has asked for its news, and is not counted. */
+const DIGESTS_TO_A_NON_BIDDER = 30;
+
 /** Takes as many of `wanted` as the buyer may still send, counts them as sent, and gives them. */
 export async function spend<Wanted>(
   change: TenderChange,
@@ -50,6 +53,29 @@ export async function spend<Wanted>(
   const rows = allowed.map((one) => ({ id: randomUUID(), senderId, allowance, target: targetOf(one), sentAt: now }));
   if (rows.length > 0) await db.insertInto('sendings').values(rows).execute();
   return allowed;
+}
+
+/** Whether a digest may hold this buyer's news for a supplier that has not bid. Its tries count as one. */
+export async function spendDigest(context: Context, senderId: string, readerId: string, mailId: string): Promise<boolean> {
+  const sending = { senderId, allowance: 'digests', target: readerId };
+  const id = `${mailId} ${senderId}`;
+  const sentAt = context.now();
+  const others = await context.db
+    .selectFrom('sendings')
+    .select('id')
+    .where((eb) => eb.and(sending))
+    .where('sentAt', '>', sentAt - DAY)
+    .where('id', '<>', id)
+    .execute();
+  if (others.length >= DIGESTS_TO_A_NON_BIDDER) return false;
+  await context.database.transact((db) =>
+    db
+      .insertInto('sendings')
+      .values({ ...sending, id, sentAt })
+      .onConflict((clash) => clash.doNothing())
+      .execute(),
+  );
+  return true;
 }
 
 export const forgetOldSendings = ({ db, now }: Context): Promise<void> =>

@@ -6,6 +6,7 @@ import { notificationsOf, notificationView } from './queries';
 import type { Context } from '../core/context';
 import { timeWithZone } from '../core/timeText';
 import type { DigestKind, Row, Tables } from '../database/tables';
+import { spendDigest } from '../mail/allowances';
 import type { Reader } from '../tenderChange/access';
 
 /** `users` is the tender's buyer. */
@@ -38,20 +39,28 @@ export function goesIn(kind: DigestKind, now: number): Expression<SqlBool> {
 
 /** What a digest has to say by now, newest first. */
 export async function notificationsToMail(
-  { db, now }: Context,
+  context: Context,
   reader: Reader,
-  { kind, afterSeq, upToSeq }: Pick<Row<'outbox'>, 'afterSeq' | 'upToSeq'> & { kind: DigestKind },
+  { id, kind, afterSeq, upToSeq }: Pick<Row<'outbox'>, 'id' | 'afterSeq' | 'upToSeq'> & { kind: DigestKind },
 ): Promise<(Notification & Omit<NoticeSubject, 'title'>)[]> {
-  const rows = await notificationsOf(db, reader)
+  const rows = await notificationsOf(context.db, reader)
+    .select(['tenders.buyerId', readerHasBid.as('hasBid')])
     .where('seq', '>', afterSeq)
     .where('seq', '<=', upToSeq)
     .where('readAt', 'is', null)
-    .where(goesIn(kind, now()))
+    .where(goesIn(kind, context.now()))
     .orderBy('seq', 'desc')
     .execute();
-  return rows.map((row) => ({
-    ...notificationView(row),
-    buyerName: row.buyerName,
-    deadline: timeWithZone(row.deadline, row.timeZone),
-  }));
+
+  const unasked = rows.filter(({ buyerId, hasBid }) => kind === 'digest' && buyerId !== reader.id && !hasBid);
+  const spent = new Set<string>();
+  for (const buyerId of new Set(unasked.map((row) => row.buyerId)))
+    if (!(await spendDigest(context, buyerId, reader.id, id))) spent.add(buyerId);
+  return rows
+    .filter(({ buyerId, hasBid }) => hasBid || !spent.has(buyerId))
+    .map((row) => ({
+      ...notificationView(row),
+      buyerName: row.buyerName,
+      deadline: timeWithZone(row.deadline, row.timeZone),
+    }));
 }

@@ -17,7 +17,7 @@ const allowances = [
     target text not null,
     "sentAt" bigint not null
   )`,
-  `create index "sendingsOfSender" on sendings ("senderId", allowance, "sentAt", target)`,
+  `create index "sendingsOfSender" on sendings ("senderId", allowance, target, "sentAt")`,
   `create index "sendingsByAge" on sendings ("sentAt")`,
 ];
 
