@@ -56,7 +56,12 @@ export async function spend<Wanted>(
 }
 
 /** Whether a digest may hold this buyer's news for a supplier that has not bid. Its tries count as one. */
-export async function spendDigest(context: Context, senderId: string, readerId: string, mailId: string): Promise<boolean> {
+export async function spendDigest(
+  context: Context,
+  senderId: string,
+  readerId: string,
+  mailId: string,
+): Promise<boolean> {
   const sending = { senderId, allowance: 'digests', target: readerId };
   const id = `${mailId} ${senderId}`;
   const sentAt = context.now();
