@@ -69,13 +69,14 @@ export default defineConfig(
   expo,
   {
     settings: {
+      // Otherwise the search for cycles parses every package that is imported.
+      'import/ignore': ['node_modules', '\\.json$'],
       'import/resolver': {
         typescript: { project: ['tsconfig.json', 'mobile/tsconfig.json'], noWarnOnMultipleProjects: true },
       },
     },
     languageOptions: { globals: { __dirname: 'readonly' } },
     rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones: [...appLayers, componentHooks, ...serverLayers] }],
       'import/order': [
         'error',
@@ -109,6 +110,8 @@ export default defineConfig(
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_' }],
     },
   },
+  // The rule maps all that a file imports anew for each file that nothing imports, as every test is.
+  { ignores: TESTS, rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] } },
   {
     files: ['server/src/**'],
     rules: {

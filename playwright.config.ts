@@ -1,20 +1,15 @@
 import { defineConfig } from '@playwright/test';
 
-import { quietBrowser, systemChromium } from './scripts/chromium';
-
-/** Whole jobs, every screen at every size, and every write on a failing connection. Only .ci/run runs them. */
-const SLOW = ['jobs', 'itemFlow', 'cleaningContract', 'lastMinutes', 'keyboard', 'screens', 'everyWrite'].map(
-  (name) => `${name}.spec.ts`,
-);
+import { quietBrowser, systemChromium, systemHeadlessShell } from './scripts/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
   projects: [
-    { name: 'app', testIgnore: ['deployed/**', 'engines/**', ...SLOW] },
-    { name: 'slow', testMatch: SLOW },
-    // These two need what .ci/run installs.
-    { name: 'deployed', testDir: 'e2e/deployed' },
+    { name: 'acceptance', testMatch: 'acceptance.spec.ts' },
+    // These two need what .ci/run installs. They have the longest tests, so they start first.
     { name: 'engines', testDir: 'e2e/engines', timeout: 360_000, expect: { timeout: 60_000 } },
+    { name: 'deployed', testDir: 'e2e/deployed' },
+    { name: 'app', testIgnore: ['acceptance.spec.ts', 'deployed/**', 'engines/**'] },
   ],
   globalSetup: ['./scripts/builds/server.ts', './scripts/builds/webApp.ts', './e2e/support/certificate.ts'],
   fullyParallel: true,
@@ -32,6 +27,6 @@ export default defineConfig({
     serviceWorkers: 'block',
     // The certificate comes from an authority that the tests make for themselves.
     ignoreHTTPSErrors: true,
-    launchOptions: { executablePath: systemChromium(), args: quietBrowser },
+    launchOptions: { executablePath: systemHeadlessShell() ?? systemChromium(), args: quietBrowser },
   },
 });

@@ -6,15 +6,15 @@ const [SERVER, MODULES, WEB_APP] = ['server', 'serverModules', 'webApp'].map((na
 const MODULES_DIR = resolve('.cache/server-modules');
 /** The one file that loads the web app has a project of its own, so that no other waits for the export. */
 const TRANSPORT = 'server/test/operations/transport.test.ts';
-/** By far the longest file. Projects start in the order of their names, so its own project starts it first. */
-const SEAL = 'server/test/seal.test.ts';
+/** The longest files. Projects start in the order of their names, so theirs starts first. */
+const EXHAUSTIVE = ['server/test/seal/*.test.ts', 'server/test/{badInput,sequences}.test.ts'];
 
 /** An import of the server's source gives that module of the bundle, which Node loads as it does the one that ships. */
 const serverProject = (name, files, { exclude = [], setUp = [] } = {}) => ({
   extends: true,
   test: {
     name,
-    include: [files],
+    include: [files].flat(),
     exclude,
     globalSetup: [MODULES, ...setUp],
     alias: [{ find: /^(?:\.\.\/)+(?:server\/)?src\/(.+)$/, replacement: `${MODULES_DIR}/$1.js` }],
@@ -24,17 +24,20 @@ const serverProject = (name, files, { exclude = [], setUp = [] } = {}) => ({
 
 export default defineConfig({
   test: {
+    // A worker loads the server and warms it up once, for all of its files.
+    isolate: false,
+    restoreMocks: true,
     testTimeout: 120_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 30_000 } },
     projects: [
-      serverProject('confidentiality', SEAL),
+      serverProject('exhaustive', EXHAUSTIVE),
       { extends: true, test: { name: 'models', include: ['models/test/*.test.ts'] } },
-      serverProject('server', 'server/test/*.test.ts', { exclude: [SEAL] }),
+      serverProject('server', 'server/test/*.test.ts', { exclude: EXHAUSTIVE }),
       serverProject('operations', 'server/test/operations/*.test.ts', { exclude: [TRANSPORT], setUp: [SERVER] }),
       serverProject('transport', TRANSPORT, { setUp: [SERVER, WEB_APP] }),
       // These two need what .ci/run installs.
-      serverProject('postgres', 'server/test/*.test.ts', { setUp: ['server/test/support/postgresForAll.ts'] }),
+      serverProject('postgres', 'server/test/{,seal/}*.test.ts', { setUp: ['server/test/support/postgresForAll.ts'] }),
       serverProject('services', 'server/test/services/*.test.ts', { setUp: [SERVER] }),
     ],
   },

@@ -4,6 +4,7 @@ import { join, resolve } from 'node:path';
 
 import { expect, test as base } from './fixtures';
 import { buildServiceWorker } from '../../scripts/builds/serviceWorker';
+import { quietBrowser, systemChromium } from '../../scripts/chromium';
 import { launchServer } from '../../server/test/support/launch';
 
 /**
@@ -61,6 +62,9 @@ export { expect };
 
 export const test = base.extend({
   serviceWorkers: 'allow',
+  // The headless shell has no alerts.
+  channel: 'chromium',
+  launchOptions: { executablePath: systemChromium(), args: quietBrowser },
 
   /** Runs from a copy of the build, which `upgrade` replaces. It speaks HTTP, as no worker loads under the tests' certificate. */
   server: async ({ settings }, provide) => {

@@ -64,9 +64,10 @@ test('no route answers malformed, oversized or wrongly typed input with a 5xx, o
     Object.entries(methods).map(([method, operation]) => [path, method.toUpperCase(), operation]),
   );
   expect(operations.length).toBeGreaterThan(45);
+  const forReads = await scene();
 
   for (const [path, method, { parameters = [], requestBody, description }] of operations) {
-    const { buyer, supplier, ids, valid } = await scene();
+    const { buyer, supplier, ids, valid } = method === 'GET' ? forReads : await scene();
     // A well-formed cursor makes the poll wait, as it should.
     const queryNames = parameters.filter((each) => each.in === 'query').map(({ name }) => name);
     const fieldNames = Object.keys(Object.values(requestBody?.content ?? {})[0]?.schema.properties ?? {});

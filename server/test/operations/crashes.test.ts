@@ -10,12 +10,15 @@ import { pdf } from '../support/files';
 import { launchServer } from '../support/launch';
 import { finishUpload, startUpload } from '../support/slowUpload';
 
-test('kill -9 during bids and uploads, 30 times, loses nothing and leaves nothing', { timeout: 400_000 }, async () => {
+/** .ci/run asks for more. */
+const KILLS = Number(process.env.KILLS ?? 5);
+
+test('kill -9 during bids and uploads loses nothing and leaves nothing', { timeout: 400_000 }, async () => {
   const server = await launchServer();
   onTestFinished(server.dispose);
   const stream = await createBidStream(server);
   await stream.run(async () => {
-    for (let kill = 0; kill < 30; kill++) {
+    for (let kill = 0; kill < KILLS; kill++) {
       await stream.flows(2 + (kill % 5));
       await server.stop('SIGKILL');
       await server.start();
@@ -26,11 +29,14 @@ test('kill -9 during bids and uploads, 30 times, loses nothing and leaves nothin
   const listed = (folder) => readdirSync(join(server.dataDir, folder));
   for (const name of listed('staging')) utimesSync(join(server.dataDir, 'staging', name), 0, 0);
   await server.advance(HOUR);
+  // A start sweeps at once.
+  await server.stop();
+  await server.start();
   await expect.poll(() => [listed('files').length, listed('staging')]).toEqual([attached, []]);
 });
 
-async function uploadInFlight() {
-  const server = await launchServer();
+async function uploadInFlight(settings?) {
+  const server = await launchServer(settings);
   onTestFinished(server.dispose);
   const buyer = await server.buyer();
   const draft = await server.draft(buyer);
@@ -51,9 +57,15 @@ test('SIGTERM finishes an upload in flight, ends the polls, and exits cleanly', 
 });
 
 test('SIGTERM does not wait for ever for an upload that drags on', async () => {
-  const { server, upload } = await uploadInFlight();
+  const hurryOnceStopping = `process.on('SIGTERM', () => {
+    const wait = setTimeout;
+    globalThis.setTimeout = (then, pause, ...rest) => wait(then, pause / 20, ...rest);
+  })`;
+  const { server, upload } = await uploadInFlight({
+    NODE_OPTIONS: `--import=data:text/javascript,${encodeURIComponent(hurryOnceStopping)}`,
+  });
   const cut = once(upload, 'error');
-  const trickle = setInterval(() => upload.write(' '), 500);
+  const trickle = setInterval(() => upload.write(' '), 100);
   onTestFinished(() => clearInterval(trickle));
   expect(await server.stop('SIGTERM')).toBe(0);
   await cut;
