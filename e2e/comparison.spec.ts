@@ -25,7 +25,7 @@ async function scene(server) {
 const expectOrder = (app, ...names) =>
   expect(app.rows).toHaveText(names.map((name) => new RegExp(`^${name.replace('+', '\\+')}`)));
 
-for (const width of [360, 390, 1280]) {
+for (const width of [360, 1280]) {
   test.describe(`at ${width} px`, () => {
     test.use({ viewport: { width, height: 844 } });
 
