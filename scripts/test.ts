@@ -36,7 +36,7 @@ function testFile(typed: string, args: string[]): void {
   process.exitCode = 1;
 }
 
-const QUICK_PROJECTS = ['exhaustive', 'models', 'operations', 'server', 'transport'];
+const QUICK_PROJECTS = ['confidentiality', 'exhaustive', 'models', 'operations', 'server', 'transport'];
 
 async function testQuickly(): Promise<void> {
   installChromium();
@@ -47,7 +47,8 @@ async function testQuickly(): Promise<void> {
       'the rules, the API, the seal and operations': `vitest run ${QUICK_PROJECTS.map((name) => `--project=${name}`).join(' ')}`,
     },
     { 'the app on iOS': `${JEST.join(' ')} --selectProjects ios --runInBand` },
-    { lint: 'npm run --silent lint' },
+    { ESLint: 'eslint --max-warnings 0 .' },
+    { Prettier: 'prettier --check .' },
     {
       types: 'npm run --silent typecheck',
       'the acceptance checks': 'playwright test --project acceptance --workers 50%',
