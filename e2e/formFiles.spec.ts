@@ -52,10 +52,12 @@ test('a removal can be undone, and Discard drops every change to the files', asy
   await app.lacks('new.pdf');
 });
 
-test('after a restart, picked files are named until they are picked again', async ({ server, open }) => {
+test('a picked file that the browser has cleared away is named until it is picked again', async ({ server, open }) => {
   const { app, heldFiles } = await editingBid(server, open);
   await app.attach({ 'new.pdf': pdf() });
   await app.sees('1 file to add');
+  const browser = await app.page.context().newCDPSession(app.page);
+  await browser.send('Storage.clearDataForOrigin', { origin: server.url, storageTypes: 'indexeddb' });
   await app.page.reload();
   await app.sees('new.pdf', 'Pick it again');
   await app.tap('Save bid');

@@ -107,7 +107,10 @@ for (const serviceWorkers of ['allow', 'block']) {
   });
 }
 
-test('a hidden tab updates by itself, but not while it holds a picked file or typed text', async ({ server, open }) => {
+test('a hidden tab updates by itself, but not while it holds typed text or a file that it cannot keep', async ({
+  server,
+  open,
+}) => {
   await server.publish(await server.buyer());
   const app = await open(await server.supplier());
   const openBidForm = () =>
@@ -127,9 +130,14 @@ test('a hidden tab updates by itself, but not while it holds a picked file or ty
     await setVisibility(app, 'visible');
   }
   await openBidForm();
+  await app.page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('The disk is full.', 'QuotaExceededError');
+    };
+  });
   await app.fillBid('1500', '10');
   await app.attach({ 'offer.pdf': pdf() });
-  await app.sees('offer.pdf');
+  await app.sees('offer.pdf', 'This device cannot keep this file');
   await installed(app);
   await server.upgrade();
 

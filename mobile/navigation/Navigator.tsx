@@ -14,7 +14,7 @@ import { UnconfirmedContext } from '@/components/ui/UnconfirmedNotes';
 import { useUser } from '@/hooks/account/useUser';
 import { useReleaseWatch } from '@/hooks/core/useNewRelease';
 import { useOffline } from '@/hooks/core/useOffline';
-import { useUnconfirmedWrites } from '@/hooks/core/useUnconfirmed';
+import { useUnsentNews } from '@/hooks/core/useUnconfirmed';
 import { ConfirmAddressScreen } from '@/screens/account/ConfirmAddressScreen';
 import { ResetPasswordScreen } from '@/screens/account/ResetPasswordScreen';
 import { StopMailScreen } from '@/screens/account/StopMailScreen';
@@ -60,7 +60,7 @@ export function Navigator({ children, layouts, ...container }: NavigatorProps) {
   useReleaseWatch();
   return (
     <OfflineContext value={useOffline() ? banner : null}>
-      <UnconfirmedContext value={useUnconfirmedWrites()}>
+      <UnconfirmedContext value={useUnsentNews()}>
         <NavigationContainer theme={theme} documentTitle={documentTitle} {...container}>
           <Stack.Navigator
             {...layouts}

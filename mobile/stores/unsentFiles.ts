@@ -1,93 +1,68 @@
-import { uploadInput, type Attachment } from '@tender/models';
 import { randomUUID } from 'expo-crypto';
+import { create } from 'zustand';
 
+import { draftName } from '@/services/core/drafts';
+import { drafts, outbox } from '@/services/core/writes';
+import { fileShelf } from '@/services/device/fileShelf';
 import type { LocalFile } from '@/services/device/types';
+import type { Fields } from '@/utils/drafts';
+import { countOf, NO_CHANGES, type FileChanges, type PickedFile } from '@/utils/fileChanges';
+import { reportError } from '@/utils/report';
 
-import { keepForm, useUnsentForms } from './unsentForms';
+const KIND = 'files';
 
-export interface PickedFile {
-  key: string;
-  name: string;
-  size: number;
-  /** The server holds its content already, as the attachment whose id is `key`. */
-  isCopy?: boolean;
-}
+/** An account has one form for a tender: its terms, or a bid on it. */
+export const filesName = (tenderId: string | undefined): string => draftName(KIND, tenderId);
 
-/** What a form's next Send or Save does to the files. It is kept, and forgotten, with the unsent forms. */
-export interface FileChanges {
-  picked: PickedFile[];
-  removedIds: string[];
-  /** For each file whose upload was tried, by its key: the attachments that were there before. */
-  triedBeside: Record<string, string[]>;
-  /** An earlier bid's files have been put among `picked`, so one that was taken out stays out. */
-  hasCarried?: boolean;
-}
+export const fileChangesIn = (values: Fields | undefined): FileChanges => ({ ...NO_CHANGES, ...values });
+export const fileChangesOf = (tenderId: string | undefined): FileChanges =>
+  fileChangesIn(drafts.values(filesName(tenderId)));
 
-const NO_CHANGES: FileChanges = { picked: [], removedIds: [], triedBeside: {} };
+/** The contents that this tab has at hand, by the picked file's key. Null is for one that the device no longer has. */
+export const useContents = create<Record<string, LocalFile | null>>(() => ({}));
 
-/** Contents cannot be stored. They last as long as their entries do in memory: over Back, but not a restart. */
-const contents = new WeakMap<PickedFile, LocalFile>();
+export const closeFiles = (): void => useContents.setState({}, true);
 
-export function pickedFile(file: LocalFile): PickedFile {
-  const picked = { key: randomUUID(), name: file.name, size: file.size };
-  contents.set(picked, file);
+export async function pickedFile(file: LocalFile): Promise<PickedFile> {
+  const picked = { key: randomUUID(), name: file.name, size: file.size, address: await fileShelf.put(file) };
+  useContents.setState({ [picked.key]: file });
   return picked;
 }
 
-export const contentOf = (picked: PickedFile): LocalFile | undefined => contents.get(picked);
+export async function contentOf({ key, name, address }: PickedFile): Promise<LocalFile | undefined> {
+  const content =
+    useContents.getState()[key] ?? (address === undefined ? undefined : await fileShelf.get(address, name));
+  useContents.setState({ [key]: content ?? null });
+  return content;
+}
 
-export const isMissing = (picked: PickedFile): boolean => !picked.isCopy && !contentOf(picked);
+const allPicked = (): PickedFile[] =>
+  [...outbox.records.drafts.store.getState().values.keys()]
+    .filter((name) => name.startsWith(filesName('')))
+    .flatMap((name) => fileChangesIn(drafts.values(name)).picked);
 
 /** Whether a restart would lose the content of a file that waits in any form. */
-export const holdsPickedFiles = ({ forms }: { forms: Record<string, Partial<FileChanges>> }): boolean =>
-  Object.entries(forms).some(([name, { picked }]) => name.startsWith(formName('')) && picked?.some(contentOf));
+export const holdsUnkeptFiles = (): boolean =>
+  allPicked().some(({ key, address }) => address === undefined && useContents.getState()[key]);
 
-/** Starts a form's files from those of an earlier bid. */
-export function withCarried(changes: FileChanges, carried: Attachment[]): FileChanges {
-  if (carried.length === 0 || changes.hasCarried) return changes;
-  const copies = carried.map(({ id, fileName, sizeBytes }) => ({
-    key: id,
-    name: fileName,
-    size: sizeBytes,
-    isCopy: true,
-  }));
-  return { ...changes, picked: [...copies, ...changes.picked.filter(({ isCopy }) => !isCopy)], hasCarried: true };
+/** Clears away the contents that no form waits with: all of them, or those among `dropped`. */
+export function tidyFiles(dropped?: PickedFile[]): Promise<void> {
+  const isSuspect = (address: string): boolean => dropped?.some((file) => file.address === address) ?? true;
+  return fileShelf.removeWhere(
+    (address) => isSuspect(address) && !allPicked().some((file) => file.address === address),
+  );
 }
-
-/** An account has one form for a tender: its terms, or a bid on it. A new tender has no id yet. */
-const formName = (tenderId = 'new'): string => `files ${tenderId}`;
-
-export function fileChangesOf(tenderId: string | undefined, { forms } = useUnsentForms.getState()): FileChanges {
-  return (forms[formName(tenderId)] as FileChanges | undefined) ?? NO_CHANGES;
-}
-
-export const countOf = ({ picked, removedIds }: FileChanges): number => picked.length + removedIds.length;
 
 export function changeFiles(tenderId: string | undefined, edit: (now: FileChanges) => Partial<FileChanges>): void {
-  const now = fileChangesOf(tenderId);
-  const next = { ...now, ...edit(now) };
-  keepForm(formName(tenderId), countOf(next) > 0 || next.hasCarried ? next : undefined);
+  const before = fileChangesOf(tenderId).picked;
+  drafts.keep(filesName(tenderId), (values) => {
+    const now = fileChangesIn(values);
+    const next = { ...now, ...edit(now) };
+    return countOf(next) > 0 || next.hasCarried ? next : {};
+  });
+  const dropped = before.filter(({ key }) => !allPicked().some((file) => file.key === key));
+  if (dropped.length > 0) tidyFiles(dropped).catch(reportError);
 }
 
-export const forgetFiles = (tenderId: string | undefined): void => keepForm(formName(tenderId));
-
-export function moveNewFilesTo(tenderId: string): void {
-  changeFiles(tenderId, () => fileChangesOf(undefined));
-  forgetFiles(undefined);
-}
-
-const storedName = (name: string): string | undefined => uploadInput.shape.fileName.safeParse(name).data;
-
-/** Leaves out what the server has done already, although its answer never came. */
-export function stillToDo({ picked, removedIds, triedBeside }: FileChanges, attached: Attachment[]): FileChanges {
-  const hasLanded = ({ key, name, size }: PickedFile): boolean =>
-    attached.some(
-      ({ id, fileName, sizeBytes }) =>
-        triedBeside[key]?.includes(id) === false && fileName === storedName(name) && sizeBytes === size,
-    );
-  return {
-    picked: picked.filter((file) => !hasLanded(file)),
-    removedIds: removedIds.filter((removed) => attached.some(({ id }) => id === removed)),
-    triedBeside,
-  };
-}
+export const forgetFiles = (tenderId: string | undefined): void =>
+  changeFiles(tenderId, () => ({ ...NO_CHANGES, hasCarried: false }));

@@ -15,8 +15,10 @@ export interface QueuedFile {
   key: string;
   name: string;
   size: number;
-  /** It was picked before a restart, so only its name is left. */
+  /** The device no longer has its content, so only its name is left. */
   isMissing: boolean;
+  /** The device could not store its content, which a restart would lose. */
+  isUnkept: boolean;
   /** From 0 to 1 while it uploads. */
   progress?: number;
   failure?: Failure;

@@ -16,7 +16,7 @@ interface QueuedFileRowProps {
 }
 
 export function QueuedFileRow({ file, onRetry, onRemove }: QueuedFileRowProps) {
-  const { name, size, progress, failure, isMissing } = file;
+  const { name, size, progress, failure, isMissing, isUnkept } = file;
   const state = progress === undefined ? 'not attached yet' : 'uploading';
   return (
     <Lines gap="xs">
@@ -27,8 +27,9 @@ export function QueuedFileRow({ file, onRetry, onRemove }: QueuedFileRowProps) {
         {onRemove && progress === undefined && <IconButton icon="close" label={`Remove ${name}`} onPress={onRemove} />}
       </Across>
       {progress !== undefined && <Bar share={progress} label={`Uploading ${name}`} />}
-      {isMissing && (
-        <Callout tone="amber" text="The app was closed before this file was sent. Pick it again, or remove it." />
+      {isMissing && <Callout tone="amber" text="This device no longer has this file. Pick it again, or remove it." />}
+      {isUnkept && !isMissing && progress === undefined && (
+        <Callout tone="amber" text="This device cannot keep this file. Send it before you close the app." />
       )}
       {failure && (
         <Callout tone="red" text={failure.message}>

@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
 
 import { PushButton } from '@/components/buttons/PushButton';
+import { ClashNote } from '@/components/form/ClashNote';
 import { RestoredNote } from '@/components/form/RestoredNote';
 import { AppText } from '@/components/ui/AppText';
 import { FailureNote } from '@/components/ui/FailureNote';
 import { tones } from '@/styles/tokens';
-import type { Task } from '@/utils/viewState';
+import type { FormTask } from '@/utils/viewState';
 
 import { Dialog, type DialogProps } from './Dialog';
 
 interface ConfirmDialogProps extends Pick<DialogProps, 'title' | 'icon' | 'onClose' | 'closeLabel'> {
   text?: string;
   confirmLabel: string;
-  /** A form's task has `discard` while it holds what was typed earlier. */
-  task: Task & { discard?: () => void };
+  task: FormTask;
   danger?: boolean;
   children?: ReactNode;
 }
@@ -34,7 +34,12 @@ export function ConfirmDialog({
       closeLabel={closeLabel}
       onSubmit={danger ? undefined : task.run}
       iconColor={danger ? tones.red.text : undefined}
-      notice={<FailureNote failure={task.failure} onRetry={task.run} />}
+      notice={
+        <>
+          <ClashNote clash={task.clash} />
+          <FailureNote failure={task.failure} onRetry={task.run} />
+        </>
+      }
       buttons={
         <PushButton kind={danger ? 'danger' : 'primary'} label={confirmLabel} busy={task.busy} onPress={task.run} />
       }

@@ -4,18 +4,25 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { Across } from '@/components/layout/Lines';
 import { space } from '@/styles/tokens';
-import type { UnconfirmedWrite } from '@/utils/viewState';
+import type { UnsentNews } from '@/utils/viewState';
 
 import { Callout } from './Callout';
 
-export const UnconfirmedContext = createContext<UnconfirmedWrite[]>([]);
+export const UnconfirmedContext = createContext<UnsentNews>({ writes: [], isUnkept: false });
 
 /** Every screen and dialog shows these, so leaving the one that sent a write does not hide it. */
 export function UnconfirmedNotes({ style }: { style?: StyleProp<ViewStyle> }) {
-  const writes = use(UnconfirmedContext);
-  if (writes.length === 0) return null;
+  const { writes, isUnkept } = use(UnconfirmedContext);
+  if (writes.length === 0 && !isUnkept) return null;
   return (
     <View style={[styles.notes, style]}>
+      {isUnkept && (
+        <Callout
+          tone="red"
+          title="This device cannot keep your latest changes."
+          text="Its storage is full. Send them before you close the app, or discard a form that you no longer need."
+        />
+      )}
       {writes.map(({ id, name, busy, retry, dismiss }) => (
         <Callout
           key={id}

@@ -9,6 +9,7 @@ import { accountCalls, type Wish } from '@/services/entities/accounts';
 import { endSession, setUser, useSession } from '@/stores/session';
 import { revokeToken } from '@/stores/signOuts';
 import { isFailure } from '@/utils/failure';
+import { editedFields, only } from '@/utils/fieldRules';
 import type { Task } from '@/utils/viewState';
 
 import { useUser } from './useUser';
@@ -32,15 +33,22 @@ export async function signOut(): Promise<void> {
   if (session) void revokeToken(session.token);
 }
 
+const profileFields = editedFields({
+  orgName: 'Organisation name',
+  city: 'City',
+  categories: 'Categories',
+  description: 'Description',
+});
+
 export function useProfileEdit(onDone: () => void): Entry<ProfileInput> {
   const user = useUser();
   return useEntry({
     schema: profileInput,
     initial: { orgName: user?.orgName, city: user?.city, categories: user?.categories, description: user?.description },
     keepAs: 'profile',
-    keepOnlyChanged: true,
+    fields: profileFields,
     staysForMore: true,
-    send: (_whole, changed) => accountCalls.edit(changed).then(setUser),
+    send: (input, options, changed) => accountCalls.edit(only(input, changed), options).then(setUser),
     done: 'Profile saved',
     onDone,
   });

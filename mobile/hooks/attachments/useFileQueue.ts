@@ -1,30 +1,28 @@
 import { counted, isolated, pickedFileRefusal, type Attachment } from '@tender/models';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
+import { useKeptValues } from '@/hooks/core/useKept';
 import { useTask } from '@/hooks/core/useTask';
 import { pickFiles, prepareDocuments, type FileSource } from '@/services/device/pickers';
 import type { LocalFile } from '@/services/device/types';
 import {
   changeFiles,
   contentOf,
-  countOf,
+  fileChangesIn,
   fileChangesOf,
+  filesName,
   forgetFiles,
-  isMissing,
   pickedFile,
-  stillToDo,
-  withCarried,
-  type FileChanges,
+  useContents,
 } from '@/stores/unsentFiles';
-import { useUnsentForms } from '@/stores/unsentForms';
+import { countOf, stillToDo, withCarried, type FileChanges, type PickedFile } from '@/utils/fileChanges';
 import type { DroppedFile, QueuedFile } from '@/utils/fileState';
-import type { Task } from '@/utils/viewState';
+import { reportError } from '@/utils/report';
+import type { DraftPart, Task } from '@/utils/viewState';
 
 import { useFileSaving, type FileSave } from './useFileSaving';
 
-type Discard = (() => void) | undefined;
-
-export interface FileQueue {
+export interface FileQueue extends DraftPart {
   attached: Attachment[];
   queued: QueuedFile[];
   /** The attached files that the next Send or Save removes. */
@@ -38,8 +36,6 @@ export interface FileQueue {
   pick: Task<[FileSource | DroppedFile[]]>;
   drop: (key: string) => void;
   toggleRemoval: (id: string) => void;
-  /** Extends a form's `discard` to the files that it opened with. */
-  discardWith: (discardTyped: Discard) => Discard;
   beginSave: () => FileSave;
 }
 
@@ -47,6 +43,16 @@ function summaryOf({ picked, removedIds }: FileChanges): string {
   return Object.entries({ add: picked, remove: removedIds })
     .flatMap(([verb, { length }]) => (length > 0 ? [`${counted(length, 'file')} to ${verb}`] : []))
     .join(', ');
+}
+
+/** Looks for the contents of files that were picked before a restart, or in another tab. */
+function useMissing(picked: PickedFile[]): (file: PickedFile) => boolean {
+  const contents = useContents();
+  useEffect(() => {
+    for (const file of picked)
+      if (!file.isCopy && !(file.key in useContents.getState())) contentOf(file).catch(reportError);
+  }, [picked]);
+  return ({ key }) => contents[key] === null;
 }
 
 /**
@@ -58,25 +64,32 @@ export function useFileQueue(
   attached: Attachment[],
   carried: Attachment[] = [],
 ): FileQueue {
-  const kept = useUnsentForms((state) => fileChangesOf(tenderId, state));
+  const kept = fileChangesIn(useKeptValues(filesName(tenderId)));
   const changes = stillToDo(withCarried(kept, carried), attached);
-  const [wasRestored, setWasRestored] = useState(countOf(stillToDo(kept, attached)) > 0);
+  const hasChanges = countOf(stillToDo(kept, attached)) > 0;
+  const [isChangedHere, setChangedHere] = useState(false);
+  const isMissing = useMissing(kept.picked);
   const [refusals, setRefusals] = useState<string[]>([]);
   const [forbidden, setForbidden] = useState<FileSource | null>(null);
   const { transfers, beginSave } = useFileSaving(tenderId);
-  const change = (edit: (now: FileChanges) => Partial<FileChanges>): void =>
+
+  function change(edit: (now: FileChanges) => Partial<FileChanges>): void {
+    if (!hasChanges) setChangedHere(true);
     changeFiles(tenderId, (stored) => {
       const now = withCarried(stored, carried);
       return { ...now, ...edit(now) };
     });
+  }
 
   /** Gives the reason if it is not taken. */
-  function add(file: LocalFile): string[] {
+  async function add(file: LocalFile): Promise<string[]> {
     const { picked, removedIds } = stillToDo(withCarried(fileChangesOf(tenderId), carried), attached);
-    const others = picked.filter((other) => contentOf(other) || other.name !== file.name);
+    const isReplaced = (other: PickedFile): boolean => other.name === file.name && (other.isCopy || isMissing(other));
+    const others = picked.filter((other) => !isReplaced(other));
     const refusal = pickedFileRefusal(file, attached.length - removedIds.length + others.length);
     if (refusal) return [`${isolated(file.name)}: ${refusal}`];
-    change(() => ({ picked: [...others, pickedFile(file)] }));
+    const added = await pickedFile(file);
+    change((now) => ({ picked: [...now.picked.filter((other) => !isReplaced(other)), added] }));
     return [];
   }
 
@@ -85,14 +98,21 @@ export function useFileQueue(
       const isDropped = Array.isArray(source);
       const files = await (isDropped ? prepareDocuments(source) : pickFiles(source));
       setForbidden(files || isDropped ? null : source);
-      setRefusals((files ?? []).flatMap(add));
+      const reasons: string[] = [];
+      for (const file of files ?? []) reasons.push(...(await add(file)));
+      setRefusals(reasons);
     },
     { readOnly: true },
   );
 
   return {
     attached,
-    queued: changes.picked.map((file) => ({ ...file, ...transfers[file.key], isMissing: isMissing(file) })),
+    queued: changes.picked.map((file) => ({
+      ...file,
+      ...transfers[file.key],
+      isMissing: isMissing(file),
+      isUnkept: !file.isCopy && !file.address,
+    })),
     removedIds: changes.removedIds,
     summary: summaryOf(changes),
     refusals,
@@ -103,16 +123,10 @@ export function useFileQueue(
       change(({ removedIds }) => ({
         removedIds: removedIds.includes(id) ? removedIds.filter((other) => other !== id) : [...removedIds, id],
       })),
-    discardWith(discardTyped) {
-      if (!discardTyped && !wasRestored) return undefined;
-      return () => {
-        discardTyped?.();
-        forgetFiles(tenderId);
-        setWasRestored(false);
-      };
-    },
+    isRestored: hasChanges && !isChangedHere,
+    discard: () => forgetFiles(tenderId),
     beginSave() {
-      changeFiles(tenderId, (stored) => withCarried(stored, carried));
+      change(() => ({}));
       return beginSave();
     },
   };

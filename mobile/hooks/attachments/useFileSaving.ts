@@ -4,23 +4,15 @@ import { useState } from 'react';
 
 import type { WriteOptions } from '@/services/core/writes';
 import { attachmentCalls } from '@/services/entities/attachments';
-import {
-  changeFiles,
-  contentOf,
-  countOf,
-  fileChangesOf,
-  isMissing,
-  stillToDo,
-  type FileChanges,
-  type PickedFile,
-} from '@/stores/unsentFiles';
+import { changeFiles, contentOf, fileChangesOf } from '@/stores/unsentFiles';
 import { asFailure, interrupted } from '@/utils/failure';
+import { countOf, isAmong, stillToDo, type FileChanges, type PickedFile } from '@/utils/fileChanges';
 import type { QueuedFile } from '@/utils/fileState';
 
 type Transfer = Pick<QueuedFile, 'progress' | 'failure'>;
 
 /** The bid or tender whose files change, as the first call of the Save left it. */
-interface Target extends Omit<WriteOptions, 'saveId'> {
+interface Target extends Pick<WriteOptions, 'replaces' | 'until'> {
   tenderId: string;
   owner: FileOwner;
   attached: Attachment[];
@@ -29,6 +21,7 @@ interface Target extends Omit<WriteOptions, 'saveId'> {
 
 export interface FileSave {
   saveId: string;
+  hasWork: boolean;
   /** Makes the changes that the form showed at the start. Says what is left undone, as words to follow "but". */
   finish: (target: Target) => Promise<string | null>;
 }
@@ -54,13 +47,13 @@ async function finishSave({ saveId, wanted, show }: Save, target: Target): Promi
   };
   settle(attached);
   const left = fileChangesOf(tenderId);
-  const uploads = left.picked.filter((file) => wanted.picked.includes(file));
+  const uploads = left.picked.filter((file) => isAmong(wanted.picked, file));
   const removals = left.removedIds.filter((id) => wanted.removedIds.includes(id));
 
   async function upload(file: PickedFile): Promise<boolean> {
     const { key } = file;
-    const content = contentOf(file);
-    if (isMissing(file)) return false;
+    const content = file.isCopy ? undefined : await contentOf(file);
+    if (!content && !file.isCopy) return false;
     changeFiles(tenderId, ({ triedBeside }) => ({
       triedBeside: { ...triedBeside, [key]: attached.map(({ id }) => id) },
     }));
@@ -69,7 +62,7 @@ async function finishSave({ saveId, wanted, show }: Save, target: Target): Promi
       const added = await (content
         ? attachmentCalls.upload(owner, content, key, (progress) => show(key, { progress }), options)
         : attachmentCalls.copy(key, file.name, owner, options));
-      changeFiles(tenderId, ({ picked }) => ({ picked: picked.filter((other) => other !== file) }));
+      changeFiles(tenderId, ({ picked }) => ({ picked: picked.filter((other) => other.key !== key) }));
       if (isLatest()) settle([...attached, added]);
       return true;
     } catch (error) {
@@ -84,7 +77,7 @@ async function finishSave({ saveId, wanted, show }: Save, target: Target): Promi
     let allWent = true;
     for (const file of uploads) {
       if (!isLatest()) throw interrupted();
-      if (fileChangesOf(tenderId).picked.includes(file)) allWent = (await upload(file)) && allWent;
+      if (isAmong(fileChangesOf(tenderId).picked, file)) allWent = (await upload(file)) && allWent;
     }
     return allWent ? null : 'a file did not upload.';
   }
@@ -120,7 +113,7 @@ export function useFileSaving(tenderId: string | undefined): {
   function beginSave(): FileSave {
     const save = { saveId: randomUUID(), wanted: fileChangesOf(tenderId), show };
     setTransfers({});
-    return { saveId: save.saveId, finish: (target) => finishSave(save, target) };
+    return { saveId: save.saveId, hasWork: countOf(save.wanted) > 0, finish: (target) => finishSave(save, target) };
   }
 
   return { transfers, beginSave };

@@ -1,15 +1,20 @@
-import { isSameOffer, type OfferedTender } from '@tender/models';
+import { isSameOffer, type Item, type OfferedTender } from '@tender/models';
 import { useMemo, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
 import { useFileQueue, type FileQueue } from '@/hooks/attachments/useFileQueue';
-import { useEntry, type Entry } from '@/hooks/core/useEntry';
+import { useEntry, type Entry, type EntryBasis } from '@/hooks/core/useEntry';
 import { useIsUnconfirmed } from '@/hooks/core/useUnconfirmed';
 import { answersSchema } from '@/hooks/requirements/answerFields';
+import { keepTender } from '@/hooks/tenders/useTender';
+import { read } from '@/services/core/calls';
+import { draftName } from '@/services/core/drafts';
 import { bidCalls, bidSubject } from '@/services/entities/bids';
+import { tenderCalls } from '@/services/entities/tenders';
 import { Failure } from '@/utils/failure';
 import { numberIn } from '@/utils/typedNumbers';
 
+import { bidFields, editsIn } from './bidFields';
 import {
   bidFormSchema,
   bidFormValues,
@@ -20,6 +25,7 @@ import {
 } from './bidFormValues';
 import { keepBid } from './useBids';
 
+type BidBasis = EntryBasis<BidFormValues, BidFormOutput, void>;
 type SendingState = 'unsent' | 'changed' | 'sending' | 'unconfirmed' | 'uploading' | 'received';
 
 export interface BidFormState {
@@ -34,27 +40,41 @@ export interface BidFormState {
   acceptTerms: () => void;
 }
 
+const UNFINISHED = 'Your bid went through without the changes to its files. Open it to send them.';
+const KEPT_WITH = ['termsVersion'];
+
 /** The bid goes first and its files after, so it stands even if a file fails. */
-async function sendBid(tender: OfferedTender, offer: BidFormOutput, files: FileQueue): Promise<void> {
-  // The server works out the total of a list itself.
-  const input = offer.prices ? { ...offer, price: undefined } : offer;
-  const { saveId, finish } = files.beginSave();
-  const bid = await (tender.myBid
-    ? bidCalls.edit(tender, tender.myBid.id, input, { saveId })
-    : bidCalls.submit(tender, input, { saveId }));
-  const undone = await finish({
-    tenderId: tender.id,
-    owner: { ownerType: 'bid', ownerId: bid.id },
-    attached: bid.attachments,
-    onAttached: (attachments) => keepBid({ ...bid, attachments }),
-    replaces: bid.version,
-    until: { id: tender.id, deadline: tender.deadline },
-  });
-  if (undone) throw new Failure('refused', `Your bid stands, but ${undone}`);
+function sendingOver(tender: OfferedTender, files: FileQueue): BidBasis['send'] {
+  return async (offer, options, changed) => {
+    // The server works out the total of a list itself.
+    const whole = offer.prices ? { ...offer, price: undefined } : offer;
+    const { saveId, hasWork, finish } = files.beginSave();
+    const bid = await bidCalls.offer(
+      tender,
+      tender.myBid?.id,
+      { whole, edits: editsIn(whole, tender, changed) },
+      { ...options, saveId, unfinished: hasWork ? UNFINISHED : undefined },
+    );
+    const undone = await finish({
+      tenderId: tender.id,
+      owner: { ownerType: 'bid', ownerId: bid.id },
+      attached: bid.attachments,
+      onAttached: (attachments) => keepBid({ ...bid, attachments }),
+      replaces: bid.version,
+      until: { id: tender.id, deadline: tender.deadline },
+    });
+    if (undone) throw new Failure('refused', `Your bid stands, but ${undone}`);
+  };
 }
 
-export function useBidForm(tender: OfferedTender, onSent: () => void, itemSchema?: BidFormSchema): BidFormState {
+/** `list` is for a tender with items. */
+export function useBidForm(
+  tender: OfferedTender,
+  onSent: () => void,
+  list?: { items: Item[]; schema: BidFormSchema },
+): BidFormState {
   const { id, myBid, currency, requirements } = tender;
+  const { items, schema: itemSchema } = list ?? {};
   const files = useFileQueue(id, myBid?.attachments ?? [], carriedBid(tender)?.attachments);
   const schema = useMemo(
     (): BidFormSchema => (itemSchema ?? bidFormSchema(currency)).and(answersSchema(requirements)),
@@ -62,10 +82,17 @@ export function useBidForm(tender: OfferedTender, onSent: () => void, itemSchema
   );
   const entry = useEntry({
     schema,
-    keepAs: `bid ${id}`,
     initial: useMemo(() => bidFormValues(tender), [tender]),
+    fields: useMemo(() => bidFields(tender, items), [tender, items]),
+    send: sendingOver(tender, files),
+    async reread() {
+      const now = keepTender(await read(tenderCalls.one<OfferedTender>(id)));
+      return { initial: bidFormValues(now), fields: bidFields(now, items), send: sendingOver(now, files) };
+    },
+    keepAs: draftName('bid', id),
+    keepWith: KEPT_WITH,
+    parts: [files],
     staysForMore: true,
-    send: (input) => sendBid(tender, input, files),
     done: 'Bid received',
     onDone: onSent,
   });
@@ -87,11 +114,7 @@ export function useBidForm(tender: OfferedTender, onSent: () => void, itemSchema
   }
 
   return {
-    entry: {
-      ...entry,
-      failure: entry.failure === heeded ? undefined : entry.failure,
-      discard: files.discardWith(entry.discard),
-    },
+    entry: { ...entry, failure: entry.failure === heeded ? undefined : entry.failure },
     files,
     state: stateNow(),
     isHeld,

@@ -32,7 +32,7 @@ export function usePricing(tender: OfferedTender, list: ItemList, onSent: () => 
   const { currency, partialBids } = tender;
   const readLines = useMemo(() => linesReader(list.items, currency), [list, currency]);
   const schema = useMemo(() => itemBidFormSchema(list, partialBids, readLines), [list, partialBids, readLines]);
-  const form = useBidForm(tender, onSent, schema);
+  const form = useBidForm(tender, onSent, { items: list.items, schema });
   const { control, getValues } = form.entry.form;
   const { field, fieldState } = useController({ control, name: 'lines' });
   const { value: typed = {}, onChange, ref } = field;

@@ -2,9 +2,10 @@ import { awardInput, type AwardInput } from '@tender/models';
 
 import { useEntry, type Entry } from '@/hooks/core/useEntry';
 import { keepTender } from '@/hooks/tenders/useTender';
+import { drafts } from '@/services/core/writes';
 import { tenderCalls } from '@/services/entities/tenders';
 
-import { forgetSplit } from './useSplit';
+import { splitName } from './useSplit';
 
 /** The winners are no part of the form, so that an earlier choice never comes back with a reason that was kept. */
 export function useAward(
@@ -18,9 +19,9 @@ export function useAward(
     initial: { reason: '', messageToOthers: '', shareRank: false, acceptExpired: false },
     keepAs: `award ${winners.bidId ?? tenderId}`,
     neverKeep: ['acceptExpired'],
-    send: async (input) => {
-      keepTender(await tenderCalls.award(tenderId, { ...input, ...winners }));
-      forgetSplit(tenderId);
+    send(input, options) {
+      const ended = [...(options.drafts ?? []), drafts.forSending(splitName(tenderId))];
+      return tenderCalls.award(tenderId, { ...input, ...winners }, { drafts: ended }).then(keepTender);
     },
     done,
     onDone,

@@ -10,7 +10,8 @@ import {
 } from '@tender/models';
 import { useCallback, useMemo } from 'react';
 
-import { keepForm, useUnsentForms } from '@/stores/unsentForms';
+import { useKeptValues } from '@/hooks/core/useKept';
+import { drafts } from '@/services/core/writes';
 import { canWin } from '@/utils/bidRemarks';
 import { isOnOffer, type ItemRow, type Winners } from '@/utils/gridRows';
 
@@ -30,17 +31,16 @@ export interface Split {
   clear: () => void;
 }
 
-const formName = (tenderId: string): string => `split ${tenderId}`;
+export const splitName = (tenderId: string): string => `split ${tenderId}`;
 const winnersOf = (choices: LineChoice[]): Winners =>
   Object.fromEntries(choices.map(({ itemId, bidId }) => [itemId, bidId]));
-
-export const forgetSplit = (tenderId: string): void => keepForm(formName(tenderId));
 
 /** Who gets each item. Until the award is sent, the choice is kept on the device like any unsent form. */
 export function useSplit(tender: PublishedTenderDetail, bids: ComparedBid[], rows: ItemRow[]): Split {
   const { id, awards } = tender;
   const isOpen = tender.partialBids && tender.status === 'evaluating';
-  const draft = useUnsentForms(({ forms }) => (isOpen ? (forms[formName(id)] as Winners | undefined) : undefined));
+  const kept = useKeptValues(splitName(id)) as Winners | undefined;
+  const draft = isOpen ? kept : undefined;
 
   const chosen = useMemo(() => {
     // A supplier may have been deleted, or its bid set aside, since it was chosen.
@@ -54,8 +54,7 @@ export function useSplit(tender: PublishedTenderDetail, bids: ComparedBid[], row
   }, [draft, awards, bids, rows]);
 
   const move = useCallback(
-    (itemId: string, bidId?: string) =>
-      keepForm(formName(id), { ...useUnsentForms.getState().forms[formName(id)], [itemId]: bidId }),
+    (itemId: string, bidId?: string) => drafts.keep(splitName(id), (winners) => ({ ...winners, [itemId]: bidId })),
     [id],
   );
 
@@ -67,7 +66,7 @@ export function useSplit(tender: PublishedTenderDetail, bids: ComparedBid[], row
       total === chosen.total &&
       chosen.choices.length === rows.filter(isOnOffer).length &&
       chosen.shares.every(({ bidId }) => bidIds.includes(bidId)),
-    fill: ({ bidIds }) => keepForm(formName(id), winnersOf(choicesFrom(rows, bidIds))),
-    clear: () => forgetSplit(id),
+    fill: ({ bidIds }) => drafts.keep(splitName(id), () => winnersOf(choicesFrom(rows, bidIds))),
+    clear: () => drafts.discard(splitName(id)),
   };
 }

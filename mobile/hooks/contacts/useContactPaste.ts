@@ -4,10 +4,12 @@ import { useKept } from '@/hooks/core/useKept';
 import { useLookup } from '@/hooks/core/useLookup';
 import { useSettled } from '@/hooks/core/useSettled';
 import { useTask } from '@/hooks/core/useTask';
+import { drafts } from '@/services/core/writes';
 import { contactCalls } from '@/services/entities/contacts';
 import type { Remote, Task } from '@/utils/viewState';
 
 const PAUSE = 300;
+const DRAFT = 'pasted contacts';
 
 interface ContactPaste {
   text: string;
@@ -18,16 +20,14 @@ interface ContactPaste {
 }
 
 export function useContactPaste(onSaved: (contacts: Contact[]) => void): ContactPaste {
-  const [text, changeText] = useKept<string>('pasted contacts', '');
+  const [text, changeText] = useKept<string>(DRAFT, '');
   const settled = useSettled(text, PAUSE);
   const lookup = useLookup(settled, contactCalls.readPaste);
   const reading = settled === text ? lookup : { ...lookup, data: undefined, failure: undefined };
 
   async function save(): Promise<Contact[]> {
     const understood = (reading.data?.contacts ?? []).map(({ name, email, note }) => ({ name, email, note }));
-    const { items } = await contactCalls.save(understood);
-    changeText((current) => (current === text ? '' : current));
-    return items;
+    return (await contactCalls.save(understood, { drafts: [drafts.forSending(DRAFT)] })).items;
   }
 
   return {

@@ -4,6 +4,7 @@ import { useEntry, type Entry } from '@/hooks/core/useEntry';
 import { useFeed } from '@/hooks/core/useFeed';
 import { useTask } from '@/hooks/core/useTask';
 import { contactCalls } from '@/services/entities/contacts';
+import { editedFields, only } from '@/utils/fieldRules';
 import type { Feed, Task } from '@/utils/viewState';
 
 /** With a tender, those already invited to it are marked. */
@@ -16,11 +17,13 @@ export function useNewContact(onSaved: (contacts: Contact[]) => void): Entry<Con
     initial: { name: '', email: '', note: '' },
     keepAs: 'new contact',
     // An empty note would wipe that of a contact who already has this address.
-    send: (input) => contactCalls.save([{ ...input, note: input.note || undefined }]),
+    send: (input, options) => contactCalls.save([{ ...input, note: input.note || undefined }], options),
     done: 'Supplier saved',
     onDone: ({ items }) => onSaved(items),
   });
 }
+
+const contactFields = editedFields({ name: 'Name', email: 'Email', note: 'Note' });
 
 export function useContactEdits(
   { id, name, email, note }: Contact,
@@ -30,8 +33,8 @@ export function useContactEdits(
     schema: contactInput,
     initial: { name, email, note },
     keepAs: `contact ${id}`,
-    keepOnlyChanged: true,
-    send: (_, changed) => contactCalls.edit(id, changed),
+    fields: contactFields,
+    send: (input, options, changed) => contactCalls.edit(id, only(input, changed), options),
     done: 'Supplier saved',
     onDone,
   });

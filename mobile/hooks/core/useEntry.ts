@@ -1,115 +1,91 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useForm, type DefaultValues, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
-import type { z } from 'zod';
+import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 
-import { keepForm, useUnsentForms } from '@/stores/unsentForms';
-import { asFailure, Failure } from '@/utils/failure';
-import type { Task } from '@/utils/viewState';
+import { CLASHING, sendOver, type Basis } from '@/services/core/drafts';
+import { drafts, type WriteOptions } from '@/services/core/writes';
+import { withFields } from '@/utils/drafts';
+import { Failure, problemIn } from '@/utils/failure';
+import type { DraftPart, FormTask } from '@/utils/viewState';
 
+import { draftedFields, PLAIN_FIELDS, useDraftedForm, type Drafting } from './useDraftedForm';
 import { useTask, type TaskOptions } from './useTask';
 
-interface EntryOptions<Values, Output, Result> extends Omit<TaskOptions<Result>, 'toast'> {
-  schema: z.ZodType<Output, Values>;
-  initial: DefaultValues<NoInfer<Values>>;
-  /** `changed` has only the fields that were changed in this form, so sending it undoes no edit made elsewhere. */
-  send: (output: Output, changed: Partial<Output>) => Promise<Result>;
-  /** A name to keep the typed values under until they have been sent, also across a restart. */
-  keepAs?: string;
-  /** Keeps only the changed fields, so that the others are fresh when the form is opened again. */
-  keepOnlyChanged?: boolean;
-  /** Confirmations, which must be given anew each time. */
-  neverKeep?: (keyof NoInfer<Values>)[];
-  /** For a form that can be saved again: if more was typed while it waited, it keeps that and skips `onDone`. */
+/** The options that depend on what the server holds. */
+export interface EntryBasis<Values extends FieldValues, Output, Result> extends Pick<
+  Drafting<Values, Output>,
+  'initial' | 'fields'
+> {
+  /**
+   * `options` go to the write that ends the draft. `changed` names the fields that were changed in this form, so
+   * sending only those undoes no edit made elsewhere.
+   */
+  send: (output: Output, options: WriteOptions, changed: string[]) => Promise<Result>;
+}
+
+interface EntryOptions<Values extends FieldValues, Output, Result>
+  extends Drafting<Values, Output>, EntryBasis<Values, Output, Result>, Omit<TaskOptions<Result>, 'toast'> {
+  /** Reads again what the server has refused to change unseen. It gives nothing where the user has to look first. */
+  reread?: () => Promise<EntryBasis<Values, Output, Result> | undefined>;
+  /** The form's other drafts, such as its files. */
+  parts?: DraftPart[];
+  /** For a form that can be saved again: if more was typed while it waited, it skips `onDone`. */
   staysForMore?: boolean;
 }
 
-export interface Entry<Values extends FieldValues, Output = Values> extends Task {
+export interface Entry<Values extends FieldValues, Output = Values> extends FormTask {
   form: UseFormReturn<Values, unknown, Output>;
-  /** Set when the form opened with what was typed earlier: throws that away. */
-  discard: (() => void) | undefined;
 }
 
-interface Sent<Result> {
-  result: Result;
-  hasMoreTyped: boolean;
-}
-
-const MARKED_FIELDS = 'Check the fields that are marked in red.';
-
-const isSame = (one: unknown, other: unknown): boolean => JSON.stringify(one) === JSON.stringify(other);
-
-function pick<Whole extends object>(whole: Whole, wanted: (name: string) => boolean): Partial<Whole> {
-  return Object.fromEntries(Object.entries(whole).filter(([name]) => wanted(name))) as Partial<Whole>;
-}
-
-const namesChanged = (values: FieldValues, from: FieldValues): string[] =>
-  Object.keys(values).filter((name) => !isSame(values[name], from[name]));
+const MARKED_FIELDS = new Failure('refused', 'Check the fields that are marked in red.');
 
 /** A form and the task that sends it. The schema's messages and the server's both appear beside their fields. */
-export function useEntry<Values extends FieldValues, Output extends object, Result>({
-  schema,
-  initial,
-  send,
-  keepAs,
-  keepOnlyChanged,
-  neverKeep,
-  staysForMore,
-  done,
-  onDone,
-  readOnly,
-}: EntryOptions<Values, Output, Result>): Entry<Values, Output> {
-  const [kept, setKept] = useState(() => (keepAs ? useUnsentForms.getState().forms[keepAs] : undefined));
-  const form = useForm<Values, unknown, Output>({
-    resolver: zodResolver(schema),
-    defaultValues: { ...initial, ...kept },
-  });
-  /** The values that the form opened with, and the fields sent since: typing one of those back is a change too. */
-  const start = useRef({ values: initial, sent: new Set<string>() });
-  const changedIn = (values: Values): string[] => [
-    ...namesChanged(values, start.current.values),
-    ...start.current.sent,
-  ];
+export function useEntry<Values extends FieldValues, Output extends object, Result>(
+  options: EntryOptions<Values, Output, Result>,
+): Entry<Values, Output> {
+  const { schema, keepAs, neverKeep = [], keepWith = [], reread, staysForMore, done, onDone, readOnly } = options;
+  const { form, draft, watchTyping } = useDraftedForm(options);
+  const parts = [draft, ...(options.parts ?? [])];
+  const clash = parts.find((part) => part.clash)?.clash;
 
-  const keep = useEffectEvent((values: Values) => {
-    const changed = changedIn(values).filter((name) => !neverKeep?.includes(name));
-    const toKeep = pick(values, (name) => (keepOnlyChanged ? changed.includes(name) : !neverKeep?.includes(name)));
-    if (keepAs) keepForm(keepAs, changed.length > 0 ? toKeep : undefined);
-  });
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { values: true },
-        callback: ({ values, type }) => type === 'change' && keep(values),
-      }),
-    [form],
-  );
-
-  async function sendValid(output: Output): Promise<Sent<Result>> {
-    const values = { ...form.getValues() };
-    const sent = (start.current.sent = new Set(changedIn(values)));
-    try {
-      const result = await send(
-        output,
-        pick(output, (name) => sent.has(name)),
-      );
-      const hasMoreTyped = Boolean(staysForMore) && namesChanged(form.getValues(), values).length > 0;
-      if (keepAs && !hasMoreTyped) keepForm(keepAs);
-      return { result, hasMoreTyped };
-    } catch (error) {
-      const fields = Object.entries(asFailure(error).problem?.fields ?? {});
-      if (fields.length === 0 || fields.some(([name]) => form.getValues(name as Path<Values>) === undefined))
-        throw error;
-      for (const [name, message] of fields) form.setError(name as Path<Values>, { message }, { shouldFocus: true });
-      throw new Failure('refused', MARKED_FIELDS);
-    }
+  /** Sends the draft as it is at the press of the button, however often it has to be laid over the server's values. */
+  async function sendDraft(name: string): Promise<Result> {
+    const [shown, sent] = [form.getValues(), drafts.forSending(name)];
+    const basisOf = ({ initial, fields = PLAIN_FIELDS, send }: EntryBasis<Values, Output, Result>): Basis<Result> => ({
+      held: draftedFields(initial, [...neverKeep, ...keepWith]),
+      rules: fields,
+      send({ values, changed }) {
+        const { data } = schema.safeParse(withFields(shown, values));
+        return data ? send(data, { drafts: [sent] }, changed) : refuseFields();
+      },
+    });
+    const result = await sendOver(drafts.read(name), basisOf(options), async () => {
+      const now = await reread?.();
+      return now && basisOf(now);
+    });
+    // For a form that hands its values on, and writes nothing itself.
+    if (readOnly) drafts.end(sent);
+    return result;
   }
 
-  async function submit(): Promise<Sent<Result>> {
+  async function refuseFields(): Promise<never> {
+    await form.trigger(undefined, { shouldFocus: true });
+    throw MARKED_FIELDS;
+  }
+
+  function showRefusal(error: unknown): never {
+    const fields = Object.entries(problemIn(error)?.fields ?? {});
+    if (fields.length === 0 || fields.some(([name]) => form.getValues(name as Path<Values>) === undefined)) throw error;
+    for (const [name, message] of fields) form.setError(name as Path<Values>, { message }, { shouldFocus: true });
+    throw MARKED_FIELDS;
+  }
+
+  async function submit(): Promise<{ result: Result; hasMoreTyped: boolean }> {
+    if (clash) throw CLASHING;
     let valid: Output | undefined;
     await form.handleSubmit((output) => (valid = output))();
-    if (!valid) throw new Failure('refused', MARKED_FIELDS);
-    return sendValid(valid);
+    if (!valid) throw MARKED_FIELDS;
+    const hasTyped = watchTyping();
+    const result = await (keepAs ? sendDraft(keepAs) : options.send(valid, {}, Object.keys(valid))).catch(showRefusal);
+    return { result, hasMoreTyped: Boolean(staysForMore) && hasTyped() };
   }
 
   const task = useTask(submit, {
@@ -117,14 +93,15 @@ export function useEntry<Values extends FieldValues, Output extends object, Resu
     done: typeof done === 'function' ? ({ result }) => done(result) : done,
     onDone: ({ result, hasMoreTyped }) => !hasMoreTyped && onDone?.(result),
   });
-  const isMended = task.failure?.message === MARKED_FIELDS && Object.keys(form.formState.errors).length === 0;
+  const isMended =
+    (task.failure === MARKED_FIELDS && Object.keys(form.formState.errors).length === 0) ||
+    (task.failure === CLASHING && !clash);
 
-  function discard(): void {
-    if (keepAs) keepForm(keepAs);
-    start.current.values = initial;
-    form.reset(initial);
-    setKept(undefined);
-  }
-
-  return { ...task, failure: isMended ? undefined : task.failure, form, discard: kept && discard };
+  return {
+    ...task,
+    failure: isMended ? undefined : task.failure,
+    form,
+    clash,
+    discard: parts.some(({ isRestored }) => isRestored) ? () => parts.forEach((part) => part.discard()) : undefined,
+  };
 }

@@ -1,14 +1,14 @@
-import { useEffect } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 
 import { useForeground } from '@/hooks/notifications/useForeground';
-import { useAttempts } from '@/services/core/attempts';
+import { drafts, useAttempts } from '@/services/core/writes';
 import { watchReleases } from '@/services/device/releases';
 import { restartApp, restartIfIdle } from '@/services/device/restart';
 import { setOutdated, useRelease } from '@/stores/release';
-import { holdsPickedFiles } from '@/stores/unsentFiles';
-import { useUnsentForms } from '@/stores/unsentForms';
+import { holdsUnkeptFiles } from '@/stores/unsentFiles';
 
 import { useOffline } from './useOffline';
+import { useIsUnkept } from './useUnconfirmed';
 
 /** Looks again when the user comes or goes, and when the server is back, as it is after an upgrade. */
 export function useReleaseWatch(): void {
@@ -24,9 +24,10 @@ interface NewRelease {
 /** For a screen that is no form. Out of view, it takes the release by itself if nothing would be lost. */
 export function useNewRelease(): NewRelease | undefined {
   const isOutdated = useRelease((state) => state.isOutdated);
-  const losesFiles = useUnsentForms(holdsPickedFiles);
-  const isSending = useAttempts(({ attempts }) => attempts.some(({ sending }) => sending));
-  const isDue = !useForeground() && isOutdated && !losesFiles && !isSending;
+  const losesFiles = useSyncExternalStore(drafts.subscribe, holdsUnkeptFiles);
+  const isUnkept = useIsUnkept();
+  const isSending = useAttempts((attempts) => attempts.some((attempt) => attempt.isSending));
+  const isDue = !useForeground() && isOutdated && !losesFiles && !isUnkept && !isSending;
   useEffect(() => void (isDue && restartIfIdle()), [isDue]);
   return isOutdated ? { take: restartApp, losesFiles } : undefined;
 }

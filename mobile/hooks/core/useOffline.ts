@@ -1,4 +1,5 @@
-import { unconfirmedAmong, useAttempts, type Attempt } from '@/services/core/attempts';
+import { unconfirmedAmong, type Attempt } from '@/services/core/attempts';
+import { useAttempts } from '@/services/core/writes';
 import { useConnection } from '@/stores/connection';
 
 /** "Nothing was sent" would be read as being about the unconfirmed write too. */
@@ -12,6 +13,6 @@ export const useOffline = (): boolean => useConnection((state) => state.offline)
 
 /** For a button that writes: why it is blocked, if it is. */
 export function useOfflineBlock(): string | null {
-  const reason = useAttempts(({ attempts }) => offlineReason(attempts));
+  const reason = useAttempts(offlineReason);
   return useOffline() ? reason : null;
 }

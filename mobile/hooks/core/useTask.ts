@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { allAttempts, useAttempts, type Attempt } from '@/services/core/attempts';
+import { isInDoubt, type Attempt } from '@/services/core/attempts';
+import { allAttempts, useAttempts } from '@/services/core/writes';
 import { refreshAll } from '@/stores/cache';
 import { useConnection } from '@/stores/connection';
 import { asFailure, Failure } from '@/utils/failure';
@@ -29,7 +30,7 @@ interface Run {
 }
 
 const waitsOnUnconfirmed = ({ startedAt }: Run, attempts: Attempt[]): boolean =>
-  attempts.some(({ sentAt, doubted, sending }) => sentAt >= startedAt && doubted && !sending);
+  attempts.some((each) => each.isAwaited && each.sentAt >= startedAt && isInDoubt(each) && !each.isSending);
 
 /**
  * Runs one thing at a time. A write is blocked while offline, and afterwards the screen reads again. A run that waits on
@@ -41,7 +42,7 @@ export function useTask<Input extends unknown[], Result>(
 ): Task<Input> {
   const current = useRef<Run>(undefined);
   const [{ running, failure }, setState] = useState<{ running?: Run; failure?: Failure }>({});
-  const isWaiting = useAttempts(({ attempts }) => running !== undefined && waitsOnUnconfirmed(running, attempts));
+  const isWaiting = useAttempts((attempts) => running !== undefined && waitsOnUnconfirmed(running, attempts));
   const offline = useOffline();
   const isShown = useRef(false);
   useEffect(() => {

@@ -35,7 +35,8 @@ export interface Inviting {
 }
 
 export function useInviting({ id: tenderId, status }: OwnTenderDetail, onSent: () => void): Inviting {
-  const [picks, changePicks] = useKept<InvitePick[]>(`picks ${tenderId}`, []);
+  const draft = `picks ${tenderId}`;
+  const [picks, changePicks] = useKept<InvitePick[]>(draft, []);
   const add = (more: InvitePick[]): void => changePicks((current) => distinct([...more, ...current]));
   function drop(unwanted: InvitePick[]): void {
     const ids = new Set(unwanted.map(({ id }) => id));
@@ -76,7 +77,9 @@ export function useInviting({ id: tenderId, status }: OwnTenderDetail, onSent: (
     for (const batch of batchesOf(picks, MAX_INVITATIONS_PER_CALL)) {
       const contactIds = batch.flatMap(({ contactId }) => contactId ?? []);
       const supplierIds = batch.filter(({ contactId }) => !contactId).map(({ id }) => id);
-      const { items } = await inviteeCalls.invite(tenderId, { contactIds, supplierIds }).catch(dropDeleted);
+      const { items } = await inviteeCalls
+        .invite(tenderId, { contactIds, supplierIds }, { drafts: [{ name: draft, values: { value: batch } }] })
+        .catch(dropDeleted);
       byHand += items.filter(({ url }) => url).length;
       drop(batch);
     }

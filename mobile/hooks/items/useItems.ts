@@ -16,19 +16,28 @@ const NO_ITEMS: ItemList = { items: [], termsVersion: 0 };
 const editionOf = ({ status, termsVersion, updatedAt }: Listed): string =>
   status === 'draft' ? updatedAt : String(termsVersion);
 
+async function listAt(source: Source<KeptList>, edition: string | undefined): Promise<KeptList> {
+  const known = remembered(source);
+  return known && known.edition === edition ? known : { ...(await read(source)), edition };
+}
+
+/** The list that belongs to this state of the tender, or a later one. */
+export async function currentItems(tender: Listed): Promise<ItemList> {
+  if (tender.itemCount === 0) return NO_ITEMS;
+  const source = itemCalls.list(tender.id);
+  const list = await listAt(source, editionOf(tender));
+  remember(source, list);
+  // The cache keeps the identity of an answer that has not changed.
+  return remembered(source) ?? list;
+}
+
 /**
  * A tender's items. A list can be megabytes long, so it is read again only once the terms have changed. Until the new
  * one has come, `data` is the earlier list and `isStale` says so.
  */
 export function useItems(tender: Listed | undefined): Remote<ItemList> & { isStale: boolean } {
   const edition = tender && editionOf(tender);
-  const load = useCallback(
-    async (source: Source<KeptList>) => {
-      const known = remembered(source);
-      return known && known.edition === edition ? known : { ...(await read(source)), edition };
-    },
-    [edition],
-  );
+  const load = useCallback((source: Source<KeptList>) => listAt(source, edition), [edition]);
   const remote = useRemote<KeptList>(tender?.itemCount ? itemCalls.list(tender.id) : null, load);
   if (tender?.itemCount === 0) return { ...remote, data: NO_ITEMS, isStale: false };
   return { ...remote, isStale: remote.data !== undefined && remote.data.edition !== edition };

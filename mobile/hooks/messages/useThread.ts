@@ -16,7 +16,7 @@ export function useMessageForm(bidId: string, onDone: () => void): Entry<Message
     initial: { text: '' },
     keepAs: `message ${bidId}`,
     staysForMore: true,
-    send: (input) => messageCalls.send(bidId, input),
+    send: (input, options) => messageCalls.send(bidId, input, options),
     done: 'Message sent',
     onDone,
   });

@@ -12,7 +12,7 @@ export function useNoticeForm(tenderId: string, onDone: () => void): Entry<Notic
     schema: noticeInput,
     initial: { text: '' },
     keepAs: `notice ${tenderId}`,
-    send: (input) => noticeCalls.post(tenderId, input),
+    send: (input, options) => noticeCalls.post(tenderId, input, options),
     done: 'Notice published',
     onDone,
   });

@@ -20,7 +20,7 @@ export function useReviewForm(tenderId: string, bidId: string, onDone: () => voi
     schema: reviewInput,
     initial: { stars: 0, comment: '' },
     keepAs: `review ${bidId}`,
-    send: (input) => reviewCalls.give(tenderId, { ...input, bidId }),
+    send: (input, options) => reviewCalls.give(tenderId, { ...input, bidId }, options),
     done: 'Review posted',
     onDone,
   });
@@ -31,7 +31,7 @@ export function useReplyForm(reviewId: string, onDone: () => void): Entry<ReplyI
     schema: replyInput,
     initial: { text: '' },
     keepAs: `reply ${reviewId}`,
-    send: (input) => reviewCalls.reply(reviewId, input),
+    send: (input, options) => reviewCalls.reply(reviewId, input, options),
     done: 'Reply posted',
     onDone,
   });

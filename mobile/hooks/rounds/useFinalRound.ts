@@ -48,10 +48,10 @@ export function useFinalRound(
     },
     keepAs: `final round ${existing?.id ?? firstId}`,
     neverKeep: ['bidIds'],
-    async send(round) {
+    async send(round, options) {
       const draft = await draftOf(round);
       held.current = draft;
-      return keepTender(await tenderCalls.publish(draft));
+      return keepTender(await tenderCalls.publish(draft, options));
     },
     done: 'Final offers asked for',
     onDone,

@@ -27,8 +27,6 @@ export type TenderFormValues = Omit<Terms, 'budget' | 'quantity'> & {
   /** Only a correction has one. */
   message?: string;
   intent: Intent;
-  /** Names one filling-in of a new tender's form, which makes one draft however often it is saved. */
-  formId: string;
 };
 
 export const timelyDeadline = publishedTerms.shape.deadline.superRefine((deadline, context) => {
@@ -65,7 +63,6 @@ export const tenderFormSchema = (hasItems: boolean): z.ZodType<TenderFormOutput,
   });
 
 export function tenderFormValues(
-  formId: string,
   terms: Terms & Partial<Pick<OwnTenderDetail, 'itemCount' | 'message'>> = {
     ...blankTerms,
     visibility: 'open',
@@ -95,6 +92,5 @@ export function tenderFormValues(
     ...numbers,
     message: terms.message ?? undefined,
     intent: 'draft',
-    formId,
   };
 }

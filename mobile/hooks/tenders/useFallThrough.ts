@@ -24,8 +24,8 @@ export function useFallThrough(
     schema: fallThroughForm,
     initial: { reason: '', backedOut: '' },
     keepAs: `fall through ${bidId}`,
-    send: async (input) => {
-      const tender = await tenderCalls.fallThrough(bidId, input);
+    send: async (input, options) => {
+      const tender = await tenderCalls.fallThrough(bidId, input, options);
       // The comparison that comes next must not show the struck bid as the winner.
       forget(bidCalls.compared(tender.id));
       return keepTender(tender);

@@ -1,18 +1,19 @@
-import type { Currency, OwnTenderDetail, Terms } from '@tender/models';
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import type { Currency, OwnTenderDetail } from '@tender/models';
+import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { useFileQueue, type FileQueue } from '@/hooks/attachments/useFileQueue';
-import { useEntry, type Entry } from '@/hooks/core/useEntry';
+import { useEntry, type Entry, type EntryBasis } from '@/hooks/core/useEntry';
 import { useRemote } from '@/hooks/core/useRemote';
-import { useItemList, type ItemListDraft, type ItemSave } from '@/hooks/items/useItemList';
-import { tenderCalls } from '@/services/entities/tenders';
-import { moveNewFilesTo } from '@/stores/unsentFiles';
-import { keepForm, useUnsentForms } from '@/stores/unsentForms';
-import { moveNewLinesTo } from '@/stores/unsentItems';
-import { Failure } from '@/utils/failure';
+import { useEditsOfOriginal } from '@/hooks/corrections/useUnsentEdits';
+import { useItemList, type ItemListDraft } from '@/hooks/items/useItemList';
+import type { Write } from '@/services/core/attempts';
+import { read } from '@/services/core/calls';
+import { draftName } from '@/services/core/drafts';
+import { writer } from '@/services/core/writes';
+import { NEW_TENDER, tenderCalls } from '@/services/entities/tenders';
 
+import { newTenderFields, storedTenderFields } from './tenderFields';
 import {
   tenderFormSchema,
   tenderFormValues,
@@ -20,6 +21,7 @@ import {
   type TenderFormOutput,
   type TenderFormValues,
 } from './tenderFormValues';
+import { saveTender, type Saved } from './tenderSaving';
 import { keepTender, useTender } from './useTender';
 
 interface TenderForm {
@@ -33,94 +35,60 @@ interface TenderForm {
   intent: Intent;
 }
 
-interface Saved {
-  tender: OwnTenderDetail;
-  intent: Intent;
-}
+type TenderBasis = EntryBasis<TenderFormValues, TenderFormOutput, Saved>;
 
 const confirmations = { draft: 'Draft saved', publish: 'Tender published', edit: 'Changes saved' };
 
-const formName = (id = 'new'): string => `tender ${id}`;
-
-/** What the form of a new tender still holds unsent goes on under the draft's id. */
-async function createDraft(formId: string, terms: Terms, saveId: string): Promise<OwnTenderDetail> {
-  const typed = (): object | undefined => useUnsentForms.getState().forms[formName()];
-  const sent = typed();
-  const draft = await tenderCalls.create(formId, terms, { saveId });
-  if (typed() !== sent) keepForm(formName(draft.id), typed());
-  keepForm(formName());
-  moveNewFilesTo(draft.id);
-  moveNewLinesTo(draft.id);
-  return draft;
+/** The form of a new tender goes on with the draft that it made, whenever that is confirmed. */
+function useTenderId(existingId: string | undefined): [id: string | undefined, latest: () => string | undefined] {
+  const [id, setId] = useState(existingId);
+  const latest = useRef(id);
+  useEffect(() => {
+    if (id) return;
+    function follow({ subject }: Write, answer: unknown): void {
+      if (subject === NEW_TENDER) setId((latest.current = keepTender(answer as OwnTenderDetail).id));
+    }
+    writer.outcomes.on('confirmed', follow);
+    return () => void writer.outcomes.off('confirmed', follow);
+  }, [id]);
+  return [id, () => latest.current];
 }
 
-/** The items go first, as the server holds the quantity at one lot for as long as there are any. */
-async function saveEdits(
-  stored: OwnTenderDetail,
-  changed: Partial<TenderFormOutput>,
-  saveId: string,
-  items?: ItemSave,
-): Promise<OwnTenderDetail> {
-  const tender = items ? keepTender(await items.send(stored, saveId)) : stored;
-  const edits = { ...changed, intent: undefined, deadline: tender.status === 'draft' ? changed.deadline : undefined };
-  return keepTender(await tenderCalls.edit(tender.id, edits, { saveId, replaces: tender.version }));
-}
-
-/** The tender and its items are saved, then its files change, and only then is it published. A retry carries on with the same draft. */
 export function useTenderForm(existing: OwnTenderDetail | undefined, onSaved: (saved: Saved) => void): TenderForm {
-  const [id, setId] = useState(existing?.id);
-  const [formId] = useState(randomUUID);
+  const [id, latestId] = useTenderId(existing?.id);
   const stored = useTender<OwnTenderDetail>(existing ? undefined : id).data ?? existing;
   const files = useFileQueue(id, stored?.attachments ?? []);
   const list = useItemList(stored);
+  useEditsOfOriginal(stored);
 
-  async function saveNew(terms: Terms, saveId: string, items?: ItemSave): Promise<OwnTenderDetail> {
-    const draft = keepTender(await createDraft(entry.form.getValues('formId'), terms, saveId));
-    setId(draft.id);
-    return items ? keepTender(await items.send(draft, saveId)) : draft;
+  const over = (tender: OwnTenderDetail | undefined): TenderBasis => ({
+    initial: tenderFormValues(tender),
+    fields: tender ? storedTenderFields : newTenderFields,
+    send: (output, options, changed) =>
+      saveTender(tender, { output, options, changed, items: list.beginSave(), files: files.beginSave() }),
+  });
+
+  async function reread(): Promise<TenderBasis | undefined> {
+    const madeId = latestId();
+    const now = madeId ? keepTender(await read(tenderCalls.one<OwnTenderDetail>(madeId))) : undefined;
+    // What was typed for a draft is not laid over a tender that has been published meanwhile.
+    return now?.status === (stored?.status ?? 'draft') ? over(now) : undefined;
   }
 
-  async function send({ intent, ...terms }: TenderFormOutput, changed: Partial<TenderFormOutput>): Promise<Saved> {
-    const items = list.beginSave();
-    const { saveId, finish } = files.beginSave();
-    const { quantity, unit, partialBids } = terms;
-    // A tender that loses its list takes these from the form, typed anew or not.
-    const edits = items && !list.hasItems ? { ...changed, quantity, unit, partialBids } : changed;
-    const tender = await (stored ? saveEdits(stored, edits, saveId, items) : saveNew(terms, saveId, items));
-    const itemsUndone = items?.finish(tender.id);
-    const isDraft = tender.status === 'draft';
-    const filesUndone = await finish({
-      tenderId: tender.id,
-      owner: { ownerType: 'tender', ownerId: tender.id },
-      attached: tender.attachments,
-      onAttached: (attachments) => keepTender({ ...tender, attachments }),
-      replaces: tender.version,
-    });
-    const undone = filesUndone ?? itemsUndone;
-    if (undone) throw new Failure('refused', `The terms are saved${isDraft ? ' as a draft' : ''}, but ${undone}`);
-    // It is published already if only the answer to an earlier try was lost.
-    if (intent !== 'publish' || !isDraft) return { tender, intent };
-    return { tender: keepTender(await tenderCalls.publish(tender)), intent };
-  }
-
-  const entry: TenderForm['entry'] = useEntry({
+  const entry = useEntry({
+    ...over(stored),
+    reread,
     schema: tenderFormSchema(list.hasItems),
-    initial: tenderFormValues(formId, existing),
-    keepAs: formName(id),
-    keepOnlyChanged: id !== undefined,
+    keepAs: draftName('tender', id),
     neverKeep: ['intent'],
+    parts: [list, files],
     staysForMore: true,
-    send,
     done: ({ intent }) => confirmations[intent],
     onDone: onSaved,
   });
 
   return {
-    entry: {
-      ...entry,
-      failure: list.isMended(entry.failure) ? undefined : entry.failure,
-      discard: files.discardWith(list.discardWith(entry.discard)),
-    },
+    entry: { ...entry, failure: list.isMended(entry.failure) ? undefined : entry.failure },
     files,
     list,
     currencies: useRemote(tenderCalls.currencies).data?.items ?? [],

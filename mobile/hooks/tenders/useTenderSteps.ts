@@ -22,7 +22,7 @@ export function useCancellation(id: string, onDone: OnDone): Entry<CancellationI
     schema: cancellationInput,
     initial: { reason: '' },
     keepAs: `cancellation ${id}`,
-    send: (input) => tenderCalls.cancel(id, input).then(keepTender),
+    send: (input, options) => tenderCalls.cancel(id, input, options).then(keepTender),
     done: 'Tender cancelled',
     onDone,
   });

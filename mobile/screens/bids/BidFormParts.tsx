@@ -13,7 +13,7 @@ import { useDeletionBlock } from '@/hooks/account/useDeletionBlock';
 import { useOpenFile } from '@/hooks/attachments/useOpenFile';
 import type { BidFormState } from '@/hooks/bids/useBidForm';
 import { useOfflineBlock } from '@/hooks/core/useOffline';
-import { useUnconfirmedWrites } from '@/hooks/core/useUnconfirmed';
+import { useUnsentNews } from '@/hooks/core/useUnconfirmed';
 
 export function ChangedTerms({ tender, onRead }: { tender: OfferedTender; onRead: () => void }) {
   const [reading, setReading] = useState(false);
@@ -47,10 +47,10 @@ export function BidFooter({
 }) {
   const [leaving, offline] = [useDeletionBlock(), useOfflineBlock()];
   // The screen's own note on an unconfirmed write stands just above, and says more.
-  const isNoted = useUnconfirmedWrites().length > 0;
+  const isNoted = useUnsentNews().writes.length > 0;
   if (tender.status === 'cancelled') return <Callout tone="red" text={biddingRefusal(tender.status)?.message} />;
   if (tender.status !== 'published') return <LastWord tender={tender} isHeld={isHeld} />;
-  const note = !(isNoted && (state === 'unconfirmed' || state === 'uploading')) && (
+  const note = !entry.clash && !(isNoted && (state === 'unconfirmed' || state === 'uploading')) && (
     <SendingNote state={state} files={files.summary} />
   );
   return (

@@ -4,9 +4,11 @@ import { useState } from 'react';
 import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { PushButton } from '@/components/buttons/PushButton';
 import { Panel } from '@/components/data/Panel';
+import { RestoredNote } from '@/components/form/RestoredNote';
 import { AppText } from '@/components/ui/AppText';
 import { Callout } from '@/components/ui/Callout';
 import { useCorrecting } from '@/hooks/corrections/useCorrection';
+import { useUnsentEdits } from '@/hooks/corrections/useUnsentEdits';
 import { NoticeDialog } from '@/screens/notices/NoticeDialog';
 
 interface LockedTermsProps {
@@ -19,9 +21,14 @@ interface LockedTermsProps {
 export function LockedTerms({ tender: { id, followedBy, followUpKind }, onPosted, onDraft }: LockedTermsProps) {
   const [posting, setPosting] = useState(false);
   const correcting = useCorrecting(id, (draft) => onDraft(draft.id));
+  const discardEdits = useUnsentEdits(id);
   return (
     <>
       <Callout icon="lock" title="The terms are locked" text="Suppliers have made offers on them as they stand." />
+      <RestoredNote
+        text="Your unsaved changes are kept on this device. A correction starts with them."
+        onDiscard={discardEdits}
+      />
       <Panel title="To explain something">
         <AppText kind="small">A notice goes to everyone who can see the tender. The terms and the bids stand.</AppText>
         <ButtonRow>

@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 
 import { PushButton } from '@/components/buttons/PushButton';
 import { Dialog } from '@/components/dialogs/Dialog';
+import { ClashNote } from '@/components/form/ClashNote';
 import { RestoredNote } from '@/components/form/RestoredNote';
 import { TextField } from '@/components/form/TextField';
 import { itemAmountText } from '@/components/items/wording';
@@ -18,7 +19,7 @@ interface LineDialogProps extends LineFormOptions {
 }
 
 export function LineDialog({ title, confirmLabel, closeLabel, onClose, ...options }: LineDialogProps) {
-  const { form, run, discard } = useLineForm(options);
+  const { form, run, discard, clash } = useLineForm(options);
   const { control } = form;
   const [typed, unit] = useWatch({ control, name: ['quantity', 'unit'] });
   const quantity = numberIn(typed, LINE_DECIMALS);
@@ -31,6 +32,7 @@ export function LineDialog({ title, confirmLabel, closeLabel, onClose, ...option
       buttons={<PushButton label={confirmLabel} onPress={run} />}
     >
       <RestoredNote onDiscard={discard} />
+      <ClashNote clash={clash} />
       <TextField control={control} name="description" label="Description" required multiline autoFocus />
       <Across top gap="md">
         <Lines fill>

@@ -15,6 +15,7 @@ import { Callout } from '@/components/ui/Callout';
 import { useInvitees } from '@/hooks/invitations/useInvitees';
 import { useDuplication } from '@/hooks/tenders/useTenderSteps';
 import type { Navigation, StackProps } from '@/navigation/routes';
+import { MissingFilesNote } from '@/screens/attachments/MissingFilesNote';
 import { FollowUpNotes } from '@/screens/corrections/FollowUpNotes';
 import { InviteListPanel } from '@/screens/invitations/InviteListPanel';
 import { NoticeDialog } from '@/screens/notices/NoticeDialog';
@@ -54,6 +55,9 @@ function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; navigation
         )}
         {status === 'cancelled' && <CancelledNote tender={tender} />}
         <BuyerStanding tender={tender} />
+        {!editRefusal(tender) && (
+          <MissingFilesNote of="tender" tenderId={id} attached={tender.attachments} onAdd={go('EditTender')} />
+        )}
         <FollowUpNotes tender={tender} kind="correction" navigation={navigation} />
         <RoundNote tender={tender} navigation={navigation} />
         <FreedItemsNote tender={tender} onAward={go('Compare')} />

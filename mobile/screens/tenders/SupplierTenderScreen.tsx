@@ -12,6 +12,7 @@ import { Callout } from '@/components/ui/Callout';
 import { useDeletionBlock } from '@/hooks/account/useDeletionBlock';
 import { correctedIdOf } from '@/hooks/corrections/useCorrection';
 import type { Navigation, StackProps } from '@/navigation/routes';
+import { MissingFilesNote } from '@/screens/attachments/MissingFilesNote';
 import { MyBidPanel } from '@/screens/bids/MyBidPanel';
 import { OrderButtons } from '@/screens/bids/OrderButtons';
 import { WithdrawDialog } from '@/screens/bids/WithdrawDialog';
@@ -112,6 +113,14 @@ function SupplierView({ tender, navigation }: { tender: OfferedTender; navigatio
       <TenderHeading tender={tender}>
         <Fact icon="business" text={nameAndCity(buyer)} />
         <Standing tender={tender} />
+        {tender.status === 'published' && myBid && (
+          <MissingFilesNote
+            of="bid"
+            tenderId={id}
+            attached={myBid.attachments}
+            onAdd={() => navigation.navigate('BidForm', { id })}
+          />
+        )}
         <FollowUpNotes tender={tender} kind="correction" navigation={navigation} />
         <FollowUpNotes tender={tender} kind="final_round" navigation={navigation} />
         {myBid?.thread && (

@@ -42,3 +42,24 @@ export interface DeviceFiles {
   open(file: RemoteFile, onBytes?: (received: number) => void): Promise<void>;
   clearDownloads(): void;
 }
+
+/** Texts that outlast a restart, each under its own key. All tabs of a browser share them. */
+export interface RecordStorage {
+  read(prefix: string): Promise<[key: string, text: string][]>;
+  /** Without a text, removes the record. False means that the device did not take it, and still has the earlier one. */
+  write(key: string, text: string | undefined): Promise<boolean>;
+  removeWhere(isUnwanted: (key: string) => boolean): Promise<void>;
+  /** Tells of what other tabs write. Gives a function that stops listening. */
+  watch(listener: (key: string, text: string | undefined) => void): () => void;
+  /** Tells the watchers at once of another tab's write to this record, if they have not heard of it yet. */
+  catchUp(key: string): void;
+}
+
+/** The contents of picked files, for after a restart. */
+export interface FileShelf {
+  /** Gives the file's address, or nothing if the device cannot keep it. */
+  put(file: LocalFile): Promise<string | undefined>;
+  /** Nothing if the device has cleared it away since. */
+  get(address: string, name: string): Promise<LocalFile | undefined>;
+  removeWhere(isUnwanted: (address: string) => boolean): Promise<void>;
+}

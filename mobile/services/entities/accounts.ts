@@ -13,7 +13,7 @@ import type {
 
 import { source } from '@/services/core/calls';
 import { request } from '@/services/core/http';
-import { send } from '@/services/core/writes';
+import { send, type WriteOptions } from '@/services/core/writes';
 
 export type Wish = keyof Pick<AccountEdits, 'wantsMail' | 'wantsNewTenders'>;
 
@@ -28,8 +28,8 @@ export const accountCalls = {
     request<ResetPreview>({ method: 'POST', url: '/auth/reset/preview', data: { token } }),
   resetPassword: (data: PasswordResetInput) => request<Session>({ method: 'POST', url: '/auth/reset', data }),
   own: source<User>('/account'),
-  edit: (data: Partial<ProfileInput>) =>
-    send<User>({ name: 'The profile change', method: 'PATCH', url: '/account', data }),
+  edit: (data: Partial<ProfileInput>, options?: WriteOptions) =>
+    send<User>({ name: 'The profile change', method: 'PATCH', url: '/account', data, ...options }),
   setWish: (wish: Wish, on: boolean) =>
     send<User>({ name: 'The setting', method: 'PATCH', url: '/account', data: { [wish]: on }, subject: wish }),
   requestDeletion: () => send<User>({ name: 'The deletion request', method: 'POST', url: '/account/deletion' }),

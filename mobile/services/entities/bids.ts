@@ -29,16 +29,29 @@ const about = ({ id, deadline, bidVersion }: BidTender) => ({
   until: { id, deadline },
 });
 
+/** A whole offer, and the part of it that an edit sends. */
+interface Offered {
+  whole: BidInput;
+  edits: Partial<BidInput>;
+}
+
 /** Edits the live bid or, without one, submits a new one. */
-function offer(tender: BidTender, liveId: string | null, data: BidInput, options?: WriteOptions): Promise<BidDetail> {
-  const route = liveId
-    ? ({ method: 'PATCH', url: at`/bids/${liveId}` } as const)
-    : ({ method: 'POST', url: at`/tenders/${tender.id}/bids` } as const);
+function offer(
+  tender: BidTender,
+  liveId: string | undefined,
+  offered: Offered,
+  options?: WriteOptions,
+): Promise<BidDetail> {
+  const call = liveId
+    ? ({ method: 'PATCH', url: at`/bids/${liveId}`, data: offered.edits } as const)
+    : ({ method: 'POST', url: at`/tenders/${tender.id}/bids`, data: offered.whole } as const);
+  // An earlier first bid that has landed was made from other values, so all of these go on top of it.
+  const again = liveId ? offered : { ...offered, edits: offered.whole };
   return send<BidDetail>(
-    { name: 'Your bid', ...route, data, ...about(tender), ...options },
+    { name: 'Your bid', ...call, ...about(tender), ...options },
     {
       amend: ({ id, status }, replaces) =>
-        offer(tender, status === 'withdrawn' ? null : id, data, { ...options, replaces }),
+        offer(tender, status === 'withdrawn' ? undefined : id, again, { ...options, replaces }),
     },
   );
 }
@@ -54,8 +67,7 @@ export const bidCalls = {
   priceSheet,
   readPriceSheet: (tenderId: string, file: LocalFile, choices: PriceSheetChoices) =>
     readSheet<PriceSheetReading>(priceSheet(tenderId), file, choices),
-  submit: (tender: BidTender, data: BidInput, options?: WriteOptions) => offer(tender, null, data, options),
-  edit: (tender: BidTender, id: string, data: BidInput, options?: WriteOptions) => offer(tender, id, data, options),
+  offer,
   withdraw: (tender: BidTender, id: string) =>
     send<BidDetail>({ name: 'Your withdrawal', method: 'POST', url: at`/bids/${id}/withdraw`, ...about(tender) }),
 };

@@ -8,18 +8,19 @@ import type {
 } from '@tender/models';
 
 import { at, source } from '@/services/core/calls';
-import { send } from '@/services/core/writes';
+import { send, type WriteOptions } from '@/services/core/writes';
 
 /** The buyer's side of invitations. */
 export const inviteeCalls = {
   list: (tenderId: string) => source<InviteePage>(at`/tenders/${tenderId}/invitees`),
-  invite: (tenderId: string, data: InviteesInput) =>
+  invite: (tenderId: string, data: InviteesInput, options?: WriteOptions) =>
     send<InvitedContacts>({
       name: 'Inviting',
       method: 'POST',
       url: at`/tenders/${tenderId}/invite-contacts`,
       data,
       adds: true,
+      ...options,
     }),
   takeOff: (id: string) => send<void>({ name: 'Taking the supplier off', method: 'DELETE', url: at`/invitees/${id}` }),
   remind: (id: string) =>
