@@ -123,6 +123,50 @@ test('adjustments count for Best value, whose sum shows line by line', async ({ 
   await expectAccessible(app);
 });
 
+test('adjustments saved on two devices are both shown, and neither goes unasked', async ({ server, open }) => {
+  const buyer = await server.buyer();
+  const { tender, bids } = await server.opened(buyer, [{}]);
+  const held = async () => (await buyer.all(`/tenders/${tender.id}/bids`))[0].adjustments;
+  const freight = [{ label: 'Freight', amount: 400 }];
+  const app = await open(buyer, `/tenders/${tender.id}/bids/${bids[0].id}`);
+  // Without its poll, the app learns of the other device only from the refusal.
+  await app.page.route('**/notifications/poll*', () => undefined);
+  await app.page.reload();
+  await app.tap('Adjust');
+  await app.fill({ 'Label of adjustment 1': 'Keys', 'Amount of adjustment 1': '25' });
+  await assess(buyer, bids[0], { adjustments: freight });
+
+  await app.tap('Save');
+  await expect(app.front).toContainText(/In this form.?Keys.? \+25Saved meanwhile.?Freight.? \+400\.00/);
+  expect(await held()).toEqual(freight);
+  await expectAccessible(app);
+
+  await app.tap('Take the saved one');
+  await expect(app.field('Label of adjustment 1')).toHaveValue('Freight');
+  await app.tap('Add an adjustment');
+  await app.fill({ 'Label of adjustment 2': 'Keys', 'Amount of adjustment 2': '25' });
+  await app.tap('Save');
+  await app.sees('Adjustments saved');
+  expect(await held()).toEqual([...freight, { label: 'Keys', amount: 25 }]);
+  await app.tap('Adjust');
+  await expect(app.field('Amount of adjustment 2')).toHaveValue('25.00');
+});
+
+test('a reason given on another device is shown beside the one being typed', async ({ server, open }) => {
+  const buyer = await server.buyer();
+  const { tender, bids } = await server.opened(buyer, [{}]);
+  const app = await open(buyer, `/tenders/${tender.id}/bids/${bids[0].id}`);
+  await app.tap('Set aside');
+  await app.fill({ Reason: 'Too late' });
+  await assess(buyer, bids[0], { setAside: 'Wrong grade' });
+
+  await expect(app.front).toContainText('In this formToo lateSaved meanwhileWrong grade');
+  await app.tap('Keep mine');
+  await app.tap('Set aside');
+  await app.sees('Bid set aside');
+  expect(await buyer.all(`/tenders/${tender.id}/bids`)).toMatchObject([{ setAside: 'Too late' }]);
+});
+
 test("a bidder's answer shows in the table, and an expired bid leads to its thread", async ({ server, open }) => {
   const buyer = await server.buyer();
   const { tender, bids, suppliers } = await server.opened(buyer, [{ validityDays: 1 }]);

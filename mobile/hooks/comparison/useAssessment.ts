@@ -1,45 +1,75 @@
 import {
-  adjustmentInput,
   assessBids,
-  cleanText,
   FAILS_MUST_HAVE,
   setAsideReason,
   textLimits,
   type Adjustment,
-  type AssessmentInput,
   type ComparedBid,
   type OwnTenderDetail,
 } from '@tender/models';
 import * as z from 'zod';
 
-import { useEntry, type Entry } from '@/hooks/core/useEntry';
+import { useEntry, type Entry, type EntryBasis } from '@/hooks/core/useEntry';
 import { useTask } from '@/hooks/core/useTask';
 import { keepTender } from '@/hooks/tenders/useTender';
-import { assessmentCalls } from '@/services/entities/assessments';
+import { read } from '@/services/core/calls';
+import type { WriteOptions } from '@/services/core/writes';
+import { assessmentCalls, type AssessmentChange } from '@/services/entities/assessments';
 import { bidCalls } from '@/services/entities/bids';
 import { tenderCalls } from '@/services/entities/tenders';
 import { remember, remembered } from '@/stores/cache';
 import { unmetMustHaves } from '@/utils/bidRemarks';
-import { amountText } from '@/utils/numberText';
-import { typedNumber } from '@/utils/typedNumbers';
+import { editedFields } from '@/utils/fieldRules';
 import type { Task } from '@/utils/viewState';
+
+import { adjustmentFields, adjustmentLines, typedAdjustments, type TypedAdjustment } from './adjustmentFields';
+
+/** A bid and its tender, as they were last read. */
+interface Seen {
+  tender: OwnTenderDetail;
+  bid: ComparedBid;
+}
 
 const BID_SET_ASIDE = 'Bid set aside';
 
 /** Shows the outcome without waiting for the next read: one bid set aside changes the marks of the others. */
-async function assess(name: string, tender: OwnTenderDetail, bidId: string, input: AssessmentInput): Promise<void> {
-  const { tenderVersion, ...assessed } = await assessmentCalls.save(name, bidId, tender.version, input);
+async function assess(
+  name: string,
+  { tender, bid }: Seen,
+  change: AssessmentChange,
+  options?: WriteOptions,
+): Promise<void> {
+  const { tenderVersion, ...assessed } = await assessmentCalls.save(name, bid, change, {
+    ...options,
+    replaces: tender.version,
+  });
   const latest = remembered(tenderCalls.one<OwnTenderDetail>(tender.id)) ?? tender;
   if (latest.version > tenderVersion) return;
   keepTender({ ...latest, version: tenderVersion });
-  const bids = remembered(bidCalls.compared(tender.id))?.items.map((bid) => (bid.id === bidId ? assessed : bid));
+  const bids = remembered(bidCalls.compared(tender.id))?.items.map((each) => (each.id === bid.id ? assessed : each));
   if (bids) remember(bidCalls.compared(tender.id), { items: assessBids(bids, tender.budget) });
 }
 
-const setAside = (tender: OwnTenderDetail, bid: ComparedBid, reason: string): Promise<void> =>
-  assess('Setting the bid aside', tender, bid.id, { setAside: reason });
+/** Gives a form what it needs to send over what was seen, and over what is there now if the server refuses that. */
+function basedOn<Basis>(
+  seen: Seen,
+  basisOf: (seen: Seen) => Basis,
+): Basis & { reread: () => Promise<Basis | undefined> } {
+  const { id } = seen.tender;
+  async function reread(): Promise<Basis | undefined> {
+    const [tender, bids] = await Promise.all([read(tenderCalls.one<OwnTenderDetail>(id)), read(bidCalls.compared(id))]);
+    keepTender(tender);
+    remember(bidCalls.compared(id), bids);
+    const bid = bids.items.find((each) => each.id === seen.bid.id);
+    return bid && basisOf({ tender, bid });
+  }
+  return { ...basisOf(seen), reread };
+}
 
-function mustHaveReason(bid: ComparedBid, tender: OwnTenderDetail): string {
+const setAside = (seen: Seen, reason: string, options?: WriteOptions): Promise<void> =>
+  assess('Setting the bid aside', seen, { setAside: reason }, options);
+
+function mustHaveReason({ tender, bid }: Seen): string {
   const reason = `${FAILS_MUST_HAVE}: ${unmetMustHaves(bid, tender).join('; ')}`;
   return [...reason].slice(0, textLimits.prose).join('');
 }
@@ -48,63 +78,49 @@ function mustHaveReason(bid: ComparedBid, tender: OwnTenderDetail): string {
 export function useAsideToggle(tender: OwnTenderDetail): Task<[ComparedBid]> {
   return useTask(
     async (bid: ComparedBid) => {
-      if (bid.setAside === null) await setAside(tender, bid, mustHaveReason(bid, tender));
-      else await assess('Bringing the bid back', tender, bid.id, { setAside: null });
+      const seen = { tender, bid };
+      if (bid.setAside === null) await setAside(seen, mustHaveReason(seen));
+      else await assess('Bringing the bid back', seen, { setAside: null });
       return bid;
     },
     { done: (before) => (before.setAside === null ? BID_SET_ASIDE : 'Bid brought back'), toast: true },
   );
 }
 
-export function useSetAside(tender: OwnTenderDetail, bid: ComparedBid, onDone: () => void): Entry<{ reason: string }> {
+const reasonForm = z.object({ reason: setAsideReason });
+const reasonFields = editedFields({ reason: 'Reason' });
+type Reason = z.infer<typeof reasonForm>;
+
+const reasonBasis = (seen: Seen): EntryBasis<Reason, Reason, void> => ({
+  initial: { reason: seen.bid.setAside ?? (seen.bid.meetsRequirements ? '' : mustHaveReason(seen)) },
+  fields: reasonFields,
+  send: ({ reason }, options) => setAside(seen, reason, options),
+});
+
+export function useSetAside(tender: OwnTenderDetail, bid: ComparedBid, onDone: () => void): Entry<Reason> {
   return useEntry({
-    schema: z.object({ reason: setAsideReason }),
-    initial: { reason: bid.meetsRequirements ? '' : mustHaveReason(bid, tender) },
+    ...basedOn({ tender, bid }, reasonBasis),
+    schema: reasonForm,
     keepAs: `set aside ${bid.id}`,
-    send: ({ reason }) => setAside(tender, bid, reason),
     done: BID_SET_ASIDE,
     onDone,
   });
 }
 
-/** A phone's decimal pad has no minus key, so the sign is a field of its own. */
-export interface TypedAdjustment {
-  label: string;
-  sign: 'plus' | 'minus';
-  amount: string;
-}
-export type AdjustmentsEntry = Entry<{ adjustments: TypedAdjustment[] }, { adjustments: Adjustment[] }>;
+type Adjusting<Line> = { adjustments: Line[] };
+export type AdjustmentsEntry = Entry<Adjusting<TypedAdjustment>, Adjusting<Adjustment>>;
 
-export const NEW_ADJUSTMENT: TypedAdjustment = { label: '', sign: 'plus', amount: '' };
-
-/** A line that was left empty is no adjustment. */
-function adjustmentsForm(currency: string | null) {
-  const filled = z.object({
-    label: adjustmentInput.shape.label,
-    amount: typedNumber(2, adjustmentInput.shape.amount, currency),
-  });
-  const line = z
-    .object({ label: z.string(), sign: z.enum(['plus', 'minus']), amount: z.string() })
-    .transform((typed, context): Adjustment[] => {
-      if (cleanText(typed.label + typed.amount) === '') return [];
-      const { data, error } = filled.safeParse(typed);
-      for (const { path, message } of error?.issues ?? []) context.addIssue({ code: 'custom', path, message });
-      return data ? [{ label: data.label, amount: typed.sign === 'minus' ? -data.amount : data.amount }] : [];
-    });
-  return z.object({ adjustments: z.array(line).transform((lines) => lines.flat()) });
-}
+const adjustmentsBasis = (seen: Seen): EntryBasis<Adjusting<TypedAdjustment>, Adjusting<Adjustment>, void> => ({
+  initial: { adjustments: typedAdjustments(seen.bid.adjustments) },
+  fields: adjustmentFields(seen.tender.currency),
+  send: (change, options) => assess('Saving the adjustments', seen, change, options),
+});
 
 export function useAdjustments(tender: OwnTenderDetail, bid: ComparedBid, onDone: () => void): AdjustmentsEntry {
-  const saved = bid.adjustments.map(({ label, amount }): TypedAdjustment => ({
-    label,
-    sign: amount < 0 ? 'minus' : 'plus',
-    amount: amountText(Math.abs(amount)),
-  }));
   return useEntry({
-    schema: adjustmentsForm(tender.currency),
-    initial: { adjustments: saved.length > 0 ? saved : [NEW_ADJUSTMENT] },
+    ...basedOn({ tender, bid }, adjustmentsBasis),
+    schema: z.object({ adjustments: adjustmentLines(tender.currency) }),
     keepAs: `adjustments ${bid.id}`,
-    send: (input) => assess('Saving the adjustments', tender, bid.id, input),
     done: 'Adjustments saved',
     onDone,
   });

@@ -9,7 +9,8 @@ import { TextField } from '@/components/form/TextField';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
-import { NEW_ADJUSTMENT, useAdjustments, type AdjustmentsEntry } from '@/hooks/comparison/useAssessment';
+import { NEW_ADJUSTMENT } from '@/hooks/comparison/adjustmentFields';
+import { useAdjustments, type AdjustmentsEntry } from '@/hooks/comparison/useAssessment';
 import { palette, size, space } from '@/styles/tokens';
 
 import type { AssessingProps } from './SetAsideDialog';
