@@ -23,46 +23,14 @@ const appLayers = forbid('mobile', {
 // Components take props and fetch nothing; only the ticking clock is theirs to read.
 const componentHooks = { target: 'mobile/components', from: 'mobile/hooks', except: ['./core/useClock.ts'] };
 
-/** The server's folders, lowest first. Each imports only from those before it, so no two depend on each other. */
-const serverFolders = [
-  'database',
-  'storage',
-  'core',
-  'tenderChange',
-  'mail',
-  'accounts',
-  'files',
-  'notifications',
-  'items',
-  'awards',
-  'suppliers',
-  'reviews',
-  'invitations',
-  'questions',
-  'bids',
-  'messages',
-  'tenders',
-  'comparison',
-  'attachments',
-  'record',
-  'overview',
-  'sheets',
-  'itemLists',
-  'priceSheets',
-  'contacts',
-  'mailer',
-  'jobs',
-  'http',
-  'commands',
-];
+/** The server's floors, lowest first. Each imports only from those below it, types included. */
+const serverFloors = ['platform', 'purchase', 'features', 'documents', 'app'];
 const serverLayers = forbid(
   'server/src',
-  Object.fromEntries(serverFolders.map((folder, index) => [folder, serverFolders.slice(index + 1)])),
+  Object.fromEntries(serverFloors.map((floor, index) => [floor, serverFloors.slice(index + 1)])),
 );
-const unplaced = readdirSync(new URL('server/src', import.meta.url), { withFileTypes: true }).find(
-  (entry) => entry.isDirectory() && !serverFolders.includes(entry.name),
-);
-if (unplaced) throw new Error(`Give server/src/${unplaced.name} its place in serverFolders.`);
+const unplaced = readdirSync(new URL('server/src', import.meta.url)).find((name) => !serverFloors.includes(name));
+if (unplaced) throw new Error(`Move server/src/${unplaced} onto one of the floors: ${serverFloors.join(', ')}.`);
 
 export default defineConfig(
   globalIgnores(['dist', '.cache', '**/.expo', 'mobile/android', 'mobile/ios', 'data', 'demo-data', 'test-results']),

@@ -6,7 +6,7 @@ import { createServer, type AddressInfo } from 'node:net';
 
 import { OFFLINE_EXPO } from './run';
 import { printSignIns } from '../server/demo/signIns';
-import { readSettings } from '../server/src/settings';
+import { readSettings } from '../server/src/app/settings';
 
 const METRO_PORT = 8081;
 

@@ -2,7 +2,7 @@
 import { spawnSync } from 'node:child_process';
 import { existsSync, readFileSync, statSync } from 'node:fs';
 
-import { requireNode } from '../server/src/nodeVersion.js';
+import { requireNode } from '../server/src/app/nodeVersion.js';
 
 requireNode(JSON.parse(readFileSync('package.json', 'utf8')).engines.node);
 

@@ -15,7 +15,7 @@ const typeSchema = z.enum([
 ]);
 export type NotificationType = z.infer<typeof typeSchema>;
 
-interface NoticeWording {
+interface NotificationWording {
   type: NotificationType;
   sentence: (title: string, buyer: string, deadline: string) => string;
 }
@@ -70,11 +70,11 @@ const notices = {
   award_grew: { type: 'awarded', sentence: (title) => `You were awarded more items of ${title}.` },
   completed: { type: 'tender_updated', sentence: (title) => `The buyer confirmed delivery of ${title}.` },
   replied: { type: 'tender_updated', sentence: (title) => `The supplier replied to your review of ${title}.` },
-} as const satisfies Record<string, NoticeWording>;
-export type NoticeKind = keyof typeof notices;
+} as const satisfies Record<string, NotificationWording>;
+export type NotificationKind = keyof typeof notices;
 
 /** These are mailed at once, and the buyer sees what became of the mail. */
-export const invitingKinds = ['invited', 'reminded', 'reinvited', 'final_round'] as const satisfies NoticeKind[];
+export const invitingKinds = ['invited', 'reminded', 'reinvited', 'final_round'] as const satisfies NotificationKind[];
 export type InvitingKind = (typeof invitingKinds)[number];
 
 /** For those that often come in numbers. Any other is folded into its plain sentence. */
@@ -87,7 +87,7 @@ const repeats: Partial<Record<string, (count: number, title: string) => string>>
   answered: (count, title) => `The buyer answered ${count} questions about ${title}.`,
   notice_posted: (count, title) => `The buyer posted ${count} notices about ${title}.`,
   edited: (count, title) => `The terms of ${title} changed ${count} times.`,
-} satisfies Partial<Record<NoticeKind, (count: number, title: string) => string>>;
+} satisfies Partial<Record<NotificationKind, (count: number, title: string) => string>>;
 
 const notificationSchema = z.object({
   id: z.string(),
@@ -104,18 +104,18 @@ const notificationSchema = z.object({
 });
 export type Notification = z.infer<typeof notificationSchema>;
 
-export interface NoticeSubject {
+export interface NotificationSubject {
   title: string;
   buyerName: string;
   /** In words, with its zone. */
   deadline: string;
 }
 
-export function wordNotice(
-  kind: NoticeKind,
-  { title, buyerName, deadline }: NoticeSubject,
+export function wordNotification(
+  kind: NotificationKind,
+  { title, buyerName, deadline }: NotificationSubject,
 ): Pick<Notification, 'type' | 'detail' | 'message'> {
-  const { type, sentence }: NoticeWording = notices[kind];
+  const { type, sentence }: NotificationWording = notices[kind];
   return { type, detail: kind === type ? null : kind, message: sentence(quoted(title), isolated(buyerName), deadline) };
 }
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { boundedText, cleanText, foldText, isolated, newEmail, splitAtLinks, wordNotice } from '../src';
+import { boundedText, cleanText, foldText, isolated, newEmail, splitAtLinks, wordNotification } from '../src';
 
 const name = boundedText('Name', { min: 1, max: 5 });
 
@@ -64,8 +64,8 @@ test.each([
 
 test('a notification isolates a title that runs right to left, and leaves another as it is', () => {
   const title = 'توريد أنابيب PVC مقاس 110';
-  expect(wordNotice('cancelled', { title, buyerName: '' }).message).toBe(`“\u2068${title}\u2069” was cancelled.`);
-  expect(wordNotice('cancelled', { title: 'Pipe', buyerName: '' }).message).toBe('“Pipe” was cancelled.');
+  expect(wordNotification('cancelled', { title, buyerName: '' }).message).toBe(`“\u2068${title}\u2069” was cancelled.`);
+  expect(wordNotification('cancelled', { title: 'Pipe', buyerName: '' }).message).toBe('“Pipe” was cancelled.');
 });
 
 test('stored text cannot break out of its isolate', () => {

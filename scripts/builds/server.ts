@@ -8,7 +8,7 @@ import { buildIfStale } from './ifStale';
 export const SERVER_SOURCE = 'server/src';
 export const SERVER_INPUTS = ['models', SERVER_SOURCE];
 /** The files that Node starts, by their names in the bundle. */
-export const SERVER_ENTRIES = { cli: 'server/src/cli.ts', thread: 'server/src/threadJobs.ts' };
+export const SERVER_ENTRIES = { cli: 'server/src/app/cli.ts', thread: 'server/src/app/threadJobs.ts' };
 
 /** One bundle starts far sooner than a tree of modules. Only what has binaries or assets of its own stays outside. */
 export async function bundleServer(outdir: string, entryPoints: Record<string, string>): Promise<void> {

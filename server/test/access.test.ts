@@ -5,11 +5,11 @@ import { describe, expect, test } from 'vitest';
 
 import { Client, PASSWORD, signUp } from './support/client';
 import { refusal, sharedWorld } from './support/world';
-import { createResetLink, hashPassword } from '../src/accounts/passwords';
-import { userById } from '../src/accounts/queries';
-import { setSuspended } from '../src/accounts/suspension';
-import { newSecret } from '../src/core/secrets';
-import { createBuyerLink } from '../src/invitations/admission';
+import { createResetLink, hashPassword } from '../src/features/accounts/passwords';
+import { userById } from '../src/features/accounts/queries';
+import { setSuspended } from '../src/features/accounts/suspension';
+import { createBuyerLink } from '../src/features/invitations/admission';
+import { newSecret } from '../src/platform/secrets';
 
 const world = sharedWorld();
 const tokenOf = (url) => url.split('#')[1];

@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 
 import { Client, PASSWORD } from './support/client';
 import { refusal, sharedWorld, statusesOf } from './support/world';
-import { createResetLink } from '../src/accounts/passwords';
+import { createResetLink } from '../src/features/accounts/passwords';
 
 const world = sharedWorld();
 const { stranger } = world;

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import * as z from 'zod';
 
-import { answerWriter } from '../src/http/answers';
+import { answerWriter } from '../src/app/http/answers';
 
 const line = z.object({ id: z.string() });
 const schema = z.union([

@@ -8,8 +8,8 @@ import { formWithFile } from './support/client';
 import { MB, pdf } from './support/files';
 import { expectRushJudgedByArrival } from './support/rush';
 import { sharedWorld } from './support/world';
-import { Arrivals, LONGEST_SETTLING } from '../src/core/arrivals';
-import { withLockedTender } from '../src/tenderChange/change';
+import { Arrivals, LONGEST_SETTLING } from '../src/purchase/arrivals';
+import { withLockedTender } from '../src/purchase/change';
 
 const world = sharedWorld();
 

@@ -2,8 +2,8 @@ import { DAY } from '@tender/models';
 import { expect, test } from 'vitest';
 
 import { refusal, sharedWorld, statusesOf } from './support/world';
-import { fallThrough } from '../src/comparison/award';
-import { completeTender } from '../src/tenders/actions';
+import { fallThrough } from '../src/features/decision/awards/award';
+import { completeTender } from '../src/features/tenders/actions';
 
 const world = sharedWorld();
 const backedOut = { reason: 'They withdrew by phone.', backedOut: true };

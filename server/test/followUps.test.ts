@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 
 import { pdf } from './support/files';
 import { refusal, sharedWorld, statusesOf } from './support/world';
-import { awardTender } from '../src/comparison/award';
+import { awardTender } from '../src/features/decision/awards/award';
 
 const world = sharedWorld();
 const pathOf = ({ id }) => `/tenders/${id}`;

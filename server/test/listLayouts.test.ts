@@ -4,7 +4,7 @@ import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
 
 import { workbook } from './support/workbooks';
-import { readItemList } from '../src/itemLists/readList';
+import { readItemList } from '../src/documents/itemLists/readList';
 
 const outcome = (file, choices: ListChoices = {}) => readItemList({ file: Buffer.from(file), choices });
 const read = async (file, choices?) => (await outcome(file, choices)).reading;

@@ -5,8 +5,8 @@ import { PASSWORD } from './support/client';
 import { linksIn } from './support/mailServer';
 import { mailWorld, newAddress } from './support/mailWorld';
 import { refusal, statusesOf } from './support/world';
-import { createResetLink } from '../src/accounts/passwords';
-import { setSuspended } from '../src/accounts/suspension';
+import { createResetLink } from '../src/features/accounts/passwords';
+import { setSuspended } from '../src/features/accounts/suspension';
 
 const isConfirmed = async (account) => (await account.get('/account')).emailConfirmed;
 const revisionOf = async (account) => (await account.get('/notifications/poll')).revision;

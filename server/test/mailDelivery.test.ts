@@ -4,10 +4,10 @@ import { describe, expect, test } from 'vitest';
 import { smtpRefusal } from './support/mailServer';
 import { mailWorld, newAddress } from './support/mailWorld';
 import { refusal } from './support/world';
-import { mailboxOf } from '../src/accounts/emails';
-import { setSuspended } from '../src/accounts/suspension';
-import { queueMail } from '../src/mail/outbox';
-import { stopToken } from '../src/mail/stopping';
+import { mailboxOf } from '../src/features/accounts/emails';
+import { setSuspended } from '../src/features/accounts/suspension';
+import { stopToken } from '../src/features/notifications/stopping';
+import { queueMail } from '../src/purchase/outbox';
 
 const refusing = (code, words) => () => Promise.reject(smtpRefusal(code, words));
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { readSettings } from '../src/settings';
+import { readSettings } from '../src/app/settings';
 
 const mailOf = (SMTP_URL, MAIL_FROM = 'tenders@example.com') => readSettings({ SMTP_URL, MAIL_FROM }).mail;
 

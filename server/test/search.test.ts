@@ -2,7 +2,7 @@ import { DAY, DELETION_GRACE_DAYS } from '@tender/models';
 import { expect, test } from 'vitest';
 
 import { sharedWorld } from './support/world';
-import { FEW_MATCHES } from '../src/database/database';
+import { FEW_MATCHES } from '../src/platform/database/database';
 
 const world = sharedWorld();
 const found = async (reader, q, more = '') =>

@@ -5,8 +5,8 @@ import { formWithFile } from './support/client';
 import { pdf } from './support/files';
 import { firstSheetOf, workbook } from './support/workbooks';
 import { refusal, sharedWorld } from './support/world';
-import { readItemList } from '../src/itemLists/readList';
-import { readPriceSheet } from '../src/priceSheets/read';
+import { readItemList } from '../src/documents/itemLists/readList';
+import { readPriceSheet } from '../src/documents/priceSheets/read';
 
 const world = sharedWorld();
 const send = (sender, path, file, fields = {}) => sender.call('POST', path, formWithFile(fields, 'any.bin', file));

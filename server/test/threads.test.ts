@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { Threads } from '../src/core/threads';
+import { Threads } from '../src/platform/threads';
 
 const entry = new URL(
   `data:text/javascript,${encodeURIComponent(`

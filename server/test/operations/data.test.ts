@@ -8,7 +8,7 @@ import { DAY } from '@tender/models';
 import Sqlite from 'better-sqlite3';
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 
-import { sqliteFile } from '../../src/database/open';
+import { sqliteFile } from '../../src/platform/database/open';
 import { createBidStream } from '../support/bidStream';
 import { PASSWORD } from '../support/client';
 import { pdf, scratchDir } from '../support/files';

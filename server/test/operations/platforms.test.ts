@@ -5,8 +5,8 @@ import { join } from 'node:path';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
-import { backUp, restore } from '../../src/commands/backup';
-import { readSettings } from '../../src/settings';
+import { backUp, restore } from '../../src/app/commands/backup';
+import { readSettings } from '../../src/app/settings';
 import { pdf, scratchDir } from '../support/files';
 import { runCli } from '../support/launch';
 import { sharedWorld } from '../support/world';

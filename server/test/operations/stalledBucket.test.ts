@@ -5,7 +5,7 @@ import { join } from 'node:path';
 
 import { expect, onTestFinished, test } from 'vitest';
 
-import { openS3Store } from '../../src/storage/s3';
+import { openS3Store } from '../../src/platform/storage/s3';
 import { MB, pdf, scratchDir } from '../support/files';
 
 /** A store whose bucket exists, and which leaves every other request to `handle`. */

@@ -4,7 +4,7 @@ import { connect, createServer } from 'node:net';
 import { sql } from 'kysely';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
 
-import { openPostgres } from '../../src/database/postgres';
+import { openPostgres } from '../../src/platform/database/postgres';
 import { startPostgres } from '../support/postgresServer';
 
 let postgres;

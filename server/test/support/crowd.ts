@@ -1,5 +1,5 @@
 import { Client } from './client';
-import { createAccount } from '../../src/accounts/actions';
+import { createAccount } from '../../src/features/accounts/actions';
 
 /** Many suppliers, without the cost of hashing a password for each. */
 export async function manySuppliers(world, count, city = 'Hull', wantsNewTenders = false) {

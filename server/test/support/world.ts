@@ -8,10 +8,10 @@ import { Client } from './client';
 import { scratchDir } from './files';
 import { scratchDatabase } from './postgres';
 import { scenesOn } from './scenes';
-import { endpoints } from '../../src/http/endpoints';
-import { sweep } from '../../src/jobs/sweep';
-import { startServer } from '../../src/server';
-import { readSettings } from '../../src/settings';
+import { endpoints } from '../../src/app/http/endpoints';
+import { sweep } from '../../src/app/jobs/sweep';
+import { startServer } from '../../src/app/server';
+import { readSettings } from '../../src/app/settings';
 
 const routes = Object.values(endpoints)
   .flat()

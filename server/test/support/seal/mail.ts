@@ -2,7 +2,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 import { MINUTE } from '@tender/models';
 
-import { queueDigests } from '../../../src/jobs/digests';
+import { queueDigests } from '../../../src/app/jobs/digests';
 
 /** Mail goes at no fixed moment, so each world waits for it before its next step. */
 export async function outboxEmptied({ context, errors }) {

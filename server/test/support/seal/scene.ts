@@ -1,7 +1,7 @@
 // The two worlds. Anything new in a bid gets a different value in each of `secrets`.
 import { mailUnread } from './mail';
-import { createResetLink } from '../../../src/accounts/passwords';
-import { jobs } from '../../../src/threadJobs';
+import { jobs } from '../../../src/app/threadJobs';
+import { createResetLink } from '../../../src/features/accounts/passwords';
 import { pdf } from '../files';
 import { startMailServer } from '../mailServer';
 import { createWorld } from '../world';

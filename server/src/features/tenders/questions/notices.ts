@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+
+import { MAX_NOTICES, toTimestamp, type Page, type PageRequest, type TenderNotice } from '@tender/models';
+
+import type { Db, Row } from '../../../platform/database/tables';
+import { readCountedPage } from '../../../platform/paging';
+import { conflict, found } from '../../../platform/refusal';
+import { requireBiddingOpen, visibleTender } from '../../../purchase/access';
+import { followers } from '../../../purchase/audience';
+import { changeTenderAs } from '../../../purchase/changeTender';
+import type { Actor, BuyerActor, Context } from '../../../purchase/context';
+
+function noticeView({ id, tenderId, text, createdAt }: Row<'notices'>): TenderNotice {
+  return { id, tenderId, text, createdAt: toTimestamp(createdAt) };
+}
+
+const newestFirst = (db: Db, tenderId: string) =>
+  db.selectFrom('notices').selectAll().where('tenderId', '=', tenderId).orderBy('num', 'desc');
+
+/** The caller has shown that the reader may see the tender. */
+export async function allNotices(db: Db, tenderId: string): Promise<TenderNotice[]> {
+  return (await newestFirst(db, tenderId).execute()).map(noticeView);
+}
+
+/** For the answer to a retry, whose first call has already been allowed. */
+export async function noticeById(db: Db, id: string): Promise<TenderNotice> {
+  return noticeView(
+    found(await db.selectFrom('notices').selectAll().where('id', '=', id).executeTakeFirst(), 'notice'),
+  );
+}
+
+export async function listNotices(
+  context: Context,
+  actor: Actor,
+  tenderId: string,
+  request: PageRequest,
+): Promise<Page<TenderNotice>> {
+  await visibleTender(context, actor, tenderId);
+  return readCountedPage(newestFirst(context.db, tenderId), request, noticeView);
+}
+
+export function postNotice(context: Context, buyer: BuyerActor, tenderId: string, text: string): Promise<TenderNotice> {
+  return changeTenderAs(context, buyer, tenderId, async (change) => {
+    const { db, tender, now } = change;
+    requireBiddingOpen(tender);
+    if ((await allNotices(db, tenderId)).length >= MAX_NOTICES)
+      throw conflict('too_many_notices', `A tender can have at most ${MAX_NOTICES} notices.`);
+    const notice = await db
+      .insertInto('notices')
+      .values({ id: randomUUID(), tenderId, text, createdAt: now })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    await change.record('notice_posted');
+    change.notify(await followers(change), 'notice_posted');
+    return noticeView(notice);
+  });
+}

@@ -1,0 +1,25 @@
+import type { SelectQueryBuilder } from 'kysely';
+
+import { WITHDRAWN } from './audience';
+import type { Db, Tables } from '../platform/database/tables';
+
+/**
+ * The only way from a buyer to bids: the live ones on the buyer's own tenders that have a stored `openedAt`.
+ * No clock is asked, so a tender cancelled early stays sealed for ever.
+ */
+export function openedBids(db: Db, buyerId: string): SelectQueryBuilder<Tables, 'tenders' | 'bids', object> {
+  return db
+    .selectFrom('tenders')
+    .innerJoin('bids', 'bids.tenderId', 'tenders.id')
+    .where('tenders.buyerId', '=', buyerId)
+    .where('tenders.openedAt', 'is not', null)
+    .where('bids.status', '<>', WITHDRAWN);
+}
+
+/** The awards that stand on a buyer's tenders, each with its bid. */
+export function standingAwards(
+  db: Db,
+  buyerId: string,
+): SelectQueryBuilder<Tables, 'tenders' | 'bids' | 'awards', object> {
+  return openedBids(db, buyerId).innerJoin('awards', 'awards.bidId', 'bids.id').where('awards.struckAt', 'is', null);
+}
