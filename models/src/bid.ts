@@ -16,6 +16,21 @@ export const DEFAULT_VALIDITY_DAYS = 30;
 export const bidStatusSchema = z.enum(['submitted', 'withdrawn', 'awarded', 'lost']);
 export type BidStatus = z.infer<typeof bidStatusSchema>;
 
+export const bidOutcomeSchema = z
+  .enum(['submitted', 'withdrawn', 'cancelled', 'awarded', 'other_offer_won', 'fell_through', 'lost'])
+  .describe('What became of the bid. With `other_offer_won`, its supplier won with its offer of the other round.');
+export type BidOutcome = z.infer<typeof bidOutcomeSchema>;
+
+export const outcomeLabels: Record<BidOutcome, string> = {
+  submitted: 'Submitted',
+  withdrawn: 'Withdrawn',
+  cancelled: 'Tender cancelled',
+  awarded: 'Awarded',
+  other_offer_won: 'Other offer won',
+  fell_through: 'Fell through',
+  lost: 'Lost',
+};
+
 export const offerSchema = z.object({
   price: moneyAmount('Price'),
   deliveryDays: wholeNumber('Delivery days', 1, 365),
@@ -85,6 +100,7 @@ export const bidSchema = z.object({
   answers: z.array(requirementAnswerSchema).optional().describe('On a tender with requirements.'),
   thread: threadSchema.optional(),
   status: bidStatusSchema,
+  outcome: bidOutcomeSchema,
   termsVersion: z.number().describe('The version of the terms that it answers.'),
   submittedAt: timestamp,
   updatedAt: timestamp,
@@ -110,9 +126,9 @@ export const tenderBidSchema = bidSchema.extend({
     currency: z.string(),
     deadline: timestamp,
     isFinalRound: z.boolean().optional(),
-    decidedElsewhere: z.boolean().optional().describe('For a finalist: the other of the two rounds was awarded.'),
+    replaced: z.boolean().optional().describe('It was cancelled by the publishing of its correction.'),
   }),
-  fellThrough: z.boolean().optional().describe('It was awarded, and the award was struck.'),
+  fellThrough: z.boolean().optional().describe("Its supplier's awards have all been struck."),
   awardedPrice: z.number().optional().describe('On a winning bid: the total of what it won.'),
   withdrawnAt: timestamp.optional(),
   message: z.string().optional().describe('On a losing bid, if the buyer wrote one.'),

@@ -1,15 +1,15 @@
 import * as z from 'zod';
 
 import { assessmentSchema } from './assessment';
-import { bidSchema, isPartBid, type BidStatus } from './bid';
+import { bidSchema, isPartBid, type Coverage } from './bid';
 import { moneySum } from './lineTotals';
 import { decimalNumber, fromHundredths, moneyDifference, toHundredths } from './numbers';
 import { byRating } from './rating';
 import { requirementAnswerSchema } from './requirement';
-import type { TenderStatus } from './tenderRules';
+import { orderChoice } from './review';
 import { isolated } from './text';
 import { DAY } from './time';
-import { timeZoneName } from './wire';
+import { timestamp, timeZoneName } from './wire';
 
 export const bidSortSchema = z.enum(['price', 'delivery', 'rating', 'value']);
 export type BidSort = z.infer<typeof bidSortSchema>;
@@ -49,19 +49,28 @@ const openedBidSchema = bidSchema.extend({
     deleted: z.boolean(),
   }),
   documentCount: z.number(),
-  fellThrough: z.boolean().optional().describe('Its award was struck, so it is set aside for good.'),
-  firstPrice: z.number().optional().describe("In a final round: the price of this supplier's first offer."),
+  validUntil: timestamp.describe('Its validity runs from the deadline of its own round.'),
+  fellThrough: z.boolean().optional().describe("An award of its supplier's was struck, so it is set aside for good."),
+  counts: z.boolean().describe('Whether it counts in the marks, the median, the ranks and the baskets.'),
+  canWin: z.boolean().describe('Whether it can be awarded anything now.'),
 });
 export type OpenedBid = z.infer<typeof openedBidSchema>;
 
-export const comparedBidSchema = openedBidSchema.extend({
-  gapToLowest: z.number().nullable().describe('Null for a bid that leaves items out or is set aside.'),
+const markedBidSchema = openedBidSchema.extend({
+  gapToLowest: z.number().nullable().describe('Null for a bid that leaves items out or does not count.'),
   meetsRequirements: z.boolean().describe('It says yes to every must-have.'),
   isLowest: z.boolean(),
   isFastest: z.boolean(),
   isBestRated: z.boolean(),
   overBudget: z.boolean(),
   unusuallyLow: z.boolean(),
+});
+type Standing = Omit<z.infer<typeof markedBidSchema>, keyof OpenedBid>;
+
+export const comparedBidSchema = markedBidSchema.extend({
+  firstBidId: z.string().optional().describe("On a final offer: the id of its supplier's first offer."),
+  firstPrice: z.number().optional(),
+  firstOffer: markedBidSchema.optional().describe('That first offer, which no longer counts but can still be awarded.'),
 });
 export type ComparedBid = z.infer<typeof comparedBidSchema>;
 
@@ -81,25 +90,10 @@ export const bidMarks = {
 export type BidMark = keyof typeof bidMarks;
 
 export const SET_ASIDE = 'Set aside';
-export const FELL_THROUGH = 'Fell through';
 export const FAILS_MUST_HAVE = 'Fails a must-have';
 
 export function marksOf(bid: ComparedBid): BidMark[] {
   return (Object.keys(bidMarks) as BidMark[]).filter((mark) => bid[mark]);
-}
-
-export const bidResults = {
-  submitted: 'Submitted',
-  awarded: 'Awarded',
-  lost: 'Lost',
-  withdrawn: 'Withdrawn',
-  cancelled: 'Tender cancelled',
-} as const;
-export type BidResult = keyof typeof bidResults;
-
-/** A cancellation leaves its bids `submitted`, though they wait for nothing any more. */
-export function resultOf(bid: BidStatus, tender: TenderStatus): BidResult {
-  return bid === 'submitted' && tender === 'cancelled' ? 'cancelled' : bid;
 }
 
 /** Two firms may share a name, so the city goes with it. A deleted account has none. */
@@ -110,8 +104,8 @@ export function nameAndCity({ orgName, city }: { orgName: string; city: string }
 const ascending = (a: number, b: number): number => a - b;
 export const isSetAside = (bid: Pick<OpenedBid, 'setAside'>): boolean => bid.setAside !== null;
 
-/** Only the remaining bids' totals for the whole purchase can be held against each other. */
-export const isComparable = (bid: OpenedBid): boolean => !isSetAside(bid) && !isPartBid(bid);
+/** Only totals for the whole purchase can be held against each other. */
+export const isComparable = (bid: Coverage & Pick<OpenedBid, 'counts'>): boolean => bid.counts && !isPartBid(bid);
 
 const sortedPrices = (bids: readonly OpenedBid[]): number[] =>
   bids
@@ -125,36 +119,37 @@ export function doubleMedian(prices: readonly number[]): number {
   return (prices[Math.floor(middle)] ?? 0) + (prices[Math.ceil(middle)] ?? 0);
 }
 
-type Standing = Omit<ComparedBid, keyof OpenedBid>;
-
 /** Gives how a bid stands among these and against the budget. */
 export function standingAmong(bids: readonly OpenedBid[], budget: number | null): (bid: OpenedBid) => Standing {
   const prices = sortedPrices(bids);
   const [lowest = 0, nextLowest = 0] = prices;
-  const remaining = bids.filter((bid) => !isSetAside(bid));
+  const remaining = bids.filter(({ counts }) => counts);
   const fastest = remaining.reduce((days, bid) => Math.min(days, bid.deliveryDays), Infinity);
   const bestRating = remaining.reduce((rating, bid) => Math.max(rating, bid.supplier.ratingAvg), 0);
 
   return (bid) => {
     const price = toHundredths(bid.price);
-    const [remains, counts] = [!isSetAside(bid), isComparable(bid)];
+    const [remains, compares] = [bid.counts, isComparable(bid)];
     // 40% under the median, or 30% under the next: the thresholds of Ukraine's Prozorro. It takes the mean, which
     // lets one dear bid flag all the rest.
     const farUnderMedian = price * 20 <= doubleMedian(prices) * 6;
     const farUnderNext = price === lowest && price * 10 <= nextLowest * 7;
     return {
-      gapToLowest: counts ? fromHundredths(price - lowest) : null,
-      isLowest: counts && price === lowest,
+      gapToLowest: compares ? fromHundredths(price - lowest) : null,
+      isLowest: compares && price === lowest,
       meetsRequirements: bid.answers.every(({ met }) => met !== false),
       isFastest: remains && bid.deliveryDays === fastest,
       isBestRated: remains && bestRating > 0 && bid.supplier.ratingAvg === bestRating,
       overBudget: remains && budget !== null && bid.price > budget,
-      unusuallyLow: counts && prices.length > 1 && (farUnderMedian || farUnderNext),
+      unusuallyLow: compares && prices.length > 1 && (farUnderMedian || farUnderNext),
     };
   };
 }
 
-export function assessBids(bids: readonly OpenedBid[], budget: number | null): ComparedBid[] {
+export function assessBids<Opened extends OpenedBid>(
+  bids: readonly Opened[],
+  budget: number | null,
+): (Opened & Standing)[] {
   const standingOf = standingAmong(bids, budget);
   return bids.map((bid) => ({ ...bid, ...standingOf(bid) }));
 }
@@ -177,7 +172,7 @@ export function sortBids<Sorted extends OpenedBid>(bids: readonly Sorted[], { so
   };
   return [...bids].sort(
     (a, b) =>
-      Number(isSetAside(a)) - Number(isSetAside(b)) ||
+      Number(b.counts) - Number(a.counts) ||
       Number(isPartBid(a)) - Number(isPartBid(b)) ||
       orders[sort](a, b) ||
       orders.price(a, b) ||
@@ -193,6 +188,13 @@ export interface PriceSummary {
   median: number;
   /** The budget less the lowest price; negative when every bid is over it. */
   saving: number | null;
+}
+
+/** What a final round took off the lowest price that counts. Null unless both rounds have one for the whole purchase. */
+export function roundSaving(bids: readonly ComparedBid[]): number | null {
+  const firstOffers = bids.map((bid) => ({ ...(bid.firstOffer ?? bid), counts: bid.counts }));
+  const [[first], [last]] = [sortedPrices(firstOffers), sortedPrices(bids)];
+  return first === undefined || last === undefined ? null : fromHundredths(first - last);
 }
 
 /** Null if no bid is comparable. */
@@ -226,6 +228,9 @@ export const exportRequest = z.object({
   timeZone: timeZoneName.default('UTC'),
 });
 export type ExportRequest = z.output<typeof exportRequest>;
+
+export const orderRequest = exportRequest.extend(orderChoice.shape);
+export type OrderRequest = z.output<typeof orderRequest>;
 
 export const recordRequest = bidOrderSchema.extend(exportRequest.shape);
 export type RecordRequest = z.output<typeof recordRequest>;

@@ -1,16 +1,12 @@
 import * as z from 'zod';
 
 import { attachmentSchema } from './attachment';
-import { isPartBid } from './bid';
-import { isComparable, type OpenedBid } from './comparison';
 import { MAX_INVITATIONS_PER_TENDER } from './invitation';
 import { goodsKeyOf, linePriceSchema, type Item, type ItemInput } from './item';
-import { moneyDifference } from './numbers';
 import { requirementAnswerSchema } from './requirement';
+import { tenderStatuses } from './tenderRules';
 import { boundedText, textLimits } from './text';
 import { identifier, timestamp } from './wire';
-
-export const DECIDED_ELSEWHERE = 'Decided in the other round';
 
 export const followUpKindSchema = z.enum(['correction', 'final_round']);
 export type FollowUpKind = z.infer<typeof followUpKindSchema>;
@@ -44,6 +40,15 @@ export const tenderLinks = {
   followUpKind: followUpKindSchema.nullable().describe('What this tender is to the one that it follows.'),
   followedBy: z.string().nullable().describe("The id of this tender's follow-up."),
 };
+
+export const partSchema = z.object({
+  id: z.string(),
+  kind: followUpKindSchema.nullable().describe('Null for the first part that its reader can see.'),
+  status: z.enum(tenderStatuses),
+  deadline: timestamp.nullable(),
+  message: z.string().nullable(),
+});
+export type Part = z.infer<typeof partSchema>;
 
 export const finalistSchema = z.object({
   bidId: z.string().describe('Of its first offer, which the other fields describe.'),
@@ -91,18 +96,4 @@ export function pairedItems<Later extends ItemInput>(
   earlier: readonly Item[],
 ): [Later, Item | undefined][] {
   return pairedWithEarlier(later, earlier, goodsKeyOf);
-}
-
-/**
- * The lowest first offer less the lowest final one. Null unless both rounds have a bid for the whole purchase.
- * A supplier whose award fell through counts in neither.
- */
-export function roundSaving(finalists: readonly Finalist[], finalBids: readonly OpenedBid[]): number | null {
-  const lowestOf = (bids: readonly { price: number }[]): number => Math.min(...bids.map(({ price }) => price));
-  const struck = new Set(finalBids.filter((bid) => bid.fellThrough).map((bid) => bid.supplierId));
-  const [first, last] = [
-    lowestOf(finalists.filter((bid) => !isPartBid(bid) && !struck.has(bid.supplierId))),
-    lowestOf(finalBids.filter(isComparable)),
-  ];
-  return Number.isFinite(first) && Number.isFinite(last) ? moneyDifference(first, last) : null;
 }

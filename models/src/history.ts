@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { followUpKindSchema, type FollowUpKind } from './followUp';
 import { timestamp } from './wire';
 
 const eventSchema = z.enum([
@@ -24,7 +25,7 @@ const eventSchema = z.enum([
 ]);
 export type HistoryEvent = z.infer<typeof eventSchema>;
 
-export const historyLabels: Record<HistoryEvent, string> = {
+const eventLabels: Record<HistoryEvent, string> = {
   published: 'Published',
   edited: 'Terms edited',
   extended: 'Deadline extended',
@@ -39,11 +40,27 @@ export const historyLabels: Record<HistoryEvent, string> = {
   awarded: 'Awarded',
   fell_through: 'An award fell through',
   reopened: 'Evaluating again',
-  items_reassigned: 'Freed items awarded',
+  items_reassigned: 'More items awarded',
   part_delivered: 'One award delivered',
   completed: 'Completed',
   cancelled: 'Cancelled',
 };
+
+const partLabels: Record<FollowUpKind, Partial<Record<HistoryEvent, string>>> = {
+  correction: { published: 'Corrected and reissued' },
+  final_round: {
+    published: 'Final round published',
+    extended: 'Final round extended',
+    bid_received: 'Final offer received',
+    bid_withdrawn: 'Final offer withdrawn',
+    opened: 'Final offers opened',
+    cancelled: 'Final round called off',
+  },
+};
+
+export function historyLabel({ event, part }: Pick<HistoryEntry, 'event' | 'part'>): string {
+  return (part && partLabels[part][event]) ?? eventLabels[event];
+}
 
 /** These would tell a supplier of its rivals, or of how the buyer judges the bids. */
 export const buyerOnlyEvents: HistoryEvent[] = [
@@ -59,5 +76,9 @@ export const buyerOnlyEvents: HistoryEvent[] = [
   'part_delivered',
 ];
 
-export const historyEntrySchema = z.object({ event: eventSchema, at: timestamp });
+export const historyEntrySchema = z.object({
+  event: eventSchema,
+  at: timestamp,
+  part: followUpKindSchema.optional().describe('The follow-up in which it happened.'),
+});
 export type HistoryEntry = z.infer<typeof historyEntrySchema>;

@@ -5,6 +5,7 @@ export * from './bid';
 export * from './category';
 export * from './comparison';
 export * from './contact';
+export * from './decision';
 export * from './email';
 export * from './folding';
 export * from './followUp';

@@ -66,6 +66,10 @@ const notices = {
     type: 'invited',
     sentence: (title, buyer, deadline) => `${buyer} asks for your final offer on ${title} by ${deadline}.`,
   },
+  round_called_off: {
+    type: 'cancelled',
+    sentence: (title) => `The final round of ${title} was called off. Your first offer still stands.`,
+  },
   fell_through: { type: 'lost', sentence: (title) => `The buyer recorded that your award on ${title} fell through.` },
   award_grew: { type: 'awarded', sentence: (title) => `You were awarded more items of ${title}.` },
   completed: { type: 'tender_updated', sentence: (title) => `The buyer confirmed delivery of ${title}.` },

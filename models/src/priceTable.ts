@@ -7,8 +7,8 @@ import { FAR_OFF, type Basket, type GridLine, type GridPrice, type PriceGrid } f
 export interface PricedBid {
   id: string;
   prices: readonly LinePrice[];
-  /** Its prices are shown, and count for nothing. */
-  isSetAside?: boolean;
+  /** If not, its prices are shown and count for nothing. */
+  counts?: boolean;
 }
 
 /** Gives what a unit price is held against: the line's median or, of two prices, the other one. */
@@ -28,7 +28,7 @@ function farOffFrom(usual: number, unitPrice: number): GridPrice['farOff'] {
 /** One bid's prices, by their items' places in the list. Half a million of them would not fit in memory as objects. */
 interface PriceColumn {
   bidId: string;
-  isSetAside: boolean;
+  counts: boolean;
   unitPrices: Float64Array;
   /** Each line's total in hundredths, and Infinity where the bid gave no price. */
   costs: Float64Array;
@@ -55,10 +55,10 @@ export class PriceTable {
     for (const bid of bids) this.add(bid);
   }
 
-  add({ id, prices, isSetAside = false }: PricedBid): void {
+  add({ id, prices, counts = true }: PricedBid): void {
     const column = {
       bidId: id,
-      isSetAside,
+      counts,
       unitPrices: new Float64Array(this.items.length),
       costs: new Float64Array(this.items.length).fill(Infinity),
       notes: new Map<number, string>(),
@@ -85,8 +85,8 @@ export class PriceTable {
         bidId,
         unitPrice,
         total: fromHundredths(cost),
-        isLowest: !column.isSetAside && cost === lowestCost,
-        farOff: column.isSetAside ? undefined : farOffFrom(usual(unitPrice), unitPrice),
+        isLowest: column.counts && cost === lowestCost,
+        farOff: column.counts ? farOffFrom(usual(unitPrice), unitPrice) : undefined,
         note: column.notes.get(place),
       });
     }
@@ -113,7 +113,7 @@ export class PriceTable {
   }
 
   private remaining(): PriceColumn[] {
-    return [...this.columns.values()].filter(({ isSetAside }) => !isSetAside);
+    return [...this.columns.values()].filter(({ counts }) => counts);
   }
 
   private yardstickAt(place: number): Yardstick {

@@ -9,7 +9,11 @@ export const MAX_COMMENT = 1000;
 const stars = wholeNumber('Stars', 1, 5);
 
 export const awardChoice = z.object({
-  bidId: identifier.optional().describe('Whose award is meant; needed only if the tender has several.'),
+  bidId: identifier.optional().describe('Whose award is meant; needed only if several suppliers hold one.'),
+});
+
+export const orderChoice = z.object({
+  awardId: identifier.optional().describe('Which award is meant; needed only if the bid holds several.'),
 });
 
 export const reviewInput = awardChoice.extend({

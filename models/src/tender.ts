@@ -3,12 +3,19 @@ import * as z from 'zod';
 import { attachmentSchema } from './attachment';
 import { bidDetailSchema, bidStatusSchema } from './bid';
 import { categorySchema } from './category';
-import { finalistSchema, followUpKindSchema, followUpMessage, previousBidSchema, tenderLinks } from './followUp';
+import {
+  finalistSchema,
+  followUpKindSchema,
+  followUpMessage,
+  partSchema,
+  previousBidSchema,
+  tenderLinks,
+} from './followUp';
 import { invitationSchema, invitationStatusSchema } from './invitation';
 import { itemSchema, lineChoicesInput } from './item';
 import { noticeSchema } from './notice';
 import { requirementSchema } from './requirement';
-import { awardChoice, reviewSchema } from './review';
+import { awardChoice, orderChoice, reviewSchema } from './review';
 import { tenderStatuses } from './tenderRules';
 import { draftTerms, visibilitySchema, type Published } from './tenderTerms';
 import { boundedText, textLimits } from './text';
@@ -40,14 +47,14 @@ export const cancellationInput = z.object({
 });
 export type CancellationInput = z.infer<typeof cancellationInput>;
 
-export const fallThroughInput = z.object({
+export const fallThroughInput = orderChoice.extend({
   reason: boundedText('Reason', { min: 1, max: textLimits.prose }).describe("For the buyer's own record."),
   backedOut: z.boolean({ error: 'Say whether the supplier backed out.' }).describe("Counts on the supplier's profile."),
 });
 export type FallThroughInput = z.infer<typeof fallThroughInput>;
 
 export const extensionInput = z.object({ deadline: timestamp });
-export const completionInput = awardChoice.extend({ onTime: z.boolean().optional() });
+export const completionInput = awardChoice.extend({ ...orderChoice.shape, onTime: z.boolean().optional() });
 export type CompletionInput = z.infer<typeof completionInput>;
 
 export const awardInput = z.object({
@@ -67,6 +74,9 @@ const sharedTender = z.object({
   id: z.string(),
   buyerId: z.string(),
   reference: z.string(),
+  purchaseReference: z
+    .string()
+    .describe('That of its purchase, which a part that release 0.3.0 stored does not share.'),
   title: z.string(),
   description: z.string(),
   category: categorySchema.nullable(),
@@ -82,6 +92,7 @@ const sharedTender = z.object({
   requirements: z.array(requirementSchema),
   deadline: timestamp.nullable(),
   status: statusSchema,
+  replaced: z.boolean().describe('It was cancelled by the publishing of its correction.'),
   termsVersion: z.number(),
   createdAt: timestamp,
   updatedAt: timestamp,
@@ -110,15 +121,19 @@ const details = {
   ...betweenParties,
   ...tenderLinks,
   followedByKind: followUpKindSchema.nullable(),
+  parts: z.array(partSchema).describe('The parts of its purchase that the reader can see, oldest first.'),
+  leadId: z.string().describe('The part in which the purchase goes on for this reader.'),
   message: z.string().nullable().describe("On a follow-up: the buyer's word to its suppliers."),
   cancelReason: z.string().nullable(),
 };
+
+const decidedElsewhere = z.boolean().describe('A final round that never opened, of a tender that has been awarded.');
 
 const ownTenderSchema = sharedTender.extend({
   ...tenderLinks,
   viewer: z.literal('buyer'),
   inFinalRound: z.boolean().describe('Its final round has been published, and has not been called off.'),
-  decidedElsewhere: z.boolean().describe('It was cancelled because the other of its two rounds was awarded.'),
+  decidedElsewhere,
   bidCount: z.number(),
   awardedBidId: z.string().nullable(),
   termsLocked: z.boolean(),
@@ -137,36 +152,48 @@ const listedTenderSchema = ownTenderSchema.extend({
 });
 export type OwnTender = z.infer<typeof listedTenderSchema>;
 
-const awardSchema = z.object({
-  ...betweenParties,
+/** What both parties know of an award. It never changes. */
+const whatWasAwarded = z.object({
+  id: z.string(),
+  number: z.string().describe("In one sequence for all of the buyer's awards."),
   bidId: z.string(),
   itemIds: z.array(z.string()),
+  price: z.number(),
+  awardedAt: timestamp,
+});
+export type WhatWasAwarded = z.infer<typeof whatWasAwarded>;
+
+const awardedSupplier = {
   supplierId: z.string(),
   supplierName: z.string().describe('As at the opening, as is the city.'),
   supplierCity: z.string(),
+};
+
+const awardSchema = whatWasAwarded.extend({
+  ...betweenParties,
+  ...awardedSupplier,
   supplierDeleted: z.boolean(),
-  price: z.number(),
-  awardedAt: timestamp,
   acceptedExpired: z.boolean().describe("The bid's validity had run out when it was awarded."),
   reason: z.string().nullable(),
   messageToOthers: z.string().nullable(),
   onTime: z.boolean().nullable(),
 });
-
 export type Award = z.infer<typeof awardSchema>;
 
-const struckAwardSchema = awardSchema
-  .pick({
-    bidId: true,
-    itemIds: true,
-    supplierId: true,
-    supplierName: true,
-    supplierCity: true,
-    price: true,
-    awardedAt: true,
-  })
-  .extend({ struckAt: timestamp, reason: z.string(), backedOut: z.boolean() });
+const struckAwardSchema = whatWasAwarded.extend({
+  ...awardedSupplier,
+  struckAt: timestamp,
+  reason: z.string(),
+  backedOut: z.boolean(),
+});
 export type StruckAward = z.infer<typeof struckAwardSchema>;
+
+const wonAwardSchema = whatWasAwarded.extend({
+  expectedDelivery: timestamp,
+  deliveredAt: betweenParties.deliveredAt,
+  fellThrough: z.boolean(),
+});
+export type WonAward = z.infer<typeof wonAwardSchema>;
 
 export const ownTenderDetailSchema = ownTenderSchema.extend({
   ...details,
@@ -178,7 +205,7 @@ export const ownTenderDetailSchema = ownTenderSchema.extend({
   freedItemIds: z
     .array(z.string())
     .describe('While it is awarded: the items of struck awards that can go to another bid.'),
-  finalists: z.array(finalistSchema).describe('On a final round: who is asked, with their first offers.'),
+  finalists: z.array(finalistSchema).describe('On either round: who is asked for a final offer, with their first.'),
 });
 export type OwnTenderDetail = z.infer<typeof ownTenderDetailSchema>;
 export type PublishedTenderDetail = Published<OwnTenderDetail>;
@@ -187,7 +214,7 @@ const browsedTenderSchema = publishedTender.extend({
   viewer: z.literal('supplier'),
   buyer: buyerName,
   isFinalRound: z.boolean(),
-  decidedElsewhere: z.boolean().describe('For a finalist: the other of the two rounds was awarded.'),
+  decidedElsewhere,
   myBidStatus: bidStatusSchema.nullable(),
   myInvitationStatus: invitationStatusSchema.nullable(),
 });
@@ -198,6 +225,7 @@ const offeredTenderSchema = publishedTender.extend({
   viewer: z.literal('supplier'),
   myBid: bidDetailSchema.nullable().describe('The live bid; null after a withdrawal.'),
   bidVersion: z.number().describe('What a bid, edit or withdrawal names as Replaces-Version; 0 before any bid.'),
+  myAwards: z.array(wonAwardSchema).describe('Those of either round, earliest first.'),
   previousBid: previousBidSchema.nullable(),
   myInvitation: invitationSchema.nullable(),
 });

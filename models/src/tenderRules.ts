@@ -22,6 +22,16 @@ export function canMove(status: TenderStatus, move: TenderMove): boolean {
   return (tenderMoves[move] as Move).from.includes(status);
 }
 
+/** What a buyer can do in each status, to follow any refusal of a move. */
+export const waysOn: Record<TenderStatus, string> = {
+  draft: 'You can edit it, publish it or delete it.',
+  published: 'Until its deadline, you can extend it, correct it or cancel it.',
+  evaluating: 'You can compare the bids, and award one or cancel the tender.',
+  awarded: 'You can confirm a delivery, or record that an award fell through.',
+  completed: 'You can review a supplier, or duplicate the tender to buy again.',
+  cancelled: 'You can duplicate it to start again.',
+};
+
 const TERMS_LOCKED =
   'The terms and files are locked, because a bid has answered them. You can extend the deadline, post a notice, or correct and reissue.';
 
@@ -33,9 +43,11 @@ export function editRefusal({ status, termsLocked }: { status: TenderStatus; ter
 }
 
 /** Why bids, questions and invitations are not taken in this status, if they are not. */
-export function biddingRefusal(status: TenderStatus): { code: string; message: string } | null {
+export function biddingRefusal(status: TenderStatus, replaced = false): { code: string; message: string } | null {
   if (status === 'published') return null;
   if (status === 'draft') return { code: 'not_published', message: 'Publish the tender first.' };
+  if (replaced)
+    return { code: 'tender_cancelled', message: 'This tender was corrected and reissued. Go on with the correction.' };
   if (status === 'cancelled') return { code: 'tender_cancelled', message: 'This tender was cancelled.' };
   return { code: 'deadline_passed', message: 'The deadline has passed, so bidding has ended.' };
 }

@@ -8,6 +8,7 @@ const bid = (id, price, { deliveryDays = 10, ratingAvg = 0, receivedAt = '2027-0
   price,
   deliveryDays,
   setAside: null,
+  counts: true,
   adjustments: [],
   answers: [],
   receipt: { receivedAt },

@@ -230,7 +230,8 @@ test('the record tells the whole decision, and the purge takes its words out', a
   const left = await Promise.all([
     db.selectFrom('tenders').selectAll().where('id', '=', tender.id).execute(),
     db.selectFrom('bids').selectAll().where('tenderId', '=', tender.id).execute(),
-    db.selectFrom('messages').selectAll().where('bidId', '=', bids[0].id).execute(),
+    db.selectFrom('bidders').selectAll().where('id', '=', bids[0].id).execute(),
+    db.selectFrom('messages').selectAll().where('bidderId', '=', bids[0].id).execute(),
   ]);
   expect(words.filter((word) => JSON.stringify(left).includes(word))).toEqual([]);
 });

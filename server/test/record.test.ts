@@ -102,9 +102,9 @@ test('everyone keeps the name and city of the opening, until the account is dele
   await buyer.post('/account/deletion');
   world.advance(14 * DAY);
   await world.sweep();
-  expect(await world.context.db.selectFrom('parties').selectAll().where('tenderId', '=', tender.id).execute()).toEqual(
-    [],
-  );
+  expect(
+    await world.context.db.selectFrom('parties').selectAll().where('purchaseId', '=', tender.id).execute(),
+  ).toEqual([]);
 });
 
 test('a winner learns that its buyer was deleted', async () => {

@@ -29,14 +29,15 @@ test('a split award shows its largest winner and its total, without what was str
     [15, 20],
   ]);
   const award = (body) => buyer.post(`/tenders/${tender.id}/award`, body);
-  const strike = ({ id }) => buyer.post(`/bids/${id}/fall-through`, { reason: 'No stock', backedOut: true });
+  const strike = ({ id }, awardId?) =>
+    buyer.post(`/bids/${id}/fall-through`, { awardId, reason: 'No stock', backedOut: true });
 
   await award({ items: tender.items.map(({ id }, index) => ({ itemId: id, bidId: bids[index].id })) });
   expect(await winnersOf(buyer)).toEqual([{ supplierName: 'Supplier 2', moreCount: 1, total: 50 }]);
   await strike(bids[1]);
   expect(await winnersOf(buyer)).toEqual([{ supplierName: 'Supplier 1', moreCount: 0, total: 10 }]);
-  await award({ bidId: bids[0].id });
+  const { awards } = await award({ bidId: bids[0].id });
   expect(await winnersOf(buyer)).toEqual([{ supplierName: 'Supplier 1', moreCount: 0, total: 70 }]);
-  await strike(bids[0]);
+  for (const { id } of awards) await strike(bids[0], id);
   expect(await winnersOf(buyer)).toEqual([undefined]);
 });

@@ -2,12 +2,14 @@ import type { SelectQueryBuilder } from 'kysely';
 
 import { indexKeyOf, relist } from '../features/accounts/listing';
 import { contactKeys } from '../features/contacts/actions';
+import { readDecision } from '../features/decision/awards/queries';
 import { relistWinners } from '../features/decision/awards/winners';
 import { tenderSearchText } from '../features/tenders/search';
 import { reindexWords } from '../features/tenders/words';
 import type { Database } from '../platform/database/database';
 import type { Db, Tables } from '../platform/database/tables';
 import { readPage, type ListOrder } from '../platform/paging';
+import { purchaseOf } from '../purchase/parts';
 
 /** Raise it with any change to what `foldText`, `searchTextOf` or `emailKeyOf` gives, or to what they are given. */
 const TEXT_RULES = 2;
@@ -42,8 +44,8 @@ export async function refreshTextKeys(database: Database): Promise<void> {
   await forEachRow(database, { 'users.id': 'text' }, (db) => db.selectFrom('users').selectAll(), relist);
   await forEachRow(
     database,
-    { 'parties.tenderId': 'text', 'parties.userId': 'text' },
-    (db) => db.selectFrom('parties').select(['tenderId', 'userId', 'orgName']),
+    { 'parties.purchaseId': 'text', 'parties.userId': 'text' },
+    (db) => db.selectFrom('parties').select(['purchaseId', 'userId', 'orgName']),
     (db, { orgName, ...party }) =>
       db
         .updateTable('parties')
@@ -57,11 +59,11 @@ export async function refreshTextKeys(database: Database): Promise<void> {
     (db) =>
       db
         .selectFrom('tenders')
-        .select(['num', 'id', 'reference', 'title', 'category', 'deliveryPlace', 'searchText'])
+        .select(['num', 'id', 'reference', 'formerReference', 'title', 'category', 'deliveryPlace', 'searchText'])
         // A deleted buyer's tenders stay out of search.
         .where('searchText', '<>', ''),
     async (db, tender) => {
-      const searchText = tenderSearchText(tender, tender.reference);
+      const searchText = tenderSearchText(tender, tender);
       if (searchText !== tender.searchText)
         await db.updateTable('tenders').set({ searchText }).where('num', '=', tender.num).execute();
       await reindexWords(db, tender.id);
@@ -70,8 +72,8 @@ export async function refreshTextKeys(database: Database): Promise<void> {
   await forEachRow(
     database,
     { 'tenders.num': 'number' },
-    (db) => db.selectFrom('tenders').selectAll().where('awardedBidId', 'is not', null),
-    (db, tender) => relistWinners({ db, tender }),
+    (db) => db.selectFrom('tenders').selectAll().where('awardedBidId', 'is not', null).where('isLead', '=', 1),
+    async (db, contest) => relistWinners(db, contest, (await readDecision(db, purchaseOf([contest]))).standing),
   );
   await forEachRow(
     database,

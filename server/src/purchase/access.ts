@@ -1,43 +1,12 @@
 import { biddingRefusal } from '@tender/models';
-import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
 
 import type { TenderRow } from './change';
 import { timeOf, type Actor, type Context } from './context';
 import { isDueToOpen, tryToOpen } from './opening';
-import type { Db, Tables } from '../platform/database/tables';
-import { conflict, found, notFound } from '../platform/refusal';
-
-export type Reader = Pick<Actor, 'id' | 'role'>;
-
-const tenders = expressionBuilder<Tables, 'tenders'>();
-
-/**
- * The rule of access, as a condition on `tenders`: the owner; any supplier once an open tender is published; invitees
- * once a closed one is. A tender can be closed after others have seen it, so this is asked at every read.
- */
-export function visibleTo({ id, role }: Reader): Expression<SqlBool> {
-  if (role === 'buyer') return tenders('tenders.buyerId', '=', id);
-  const invitation = tenders
-    .selectFrom('invitations as own')
-    .select('own.id')
-    .whereRef('own.tenderId', '=', 'tenders.id')
-    .where('own.supplierId', '=', id);
-  return tenders('tenders.publishedAt', 'is not', null).and(
-    tenders('tenders.visibility', '=', 'open').or(tenders.exists(invitation)),
-  );
-}
-
-export async function canSee(db: Db, reader: Reader, tender: TenderRow): Promise<boolean> {
-  // Most bids are on open tenders, and hold the tender's lock, so the two plain cases cost no query.
-  if (reader.role === 'buyer') return tender.buyerId === reader.id;
-  if (tender.visibility === 'open' && tender.publishedAt !== null) return true;
-  const visible = db.selectFrom('tenders').select('id').where('id', '=', tender.id).where(visibleTo(reader));
-  return (await visible.executeTakeFirst()) !== undefined;
-}
-
-export async function requireVisible(db: Db, actor: Actor, tender: TenderRow): Promise<void> {
-  if (!(await canSee(db, actor, tender))) throw notFound('tender');
-}
+import { isReplaced, purchaseAround, type Purchase } from './parts';
+import { requireVisible } from './visibility';
+import type { Db } from '../platform/database/tables';
+import { conflict, found } from '../platform/refusal';
 
 export async function tenderById(db: Db, id: string): Promise<TenderRow> {
   return found(await db.selectFrom('tenders').selectAll().where('id', '=', id).executeTakeFirst(), 'tender');
@@ -56,8 +25,20 @@ export async function visibleTender(context: Context, actor: Actor, tenderId: st
   return tender;
 }
 
+/** A tender with its purchase as that stands now: a final round whose deadline has passed is opened too. */
+export async function visiblePart(
+  context: Context,
+  actor: Actor,
+  tenderId: string,
+): Promise<{ tender: TenderRow; purchase: Purchase }> {
+  const tender = await visibleTender(context, actor, tenderId);
+  const purchase = await purchaseAround(context.db, tender);
+  const due = purchase.parts.find((part) => isDueToOpen(part, timeOf(context)));
+  return due && (await tryToOpen(context, due)) ? visiblePart(context, actor, tenderId) : { tender, purchase };
+}
+
 /** Within a change, published means that the write arrived before the deadline, and that no price has been shown. */
-export function requireBiddingOpen({ status }: TenderRow): void {
-  const refusal = biddingRefusal(status);
+export function requireBiddingOpen(tender: TenderRow): void {
+  const refusal = biddingRefusal(tender.status, isReplaced(tender));
   if (refusal) throw conflict(refusal.code, refusal.message);
 }

@@ -1,20 +1,15 @@
 import { sql } from 'kysely';
 
 import type { TenderChange } from './change';
+import { isReplaced, purchaseAround } from './parts';
 
 /** Written as a literal, so that both databases see that the index of live bids applies. */
 export const WITHDRAWN = sql.lit('withdrawn' as const);
 
 /** The suppliers with a live bid. For addressing notifications only. */
-export async function bidders({ db, tender }: TenderChange, { unlessStruck = false } = {}): Promise<string[]> {
-  const struck = db
-    .selectFrom('awards')
-    .select('bidId')
-    .where('tenderId', '=', tender.id)
-    .where('struckAt', 'is not', null);
+export async function bidders({ db, tender }: TenderChange): Promise<string[]> {
   const rows = await db
     .selectFrom('bids')
-    .$if(unlessStruck, (bids) => bids.where('id', 'not in', struck))
     .select('supplierId')
     .where('tenderId', '=', tender.id)
     .where('status', '<>', WITHDRAWN)
@@ -33,13 +28,9 @@ export async function invitees({ db, tender }: TenderChange, { unlessDeclined = 
 
 /** The tenders that a correction replaces, back to the first. */
 async function replacedBy({ db, tender }: TenderChange): Promise<string[]> {
-  const ids: string[] = [];
-  for (let { follows, followUpKind } = tender; follows !== null && followUpKind === 'correction';) {
-    ids.push(follows);
-    const earlier = db.selectFrom('tenders').select(['follows', 'followUpKind']).where('id', '=', follows);
-    ({ follows, followUpKind } = await earlier.executeTakeFirstOrThrow());
-  }
-  return ids;
+  if (tender.followUpKind !== 'correction') return [];
+  const { parts } = await purchaseAround(db, tender);
+  return parts.filter(isReplaced).map(({ id }) => id);
 }
 
 /** Those whose bid on a corrected tender has to be sent again, or has been. */

@@ -1,4 +1,11 @@
-import { canMove, tenderMoves, type HistoryEvent, type NotificationKind, type TenderMove } from '@tender/models';
+import {
+  canMove,
+  tenderMoves,
+  waysOn,
+  type HistoryEvent,
+  type NotificationKind,
+  type TenderMove,
+} from '@tender/models';
 import type { Updateable } from 'kysely';
 
 import { timeOf, type Context, type Sending } from './context';
@@ -48,14 +55,13 @@ export class TenderChange {
 
   static async lock(context: Context, write: Write, tenderId: string): Promise<TenderChange> {
     const [stored] = await lockedTender(context.database, { id: tenderId }, write.db);
-    const tender = found(stored, 'tender');
-    // A write that had to wait for the opening must not seem to come before it.
-    return new TenderChange(context, write, tender, Math.max(timeOf(context), tender.openedAt ?? 0));
+    return TenderChange.of(context, write, found(stored, 'tender'));
   }
 
-  /** Another tender, in the same transaction. */
-  lockAlso(tenderId: string): Promise<TenderChange> {
-    return TenderChange.lock(this.context, this.write, tenderId);
+  /** For a row that this transaction has locked. */
+  static of(context: Context, write: Write, tender: TenderRow): TenderChange {
+    // A write that had to wait for the opening must not seem to come before it.
+    return new TenderChange(context, write, tender, Math.max(timeOf(context), tender.openedAt ?? 0));
   }
 
   /** For what is counted across all of the buyer's tenders. */
@@ -74,9 +80,12 @@ export class TenderChange {
   }
 
   requireMove(move: TenderMove): void {
-    if (!canMove(this.tender.status, move)) {
-      throw conflict('wrong_status', `This tender is ${this.tender.status}, so it cannot be ${moveEvents[move]} now.`);
-    }
+    const { status } = this.tender;
+    if (canMove(status, move)) return;
+    throw conflict(
+      'wrong_status',
+      `This tender is ${status}, so it cannot be ${moveEvents[move]} now. ${waysOn[status]}`,
+    );
   }
 
   /** A write that names the version it replaces is refused once another has come between, so a late one undoes nothing. */

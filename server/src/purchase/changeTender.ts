@@ -1,8 +1,8 @@
-import { requireVisible } from './access';
 import { withLockedTender, type TenderChange } from './change';
 import type { Actor, Context } from './context';
 import { isDueToOpen, openTender } from './opening';
-import { found } from '../platform/refusal';
+import { withLockedPurchase, type PurchaseChange } from './purchaseChange';
+import { requireVisible } from './visibility';
 
 class OpeningDue extends Error {
   constructor(readonly tender: { id: string; deadline: number }) {
@@ -17,18 +17,20 @@ function upToDate(change: TenderChange): TenderChange {
   return change;
 }
 
-/**
- * Every write on a tender, or on anything under it: one transaction that locks the tender, and is judged by its arrival.
- * A tender that was due by then is opened first, in a transaction of its own, so the opening stands if `work` is refused.
- */
-export async function changeTender<Result>(context: Context, tenderId: string, work: Work<Result>): Promise<Result> {
+/** A tender that is due is opened first, in a transaction of its own, so the opening stands if the write is refused. */
+async function afterOpenings<Result>(context: Context, attempt: () => Promise<Result>): Promise<Result> {
   try {
-    return await withLockedTender(context, tenderId, (change) => work(upToDate(change)));
+    return await attempt();
   } catch (error) {
     if (!(error instanceof OpeningDue)) throw error;
     await openTender(context, error.tender);
-    return changeTender(context, tenderId, work);
+    return afterOpenings(context, attempt);
   }
+}
+
+/** Every write on a tender, or on anything under it: one transaction that locks the tender, and is judged by its arrival. */
+export function changeTender<Result>(context: Context, tenderId: string, work: Work<Result>): Promise<Result> {
+  return afterOpenings(context, () => withLockedTender(context, tenderId, (change) => work(upToDate(change))));
 }
 
 /** A change by a user, to whom a tender that is not theirs to see does not exist. */
@@ -44,27 +46,16 @@ export function changeTenderAs<Result>(
   });
 }
 
-/** The tender that the changed one follows, and its own follow-up. */
-export interface Linked {
-  earlier?: TenderChange;
-  later?: TenderChange;
-}
-
-/** A change that may reach the linked tenders too. They are always locked oldest first, so no two such changes deadlock. */
-export async function changeLinked<Result>(
+/** The same as `changeTender`, for a write that may reach any part of the tender's purchase. */
+export function changePurchase<Result>(
   context: Context,
   tenderId: string,
-  work: (change: TenderChange, linked: Linked) => Promise<Result>,
+  work: (change: PurchaseChange) => Promise<Result>,
 ): Promise<Result> {
-  // This never changes, so it can be read before any lock.
-  const { follows } = found(
-    await context.db.selectFrom('tenders').select('follows').where('id', '=', tenderId).executeTakeFirst(),
-    'tender',
+  return afterOpenings(context, () =>
+    withLockedPurchase(context, tenderId, (change) => {
+      change.parts.forEach(upToDate);
+      return work(change);
+    }),
   );
-  return changeTender(context, follows ?? tenderId, async (first) => {
-    const change = follows === null ? first : upToDate(await first.lockAlso(tenderId));
-    const { followedBy } = change.tender;
-    const later = followedBy === null ? undefined : upToDate(await change.lockAlso(followedBy));
-    return work(change, { earlier: follows === null ? undefined : first, later });
-  });
 }

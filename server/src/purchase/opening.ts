@@ -3,9 +3,10 @@ import { sql, type Expression, type ExpressionOrFactory, type SqlBool } from 'ky
 import pLimit from 'p-limit';
 
 import { bidders, WITHDRAWN } from './audience';
-import { withLockedTender, type TenderChange, type TenderRow } from './change';
+import type { TenderChange, TenderRow } from './change';
 import { timeOf, type Context } from './context';
 import { keepParties } from './parties';
+import { withLockedPurchase } from './purchaseChange';
 import { prepared, type Slots } from '../platform/database/prepared';
 import type { Db, Tables } from '../platform/database/tables';
 
@@ -25,17 +26,13 @@ export function isDueToOpen<Tender extends Timed>(
 export const statusAt = (tender: Timed, now: number): TenderStatus =>
   isDueToOpen(tender, now) ? 'evaluating' : tender.status;
 
-/** A final offer starts with the adjustments that the buyer gave to its supplier's first. */
-async function carryAdjustments({ db, tender }: TenderChange): Promise<void> {
-  if (tender.followUpKind !== 'final_round') return;
+/** A final offer belongs to the bidder that its first offer made. */
+async function enrolBidders({ db, tender }: TenderChange): Promise<void> {
+  const live = db.selectFrom('bids').select('id').where('tenderId', '=', tender.id).where('status', '<>', WITHDRAWN);
   await db
-    .updateTable('bids')
-    .from('bids as first')
-    .set(({ ref }) => ({ adjustments: ref('first.adjustments') }))
-    .where('bids.tenderId', '=', tender.id)
-    .where('first.tenderId', '=', tender.follows)
-    .where('first.status', '<>', WITHDRAWN)
-    .whereRef('first.supplierId', '=', 'bids.supplierId')
+    .insertInto('bidders')
+    .columns(['id'])
+    .expression(live.whereRef('bidderId', '=', 'id'))
     .execute();
 }
 
@@ -48,12 +45,14 @@ export async function openTender(
   { id, deadline }: { id: string; deadline: number },
 ): Promise<TenderRow> {
   await context.arrivals.settle(deadline);
-  return fewAtOnce(withLockedTender<TenderRow>, { ...context, sending: undefined }, id, async (change) => {
+  return fewAtOnce(withLockedPurchase<TenderRow>, { ...context, sending: undefined }, id, async (purchase) => {
+    const change = purchase.asked;
     // An extension that was waited for brings a deadline of its own to wait for.
     if (isDueToOpen(change.tender, change.now) && change.tender.deadline === deadline) {
       await change.move('open', { openedAt: change.now });
       await keepParties(change);
-      await carryAdjustments(change);
+      await enrolBidders(change);
+      await purchase.arrange();
       change.notify([change.tender.buyerId, ...(await bidders(change))], 'opened');
     }
     return change.tender;

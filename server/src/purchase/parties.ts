@@ -3,7 +3,10 @@ import { sql, type AliasedRawBuilder } from 'kysely';
 import { WITHDRAWN } from './audience';
 import type { TenderChange } from './change';
 
-/** Keeps the names and cities of the buyer, the bidders and the invitees, so that none can rewrite the record later. */
+/**
+ * Keeps the names and cities of the buyer, the bidders and the invitees, so that none can rewrite the record later.
+ * Those of a final round are kept already.
+ */
 export async function keepParties({ db, tender }: TenderChange): Promise<void> {
   const userIds = db
     .selectFrom('tenders')
@@ -19,30 +22,31 @@ export async function keepParties({ db, tender }: TenderChange): Promise<void> {
     );
   const parties = db
     .selectFrom('users')
-    .select(({ val }) => [val(tender.id).as('tenderId'), 'id', 'orgName', 'city', 'sortName'])
+    .select(({ val }) => [val(tender.purchaseId).as('purchaseId'), 'id', 'orgName', 'city', 'sortName'])
     .where('id', 'in', userIds)
     .where('deletedAt', 'is', null);
   await db
     .insertInto('parties')
-    .columns(['tenderId', 'userId', 'orgName', 'city', 'sortName'])
+    .columns(['purchaseId', 'userId', 'orgName', 'city', 'sortName'])
     .expression(parties)
+    .onConflict((clash) => clash.doNothing())
     .execute();
 }
 
 export async function forgetParty({ db, tender }: TenderChange, userId: string): Promise<void> {
-  await db.deleteFrom('parties').where('tenderId', '=', tender.id).where('userId', '=', userId).execute();
+  await db.deleteFrom('parties').where('purchaseId', '=', tender.purchaseId).where('userId', '=', userId).execute();
 }
 
 export function asAtOpening<Column extends 'orgName' | 'city' | 'sortName'>(
   column: Column,
 ): AliasedRawBuilder<string, Column> {
   const kept = sql`select ${sql.ref(`parties.${column}`)} from parties
-    where parties."tenderId" = tenders.id and parties."userId" = users.id`;
+    where parties."purchaseId" = tenders."purchaseId" and parties."userId" = users.id`;
   return sql<string>`coalesce((${kept}), ${sql.ref(`users.${column}`)})`.as(column);
 }
 
 /**
- * For a query that joins `tenders` and `users`: the user's name and city as at that tender's opening. Before it, and
+ * For a query that joins `tenders` and `users`: the user's name and city as at the purchase's opening. Before it, and
  * once the account is deleted, they are those of the profile.
  */
 export const partyColumns = [asAtOpening('orgName'), asAtOpening('city')] as const;

@@ -16,10 +16,10 @@ export function openedBids(db: Db, buyerId: string): SelectQueryBuilder<Tables, 
     .where('bids.status', '<>', WITHDRAWN);
 }
 
-/** The awards that stand on a buyer's tenders, each with its bid. */
-export function standingAwards(
+/** The awards on a buyer's tenders, struck ones too, each with its bid and that bid's round. */
+export function openedAwards(
   db: Db,
   buyerId: string,
 ): SelectQueryBuilder<Tables, 'tenders' | 'bids' | 'awards', object> {
-  return openedBids(db, buyerId).innerJoin('awards', 'awards.bidId', 'bids.id').where('awards.struckAt', 'is', null);
+  return openedBids(db, buyerId).innerJoin('awards', 'awards.bidId', 'bids.id');
 }

@@ -9,7 +9,7 @@ import { accountRoutes } from '../../features/accounts/routes';
 import { attachmentRoutes } from '../../features/attachments/routes';
 import { bidRoutes } from '../../features/bids/routes';
 import { contactRoutes } from '../../features/contacts/routes';
-import { comparisonRoutes } from '../../features/decision/routes';
+import { decisionRoutes } from '../../features/decision/routes';
 import { overviewRoutes } from '../../features/decision/spend/routes';
 import { messageRoutes } from '../../features/decision/threads/routes';
 import { signUpRoute } from '../../features/invitations/admission';
@@ -64,7 +64,7 @@ export const endpoints: Record<string, Endpoint[]> = {
   Tenders: tenderRoutes,
   Spreadsheets: [...itemListRoutes, ...priceSheetRoutes],
   Bids: bidRoutes,
-  Comparison: [...comparisonRoutes, ...messageRoutes, ...recordRoutes, ...overviewRoutes, ...exportRoutes],
+  Comparison: [...decisionRoutes, ...messageRoutes, ...recordRoutes, ...overviewRoutes, ...exportRoutes],
   Contacts: contactRoutes,
   Invitations: invitationRoutes,
   Questions: questionRoutes,

@@ -4,7 +4,7 @@ import { deleteAttachments } from '../../features/attachments/rows';
 import { withdraw } from '../../features/bids/actions';
 import { linePricesOf, storeLinePrices } from '../../features/bids/offers';
 import { answersOf } from '../../features/bids/views';
-import { relistWinners } from '../../features/decision/awards/winners';
+import { settle } from '../../features/decision/awards/settle';
 import { adjustmentsOf } from '../../features/decision/comparison/queries';
 import { cancel } from '../../features/tenders/actions';
 import { removeDraft } from '../../features/tenders/drafting';
@@ -12,40 +12,43 @@ import { requirementsOf } from '../../features/tenders/requirements';
 import { reindexWords } from '../../features/tenders/words';
 import { deleteInSlices } from '../../platform/database/slices';
 import type { Db } from '../../platform/database/tables';
+import { WITHDRAWN } from '../../purchase/audience';
 import type { TenderChange } from '../../purchase/change';
-import type { Linked } from '../../purchase/changeTender';
 import { forgetParty } from '../../purchase/parties';
+import type { PurchaseChange } from '../../purchase/purchaseChange';
 
 /** How a deleted account of one role is taken out of the tenders. Erasing a tender twice changes nothing more. */
 export interface Erasure {
   tendersOf(db: Db, userId: string): Promise<{ tenderId: string }[]>;
-  erase(change: TenderChange, userId: string, linked: Linked): Promise<void>;
+  erase(change: PurchaseChange, userId: string): Promise<void>;
   /** What lies under no published tender. */
   forget(db: Db, userId: string): Promise<void>;
 }
 
 const REMOVED = 'Removed';
 
-async function eraseMessages(db: Db, bidId: string, author: Role): Promise<void> {
+async function eraseMessages(db: Db, bidderId: string, author: Role): Promise<void> {
   await db
     .updateTable('messages')
     .set({ text: 'This message was removed.' })
-    .where((eb) => eb.and({ bidId, author }))
+    .where((eb) => eb.and({ bidderId, author }))
     .execute();
 }
 
 /** What the buyer wrote of and to each bidder goes. Which bids she set aside, and her amounts, stay. */
 async function eraseAssessments({ db, tender }: TenderChange): Promise<void> {
   const bids = await db
-    .selectFrom('bids')
-    .select(['id', 'setAside', 'adjustments'])
+    .selectFrom('bidders')
+    .innerJoin('bids', 'bids.id', 'bidders.id')
+    .select(['bidders.id', 'setAside', 'adjustments'])
     .where('tenderId', '=', tender.id)
+    .where('status', '<>', WITHDRAWN)
     .where((eb) => eb.or([eb('setAside', 'is not', null), eb('adjustments', '<>', '[]'), eb('messageCount', '>', 0)]))
     .execute();
   for (const bid of bids) {
     const adjustments = JSON.stringify(adjustmentsOf(bid).map(({ amount }) => ({ label: REMOVED, amount })));
     await db
-      .updateTable('bids')
+      .updateTable('bidders')
       .set({ setAside: bid.setAside && REMOVED, adjustments })
       .where('id', '=', bid.id)
       .execute();
@@ -57,12 +60,13 @@ export const buyerErasure: Erasure = {
   tendersOf: (db, buyerId) =>
     db.selectFrom('tenders').select('id as tenderId').where('buyerId', '=', buyerId).execute(),
 
-  async erase(change, _buyerId, linked) {
+  async erase(purchase) {
+    const change = purchase.asked;
     const { db, tender } = change;
     const tenderId = tender.id;
-    if (tender.publishedAt === null) return removeDraft(change, linked);
+    if (tender.publishedAt === null) return removeDraft(purchase);
     await deleteAttachments(db, { ownerId: tenderId });
-    if (canMove(tender.status, 'cancel')) await cancel(change, linked);
+    if (canMove(tender.status, 'cancel')) await cancel(purchase);
     await forgetParty(change, tender.buyerId);
     await eraseAssessments(change);
     await db.deleteFrom('questions').where('tenderId', '=', tenderId).execute();
@@ -130,7 +134,7 @@ async function eraseBids(change: TenderChange, supplierId: string): Promise<void
     if (tender.status === 'published' && status === 'submitted') await withdraw(change, id);
     await deleteAttachments(db, { ownerId: id });
     await db.deleteFrom('receipts').where('bidId', '=', id).execute();
-    await db.updateTable('reviews').set({ reply: null }).where('bidId', '=', id).execute();
+    await db.updateTable('reviews').set({ reply: null }).where('bidderId', '=', id).execute();
     // Only a price that was opened belongs to the buyer's record.
     if (status === 'withdrawn' || tender.openedAt === null) await db.deleteFrom('bids').where('id', '=', id).execute();
   }
@@ -147,12 +151,13 @@ export const supplierErasure: Erasure = {
       .union(db.selectFrom('questions').select('tenderId').where('askerId', '=', supplierId))
       .execute(),
 
-  async erase(change, supplierId) {
+  async erase(purchase, supplierId) {
+    const change = purchase.asked;
     const { db } = change;
     const tenderId = change.tender.id;
     await eraseBids(change, supplierId);
     await forgetParty(change, supplierId);
-    await relistWinners(change);
+    await settle(purchase);
     const asked = { tenderId, askerId: supplierId };
     await db
       .deleteFrom('questions')

@@ -5,7 +5,7 @@ import { relist } from '../../features/accounts/listing';
 import { indexStaleWords } from '../../features/tenders/words';
 import { deleteInSlices } from '../../platform/database/slices';
 import { Refusal } from '../../platform/refusal';
-import { changeLinked } from '../../purchase/changeTender';
+import { changePurchase } from '../../purchase/changeTender';
 import type { Context } from '../../purchase/context';
 import { write } from '../../purchase/write';
 
@@ -42,12 +42,10 @@ function closeAccount(context: Context, id: string, role: string, requestedBy: n
 /** Each tender is a transaction of its own, under its lock. */
 async function eraseFromTenders(context: Context, userId: string, erasure: Erasure): Promise<void> {
   for (const { tenderId } of await erasure.tendersOf(context.db, userId)) {
-    await changeLinked(context, tenderId, (change, linked) => erasure.erase(change, userId, linked)).catch(
-      (error: unknown) => {
-        // Another server's sweep has just removed this draft.
-        if (!(error instanceof Refusal && error.status === 404)) throw error;
-      },
-    );
+    await changePurchase(context, tenderId, (change) => erasure.erase(change, userId)).catch((error: unknown) => {
+      // Another server's sweep has just removed this draft.
+      if (!(error instanceof Refusal && error.status === 404)) throw error;
+    });
   }
 }
 

@@ -3,7 +3,7 @@ import { ReadableStream } from 'node:stream/web';
 
 import { overviewExportRequest } from '@tender/models';
 
-import { purchasesIn } from '../../features/decision/spend/queries';
+import { spendIn } from '../../features/decision/spend/queries';
 import { endpoint, type Endpoint } from '../../purchase/endpoint';
 import { sendWorkbook } from '../sending';
 
@@ -16,7 +16,7 @@ export const exportRoutes: Endpoint[] = [
     async handle({ context, actor, query, reply }) {
       const bytes = await context.threads.run(actor.id, 'writeOverview', async () => ({
         // Read before the thread's time starts, and handed over slice by slice, as one copy would hold others up.
-        slices: ReadableStream.from(await Readable.from(purchasesIn(context.db, actor.id, query)).toArray()),
+        slices: ReadableStream.from(await Readable.from(spendIn(context.db, actor.id, query)).toArray()),
         request: query,
       }));
       return sendWorkbook(reply, 'Awards', bytes);

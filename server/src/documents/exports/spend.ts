@@ -10,7 +10,7 @@ import {
   type Sum,
 } from '@tender/models';
 
-import type { Purchase } from '../../features/decision/spend/queries';
+import type { Spend } from '../../features/decision/spend/queries';
 import { overviewOf } from '../../features/decision/spend/totals';
 import { cells, labelled, sheetsOf, type Cell, type Section } from '../record/document';
 import { recordAsXlsx } from '../record/xlsx';
@@ -70,7 +70,7 @@ function totalSections(currencies: CurrencyTotals[]): Section[] {
   ];
 }
 
-function purchaseSections(purchases: Purchase[]): Section[] {
+function purchaseSections(purchases: Spend[]): Section[] {
   const heldAgainst = (measure: number | null, total: number): Cell[] =>
     measure === null ? ['', ''] : [moneyCell(measure), moneyCell(measure - total)];
   return [
@@ -120,10 +120,10 @@ export async function writeOverview({
   slices,
   request,
 }: {
-  slices: AsyncIterable<Purchase[]>;
+  slices: AsyncIterable<Spend[]>;
   request: OverviewExportRequest;
 }): Promise<Uint8Array> {
-  const purchases: Purchase[] = [];
+  const purchases: Spend[] = [];
   for await (const slice of slices) purchases.push(...slice);
   const { currencies } = await overviewOf([purchases]);
   const about = labelled('About', [

@@ -4,8 +4,8 @@ import { tenderUrl, type Letter, type Section } from './letter';
 import type { QueuedMail } from '../../app/jobs/mailQueue';
 import { notificationsToMail } from '../../features/notifications/mailed';
 import type { DigestKind } from '../../platform/database/tables';
-import type { Reader } from '../../purchase/access';
 import type { Context } from '../../purchase/context';
+import type { Reader } from '../../purchase/visibility';
 
 const MAX_TENDERS = 20;
 

@@ -1,12 +1,4 @@
-import {
-  answerText,
-  costOfWaiting,
-  counted,
-  isSetAside,
-  nameAndCity,
-  valueCost,
-  type ComparedBid,
-} from '@tender/models';
+import { answerText, costOfWaiting, counted, nameAndCity, valueCost, type ComparedBid } from '@tender/models';
 
 import { cells, type Cell, type Section } from './document';
 import type { RecordFacts } from './facts';
@@ -49,22 +41,25 @@ function valueSections(facts: RecordFacts): Section[] {
     header: ['Part', `Amount (${facts.tender.currency})`],
   };
   return tableByBid(facts, table, (bid) => {
-    if (isSetAside(bid) && bid.adjustments.length === 0) return [];
+    if (!bid.counts && bid.adjustments.length === 0) return [];
     const waiting = [`${counted(bid.deliveryDays, 'day')} of delivery`, cells.money(costOfWaiting(bid, dayValue))];
     return [
       ['Price', cells.money(bid.price)],
       ...bid.adjustments.map(({ label, amount }) => [label, cells.money(amount)]),
-      ...(dayValue > 0 ? [waiting] : []),
-      ['Best value', cells.money(valueCost(bid, dayValue), true)],
+      ...(bid.counts && dayValue > 0 ? [waiting] : []),
+      ...(bid.counts ? [['Best value', cells.money(valueCost(bid, dayValue), true)]] : []),
     ];
   });
 }
 
 function threadSections(facts: RecordFacts): Section[] {
-  return tableByBid(facts, { title: 'Messages', header: ['Time', 'From', 'Message'] }, ({ id, thread }) =>
-    (thread ? facts.messages : [])
-      .filter(({ bidId }) => bidId === id)
-      .map(({ createdAt, from, text }) => [cells.time(createdAt), from === 'buyer' ? 'Buyer' : 'Supplier', text]),
+  return tableByBid(
+    facts,
+    { title: 'Messages', header: ['Time', 'From', 'Message'] },
+    ({ id, firstBidId = id, thread }) =>
+      (thread ? facts.messages : [])
+        .filter(({ bidId }) => bidId === firstBidId)
+        .map(({ createdAt, from, text }) => [cells.time(createdAt), from === 'buyer' ? 'Buyer' : 'Supplier', text]),
   );
 }
 

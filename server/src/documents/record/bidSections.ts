@@ -1,37 +1,31 @@
 import {
   bidMarks,
-  bidResults,
   coverageText,
-  DECIDED_ELSEWHERE,
   FAILS_MUST_HAVE,
-  FELL_THROUGH,
   isSetAside,
   marksOf,
+  outcomeLabels,
   SET_ASIDE,
   ratingTenths,
-  resultOf,
   unitPrice,
   unitPriceDecimals,
   validityLabels,
   validityState,
-  validUntil,
   valueCost,
   type ComparedBid,
 } from '@tender/models';
 
 import { cells, type Cell, type Section } from './document';
 import type { RecordFacts } from './facts';
+import { everyOffer, offerName } from './offers';
 
 type Columns = Record<string, (bid: ComparedBid) => Cell>;
-
-const endOfValidity = ({ tender }: RecordFacts, bid: ComparedBid): number =>
-  validUntil(Date.parse(tender.deadline), bid.validityDays);
 
 /** As on the screen, validity is flagged only while the choice is open. */
 function marksText(facts: RecordFacts, bid: ComparedBid): string {
   if (isSetAside(bid)) return SET_ASIDE;
   const marks = [...marksOf(bid).map((mark) => bidMarks[mark]), ...(bid.meetsRequirements ? [] : [FAILS_MUST_HAVE])];
-  const validity = validityState(endOfValidity(facts, bid), facts.now);
+  const validity = validityState(Date.parse(bid.validUntil), facts.now);
   const isFlagged = facts.tender.status === 'evaluating' && validity !== 'valid';
   return (isFlagged ? [...marks, validityLabels[validity]] : marks).join(', ');
 }
@@ -49,20 +43,18 @@ function offerColumns(facts: RecordFacts): Columns {
       : { 'Unit price': perUnit }),
     'Above lowest': (bid) => cells.money(bid.gapToLowest),
     'Delivery days': (bid) => cells.whole(bid.deliveryDays),
-    ...(request.sort === 'value' && { 'Best value': (bid) => cells.money(valueCost(bid, request.dayValue)) }),
+    ...(request.sort === 'value' && {
+      'Best value': (bid) => cells.money(bid.counts ? valueCost(bid, request.dayValue) : null),
+    }),
     Marks: (bid) => marksText(facts, bid),
-    Result: (bid) => {
-      if (bid.fellThrough) return FELL_THROUGH;
-      if (facts.isDecidedElsewhere && bid.status === 'submitted') return DECIDED_ELSEWHERE;
-      return bidResults[resultOf(bid.status, tender.status)];
-    },
+    Result: (bid) => outcomeLabels[bid.outcome],
   };
 }
 
 function standingColumns(facts: RecordFacts): Columns {
   return {
     'Validity days': (bid) => cells.whole(bid.validityDays),
-    'Valid until': (bid) => ({ time: endOfValidity(facts, bid) }),
+    'Valid until': (bid) => cells.time(bid.validUntil),
     Documents: (bid) => cells.whole(bid.documentCount),
     [facts.tender.award ? 'Rating at award' : 'Rating']: ({ supplier }) =>
       supplier.ratingCount > 0 ? cells.number(ratingTenths(supplier) / 10, [1, 1]) : 'No reviews',
@@ -74,16 +66,17 @@ function standingColumns(facts: RecordFacts): Columns {
 
 function receiptColumns({ bids }: RecordFacts): Columns {
   return {
+    ...(bids.some(({ firstOffer }) => firstOffer) && { Offer: ({ id }) => offerName(bids, id) }),
     Received: ({ receipt }) => cells.time(receipt.receivedAt),
     Fingerprint: ({ receipt }) => receipt.fingerprint,
     Note: (bid) => bid.note,
-    ...(bids.some(({ receipt }) => receipt.passwordResetAt) && {
+    ...(everyOffer(bids).some(({ receipt }) => receipt.passwordResetAt) && {
       'Made after a password reset on': ({ receipt }) => cells.time(receipt.passwordResetAt),
     }),
   };
 }
 
-function table({ bids }: RecordFacts, title: string, columns: Columns): Section {
+function table(bids: ComparedBid[], title: string, columns: Columns): Section {
   const rowOf = (bid: ComparedBid): Cell[] => [
     bid.supplier.orgName,
     bid.supplier.city,
@@ -96,8 +89,9 @@ function table({ bids }: RecordFacts, title: string, columns: Columns): Section 
 export function bidSections(facts: RecordFacts): Section[] {
   const [offer, standing] = [offerColumns(facts), standingColumns(facts)];
   return facts.request.format === 'xlsx'
-    ? [table(facts, 'Bids', { ...offer, ...standing })]
-    : [table(facts, 'Bids', offer), table(facts, 'Validity and ratings', standing)];
+    ? [table(facts.bids, 'Bids', { ...offer, ...standing })]
+    : [table(facts.bids, 'Bids', offer), table(facts.bids, 'Validity and ratings', standing)];
 }
 
-export const receiptsSection = (facts: RecordFacts): Section => table(facts, 'Receipts', receiptColumns(facts));
+export const receiptsSection = (facts: RecordFacts): Section =>
+  table(everyOffer(facts.bids), 'Receipts', receiptColumns(facts));

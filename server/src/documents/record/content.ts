@@ -1,4 +1,4 @@
-import { historyLabels } from '@tender/models';
+import { historyLabel } from '@tender/models';
 
 import { assessmentSections } from './assessmentSections';
 import { bidSections, receiptsSection } from './bidSections';
@@ -6,9 +6,9 @@ import { decisionSections } from './decision';
 import { cells, documentOf, labelled, type Cell, type RecordDocument, type Section } from './document';
 import type { RecordFacts } from './facts';
 import { itemSections } from './itemSections';
-import { noticeSections, roundSections, struckSections } from './secondChances';
+import { noticeSections, partSections, questionSections, roundSections, struckSections } from './secondChances';
 
-function termsSection({ tender, earlierReference }: RecordFacts): Section {
+function termsSection({ tender }: RecordFacts): Section {
   const amount: [string, Cell][] =
     tender.itemCount > 0
       ? [
@@ -20,14 +20,12 @@ function termsSection({ tender, earlierReference }: RecordFacts): Section {
           ['Unit', tender.unit],
         ];
   return labelled('Terms', [
-    ['Reference', tender.reference],
+    ['Reference', tender.purchaseReference],
     ['Title', tender.title],
     ['Buyer', tender.buyer.orgName],
     ['City', tender.buyer.city],
     ['Status', tender.status],
     ['Why it was cancelled', tender.cancelReason ?? ''],
-    [tender.followUpKind === 'correction' ? 'Correction of' : 'Final round of', earlierReference],
-    ['Message to suppliers', tender.message ?? ''],
     ['Description', tender.description],
     ['Category', tender.category],
     ['Visibility', tender.visibility],
@@ -54,7 +52,7 @@ function inviteesSection({ invitees }: RecordFacts): Section {
 
 function historySection({ history }: RecordFacts): Section {
   async function* slices(): AsyncIterable<Cell[][]> {
-    for await (const slice of history) yield slice.map(({ at, event }) => [{ time: at }, historyLabels[event]]);
+    for await (const slice of history) yield slice.map((entry) => [cells.time(entry.at), historyLabel(entry)]);
   }
   return { title: 'History', header: ['Time', 'Event'], slices: slices() };
 }
@@ -70,7 +68,9 @@ export async function recordOf(facts: RecordFacts): Promise<RecordDocument> {
     ...(await itemSections(facts)),
     receiptsSection(facts),
     termsSection(facts),
+    ...partSections(facts),
     ...noticeSections(facts),
+    ...questionSections(facts),
     inviteesSection(facts),
     historySection(facts),
   ]);

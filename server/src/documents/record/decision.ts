@@ -1,37 +1,34 @@
-import {
-  bidSortLabels,
-  counted,
-  coverageText,
-  DECIDED_ELSEWHERE,
-  isSetAside,
-  moneySum,
-  type Award,
-} from '@tender/models';
+import { bidSortLabels, counted, coverageText, isSetAside, moneySum, type Award } from '@tender/models';
 
 import { cells, labelled, type Cell, type Section } from './document';
 import type { RecordFacts } from './facts';
+import { offerName } from './offers';
 
-function awardFacts({ tender }: RecordFacts, award: Award): [string, Cell][] {
+function awardFacts({ tender, bids }: RecordFacts, award: Award): [string, Cell][] {
   return [
     ['Awarded to', award.supplierName],
     ['City', award.supplierCity],
+    ['Number', award.number],
+    ['Offer', offerName(bids, award.bidId)],
     [`Price (${tender.currency})`, cells.money(award.price)],
     ['Items', tender.itemCount > 0 ? coverageText(award.itemIds.length, tender.itemCount) : ''],
     ['Awarded at', cells.time(award.awardedAt)],
     ['Validity', award.acceptedExpired ? 'The bid had expired, and the buyer accepted it as such.' : ''],
     ['Expected delivery', cells.time(award.expectedDelivery)],
+    ['Delivered at', cells.time(award.deliveredAt)],
     ['Reason', award.reason ?? ''],
   ];
 }
 
 function outcome(facts: RecordFacts): [string, Cell][] {
   const { award, awards, status, currency, itemCount } = facts.tender;
-  if (facts.isDecidedElsewhere)
-    return [['Awarded to', `${DECIDED_ELSEWHERE}, ${facts.laterReference || facts.earlierReference}`]];
   if (!award) return [['Awarded to', status === 'cancelled' ? 'No award: the tender was cancelled' : 'No award']];
   if (awards.length === 1) return awardFacts(facts, award);
   return [
-    ['Awarded to', `${counted(awards.length, 'supplier')}, as listed under Awards`],
+    [
+      'Awarded to',
+      `${counted(new Set(awards.map(({ supplierId }) => supplierId)).size, 'supplier')}, as listed under Awards`,
+    ],
     [`Price (${currency})`, cells.money(moneySum(awards.map(({ price }) => price)))],
     ['Items', coverageText(awards.flatMap(({ itemIds }) => itemIds).length, itemCount)],
   ];
@@ -39,10 +36,11 @@ function outcome(facts: RecordFacts): [string, Cell][] {
 
 function awardsSection(facts: RecordFacts): Section {
   const rows = facts.tender.awards.map((award) => awardFacts(facts, award));
+  const filled = rows.map((row) => row.filter((_fact, column) => rows.some((other) => other[column]![1] !== '')));
   return {
     title: 'Awards',
-    header: rows[0]?.map(([label]) => label),
-    slices: [rows.map((row) => row.map(([, cell]) => cell))],
+    header: filled[0]?.map(([label]) => label),
+    slices: [filled.map((row) => row.map(([, cell]) => cell))],
   };
 }
 

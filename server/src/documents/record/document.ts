@@ -75,7 +75,7 @@ export function sheetsOf(timeZone: string, sections: Section[]): Sheets {
 
 export function documentOf(
   kind: RecordDocument['kind'],
-  { reference, title }: { reference: string; title: string },
+  { purchaseReference: reference, title }: { purchaseReference: string; title: string },
   timeZone: string,
   sections: Section[],
 ): RecordDocument {

@@ -1,30 +1,34 @@
-import {
-  referenceText,
-  type Award,
-  type ComparedBid,
-  type ExportRequest,
-  type Item,
-  type LinePrice,
-  type Message,
-  type PublishedTender,
-  type PublishedTenderDetail,
-  type RecordRequest,
-  type Invitee,
-  type TenderDetail,
-  type TenderNotice,
+import type {
+  Award,
+  ComparedBid,
+  ExportRequest,
+  HistoryEntry,
+  Invitee,
+  Item,
+  LinePrice,
+  Message,
+  OrderRequest,
+  PublishedTender,
+  PublishedTenderDetail,
+  Question,
+  RecordRequest,
+  TenderDetail,
+  TenderNotice,
 } from '@tender/models';
 
 import { readBid } from '../../features/bids/queries';
+import { chosenAward } from '../../features/decision/awards/queries';
 import type { GridFacts } from '../../features/decision/comparison/grid';
-import { comparedBids, gridFacts, openedTender } from '../../features/decision/comparison/queries';
+import { comparedBids, gridFacts, openedPart } from '../../features/decision/comparison/queries';
 import { allMessages } from '../../features/decision/threads/queries';
 import { allInvitees } from '../../features/invitations/invitees';
 import { ownTenderDetail } from '../../features/tenders/detail';
-import { historySlices, type HistoryRow } from '../../features/tenders/history';
+import { historySlices } from '../../features/tenders/history';
 import { itemsOf } from '../../features/tenders/items/rows';
-import { allNotices } from '../../features/tenders/questions/notices';
+import { noticesOn } from '../../features/tenders/questions/notices';
+import { questionsOn } from '../../features/tenders/questions/queries';
 import { conflict } from '../../platform/refusal';
-import { currentTender, tenderById } from '../../purchase/access';
+import { visiblePart } from '../../purchase/access';
 import type { Actor, BuyerActor, Context } from '../../purchase/context';
 import { published } from '../../purchase/published';
 
@@ -32,17 +36,15 @@ import { published } from '../../purchase/published';
 export interface RecordFacts extends GridFacts {
   request: RecordRequest;
   now: number;
+  /** The first round, whichever round the record was asked of. */
   tender: PublishedTenderDetail;
   bids: ComparedBid[];
   items: Item[];
   messages: Message[];
   notices: TenderNotice[];
-  /** Of the tender that this one follows and of its follow-up; empty without one. */
-  earlierReference: string;
-  laterReference: string;
-  isDecidedElsewhere: boolean;
+  questions: Question[];
   invitees: Invitee[];
-  history: ReadableStream<HistoryRow[]>;
+  history: ReadableStream<HistoryEntry[]>;
 }
 
 export async function recordFacts(
@@ -52,23 +54,22 @@ export async function recordFacts(
   request: RecordRequest,
 ): Promise<RecordFacts> {
   const { db } = context;
-  const tender = await openedTender(context, buyer, tenderId);
-  const referenceOf = async (id: string | null): Promise<string> =>
-    id === null ? '' : referenceText((await tenderById(db, id)).reference);
+  const { purchase } = await openedPart(context, buyer, tenderId);
+  const { contest, parts } = purchase;
+  const opened = { tender: contest, purchase };
+  const partIds = parts.map(({ id }) => id);
   return {
     request,
     now: context.now(),
-    tender: published(await ownTenderDetail(db, tender)),
-    bids: await comparedBids(db, tender, request),
-    items: await itemsOf(db, tender.id),
-    ...(await gridFacts(db, tender)),
-    messages: await allMessages(db, tender),
-    notices: await allNotices(db, tender.id),
-    earlierReference: await referenceOf(tender.follows),
-    laterReference: await referenceOf(tender.followedBy),
-    isDecidedElsewhere: tender.decidedElsewhereAt !== null,
-    invitees: await allInvitees(db, tender),
-    history: historySlices(db, buyer, tender.id),
+    tender: published(await ownTenderDetail(db, contest, purchase)),
+    bids: await comparedBids(db, opened, request),
+    items: await itemsOf(db, contest.id),
+    ...(await gridFacts(db, opened, { withAwarded: true })),
+    messages: await allMessages(db, contest),
+    notices: await noticesOn(db, partIds),
+    questions: await questionsOn(db, buyer, partIds),
+    invitees: await allInvitees(db, contest),
+    history: await historySlices(db, buyer, purchase),
   };
 }
 
@@ -85,11 +86,14 @@ export async function orderFacts(
   context: Context,
   actor: Actor,
   bidId: string,
-  request: ExportRequest,
+  request: OrderRequest,
 ): Promise<OrderFacts> {
+  const { db } = context;
   const { tenderId, prices = [] } = await readBid(context, actor, bidId);
-  const tender = published(await ownTenderDetail(context.db, await currentTender(context, tenderId)));
-  const award = tender.awards.find((each) => each.bidId === bidId);
-  if (!award) throw conflict('not_awarded', 'This bid has not been awarded, so there is no order.');
-  return { request, tender, buyer: tender.buyer, award, items: await itemsOf(context.db, tenderId), prices };
+  const round = await visiblePart(context, actor, tenderId);
+  const tender = published(await ownTenderDetail(db, round.tender, round.purchase));
+  const held = tender.awards.filter((each) => each.bidId === bidId);
+  if (held.length === 0) throw conflict('not_awarded', 'This bid has not been awarded, so there is no order.');
+  const award = chosenAward(held, request);
+  return { request, tender, buyer: tender.buyer, award, items: await itemsOf(db, tenderId), prices };
 }

@@ -6,13 +6,13 @@ import {
   sectionsOf,
   subtotalsOf,
   type Basket,
-  type ComparedBid,
   type Item,
   type PriceTable,
 } from '@tender/models';
 
 import { cells, slicesOf, type Cell, type Section } from './document';
 import type { RecordFacts } from './facts';
+import { gridColumns } from './offers';
 import { priceTableOf } from '../../features/decision/comparison/grid';
 
 /** What fits across a page, or within a sheet's columns, beside the item's own. */
@@ -88,11 +88,11 @@ function* gridRows(table: PriceTable, lines: Line[], bidIds: string[], stub: Stu
 }
 
 function gridSections(facts: RecordFacts, table: PriceTable): Section[] {
-  const { tender, bids, items, request } = facts;
+  const { tender, items, request } = facts;
+  const bids = gridColumns(facts.bids);
   const lines = items.map((item, place) => ({ ...item, place }));
   const width = BIDS_IN_A_TABLE[request.format];
-  const headerOf = ({ supplier }: ComparedBid): string[] =>
-    ['unit price', 'total'].map((figure) => `${nameAndCity(supplier)}: ${figure}`);
+  const headerOf = ({ heading }: { heading: string }): string[] => [`${heading}: unit price`, `${heading}: total`];
   return Array.from({ length: Math.max(1, Math.ceil(bids.length / width)) }, (_, part) => {
     const some = bids.slice(part * width, (part + 1) * width);
     const bidIds = some.map(({ id }) => id);
@@ -139,7 +139,7 @@ function* remarkRows(table: PriceTable, items: Item[], nameOf: (bidId: string) =
 export async function itemSections(facts: RecordFacts): Promise<Section[]> {
   if (facts.items.length === 0) return [];
   const table = await priceTableOf(facts);
-  const names = new Map(facts.bids.map(({ id, supplier }) => [id, nameAndCity(supplier)]));
+  const names = new Map(gridColumns(facts.bids).map(({ id, heading }) => [id, heading]));
   const nameOf = (bidId: string): string => names.get(bidId) ?? '';
   return [
     basketsSection(facts, table.baskets(), nameOf),

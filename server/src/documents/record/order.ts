@@ -33,6 +33,7 @@ export function orderOf(facts: OrderFacts): RecordDocument {
   const { tender, award, request } = facts;
   const hasItems = facts.items.length > 0;
   const summary = labelled('Order', [
+    ['Number', award.number],
     ['Buyer', nameAndCity(facts.buyer)],
     ['Supplier', nameAndCity({ orgName: award.supplierName, city: award.supplierCity })],
     ['Quantity', hasItems ? '' : cells.quantity(tender.quantity)],

@@ -1,8 +1,8 @@
-import { exportRequest, recordRequest, referenceText, type ExportRequest } from '@tender/models';
+import { orderRequest, recordRequest, referenceText, type ExportRequest } from '@tender/models';
 import type { FastifyReply } from 'fastify';
 
 import { orderFacts, recordFacts } from './facts';
-import { openedTender } from '../../features/decision/comparison/queries';
+import { openedPart } from '../../features/decision/comparison/queries';
 import { Refusal } from '../../platform/refusal';
 import { endpoint, type Endpoint } from '../../purchase/endpoint';
 import { sendWorkbook } from '../sending';
@@ -33,7 +33,7 @@ export const recordRoutes: Endpoint[] = [
     access: 'buyer',
     query: recordRequest,
     async handle({ context, actor, id, query, reply }) {
-      const { reference, itemCount, bidCount } = await openedTender(context, actor, id);
+      const { reference, itemCount, bidCount } = (await openedPart(context, actor, id)).purchase.contest;
       requireWritable(itemCount * bidCount, query);
       const bytes = await context.threads.run(actor.id, 'writeRecord', () => recordFacts(context, actor, id, query));
       return sendExport(reply, query, `${referenceText(reference)} record`, bytes);
@@ -43,11 +43,11 @@ export const recordRoutes: Endpoint[] = [
     route: 'GET /bids/:id/order',
     summary: 'Export what a winning bid is to deliver, for its supplier or its buyer',
     access: 'account',
-    query: exportRequest,
+    query: orderRequest,
     async handle({ context, actor, id, query, reply }) {
       const facts = await orderFacts(context, actor, id, query);
       const bytes = await context.threads.run(actor.id, 'writeOrder', () => Promise.resolve(facts));
-      return sendExport(reply, query, `${facts.tender.reference} order`, bytes);
+      return sendExport(reply, query, `${facts.tender.purchaseReference} order`, bytes);
     },
   }),
 ];

@@ -1,7 +1,8 @@
 import type { AttachmentRow } from './queries';
 import { found, notFound } from '../../platform/refusal';
-import { canSee, currentTender } from '../../purchase/access';
+import { currentTender } from '../../purchase/access';
 import type { Actor, Context } from '../../purchase/context';
+import { canSee } from '../../purchase/visibility';
 import { findVisibleBid } from '../bids/queries';
 import { liveLink } from '../invitations/joining';
 

@@ -3,15 +3,18 @@ import { randomUUID } from 'node:crypto';
 import { isSameOffer, type BidDetail, type BidInput } from '@tender/models';
 
 import { answersTo, offerOf, pricingOf } from './offers';
-import { bidVersionOf, ownBidDetail, visibleBid } from './queries';
+import { bidVersionOf, liveBidOf, ownBidDetail, visibleBid, type BidWithBidder } from './queries';
 import { reviseBid, storeVersion, versionOf } from './receipts';
-import type { BidRow } from './views';
+import type { BidderFacts, BidRow } from './views';
 import { conflict } from '../../platform/refusal';
 import { requireBiddingOpen } from '../../purchase/access';
 import type { TenderChange, TenderRow } from '../../purchase/change';
 import { changeTender, changeTenderAs } from '../../purchase/changeTender';
 import type { Context, SupplierActor } from '../../purchase/context';
+import { isFinalRound } from '../../purchase/parts';
 import { requireStaying } from '../accounts/queries';
+
+const NO_BIDDER: BidderFacts = { messageCount: null, lastMessageFrom: null, sharedRank: null };
 
 function requireSameTerms(tender: TenderRow, termsVersion = tender.termsVersion): void {
   if (termsVersion !== tender.termsVersion) {
@@ -37,6 +40,7 @@ export function submitBid(
     change.requireVersion(version, 'bid');
 
     const id = randomUUID();
+    const firstOffer = isFinalRound(tender) ? await liveBidOf(db, supplier, tender.follows!) : undefined;
     const offer = { note: '', ...input, ...(await pricingOf(change, input)), ...answersTo(tender, input.answers) };
     const first = versionOf(change, supplier, id, offer, []);
     // The database's own index decides whether the supplier has a live bid already.
@@ -46,6 +50,7 @@ export function submitBid(
         id,
         tenderId,
         supplierId: supplier.id,
+        bidderId: firstOffer?.id ?? id,
         status: 'submitted',
         version: version + 1,
         submittedAt: now,
@@ -60,7 +65,7 @@ export function submitBid(
     await change.update({ bidCount: tender.bidCount + 1, lockedAt: tender.lockedAt ?? now });
     await change.record('bid_received');
     change.notify([tender.buyerId], 'bid_received');
-    return ownBidDetail(db, bid, tender);
+    return ownBidDetail(db, { ...(firstOffer ?? NO_BIDDER), ...bid }, tender);
   });
 }
 
@@ -69,7 +74,7 @@ export async function changeBid<Result>(
   context: Context,
   supplier: SupplierActor,
   bidId: string,
-  work: (change: TenderChange, bid: BidRow) => Promise<Result>,
+  work: (change: TenderChange, bid: BidWithBidder) => Promise<Result>,
 ): Promise<Result> {
   const { tenderId } = await visibleBid(context.db, supplier, bidId);
   return changeTender(context, tenderId, async (change) => {
@@ -110,7 +115,7 @@ export function editBid(
     };
     if (!isSameOffer(offer, held)) await reviseBid(change, supplier, bidId, offer);
     // An unchanged offer is a new version too: it overrules an earlier edit that is still on its way.
-    return ownBidDetail(change.db, await nextVersion(change, bidId), change.tender);
+    return ownBidDetail(change.db, { ...bid, ...(await nextVersion(change, bidId)) }, change.tender);
   });
 }
 
@@ -123,7 +128,7 @@ export async function withdraw(change: TenderChange, bidId: string): Promise<Bid
 }
 
 export function withdrawBid(context: Context, supplier: SupplierActor, bidId: string): Promise<BidDetail> {
-  return changeBid(context, supplier, bidId, async (change) =>
-    ownBidDetail(change.db, await withdraw(change, bidId), change.tender),
+  return changeBid(context, supplier, bidId, async (change, bid) =>
+    ownBidDetail(change.db, { ...bid, ...(await withdraw(change, bidId)) }, change.tender),
   );
 }

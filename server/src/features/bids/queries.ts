@@ -1,8 +1,9 @@
 import type { BidDetail, BidFilter, Page, TenderBid } from '@tender/models';
+import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 
 import { linePricesOf } from './offers';
-import { bidColumns, tenderBidView, type BidRow } from './views';
-import type { Db } from '../../platform/database/tables';
+import { bidColumns, bidderColumns, tenderBidView, type BidderFacts, type BidRow } from './views';
+import type { Db, Tables } from '../../platform/database/tables';
 import { readPage, type ListOrder } from '../../platform/paging';
 import { found } from '../../platform/refusal';
 import { currentTender } from '../../purchase/access';
@@ -10,16 +11,23 @@ import { WITHDRAWN } from '../../purchase/audience';
 import type { TenderRow } from '../../purchase/change';
 import type { Actor, Context, SupplierActor } from '../../purchase/context';
 import { openDueTenders, statusAt } from '../../purchase/opening';
+import { itemAliases, type Purchase } from '../../purchase/parts';
 import { openedBids } from '../../purchase/seal';
 import { attachmentsOf } from '../attachments/queries';
 import { itemIdsOf } from '../decision/awards/queries';
 
 const newestFirst: ListOrder = { direction: 'desc', columns: { 'bids.submittedAt': 'number', 'bids.id': 'text' } };
 
-export function liveBidOf(db: Db, supplier: SupplierActor, tenderId: string): Promise<BidRow | undefined> {
-  return db
-    .selectFrom('bids')
-    .selectAll()
+export type BidWithBidder = BidRow & BidderFacts;
+
+const withBidders = <From extends keyof Tables>(bids: SelectQueryBuilder<Tables, From | 'bids', object>) =>
+  (bids as SelectQueryBuilder<Tables, 'bids', object>)
+    .leftJoin('bidders', 'bidders.id', 'bids.bidderId')
+    .selectAll('bids')
+    .select(bidderColumns);
+
+export function liveBidOf(db: Db, supplier: SupplierActor, tenderId: string): Promise<BidWithBidder | undefined> {
+  return withBidders(db.selectFrom('bids'))
     .where('tenderId', '=', tenderId)
     .where('supplierId', '=', supplier.id)
     .where('status', '<>', WITHDRAWN)
@@ -38,28 +46,44 @@ export async function bidVersionOf(db: Db, supplier: SupplierActor, tenderId: st
 }
 
 /** A supplier's own bid, or an opened bid on a buyer's own tender. */
-export function findVisibleBid(db: Db, actor: Actor, id: string): Promise<BidRow | undefined> {
-  return actor.role === 'buyer'
-    ? openedBids(db, actor.id).selectAll('bids').where('bids.id', '=', id).executeTakeFirst()
-    : db.selectFrom('bids').selectAll().where('id', '=', id).where('supplierId', '=', actor.id).executeTakeFirst();
+export function findVisibleBid(db: Db, actor: Actor, id: string): Promise<BidWithBidder | undefined> {
+  const visible =
+    actor.role === 'buyer' ? openedBids(db, actor.id) : db.selectFrom('bids').where('supplierId', '=', actor.id);
+  return withBidders(visible).where('bids.id', '=', id).executeTakeFirst();
 }
 
-export async function visibleBid(db: Db, actor: Actor, id: string): Promise<BidRow> {
+export async function visibleBid(db: Db, actor: Actor, id: string): Promise<BidWithBidder> {
   return found(await findVisibleBid(db, actor, id), 'bid');
 }
 
-async function bidDetail(db: Db, bid: BidRow, tender: TenderRow): Promise<BidDetail> {
-  const stored = db.selectFrom('awards').select(['amount', 'itemIds']).where('bidId', '=', bid.id);
-  const award = bid.status === 'awarded' || bid.status === 'lost' ? await stored.executeTakeFirst() : undefined;
-  return Object.assign(tenderBidView({ ...bid, awardedAmount: award?.amount ?? null }, tender), {
+/** The awards of these bids' bidders, on either of their offers. The caller has shown that the reader may see the bids. */
+async function awardsBeside(db: Db, bids: (Pick<BidRow, 'bidderId'> & BidderFacts)[]) {
+  // Until its first offer is opened, there is no bidder, and so no award.
+  const bidderIds = bids.filter(({ messageCount }) => messageCount !== null).map(({ bidderId }) => bidderId);
+  if (bidderIds.length === 0) return [];
+  return db
+    .selectFrom('bids as first')
+    .innerJoin('awards', 'awards.tenderId', 'first.tenderId')
+    .innerJoin('bids', (join) => join.onRef('bids.id', '=', 'awards.bidId').onRef('bids.bidderId', '=', 'first.id'))
+    .select(['bids.bidderId', 'awards.tenderId', 'bidId', 'amount', 'itemIds', 'struckAt'])
+    .where('first.id', 'in', bidderIds)
+    .orderBy('number')
+    .execute();
+}
+
+async function bidDetail(db: Db, bid: BidWithBidder, tender: TenderRow): Promise<BidDetail> {
+  const awards = await awardsBeside(db, [bid]);
+  const won = awards.filter(({ bidId, struckAt }) => bidId === bid.id && struckAt === null);
+  const aliases = await itemAliases(db, tender.id, won[0]?.tenderId);
+  return Object.assign(tenderBidView(bid, tender, awards), {
     attachments: bid.documentCount > 0 ? await attachmentsOf(db, bid.id) : [],
     prices: await linePricesOf(db, bid),
-    awardedItemIds: award && bid.status === 'awarded' ? itemIdsOf(award) : undefined,
+    awardedItemIds: won.length > 0 ? won.flatMap(itemIdsOf).map((id) => aliases.get(id) ?? id) : undefined,
   });
 }
 
 /** Its version tells how often a bid was edited, which is for its supplier alone to know. */
-export async function ownBidDetail(db: Db, bid: BidRow, tender: TenderRow): Promise<BidDetail> {
+export async function ownBidDetail(db: Db, bid: BidWithBidder, tender: TenderRow): Promise<BidDetail> {
   return { ...(await bidDetail(db, bid, tender)), version: bid.version };
 }
 
@@ -76,36 +100,60 @@ export async function readBid(context: Context, actor: Actor, id: string): Promi
   return (actor.role === 'buyer' ? bidDetail : ownBidDetail)(db, await visibleBid(db, actor, id), tender);
 }
 
+/** How much a bid says of its supplier's place in a purchase: a result most, and then a bid that still waits for one. */
+const weightOf = (bid: string, part: string): Expression<number> => sql`case
+  when ${sql.ref(`${bid}.status`)} = 'awarded' then 3
+  when ${sql.ref(`${bid}.status`)} = 'lost' then 2
+  when ${sql.ref(`${bid}.status`)} = 'submitted' and ${sql.ref(`${part}.status`)} <> 'cancelled' then 1
+  else 0 end`;
+
+/** A supplier's bids, without those for which its bid on another part of the same purchase speaks: the weightier, or the later. */
+const lastWordsOf = (db: Db, supplier: SupplierActor) =>
+  db
+    .selectFrom('bids')
+    .innerJoin('tenders', 'tenders.id', 'bids.tenderId')
+    .where('bids.supplierId', '=', supplier.id)
+    .where(
+      sql<SqlBool>`not exists (
+        select 1 from tenders part join bids other on other."tenderId" = part.id and other."supplierId" = bids."supplierId"
+        where part."purchaseId" = tenders."purchaseId" and part.id <> tenders.id
+          and (${weightOf('other', 'part')}, part.num) > (${weightOf('bids', 'tenders')}, tenders.num))`,
+    );
+
+/** The round whose page shows a supplier's result, once both have opened. */
+export async function roundOfLastWord(
+  db: Db,
+  supplier: SupplierActor,
+  { rounds }: Purchase,
+): Promise<string | undefined> {
+  const ids = rounds.map(({ id }) => id);
+  const bid = await lastWordsOf(db, supplier).select('tenderId').where('tenderId', 'in', ids).executeTakeFirst();
+  return bid?.tenderId;
+}
+
 export async function listOwnBids(
   context: Context,
   supplier: SupplierActor,
   filter: BidFilter,
 ): Promise<Page<TenderBid>> {
+  const { db } = context;
   const now = context.now();
-  const bidOn = context.db.selectFrom('bids').select('tenderId').where('supplierId', '=', supplier.id);
+  const bidOn = db.selectFrom('bids').select('tenderId').where('supplierId', '=', supplier.id);
   await openDueTenders(context, (eb) => eb('id', 'in', bidOn));
-  let query = context.db
-    .selectFrom('bids')
-    .innerJoin('tenders', 'tenders.id', 'bids.tenderId')
-    .leftJoin('awards', 'awards.bidId', 'bids.id')
-    .select([
-      ...bidColumns,
-      'awards.amount as awardedAmount',
-      'sharedRank',
-      'withdrawnAt',
-      'title',
-      'category',
-      'currency',
-      'quantity',
-      'deadline',
-      'messageToOthers',
-      'followUpKind',
-      'decidedElsewhereAt',
-      'tenders.status as tenderStatus',
-    ])
-    .where('supplierId', '=', supplier.id);
+  let query = lastWordsOf(db, supplier)
+    .leftJoin('bidders', 'bidders.id', 'bids.bidderId')
+    .select(['bids.id', 'bids.bidderId', ...bidColumns, 'withdrawnAt', 'tenders.status as tenderStatus'])
+    .select(['title', 'category', 'currency', 'quantity', 'deadline', 'messageToOthers'])
+    .select(['followUpKind', 'publishedAt', 'isLead']);
   if (filter.status) query = query.where('bids.status', '=', filter.status);
-  return readPage(query, newestFirst, filter, (row) =>
-    tenderBidView(row, { ...row, status: statusAt({ status: row.tenderStatus, deadline: row.deadline }, now) }),
+  const { items: rows, nextCursor } = await readPage(query, newestFirst, filter, (row) => row);
+  const awards = await awardsBeside(db, rows);
+  const items = rows.map((row) =>
+    tenderBidView(
+      row,
+      { ...row, status: statusAt({ status: row.tenderStatus, deadline: row.deadline }, now) },
+      awards.filter(({ bidderId }) => bidderId === row.bidderId),
+    ),
   );
+  return { items, nextCursor };
 }

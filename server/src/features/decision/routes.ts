@@ -4,30 +4,33 @@ import {
   awardInput,
   bidOrderSchema,
   comparedBidSchema,
+  completionInput,
   fallThroughInput,
   pageOf,
   priceGridSchema,
 } from '@tender/models';
 
-import { awardTender, fallThrough } from './awards/award';
+import { awardTender } from './awards/award';
+import { completeTender } from './awards/delivery';
+import { fallThrough } from './awards/fallThrough';
 import { assessBid, readAssessedBid } from './comparison/assessment';
 import { priceTableOf } from './comparison/grid';
-import { comparedBids, gridFacts, openedTender } from './comparison/queries';
+import { comparedBids, gridFacts, openedPart } from './comparison/queries';
 import { endpoint, type Endpoint } from '../../purchase/endpoint';
 import { buyersStep } from '../tenders/routes';
 
 /** Up to this size, working a grid out takes less time than starting a thread for it. */
 const QUICK_GRID = { prices: 5000, bids: 100 };
 
-export const comparisonRoutes: Endpoint[] = [
+export const decisionRoutes: Endpoint[] = [
   endpoint({
     route: 'GET /tenders/:id/bids',
-    summary: 'Compare all live bids, once opened',
+    summary: "Compare each bidder's standing offer, once opened",
     access: 'buyer',
     query: bidOrderSchema,
     gives: pageOf(comparedBidSchema),
     handle: async ({ context, actor, id, query }) => ({
-      items: await comparedBids(context.db, await openedTender(context, actor, id), query),
+      items: await comparedBids(context.db, await openedPart(context, actor, id), query),
       nextCursor: null,
     }),
   }),
@@ -37,9 +40,10 @@ export const comparisonRoutes: Endpoint[] = [
     access: 'buyer',
     gives: priceGridSchema,
     async handle({ context, actor, id, reply }) {
-      const tender = await openedTender(context, actor, id);
-      const facts = () => gridFacts(context.db, tender);
-      if (tender.itemCount * tender.bidCount <= QUICK_GRID.prices && tender.bidCount <= QUICK_GRID.bids)
+      const opened = await openedPart(context, actor, id);
+      const { itemCount, bidCount } = opened.purchase.contest;
+      const facts = () => gridFacts(context.db, opened);
+      if (itemCount * bidCount <= QUICK_GRID.prices && bidCount <= QUICK_GRID.bids)
         return (await priceTableOf(await facts())).grid();
       return reply
         .type('application/json; charset=utf-8')
@@ -58,9 +62,16 @@ export const comparisonRoutes: Endpoint[] = [
   endpoint({
     ...buyersStep,
     route: 'POST /tenders/:id/award',
-    summary: 'Award one bid, or split the items among several; the others are lost',
+    summary: 'Award one bid of either round, or split the items among several; the others are lost',
     body: awardInput,
     handle: ({ context, actor, id, body }) => awardTender(context, actor, id, body),
+  }),
+  endpoint({
+    ...buyersStep,
+    route: 'POST /tenders/:id/complete',
+    summary: 'Confirm a delivery or, with none left, complete the tender without its freed items',
+    body: completionInput,
+    handle: ({ context, actor, id, body }) => completeTender(context, actor, id, body),
   }),
   endpoint({
     ...buyersStep,

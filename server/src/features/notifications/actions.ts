@@ -2,8 +2,8 @@ import type { MarkReadInput } from '@tender/models';
 
 import { countUnread, sayingColumns } from './queries';
 import { inSlices } from '../../platform/database/slices';
-import type { Reader } from '../../purchase/access';
 import type { Context } from '../../purchase/context';
+import type { Reader } from '../../purchase/visibility';
 import { write } from '../../purchase/write';
 
 /** Marks the named notifications read, or all of them without `ids`. */

@@ -5,9 +5,9 @@ import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 import { notificationsOf, notificationView } from './queries';
 import type { DigestKind, Row, Tables } from '../../platform/database/tables';
 import { timeWithZone } from '../../platform/timeText';
-import type { Reader } from '../../purchase/access';
 import { spendDigest } from '../../purchase/allowances';
 import type { Context } from '../../purchase/context';
+import type { Reader } from '../../purchase/visibility';
 
 /** `users` is the tender's buyer. */
 const eb = expressionBuilder<Tables, 'notifications' | 'tenders' | 'users'>();

@@ -2,8 +2,8 @@ import { SECOND, type Poll, type PollRequest } from '@tender/models';
 import pLimit from 'p-limit';
 
 import { countUnread, cursorBefore, inboxOf, notificationsAfter } from './queries';
-import type { Reader } from '../../purchase/access';
 import type { Context } from '../../purchase/context';
+import type { Reader } from '../../purchase/visibility';
 
 const LONGEST_WAIT = 10 * SECOND;
 

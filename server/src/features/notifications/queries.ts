@@ -15,8 +15,8 @@ import type { SelectQueryBuilder } from 'kysely';
 import type { Db, Row, Tables } from '../../platform/database/tables';
 import { readPage, type ListOrder } from '../../platform/paging';
 import { timeWithZone } from '../../platform/timeText';
-import { visibleTo, type Reader } from '../../purchase/access';
 import type { Context } from '../../purchase/context';
+import { visibleTo, type Reader } from '../../purchase/visibility';
 
 type TitledRow = Row<'notifications'> & { title: string; buyerName: string; deadline: number; timeZone: string | null };
 

@@ -13,7 +13,7 @@ import { visibleTender } from '../../purchase/access';
 import { askedSuppliers } from '../../purchase/asked';
 import type { TenderRow } from '../../purchase/change';
 import type { BuyerActor, Context } from '../../purchase/context';
-import { openedBids, standingAwards } from '../../purchase/seal';
+import { openedAwards, openedBids } from '../../purchase/seal';
 import { indexKeyOf } from '../accounts/listing';
 import { userById } from '../accounts/queries';
 
@@ -37,7 +37,11 @@ function passedOver(db: Db, { id, buyerId }: TenderRow) {
 }
 
 async function recentWinners(db: Db, buyerId: string): Promise<string[]> {
-  const winners = standingAwards(db, buyerId).select('bids.supplierId').orderBy('listOrder').limit(RECENT_AWARDS);
+  const winners = openedAwards(db, buyerId)
+    .where('struckAt', 'is', null)
+    .select('bids.supplierId')
+    .orderBy('listOrder')
+    .limit(RECENT_AWARDS);
   const rows = [
     ...(await winners.where('tenders.status', '=', 'awarded').execute()),
     ...(await winners.where('tenders.status', '=', 'completed').execute()),

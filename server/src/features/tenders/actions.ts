@@ -1,13 +1,6 @@
-import {
-  canMove,
-  extensionRefusal,
-  nextReminder,
-  publishingProblems,
-  type CompletionInput,
-  type OwnTenderDetail,
-} from '@tender/models';
+import { extensionRefusal, nextReminder, publishingProblems, type OwnTenderDetail } from '@tender/models';
 
-import { issueFollowUp, unlink } from './followUps';
+import { callOff, callOffRound, end, issueFollowUp } from './followUps';
 import { changeOwnTender } from './steps';
 import { termsOf } from './terms';
 import { invalid, requireValid } from '../../platform/refusal';
@@ -15,11 +8,10 @@ import { requireBiddingOpen } from '../../purchase/access';
 import { spend } from '../../purchase/allowances';
 import { followers } from '../../purchase/audience';
 import type { TenderChange } from '../../purchase/change';
-import type { Linked } from '../../purchase/changeTender';
 import type { BuyerActor, Context } from '../../purchase/context';
 import { published } from '../../purchase/published';
+import type { PurchaseChange } from '../../purchase/purchaseChange';
 import { requireStaying } from '../accounts/queries';
-import { confirmDelivery } from '../decision/awards/delivery';
 import { inviteWaiting } from '../invitations/picks';
 
 /** Has the suppliers of its category told. Beyond the buyer's allowance, they find the tender in Browse alone. */
@@ -29,11 +21,12 @@ async function announce(change: TenderChange): Promise<void> {
 }
 
 export function publishTender(context: Context, buyer: BuyerActor, id: string): Promise<OwnTenderDetail> {
-  return changeOwnTender(context, buyer, id, async (change, { earlier }) => {
+  return changeOwnTender(context, buyer, id, async (purchase) => {
+    const { asked: change, earlier } = purchase;
     const { tender, now } = change;
     change.requireMove('publish');
     requireStaying(buyer);
-    if (earlier) await issueFollowUp(change, earlier);
+    if (earlier) await issueFollowUp(purchase, earlier);
     requireValid(publishingProblems(termsOf(tender), now));
     await change.move('publish', { publishedAt: now, remindAt: nextReminder(published(tender).deadline, now) });
     await inviteWaiting(change);
@@ -47,27 +40,33 @@ export function extendDeadline(
   id: string,
   newDeadline: string,
 ): Promise<OwnTenderDetail> {
-  return changeOwnTender(context, buyer, id, async (change) => {
+  return changeOwnTender(context, buyer, id, async (purchase) => {
+    const change = purchase.asked;
     const { tender, now } = change;
     requireBiddingOpen(tender);
     const deadline = Date.parse(newDeadline);
     const refusal = extensionRefusal(deadline, published(tender).deadline, now);
     if (refusal) throw invalid({ deadline: refusal });
     await change.update({ deadline, remindAt: nextReminder(deadline, now), updatedAt: now });
+    // A correction that is being drafted keeps the original's deadline, unless the buyer has given it another.
+    const correction = tender.followedBy === null ? undefined : purchase.on(tender.followedBy);
+    if (correction?.tender.deadline === tender.deadline) await correction.update({ deadline });
     await change.record('extended');
     change.notify(await followers(change), 'extended');
   });
 }
 
-/** A final round ends with its first tender. When the round alone is cancelled, that tender stands. */
-export async function cancel(change: TenderChange, { earlier, later }: Linked, reason = ''): Promise<void> {
-  const { followUpKind, publishedAt } = change.tender;
-  if (later?.tender.followUpKind === 'final_round' && canMove(later.tender.status, 'cancel'))
-    await cancel(later, {}, reason);
-  await change.move('cancel', { cancelReason: reason || null });
-  await change.db.deleteFrom('waitingInvitees').where('tenderId', '=', change.tender.id).execute();
-  if (earlier && (followUpKind === 'final_round' || publishedAt === null)) await unlink(earlier, change.tender);
-  change.notify(await followers(change), 'cancelled');
+/** A follow-up that has not come into effect is called off by itself. Any other cancellation ends the purchase. */
+export async function cancel(change: PurchaseChange, reason = ''): Promise<void> {
+  const { asked, contest } = change;
+  asked.requireMove('cancel');
+  if (asked !== contest && asked.tender.openedAt === null) {
+    await callOff(change, asked, reason);
+    return asked.notify(await followers(asked), 'round_called_off');
+  }
+  await callOffRound(change, reason);
+  await end(contest, reason);
+  contest.notify(await followers(contest), 'cancelled');
 }
 
 export function cancelTender(
@@ -76,14 +75,5 @@ export function cancelTender(
   id: string,
   reason?: string,
 ): Promise<OwnTenderDetail> {
-  return changeOwnTender(context, buyer, id, (change, linked) => cancel(change, linked, reason));
-}
-
-export function completeTender(
-  context: Context,
-  buyer: BuyerActor,
-  id: string,
-  input: CompletionInput,
-): Promise<OwnTenderDetail> {
-  return changeOwnTender(context, buyer, id, (change) => confirmDelivery(change, input));
+  return changeOwnTender(context, buyer, id, (change) => cancel(change, reason));
 }

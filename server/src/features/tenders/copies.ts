@@ -10,9 +10,10 @@ import { reindexWords } from './words';
 import type { Tables } from '../../platform/database/tables';
 import { conflict } from '../../platform/refusal';
 import { visibleTender } from '../../purchase/access';
-import type { TenderChange } from '../../purchase/change';
-import { changeTender } from '../../purchase/changeTender';
+import { changePurchase } from '../../purchase/changeTender';
 import type { BuyerActor, Context } from '../../purchase/context';
+import { purchaseAround } from '../../purchase/parts';
+import type { PurchaseChange } from '../../purchase/purchaseChange';
 import { withCopies } from '../attachments/copies';
 import { attachmentRowsOf } from '../attachments/queries';
 import { insertAttachment } from '../attachments/rows';
@@ -28,7 +29,7 @@ async function copyTender(
   context: Context,
   buyer: BuyerActor,
   id: string,
-  differencesFrom: (original: TenderChange) => Promise<Differences>,
+  differencesFrom: (change: PurchaseChange) => Promise<Differences>,
 ): Promise<OwnTenderDetail> {
   const { termsVersion } = await visibleTender(context, buyer, id);
   const files = {
@@ -37,18 +38,22 @@ async function copyTender(
     originals: await attachmentRowsOf(context.db, id),
   } as const;
   return withCopies(context, files, (copies) =>
-    changeTender(context, id, async (original) => {
+    changePurchase(context, id, async (change) => {
+      const original = change.asked;
       const { db, tender, now } = original;
       if (tender.termsVersion !== termsVersion)
         throw conflict('terms_changed', 'The tender was changed while it was being copied. Try again.');
-      const { terms, values } = await differencesFrom(original);
+      const { terms, values } = await differencesFrom(change);
       const draft = await insertDraft(
         db,
         buyer,
         { ...termsOf(tender), ...terms },
         { ...values, itemCount: tender.itemCount, createdAt: now },
+        values.follows ? tender : undefined,
       );
-      await storeItems(db, draft.id, withIds(await itemsOf(db, id)));
+      const items = await itemsOf(db, id);
+      // Within a purchase, an item keeps its id for as long as it is the same goods.
+      await storeItems(db, draft.id, values.follows ? items : withIds(items));
       await reindexWords(db, draft.id);
       const placement = {
         ownerType: 'tender',
@@ -59,7 +64,7 @@ async function copyTender(
       } as const;
       for (const file of copies) await insertAttachment(db, file, placement);
       if (draft.follows !== null) await original.update({ followedBy: draft.id });
-      return ownTenderDetail(db, draft);
+      return ownTenderDetail(db, draft, await purchaseAround(db, draft));
     }),
   );
 }
@@ -77,8 +82,8 @@ export function draftFollowUp(
   id: string,
   input: FollowUpInput,
 ): Promise<OwnTenderDetail> {
-  return copyTender(context, buyer, id, async (earlier) => ({
+  return copyTender(context, buyer, id, async (change) => ({
     terms: input.kind === 'final_round' ? { visibility: 'closed', deadline: input.deadline ?? null } : {},
-    values: await followUpValues(earlier, input),
+    values: await followUpValues(change, input),
   }));
 }

@@ -1,19 +1,20 @@
 import type { OfferedTender, OwnTenderDetail, TenderDetail } from '@tender/models';
 
-import { finalistsOf, linkDetails } from './linkDetails';
 import { previousBidOf } from './previousBid';
 import { ownTenderView, sharedTenderView } from './views';
 import type { Db } from '../../platform/database/tables';
-import { visibleTender } from '../../purchase/access';
+import { visiblePart } from '../../purchase/access';
 import type { TenderRow } from '../../purchase/change';
 import { hasRole, type Actor, type BuyerActor, type Context, type SupplierActor } from '../../purchase/context';
 import { partyColumns } from '../../purchase/parties';
+import { isInFinalRound, linksFor, wasDecidedElsewhere, type Purchase } from '../../purchase/parts';
 import { published } from '../../purchase/published';
-import { userById } from '../accounts/queries';
+import type { Reader } from '../../purchase/visibility';
 import { attachmentsOf } from '../attachments/queries';
-import { bidVersionOf, liveBidOf, ownBidDetail } from '../bids/queries';
-import { awardsOf } from '../decision/awards/queries';
-import { awardDetails, partyDetails } from '../decision/awards/views';
+import { bidVersionOf, liveBidOf, ownBidDetail, roundOfLastWord } from '../bids/queries';
+import { readDecision } from '../decision/awards/queries';
+import { awardDetails, wonDetails } from '../decision/awards/views';
+import { finalistsOf } from '../decision/finalists';
 import { markViewed } from '../invitations/actions';
 import { invitationOf } from '../invitations/queries';
 import { invitationView } from '../invitations/views';
@@ -28,41 +29,54 @@ async function buyerOf(db: Db, tender: TenderRow): Promise<TenderDetail['buyer']
   return { orgName, city, deleted: deletedAt !== null };
 }
 
-export async function ownTenderDetail(db: Db, tender: TenderRow): Promise<OwnTenderDetail> {
+/** What any reader of a tender's page gets beside its terms. */
+async function commonDetails(db: Db, reader: Reader, tender: TenderRow, purchase: Purchase) {
   return {
-    ...ownTenderView(tender),
     buyer: await buyerOf(db, tender),
     attachments: await attachmentsOf(db, tender.id),
+    message: tender.followUpMessage,
+    cancelReason: tender.cancelReason,
+    ...(await linksFor(db, reader, purchase, tender)),
+  };
+}
+
+export async function ownTenderDetail(db: Db, tender: TenderRow, purchase: Purchase): Promise<OwnTenderDetail> {
+  const { contest, finalRound, rounds } = purchase;
+  return {
+    ...ownTenderView(tender),
+    need: rounds.some(({ id }) => id === tender.id) ? contest.need : null,
+    inFinalRound: isInFinalRound(tender, purchase),
+    decidedElsewhere: wasDecidedElsewhere(tender, purchase),
     version: tender.version,
     duplicatedFrom: tender.duplicatedFrom,
-    finalists: await finalistsOf(db, tender),
-    ...(await linkDetails(db, { id: tender.buyerId, role: 'buyer' }, tender)),
-    ...(await awardDetails(db, tender)),
+    finalists: await finalistsOf(db, (tender.id === contest.id && finalRound) || tender),
+    ...(await commonDetails(db, { id: tender.buyerId, role: 'buyer' }, tender, purchase)),
+    ...(await awardDetails(db, tender, await readDecision(db, purchase, tender))),
   };
 }
 
 export async function readOwnTender(context: Context, buyer: BuyerActor, id: string): Promise<OwnTenderDetail> {
-  return ownTenderDetail(context.db, await visibleTender(context, buyer, id));
+  const { tender, purchase } = await visiblePart(context, buyer, id);
+  return ownTenderDetail(context.db, tender, purchase);
 }
 
 async function readOfferedTender(context: Context, supplier: SupplierActor, id: string): Promise<OfferedTender> {
   const { db } = context;
-  const tender = await visibleTender(context, supplier, id);
+  const { tender, purchase } = await visiblePart(context, supplier, id);
   const bid = await liveBidOf(db, supplier, id);
   let invitation = await invitationOf(db, id, supplier.id);
   if (invitation?.status === 'sent') invitation = await markViewed(context, invitation);
-  const award = (await awardsOf(db, tender)).find(({ supplierId }) => supplierId === supplier.id);
+  const common = await commonDetails(db, supplier, tender, purchase);
   return {
     ...published(sharedTenderView(tender)),
+    ...common,
     viewer: 'supplier',
-    buyer: await buyerOf(db, tender),
-    attachments: await attachmentsOf(db, id),
+    leadId: (purchase.rounds.length > 1 && (await roundOfLastWord(db, supplier, purchase))) || common.leadId,
     myBid: bid ? await ownBidDetail(db, bid, tender) : null,
     bidVersion: bid?.version ?? (await bidVersionOf(db, supplier, id)),
     previousBid: await previousBidOf(db, supplier, tender),
-    ...(await linkDetails(db, supplier, tender)),
     myInvitation: invitation ? invitationView(invitation) : null,
-    ...(award && (await partyDetails(db, award, (await userById(db, tender.buyerId)).email))),
+    ...(await wonDetails(db, tender, await readDecision(db, purchase, tender), supplier.id)),
   };
 }
 

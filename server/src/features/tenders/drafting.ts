@@ -20,32 +20,41 @@ import { offeredTermsOf, requireEditable, storedTerms, termsChanged, termsOf } f
 import { reindexWords } from './words';
 import type { Db, Tables } from '../../platform/database/tables';
 import { conflict, invalid, requireValid } from '../../platform/refusal';
-import type { TenderChange, TenderRow } from '../../purchase/change';
-import type { Linked } from '../../purchase/changeTender';
+import type { TenderRow } from '../../purchase/change';
 import type { BuyerActor, Context } from '../../purchase/context';
+import { purchaseOf } from '../../purchase/parts';
+import type { PurchaseChange } from '../../purchase/purchaseChange';
 import { freeUsage } from '../../purchase/usage';
 import { write } from '../../purchase/write';
 import { removeLooseFiles } from '../attachments/looseFiles';
 import { deleteAttachments } from '../attachments/rows';
 
+async function nextReference(db: Db, buyerId: string): Promise<number> {
+  const { tenderCount } = await db
+    .updateTable('users')
+    .set((eb) => ({ tenderCount: eb('tenderCount', '+', 1) }))
+    .where('id', '=', buyerId)
+    .returning('tenderCount')
+    .executeTakeFirstOrThrow();
+  return tenderCount;
+}
+
+/** It begins a purchase, unless it joins that of `earlier`. */
 export async function insertDraft(
   db: Db,
   buyer: BuyerActor,
   terms: Terms,
   values: Partial<Insertable<Tables['tenders']>> & { createdAt: number },
+  earlier?: TenderRow,
 ): Promise<TenderRow> {
-  const { tenderCount: reference } = await db
-    .updateTable('users')
-    .set((eb) => ({ tenderCount: eb('tenderCount', '+', 1) }))
-    .where('id', '=', buyer.id)
-    .returning('tenderCount')
-    .executeTakeFirstOrThrow();
-  const identity = { id: randomUUID(), reference };
+  const identity = { id: randomUUID(), reference: earlier?.reference ?? (await nextReference(db, buyer.id)) };
   return db
     .insertInto('tenders')
     .values({
       ...storedTerms(terms, identity),
       ...identity,
+      purchaseId: earlier?.purchaseId ?? identity.id,
+      isLead: earlier ? 0 : 1,
       buyerId: buyer.id,
       status: 'draft',
       updatedAt: values.createdAt,
@@ -64,7 +73,7 @@ export async function createTender(
   return write(context, async ({ db }) => {
     const draft = await insertDraft(db, buyer, { ...blankTerms, ...terms }, { createdAt: context.now() });
     await reindexWords(db, draft.id);
-    return ownTenderDetail(db, draft);
+    return ownTenderDetail(db, draft, purchaseOf([draft]));
   });
 }
 
@@ -75,7 +84,7 @@ export async function editTender(
   { message, ...edits }: TenderEdits,
 ): Promise<OwnTenderDetail> {
   requireKnownCurrency(edits.currency);
-  return changeOwnTender(context, buyer, id, async (change) => {
+  return changeOwnTender(context, buyer, id, async ({ asked: change }) => {
     const { tender } = change;
     const terms = { ...termsOf(tender), ...edits, ...(tender.itemCount > 0 && wholeLot) };
     const values = storedTerms(terms, tender);
@@ -98,9 +107,34 @@ export async function editTender(
   });
 }
 
+/** Makes the draft of a correction a tender of its own, as when the original has ended before it was ready. */
+export function detachDraft(context: Context, buyer: BuyerActor, id: string): Promise<OwnTenderDetail> {
+  return changeOwnTender(context, buyer, id, async (change) => {
+    const { db, asked, earlier } = change;
+    const { tender, now } = asked;
+    if (tender.status !== 'draft' || tender.followUpKind !== 'correction')
+      throw conflict('wrong_status', 'Only the draft of a correction can be made a new tender. Duplicate any other.');
+    await unlink(change, tender);
+    const reference = await nextReference(db, buyer.id);
+    await asked.update({
+      ...storedTerms(termsOf(tender), { id, reference }),
+      purchaseId: id,
+      reference,
+      formerReference: null,
+      follows: null,
+      followUpKind: null,
+      followUpMessage: null,
+      duplicatedFrom: tender.follows,
+      deadline: tender.deadline === earlier?.tender.deadline ? null : tender.deadline,
+      updatedAt: now,
+    });
+  });
+}
+
 /** For a tender that was never published, and so has nothing under it but its items, files and history. */
-export async function removeDraft({ db, tender }: TenderChange, { earlier }: Linked): Promise<void> {
-  if (earlier) await unlink(earlier, tender);
+export async function removeDraft(change: PurchaseChange): Promise<void> {
+  const { db, tender } = change.asked;
+  await unlink(change, tender);
   await deleteAttachments(db, { ownerId: tender.id });
   await db.deleteFrom('tenders').where('id', '=', tender.id).execute();
   await reindexWords(db, tender.id);
@@ -109,11 +143,11 @@ export async function removeDraft({ db, tender }: TenderChange, { earlier }: Lin
 
 export async function deleteDraft(context: Context, buyer: BuyerActor, id: string): Promise<void> {
   await context.room.freeing(() =>
-    changeTenderStep(context, buyer, id, (change, linked) => {
-      const { status } = change.tender;
+    changeTenderStep(context, buyer, id, (change) => {
+      const { status } = change.asked.tender;
       if (status !== 'draft')
         throw conflict('wrong_status', `Only a draft can be deleted, and this tender is ${status}.`);
-      return removeDraft(change, linked);
+      return removeDraft(change);
     }),
   );
   // The draft is gone either way; the sweep retries a file that would not go.

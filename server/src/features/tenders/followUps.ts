@@ -1,62 +1,71 @@
 // What a follow-up does to the tender that it follows. It is made in copies.ts.
-import type { FollowUpInput } from '@tender/models';
+import { waysOn, type FollowUpInput, type FollowUpKind } from '@tender/models';
 import type { Insertable } from 'kysely';
 
 import type { Tables } from '../../platform/database/tables';
-import { conflict, invalid, notFound } from '../../platform/refusal';
-import { tenderById } from '../../purchase/access';
-import { bidders, followers, invitees } from '../../purchase/audience';
+import { conflict, found, invalid } from '../../platform/refusal';
+import { followers, invitees } from '../../purchase/audience';
 import type { TenderChange, TenderRow } from '../../purchase/change';
-import { openedBids } from '../../purchase/seal';
+import { isFinalRound } from '../../purchase/parts';
+import type { PurchaseChange } from '../../purchase/purchaseChange';
+import { readDecision } from '../decision/awards/queries';
+import { barred } from '../decision/awards/shares';
+import { finalistBidIdsOf } from '../decision/finalists';
+import { judgedOffers } from '../decision/offers';
 import { addInvitations } from '../invitations/actions';
 import { takeOverLinks } from '../invitations/links';
 import { tellInvited } from '../invitations/mailing';
 
-export const finalistBidIdsOf = ({ finalistBidIds }: TenderRow): string[] =>
-  JSON.parse(finalistBidIds ?? '[]') as string[];
+const MAX_PARTS = 100;
 
-function requireFollowable({ status, followUpKind }: TenderRow, kind: FollowUpInput['kind'] | null): void {
-  if (followUpKind === 'final_round') throw conflict('final_round', 'A final round takes no follow-up of its own.');
+function requireFollowable(tender: TenderRow, kind: FollowUpKind | null): void {
+  const { status } = tender;
+  if (isFinalRound(tender))
+    throw conflict(
+      'final_round',
+      'A final round takes no follow-up of its own. You can award an offer of either round.',
+    );
   if (kind === 'correction' && status !== 'published')
-    throw conflict('wrong_status', `Only a published tender can be corrected, and the original is ${status}.`);
+    throw conflict(
+      'wrong_status',
+      `Only a published tender can be corrected, and the original is ${status}. You can make a new tender in its place.`,
+    );
   if (kind === 'final_round' && status !== 'evaluating')
     throw conflict(
       'wrong_status',
-      `Final offers can be asked for only between the opening and the award, and the first tender is ${status}.`,
+      `Final offers can be asked for only between the opening and the award, and this tender is ${status}. ${waysOn[status]}`,
     );
 }
 
 /** The suppliers of these bids, each of which must still be in the running. */
-async function finalistsAmong({ db, tender }: TenderChange, bidIds: string[]): Promise<string[]> {
-  const bids = await openedBids(db, tender.buyerId)
-    .innerJoin('users', 'users.id', 'bids.supplierId')
-    .select(['supplierId', 'setAside', 'deletedAt'])
-    .where('tenders.id', '=', tender.id)
-    .where('bids.id', 'in', bidIds)
-    .execute();
-  if (bids.length < bidIds.length) throw notFound('bid');
-  if (bids.some(({ setAside }) => setAside !== null))
-    throw conflict('bid_set_aside', 'A bid that is set aside cannot be in a final round.');
-  if (bids.some(({ deletedAt }) => deletedAt !== null))
-    throw conflict('supplier_deleted', 'One of these suppliers has deleted its account.');
-  return bids.map(({ supplierId }) => supplierId);
+async function finalistsAmong({ db, purchase }: PurchaseChange, bidIds: string[]): Promise<string[]> {
+  const offers = await judgedOffers(db, purchase, await readDecision(db, purchase));
+  const byId = new Map(offers.map((offer) => [offer.id, offer]));
+  const chosen = bidIds.map((id) => found(byId.get(id), 'bid'));
+  for (const { bar } of chosen) if (bar) throw barred[bar]();
+  return chosen.map(({ supplierId }) => supplierId);
 }
 
-/** The columns that make a new draft this follow-up, if the tender can take it. */
+/** The columns that make a new draft this follow-up of the named tender, if that can take it. */
 export async function followUpValues(
-  earlier: TenderChange,
+  change: PurchaseChange,
   input: FollowUpInput,
 ): Promise<Partial<Insertable<Tables['tenders']>>> {
-  const { tender } = earlier;
+  const { tender, now } = change.asked;
+  const { finalRound, parts } = change.purchase;
   requireFollowable(tender, input.kind);
-  if (tender.followedBy !== null && (await tenderById(earlier.db, tender.followedBy)).status !== 'cancelled')
+  if (finalRound && finalRound.openedAt !== null)
+    throw conflict('already_followed', 'This tender has had its final round. You can award an offer of either round.');
+  if (input.kind === 'correction' ? tender.followedBy !== null : finalRound)
     throw conflict('already_followed', 'This tender already has a follow-up. Finish that one, or cancel or delete it.');
+  if (parts.length >= MAX_PARTS)
+    throw conflict('too_many_parts', `A purchase can have at most ${MAX_PARTS} parts. Duplicate it to start afresh.`);
   const link = { follows: tender.id, followUpKind: input.kind, followUpMessage: input.message || null };
   if (input.kind === 'correction') return link;
 
   const bidIds = [...new Set(input.bidIds)];
-  await finalistsAmong(earlier, bidIds);
-  return { ...link, finalistBidIds: JSON.stringify(bidIds), lockedAt: earlier.now };
+  await finalistsAmong(change, bidIds);
+  return { ...link, finalistBidIds: JSON.stringify(bidIds), lockedAt: now };
 }
 
 /** The buyer never learns who had bid on the original, so a correction must stay open to all who could see that. */
@@ -65,7 +74,7 @@ export function requireSameVisibility({ followUpKind, visibility }: TenderRow, w
     throw invalid({ visibility: "A correction keeps the original's visibility." });
 }
 
-async function replaceOriginal(correction: TenderChange, original: TenderChange): Promise<void> {
+async function replaceOriginal({ asked: correction }: PurchaseChange, original: TenderChange): Promise<void> {
   await correction.update({ visibility: original.tender.visibility });
   await original.move('cancel', { cancelReason: 'Corrected and reissued' });
   await takeOverLinks(correction, original.tender.id);
@@ -73,42 +82,39 @@ async function replaceOriginal(correction: TenderChange, original: TenderChange)
   await tellInvited(correction, await addInvitations(correction, await invitees(original)), 'reinvited');
 }
 
-async function askFinalists(round: TenderChange, first: TenderChange): Promise<void> {
-  const finalists = await finalistsAmong(first, finalistBidIdsOf(round.tender));
-  // Nothing that the other bidders can read of the first tender changes.
-  await first.update({ finalRoundAt: round.now });
+/** Nothing that the other bidders can read of the first round changes. */
+async function askFinalists(change: PurchaseChange, first: TenderChange): Promise<void> {
+  const round = change.asked;
+  const finalists = await finalistsAmong(change, finalistBidIdsOf(round.tender));
   await first.record('final_round_asked');
   await tellInvited(round, await addInvitations(round, finalists), 'final_round');
 }
 
 /** Part of publishing a follow-up. */
-export async function issueFollowUp(followUp: TenderChange, earlier: TenderChange): Promise<void> {
-  const kind = followUp.tender.followUpKind;
+export async function issueFollowUp(change: PurchaseChange, earlier: TenderChange): Promise<void> {
+  const kind = change.asked.tender.followUpKind;
   requireFollowable(earlier.tender, kind);
-  await (kind === 'correction' ? replaceOriginal : askFinalists)(followUp, earlier);
+  await (kind === 'correction' ? replaceOriginal : askFinalists)(change, earlier);
 }
 
-/** Frees a tender of a follow-up that is called off. */
-export async function unlink(earlier: TenderChange, { id }: TenderRow): Promise<void> {
-  if (earlier.tender.followedBy === id) await earlier.update({ followedBy: null, finalRoundAt: null });
+/** Frees the tender that a follow-up follows. */
+export async function unlink(change: PurchaseChange, { id, follows }: TenderRow): Promise<void> {
+  const earlier = follows === null ? undefined : change.on(follows);
+  if (earlier?.tender.followedBy === id) await earlier.update({ followedBy: null });
 }
 
-/** The round that was not awarded is cancelled for good. One that was still running stays sealed. */
-export async function endOtherRound(awarded: TenderChange, other: TenderChange | undefined): Promise<void> {
-  const isFinal = awarded.tender.followUpKind === 'final_round';
-  if (!other || other.tender.status === 'cancelled' || !(isFinal || other.tender.followUpKind === 'final_round'))
-    return;
-  await other.move('cancel', { decidedElsewhereAt: awarded.now, messageToOthers: awarded.tender.messageToOthers });
-  if (!isFinal) return awarded.update({ finalRoundAt: null });
+export async function end(part: TenderChange, reason: string): Promise<void> {
+  await part.move('cancel', { cancelReason: reason || null });
+  await part.db.deleteFrom('waitingInvitees').where('tenderId', '=', part.tender.id).execute();
+}
 
-  // Those who were not asked know of no other round: for them, the first tender's result is that they lost.
-  const asked = awarded.db.selectFrom('invitations').select('supplierId').where('tenderId', '=', awarded.tender.id);
-  await other.db
-    .updateTable('bids')
-    .set({ status: 'lost' })
-    .where('tenderId', '=', other.tender.id)
-    .where('status', '=', 'submitted')
-    .where('supplierId', 'not in', asked)
-    .execute();
-  other.notify(await bidders(other, { unlessStruck: true }), 'lost');
+export async function callOff(change: PurchaseChange, followUp: TenderChange, reason: string): Promise<void> {
+  await end(followUp, reason);
+  await unlink(change, followUp.tender);
+}
+
+/** Ends a final round that has not opened, if there is one. Its offers stay sealed for good. */
+export async function callOffRound(change: PurchaseChange, reason = ''): Promise<void> {
+  const { finalRound } = change.purchase;
+  if (finalRound?.openedAt === null) await callOff(change, change.on(finalRound.id), reason);
 }

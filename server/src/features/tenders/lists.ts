@@ -6,11 +6,12 @@ import { ownColumns, ownTenderView, sharedColumns, sharedTenderView, winnerView 
 import { prepared, type Slots } from '../../platform/database/prepared';
 import type { Tables } from '../../platform/database/tables';
 import { readPage, type ListOrder } from '../../platform/paging';
-import { visibleTo } from '../../purchase/access';
 import { WITHDRAWN } from '../../purchase/audience';
 import type { Context } from '../../purchase/context';
 import { openDueTenders, statusAt } from '../../purchase/opening';
+import { decidedElsewhere, inFinalRound, isFinalRound } from '../../purchase/parts';
 import { published } from '../../purchase/published';
+import { visibleTo } from '../../purchase/visibility';
 
 const byStatus: ListOrder = { direction: 'asc', columns: { 'tenders.listOrder': 'number', 'tenders.id': 'text' } };
 const soonestFirst: ListOrder = { direction: 'asc', columns: { 'tenders.deadline': 'number', 'tenders.id': 'text' } };
@@ -54,11 +55,18 @@ export async function listOwnTenders(context: Context, buyerId: string, filter: 
     .selectFrom('tenders')
     .leftJoin('winners', 'winners.tenderId', 'tenders.id')
     .select([...ownColumns, 'listOrder', 'winners.supplierName', 'winners.moreCount', 'winners.total'])
+    .select(inFinalRound)
     .where('tenders.buyerId', '=', buyerId)
+    .where('isLead', '=', 1)
     .where(await foundByBuyer(context.database, buyerId, filter.q))
     .where(matching(buyerId, filter));
   const page = await readPage(own, byStatus, filter, (row) =>
-    Object.assign(ownTenderView(row), { status: statusAt(row, now), winner: winnerView(row) }),
+    Object.assign(ownTenderView(row), {
+      status: statusAt(row, now),
+      winner: winnerView(row),
+      inFinalRound: Boolean(row.inFinalRound),
+      decidedElsewhere: false,
+    }),
   );
   return filter.cursor ? page : { ...page, needs: await countNeeds(context, buyerId) };
 }
@@ -87,8 +95,7 @@ export async function browseTenders(
       ...sharedColumns,
       'users.orgName',
       'users.city',
-      'tenders.followUpKind',
-      'tenders.decidedElsewhereAt',
+      decidedElsewhere,
       'bids.status as bidStatus',
       'invitations.status as invitationStatus',
       'invitations.sentAt',
@@ -106,10 +113,8 @@ export async function browseTenders(
       status: statusAt(row, now),
       viewer: 'supplier' as const,
       buyer: { orgName: row.orgName, city: row.city },
-      isFinalRound: row.followUpKind === 'final_round',
-      // On the first tender, only a finalist's bid is left as submitted.
-      decidedElsewhere:
-        row.decidedElsewhereAt !== null && (row.followUpKind === 'final_round' || row.bidStatus === 'submitted'),
+      isFinalRound: isFinalRound(row),
+      decidedElsewhere: Boolean(row.decidedElsewhere),
       myBidStatus: row.bidStatus,
       myInvitationStatus: row.invitationStatus,
     }),

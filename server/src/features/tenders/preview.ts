@@ -22,7 +22,7 @@ export async function previewLink(context: Context, token: string): Promise<Invi
     message: tender.followUpMessage,
     items: await itemsOf(db, tender.id),
     attachments: await attachmentsOf(db, tender.id),
-    notices: await allNotices(db, tender.id),
+    notices: await allNotices(db, tender),
     contact: link.email === null ? null : { name: link.label, email: link.email },
     declined: link.declinedAt !== null,
   };

@@ -4,7 +4,6 @@ import {
   cancellationInput,
   categories,
   categorySchema,
-  completionInput,
   currencySchema,
   draftTerms,
   extensionInput,
@@ -25,11 +24,11 @@ import {
 } from '@tender/models';
 import * as z from 'zod';
 
-import { cancelTender, completeTender, extendDeadline, publishTender } from './actions';
+import { cancelTender, extendDeadline, publishTender } from './actions';
 import { draftFollowUp, duplicateTender } from './copies';
 import { currencies } from './currencies';
 import { readOwnTender, readTender } from './detail';
-import { createTender, deleteDraft, editTender } from './drafting';
+import { createTender, deleteDraft, detachDraft, editTender } from './drafting';
 import { readHistory } from './history';
 import { readItems, replaceItems, savedItems } from './items/list';
 import { browseTenders, listOwnTenders } from './lists';
@@ -61,7 +60,7 @@ export const tenderRoutes: Endpoint[] = [
   }),
   endpoint({
     route: 'GET /tenders',
-    summary: "List a buyer's own tenders by status, or those that a supplier can bid on, soonest first",
+    summary: "List a buyer's purchases by status, or those that a supplier can bid on, soonest first",
     access: 'account',
     query: tenderFilter,
     gives: tenderPageSchema,
@@ -77,7 +76,7 @@ export const tenderRoutes: Endpoint[] = [
   }),
   endpoint({
     route: 'GET /tenders/:id/history',
-    summary: "Read a tender's history, oldest first",
+    summary: "Read the history of a tender's purchase, oldest first",
     access: 'account',
     query: pageRequest,
     gives: pageOf(historyEntrySchema),
@@ -120,13 +119,6 @@ export const tenderRoutes: Endpoint[] = [
   }),
   endpoint({
     ...buyersStep,
-    route: 'POST /tenders/:id/complete',
-    summary: 'Confirm delivery',
-    body: completionInput,
-    handle: ({ context, actor, id, body }) => completeTender(context, actor, id, body),
-  }),
-  endpoint({
-    ...buyersStep,
     route: 'POST /tenders/:id/duplicate',
     summary: 'Make a new draft with the same terms and files',
     limit: 'uploads',
@@ -139,6 +131,12 @@ export const tenderRoutes: Endpoint[] = [
     limit: 'drafts',
     body: followUpInput,
     handle: ({ context, actor, id, body }) => draftFollowUp(context, actor, id, body),
+  }),
+  endpoint({
+    ...buyersStep,
+    route: 'POST /tenders/:id/detach',
+    summary: 'Make the draft of a correction a new tender, with a reference of its own',
+    handle: ({ context, actor, id }) => detachDraft(context, actor, id),
   }),
   endpoint({
     route: 'DELETE /tenders/:id',

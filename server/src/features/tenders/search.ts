@@ -1,5 +1,5 @@
 import { referenceText, type Terms } from '@tender/models';
-import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
+import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 
 import { FEW_MATCHES, type Database } from '../../platform/database/database';
 import { holding, needlesOf, searchTextOf } from '../../platform/database/searchText';
@@ -12,9 +12,9 @@ const eb = expressionBuilder<Tables, 'tenders'>();
 
 export function tenderSearchText(
   { title, category, deliveryPlace }: Pick<Terms, 'title' | 'category' | 'deliveryPlace'>,
-  reference: number,
+  { reference, formerReference }: { reference: number; formerReference?: number | null },
 ): string {
-  return searchTextOf([referenceText(reference), title, category ?? '', deliveryPlace]);
+  return searchTextOf([referenceText(formerReference ?? reference), title, category ?? '', deliveryPlace]);
 }
 
 /** The tenders that hold a needle in one place: their numbers if they are few, or else a test for each tender. */
@@ -60,6 +60,24 @@ const inWinnersOf =
         );
   };
 
+/** A list shows one part of each purchase, which is also found by the references and titles of the others. */
+const inOtherPartsOf =
+  (buyerId: string): Place =>
+  async ({ db }, needle) => {
+    const leads = await db
+      .selectFrom('tenders')
+      .innerJoin('tenders as lead', (join) =>
+        join.onRef('lead.purchaseId', '=', 'tenders.purchaseId').on('lead.isLead', '=', 1),
+      )
+      .select('lead.num')
+      .where('tenders.buyerId', '=', buyerId)
+      .where('tenders.isLead', '=', sql.lit(0))
+      .where(holding('tenders', needle))
+      .limit(FEW_MATCHES)
+      .execute();
+    return leads.map(({ num }) => num);
+  };
+
 const inBuyersName: Place = async (database, needle) => {
   const named = database.db
     .selectFrom('buyers')
@@ -86,7 +104,7 @@ async function foundIn(database: Database, places: Place[], query?: string): Pro
 }
 
 export function foundByBuyer(database: Database, buyerId: string, query?: string): Promise<Expression<SqlBool>> {
-  return foundIn(database, [inHeading, inWords, inWinnersOf(buyerId)], query);
+  return foundIn(database, [inHeading, inWords, inWinnersOf(buyerId), inOtherPartsOf(buyerId)], query);
 }
 
 /** Never by the winner, whom a supplier is not told. */

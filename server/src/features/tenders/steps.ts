@@ -1,26 +1,26 @@
 import type { OwnTenderDetail } from '@tender/models';
 
 import { ownTenderDetail } from './detail';
-import { requireVisible } from '../../purchase/access';
-import type { TenderChange } from '../../purchase/change';
-import { changeLinked, type Linked } from '../../purchase/changeTender';
+import { changePurchase } from '../../purchase/changeTender';
 import type { BuyerActor, Context } from '../../purchase/context';
+import type { PurchaseChange } from '../../purchase/purchaseChange';
+import { requireVisible } from '../../purchase/visibility';
 
-type Step<Result> = (change: TenderChange, linked: Linked) => Promise<Result>;
+type Step<Result> = (change: PurchaseChange) => Promise<Result>;
 
-/** A step by the owner, which makes the tender's next version. */
+/** A step by the owner, which makes the next version of the tender that it names. */
 export function changeTenderStep<Result>(
   context: Context,
   buyer: BuyerActor,
   id: string,
   work: Step<Result>,
 ): Promise<Result> {
-  return changeLinked(context, id, async (change, linked) => {
-    const { db, tender } = change;
-    await requireVisible(db, buyer, tender);
-    change.requireVersion(tender.version, 'tender');
-    await change.update({ version: tender.version + 1 });
-    return work(change, linked);
+  return changePurchase(context, id, async (change) => {
+    const { db, asked } = change;
+    await requireVisible(db, buyer, asked.tender);
+    asked.requireVersion(asked.tender.version, 'tender');
+    await asked.update({ version: asked.tender.version + 1 });
+    return work(change);
   });
 }
 
@@ -31,8 +31,9 @@ export function changeOwnTender(
   id: string,
   work: Step<void>,
 ): Promise<OwnTenderDetail> {
-  return changeTenderStep(context, buyer, id, async (change, linked) => {
-    await work(change, linked);
-    return ownTenderDetail(change.db, change.tender);
+  return changeTenderStep(context, buyer, id, async (change) => {
+    await work(change);
+    await change.arrange();
+    return ownTenderDetail(change.db, change.asked.tender, change.purchase);
   });
 }

@@ -43,17 +43,17 @@ export function offeredTermsOf(tender: StoredTerms): ReturnType<typeof termsOf> 
 
 export function storedTerms(
   terms: Terms,
-  { id, reference }: Pick<TenderRow, 'id' | 'reference'>,
+  tender: Pick<TenderRow, 'id' | 'reference'>,
 ): StoredTerms & Pick<TenderRow, 'searchText'> {
   return {
     ...terms,
     budget: terms.budget === null ? null : toHundredths(terms.budget),
     quantity: terms.quantity === null ? null : toThousandths(terms.quantity),
     privateBudget: terms.privateBudget ? 1 : 0,
-    requirements: storedRequirements(id, terms.requirements),
+    requirements: storedRequirements(tender.id, terms.requirements),
     partialBids: terms.partialBids ? 1 : 0,
     deadline: terms.deadline === null ? null : Date.parse(terms.deadline),
-    searchText: tenderSearchText(terms, reference),
+    searchText: tenderSearchText(terms, tender),
   };
 }
 

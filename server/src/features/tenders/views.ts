@@ -11,11 +11,13 @@ import type { Nullable } from 'kysely';
 import { offeredTermsOf } from './terms';
 import type { Row } from '../../platform/database/tables';
 import type { TenderRow } from '../../purchase/change';
+import { isReplaced, type Placed } from '../../purchase/parts';
 
 export const sharedColumns = [
   'tenders.id',
   'tenders.buyerId',
   'tenders.reference',
+  'tenders.formerReference',
   'tenders.title',
   'tenders.description',
   'tenders.category',
@@ -31,6 +33,9 @@ export const sharedColumns = [
   'tenders.deliveryPlace',
   'tenders.deadline',
   'tenders.status',
+  'tenders.followUpKind',
+  'tenders.publishedAt',
+  'tenders.isLead',
   'tenders.termsVersion',
   'tenders.createdAt',
   'tenders.updatedAt',
@@ -43,16 +48,22 @@ export const ownColumns = [
   'openedAt',
   'need',
   'follows',
-  'followUpKind',
   'followedBy',
-  'finalRoundAt',
-  'decidedElsewhereAt',
 ] as const;
 
-type SharedRow = Pick<
-  TenderRow,
-  keyof Terms | 'id' | 'buyerId' | 'reference' | 'status' | 'itemCount' | 'termsVersion' | 'createdAt' | 'updatedAt'
->;
+type SharedRow = Placed &
+  Pick<
+    TenderRow,
+    | keyof Terms
+    | 'id'
+    | 'buyerId'
+    | 'reference'
+    | 'formerReference'
+    | 'itemCount'
+    | 'termsVersion'
+    | 'createdAt'
+    | 'updatedAt'
+  >;
 type OwnRow = SharedRow & Pick<TenderRow, Exclude<(typeof ownColumns)[number], `tenders.${string}`>>;
 type WinnerRow = Nullable<Pick<Row<'winners'>, 'supplierName' | 'moreCount' | 'total'>>;
 
@@ -61,8 +72,10 @@ export function sharedTenderView(tender: SharedRow): SharedTender {
   return {
     id: tender.id,
     buyerId: tender.buyerId,
-    reference: referenceText(tender.reference),
+    reference: referenceText(tender.formerReference ?? tender.reference),
+    purchaseReference: referenceText(tender.reference),
     status: tender.status,
+    replaced: isReplaced(tender),
     itemCount: tender.itemCount,
     termsVersion: tender.termsVersion,
     createdAt: toTimestamp(tender.createdAt),
@@ -71,7 +84,7 @@ export function sharedTenderView(tender: SharedRow): SharedTender {
   };
 }
 
-export function ownTenderView(tender: OwnRow): OwnTender {
+export function ownTenderView(tender: OwnRow): Omit<OwnTender, 'inFinalRound' | 'decidedElsewhere'> {
   return {
     viewer: 'buyer',
     bidCount: tender.bidCount,
@@ -82,8 +95,6 @@ export function ownTenderView(tender: OwnRow): OwnTender {
     follows: tender.follows,
     followUpKind: tender.followUpKind,
     followedBy: tender.followedBy,
-    inFinalRound: tender.finalRoundAt !== null,
-    decidedElsewhere: tender.decidedElsewhereAt !== null,
     ...sharedTenderView(tender),
     budget: tender.budget === null ? null : fromHundredths(tender.budget),
   };

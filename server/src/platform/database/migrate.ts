@@ -14,6 +14,7 @@ import { addressBook } from './migrations/0010-contacts';
 import { mail } from './migrations/0011-mail';
 import { winnersAndWords } from './migrations/0012-winners';
 import { limits } from './migrations/0013-limits';
+import { purchases } from './migrations/0014-purchases';
 import type { SchemaDialect } from './migrations/schemaDialect';
 import type { Db } from './tables';
 
@@ -32,6 +33,7 @@ const migrations: Record<string, (dialect: SchemaDialect) => string[]> = {
   '0011-mail': mail,
   '0012-winners': winnersAndWords,
   '0013-limits': limits,
+  '0014-purchases': purchases,
 };
 
 /** Applies what is missing in one transaction. Kysely's lock makes servers that start together take turns. */

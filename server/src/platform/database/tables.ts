@@ -38,6 +38,7 @@ interface Users {
   city: string;
   description: string;
   tenderCount: Generated<number>;
+  awardCount: Generated<number>;
   ratingCount: Generated<number>;
   starSum: Generated<number>;
   stars1: Generated<number>;
@@ -64,7 +65,14 @@ interface Tenders {
   num: GeneratedAlways<number>;
   id: string;
   buyerId: string;
+  /** The id of its purchase's first part. */
+  purchaseId: string;
+  /** Of its purchase. */
   reference: number;
+  /** On a follow-up that format 3 or an earlier one stored, which had a reference of its own. */
+  formerReference: number | null;
+  /** The part that stands for its purchase in lists. `PurchaseChange` keeps it. */
+  isLead: 0 | 1;
   title: string;
   description: string;
   category: Category | null;
@@ -95,16 +103,12 @@ interface Tenders {
   finalistBidIds: string | null;
   /** Cleared if that follow-up is called off. */
   followedBy: string | null;
-  /** When its final round was published; cleared if that round is cancelled. */
-  finalRoundAt: number | null;
-  /** When it was cancelled by the award of its other round. */
-  decidedElsewhereAt: number | null;
   cancelReason: string | null;
   publishedAt: number | null;
   lockedAt: number | null;
   remindAt: number | null;
   openedAt: number | null;
-  /** Of the largest award that stands. */
+  /** Of the largest award that stands. `settle` keeps it, with `reviewedAt` and each status that follows from awards. */
   awardedBidId: string | null;
   messageToOthers: string | null;
   /** Set once no award is left to review. */
@@ -128,17 +132,14 @@ interface Bids {
   id: string;
   tenderId: string;
   supplierId: string;
+  /** Its own id or, on a final offer, that of its supplier's first. */
+  bidderId: string;
   price: number;
   /** Null on a tender with one price, as is `itemCount`. */
   pricedItems: number | null;
   itemCount: number | null;
   /** A JSON array; null on a tender without requirements. */
   answers: string | null;
-  /** The buyer's reason. This and the adjustments, a JSON array, are hers alone. */
-  setAside: string | null;
-  adjustments: Generated<string>;
-  messageCount: Generated<number>;
-  lastMessageFrom: Role | null;
   deliveryDays: number;
   validityDays: number;
   note: string;
@@ -152,18 +153,32 @@ interface Bids {
   fingerprint: string;
   /** The supplier's, if it lay between the tender's publication and the latest receipt. */
   passwordResetAt: number | null;
-  sharedRank: number | null;
-  starSumAtAward: number | null;
-  ratingCountAtAward: number | null;
-  onTimeCountAtAward: number | null;
-  lateCountAtAward: number | null;
-  backedOutCountAtAward: Generated<number>;
   submittedAt: number;
   updatedAt: number;
 }
 
+/** What belongs to a supplier within a purchase, whichever of its offers is meant. The opening makes the row. */
+interface Bidders {
+  /** That of its first offer. */
+  id: string;
+  /** The buyer's reason. This and the adjustments, a JSON array, are hers alone. */
+  setAside: string | null;
+  adjustments: Generated<string>;
+  messageCount: Generated<number>;
+  lastMessageFrom: Role | null;
+  sharedRank: number | null;
+  starSumAtAward: Generated<number>;
+  ratingCountAtAward: Generated<number>;
+  onTimeCountAtAward: Generated<number>;
+  lateCountAtAward: Generated<number>;
+  backedOutCountAtAward: Generated<number>;
+}
+
 interface Awards {
+  id: string;
+  number: number;
   bidId: string;
+  /** The first round, whichever round its bid is of. */
   tenderId: string;
   amount: number;
   /** A JSON array. */
@@ -175,7 +190,7 @@ interface Awards {
   delivery: 'on_time' | 'late' | null;
   /** A struck award stays as a record, and counts for nothing. */
   struckAt: number | null;
-  /** When it last took on freed items. Delivery then runs from there. */
+  /** Up to format 3, an award could take on freed items. Its delivery then runs from this time. */
   grownAt: number | null;
   struckReason: string | null;
   backedOut: Generated<0 | 1>;
@@ -286,8 +301,7 @@ interface Questions {
 
 interface Reviews {
   id: string;
-  /** Of the award that it reviews. */
-  bidId: string;
+  bidderId: string;
   tenderId: string;
   buyerId: string;
   supplierId: string;
@@ -365,8 +379,8 @@ export interface Tables {
   /** A tender, perhaps deleted, whose words have yet to follow its latest change. */
   staleWords: { tenderId: string; changeId: string };
   history: { num: GeneratedAlways<number>; tenderId: string; event: HistoryEvent; at: number };
-  /** A tender's buyer, bidders and invitees, as they were named at its opening. */
-  parties: { tenderId: string; userId: string; orgName: string; city: string; sortName: string };
+  /** A purchase's buyer, bidders and invitees, as they were named at its first opening. */
+  parties: { purchaseId: string; userId: string; orgName: string; city: string; sortName: string };
   items: Items;
   bids: Bids;
   /** A bid's `LinePrice` list as JSON: it is only ever written and read whole. */
@@ -378,7 +392,15 @@ export interface Tables {
     statement: string;
     saveId: string | null;
   };
-  messages: { num: GeneratedAlways<number>; id: string; bidId: string; author: Role; text: string; createdAt: number };
+  messages: {
+    num: GeneratedAlways<number>;
+    id: string;
+    bidderId: string;
+    author: Role;
+    text: string;
+    createdAt: number;
+  };
+  bidders: Bidders;
   awards: Awards;
   winners: Winners;
   attachments: Attachments;

@@ -67,6 +67,7 @@ export const writes = {
   'DELETE /attachments/{id}': NO_BODY,
   'POST /tenders/{id}/extend': ({ world }) => [{ deadline: world.inHours(400) }],
 
+  'POST /tenders/{id}/detach': NO_BODY,
   'POST /bids/{id}/fall-through': () => [{ reason: 'They withdrew.', backedOut: true }],
   'POST /bids/{id}/messages': () => [{ text: 'Is this for a whole year?' }],
   'PUT /bids/{id}/assessment': () => [

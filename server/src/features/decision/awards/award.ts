@@ -1,124 +1,97 @@
-import { toHundredths, type AwardInput, type FallThroughInput, type OwnTenderDetail } from '@tender/models';
+import { randomUUID } from 'node:crypto';
+
+import {
+  standingOffers,
+  toHundredths,
+  type AwardInput,
+  type Decision,
+  type OwnTenderDetail,
+  type Share,
+} from '@tender/models';
 import { sql } from 'kysely';
 
-import { strikeAward } from './fallThrough';
-import { awardsOf, freedItemIdsOf, itemIdsOf, struckAwardsOf } from './queries';
-import { freedChoices, winningShares, type WinningShare } from './shares';
-import { relistWinners } from './winners';
-import { conflict } from '../../../platform/refusal';
-import { bidders } from '../../../purchase/audience';
-import type { TenderChange } from '../../../purchase/change';
-import type { Linked } from '../../../purchase/changeTender';
+import { readDecision } from './queries';
+import { settle } from './settle';
+import { winningShares } from './shares';
+import { WITHDRAWN } from '../../../purchase/audience';
 import type { BuyerActor, Context } from '../../../purchase/context';
-import { openedBids } from '../../../purchase/seal';
-import { tenderIdOfBid } from '../../bids/queries';
-import { endOtherRound } from '../../tenders/followUps';
+import type { PurchaseChange } from '../../../purchase/purchaseChange';
+import { callOffRound } from '../../tenders/followUps';
 import { changeOwnTender } from '../../tenders/steps';
+import { judgedOffers, type JudgedOffer } from '../offers';
 
-const isComparable = sql`coalesce(${sql.ref('bids.pricedItems')}, 0) = ${sql.ref('tenders.itemCount')} and ${sql.ref('setAside')} is null`;
-/** Equal prices share a rank, and a bid that leaves items out or is set aside has none. */
-const priceRank = sql<
-  number | null
->`case when ${isComparable} then rank() over (partition by ${isComparable} order by price) end`;
-
-/** Every bid keeps its supplier's standing as the buyer saw it when choosing. */
-async function decideBids({ db, tender }: TenderChange, shareRank = false): Promise<void> {
-  const standings = openedBids(db, tender.buyerId)
-    .innerJoin('users', 'users.id', 'bids.supplierId')
-    .select(['bids.id', 'starSum', 'ratingCount', 'onTimeCount', 'lateCount', 'backedOutCount'])
-    .select(priceRank.as('priceRank'))
-    .where('tenders.id', '=', tender.id);
+/** Every bidder keeps its supplier's standing as the buyer saw it when choosing. */
+async function keepStandings({ db, purchase }: PurchaseChange): Promise<void> {
   await db
-    .updateTable('bids')
-    .from(standings.as('standing'))
+    .updateTable('bidders')
+    .from(['bids', 'users'])
     .set(({ ref }) => ({
-      status: 'lost',
-      sharedRank: shareRank ? ref('priceRank') : null,
+      sharedRank: null,
       starSumAtAward: ref('starSum'),
       ratingCountAtAward: ref('ratingCount'),
       onTimeCountAtAward: ref('onTimeCount'),
       lateCountAtAward: ref('lateCount'),
       backedOutCountAtAward: ref('backedOutCount'),
     }))
-    .whereRef('bids.id', '=', 'standing.id')
+    .where('bids.tenderId', '=', purchase.contest.id)
+    .where('bids.status', '<>', WITHDRAWN)
+    .whereRef('bidders.id', '=', 'bids.id')
+    .whereRef('users.id', '=', 'bids.supplierId')
     .execute();
 }
 
-async function storeAwards({ db, tender, now }: TenderChange, shares: WinningShare[], reason = ''): Promise<void> {
-  const awards = shares.map(({ bidId, price, itemIds }) => ({
+/** Equal prices share a rank, and an offer that leaves items out or does not count has none. */
+async function shareRanks({ db, database, purchase }: PurchaseChange, standing: JudgedOffer[]): Promise<void> {
+  const { itemCount } = purchase.contest;
+  const ids = standing
+    .filter(({ counts, pricedItems }) => counts && (pricedItems ?? 0) === itemCount)
+    .map(({ id }) => id);
+  const ranks = db
+    .selectFrom('bids')
+    .select(['bidderId', sql<number>`rank() over (order by price)`.as('place')])
+    .where(database.oneOf('bids.id', sql`${JSON.stringify(ids)}`));
+  await db
+    .updateTable('bidders')
+    .from(ranks.as('ranks'))
+    .set(({ ref }) => ({ sharedRank: ref('ranks.place') }))
+    .whereRef('bidders.id', '=', 'ranks.bidderId')
+    .execute();
+}
+
+/** What the first award does beside awarding. It ends the choice for all, so each bidder hears of it, once. */
+async function closeChoice(change: PurchaseChange, offers: JudgedOffer[], input: AwardInput): Promise<void> {
+  const standing = standingOffers(offers);
+  await callOffRound(change);
+  await keepStandings(change);
+  if (input.shareRank) await shareRanks(change, standing);
+  await change.contest.update({ messageToOthers: input.messageToOthers || null });
+  for (const { tenderId, supplierId, bar } of standing)
+    if (bar !== 'fell_through') change.on(tenderId).notify([supplierId], 'lost');
+}
+
+async function storeAwards({ db, contest }: PurchaseChange, shares: Share[], reason = ''): Promise<void> {
+  const { awardCount } = await db
+    .updateTable('users')
+    .set((eb) => ({ awardCount: eb('awardCount', '+', shares.length) }))
+    .where('id', '=', contest.tender.buyerId)
+    .returning('awardCount')
+    .executeTakeFirstOrThrow();
+  const awards = shares.map(({ bidId, price, itemIds }, index) => ({
+    id: randomUUID(),
+    number: awardCount - shares.length + index + 1,
     bidId,
-    tenderId: tender.id,
+    tenderId: contest.tender.id,
     amount: toHundredths(price),
     itemIds: JSON.stringify(itemIds),
     reason: reason || null,
-    awardedAt: now,
+    awardedAt: contest.now,
   }));
-  await db
-    .insertInto('awards')
-    .values(awards)
-    .onConflict((clash) =>
-      clash.column('bidId').doUpdateSet(({ ref }) => ({
-        amount: ref('excluded.amount'),
-        itemIds: ref('excluded.itemIds'),
-        grownAt: now,
-        reason: sql<
-          string | null
-        >`coalesce(awards.reason || ${'\n'} || excluded.reason, awards.reason, excluded.reason)`,
-      })),
-    )
-    .execute();
-  await db
-    .updateTable('bids')
-    .set({ status: 'awarded', sharedRank: null })
-    .where(
-      'id',
-      'in',
-      shares.map(({ bidId }) => bidId),
-    )
-    .execute();
+  await db.insertInto('awards').values(awards).execute();
 }
 
-async function awardAfresh(change: TenderChange, { earlier, later }: Linked, input: AwardInput): Promise<void> {
-  change.requireMove('award');
-  const shares = await winningShares(change, input);
-  await decideBids(change, input.shareRank);
-  await storeAwards(change, shares, input.reason);
-  await change.move('award', { awardedBidId: shares[0]?.bidId, messageToOthers: input.messageToOthers || null });
-  await endOtherRound(change, change.tender.followUpKind === 'final_round' ? earlier : later);
-  // A bidder in both rounds hears this round's result alone, and one whose award was struck has heard already.
-  change.notify(await bidders(change, { unlessStruck: true }), 'lost');
-  change.notify(
-    shares.map(({ supplierId }) => supplierId),
-    'awarded',
-  );
-}
-
-/** The items of a struck award go to other bids, beside the awards that stand. Only the takers are told. */
-async function awardFreedItems(change: TenderChange, input: AwardInput): Promise<void> {
-  const { db, tender } = change;
-  const standing = await awardsOf(db, tender);
-  const freed = new Set(freedItemIdsOf(standing, await struckAwardsOf(db, tender)));
-  if (freed.size === 0) change.requireMove('award');
-
-  const choices = await freedChoices(change, input, freed);
-  const takers = new Set(choices.map(({ bidId }) => bidId));
-  const growing = standing.filter(({ bidId }) => takers.has(bidId));
-  if (growing.some(({ deliveredAt }) => deliveredAt !== null))
-    throw conflict('already_delivered', 'An award that has been delivered cannot grow.');
-  const held = growing.flatMap((award) => itemIdsOf(award).map((itemId) => ({ itemId, bidId: award.bidId })));
-  const shares = await winningShares(change, { items: [...choices, ...held], acceptExpired: input.acceptExpired });
-
-  await storeAwards(change, shares, input.reason);
-  await change.update({ awardedBidId: (await awardsOf(db, tender))[0]?.bidId });
-  await change.record('items_reassigned');
-  change.notify(
-    shares.map(({ supplierId }) => supplierId),
-    'awarded',
-  );
-  change.notify(
-    growing.map(({ supplierId }) => supplierId),
-    'award_grew',
-  );
+/** While awards stand, a split can name any item that is not bought, and a bid by itself takes freed ones. */
+function canAddAward({ status, itemCount, boughtItemIds, freedItemIds }: Decision, { items }: AwardInput): boolean {
+  return status === 'awarded' && (items ? boughtItemIds.size < itemCount : freedItemIds.length > 0);
 }
 
 export function awardTender(
@@ -127,19 +100,20 @@ export function awardTender(
   id: string,
   input: AwardInput,
 ): Promise<OwnTenderDetail> {
-  return changeOwnTender(context, buyer, id, async (change, linked) => {
-    await (change.tender.status === 'awarded' ? awardFreedItems(change, input) : awardAfresh(change, linked, input));
-    await relistWinners(change);
-  });
-}
+  return changeOwnTender(context, buyer, id, async (change) => {
+    const { db, purchase, contest } = change;
+    change.requireRound();
+    const decision = await readDecision(db, purchase);
+    const isAddition = canAddAward(decision, input);
+    if (!isAddition) contest.requireMove('award');
 
-export async function fallThrough(
-  context: Context,
-  buyer: BuyerActor,
-  bidId: string,
-  input: FallThroughInput,
-): Promise<OwnTenderDetail> {
-  return changeOwnTender(context, buyer, await tenderIdOfBid(context, buyer, bidId), (change) =>
-    strikeAward(change, bidId, input),
-  );
+    const offers = await judgedOffers(db, purchase, decision);
+    const shares = await winningShares(change, decision, offers, input);
+    await (isAddition ? contest.record('items_reassigned') : closeChoice(change, offers, input));
+    await storeAwards(change, shares, input.reason);
+    await settle(change);
+    const winningIds = new Set(shares.map(({ bidId }) => bidId));
+    for (const { tenderId, supplierId, bidderId } of offers.filter((offer) => winningIds.has(offer.id)))
+      change.on(tenderId).notify([supplierId], decision.awardsOf(bidderId).length > 0 ? 'award_grew' : 'awarded');
+  });
 }

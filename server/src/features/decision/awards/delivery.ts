@@ -1,24 +1,21 @@
-import type { CompletionInput } from '@tender/models';
+import type { CompletionInput, OwnTenderDetail } from '@tender/models';
 
-import { awardsOf, chosenAward } from './queries';
+import { chosenAward, readDecision, type AwardRow } from './queries';
+import { settle } from './settle';
 import { conflict } from '../../../platform/refusal';
-import type { TenderChange } from '../../../purchase/change';
+import type { BuyerActor, Context } from '../../../purchase/context';
+import type { PurchaseChange } from '../../../purchase/purchaseChange';
+import { changeOwnTender } from '../../tenders/steps';
 
-/** Confirms that an award was delivered, which counts on its supplier's profile. The last one completes the tender. */
-export async function confirmDelivery(change: TenderChange, input: CompletionInput): Promise<void> {
-  const { db, tender, now } = change;
-  const { onTime } = input;
-  change.requireMove('complete');
-  const awards = await awardsOf(db, tender);
-  const { bidId, supplierId, deliveredAt } = chosenAward(awards, input.bidId);
-  if (deliveredAt !== null) throw conflict('already_delivered', 'You have already confirmed this delivery.');
-
-  const isLast = awards.every((award) => award.bidId === bidId || award.deliveredAt !== null);
-  await (isLast ? change.move('complete') : change.record('part_delivered'));
+/** A delivery counts on its supplier's profile. */
+async function confirmDelivery(change: PurchaseChange, award: AwardRow, onTime: boolean | undefined): Promise<void> {
+  const { db, contest } = change;
+  if (award.deliveredAt !== null)
+    throw conflict('already_delivered', 'You have already confirmed this delivery. You can review its supplier.');
   await db
     .updateTable('awards')
-    .set({ deliveredAt: now, delivery: onTime === undefined ? null : onTime ? 'on_time' : 'late' })
-    .where('bidId', '=', bidId)
+    .set({ deliveredAt: contest.now, delivery: onTime === undefined ? null : onTime ? 'on_time' : 'late' })
+    .where('id', '=', award.id)
     .execute();
   await db
     .updateTable('users')
@@ -27,7 +24,26 @@ export async function confirmDelivery(change: TenderChange, input: CompletionInp
       onTimeCount: eb('onTimeCount', '+', Number(onTime === true)),
       lateCount: eb('lateCount', '+', Number(onTime === false)),
     }))
-    .where('id', '=', supplierId)
+    .where('id', '=', award.supplierId)
     .execute();
-  change.notify([supplierId], 'completed');
+  await settle(change);
+  if (contest.tender.status !== 'completed') await contest.record('part_delivered');
+  change.on(award.roundId).notify([award.supplierId], 'completed');
+}
+
+/** Confirms a delivery, the last of which completes the tender. With none left, it does without the freed items. */
+export function completeTender(
+  context: Context,
+  buyer: BuyerActor,
+  id: string,
+  input: CompletionInput,
+): Promise<OwnTenderDetail> {
+  return changeOwnTender(context, buyer, id, async (change) => {
+    change.requireRound();
+    change.contest.requireMove('complete');
+    const { standing } = await readDecision(change.db, change.purchase);
+    const isNamed = input.bidId !== undefined || input.awardId !== undefined;
+    if (!isNamed && standing.every(({ deliveredAt }) => deliveredAt !== null)) return change.contest.move('complete');
+    await confirmDelivery(change, chosenAward(standing, input), input.onTime);
+  });
 }

@@ -1,53 +1,74 @@
+import { decisionOf, type Decision } from '@tender/models';
+
 import type { Db, Row } from '../../../platform/database/tables';
 import { found, invalid } from '../../../platform/refusal';
 import type { TenderRow } from '../../../purchase/change';
 import { partyColumns } from '../../../purchase/parties';
-import { openedBids } from '../../../purchase/seal';
+import { aliasesOn, decidedWith, itemAliases, type Purchase } from '../../../purchase/parts';
+import { openedAwards } from '../../../purchase/seal';
 
-export type AwardRow = Row<'awards'> &
-  Pick<Row<'bids'>, 'supplierId' | 'deliveryDays' | 'validityDays'> &
-  Pick<Row<'users'>, 'orgName' | 'city' | 'email' | 'deletedAt'> & { reviewId: string | null };
+export interface AwardRow
+  extends
+    Omit<Row<'awards'>, 'itemIds'>,
+    Pick<Row<'bids'>, 'supplierId' | 'bidderId' | 'deliveryDays' | 'validityDays'>,
+    Pick<Row<'users'>, 'orgName' | 'city' | 'email' | 'deletedAt'> {
+  itemIds: string[];
+  /** The round of its bid, and that round's deadline. */
+  roundId: string;
+  deadline: number;
+  reviewId: string | null;
+}
 
-const awardsWithSuppliers = (db: Db, tender: TenderRow) =>
-  openedBids(db, tender.buyerId)
-    .innerJoin('awards', 'awards.bidId', 'bids.id')
+export const itemIdsOf = ({ itemIds }: Pick<Row<'awards'>, 'itemIds'>): string[] => JSON.parse(itemIds) as string[];
+
+const renamed = (ids: string[], aliases: Map<string, string>): string[] => ids.map((id) => aliases.get(id) ?? id);
+
+/** The awards of these contests, under the contests' item ids, the largest first. */
+export async function awardsOf(db: Db, buyerId: string, contestIds: string[]): Promise<AwardRow[]> {
+  const rows = await openedAwards(db, buyerId)
     .innerJoin('users', 'users.id', 'bids.supplierId')
-    .leftJoin('reviews', 'reviews.bidId', 'awards.bidId')
+    .leftJoin('reviews', 'reviews.bidderId', 'bids.bidderId')
     .selectAll('awards')
-    .select(['bids.supplierId', 'bids.deliveryDays', 'bids.validityDays', 'reviews.id as reviewId'])
-    .select([...partyColumns, 'users.email', 'users.deletedAt'])
-    .where('tenders.id', '=', tender.id);
-
-/** A tender's standing awards with their suppliers, the largest first. */
-export async function awardsOf(db: Db, tender: TenderRow): Promise<AwardRow[]> {
-  if (tender.awardedBidId === null) return [];
-  const standing = awardsWithSuppliers(db, tender).where('awards.struckAt', 'is', null);
-  return standing.orderBy('awards.amount', 'desc').orderBy('awards.bidId').execute();
+    .select(['bids.supplierId', 'bids.bidderId', 'bids.deliveryDays', 'bids.validityDays', 'reviews.id as reviewId'])
+    .select(['tenders.id as roundId', 'tenders.deadline', ...partyColumns, 'users.email', 'users.deletedAt'])
+    .$narrowType<{ deadline: number }>()
+    .where('awards.tenderId', 'in', contestIds)
+    .orderBy('awards.amount', 'desc')
+    .orderBy('awards.number')
+    .execute();
+  const aliases = new Map<string, Map<string, string>>();
+  for (const { tenderId, roundId } of rows)
+    if (!aliases.has(roundId)) aliases.set(roundId, await itemAliases(db, tenderId, roundId));
+  return rows.map((row) => ({ ...row, itemIds: renamed(itemIdsOf(row), aliases.get(row.roundId)!) }));
 }
 
-export async function struckAwardsOf(
+/** A purchase's decision as one of its parts shows it, under that part's item ids. */
+export async function readDecision(
   db: Db,
-  tender: TenderRow,
-): Promise<(AwardRow & { struckAt: number; struckReason: string })[]> {
-  if (tender.openedAt === null) return [];
-  const struck = awardsWithSuppliers(db, tender).where('awards.struckAt', 'is not', null);
-  return struck.$narrowType<{ struckAt: number; struckReason: string }>().orderBy('awards.struckAt').execute();
-}
-
-export const itemIdsOf = ({ itemIds }: Pick<AwardRow, 'itemIds'>): string[] => JSON.parse(itemIds) as string[];
-
-/** The award that a call is about, among a tender's. It need be named only if there are several. */
-export function chosenAward(awards: AwardRow[], bidId: string | undefined): AwardRow {
-  if (bidId === undefined && awards.length > 1)
-    throw invalid({ bidId: 'This tender has several awards. Say which is meant.' });
-  return found(
-    awards.find((award) => (bidId ?? award.bidId) === award.bidId),
-    'award',
+  whole: Purchase,
+  part: TenderRow = whole.contest,
+): Promise<Decision<AwardRow>> {
+  const purchase = decidedWith(whole, part);
+  const { contest } = purchase;
+  const awards = contest.openedAt === null ? [] : await awardsOf(db, contest.buyerId, [contest.id]);
+  if (part.id === contest.id || awards.length === 0) return decisionOf(contest, awards);
+  const aliases = await aliasesOn(db, purchase, part);
+  return decisionOf(
+    contest,
+    awards.map((award) => ({ ...award, itemIds: renamed(award.itemIds, aliases) })),
   );
 }
 
-/** The items that an award lost, and that no standing award has taken. */
-export function freedItemIdsOf(standing: AwardRow[], struck: AwardRow[]): string[] {
-  const taken = new Set(standing.flatMap(itemIdsOf));
-  return [...new Set(struck.flatMap(itemIdsOf))].filter((id) => !taken.has(id));
+/** The award that a call is about. It need be named only as far as there is a choice. */
+export function chosenAward<Award extends Pick<AwardRow, 'id' | 'bidId'>>(
+  awards: Award[],
+  { bidId, awardId }: { bidId?: string; awardId?: string },
+): Award {
+  const meant = awards.filter((award) => (bidId ?? award.bidId) === award.bidId && (awardId ?? award.id) === award.id);
+  if (meant.length <= 1) return found(meant[0], 'award');
+  throw invalid(
+    meant.every((award) => award.bidId === meant[0]!.bidId)
+      ? { awardId: 'This bid holds several awards. Say which is meant.' }
+      : { bidId: 'This tender has several awards. Say which is meant.' },
+  );
 }

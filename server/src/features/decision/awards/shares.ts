@@ -5,103 +5,95 @@ import {
   validityState,
   validUntil,
   type AwardInput,
+  type Bar,
+  type Decision,
   type LineChoice,
+  type LinePrice,
   type Share,
 } from '@tender/models';
 
-import type { Row } from '../../../platform/database/tables';
-import { conflict, found, invalid } from '../../../platform/refusal';
-import type { TenderChange } from '../../../purchase/change';
-import { published } from '../../../purchase/published';
-import { openedBids } from '../../../purchase/seal';
+import { conflict, found, invalid, type Refusal } from '../../../platform/refusal';
+import { aliasesOn } from '../../../purchase/parts';
+import type { PurchaseChange } from '../../../purchase/purchaseChange';
 import { linePricesOf } from '../../bids/offers';
 import { quantitiesOf } from '../../tenders/items/rows';
+import type { JudgedOffer } from '../offers';
 
-type Candidate = Pick<Row<'bids'>, 'id' | 'supplierId' | 'price' | 'pricedItems'>;
-export type WinningShare = Share & { supplierId: string };
+export const barred: Record<Bar, () => Refusal> = {
+  fell_through: () => conflict('bid_set_aside', "This supplier's award fell through. Choose another supplier's bid."),
+  set_aside: () => conflict('bid_set_aside', 'This bid is set aside. Bring it back, or choose another.'),
+  deleted: () => conflict('supplier_deleted', "This supplier has deleted its account. Choose another supplier's bid."),
+};
 
-async function awardableBid(
-  { db, tender, now }: TenderChange,
-  bidId: string,
-  acceptExpired = false,
-): Promise<Candidate> {
-  const chosen = openedBids(db, tender.buyerId)
-    .innerJoin('users', 'users.id', 'bids.supplierId')
-    .select(['bids.id', 'supplierId', 'price', 'pricedItems', 'validityDays', 'setAside', 'deletedAt'])
-    .where('tenders.id', '=', tender.id)
-    .where('bids.id', '=', bidId);
-  const bid = found(await chosen.executeTakeFirst(), 'bid');
-  if (bid.setAside !== null) throw conflict('bid_set_aside', 'This bid is set aside, so it cannot be awarded.');
-  if (bid.deletedAt !== null)
-    throw conflict('supplier_deleted', 'This supplier has deleted its account, so its bid cannot be awarded.');
-  if (!acceptExpired && validityState(validUntil(published(tender).deadline, bid.validityDays), now) === 'expired') {
-    throw conflict(
-      'bid_expired',
-      'This bid is no longer valid. Confirm with the supplier that it stands, then accept it as expired.',
-    );
-  }
-  return bid;
+function requireAwardable(offer: JudgedOffer, now: number, acceptExpired = false): void {
+  if (offer.bar) throw barred[offer.bar]();
+  if (acceptExpired || validityState(validUntil(offer.deadline, offer.validityDays), now) !== 'expired') return;
+  throw conflict(
+    'bid_expired',
+    'This bid is no longer valid. Confirm with the supplier that it stands, then accept it as expired.',
+  );
 }
 
-async function wholeShare(change: TenderChange, bidId: string, acceptExpired?: boolean): Promise<WinningShare> {
-  const bid = await awardableBid(change, bidId, acceptExpired);
-  const prices = (await linePricesOf(change.db, bid)) ?? [];
-  return {
-    bidId,
-    supplierId: bid.supplierId,
-    price: fromHundredths(bid.price),
-    itemIds: prices.map(({ itemId }) => itemId),
-  };
-}
-
-async function splitShares(
-  change: TenderChange,
-  choices: LineChoice[],
-  acceptExpired?: boolean,
-): Promise<WinningShare[]> {
-  const { db, tender } = change;
-  const chosen = new Map(choices.map(({ itemId, bidId }) => [itemId, bidId]));
-  const bidIds = new Set(chosen.values());
-  if (chosen.size < choices.length) throw invalid({ items: 'An item can be awarded only once.' });
-  // Its suppliers priced the list as a whole, and have not agreed to sell a part of it.
-  if (tender.partialBids === 0 && (bidIds.size > 1 || chosen.size < tender.itemCount))
-    throw invalid({ items: 'This tender allows no part bids, so the whole list goes to one bid.' });
-
-  const winners = [];
-  for (const bidId of bidIds) {
-    const bid = await awardableBid(change, bidId, acceptExpired);
-    const prices = ((await linePricesOf(db, bid)) ?? []).filter(({ itemId }) => chosen.get(itemId) === bidId);
-    winners.push({ id: bidId, supplierId: bid.supplierId, prices });
-  }
-  const priced = new Set(winners.flatMap(({ prices }) => prices.map(({ itemId }) => itemId)));
-  const unpriced = choices.findIndex(({ itemId }) => !priced.has(itemId));
-  if (unpriced >= 0) throw invalid({ [`items.${unpriced}.bidId`]: 'This bid gives no price for this item.' });
-
-  const supplierIds = new Map(winners.map(({ id, supplierId }) => [id, supplierId]));
-  const shares = sharesOf(new PriceTable(await quantitiesOf(db, tender.id), winners).lines(), choices);
-  return shares.map((share) => ({ ...share, supplierId: supplierIds.get(share.bidId)! }));
-}
-
-/** What each winner gets under this award, the largest share first. */
-export async function winningShares(
-  change: TenderChange,
-  { bidId, items, acceptExpired }: AwardInput,
-): Promise<WinningShare[]> {
-  if (items && bidId === undefined) return splitShares(change, items, acceptExpired);
-  if (bidId !== undefined && !items) return [await wholeShare(change, bidId, acceptExpired)];
+function namedBidIds({ bidId, items }: AwardInput): string[] {
+  if (items && bidId === undefined) return [...new Set(items.map((choice) => choice.bidId))];
+  if (bidId !== undefined && !items) return [bidId];
   throw invalid({ bidId: 'Name the winning bid as bidId, or a bid for each item as items.' });
 }
 
-/** The choices of an award of freed items. A bid that is named alone takes all of them that it priced. */
-export async function freedChoices(
-  change: TenderChange,
+function requireSplit({ purchase: { contest } }: PurchaseChange, choices: LineChoice[], winners: JudgedOffer[]): void {
+  if (new Set(choices.map(({ itemId }) => itemId)).size < choices.length)
+    throw invalid({ items: 'An item can be awarded only once.' });
+  // Its suppliers priced the list as a whole, and have not agreed to sell a part of it.
+  if (contest.partialBids === 0 && (winners.length > 1 || choices.length < contest.itemCount))
+    throw invalid({ items: 'This tender allows no part bids, so the whole list goes to one bid.' });
+  if (new Set(winners.map(({ bidderId }) => bidderId)).size < winners.length)
+    throw conflict('two_offers', 'An award takes one offer from each supplier. Choose its first or its final one.');
+}
+
+const notFreed = (): Refusal =>
+  conflict('not_freed', 'An award never changes. You can award the items that no standing award holds.');
+
+/** A bid that is named alone takes all that it priced or, once others hold awards, all the freed items among those. */
+function wholeChoices({ standing, freedItemIds }: Decision, bidId: string, prices: LinePrice[]): LineChoice[] {
+  const freed = new Set(freedItemIds);
+  const taken = prices.filter(({ itemId }) => standing.length === 0 || freed.has(itemId));
+  if (taken.length === 0) throw notFreed();
+  return taken.map(({ itemId }) => ({ itemId, bidId }));
+}
+
+/** What each winner gets under this award, the largest share first, under the contest's item ids. */
+export async function winningShares(
+  change: PurchaseChange,
+  decision: Decision,
+  offers: JudgedOffer[],
   input: AwardInput,
-  freed: ReadonlySet<string>,
-): Promise<LineChoice[]> {
-  const shares = await winningShares(change, input);
-  const asked = shares.flatMap(({ bidId, itemIds }) => itemIds.map((itemId) => ({ itemId, bidId })));
-  const choices = asked.filter(({ itemId }) => freed.has(itemId));
-  if (choices.length === 0 || (input.items && choices.length < asked.length))
-    throw conflict('not_freed', 'Only the items of an award that fell through can be awarded now.');
-  return choices;
+): Promise<Share[]> {
+  const { db, purchase } = change;
+  const { contest } = purchase;
+  const byId = new Map(offers.map((offer) => [offer.id, offer]));
+  const winners = namedBidIds(input).map((id) => found(byId.get(id), 'bid'));
+  const aliases = await aliasesOn(db, purchase, contest);
+  const onContest = <Line extends { itemId: string }>(line: Line): Line => ({
+    ...line,
+    itemId: aliases.get(line.itemId) ?? line.itemId,
+  });
+  const split = input.items?.map(onContest);
+  if (split) requireSplit(change, split, winners);
+  for (const winner of winners) requireAwardable(winner, change.contest.now, input.acceptExpired);
+  if (!split && contest.itemCount === 0)
+    return winners.map(({ id, price }) => ({ bidId: id, price: fromHundredths(price), itemIds: [] }));
+
+  const table = new PriceTable(await quantitiesOf(db, contest.id));
+  const choices = split ?? [];
+  for (const winner of winners) {
+    const prices = (await linePricesOf(db, winner))?.map(onContest) ?? [];
+    table.add({ id: winner.id, prices });
+    if (!split) choices.push(...wholeChoices(decision, winner.id, prices));
+  }
+  if (choices.some(({ itemId }) => decision.boughtItemIds.has(itemId))) throw notFreed();
+  const shares = sharesOf(table.lines(), choices);
+  const priced = new Set(shares.flatMap(({ itemIds }) => itemIds));
+  const unpriced = choices.findIndex(({ itemId }) => !priced.has(itemId));
+  if (unpriced >= 0) throw invalid({ [`items.${unpriced}.bidId`]: 'This bid gives no price for this item.' });
+  return shares;
 }

@@ -1,23 +1,24 @@
-import { awardsOf } from './queries';
+import type { AwardRow } from './queries';
 import { searchTextOf } from '../../../platform/database/searchText';
-import type { TenderChange } from '../../../purchase/change';
+import type { Db } from '../../../platform/database/tables';
+import type { TenderRow } from '../../../purchase/change';
 
-/** Follows any change to a tender's awards, or to what their suppliers are called. */
-export async function relistWinners({ db, tender }: Pick<TenderChange, 'db' | 'tender'>): Promise<void> {
-  await db.deleteFrom('winners').where('tenderId', '=', tender.id).execute();
-  const awards = await awardsOf(db, tender);
-  const [largest, ...others] = awards;
+/** Notes a contest's standing awards in brief, for its buyer's list and search. */
+export async function relistWinners(db: Db, contest: TenderRow, awards: AwardRow[]): Promise<void> {
+  await db.deleteFrom('winners').where('tenderId', '=', contest.id).execute();
+  const [largest] = awards;
   if (!largest) return;
+  const winners = [...new Map(awards.map((award) => [award.bidderId, award])).values()];
   await db
     .insertInto('winners')
     .values({
-      tenderId: tender.id,
-      buyerId: tender.buyerId,
+      tenderId: contest.id,
+      buyerId: contest.buyerId,
       supplierName: largest.orgName,
-      moreCount: others.length,
+      moreCount: winners.length - 1,
       total: awards.reduce((sum, { amount }) => sum + amount, 0),
       awardedAt: Math.min(...awards.map(({ awardedAt }) => awardedAt)),
-      searchText: searchTextOf(awards.filter(({ deletedAt }) => deletedAt === null).map(({ orgName }) => orgName)),
+      searchText: searchTextOf(winners.filter(({ deletedAt }) => deletedAt === null).map(({ orgName }) => orgName)),
     })
     .execute();
 }

@@ -1,32 +1,43 @@
-import { clashesWith, type AssessedBid, type AssessmentInput } from '@tender/models';
+import { clashesWith, waysOn, type AssessedBid, type AssessmentInput } from '@tender/models';
 
-import { adjustmentsOf, comparedBids } from './queries';
+import { adjustmentsOf, comparedBids, openedPart, type Opened } from './queries';
 import type { Db } from '../../../platform/database/tables';
 import { conflict, found } from '../../../platform/refusal';
-import { currentTender } from '../../../purchase/access';
-import type { TenderRow } from '../../../purchase/change';
 import type { BuyerActor, Context } from '../../../purchase/context';
+import type { PurchaseChange } from '../../../purchase/purchaseChange';
 import { tenderIdOfBid, visibleBid } from '../../bids/queries';
 import { changeTenderStep } from '../../tenders/steps';
+import { readDecision } from '../awards/queries';
 
-async function assessedBid(db: Db, tender: TenderRow, id: string): Promise<AssessedBid> {
-  const bids = await comparedBids(db, tender, { sort: 'price', dayValue: 0 });
-  return {
-    ...found(
-      bids.find((bid) => bid.id === id),
-      'bid',
-    ),
-    tenderVersion: tender.version,
-  };
+async function assessedBid(db: Db, opened: Opened, id: string): Promise<AssessedBid> {
+  const bids = await comparedBids(db, opened, { sort: 'price', dayValue: 0 });
+  const offers = bids.flatMap((bid) => (bid.firstOffer ? [bid, bid.firstOffer] : [bid]));
+  const assessed = offers.find((offer) => offer.id === id);
+  return { ...found(assessed, 'bid'), tenderVersion: opened.tender.version };
 }
 
 /** For the answer to a retry. */
 export async function readAssessedBid(context: Context, buyer: BuyerActor, id: string): Promise<AssessedBid> {
   const { tenderId } = await visibleBid(context.db, buyer, id);
-  return assessedBid(context.db, await currentTender(context, tenderId), id);
+  return assessedBid(context.db, await openedPart(context, buyer, tenderId), id);
 }
 
-/** Nobody is told, and the bid itself does not change. */
+async function requireAssessable(change: PurchaseChange, bidderId: string): Promise<void> {
+  change.requireRound();
+  const { status, isOpen, awardsOf } = await readDecision(change.db, change.purchase);
+  if (!isOpen)
+    throw conflict(
+      'wrong_status',
+      `This tender is ${status}, so its bids can no longer be assessed. ${waysOn[status]}`,
+    );
+  const awards = awardsOf(bidderId);
+  if (awards.some(({ struckAt }) => struckAt !== null))
+    throw conflict('award_struck', "This supplier's award fell through, so it stays set aside. Choose another's bid.");
+  if (awards.length > 0)
+    throw conflict('already_awarded', 'This supplier holds an award. If that is off, record that it fell through.');
+}
+
+/** It holds for both offers of the bid's supplier. Nobody is told, and the bid itself does not change. */
 export async function assessBid(
   context: Context,
   buyer: BuyerActor,
@@ -34,22 +45,20 @@ export async function assessBid(
   input: AssessmentInput,
 ): Promise<AssessedBid> {
   return changeTenderStep(context, buyer, await tenderIdOfBid(context, buyer, id), async (change) => {
-    const { db, tender } = change;
-    if (tender.status !== 'evaluating')
-      throw conflict('wrong_status', `This tender is ${tender.status}, so its bids can no longer be assessed.`);
-    const bid = await visibleBid(db, buyer, id);
-    // While a tender is evaluating, a lost bid is one whose award was struck.
-    if (bid.status === 'lost') throw conflict('award_struck', "This bid's award fell through, so it stays set aside.");
-    if (clashesWith({ setAside: bid.setAside, adjustments: adjustmentsOf(bid) }, input))
+    const { db, contest } = change;
+    const { bidderId } = await visibleBid(db, buyer, id);
+    await requireAssessable(change, bidderId);
+    const held = await db.selectFrom('bidders').selectAll().where('id', '=', bidderId).executeTakeFirstOrThrow();
+    if (clashesWith({ setAside: held.setAside, adjustments: adjustmentsOf(held) }, input))
       throw conflict(
         'changed_meanwhile',
         'Your assessment of this bid has been changed since. Look at it as it is now, then try again.',
       );
-    const { setAside = bid.setAside } = input;
-    const adjustments = input.adjustments ? JSON.stringify(input.adjustments) : bid.adjustments;
-    await db.updateTable('bids').set({ setAside, adjustments }).where('id', '=', id).execute();
-    if (setAside !== bid.setAside) await change.record(setAside === null ? 'bid_restored' : 'bid_set_aside');
-    if (adjustments !== bid.adjustments) await change.record('bid_adjusted');
-    return assessedBid(db, tender, id);
+    const { setAside = held.setAside } = input;
+    const adjustments = input.adjustments ? JSON.stringify(input.adjustments) : held.adjustments;
+    await db.updateTable('bidders').set({ setAside, adjustments }).where('id', '=', bidderId).execute();
+    if (setAside !== held.setAside) await contest.record(setAside === null ? 'bid_restored' : 'bid_set_aside');
+    if (adjustments !== held.adjustments) await contest.record('bid_adjusted');
+    return assessedBid(db, { tender: change.asked.tender, purchase: change.purchase }, id);
   });
 }

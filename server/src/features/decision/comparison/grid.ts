@@ -5,21 +5,28 @@ import { gridLineSchema, priceGridSchema, PriceTable, type LinePrice, type Quant
 /** A bid's prices are still JSON, so that reading them is part of the work that moves to a thread. */
 export interface StoredPrices {
   id: string;
-  isSetAside: boolean;
+  counts: boolean;
   prices: string;
 }
 
 /** What a grid is made from. */
 export interface GridFacts {
   quantities: Quantity[];
+  /** The items' ids on the other round, where those differ. */
+  aliases: Map<string, string>;
   /** A few bids at a time, earliest first. */
   prices: ReadableStream<StoredPrices[]>;
 }
 
-export async function priceTableOf({ quantities, prices }: GridFacts): Promise<PriceTable> {
+export async function priceTableOf({ quantities, aliases, prices }: GridFacts): Promise<PriceTable> {
   const table = new PriceTable(quantities);
-  for await (const bids of prices)
-    for (const bid of bids) table.add({ ...bid, prices: JSON.parse(bid.prices) as LinePrice[] });
+  for await (const bids of prices) {
+    for (const bid of bids) {
+      const lines = JSON.parse(bid.prices) as LinePrice[];
+      for (const line of lines) line.itemId = aliases.get(line.itemId) ?? line.itemId;
+      table.add({ ...bid, prices: lines });
+    }
+  }
   return table;
 }
 

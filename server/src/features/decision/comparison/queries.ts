@@ -1,7 +1,12 @@
 import {
+  isFinalOffer,
   meanRating,
   sortBids,
   standingAmong,
+  standingOffers,
+  toTimestamp,
+  validUntil,
+  verdictOn,
   type Adjustment,
   type BidOrder,
   type ComparedBid,
@@ -13,16 +18,24 @@ import type { GridFacts } from './grid';
 import { streamOfSlices } from '../../../platform/database/slices';
 import type { Db } from '../../../platform/database/tables';
 import { forbidden } from '../../../platform/refusal';
-import { visibleTender } from '../../../purchase/access';
+import { visiblePart } from '../../../purchase/access';
 import type { TenderRow } from '../../../purchase/change';
 import type { BuyerActor, Context } from '../../../purchase/context';
 import { partyColumns } from '../../../purchase/parties';
-import { openedBids } from '../../../purchase/seal';
+import { aliasesOn, decidedWith, type Purchase } from '../../../purchase/parts';
 import { answersOf, bidColumns, bidView } from '../../bids/views';
 import { onTimeShareOf } from '../../suppliers/views';
 import { quantitiesOf } from '../../tenders/items/rows';
-import { finalistsOf } from '../../tenders/linkDetails';
+import { requirementsOf } from '../../tenders/requirements';
 import { termsOf } from '../../tenders/terms';
+import { readDecision } from '../awards/queries';
+import { judgedOffers, offersIn } from '../offers';
+
+/** An opened part, under whose ids of items and requirements the offers of its purchase are shown. */
+export interface Opened {
+  tender: TenderRow;
+  purchase: Purchase;
+}
 
 const presentStanding = ['starSum', 'ratingCount', 'onTimeCount', 'lateCount', 'backedOutCount'] as const;
 const standingAtAward = presentStanding.map((column) => `${column}AtAward as ${column}` as const);
@@ -30,32 +43,41 @@ const standingAtAward = presentStanding.map((column) => `${column}AtAward as ${c
 export const adjustmentsOf = ({ adjustments }: { adjustments: string }): Adjustment[] =>
   JSON.parse(adjustments) as Adjustment[];
 
-async function bidsOn(db: Db, tender: TenderRow): Promise<OpenedBid[]> {
-  const rows = await openedBids(db, tender.buyerId)
-    .innerJoin('users', 'users.id', 'bids.supplierId')
-    .leftJoin('awards', 'awards.bidId', 'bids.id')
-    .select([
-      ...bidColumns,
-      ...partyColumns,
-      'documentCount',
-      'setAside',
-      'adjustments',
-      'deletionRequestedAt',
-      'deletedAt',
-      'awards.struckAt',
-    ])
-    .select(tender.awardedBidId === null ? presentStanding : standingAtAward)
-    .$narrowType<Record<(typeof presentStanding)[number], number>>()
-    .where('tenders.id', '=', tender.id)
+const whySealed: Partial<Record<TenderStatus, string>> = {
+  cancelled: 'This tender was cancelled before its deadline, so its bids stay sealed.',
+  evaluating: 'The deadline has passed, but the server cannot store the opening just now. Try again in a moment.',
+};
+
+export async function openedPart(context: Context, buyer: BuyerActor, tenderId: string): Promise<Opened> {
+  const { tender, purchase } = await visiblePart(context, buyer, tenderId);
+  if (tender.openedAt !== null) return { tender, purchase: decidedWith(purchase, tender) };
+  throw forbidden('sealed', whySealed[tender.status] ?? 'The bids are sealed until the deadline.');
+}
+
+async function openedOffers(
+  db: Db,
+  { tender, purchase }: Opened,
+): Promise<{ id: string; bidderId: string; bid: OpenedBid }[]> {
+  const decision = await readDecision(db, purchase);
+  const rows = await offersIn(db, purchase)
+    .select([...bidColumns, ...partyColumns, 'documentCount', 'adjustments', 'deletionRequestedAt', 'deadline'])
+    .select(decision.standing.length === 0 ? presentStanding : standingAtAward)
+    .$narrowType<{ deadline: number }>()
     .execute();
-  const firstPrices = new Map((await finalistsOf(db, tender)).map(({ supplierId, price }) => [supplierId, price]));
-  return rows.map((row) =>
-    Object.assign(bidView(row), {
-      answers: answersOf(row) ?? [],
-      setAside: row.setAside,
-      fellThrough: row.struckAt !== null || undefined,
+  // Both rounds have the same requirements in the same order, each under ids of its own.
+  const requirements = requirementsOf(tender);
+  return rows.map((row) => {
+    const { outcome, bar, counts, canWin } = verdictOn(decision, row);
+    const struck = decision.awardsOf(row.bidderId).find(({ struckAt }) => struckAt !== null);
+    // Adding to a spread copy of each bid would take a third of the request's time.
+    const bid = Object.assign(bidView(row, outcome), {
+      answers: (answersOf(row) ?? []).map((answer, place) => ({ ...answer, requirementId: requirements[place]!.id })),
+      setAside: struck?.struckReason ?? row.setAside,
+      fellThrough: bar === 'fell_through' || undefined,
+      counts,
+      canWin,
+      validUntil: toTimestamp(validUntil(row.deadline, row.validityDays)),
       adjustments: adjustmentsOf(row),
-      firstPrice: firstPrices.get(row.supplierId),
       documentCount: row.documentCount,
       supplier: {
         id: row.supplierId,
@@ -68,50 +90,49 @@ async function bidsOn(db: Db, tender: TenderRow): Promise<OpenedBid[]> {
         leaving: row.deletionRequestedAt !== null && row.deletedAt === null,
         deleted: row.deletedAt !== null,
       },
-    }),
-  );
+    });
+    return { id: row.id, bidderId: row.bidderId, bid };
+  });
 }
 
-const whySealed: Partial<Record<TenderStatus, string>> = {
-  cancelled: 'This tender was cancelled before its deadline, so its bids stay sealed.',
-  evaluating: 'The deadline has passed, but the server cannot store the opening just now. Try again in a moment.',
-};
-
-export async function openedTender(context: Context, buyer: BuyerActor, tenderId: string): Promise<TenderRow> {
-  const tender = await visibleTender(context, buyer, tenderId);
-  if (tender.openedAt !== null) return tender;
-  throw forbidden('sealed', whySealed[tender.status] ?? 'The bids are sealed until the deadline.');
-}
-
-/** The comparison, for the screen and the record alike. */
-export async function comparedBids(db: Db, tender: TenderRow, order: BidOrder): Promise<ComparedBid[]> {
-  const bids = await bidsOn(db, tender);
-  const standingOf = standingAmong(bids, termsOf(tender).budget);
-  // Adding to a spread copy of each bid would take a third of the request's time.
-  return sortBids(
-    bids.map((bid) => Object.assign(bid, standingOf(bid))),
-    order,
+/** The comparison, for the screen and the record alike: each bidder's standing offer. */
+export async function comparedBids(db: Db, opened: Opened, order: BidOrder): Promise<ComparedBid[]> {
+  const offers = await openedOffers(db, opened);
+  const byId = new Map(offers.map(({ id, bid }) => [id, bid]));
+  const standing = standingOffers(offers);
+  const marksOf = standingAmong(
+    standing.map(({ bid }) => bid),
+    termsOf(opened.tender).budget,
   );
+  function withFirstOffer(first: OpenedBid): Partial<ComparedBid> {
+    const outdone = { ...first, counts: false };
+    return { firstBidId: first.id, firstPrice: first.price, firstOffer: { ...outdone, ...marksOf(outdone) } };
+  }
+  const bids = standing.map((offer) =>
+    Object.assign(offer.bid, marksOf(offer.bid), isFinalOffer(offer) ? withFirstOffer(byId.get(offer.bidderId)!) : {}),
+  );
+  return sortBids(bids, order);
 }
 
 /** Few enough that reading them holds nobody up. */
 const PRICES_AT_ONCE = 10_000;
 
-export async function gridFacts(db: Db, tender: TenderRow): Promise<GridFacts> {
-  const unread = await openedBids(db, tender.buyerId)
-    .select(['bids.id', 'setAside'])
-    .where('tenders.id', '=', tender.id)
-    .where('tenders.itemCount', '>', 0)
-    .orderBy('bids.updatedAt')
-    .orderBy('bids.id')
-    .execute();
+/** Of the standing offers and, for the record, of any first offer that was awarded in place of its final one. */
+export async function gridFacts(
+  db: Db,
+  { tender, purchase }: Opened,
+  { withAwarded = false } = {},
+): Promise<GridFacts> {
+  const offers = tender.itemCount > 0 ? await judgedOffers(db, purchase, await readDecision(db, purchase)) : [];
+  const standing = new Set(standingOffers(offers));
+  const unread = offers.filter((offer) => standing.has(offer) || (withAwarded && offer.outcome === 'awarded'));
   const prices = streamOfSlices(async () => {
     const bids = unread.splice(0, PRICES_AT_ONCE / Math.max(tender.itemCount, 20));
     if (bids.length === 0) return [];
     const ids = bids.map(({ id }) => id);
     const rows = await db.selectFrom('linePrices').select(['bidId', 'prices']).where('bidId', 'in', ids).execute();
     const byBid = new Map(rows.map((row) => [row.bidId, row.prices]));
-    return bids.map(({ id, setAside }) => ({ id, isSetAside: setAside !== null, prices: byBid.get(id)! }));
+    return bids.map((bid) => ({ id: bid.id, counts: bid.counts && standing.has(bid), prices: byBid.get(bid.id)! }));
   });
-  return { quantities: await quantitiesOf(db, tender.id), prices };
+  return { quantities: await quantitiesOf(db, tender.id), aliases: await aliasesOn(db, purchase, tender), prices };
 }

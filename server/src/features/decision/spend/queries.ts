@@ -1,13 +1,12 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import type { Category, Page, Period } from '@tender/models';
+import { decisionOf, verdictOn, type Category, type Page, type Period } from '@tender/models';
 
 import { medianOfShares, medianOfWhole } from './medians';
 import type { Db, Row } from '../../../platform/database/tables';
 import { readPage, type ListOrder } from '../../../platform/paging';
-import { partyColumns } from '../../../purchase/parties';
-import { openedBids, standingAwards } from '../../../purchase/seal';
-import { itemIdsOf } from '../awards/queries';
+import { awardsOf, type AwardRow } from '../awards/queries';
+import { offersOn } from '../offers';
 
 const SLICE_TENDERS = 50;
 const earliestFirst: ListOrder = {
@@ -15,8 +14,8 @@ const earliestFirst: ListOrder = {
   columns: { 'winners.awardedAt': 'number', 'winners.tenderId': 'text' },
 };
 
-/** What was bought under one tender. Money is in hundredths. */
-export interface Purchase extends Pick<Row<'tenders'>, 'reference' | 'title'> {
+/** What was bought in one purchase. Money is in hundredths. */
+export interface Spend extends Pick<Row<'tenders'>, 'reference' | 'title'> {
   category: Category;
   currency: string;
   awardedAt: number;
@@ -30,9 +29,6 @@ export interface Purchase extends Pick<Row<'tenders'>, 'reference' | 'title'> {
 
 type Dated = Pick<Row<'winners'>, 'tenderId' | 'awardedAt'>;
 
-const contestIdOf = ({ id, follows, followUpKind }: Pick<Row<'tenders'>, 'id' | 'follows' | 'followUpKind'>): string =>
-  followUpKind === 'final_round' && follows !== null ? follows : id;
-
 function awardedIn(db: Db, buyerId: string, { from, before }: Period, cursor?: string): Promise<Page<Dated>> {
   let awarded = db.selectFrom('winners').select(['tenderId', 'awardedAt']).where('buyerId', '=', buyerId);
   if (from) awarded = awarded.where('awardedAt', '>=', Date.parse(from));
@@ -40,61 +36,63 @@ function awardedIn(db: Db, buyerId: string, { from, before }: Period, cursor?: s
   return readPage(awarded, earliestFirst, { cursor, limit: SLICE_TENDERS }, (row) => row);
 }
 
-async function purchasesOf(db: Db, buyerId: string, slice: Dated[]): Promise<Purchase[]> {
-  if (slice.length === 0) return [];
-  const standing = await standingAwards(db, buyerId)
-    .innerJoin('users', 'users.id', 'bids.supplierId')
-    .select(['tenders.id', 'reference', 'title', 'category', 'currency', 'budget', 'tenders.itemCount'])
-    .select(['follows', 'followUpKind', 'supplierId', 'amount', 'itemIds', ...partyColumns])
-    .$narrowType<{ category: Category; currency: string }>()
-    .where(
-      'tenders.id',
-      'in',
-      slice.map(({ tenderId }) => tenderId),
-    )
-    .orderBy('amount', 'desc')
-    .orderBy('awards.bidId')
-    .execute();
-  if (standing.length === 0) return [];
-  const bids = await openedBids(db, buyerId)
-    .select(['bids.id', 'bids.tenderId', 'price', 'pricedItems'])
-    .where('tenders.id', 'in', [...new Set(standing.map(contestIdOf))])
-    .where('setAside', 'is', null)
-    .execute();
+/** A supplier's awards count as one. */
+function bySupplier(awards: AwardRow[]): Spend['awards'] {
+  const sums = new Map<string, Spend['awards'][number]>();
+  for (const { bidderId, supplierId, orgName, city, amount } of awards)
+    sums.set(bidderId, { supplierId, orgName, city, amount: amount + (sums.get(bidderId)?.amount ?? 0) });
+  return [...sums.values()].sort((a, b) => b.amount - a.amount);
+}
 
-  const purchases: Purchase[] = [];
+async function spendOf(db: Db, buyerId: string, slice: Dated[]): Promise<Spend[]> {
+  if (slice.length === 0) return [];
+  const ids = slice.map(({ tenderId }) => tenderId);
+  const contests = await db
+    .selectFrom('tenders')
+    .select(['id', 'status', 'reference', 'title', 'category', 'currency', 'budget', 'itemCount'])
+    .$narrowType<{ category: Category; currency: string }>()
+    .where('id', 'in', ids)
+    .execute();
+  const awards = await awardsOf(db, buyerId, ids);
+  const firstOffers = await offersOn(db, buyerId, ids).select(['bids.tenderId', 'price', 'pricedItems']).execute();
+
+  const spend: Spend[] = [];
   for (const { tenderId, awardedAt } of slice) {
-    const awards = standing.filter(({ id }) => id === tenderId);
+    const contest = contests.find(({ id }) => id === tenderId)!;
+    const { reference, title, category, currency, budget, itemCount } = contest;
+    const isOwn = (row: { tenderId: string }): boolean => row.tenderId === tenderId;
+    const decision = decisionOf(contest, awards.filter(isOwn));
+    const { standing, boughtItemIds } = decision;
     // Its last award may have been struck just now.
-    if (!awards[0]) continue;
-    const { reference, title, category, currency, budget, itemCount } = awards[0];
-    const tender = { id: tenderId, buyerId, itemCount, contestId: contestIdOf(awards[0]) };
-    const rivals = bids.filter((bid) => bid.tenderId === tender.contestId);
-    const boughtAll = awards.flatMap(itemIdsOf).length === itemCount;
-    purchases.push({
+    if (standing.length === 0) continue;
+    const rivals = firstOffers.filter((offer) => isOwn(offer) && verdictOn(decision, offer).counts);
+    const boughtAll = boughtItemIds.size === itemCount;
+    spend.push({
       reference,
       title,
       category,
       currency,
       awardedAt,
-      total: awards.reduce((sum, { amount }) => sum + amount, 0),
+      total: standing.reduce((sum, { amount }) => sum + amount, 0),
       budget: boughtAll ? budget : null,
       median:
-        boughtAll && awards.length === 1 ? medianOfWhole(tender, rivals) : await medianOfShares(db, tender, rivals),
-      awards: awards.map(({ supplierId, orgName, city, amount }) => ({ supplierId, orgName, city, amount })),
+        boughtAll && standing.length === 1
+          ? medianOfWhole(itemCount, rivals)
+          : await medianOfShares(db, tenderId, standing, rivals),
+      awards: bySupplier(standing),
     });
   }
-  return purchases;
+  return spend;
 }
 
 /** The earliest first. They are read in slices, with other work let in between. */
-export async function* purchasesIn(db: Db, buyerId: string, period: Period): AsyncGenerator<Purchase[]> {
+export async function* spendIn(db: Db, buyerId: string, period: Period): AsyncGenerator<Spend[]> {
   // A tender that is awarded anew during the reading comes up twice.
   const seen = new Set<number>();
   let cursor: string | undefined;
   do {
     const { items, nextCursor } = await awardedIn(db, buyerId, period, cursor);
-    const slice = (await purchasesOf(db, buyerId, items)).filter(({ reference }) => !seen.has(reference));
+    const slice = (await spendOf(db, buyerId, items)).filter(({ reference }) => !seen.has(reference));
     for (const { reference } of slice) seen.add(reference);
     yield slice;
     cursor = nextCursor ?? undefined;

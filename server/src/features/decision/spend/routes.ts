@@ -1,6 +1,6 @@
 import { awardOverviewSchema, periodSchema } from '@tender/models';
 
-import { purchasesIn } from './queries';
+import { spendIn } from './queries';
 import { overviewOf } from './totals';
 import { endpoint, type Endpoint } from '../../../purchase/endpoint';
 
@@ -11,6 +11,6 @@ export const overviewRoutes: Endpoint[] = [
     access: 'buyer',
     query: periodSchema,
     gives: awardOverviewSchema,
-    handle: ({ context, actor, query }) => overviewOf(purchasesIn(context.db, actor.id, query)),
+    handle: ({ context, actor, query }) => overviewOf(spendIn(context.db, actor.id, query)),
   }),
 ];

@@ -7,7 +7,7 @@ import {
   type Sum,
 } from '@tender/models';
 
-import type { Purchase } from './queries';
+import type { Spend } from './queries';
 
 /** Of one amount for each tender. */
 class Tally {
@@ -62,7 +62,7 @@ class CurrencyTally {
   private readonly suppliers = new Map<string, SupplierTally>();
   private readonly categories = new Map<Category, Tally>();
 
-  add({ total, budget, median, category, awards }: Purchase): void {
+  add({ total, budget, median, category, awards }: Spend): void {
     this.all.add(total);
     this.budget.add(total, budget);
     this.median.add(total, median);
@@ -89,7 +89,7 @@ class CurrencyTally {
 }
 
 /** Purchases come earliest first. Each slice is added as it comes, so a long period holds nobody up. */
-export async function overviewOf(slices: AsyncIterable<Purchase[]> | Purchase[][]): Promise<AwardOverview> {
+export async function overviewOf(slices: AsyncIterable<Spend[]> | Spend[][]): Promise<AwardOverview> {
   const tallies = new Map<string, CurrencyTally>();
   for await (const slice of slices)
     for (const purchase of slice) entryOf(tallies, purchase.currency, CurrencyTally).add(purchase);

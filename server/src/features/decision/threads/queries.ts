@@ -5,15 +5,17 @@ import { readCountedPage } from '../../../platform/paging';
 import type { TenderRow } from '../../../purchase/change';
 import type { Actor, Context } from '../../../purchase/context';
 import { openedBids } from '../../../purchase/seal';
-import { tenderIdOfBid } from '../../bids/queries';
+import { tenderIdOfBid, visibleBid } from '../../bids/queries';
 
-export function messageView({ id, bidId, author, text, createdAt }: Row<'messages'>): Message {
+/** A supplier has one thread in a purchase, which either of its offers can name. */
+export function messageView({ id, bidderId, author, text, createdAt }: Row<'messages'>, bidId = bidderId): Message {
   return { id, bidId, from: author, text, createdAt: toTimestamp(createdAt) };
 }
 
 /** For the answer to a retry, whose first call has already been allowed. */
-export async function messageById(db: Db, id: string): Promise<Message> {
-  return messageView(await db.selectFrom('messages').selectAll().where('id', '=', id).executeTakeFirstOrThrow());
+export async function messageById(db: Db, id: string, bidId: string): Promise<Message> {
+  const message = await db.selectFrom('messages').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+  return messageView(message, bidId);
 }
 
 /** A thread is read by exactly those who can see its bid. */
@@ -24,17 +26,18 @@ export async function listMessages(
   request: PageRequest,
 ): Promise<Page<Message>> {
   await tenderIdOfBid(context, actor, bidId);
-  const thread = context.db.selectFrom('messages').selectAll().where('bidId', '=', bidId).orderBy('num');
-  return readCountedPage(thread, request, messageView);
+  const { bidderId } = await visibleBid(context.db, actor, bidId);
+  const thread = context.db.selectFrom('messages').selectAll().where('bidderId', '=', bidderId).orderBy('num');
+  return readCountedPage(thread, request, (message) => messageView(message, bidId));
 }
 
-/** Every thread of a tender, for its buyer's record. */
+/** Every thread of a contest, under the ids of the first offers, for its buyer's record. */
 export async function allMessages(db: Db, tender: TenderRow): Promise<Message[]> {
   const rows = await openedBids(db, tender.buyerId)
-    .innerJoin('messages', 'messages.bidId', 'bids.id')
+    .innerJoin('messages', 'messages.bidderId', 'bids.id')
     .selectAll('messages')
     .where('tenders.id', '=', tender.id)
     .orderBy('messages.num')
     .execute();
-  return rows.map(messageView);
+  return rows.map((message) => messageView(message));
 }

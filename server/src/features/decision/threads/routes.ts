@@ -20,6 +20,6 @@ export const messageRoutes: Endpoint[] = [
     body: messageInput,
     gives: messageSchema,
     handle: ({ context, actor, id, body }) => sendMessage(context, actor, id, body.text),
-    replay: ({ context }, messageId) => messageById(context.db, messageId),
+    replay: ({ context, id }, messageId) => messageById(context.db, messageId, id),
   }),
 ];

@@ -4,11 +4,14 @@ import type { Review, ReviewInput } from '@tender/models';
 
 import { receivedReview, reviewById } from './queries';
 import type { Db, Row } from '../../../platform/database/tables';
-import { conflict } from '../../../platform/refusal';
-import { changeTender, changeTenderAs } from '../../../purchase/changeTender';
+import { conflict, invalid, notFound } from '../../../platform/refusal';
+import { changePurchase, changeTender } from '../../../purchase/changeTender';
 import type { BuyerActor, Context, SupplierActor } from '../../../purchase/context';
+import type { PurchaseChange } from '../../../purchase/purchaseChange';
+import { requireVisible } from '../../../purchase/visibility';
 import { relist } from '../../accounts/listing';
-import { awardsOf, chosenAward } from '../../decision/awards/queries';
+import { readDecision, type AwardRow } from '../../decision/awards/queries';
+import { settle } from '../../decision/awards/settle';
 
 type StarColumn = `stars${1 | 2 | 3 | 4 | 5}`;
 
@@ -37,6 +40,20 @@ async function addStars(db: Db, supplierId: string, buyerId: string, stars: numb
   return rated;
 }
 
+/** A supplier is reviewed once for a purchase, after any of its deliveries. */
+async function reviewedAward({ db, purchase }: PurchaseChange, bidId: string | undefined): Promise<AwardRow> {
+  const { standing } = await readDecision(db, purchase);
+  const meant = standing.filter((award) => bidId === undefined || [award.bidId, award.bidderId].includes(bidId));
+  if (standing.length > 0 && meant.length === 0) throw notFound('award');
+  if (meant.some(({ bidderId }) => bidderId !== meant[0]!.bidderId))
+    throw invalid({ bidId: 'This tender has several awards. Say which is meant.' });
+  const award = meant.find(({ deliveredAt }) => deliveredAt !== null);
+  if (!award) throw conflict('wrong_status', 'A supplier can be reviewed once you have confirmed its delivery.');
+  if (award.reviewId !== null)
+    throw conflict('already_reviewed', 'You have already reviewed this supplier for this purchase. A review is final.');
+  return award;
+}
+
 export function reviewSupplier(
   context: Context,
   buyer: BuyerActor,
@@ -44,34 +61,29 @@ export function reviewSupplier(
   input: ReviewInput,
 ): Promise<Review> {
   const { stars, comment = '' } = input;
-  return changeTenderAs(context, buyer, tenderId, async (change) => {
-    const { db, tender, now } = change;
-    const awards = await awardsOf(db, tender);
-    const award = awards.length > 0 ? chosenAward(awards, input.bidId) : undefined;
-    if (!award?.deliveredAt)
-      throw conflict('wrong_status', 'A supplier can be reviewed once its delivery is completed.');
-    if (award.reviewId !== null)
-      throw conflict('already_reviewed', 'You have already reviewed this delivery. A review is final.');
-
-    const { bidId, supplierId } = award;
+  return changePurchase(context, tenderId, async (change) => {
+    const { db, asked } = change;
+    await requireVisible(db, buyer, asked.tender);
+    change.requireRound();
+    const { bidderId, supplierId, roundId } = await reviewedAward(change, input.bidId);
     const { ratingCount } = await addStars(db, supplierId, buyer.id, stars);
     const review = await db
       .insertInto('reviews')
       .values({
         id: randomUUID(),
-        bidId,
+        bidderId,
         tenderId,
         buyerId: buyer.id,
         supplierId,
         seq: ratingCount,
         stars,
         comment,
-        createdAt: now,
+        createdAt: asked.now,
       })
       .returning('id')
       .executeTakeFirstOrThrow();
-    if (awards.every((other) => other === award || other.reviewId !== null)) await change.update({ reviewedAt: now });
-    change.notify([supplierId], 'reviewed');
+    await settle(change);
+    change.on(roundId).notify([supplierId], 'reviewed');
     return reviewById(db, review.id);
   });
 }

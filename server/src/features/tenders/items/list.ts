@@ -21,7 +21,7 @@ export function replaceItems(
   id: string,
   inputs: ItemInput[],
 ): Promise<SavedItemList> {
-  return changeTenderStep(context, buyer, id, async (change) => {
+  return changeTenderStep(context, buyer, id, async ({ asked: change }) => {
     const { db, tender } = change;
     requireEditable(tender);
     const earlier = await itemsOf(db, id);

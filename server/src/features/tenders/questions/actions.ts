@@ -8,8 +8,9 @@ import type { Row, Tables } from '../../../platform/database/tables';
 import { conflict, found } from '../../../platform/refusal';
 import { requireBiddingOpen } from '../../../purchase/access';
 import { followers } from '../../../purchase/audience';
-import { changeTender, changeTenderAs } from '../../../purchase/changeTender';
+import { changePurchase, changeTenderAs } from '../../../purchase/changeTender';
 import type { BuyerActor, Context, SupplierActor } from '../../../purchase/context';
+import { isReplaced } from '../../../purchase/parts';
 
 export function askQuestion(
   context: Context,
@@ -45,7 +46,9 @@ async function changeAnswer(
     .where('buyerId', '=', buyer.id);
   const { tenderId } = found(await asked.executeTakeFirst(), 'question');
 
-  return changeTender(context, tenderId, async (change) => {
+  return changePurchase(context, tenderId, async (purchase) => {
+    // A correction takes over the questions.
+    const change = isReplaced(purchase.asked.tender) ? purchase.contest : purchase.asked;
     const { db, tender, now } = change;
     requireBiddingOpen(tender);
     const stored = found(

@@ -5,21 +5,28 @@ import { MAX_NOTICES, toTimestamp, type Page, type PageRequest, type TenderNotic
 import type { Db, Row } from '../../../platform/database/tables';
 import { readCountedPage } from '../../../platform/paging';
 import { conflict, found } from '../../../platform/refusal';
-import { requireBiddingOpen, visibleTender } from '../../../purchase/access';
+import { requireBiddingOpen, visiblePart } from '../../../purchase/access';
 import { followers } from '../../../purchase/audience';
+import type { TenderRow } from '../../../purchase/change';
 import { changeTenderAs } from '../../../purchase/changeTender';
 import type { Actor, BuyerActor, Context } from '../../../purchase/context';
+import { partsSharingNews, purchaseAround } from '../../../purchase/parts';
 
 function noticeView({ id, tenderId, text, createdAt }: Row<'notices'>): TenderNotice {
   return { id, tenderId, text, createdAt: toTimestamp(createdAt) };
 }
 
-const newestFirst = (db: Db, tenderId: string) =>
-  db.selectFrom('notices').selectAll().where('tenderId', '=', tenderId).orderBy('num', 'desc');
+const newestFirst = (db: Db, tenderIds: string[]) =>
+  db.selectFrom('notices').selectAll().where('tenderId', 'in', tenderIds).orderBy('num', 'desc');
 
-/** The caller has shown that the reader may see the tender. */
-export async function allNotices(db: Db, tenderId: string): Promise<TenderNotice[]> {
-  return (await newestFirst(db, tenderId).execute()).map(noticeView);
+/** The caller has shown that the reader may see these tenders' notices. */
+export async function noticesOn(db: Db, tenderIds: string[]): Promise<TenderNotice[]> {
+  return (await newestFirst(db, tenderIds).execute()).map(noticeView);
+}
+
+/** Those that hold for a tender. */
+export async function allNotices(db: Db, tender: TenderRow): Promise<TenderNotice[]> {
+  return noticesOn(db, partsSharingNews(await purchaseAround(db, tender), tender));
 }
 
 /** For the answer to a retry, whose first call has already been allowed. */
@@ -35,15 +42,15 @@ export async function listNotices(
   tenderId: string,
   request: PageRequest,
 ): Promise<Page<TenderNotice>> {
-  await visibleTender(context, actor, tenderId);
-  return readCountedPage(newestFirst(context.db, tenderId), request, noticeView);
+  const { tender, purchase } = await visiblePart(context, actor, tenderId);
+  return readCountedPage(newestFirst(context.db, partsSharingNews(purchase, tender)), request, noticeView);
 }
 
 export function postNotice(context: Context, buyer: BuyerActor, tenderId: string, text: string): Promise<TenderNotice> {
   return changeTenderAs(context, buyer, tenderId, async (change) => {
     const { db, tender, now } = change;
     requireBiddingOpen(tender);
-    if ((await allNotices(db, tenderId)).length >= MAX_NOTICES)
+    if ((await allNotices(db, tender)).length >= MAX_NOTICES)
       throw conflict('too_many_notices', `A tender can have at most ${MAX_NOTICES} notices.`);
     const notice = await db
       .insertInto('notices')

@@ -3,8 +3,10 @@ import { toTimestamp, type Page, type PageRequest, type Question } from '@tender
 import type { Db, Row } from '../../../platform/database/tables';
 import { readPage, type ListOrder } from '../../../platform/paging';
 import { found } from '../../../platform/refusal';
-import { visibleTender, visibleTo } from '../../../purchase/access';
+import { visiblePart } from '../../../purchase/access';
 import type { Actor, Context } from '../../../purchase/context';
+import { partsSharingNews } from '../../../purchase/parts';
+import { visibleTo } from '../../../purchase/visibility';
 
 const newestFirst: ListOrder = {
   direction: 'desc',
@@ -42,9 +44,18 @@ export async function listQuestions(
   tenderId: string,
   request: PageRequest,
 ): Promise<Page<Question>> {
-  await visibleTender(context, actor, tenderId);
-  let query = context.db.selectFrom('questions').selectAll().where('tenderId', '=', tenderId);
+  const { tender, purchase } = await visiblePart(context, actor, tenderId);
+  let query = context.db
+    .selectFrom('questions')
+    .selectAll()
+    .where('tenderId', 'in', partsSharingNews(purchase, tender));
   if (actor.role === 'supplier')
     query = query.where((eb) => eb.or([eb('answeredAt', 'is not', null), eb('askerId', '=', actor.id)]));
   return readPage(query, newestFirst, request, (question) => questionView(question, actor));
+}
+
+/** For the buyer's record, oldest first. */
+export async function questionsOn(db: Db, buyer: Actor, tenderIds: string[]): Promise<Question[]> {
+  const asked = db.selectFrom('questions').selectAll().where('tenderId', 'in', tenderIds);
+  return (await asked.orderBy('createdAt').orderBy('id').execute()).map((question) => questionView(question, buyer));
 }
