@@ -105,7 +105,8 @@ test('setting aside, adjustments and the thread belong to the supplier, whicheve
     thread: { messageCount: 2 },
   });
   expect(await buyer.call('POST', `${pathOf(first)}/award`, { bidId: last.id })).toMatchObject(refusal(409));
-  await buyer.succeed('PUT', `/bids/${last.id}/assessment`, { setAside: null });
+  const { tenderVersion } = await buyer.succeed('PUT', `/bids/${last.id}/assessment`, { setAside: null });
+  expect(await buyer.get(pathOf(first))).toMatchObject({ version: tenderVersion });
   expect((await compare())[0]).toMatchObject({ id: last.id, isLowest: true, firstOffer: { setAside: null } });
 });
 

@@ -16,9 +16,16 @@ async function assessedBid(db: Db, opened: Opened, id: string): Promise<Assessed
   return { ...found(assessed, 'bid'), tenderVersion: opened.tender.version };
 }
 
+/** An assessment is a step on the first round, where the bidders meet, whichever offer it names. */
+async function firstRoundIdOf(context: Context, buyer: BuyerActor, id: string): Promise<string> {
+  const roundId = await tenderIdOfBid(context, buyer, id);
+  const { bidderId } = await visibleBid(context.db, buyer, id);
+  return bidderId === id ? roundId : (await visibleBid(context.db, buyer, bidderId)).tenderId;
+}
+
 /** For the answer to a retry. */
 export async function readAssessedBid(context: Context, buyer: BuyerActor, id: string): Promise<AssessedBid> {
-  const { tenderId } = await visibleBid(context.db, buyer, id);
+  const tenderId = await firstRoundIdOf(context, buyer, id);
   return assessedBid(context.db, await openedPart(context, buyer, tenderId), id);
 }
 
@@ -44,7 +51,7 @@ export async function assessBid(
   id: string,
   input: AssessmentInput,
 ): Promise<AssessedBid> {
-  return changeTenderStep(context, buyer, await tenderIdOfBid(context, buyer, id), async (change) => {
+  return changeTenderStep(context, buyer, await firstRoundIdOf(context, buyer, id), async (change) => {
     const { db, contest } = change;
     const { bidderId } = await visibleBid(db, buyer, id);
     await requireAssessable(change, bidderId);
