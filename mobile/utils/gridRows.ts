@@ -1,4 +1,4 @@
-import { foldText, isolated, sectionsOf, subtotalsOf, type GridLine, type GridPrice, type Item } from '@tender/models';
+import { foldText, isolated, sectionsOf, subtotalsOf, type GridLine, type Item } from '@tender/models';
 
 /** An item with its place in the list, from 1, and every price that it was given. */
 export interface ItemRow extends GridLine {
@@ -29,9 +29,6 @@ export function itemRowsOf(items: readonly Item[], lines: readonly GridLine[]): 
     return { kind: 'item', id, itemId: id, number: index + 1, item, prices: prices.get(id) ?? [] };
   });
 }
-
-/** Whether a bid that is not set aside priced the line: one of those is always the lowest. */
-export const isOnOffer = ({ prices }: GridLine): boolean => prices.some(({ isLowest }) => isLowest);
 
 function sumRow(kind: SumRow['kind'], title: string, rows: readonly ItemRow[]): SumRow {
   let sums: Sums | undefined;
@@ -66,12 +63,6 @@ export function rowsMatching(rows: ItemRow[], typed: string): ItemRow[] {
   const words = foldText(typed).split(/\s+/).filter(Boolean);
   if (words.length === 0) return rows;
   return rows.filter(({ item }) => words.every((word) => searchTextOf(item).includes(word)));
-}
-
-/** A line's prices, the lowest first. Equal totals share a rank. */
-export function rankedPrices(prices: readonly GridPrice[]): (GridPrice & { rank: number })[] {
-  const sorted = [...prices].sort((a, b) => a.total - b.total);
-  return sorted.map((price) => ({ ...price, rank: sorted.findIndex(({ total }) => total === price.total) + 1 }));
 }
 
 /** "Items 1–3, 7, 9". */

@@ -33,6 +33,9 @@ export interface Decision<Award extends AwardFacts = AwardFacts> {
 
 const stands = ({ struckAt }: Pick<AwardFacts, 'struckAt'>): boolean => struckAt === null;
 
+export const isChoiceOpen = ({ status, freedItemIds }: Pick<Decision, 'status' | 'freedItemIds'>): boolean =>
+  status === 'evaluating' || freedItemIds.length > 0;
+
 export function decisionOf<Award extends AwardFacts>(
   { status, itemCount }: { status: TenderStatus; itemCount: number },
   awards: readonly Award[],
@@ -50,7 +53,7 @@ export function decisionOf<Award extends AwardFacts>(
     struck,
     boughtItemIds,
     freedItemIds,
-    isOpen: status === 'evaluating' || freedItemIds.length > 0,
+    isOpen: isChoiceOpen({ status, freedItemIds }),
     awardsOf: (bidderId) => byBidder.get(bidderId) ?? [],
   };
 }

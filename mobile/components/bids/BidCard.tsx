@@ -1,4 +1,4 @@
-import { counted, DECIDED_ELSEWHERE, ordinal, type TenderBid } from '@tender/models';
+import { counted, ordinal, type TenderBid } from '@tender/models';
 
 import { Fact } from '@/components/data/Fact';
 import { ItemCard } from '@/components/data/ItemCard';
@@ -21,7 +21,6 @@ export function BidCard({ bid, onPress }: { bid: TenderBid; onPress: () => void 
   return (
     <ItemCard title={bid.tender.title} aside={<Pill {...bidPillOf(bid)} />} onPress={onPress}>
       {bid.tender.isFinalRound && <Fact icon="replay" text={FINAL_ROUND} />}
-      {bid.tender.decidedElsewhere && <Fact icon="flag" text={DECIDED_ELSEWHERE} />}
       <Fact icon="payments" text={bidTotalText(bid, bid.tender.currency)} />
       {wonLines ? <Fact icon="emoji-events" tone="green" text={wonLines} /> : null}
       <Fact icon="local-shipping" text={`Delivery in ${counted(bid.deliveryDays, 'day')}`} />

@@ -30,7 +30,7 @@ export function perUnitText(price: number, tender: PublishedTender): string {
 }
 
 /** A bid's total, which never stands without its coverage if items are left out. */
-export function bidTotalText(bid: Pick<Bid, 'price'> & Coverage, currency: string): string {
+export function bidTotalText(bid: Pick<Bid, 'price'> & Coverage, currency: string | null): string {
   const coverage = partCoverage(bid);
   return `${moneyText(bid.price, currency)}${coverage ? ` for ${coverage} items` : ''}`;
 }

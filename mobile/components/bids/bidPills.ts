@@ -1,19 +1,23 @@
-import { bidResults, FELL_THROUGH, resultOf, type BidResult, type TenderBid } from '@tender/models';
+import { outcomeLabels, type BidOutcome, type TenderBid } from '@tender/models';
 
-import { decidedPill } from '@/components/tenders/wording';
+import { replacedPill } from '@/components/tenders/wording';
 import type { PillProps } from '@/components/ui/Pill';
+import type { Tone } from '@/styles/tokens';
 
-export const bidPills: Record<BidResult, PillProps> = {
-  submitted: { label: bidResults.submitted, tone: 'blue' },
-  awarded: { label: bidResults.awarded, tone: 'green' },
-  lost: { label: bidResults.lost, tone: 'red' },
-  withdrawn: { label: bidResults.withdrawn, tone: 'grey' },
-  cancelled: { label: bidResults.cancelled, tone: 'grey' },
+const outcomeTones: Record<BidOutcome, Tone> = {
+  submitted: 'blue',
+  withdrawn: 'grey',
+  cancelled: 'grey',
+  awarded: 'green',
+  other_offer_won: 'grey',
+  fell_through: 'red',
+  lost: 'red',
 };
 
-export const fellThroughPill: PillProps = { label: FELL_THROUGH, tone: 'red' };
+export const outcomePill = (outcome: BidOutcome): PillProps => ({
+  label: outcomeLabels[outcome],
+  tone: outcomeTones[outcome],
+});
 
-export function bidPillOf({ status, tender, fellThrough }: TenderBid): PillProps {
-  if (tender.decidedElsewhere) return decidedPill;
-  return fellThrough ? fellThroughPill : bidPills[resultOf(status, tender.status)];
-}
+export const bidPillOf = ({ outcome, tender }: TenderBid): PillProps =>
+  outcome === 'cancelled' && tender.replaced ? replacedPill : outcomePill(outcome);

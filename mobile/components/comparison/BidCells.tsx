@@ -1,12 +1,11 @@
 import {
+  adjustmentTotal,
   bidMarks,
   costOfWaiting,
   counted,
   isolated,
   isPartBid,
-  isSetAside,
   partCoverage,
-  SET_ASIDE,
   unitPrice,
   valueCost,
   type BidMark,
@@ -19,12 +18,11 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { RatingLabel } from '@/components/suppliers/RatingLabel';
 import { AppText } from '@/components/ui/AppText';
-import { adjustmentTotal } from '@/utils/bidRemarks';
 import { amountText, percentText, signedAmountText, unitPriceText } from '@/utils/numberText';
 import { dayText } from '@/utils/timeText';
 
 import { fitWords } from './fitting';
-import { markTones, useValidity, validityPills } from './marks';
+import { markTones, uncountedLabel, useValidity, validityPills } from './marks';
 
 // The cells that the full table and the side-by-side view share.
 
@@ -100,7 +98,7 @@ export function PriceCell({ bid, tender }: BidCellProps) {
   const each = unitPriceOf(bid, tender);
   return (
     <>
-      <AppText kind="small" tone={isSetAside(bid) ? 'grey' : undefined} bold style={isSetAside(bid) && styles.struck}>
+      <AppText kind="small" tone={bid.counts ? undefined : 'grey'} bold style={!bid.counts && styles.struck}>
         {amountText(bid.price)}
       </AppText>
       <Mark bid={bid} mark="isLowest" />
@@ -124,7 +122,7 @@ export function valueParts(bid: ComparedBid, dayValue: number): string[] {
 }
 
 export function ValueCell({ bid, dayValue }: { bid: ComparedBid; dayValue: number }) {
-  if (isSetAside(bid)) return <Detail>{SET_ASIDE}</Detail>;
+  if (!bid.counts) return <Detail>{uncountedLabel(bid)}</Detail>;
   return (
     <>
       <AppText kind="small" tone="teal" bold>
@@ -146,13 +144,12 @@ export function DeliveryCell({ bid }: { bid: ComparedBid }) {
   );
 }
 
-export function ValidityCell({ bid, tender }: BidCellProps) {
-  const { until, state } = useValidity(bid, tender);
-  const flag = tender.status === 'evaluating' ? validityPills[state] : null;
+export function ValidityCell({ bid }: { bid: ComparedBid }) {
+  const flag = validityPills[useValidity(bid)];
   return (
     <>
       <AppText kind="small">{counted(bid.validityDays, 'day')}</AppText>
-      <Detail>to {dayText(until)}</Detail>
+      <Detail>to {dayText(bid.validUntil)}</Detail>
       {flag && (
         <AppText kind="tiny" tone={flag.tone} bold>
           {flag.label}

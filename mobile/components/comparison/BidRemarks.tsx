@@ -1,18 +1,21 @@
 import {
+  adjustmentTotal,
   bidMarks,
+  canAssess,
+  holdsAward,
   isolated,
   isSetAside,
   quoted,
   SET_ASIDE,
-  validityState,
+  unmetMustHaves,
   type ComparedBid,
-  type PublishedTender,
+  type PublishedTenderDetail,
   type ValidityState,
 } from '@tender/models';
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { fellThroughPill } from '@/components/bids/bidPills';
+import { outcomePill } from '@/components/bids/bidPills';
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { backedOutText } from '@/components/suppliers/wording';
 import { AppText } from '@/components/ui/AppText';
@@ -21,21 +24,29 @@ import type { PillProps } from '@/components/ui/Pill';
 import { Tappable } from '@/components/ui/Tappable';
 import { shared } from '@/styles/shared';
 import { palette, radius, size, space } from '@/styles/tokens';
-import { adjustmentTotal, firstLine, unmetMustHaves } from '@/utils/bidRemarks';
-import { signedAmountText } from '@/utils/numberText';
+import { amountText, signedAmountText } from '@/utils/numberText';
 
-import { lastValid, useValidity, validityPills } from './marks';
+import { useValidity, validityAt, validityPills } from './marks';
 
-function flagsOf(bid: ComparedBid, tender: PublishedTender, validity: ValidityState): PillProps[] {
+const firstLine = (text: string): string => text.trimStart().split('\n', 1).join();
+
+function finalOfferFlag({ outcome, price }: ComparedBid): PillProps {
+  return outcome === 'awarded'
+    ? { label: `Its first offer won, at ${amountText(price)}`, tone: 'green' }
+    : { label: `Final offer, was ${amountText(price)}`, tone: 'teal' };
+}
+
+function flagsOf(bid: ComparedBid, tender: PublishedTenderDetail, validity: ValidityState): PillProps[] {
   const flags: (PillProps | false | null | undefined)[] = [
     bid.thread?.lastFrom === 'supplier' && { label: 'Answered you', tone: 'blue' },
     bid.fellThrough
-      ? fellThroughPill
+      ? outcomePill('fell_through')
       : bid.setAside !== null && { label: `${SET_ASIDE}: ${isolated(firstLine(bid.setAside))}`, tone: 'grey' },
+    bid.firstOffer && finalOfferFlag(bid.firstOffer),
     bid.supplier.backedOutCount > 0 && { label: backedOutText(bid.supplier.backedOutCount), tone: 'amber' },
     bid.overBudget && { label: bidMarks.overBudget, tone: 'amber' },
     bid.unusuallyLow && { label: bidMarks.unusuallyLow, tone: 'amber' },
-    tender.status === 'evaluating' && !isSetAside(bid) && validityPills[validity],
+    validityPills[validity],
     bid.adjustments.length > 0 && { label: `Adjusted ${signedAmountText(adjustmentTotal(bid))}`, tone: 'teal' },
     bid.thread?.lastFrom === 'buyer' && { label: 'You wrote', tone: 'grey' },
     !bid.meetsRequirements &&
@@ -44,17 +55,12 @@ function flagsOf(bid: ComparedBid, tender: PublishedTender, validity: ValiditySt
   return flags.filter((flag) => !!flag);
 }
 
-const offersToggle = (bid: ComparedBid, { status }: PublishedTender): boolean =>
-  status === 'evaluating' && !bid.fellThrough && (isSetAside(bid) || !bid.meetsRequirements);
-
-export const hasRemarks = (bid: ComparedBid, tender: PublishedTender, now: number): boolean =>
-  Boolean(bid.note) ||
-  bid.status === 'awarded' ||
-  flagsOf(bid, tender, validityState(lastValid(bid, tender), now)).length > 0;
+export const hasRemarks = (bid: ComparedBid, tender: PublishedTenderDetail, now: number): boolean =>
+  Boolean(bid.note) || holdsAward(bid) || flagsOf(bid, tender, validityAt(bid, now)).length > 0;
 
 interface BidRemarksProps {
   bid: ComparedBid;
-  tender: PublishedTender;
+  tender: PublishedTenderDetail;
   onExplain: () => void;
   /** Sets aside a bid that fails a must-have, or brings one back. */
   onToggleAside: () => void;
@@ -62,7 +68,7 @@ interface BidRemarksProps {
 
 /** The band under a bid's figures. It has two lines whatever it says, so that the rows are even. */
 export function BidRemarks({ bid, tender, onExplain, onToggleAside }: BidRemarksProps) {
-  const flags = flagsOf(bid, tender, useValidity(bid, tender).state);
+  const flags = flagsOf(bid, tender, useValidity(bid));
   const note = bid.note ? quoted(firstLine(bid.note)) : '';
   const spoken = [...flags.map(({ label }) => label), note].filter(Boolean).join(', ');
   const name = bid.supplier.orgName;
@@ -92,13 +98,14 @@ export function BidRemarks({ bid, tender, onExplain, onToggleAside }: BidRemarks
           </Tappable>
         )}
       </View>
-      {offersToggle(bid, tender) &&
+      {canAssess(bid, tender) &&
+        (isSetAside(bid) || !bid.meetsRequirements) &&
         (isSetAside(bid) ? (
           <LinkButton icon="undo" label="Bring back" spokenLabel={`Bring back ${name}`} onPress={onToggleAside} />
         ) : (
           <LinkButton icon="block" label={SET_ASIDE} spokenLabel={`${SET_ASIDE} ${name}`} onPress={onToggleAside} />
         ))}
-      {bid.status === 'awarded' && (
+      {holdsAward(bid) && (
         <View style={styles.winner}>
           <Icon name="emoji-events" size="sm" color={palette.card} />
           <AppText kind="small" tone="inverse" bold>

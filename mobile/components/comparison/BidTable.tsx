@@ -1,4 +1,4 @@
-import { bidSortLabels, type BidOrder, type BidSort, type ComparedBid, type PublishedTender } from '@tender/models';
+import { bidSortLabels, type BidOrder, type BidSort, type ComparedBid } from '@tender/models';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,7 +13,6 @@ import { useBidRows, type BidRowOptions } from './useBidRows';
 interface BidTableProps extends Omit<BidRowOptions, 'dayValue'> {
   /** `bids`, in the order to show. */
   sorted: ComparedBid[];
-  tender: PublishedTender;
   order: BidOrder;
   onSort: (sort: BidSort) => void;
   above: ReactNode;

@@ -1,4 +1,11 @@
-import { counted, nameAndCity, type ComparedBid, type Coverage, type PublishedTender } from '@tender/models';
+import {
+  counted,
+  FAILS_MUST_HAVE,
+  nameAndCity,
+  type ComparedBid,
+  type Coverage,
+  type PublishedTender,
+} from '@tender/models';
 
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { Across, Lines } from '@/components/layout/Lines';
@@ -18,9 +25,9 @@ interface ContenderProps {
   onAward: () => void;
 }
 
-/** A bid that can step in for an award that fell through, with its validity as of now. */
+/** A bid that can take what nobody holds, with what speaks against it. */
 export function Contender({ bid, tender, offer, spokenLabel, onAward }: ContenderProps) {
-  const validity = validityPills[useValidity(bid, tender).state];
+  const validity = validityPills[useValidity(bid)];
   return (
     <Across spread>
       <Lines gap="xs" fill>
@@ -30,6 +37,7 @@ export function Contender({ bid, tender, offer, spokenLabel, onAward }: Contende
             {moneyText(offer.price, tender.currency)}, in {counted(bid.deliveryDays, 'day')}
           </AppText>
           <CoverageMark coverage={offer} />
+          {!bid.meetsRequirements && <Pill label={FAILS_MUST_HAVE} tone="red" />}
           {validity && <Pill {...validity} />}
         </Across>
       </Lines>

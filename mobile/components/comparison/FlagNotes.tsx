@@ -5,6 +5,7 @@ import {
   moneyDifference,
   quoted,
   SET_ASIDE,
+  unmetMustHaves,
   type ComparedBid,
   type PublishedTender,
 } from '@tender/models';
@@ -15,7 +16,6 @@ import { backedOutText } from '@/components/suppliers/wording';
 import { AppText } from '@/components/ui/AppText';
 import { Callout } from '@/components/ui/Callout';
 import { FoldedText } from '@/components/ui/FoldedText';
-import { unmetMustHaves } from '@/utils/bidRemarks';
 import { moneyText } from '@/utils/numberText';
 import { momentText } from '@/utils/timeText';
 
@@ -46,21 +46,14 @@ export function SupplierNote({ bid: { note } }: { bid: ComparedBid }) {
 interface FlagNotesProps {
   bid: ComparedBid;
   tender: PublishedTender;
-  /** Validity matters only then. */
-  canBeAwarded?: boolean;
   /** Leads to the thread with the supplier of an expired bid. */
   onConfirm: () => void;
 }
 
 /** What each of a bid's flags means. */
-export function FlagNotes({
-  bid,
-  tender,
-  canBeAwarded = tender.status === 'evaluating' && !bid.fellThrough,
-  onConfirm,
-}: FlagNotesProps) {
-  const { until, state } = useValidity(bid, tender);
-  const validity = canBeAwarded ? validityPills[state] : null;
+export function FlagNotes({ bid, tender, onConfirm }: FlagNotesProps) {
+  const state = useValidity(bid);
+  const validity = validityPills[state];
   const { budget, currency } = tender;
   return (
     <>
@@ -105,9 +98,9 @@ export function FlagNotes({
         <Callout
           tone={validity.tone}
           title={validity.label}
-          text={`The supplier stands by this price until ${momentText(until)}.`}
+          text={`The supplier stands by this price until ${momentText(bid.validUntil)}.`}
         >
-          {state === 'expired' && !bid.supplier.deleted && (
+          {state === 'expired' && (
             <LinkButton icon="forum" tone={validity.tone} label="Confirm with the supplier" onPress={onConfirm} />
           )}
         </Callout>

@@ -1,4 +1,4 @@
-import { isSetAside, summarisePrices, type ComparedBid } from '@tender/models';
+import { summarisePrices, type ComparedBid } from '@tender/models';
 
 import { SummaryStrip } from '@/components/data/SummaryStrip';
 import { amountText } from '@/utils/numberText';
@@ -7,7 +7,7 @@ export function PriceSummary({ bids, budget }: { bids: ComparedBid[]; budget: nu
   const summary = summarisePrices(bids, budget);
   if (!summary) return null;
   const { lowest, median, saving } = summary;
-  const remaining = bids.filter((bid) => !isSetAside(bid)).length;
+  const remaining = bids.filter(({ counts }) => counts).length;
   const count = remaining < bids.length ? `${remaining} of ${bids.length}` : String(remaining);
   return (
     <SummaryStrip

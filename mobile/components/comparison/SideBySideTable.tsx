@@ -123,7 +123,7 @@ function aspectsOf({ bids, tender, dayValue, files, onAward }: SideBySideTablePr
     ...tender.requirements.map(requirementAspect),
     aspect(
       'Validity',
-      (bid) => <ValidityCell bid={bid} tender={tender} />,
+      (bid) => <ValidityCell bid={bid} />,
       (bid) => bid.validityDays,
     ),
     aspect(
@@ -134,18 +134,18 @@ function aspectsOf({ bids, tender, dayValue, files, onAward }: SideBySideTablePr
     ...(bids.some(({ supplier }) => supplier.backedOutCount > 0) ? [backedOut] : []),
     aspect('Note', ({ note }) => (note ? <Words text={note} /> : <AppText kind="small">None</AppText>)),
     aspect('Files', files),
-    aspect('Result', (bid) => <AwardCell bid={bid} tender={tender} onAward={onAward} />),
+    aspect('Result', (bid) => <AwardCell bid={bid} onAward={onAward} />),
   ];
 }
 
 export function SideBySideTable(props: SideBySideTableProps) {
   const { bids, tender, dayValue, above } = props;
   const { textWidth, titleWidth } = useSideBySideLayout(bids, tender, dayValue);
-  const remaining = bids.filter((bid) => !isSetAside(bid));
+  const remaining = bids.filter(({ counts }) => counts);
 
   const isBest = (bid: ComparedBid, { merit }: Aspect): boolean => {
     const merits = remaining.flatMap((other) => merit?.(other) ?? []);
-    return !isSetAside(bid) && merit?.(bid) === Math.max(...merits) && Math.min(...merits) < Math.max(...merits);
+    return bid.counts && merit?.(bid) === Math.max(...merits) && Math.min(...merits) < Math.max(...merits);
   };
   const title = (aspect: Aspect) => (
     <AppText kind="tiny" tone="grey" bold style={styles.title}>

@@ -1,4 +1,4 @@
-import { FAILS_MUST_HAVE, type ComparedBid, type PublishedTender } from '@tender/models';
+import { FAILS_MUST_HAVE, hasMustHaves, type ComparedBid, type PublishedTender } from '@tender/models';
 import { StyleSheet, View } from 'react-native';
 
 import { Tick } from '@/components/form/Checkbox';
@@ -6,7 +6,6 @@ import { AppText } from '@/components/ui/AppText';
 import { Tappable } from '@/components/ui/Tappable';
 import { shared } from '@/styles/shared';
 import { iconSize, space } from '@/styles/tokens';
-import { hasMustHaves } from '@/utils/bidRemarks';
 
 import { SupplierName } from './BidCells';
 

@@ -1,10 +1,9 @@
 import {
+  SET_ASIDE,
   validityLabels,
   validityState,
-  validUntil,
   type BidMark,
   type ComparedBid,
-  type PublishedTender,
   type ValidityState,
 } from '@tender/models';
 
@@ -26,10 +25,12 @@ export const validityPills: Record<ValidityState, PillProps | null> = {
   expired: { label: validityLabels.expired, tone: 'red' },
 };
 
-export const lastValid = (bid: ComparedBid, tender: PublishedTender): number =>
-  validUntil(Date.parse(tender.deadline), bid.validityDays);
+/** Why a standing offer does not count. */
+export const uncountedLabel = ({ setAside }: ComparedBid): string =>
+  setAside === null ? 'Account deleted' : SET_ASIDE;
 
-export function useValidity(bid: ComparedBid, tender: PublishedTender): { until: number; state: ValidityState } {
-  const until = lastValid(bid, tender);
-  return { until, state: useClock((now) => validityState(until, now)) };
-}
+/** Validity matters only while the bid can win. */
+export const validityAt = ({ canWin, validUntil }: ComparedBid, now: number): ValidityState =>
+  canWin ? validityState(Date.parse(validUntil), now) : 'valid';
+
+export const useValidity = (bid: ComparedBid): ValidityState => useClock((now) => validityAt(bid, now));

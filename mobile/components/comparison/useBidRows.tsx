@@ -1,10 +1,12 @@
 import {
   bidSortLabels,
-  FELL_THROUGH,
-  isSetAside,
+  canWinWhole,
+  hasMustHaves,
+  holdsAward,
+  outcomeLabels,
   valueCost,
   type ComparedBid,
-  type PublishedTender,
+  type PublishedTenderDetail,
 } from '@tender/models';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,10 +17,9 @@ import { AppText } from '@/components/ui/AppText';
 import { Tappable } from '@/components/ui/Tappable';
 import { useClock } from '@/hooks/core/useClock';
 import { comparisonSize, size, space, typeSize } from '@/styles/tokens';
-import { hasMustHaves } from '@/utils/bidRemarks';
 import { amountText } from '@/utils/numberText';
 
-import { AwardCell, canBeAwarded } from './AwardCell';
+import { AwardCell } from './AwardCell';
 import { DeliveryCell, PriceCell, priceTexts, RatingCell, ValidityCell, ValueCell, valueParts } from './BidCells';
 import { BidRemarks, hasRemarks } from './BidRemarks';
 import { heightOf, widthOf } from './fitting';
@@ -28,7 +29,7 @@ export type BidAction = 'openBid' | 'openSupplier' | 'explain' | 'toggleAside' |
 
 export interface BidRowOptions {
   bids: ComparedBid[];
-  tender: PublishedTender;
+  tender: PublishedTenderDetail;
   /** Null unless the bids are sorted by Best value. */
   dayValue: number | null;
   /** The ids picked for reading side by side, while picking. */
@@ -38,8 +39,8 @@ export interface BidRowOptions {
 }
 
 function lookOf(bid: ComparedBid): RowLook {
-  if (bid.status === 'awarded') return 'chosen';
-  if (isSetAside(bid)) return 'muted';
+  if (holdsAward(bid)) return 'chosen';
+  if (!bid.counts) return 'muted';
   return bid.isLowest ? 'highlighted' : 'plain';
 }
 
@@ -84,7 +85,7 @@ export function useBidRows({ bids, tender, dayValue, picked, onAction }: BidRowO
         width: fit('28 May 2027.'),
         // Set to the left, its first letters show at a phone's edge.
         alignRight: !isNarrow,
-        cell: (bid) => <ValidityCell bid={bid} tender={tender} />,
+        cell: (bid) => <ValidityCell bid={bid} />,
       },
       {
         key: 'Documents',
@@ -95,14 +96,11 @@ export function useBidRows({ bids, tender, dayValue, picked, onAction }: BidRowO
       { key: 'Rating', width: fit('★ 5.0 (1000) '), alignRight: true, cell: (bid) => <RatingCell bid={bid} /> },
       {
         key: 'Result',
-        width: fit(
-          tender.status === 'cancelled' ? 'Tender cancelled' : 'Awarded ...',
-          bids.some((bid) => bid.fellThrough) ? FELL_THROUGH : '',
-        ),
+        width: fit('Awarded ...', ...bids.map(({ outcome }) => outcomeLabels[outcome])),
         alignRight: true,
         cell: (bid) => (
-          <View style={canBeAwarded(bid, tender) && styles.award}>
-            <AwardCell bid={bid} tender={tender} onAward={() => onAction('award', bid)} />
+          <View style={canWinWhole(bid) && styles.award}>
+            <AwardCell bid={bid} onAward={() => onAction('award', bid)} />
           </View>
         ),
       },
@@ -124,7 +122,7 @@ export function useBidRows({ bids, tender, dayValue, picked, onAction }: BidRowO
         bid={bid}
         tender={tender}
         textWidth={textWidth}
-        picked={isSetAside(bid) ? undefined : picked?.includes(bid.id)}
+        picked={bid.counts ? picked?.includes(bid.id) : undefined}
         onPress={unlessPicking('openSupplier', bid)}
       />
     );

@@ -1,6 +1,6 @@
 import {
   isolated,
-  isSetAside,
+  isOnOffer,
   moneyDifference,
   type Basket,
   type ComparedBid,
@@ -15,7 +15,7 @@ import { Callout } from '@/components/ui/Callout';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { gridSize, palette, radius, size, space, tones } from '@/styles/tokens';
-import { isOnOffer, itemNamesText, itemNumbersText, type ItemRow } from '@/utils/gridRows';
+import { itemNamesText, itemNumbersText, type ItemRow } from '@/utils/gridRows';
 import { amountText } from '@/utils/numberText';
 
 const COUNTS = ['One', 'Two', 'Three', 'Four', 'Five', 'Six', 'Seven', 'Eight', 'Nine'];
@@ -59,17 +59,14 @@ export function BasketList({ tender, bids, rows, baskets, current, onFill, onAwa
 
   const card = (basket: Basket) => {
     const members = bids.filter(({ id }) => basket.bidIds.includes(id));
-    const hasDeleted = members.some(({ supplier }) => supplier.deleted);
-    const isOffered = tender.status === 'evaluating' && !hasDeleted && (tender.partialBids || members.length === 1);
+    const isOffered = tender.status === 'evaluating' && (tender.partialBids || members.length === 1);
     const style = [styles.basket, isOffered && styles.offered, basket === current && styles.current];
     const words = (
       <>
         <View style={styles.words}>
           <AppText bold>{basketText(basket, baskets[0] ?? basket)}</AppText>
-          <AppText kind="small" tone={hasDeleted ? 'amber' : 'grey'} numberOfLines={1}>
-            {hasDeleted
-              ? 'Includes a deleted supplier'
-              : members.map(({ supplier }) => isolated(supplier.orgName)).join(', ')}
+          <AppText kind="small" tone="grey" numberOfLines={1}>
+            {members.map(({ supplier }) => isolated(supplier.orgName)).join(', ')}
           </AppText>
         </View>
         {basket === current ? <Icon name="check-circle" /> : isOffered && <Icon name="chevron-right" />}
@@ -106,7 +103,7 @@ export function BasketList({ tender, bids, rows, baskets, current, onFill, onAwa
       {unpriced.length > 0 && (
         <Callout
           tone="amber"
-          text={`These totals leave out what ${bids.some(isSetAside) ? 'no remaining bid' : 'nobody'} priced:`}
+          text={`These totals leave out what ${bids.every(({ counts }) => counts) ? 'nobody' : 'no remaining bid'} priced:`}
         >
           <AppText kind="small" tone="amber" bold numberOfLines={3}>
             {itemNamesText(unpriced)}

@@ -1,8 +1,9 @@
-import { counted, isSetAside, SET_ASIDE, type ComparedBid, type GridPrice } from '@tender/models';
+import { counted, type ComparedBid, type GridPrice } from '@tender/models';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CoverageMark, Detail, Mark } from '@/components/comparison/BidCells';
+import { uncountedLabel } from '@/components/comparison/marks';
 import { CELL_PADDING } from '@/components/data/TableRows';
 import { ItemLabel } from '@/components/items/ItemLabel';
 import { AppText } from '@/components/ui/AppText';
@@ -38,7 +39,7 @@ export const BidHeading = memo(function BidHeading({ bid, onOpen }: BidHeadingPr
     <Tappable
       accessibilityHint="Opens the bid"
       onPress={() => onOpen(bid)}
-      style={[styles.cell, styles.heading, styles.right, isSetAside(bid) && styles.aside]}
+      style={[styles.cell, styles.heading, styles.right, !bid.counts && styles.aside]}
     >
       <AppText kind="small" tone="teal" bold numberOfLines={2} style={styles.name}>
         {bid.supplier.orgName}
@@ -49,9 +50,9 @@ export const BidHeading = memo(function BidHeading({ bid, onOpen }: BidHeadingPr
       </AppText>
       <Mark bid={bid} mark="isLowest" />
       <CoverageMark coverage={bid} />
-      {isSetAside(bid) && (
+      {!bid.counts && (
         <AppText kind="tiny" tone="grey" bold>
-          {SET_ASIDE}
+          {uncountedLabel(bid)}
         </AppText>
       )}
     </Tappable>
@@ -102,14 +103,21 @@ interface UnitPriceCellProps {
 export const UnitPriceCell = memo(function UnitPriceCell({ row, bid, price, outcome, onPress }: UnitPriceCellProps) {
   const mark = priceMark(price);
   const [each, total] = [linePriceText(price.unitPrice), amountText(price.total)];
-  const spoken = [`${each} each`, total, mark?.label, price.note && 'has a note', isSetAside(bid) && SET_ASIDE, outcome]
+  const spoken = [
+    `${each} each`,
+    total,
+    mark?.label,
+    price.note && 'has a note',
+    !bid.counts && uncountedLabel(bid),
+    outcome,
+  ]
     .filter(Boolean)
     .join(', ');
   return (
     <Tappable
       aria-label={`Item ${row.number} from ${bid.supplier.orgName}: ${spoken}`}
       onPress={() => onPress(row, bid)}
-      style={[styles.cell, styles.right, mark && styles[mark.tone], isSetAside(bid) && styles.aside]}
+      style={[styles.cell, styles.right, mark && styles[mark.tone], !bid.counts && styles.aside]}
     >
       {outcome && <View style={styles.outline} />}
       {(outcome || price.note) && (

@@ -1,4 +1,4 @@
-import { isSetAside, type ComparedBid, type PublishedTender } from '@tender/models';
+import type { ComparedBid, PublishedTender } from '@tender/models';
 import { useCallback, useMemo, type ReactNode } from 'react';
 
 import { widthOf } from '@/components/comparison/fitting';
@@ -49,10 +49,7 @@ export function ItemGrid({ tender, rows, bids, winners, above, onBid, onItem, on
   }, [bids, width, isNarrow, fontScale]);
   // Those who priced the most come first: the smallest total of a part bid is only the shortest list.
   const columns = useMemo(
-    () =>
-      [...bids].sort(
-        (a, b) => Number(isSetAside(a)) - Number(isSetAside(b)) || (b.pricedItems ?? 0) - (a.pricedItems ?? 0),
-      ),
+    () => [...bids].sort((a, b) => Number(b.counts) - Number(a.counts) || (b.pricedItems ?? 0) - (a.pricedItems ?? 0)),
     [bids],
   );
 

@@ -1,14 +1,7 @@
-import {
-  isolated,
-  isSetAside,
-  moneyDifference,
-  nameAndCity,
-  quoted,
-  SET_ASIDE,
-  type ComparedBid,
-} from '@tender/models';
+import { isolated, moneyDifference, nameAndCity, quoted, rankedPrices, type ComparedBid } from '@tender/models';
 import { StyleSheet, View } from 'react-native';
 
+import { uncountedLabel } from '@/components/comparison/marks';
 import { Dialog } from '@/components/dialogs/Dialog';
 import { Checkbox, Tick } from '@/components/form/Checkbox';
 import { itemAmountText } from '@/components/items/wording';
@@ -18,7 +11,7 @@ import { Callout } from '@/components/ui/Callout';
 import { Pill } from '@/components/ui/Pill';
 import { Tappable } from '@/components/ui/Tappable';
 import { palette, size, space } from '@/styles/tokens';
-import { rankedPrices, type ItemRow, type Winners } from '@/utils/gridRows';
+import type { ItemRow, Winners } from '@/utils/gridRows';
 import { amountText, linePriceText } from '@/utils/numberText';
 
 import { farOffLabels } from './wording';
@@ -35,7 +28,7 @@ interface RankingDialogProps {
 /** One item in full, with its prices ranked. */
 export function RankingDialog({ row, bids, winners, onChoose, onClose }: RankingDialogProps) {
   const { number, item } = row;
-  const remaining = new Map(bids.filter((bid) => !isSetAside(bid)).map((bid) => [bid.id, bid]));
+  const remaining = new Map(bids.filter(({ counts }) => counts).map((bid) => [bid.id, bid]));
   const ranked = rankedPrices(row.prices.filter(({ bidId }) => remaining.has(bidId)));
   const winnerId = winners?.[row.id];
   const without = [...remaining.values()].filter(({ id }) => !ranked.some(({ bidId }) => bidId === id));
@@ -66,7 +59,7 @@ export function RankingDialog({ row, bids, winners, onChoose, onClose }: Ranking
         {note ? <AppText kind="small">{quoted(note)}</AppText> : null}
       </Lines>
     );
-    return onChoose && !supplier.deleted ? (
+    return onChoose ? (
       <Tappable key={bidId} role="radio" aria-checked={isWinner} onPress={() => onChoose(bidId)} style={styles.offer}>
         <Tick role="radio" checked={isWinner} />
         {words}
@@ -98,12 +91,12 @@ export function RankingDialog({ row, bids, winners, onChoose, onClose }: Ranking
           <Checkbox role="radio" label="Leave unbought" checked={winners !== null && !winnerId} onPress={onChoose} />
         )}
       </View>
-      {bids.filter(isSetAside).map(({ id, supplier }) => {
-        const price = row.prices.find(({ bidId }) => bidId === id);
+      {bids.map((bid) => {
+        const price = !bid.counts && row.prices.find(({ bidId }) => bidId === bid.id);
         return (
           price && (
-            <AppText key={id} kind="small" tone="secondary">
-              {SET_ASIDE}: {nameAndCity(supplier)}, {linePriceText(price.unitPrice)} each
+            <AppText key={bid.id} kind="small" tone="secondary">
+              {uncountedLabel(bid)}: {nameAndCity(bid.supplier)}, {linePriceText(price.unitPrice)} each
               {price.note ? `. ${quoted(price.note)}` : ''}
             </AppText>
           )

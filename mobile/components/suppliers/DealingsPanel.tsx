@@ -1,6 +1,6 @@
 import { counted, quoted, type Dealings } from '@tender/models';
 
-import { fellThroughPill } from '@/components/bids/bidPills';
+import { outcomePill } from '@/components/bids/bidPills';
 import { bidTotalText } from '@/components/bids/OfferList';
 import { Panel } from '@/components/data/Panel';
 import { Across, Lines } from '@/components/layout/Lines';
@@ -39,7 +39,7 @@ export function DealingsPanel({ dealings, onOpen }: { dealings: Dealings; onOpen
                 </AppText>
               )}
             </Lines>
-            {fellThrough && <Pill {...fellThroughPill} />}
+            {fellThrough && <Pill {...outcomePill('fell_through')} />}
             {won && <Pill label="Won" tone="green" />}
           </Across>
         </Tappable>

@@ -19,18 +19,23 @@ interface AwardPanelProps {
 
 export const awaitsReview = ({ deliveredAt, review }: Award): boolean => Boolean(deliveredAt) && !review;
 
-const deliveryPill = ({ deliveredAt }: Award): PillProps =>
+/** One award is all that there is to the tender's result. */
+export const isSoleAward = ({ awards, freedItemIds }: OwnTenderDetail): boolean =>
+  awards.length === 1 && freedItemIds.length === 0;
+
+export const deliveryPill = ({ deliveredAt }: Pick<Award, 'deliveredAt'>): PillProps =>
   deliveredAt ? { label: 'Delivered', tone: 'green' } : { label: 'Not delivered yet', tone: 'blue' };
 
 export function AwardPanel({ tender, award, onSupplier, children }: AwardPanelProps) {
   const name = nameAndCity({ orgName: award.supplierName, city: award.supplierCity });
   return (
-    <Panel title="Awarded to" aside={tender.awards.length > 1 && <Pill {...deliveryPill(award)} />}>
+    <Panel title="Awarded to" aside={!isSoleAward(tender) && <Pill {...deliveryPill(award)} />}>
       {award.supplierDeleted ? (
         <AppText bold>{name}</AppText>
       ) : (
         <LinkButton icon="emoji-events" label={name} onPress={onSupplier} />
       )}
+      <LabelValue label="Order" value={tender.itemCount > 0 && award.number} />
       <LabelValue label="Price" value={moneyText(award.price, tender.currency)} />
       <LabelValue label="Items" value={tender.itemCount > 0 && coverageText(award.itemIds.length, tender.itemCount)} />
       <LabelValue label="Validity" value={award.acceptedExpired && 'Expired, and accepted as such'} />

@@ -1,7 +1,6 @@
 import { counted, hasPublishedTerms, type OwnTenderDetail } from '@tender/models';
 
 import { Callout } from '@/components/ui/Callout';
-import { isFinalRound } from '@/utils/rounds';
 
 import { SealedPanel } from './SealedPanel';
 
@@ -14,14 +13,17 @@ export function BuyerStanding({ tender }: { tender: OwnTenderDetail }) {
         tone="grey"
         icon="edit"
         title="Only you can see this draft"
-        text={`Next: ${isFinalRound(tender) ? 'set its deadline' : 'finish the terms'} and publish it.`}
+        text={
+          tender.followUpKind === 'final_round'
+            ? 'Next: set its deadline and publish it.'
+            : 'Next: finish the terms and publish it.'
+        }
       />
     );
   if (hasPublishedTerms(tender) && (status === 'published' || (bidCount > 0 && openedAt === null)))
     return <SealedPanel tender={tender} />;
-  if (tender.inFinalRound) return null;
-  if (status === 'evaluating' && bidCount === 0 && isFinalRound(tender))
-    return <Callout tone="amber" title="No final offers arrived" text="Next: award one of the first offers." />;
+  // These have notes of their own.
+  if (tender.leadId !== tender.id || tender.freedItemIds.length > 0) return null;
   if (status === 'evaluating' && struckAwards.length > 0)
     return (
       <Callout

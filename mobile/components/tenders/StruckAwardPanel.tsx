@@ -1,6 +1,6 @@
 import { coverageText, nameAndCity, type OwnTenderDetail, type StruckAward } from '@tender/models';
 
-import { fellThroughPill } from '@/components/bids/bidPills';
+import { outcomePill } from '@/components/bids/bidPills';
 import { LabelValue } from '@/components/data/LabelValue';
 import { Panel } from '@/components/data/Panel';
 import { AppText } from '@/components/ui/AppText';
@@ -10,8 +10,9 @@ import { dayText } from '@/utils/timeText';
 
 export function StruckAwardPanel({ tender, award }: { tender: OwnTenderDetail; award: StruckAward }) {
   return (
-    <Panel title="Earlier award" aside={<Pill {...fellThroughPill} />}>
+    <Panel title="Earlier award" aside={<Pill {...outcomePill('fell_through')} />}>
       <AppText bold>{nameAndCity({ orgName: award.supplierName, city: award.supplierCity })}</AppText>
+      <LabelValue label="Order" value={tender.itemCount > 0 && award.number} />
       <LabelValue label="Price" value={moneyText(award.price, tender.currency)} />
       <LabelValue label="Items" value={tender.itemCount > 0 && coverageText(award.itemIds.length, tender.itemCount)} />
       <LabelValue label="Awarded" value={dayText(award.awardedAt)} />

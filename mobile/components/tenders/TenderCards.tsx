@@ -1,4 +1,4 @@
-import { counted, DECIDED_ELSEWHERE, nameAndCity, type BrowsedTender, type OwnTender } from '@tender/models';
+import { counted, nameAndCity, type BrowsedTender, type OwnTender } from '@tender/models';
 
 import { Fact } from '@/components/data/Fact';
 import { ItemCard } from '@/components/data/ItemCard';
@@ -10,7 +10,6 @@ import { DeadlineFact } from './DeadlineFact';
 import {
   browsedPills,
   FINAL_ROUND,
-  IN_FINAL_ROUND,
   needWords,
   quantityText,
   referenceText,
@@ -34,8 +33,6 @@ export function OwnTenderCard({ tender, onPress }: { tender: OwnTender; onPress:
           text={`${winnerText(tender.winner)} · ${moneyText(tender.winner.total, tender.currency)}`}
         />
       )}
-      {tender.inFinalRound && tender.status === 'evaluating' && <Fact icon="replay" text={IN_FINAL_ROUND} />}
-      {tender.decidedElsewhere && <Fact icon="flag" text={DECIDED_ELSEWHERE} />}
       {tender.need && <Fact icon="arrow-forward" tone="teal" text={needWords[tender.need]} />}
     </ItemCard>
   );

@@ -6,10 +6,9 @@ import { Across, Lines } from '@/components/layout/Lines';
 import { useAtDesk } from '@/components/layout/useAtDesk';
 import { AppText } from '@/components/ui/AppText';
 import { Pill } from '@/components/ui/Pill';
-import { isDecidedElsewhere, isFinalRound } from '@/utils/rounds';
 
 import { DeadlineFact } from './DeadlineFact';
-import { decidedPill, FINAL_ROUND, tenderPills, titleOf } from './wording';
+import { FINAL_ROUND, tenderPillOf, titleOf } from './wording';
 
 export function TenderTitle({ tender }: { tender: TenderDetail }) {
   const atDesk = useAtDesk();
@@ -17,10 +16,10 @@ export function TenderTitle({ tender }: { tender: TenderDetail }) {
     <Lines gap={atDesk ? 'xs' : 'md'}>
       <Across spread={!atDesk}>
         <AppText kind="small" tone="secondary" bold>
-          {tender.reference}
-          {isFinalRound(tender) && ` · ${FINAL_ROUND}`}
+          {tender.purchaseReference}
+          {tender.followUpKind === 'final_round' && ` · ${FINAL_ROUND}`}
         </AppText>
-        <Pill {...(isDecidedElsewhere(tender) ? decidedPill : tenderPills[tender.status])} />
+        <Pill {...tenderPillOf(tender)} />
       </Across>
       <AppText kind="title">{titleOf(tender)}</AppText>
     </Lines>

@@ -1,4 +1,4 @@
-import { DECIDED_ELSEWHERE, type BrowsedTender, type OwnTender } from '@tender/models';
+import type { BrowsedTender, OwnTender } from '@tender/models';
 
 import { CellText } from '@/components/data/CellText';
 import type { FeedColumn } from '@/components/data/FeedRow';
@@ -11,7 +11,6 @@ import { DeadlineCell } from './DeadlineFact';
 import {
   browsedPills,
   FINAL_ROUND,
-  IN_FINAL_ROUND,
   needWords,
   quantityText,
   referenceText,
@@ -27,11 +26,7 @@ function bidCountCell({ status, bidCount, openedAt }: OwnTender) {
   return <CellText text={bidCount > 0 && openedAt === null ? `${bidCount} sealed` : String(bidCount)} />;
 }
 
-function nextStepCell({ need, status, inFinalRound, decidedElsewhere }: OwnTender) {
-  if (need) return <CellText tone="teal" text={needWords[need]} />;
-  if (decidedElsewhere) return <CellText text={DECIDED_ELSEWHERE} />;
-  return inFinalRound && status === 'evaluating' && <CellText text={IN_FINAL_ROUND} />;
-}
+const nextStepCell = ({ need }: OwnTender) => need && <CellText tone="teal" text={needWords[need]} />;
 
 export const ownTenderColumns: FeedColumn<OwnTender>[] = [
   { key: 'Tender', ...title, cell: (tender) => <CellText bold text={titleOf(tender)} note={referenceText(tender)} /> },

@@ -11,7 +11,6 @@ import {
 
 import type { PillProps } from '@/components/ui/Pill';
 import { plainNumber } from '@/utils/numberText';
-import { isFinalRound } from '@/utils/rounds';
 
 /** In the order of My Tenders. */
 export const tenderPills: Record<TenderStatus, PillProps> = {
@@ -23,8 +22,8 @@ export const tenderPills: Record<TenderStatus, PillProps> = {
   cancelled: { label: 'Cancelled', tone: 'red' },
 };
 
-/** For the round that ended because the other was awarded: nothing was called off. */
-export const decidedPill: PillProps = { label: 'Decided', tone: 'grey' };
+/** For a tender that its correction has cancelled: the purchase goes on. */
+export const replacedPill: PillProps = { label: 'Replaced', tone: 'grey' };
 
 export const needWords: Record<Need, string> = {
   award: 'Compare and award',
@@ -32,8 +31,8 @@ export const needWords: Record<Need, string> = {
   review: 'Review the supplier',
 };
 
-export const tenderPillOf = ({ status, decidedElsewhere }: OwnTender | BrowsedTender): PillProps =>
-  decidedElsewhere ? decidedPill : tenderPills[status];
+export const tenderPillOf = ({ status, replaced }: SharedTender): PillProps =>
+  replaced ? replacedPill : tenderPills[status];
 
 /** Where a tender stands for the supplier who browses it. */
 export function browsedPills(tender: BrowsedTender): PillProps[] {
@@ -45,7 +44,6 @@ export function browsedPills(tender: BrowsedTender): PillProps[] {
 }
 
 export const FINAL_ROUND = 'Final round';
-export const IN_FINAL_ROUND = 'In its final round';
 
 export const visibilityWords: Record<Visibility, string> = {
   open: 'Open to all suppliers',
@@ -53,7 +51,7 @@ export const visibilityWords: Record<Visibility, string> = {
 };
 
 export const referenceText = (tender: OwnTender): string =>
-  `${tender.reference} · ${isFinalRound(tender) ? FINAL_ROUND : visibilityWords[tender.visibility]}`;
+  `${tender.purchaseReference} · ${tender.followUpKind === 'final_round' ? FINAL_ROUND : visibilityWords[tender.visibility]}`;
 
 export const titleOf = ({ title }: Pick<SharedTender, 'title'>): string => title || 'Untitled draft';
 

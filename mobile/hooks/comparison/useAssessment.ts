@@ -3,6 +3,7 @@ import {
   FAILS_MUST_HAVE,
   setAsideReason,
   textLimits,
+  unmetMustHaves,
   type Adjustment,
   type ComparedBid,
   type OwnTenderDetail,
@@ -18,7 +19,6 @@ import { assessmentCalls, type AssessmentChange } from '@/services/entities/asse
 import { bidCalls } from '@/services/entities/bids';
 import { tenderCalls } from '@/services/entities/tenders';
 import { remember, remembered } from '@/stores/cache';
-import { unmetMustHaves } from '@/utils/bidRemarks';
 import { editedFields } from '@/utils/fieldRules';
 import type { Task } from '@/utils/viewState';
 

@@ -1,6 +1,7 @@
+import { isOnOffer } from '@tender/models';
 import { useDeferredValue, useMemo, useState } from 'react';
 
-import { isOnOffer, rowsMatching, withSums, type GridRow, type ItemRow, type Winners } from '@/utils/gridRows';
+import { rowsMatching, withSums, type GridRow, type ItemRow, type Winners } from '@/utils/gridRows';
 
 export interface GridFilter {
   shown: GridRow[];

@@ -15,7 +15,7 @@ export interface Picking {
 export function usePicking(bids: ComparedBid[], room: number): Picking {
   const [ids, setIds] = useState<string[] | null>(null);
   return useMemo(() => {
-    const picked = ids && ids.filter((id) => bids.some((bid) => bid.id === id && !isSetAside(bid)));
+    const picked = ids && ids.filter((id) => bids.some((bid) => bid.id === id && bid.counts));
     return {
       picked,
       start: () => setIds([]),
@@ -24,6 +24,7 @@ export function usePicking(bids: ComparedBid[], room: number): Picking {
         if (!picked) return;
         if (picked.includes(bid.id)) setIds(picked.filter((id) => id !== bid.id));
         else if (isSetAside(bid)) toastProblem('This bid is set aside. Bring it back to compare it.');
+        else if (!bid.counts) toastProblem('This supplier has deleted its account, so its bid cannot win.');
         else if (picked.length >= room) toastProblem(`This screen has room for ${room} bids. Untick one first.`);
         else setIds([...picked, bid.id]);
       },

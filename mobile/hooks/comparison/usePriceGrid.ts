@@ -1,4 +1,4 @@
-import { isSetAside, type Basket, type ComparedBid, type PriceGrid, type PublishedTenderDetail } from '@tender/models';
+import type { Basket, ComparedBid, PriceGrid, PublishedTenderDetail } from '@tender/models';
 import { useCallback, useMemo } from 'react';
 
 import { useRemote } from '@/hooks/core/useRemote';
@@ -19,28 +19,27 @@ export interface PricedList {
 const isLarge = ({ items }: PriceGrid): boolean =>
   items.reduce((count, { prices }) => count + prices.length, 0) > MOST_SAVED_PRICES;
 
-/** Opened prices never change, but their marks and baskets depend on which bids are set aside. */
-type KeptGrid = PriceGrid & { without?: string };
+/** Opened prices never change, but the grid depends on which offers stand, and which of those count. */
+type KeptGrid = PriceGrid & { basis?: string };
 
 /** A large grid is read again only when that changes, and stays off the device's storage. */
-async function loadGrid(source: Source<KeptGrid>, without: string): Promise<KeptGrid> {
+async function loadGrid(source: Source<KeptGrid>, basis: string): Promise<KeptGrid> {
   const known = remembered(source);
-  const grid = known?.without === without && isLarge(known) ? known : { ...(await read(source)), without };
+  const grid = known?.basis === basis && isLarge(known) ? known : { ...(await read(source)), basis };
   if (isLarge(grid)) markUnsaved(grid);
   return grid;
 }
 
-/** For an opened tender with items. A grid from before a bid was set aside or brought back is never shown. */
+/** For an opened tender with items. A grid of other offers than these is never shown. */
 export function usePriceGrid(tender: PublishedTenderDetail, bids: ComparedBid[]): Remote<PricedList> {
   const list = useItems(tender);
-  const without = bids
-    .filter(isSetAside)
-    .map(({ id }) => id)
+  const basis = bids
+    .map(({ id, counts }) => `${id} ${counts}`)
     .sort()
     .join();
-  const load = useCallback((source: Source<KeptGrid>) => loadGrid(source, without), [without]);
+  const load = useCallback((source: Source<KeptGrid>) => loadGrid(source, basis), [basis]);
   const remote = useRemote<KeptGrid>(tenderCalls.itemPrices(tender.id), load);
-  const grid = remote.data?.without === without ? remote.data : undefined;
+  const grid = remote.data?.basis === basis ? remote.data : undefined;
   const data = useMemo(
     () => list.data && grid && { rows: itemRowsOf(list.data.items, grid.items), baskets: grid.baskets },
     [list.data, grid],

@@ -5,5 +5,7 @@ import { tenderCalls } from '@/services/entities/tenders';
 
 /** The record lists the bids in the order of the screen. */
 export function useRecord(tender: OwnTenderDetail, order: BidOrder): Exports {
-  return useExports(`${tender.reference} record`, (request) => tenderCalls.record(tender.id, { ...order, ...request }));
+  return useExports(`${tender.purchaseReference} record`, (request) =>
+    tenderCalls.record(tender.id, { ...order, ...request }),
+  );
 }

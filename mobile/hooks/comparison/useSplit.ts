@@ -1,5 +1,6 @@
 import {
   choicesFrom,
+  isOnOffer,
   moneySum,
   sharesOf,
   type Basket,
@@ -12,8 +13,7 @@ import { useCallback, useMemo } from 'react';
 
 import { useKeptValues } from '@/hooks/core/useKept';
 import { drafts } from '@/services/core/writes';
-import { canWin } from '@/utils/bidRemarks';
-import { isOnOffer, type ItemRow, type Winners } from '@/utils/gridRows';
+import type { ItemRow, Winners } from '@/utils/gridRows';
 
 export interface Split {
   /** The tender allows a split, and is waiting for its award. */
@@ -43,12 +43,12 @@ export function useSplit(tender: PublishedTenderDetail, bids: ComparedBid[], row
   const draft = isOpen ? kept : undefined;
 
   const chosen = useMemo(() => {
-    // A supplier may have been deleted, or its bid set aside, since it was chosen.
-    const present = new Set(bids.filter(canWin).map((bid) => bid.id));
+    // An offer may have been set aside or outdone, or its supplier deleted, since it was chosen.
+    const present = new Set(bids.filter(({ canWin }) => canWin).map((bid) => bid.id));
     const choices = draft
       ? Object.entries(draft).flatMap(([itemId, bidId]) => (bidId && present.has(bidId) ? [{ itemId, bidId }] : []))
       : awards.flatMap(({ bidId, itemIds }) => itemIds.map((itemId) => ({ itemId, bidId })));
-    const shares = sharesOf(rows, choices);
+    const shares: Share[] = draft ? sharesOf(rows, choices) : awards;
     const winners = draft || awards.length > 0 ? winnersOf(choices) : null;
     return { winners, choices, shares, total: moneySum(shares.map(({ price }) => price)) };
   }, [draft, awards, bids, rows]);

@@ -1,10 +1,14 @@
 import { tenderChanges, type OfferedTender, type OwnTenderDetail, type TenderChanges } from '@tender/models';
 import { useMemo } from 'react';
 
+import { useClock } from '@/hooks/core/useClock';
 import { useTask } from '@/hooks/core/useTask';
 import { useItems } from '@/hooks/items/useItems';
 import { keepTender, useTender } from '@/hooks/tenders/useTender';
+import { draftName } from '@/services/core/drafts';
+import { drafts } from '@/services/core/writes';
 import { tenderCalls } from '@/services/entities/tenders';
+import { without } from '@/utils/drafts';
 import type { Remote, Task } from '@/utils/viewState';
 
 export function useCorrecting(id: string, onDone: (draft: OwnTenderDetail) => void): Task {
@@ -13,6 +17,24 @@ export function useCorrecting(id: string, onDone: (draft: OwnTenderDetail) => vo
     onDone,
     toast: true,
   });
+}
+
+/** For the draft of a correction, which can be published only while its original runs. */
+export function useOriginal(tender: OwnTenderDetail | undefined): { endsAt: number; hasEnded: boolean } | undefined {
+  const isDrafted = tender?.status === 'draft' && tender.followUpKind === 'correction';
+  const original = isDrafted ? tender.parts.find(({ id }) => id === tender.follows) : undefined;
+  const endsAt = Date.parse(original?.deadline ?? '');
+  const isDue = useClock((now) => now >= endsAt);
+  return original && { endsAt, hasEnded: isDue || original.status !== 'published' };
+}
+
+export function useDetaching(id: string): Task {
+  async function detach(): Promise<void> {
+    keepTender(await tenderCalls.detach(id));
+    // Only a follow-up has a message.
+    drafts.revise(draftName('tender', id), (draft) => without(draft, 'message'));
+  }
+  return useTask(detach, { done: 'It is now a new tender', toast: true });
 }
 
 export interface Corrected {

@@ -1,4 +1,4 @@
-import { fallThroughInput, type FallThroughInput, type OwnTenderDetail } from '@tender/models';
+import { fallThroughInput, type Award, type FallThroughInput } from '@tender/models';
 import * as z from 'zod';
 
 import { useEntry, type Entry } from '@/hooks/core/useEntry';
@@ -17,17 +17,18 @@ const fallThroughForm = fallThroughInput.extend({
 
 /** Neither answer is chosen for the buyer, since a yes stays on the supplier's profile. */
 export function useFallThrough(
-  bidId: string,
-  onDone: (tender: OwnTenderDetail) => void,
+  tenderId: string,
+  { id: awardId, bidId }: Award,
+  onDone: () => void,
 ): Entry<z.input<typeof fallThroughForm>, FallThroughInput> {
   return useEntry({
     schema: fallThroughForm,
     initial: { reason: '', backedOut: '' },
-    keepAs: `fall through ${bidId}`,
+    keepAs: `fall through ${awardId}`,
     send: async (input, options) => {
-      const tender = await tenderCalls.fallThrough(bidId, input, options);
+      const tender = await tenderCalls.fallThrough(bidId, { ...input, awardId }, options);
       // The comparison that comes next must not show the struck bid as the winner.
-      forget(bidCalls.compared(tender.id));
+      forget(bidCalls.compared(tenderId));
       return keepTender(tender);
     },
     done: 'Award struck',

@@ -15,7 +15,6 @@ import { useSearch, type Search } from '@/hooks/core/useSearch';
 import { serverNow } from '@/services/core/serverClock';
 import { tenderCalls } from '@/services/entities/tenders';
 import { useCache } from '@/stores/cache';
-import { withRoundsAsOne } from '@/utils/rounds';
 import type { Feed } from '@/utils/viewState';
 
 interface Narrowing {
@@ -42,7 +41,7 @@ export function useMyTenders(): MyTenders {
   // While a new filter loads, the strip keeps the counts of the whole list rather than vanish.
   const whole = useCache((state) => state.answers.get(tenderCalls.own({})) as OwnTenderPage | undefined);
   return {
-    feed: { ...feed, items: withRoundsAsOne(feed.items) },
+    feed,
     needs: (feed.data ?? whole)?.needs,
     search,
     ...narrowing,

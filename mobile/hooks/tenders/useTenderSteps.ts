@@ -17,13 +17,13 @@ import { keepTender } from './useTender';
 
 type OnDone = (tender: OwnTenderDetail) => void;
 
-export function useCancellation(id: string, onDone: OnDone): Entry<CancellationInput> {
+export function useCancellation(id: string, done: string, onDone: OnDone): Entry<CancellationInput> {
   return useEntry({
     schema: cancellationInput,
     initial: { reason: '' },
     keepAs: `cancellation ${id}`,
     send: (input, options) => tenderCalls.cancel(id, input, options).then(keepTender),
-    done: 'Tender cancelled',
+    done,
     onDone,
   });
 }
@@ -53,15 +53,20 @@ export function useExtension(id: string, current: string, onDone: OnDone): Entry
   });
 }
 
+/** With nothing left to deliver, completes the tender without its freed items. */
+export function useCompletionWithout(id: string, onDone: OnDone): Task {
+  return useTask(() => tenderCalls.complete(id, {}).then(keepTender), { done: 'Tender completed', onDone });
+}
+
 const completionForm = z.object({ delivery: z.enum(['on_time', 'late', 'unsaid']) });
 
-export function useCompletion(id: string, bidId: string, onDone: OnDone): Entry<z.infer<typeof completionForm>> {
+export function useCompletion(id: string, awardId: string, onDone: OnDone): Entry<z.infer<typeof completionForm>> {
   return useEntry({
     schema: completionForm,
     initial: { delivery: 'unsaid' },
     send: ({ delivery }) =>
       tenderCalls
-        .complete(id, { bidId, onTime: delivery === 'unsaid' ? undefined : delivery === 'on_time' })
+        .complete(id, { awardId, onTime: delivery === 'unsaid' ? undefined : delivery === 'on_time' })
         .then(keepTender),
     done: ({ status }) => (status === 'completed' ? 'Tender completed' : 'Delivery confirmed'),
     onDone,

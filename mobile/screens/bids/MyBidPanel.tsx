@@ -10,7 +10,7 @@ import {
 import { useState } from 'react';
 
 import { BidLines } from '@/components/bids/BidLines';
-import { bidPillOf, bidPills } from '@/components/bids/bidPills';
+import { bidPillOf, outcomePill } from '@/components/bids/bidPills';
 import { bidTotalText, OfferList } from '@/components/bids/OfferList';
 import { ReceiptStamp } from '@/components/bids/ReceiptStamp';
 import { LinkButton } from '@/components/buttons/LinkButton';
@@ -28,7 +28,7 @@ import { useItems } from '@/hooks/items/useItems';
 
 function receiptPill(receipt: Receipt, bid: BidDetail): PillProps {
   if (receipt.fingerprint !== bid.receipt.fingerprint) return { label: 'Replaced', tone: 'grey' };
-  return bid.status === 'withdrawn' ? bidPills.withdrawn : { label: 'Current', tone: 'green' };
+  return bid.status === 'withdrawn' ? outcomePill('withdrawn') : { label: 'Current', tone: 'green' };
 }
 
 interface ReceiptsProps {

@@ -1,8 +1,7 @@
-import { bidStatusSchema, type TenderBid } from '@tender/models';
+import { bidStatusSchema, outcomeLabels, type TenderBid } from '@tender/models';
 
 import { BidCard } from '@/components/bids/BidCard';
 import { bidColumns } from '@/components/bids/bidColumns';
-import { bidPills } from '@/components/bids/bidPills';
 import type { RowAction } from '@/components/data/FeedRow';
 import { TableFeed } from '@/components/data/TableFeed';
 import { FilterChips } from '@/components/form/FilterChips';
@@ -13,7 +12,7 @@ import { useMyBids } from '@/hooks/bids/useBids';
 import { linkTo } from '@/navigation/linkTo';
 import type { TabProps } from '@/navigation/routes';
 
-const statusChoices = bidStatusSchema.options.map((value) => ({ value, label: bidPills[value].label }));
+const statusChoices = bidStatusSchema.options.map((value) => ({ value, label: outcomeLabels[value] }));
 
 const linkOf = ({ id, status, tenderId, tender }: TenderBid): RowAction => ({
   name: tender.title,

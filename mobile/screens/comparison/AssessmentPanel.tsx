@@ -1,4 +1,4 @@
-import { isSetAside, SET_ASIDE, type ComparedBid, type OwnTenderDetail } from '@tender/models';
+import { canAssess, isSetAside, SET_ASIDE, type ComparedBid, type OwnTenderDetail } from '@tender/models';
 import { useState } from 'react';
 
 import { LinkButton } from '@/components/buttons/LinkButton';
@@ -16,12 +16,12 @@ interface AssessmentPanelProps {
   dayValue: number;
 }
 
-/** What the buyer makes of a bid. It can change until the award. */
+/** What the buyer makes of a bid. It holds for both offers of a finalist. */
 export function AssessmentPanel({ tender, bid, dayValue }: AssessmentPanelProps) {
   const toggle = useAsideToggle(tender);
   const [dialog, setDialog] = useState<'setAside' | 'adjust'>();
   const assessing = { tender, bid, onClose: () => setDialog(undefined) };
-  const isOpen = tender.status === 'evaluating' && !bid.fellThrough;
+  const isOpen = canAssess(bid, tender);
   const hasSum = dayValue > 0 || bid.adjustments.length > 0;
   if (!isOpen && !hasSum) return null;
 

@@ -2,15 +2,16 @@ import {
   counted,
   isComparable,
   isPartBid,
-  isSetAside,
   moneyDifference,
   nameAndCity,
+  offerAmong,
   partCoverage,
   sortBids,
   valueCost,
   type ComparedBid,
 } from '@tender/models';
 
+import { BothOffers } from '@/components/comparison/BothOffers';
 import { FlagNotes, SupplierNote } from '@/components/comparison/FlagNotes';
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { AppText } from '@/components/ui/AppText';
@@ -38,7 +39,7 @@ export function AwardDialog({
   onClose,
 }: Opened & { bid: ComparedBid; navigation: Navigation; onClose: () => void }) {
   // Its marks change if another device sets a bid aside meanwhile.
-  const bid = bids.find(({ id }) => id === chosen.id) ?? chosen;
+  const { offer: bid = chosen, standing = chosen } = offerAmong(bids, chosen.id) ?? {};
   const entry = useAward(tender.id, { bidId: bid.id }, () => {
     onClose();
     navigation.popTo('Compare', { id: tender.id }, { merge: true });
@@ -57,6 +58,11 @@ export function AwardDialog({
         <AppText bold>{moneyText(bid.price, tender.currency)}</AppText>, delivered in {counted(bid.deliveryDays, 'day')}
         . This cannot be undone.
       </AppText>
+      {standing !== bid && (
+        <Callout tone="amber" icon="replay" title="You are choosing its first offer, not its final one">
+          <BothOffers first={bid} last={standing} currency={tender.currency} />
+        </Callout>
+      )}
       {isPartBid(bid) && (
         <Callout
           tone="amber"
@@ -68,7 +74,7 @@ export function AwardDialog({
         <Callout
           icon="compare-arrows"
           title={differenceText(bid, lowest)}
-          text={`Against the lowest ${bids.some(isSetAside) ? 'remaining bid' : 'bid'}, from ${nameAndCity(lowest.supplier)}.`}
+          text={`Against the lowest ${bids.every(({ counts }) => counts) ? 'bid' : 'remaining bid'}, from ${nameAndCity(lowest.supplier)}.`}
         >
           {bid.adjustments.length + lowest.adjustments.length > 0 && (
             <AppText kind="small" tone="teal" bold>

@@ -1,12 +1,16 @@
-import { validityState, type AwardInput, type ComparedBid, type PublishedTenderDetail } from '@tender/models';
+import {
+  roundStage,
+  validityState,
+  type AwardInput,
+  type ComparedBid,
+  type PublishedTenderDetail,
+} from '@tender/models';
 import type { Control } from 'react-hook-form';
 
-import { lastValid } from '@/components/comparison/marks';
 import { CheckField } from '@/components/form/Checkbox';
 import { TextField } from '@/components/form/TextField';
+import { Callout } from '@/components/ui/Callout';
 import { useClock } from '@/hooks/core/useClock';
-import { OtherRoundWarning } from '@/screens/rounds/OtherRoundWarning';
-import { isFinalRound } from '@/utils/rounds';
 
 interface AwardFieldsProps {
   control: Control<AwardInput>;
@@ -17,11 +21,13 @@ interface AwardFieldsProps {
 
 /** What a buyer confirms and writes with any award. */
 export function AwardFields({ control, tender, winners, hasLosers }: AwardFieldsProps) {
-  const ends = winners.map((bid) => lastValid(bid, tender));
+  const ends = winners.map(({ validUntil }) => Date.parse(validUntil));
   const hasExpired = useClock((now) => validityState(Math.min(...ends), now) === 'expired');
   return (
     <>
-      <OtherRoundWarning tender={tender} />
+      {roundStage(tender) === 'pending' && (
+        <Callout tone="amber" icon="replay" text="This calls off the final round. Its offers are never opened." />
+      )}
       {hasExpired && (
         <CheckField
           control={control}
@@ -40,8 +46,7 @@ export function AwardFields({ control, tender, winners, hasLosers }: AwardFields
         multiline
         hint="Optional and private. It goes into your record."
       />
-      {/* The first tender's bidders read a final round's message too. */}
-      {(hasLosers || isFinalRound(tender)) && (
+      {hasLosers && (
         <>
           <TextField
             control={control}

@@ -1,4 +1,4 @@
-import { isSetAside, type ComparedBid } from '@tender/models';
+import { canAssess, isChoiceOpen, isSetAside, unboughtCount, type ComparedBid } from '@tender/models';
 import { useState } from 'react';
 
 import { ButtonRow } from '@/components/buttons/ButtonRow';
@@ -20,13 +20,13 @@ import { useRecord } from '@/hooks/comparison/useRecord';
 import { useSteadyCallback } from '@/hooks/core/useSteadyCallback';
 import type { StackProps } from '@/navigation/routes';
 import { AskFinalOffers } from '@/screens/rounds/AskFinalOffers';
-import { FinalistsPanel } from '@/screens/rounds/FinalistsPanel';
-import { RoundNote } from '@/screens/rounds/RoundNote';
+import { RoundResult } from '@/screens/rounds/RoundResult';
+import { OnwardNotes } from '@/screens/tenders/PartNotes';
 
 import { AwardDialog } from './AwardDialog';
-import { FreedItemsPanel } from './FreedItemsPanel';
 import { ItemsOverview } from './ItemsOverview';
 import { OpenedBids, type Opened } from './OpenedBids';
+import { OpenItems } from './OpenItems';
 import { RemarksDialog } from './RemarksDialog';
 import { RunnerUpPanel } from './RunnerUpPanel';
 import { SortControls } from './SortControls';
@@ -77,16 +77,18 @@ function Comparison({ tender, bids, navigation, route: { params } }: Opened & St
       <AppText kind="heading" numberOfLines={2}>
         {tender.title}
       </AppText>
-      <RoundNote tender={tender} navigation={navigation} />
-      {tender.status === 'cancelled' && !tender.decidedElsewhere && (
+      <OnwardNotes tender={tender} navigation={navigation} />
+      {tender.status === 'cancelled' && (
         <Callout tone="grey" icon="block" text="This tender was cancelled, so no bid can be awarded." />
       )}
-      {tender.status === 'evaluating' && bids.every(isSetAside) && bids.some((bid) => !bid.fellThrough) && (
+      {tender.status === 'evaluating' && bids.every(isSetAside) && bids.some((bid) => canAssess(bid, tender)) && (
         <Callout tone="amber" text="Every bid is set aside. Bring one back to award it, or cancel the tender." />
       )}
       <RunnerUpPanel tender={tender} bids={sorting.sorted} onAward={setAwarding} />
-      {tender.freedItemIds.length > 0 && <FreedItemsPanel tender={tender} bids={bids} navigation={navigation} />}
-      <FinalistsPanel tender={tender} navigation={navigation} />
+      {tender.freedItemIds.length + unboughtCount(tender) > 0 && (
+        <OpenItems tender={tender} bids={bids} navigation={navigation} />
+      )}
+      <RoundResult tender={tender} bids={bids} />
       <PriceSummary bids={bids} budget={tender.budget} />
       {tender.itemCount > 0 && (
         <ItemsOverview
@@ -97,7 +99,7 @@ function Comparison({ tender, bids, navigation, route: { params } }: Opened & St
         />
       )}
       <LinkRow>
-        {bids.filter((bid) => !isSetAside(bid)).length > 1 && (
+        {bids.filter(({ counts }) => counts).length > 1 && (
           <LinkButton icon="view-column" label="Side by side" onPress={picked ? picking.stop : picking.start} />
         )}
         <LinkButton icon="print" label="Print record" busy={record.print.busy} onPress={record.print.run} />
@@ -117,7 +119,7 @@ function Comparison({ tender, bids, navigation, route: { params } }: Opened & St
     <>
       <AppText kind="tiny" tone="secondary">
         Select a row for the bid and its files
-        {tender.status === 'evaluating' && ', and to ask its supplier, adjust it or set it aside'}.
+        {isChoiceOpen(tender) && ', and to ask its supplier, adjust it or set it aside'}.
       </AppText>
       <PriceChart bids={bids} budget={tender.budget} />
     </>

@@ -19,7 +19,6 @@ import { useSplit } from '@/hooks/comparison/useSplit';
 import { useSteadyCallback } from '@/hooks/core/useSteadyCallback';
 import type { StackProps } from '@/navigation/routes';
 import { space } from '@/styles/tokens';
-import { canWin } from '@/utils/bidRemarks';
 import type { ItemRow } from '@/utils/gridRows';
 
 import { AwardDialog } from './AwardDialog';
@@ -47,7 +46,7 @@ function Prices({ tender, bids, list, navigation, route }: PricesProps & { list:
   const { move } = split;
   const isSplitting = split.isOpen && split.winners !== null;
   const onPrice = useCallback(
-    (row: ItemRow, bid: ComparedBid) => (isSplitting && canWin(bid) ? move(row.id, bid.id) : setLine(row)),
+    (row: ItemRow, bid: ComparedBid) => (isSplitting && bid.canWin ? move(row.id, bid.id) : setLine(row)),
     [isSplitting, move],
   );
   const chooseForLine = (row: ItemRow) => (bidId?: string) => {

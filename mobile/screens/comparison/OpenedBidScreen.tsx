@@ -1,13 +1,24 @@
-import { bidMarks, isSetAside, nameAndCity, SET_ASIDE } from '@tender/models';
+import {
+  bidMarks,
+  canWinWhole,
+  hasPublishedTerms,
+  isSetAside,
+  nameAndCity,
+  offerAmong,
+  SET_ASIDE,
+  type BidDetail,
+  type ComparedBid,
+  type OwnTenderDetail,
+} from '@tender/models';
 import { useState } from 'react';
 
-import { bidPillOf } from '@/components/bids/bidPills';
+import { outcomePill } from '@/components/bids/bidPills';
 import { OfferList } from '@/components/bids/OfferList';
 import { ReceiptStamp } from '@/components/bids/ReceiptStamp';
 import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { PushButton } from '@/components/buttons/PushButton';
-import { canBeAwarded } from '@/components/comparison/AwardCell';
+import { BothOffers } from '@/components/comparison/BothOffers';
 import { FlagNotes } from '@/components/comparison/FlagNotes';
 import { markTones } from '@/components/comparison/marks';
 import { ThreadLink } from '@/components/comparison/ThreadLink';
@@ -15,16 +26,18 @@ import { LabelValue } from '@/components/data/LabelValue';
 import { Panel } from '@/components/data/Panel';
 import { Columns, Pane } from '@/components/layout/Columns';
 import { Across } from '@/components/layout/Lines';
-import { Loaded } from '@/components/layout/Loaded';
+import { Loaded, Pending } from '@/components/layout/Loaded';
 import { ScreenShell } from '@/components/layout/ScreenShell';
 import { RatingLabel } from '@/components/suppliers/RatingLabel';
 import { AppText } from '@/components/ui/AppText';
+import { Callout } from '@/components/ui/Callout';
 import { Pill } from '@/components/ui/Pill';
 import { useOpenFile } from '@/hooks/attachments/useOpenFile';
 import { useBid } from '@/hooks/bids/useBids';
 import { dayValueOf } from '@/hooks/comparison/useComparison';
 import { useOfflineBlock } from '@/hooks/core/useOffline';
 import { useItems } from '@/hooks/items/useItems';
+import { useTender } from '@/hooks/tenders/useTender';
 import type { StackProps } from '@/navigation/routes';
 import { moneyText } from '@/utils/numberText';
 
@@ -35,18 +48,27 @@ import { OpenedBids, type Opened } from './OpenedBids';
 
 const merits = ['isLowest', 'isFastest', 'isBestRated'] as const;
 
+/** An offer names the items and requirements of its own round. */
+function WholeOffer({ bid, bids }: { bid: BidDetail; bids: ComparedBid[] }) {
+  const round = useTender<OwnTenderDetail>(bid.tenderId);
+  const items = useItems(round.data);
+  const opening = useOpenFile(bids);
+  if (!round.data || !hasPublishedTerms(round.data)) return <Pending remote={round} />;
+  return <OfferList bid={bid} tender={round.data} items={items} opening={opening} />;
+}
+
 function OpenedBid({ tender, bids, navigation, route: { params } }: Opened & StackProps<'OpenedBid'>) {
   const { bidId } = params;
   const remote = useBid(bidId);
-  const items = useItems(tender);
-  const opening = useOpenFile(bids);
   const blocked = useOfflineBlock();
   const [awarding, setAwarding] = useState(false);
-  const bid = bids.find(({ id }) => id === bidId);
-  if (!bid) return <NoSuchBid tenderId={tender.id} navigation={navigation} />;
+  const found = offerAmong(bids, bidId);
+  if (!found) return <NoSuchBid tenderId={tender.id} navigation={navigation} />;
+  const { offer: bid, standing } = found;
+  const first = standing.firstOffer;
 
   const openThread = (): void => navigation.navigate('Thread', { id: tender.id, bidId });
-  const footer = canBeAwarded(bid, tender) && (
+  const footer = canWinWhole(bid) && (
     <ButtonRow>
       <PushButton icon="emoji-events" label="Award" blocked={blocked} onPress={() => setAwarding(true)} />
     </ButtonRow>
@@ -63,7 +85,7 @@ function OpenedBid({ tender, bids, navigation, route: { params } }: Opened & Sta
                   isSetAside(bid) && !bid.fellThrough ? (
                     <Pill label={SET_ASIDE} tone="grey" />
                   ) : (
-                    <Pill {...bidPillOf(detail)} />
+                    <Pill {...outcomePill(bid.outcome)} />
                   )
                 }
               >
@@ -80,7 +102,7 @@ function OpenedBid({ tender, bids, navigation, route: { params } }: Opened & Sta
                 <Across wrap gap="xs">
                   {merits.map((mark) => bid[mark] && <Pill key={mark} label={bidMarks[mark]} tone={markTones[mark]} />)}
                 </Across>
-                <OfferList bid={detail} tender={tender} items={items} opening={opening} />
+                <WholeOffer bid={detail} bids={bids} />
                 <LabelValue
                   label="Above the lowest"
                   value={!bid.isLowest && bid.gapToLowest !== null && moneyText(bid.gapToLowest, tender.currency)}
@@ -89,8 +111,18 @@ function OpenedBid({ tender, bids, navigation, route: { params } }: Opened & Sta
               </Panel>
             </Pane>
             <Pane side>
+              {first && (
+                <Callout icon="replay" title={bid === first ? 'This is its first offer' : 'This is its final offer'}>
+                  <BothOffers first={first} last={standing} currency={tender.currency} />
+                  <LinkButton
+                    icon="arrow-forward"
+                    label={bid === first ? 'Open the final offer' : 'Open the first offer'}
+                    onPress={() => navigation.setParams({ bidId: bid === first ? standing.id : first.id })}
+                  />
+                </Callout>
+              )}
               <FlagNotes bid={bid} tender={tender} onConfirm={openThread} />
-              <AssessmentPanel tender={tender} bid={bid} dayValue={dayValueOf(params, tender.currency)} />
+              <AssessmentPanel tender={tender} bid={standing} dayValue={dayValueOf(params, tender.currency)} />
               <Panel title="Receipt">
                 <ReceiptStamp receipt={detail.receipt} />
                 <AppText kind="small" tone="secondary">

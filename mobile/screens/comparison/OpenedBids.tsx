@@ -8,31 +8,28 @@ import { SealedPanel } from '@/components/tenders/SealedPanel';
 import { TenderHeading } from '@/components/tenders/TenderHeading';
 import { useOpenedBids } from '@/hooks/comparison/useComparison';
 import { useTender } from '@/hooks/tenders/useTender';
-import { isFinalRound } from '@/utils/rounds';
 
 export interface Opened {
   tender: PublishedTenderDetail;
   bids: ComparedBid[];
 }
 
-/** What the comparison's screens stand on: a tender and its opened bids, or the reason that there are none to show. */
+/**
+ * What the comparison's screens stand on: a tender and its opened bids, or the reason that there are none to show.
+ * A purchase has one comparison, so a final round's id gives that of its first round.
+ */
 export function OpenedBids({ tenderId, children }: { tenderId: string; children: (opened: Opened) => ReactNode }) {
-  const remoteTender = useTender<OwnTenderDetail>(tenderId);
+  const named = useTender<OwnTenderDetail>(tenderId);
+  const firstId = named.data?.followUpKind === 'final_round' ? named.data.follows : null;
+  const first = useTender<OwnTenderDetail>(firstId ?? undefined);
+  const remoteTender = firstId ? first : named;
   const remoteBids = useOpenedBids(remoteTender.data);
   const whenOpened = (tender: PublishedTenderDetail, bids: ComparedBid[]): ReactNode =>
     bids.length > 0 ? (
       children({ tender, bids })
     ) : (
       <ScreenShell>
-        <EmptyNotice
-          icon="inbox"
-          title="No bids arrived"
-          text={
-            isFinalRound(tender)
-              ? 'The first offers are in the first tender.'
-              : 'Duplicate the tender to try again, or cancel it.'
-          }
-        />
+        <EmptyNotice icon="inbox" title="No bids arrived" text="Duplicate the tender to try again, or cancel it." />
       </ScreenShell>
     );
 

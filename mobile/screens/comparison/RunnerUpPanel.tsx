@@ -3,7 +3,6 @@ import { isolated, type ComparedBid } from '@tender/models';
 import { Contender } from '@/components/comparison/Contender';
 import { Panel } from '@/components/data/Panel';
 import { AppText } from '@/components/ui/AppText';
-import { canWin } from '@/utils/bidRemarks';
 
 import type { Opened } from './OpenedBids';
 
@@ -11,7 +10,7 @@ import type { Opened } from './OpenedBids';
 export function RunnerUpPanel({ tender, bids, onAward }: Opened & { onAward: (bid: ComparedBid) => void }) {
   const struck = tender.struckAwards.at(-1);
   if (!struck || tender.status !== 'evaluating') return null;
-  const runnerUp = bids.find(canWin);
+  const runnerUp = bids.find(({ canWin }) => canWin);
   return (
     <Panel title="Next in line">
       <AppText kind="small" tone="secondary">

@@ -1,4 +1,4 @@
-import { counted, coverageText, moneyDifference, type PublishedTender } from '@tender/models';
+import { counted, coverageText, isOnOffer, moneyDifference, type PublishedTender } from '@tender/models';
 import { StyleSheet, View } from 'react-native';
 
 import { ButtonRow } from '@/components/buttons/ButtonRow';
@@ -8,7 +8,6 @@ import type { PricedList } from '@/hooks/comparison/usePriceGrid';
 import type { Split } from '@/hooks/comparison/useSplit';
 import { useOfflineBlock } from '@/hooks/core/useOffline';
 import { gridSize, space } from '@/styles/tokens';
-import { isOnOffer } from '@/utils/gridRows';
 import { amountText, moneyText } from '@/utils/numberText';
 
 interface SplitFooterProps {
@@ -22,6 +21,7 @@ interface SplitFooterProps {
 export function SplitFooter({ tender, list: { rows, baskets }, split, onAward }: SplitFooterProps) {
   const { total, choices, shares } = split;
   const offline = useOfflineBlock();
+  const supplierCount = new Set(shares.map(({ bidId }) => bidId)).size;
   const buysAll = choices.length === rows.filter(isOnOffer).length;
   const extra = buysAll ? moneyDifference(total, baskets.at(-1)?.total ?? total) : 0;
   return (
@@ -31,7 +31,7 @@ export function SplitFooter({ tender, list: { rows, baskets }, split, onAward }:
           {split.isOpen ? 'Your award' : 'Awarded'}: {moneyText(total, tender.currency)}
         </AppText>
         <AppText kind="tiny" tone="secondary">
-          {coverageText(choices.length, rows.length)} items from {counted(shares.length, 'supplier')}
+          {coverageText(choices.length, rows.length)} items from {counted(supplierCount, 'supplier')}
           {extra > 0 && `, ${amountText(extra)} above the cheapest`}
         </AppText>
       </View>

@@ -38,8 +38,8 @@ export function LockedTerms({ tender: { id, followedBy, followUpKind }, onPosted
       {followUpKind !== 'final_round' && (
         <Panel title="To change a term">
           <AppText kind="small">
-            You edit a copy. Publishing it cancels this tender, and the bidders must send their bids again. They see
-            what changed and find their forms filled in.
+            You edit a copy. Publishing it replaces this tender, and the bidders must send their bids again. They see
+            what changed and find their forms filled in. You can publish it only until this tender’s deadline.
           </AppText>
           <ButtonRow>
             <PushButton

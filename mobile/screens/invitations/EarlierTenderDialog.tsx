@@ -38,7 +38,7 @@ export function EarlierTenderDialog({
               {tender.title}
             </AppText>
             <AppText kind="small" tone="secondary">
-              {tender.reference} · {dayText(tender.createdAt)}
+              {tender.purchaseReference} · {dayText(tender.createdAt)}
             </AppText>
           </Tappable>
         )}

@@ -1,4 +1,4 @@
-import { isolated, MAX_THREAD_MESSAGES, type Message, type TenderDetail } from '@tender/models';
+import { isolated, MAX_THREAD_MESSAGES, offerAmong, type Message, type TenderDetail } from '@tender/models';
 import { useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -86,7 +86,7 @@ function BuyerThread({ id, bidId, navigation }: { id: string; bidId: string; nav
   return (
     <OpenedBids tenderId={id}>
       {({ tender, bids }) => {
-        const bid = bids.find((opened) => opened.id === bidId);
+        const bid = offerAmong(bids, bidId)?.standing;
         if (!bid) return <NoSuchBid tenderId={id} navigation={navigation} />;
         return <Thread tender={tender} bidId={bidId} other={bid.supplier} />;
       }}

@@ -1,4 +1,4 @@
-import { nameAndCity, sortBids } from '@tender/models';
+import { canWinWhole, nameAndCity, roundStage, sortBids } from '@tender/models';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
@@ -7,11 +7,8 @@ import { LinkButton } from '@/components/buttons/LinkButton';
 import { Checkbox } from '@/components/form/Checkbox';
 import { Labelled } from '@/components/form/Labelled';
 import { useFinalRound } from '@/hooks/rounds/useFinalRound';
-import { useOtherRound } from '@/hooks/rounds/useOtherRound';
 import type { Navigation } from '@/navigation/routes';
 import type { Opened } from '@/screens/comparison/OpenedBids';
-import { canWin } from '@/utils/bidRemarks';
-import { isFinalRound } from '@/utils/rounds';
 
 import { FinalRoundDialog } from './FinalRoundDialog';
 
@@ -27,7 +24,7 @@ function ShortlistDialog({ tender, bids, navigation, onClose }: AskingProps & { 
     fieldState,
   } = useController({ control: entry.form.control, name: 'bidIds' });
   // A bid that is set aside elsewhere after it was ticked stays in view, so that it can be unticked.
-  const candidates = bids.filter((bid) => canWin(bid) || chosen.includes(bid.id));
+  const candidates = bids.filter((bid) => bid.canWin || chosen.includes(bid.id));
 
   return (
     <FinalRoundDialog entry={entry} onClose={onClose}>
@@ -50,10 +47,9 @@ function ShortlistDialog({ tender, bids, navigation, onClose }: AskingProps & { 
 export function AskFinalOffers(props: AskingProps) {
   const { tender, bids } = props;
   const [asking, setAsking] = useState(false);
-  const hasRound = Boolean(useOtherRound(tender)) || tender.inFinalRound || isFinalRound(tender);
   return (
     <>
-      {tender.status === 'evaluating' && !hasRound && bids.some(canWin) && (
+      {roundStage(tender) === 'none' && bids.some(canWinWhole) && (
         <LinkButton icon="replay" label="Ask for final offers" onPress={() => setAsking(true)} />
       )}
       {asking && <ShortlistDialog {...props} onClose={() => setAsking(false)} />}

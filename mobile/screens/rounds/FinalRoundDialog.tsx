@@ -21,7 +21,7 @@ export function FinalRoundDialog({ entry, onClose, children }: FinalRoundDialogP
     <ConfirmDialog
       icon="replay"
       title="Ask for final offers"
-      text="Each finalist sees only its own first offer, which stands until you award. Final offers are sealed until the deadline."
+      text="Each finalist sees only its own first offer, which stands unless it sends another. Final offers are sealed until the deadline."
       confirmLabel="Send request"
       task={entry}
       onClose={onClose}

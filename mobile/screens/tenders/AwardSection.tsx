@@ -6,11 +6,12 @@ import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { PushButton } from '@/components/buttons/PushButton';
 import { ReviewCard } from '@/components/reviews/ReviewCard';
-import { AwardPanel, awaitsReview } from '@/components/tenders/AwardPanel';
+import { AwardPanel, awaitsReview, isSoleAward } from '@/components/tenders/AwardPanel';
 import { AppText } from '@/components/ui/AppText';
 import { FailureNote } from '@/components/ui/FailureNote';
 import { useBid } from '@/hooks/bids/useBids';
 import { useItems } from '@/hooks/items/useItems';
+import { useTender } from '@/hooks/tenders/useTender';
 import type { Navigation } from '@/navigation/routes';
 import { OrderButtons } from '@/screens/bids/OrderButtons';
 
@@ -27,17 +28,21 @@ interface AwardSectionProps {
 }
 
 function Order({ tender, award }: Pick<AwardSectionProps, 'tender' | 'award'>) {
-  const [list, bid] = [useItems(tender), useBid(award.bidId)];
-  const won = new Set(award.itemIds);
-  const prices = bid.data?.prices?.filter(({ itemId }) => won.has(itemId));
+  const bid = useBid(award.bidId);
+  const round = useTender(bid.data?.tenderId);
+  const [list, roundList] = [useItems(tender), useItems(round.data)];
+  const [items, won] = [roundList.data?.items, new Set(award.itemIds)];
+  // Both rounds have one list in one order, but a round that an earlier release stored has ids of its own for it.
+  const wonIds = new Set(list.data?.items.map(({ id }, place) => won.has(id) && items?.[place]?.id));
+  const prices = bid.data?.prices?.filter(({ itemId }) => wonIds.has(itemId));
   return (
     <>
-      {list.data && prices ? (
-        <BidLines items={list.data.items} prices={prices} atFirst={FIRST_LINES} />
+      {list.data && items && prices ? (
+        <BidLines items={items} prices={prices} atFirst={FIRST_LINES} />
       ) : (
-        <FailureNote failure={bid.failure ?? list.failure} onRetry={bid.reload} />
+        <FailureNote failure={bid.failure ?? round.failure ?? list.failure ?? roundList.failure} onRetry={bid.reload} />
       )}
-      <OrderButtons tender={tender} bidId={award.bidId} />
+      <OrderButtons award={award} />
     </>
   );
 }
@@ -45,23 +50,20 @@ function Order({ tender, award }: Pick<AwardSectionProps, 'tender' | 'award'>) {
 /** One award with its review. The steps of a tender's only award stand in its top card instead. */
 export function AwardSection({ tender, award, navigation, onComplete, onReview, onFallThrough }: AwardSectionProps) {
   const { supplierId, supplierName, deliveredAt, review } = award;
-  const isSplit = tender.awards.length > 1;
+  const isSplit = !isSoleAward(tender);
+  const held = tender.awards.filter((each) => each.supplierId === supplierId);
+  const name = held.length > 1 ? `${supplierName}, ${award.number}` : supplierName;
   return (
     <>
       <AwardPanel tender={tender} award={award} onSupplier={() => navigation.navigate('Supplier', { id: supplierId })}>
         {tender.itemCount > 0 && <Order tender={tender} award={award} />}
-        {isSplit && !review && (
+        {isSplit && !(deliveredAt && review) && (
           <ButtonRow>
             {!deliveredAt && (
-              <PushButton
-                icon="done-all"
-                label="Complete"
-                spokenLabel={`Complete ${supplierName}`}
-                onPress={onComplete}
-              />
+              <PushButton icon="done-all" label="Complete" spokenLabel={`Complete ${name}`} onPress={onComplete} />
             )}
             {awaitsReview(award) && (
-              <PushButton icon="star" label="Review" spokenLabel={`Review ${supplierName}`} onPress={onReview} />
+              <PushButton icon="star" label="Review" spokenLabel={`Review ${name}`} onPress={onReview} />
             )}
           </ButtonRow>
         )}
@@ -73,13 +75,13 @@ export function AwardSection({ tender, award, navigation, onComplete, onReview, 
             <LinkButton
               icon="link-off"
               label="The award fell through"
-              spokenLabel={isSplit ? `The award fell through: ${supplierName}` : undefined}
+              spokenLabel={isSplit ? `The award fell through: ${name}` : undefined}
               onPress={onFallThrough}
             />
           </View>
         )}
       </AwardPanel>
-      {review && (
+      {review && award === held.at(-1) && (
         <ReviewCard title={isSplit ? `Your review of ${isolated(supplierName)}` : 'Your review'} review={review} />
       )}
     </>

@@ -1,4 +1,12 @@
-import { canMove, counted, editRefusal, hasPublishedTerms, type Award, type OwnTenderDetail } from '@tender/models';
+import {
+  canMove,
+  counted,
+  editRefusal,
+  hasPublishedTerms,
+  isLeftBehind,
+  type Award,
+  type OwnTenderDetail,
+} from '@tender/models';
 import { useState } from 'react';
 
 import { ButtonRow } from '@/components/buttons/ButtonRow';
@@ -6,9 +14,10 @@ import { LinkButton } from '@/components/buttons/LinkButton';
 import { LinkRow } from '@/components/buttons/LinkRow';
 import { PushButton } from '@/components/buttons/PushButton';
 import { Fact } from '@/components/data/Fact';
+import { isSoleAward } from '@/components/tenders/AwardPanel';
 import { BuyerStanding } from '@/components/tenders/BuyerStanding';
 import { CancelledNote } from '@/components/tenders/CancelledNote';
-import { FreedItemsNote } from '@/components/tenders/FreedItemsNote';
+import { SealedPanel } from '@/components/tenders/SealedPanel';
 import { StruckAwardPanel } from '@/components/tenders/StruckAwardPanel';
 import { TenderHeading } from '@/components/tenders/TenderHeading';
 import { Callout } from '@/components/ui/Callout';
@@ -16,22 +25,47 @@ import { useInvitees } from '@/hooks/invitations/useInvitees';
 import { useDuplication } from '@/hooks/tenders/useTenderSteps';
 import type { Navigation, StackProps } from '@/navigation/routes';
 import { MissingFilesNote } from '@/screens/attachments/MissingFilesNote';
-import { FollowUpNotes } from '@/screens/corrections/FollowUpNotes';
+import { OriginalNote } from '@/screens/corrections/OriginalNote';
 import { InviteListPanel } from '@/screens/invitations/InviteListPanel';
 import { NoticeDialog } from '@/screens/notices/NoticeDialog';
 import { AlertOffer } from '@/screens/notifications/AlertOffer';
 import { FinalistsPanel } from '@/screens/rounds/FinalistsPanel';
 import { PublishRound } from '@/screens/rounds/PublishRound';
-import { RoundNote } from '@/screens/rounds/RoundNote';
-import { isFinalRound } from '@/utils/rounds';
 
 import { AwardSection } from './AwardSection';
 import { CancelDialog, DeleteDraftDialog } from './EndingDialogs';
 import { FallThroughDialog } from './FallThroughDialog';
+import { OpenItemsNote } from './OpenItemsNote';
+import { EarlierNotes, OnwardNotes } from './PartNotes';
 import { CompleteDialog, ExtendDialog } from './TenderDialogs';
 import { TenderPage } from './TenderPage';
 
-function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; navigation: Navigation }) {
+interface ViewProps {
+  tender: OwnTenderDetail;
+  navigation: Navigation;
+}
+
+/** Nothing is done on a part that the purchase has left behind. */
+function PastView({ tender, navigation }: ViewProps) {
+  const { id, openedAt, bidCount } = tender;
+  return (
+    <TenderHeading tender={tender}>
+      <OnwardNotes tender={tender} navigation={navigation} />
+      {openedAt === null && bidCount > 0 && hasPublishedTerms(tender) && <SealedPanel tender={tender} />}
+      {openedAt !== null && (
+        <ButtonRow>
+          <PushButton
+            icon="compare-arrows"
+            label="Compare Bids"
+            onPress={() => navigation.navigate('Compare', { id })}
+          />
+        </ButtonRow>
+      )}
+    </TenderHeading>
+  );
+}
+
+function BuyerView({ tender, navigation }: ViewProps) {
   const { id, status, need, awards } = tender;
   const [dialog, setDialog] = useState<'cancel' | 'delete' | 'extend' | 'notice'>();
   const [completing, setCompleting] = useState<Award>();
@@ -42,10 +76,11 @@ function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; navigation
   const go = (screen: 'EditTender' | 'Invite' | 'Compare' | 'DraftPreview') => () =>
     navigation.navigate(screen, { id });
   const review = ({ bidId }: Award): void => navigation.navigate('Review', { id, bidId });
-  const sole = awards.length === 1 ? awards[0] : undefined;
+  const sole = isSoleAward(tender) ? awards[0] : undefined;
+  const isChoosing = need === 'award' && status === 'evaluating';
   const close = (): void => setDialog(undefined);
   const isPublished = status === 'published';
-  const isRound = isFinalRound(tender);
+  const isRound = tender.followUpKind === 'final_round';
 
   return (
     <>
@@ -58,9 +93,10 @@ function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; navigation
         {!editRefusal(tender) && (
           <MissingFilesNote of="tender" tenderId={id} attached={tender.attachments} onAdd={go('EditTender')} />
         )}
-        <FollowUpNotes tender={tender} kind="correction" navigation={navigation} />
-        <RoundNote tender={tender} navigation={navigation} />
-        <FreedItemsNote tender={tender} onAward={go('Compare')} />
+        <OnwardNotes tender={tender} navigation={navigation} />
+        <OriginalNote tender={tender} />
+        <OpenItemsNote tender={tender} onAward={go('Compare')} />
+        <EarlierNotes tender={tender} navigation={navigation} />
         {isPublished && tender.visibility === 'closed' && inviteList.count === 0 && (
           <Callout
             tone="amber"
@@ -88,15 +124,15 @@ function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; navigation
               onPress={go('Invite')}
             />
           )}
-          {tender.openedAt !== null && tender.bidCount > 0 && (
+          {(isRound || (tender.openedAt !== null && tender.bidCount > 0)) && (
             <PushButton
               kind={need === 'award' ? 'primary' : 'secondary'}
               icon="compare-arrows"
-              label="Compare Bids"
+              label={isRound ? 'Compare the first offers' : 'Compare Bids'}
               onPress={go('Compare')}
             />
           )}
-          {need === 'award' && tender.bidCount > tender.struckAwards.length && (
+          {isChoosing && tender.bidCount > tender.struckAwards.length && (
             <PushButton kind="secondary" label="Award" onPress={go('Compare')} />
           )}
           {sole && need === 'complete' && (
@@ -109,9 +145,7 @@ function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; navigation
             <LinkButton icon={editRefusal(tender) ? 'lock' : 'edit'} label="Edit" onPress={go('EditTender')} />
           )}
           {isPublished && <LinkButton icon="update" label="Extend" onPress={() => setDialog('extend')} />}
-          {isPublished && tender.termsLocked && (
-            <LinkButton icon="campaign" label="Post a notice" onPress={() => setDialog('notice')} />
-          )}
+          {isPublished && <LinkButton icon="campaign" label="Post a notice" onPress={() => setDialog('notice')} />}
           {status === 'draft' && (
             <LinkButton icon="visibility" label="Preview as a supplier" onPress={go('DraftPreview')} />
           )}
@@ -127,7 +161,7 @@ function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; navigation
       </TenderHeading>
       {awards.map((award) => (
         <AwardSection
-          key={award.bidId}
+          key={award.id}
           tender={tender}
           award={award}
           navigation={navigation}
@@ -136,9 +170,9 @@ function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; navigation
           onFallThrough={() => setStriking(award)}
         />
       ))}
-      <FinalistsPanel tender={tender} navigation={navigation} />
+      {isRound && <FinalistsPanel tender={tender} />}
       {tender.struckAwards.map((award) => (
-        <StruckAwardPanel key={award.bidId} tender={tender} award={award} />
+        <StruckAwardPanel key={award.id} tender={tender} award={award} />
       ))}
       {(status !== 'draft' || inviteList.items.length > 0) && (
         <InviteListPanel
@@ -167,7 +201,7 @@ function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; navigation
           tender={tender}
           award={completing}
           onClose={() => setCompleting(undefined)}
-          onCompleted={() => review(completing)}
+          onCompleted={() => completing.review || review(completing)}
         />
       )}
     </>
@@ -177,7 +211,11 @@ function BuyerView({ tender, navigation }: { tender: OwnTenderDetail; navigation
 export function BuyerTenderScreen({ navigation, route }: StackProps<'Tender'>) {
   return (
     <TenderPage id={route.params.id} navigation={navigation}>
-      {(tender) => tender.viewer === 'buyer' && <BuyerView tender={tender} navigation={navigation} />}
+      {(tender) => {
+        if (tender.viewer !== 'buyer') return null;
+        const View = isLeftBehind(tender) ? PastView : BuyerView;
+        return <View key={tender.id} tender={tender} navigation={navigation} />;
+      }}
     </TenderPage>
   );
 }

@@ -1,4 +1,4 @@
-import { textLimits, type OwnTenderDetail, type TenderStatus } from '@tender/models';
+import { roundStage, textLimits, type OwnTenderDetail, type TenderStatus } from '@tender/models';
 
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { TextField } from '@/components/form/TextField';
@@ -14,21 +14,23 @@ const cancelWarnings: Partial<Record<TenderStatus, string>> = {
   evaluating: 'Bidders and invitees are told, and no bid can be awarded.',
 };
 
-function otherRoundWarning({ inFinalRound, followUpKind }: OwnTenderDetail): string | false {
-  if (inFinalRound) return 'Its final round is cancelled too.';
-  return followUpKind === 'final_round' && 'The first offers still stand.';
+function warningsOf(tender: OwnTenderDetail): (string | false | undefined)[] {
+  if (tender.followUpKind === 'final_round')
+    return ['Final offers are never opened, and the first offers still stand.'];
+  return [cancelWarnings[tender.status], roundStage(tender) === 'pending' && 'Its final round is cancelled too.'];
 }
 
 export function CancelDialog({ tender, onClose }: EndingProps) {
-  const entry = useCancellation(tender.id, onClose);
-  const warnings = [cancelWarnings[tender.status], otherRoundWarning(tender), 'This cannot be undone.'];
+  const isRound = tender.followUpKind === 'final_round';
+  const entry = useCancellation(tender.id, isRound ? 'Final round called off' : 'Tender cancelled', onClose);
+  const warnings = [...warningsOf(tender), 'This cannot be undone.'];
   return (
     <ConfirmDialog
       danger
       icon="cancel"
-      title="Cancel this tender?"
+      title={isRound ? 'Call off this final round?' : 'Cancel this tender?'}
       text={warnings.filter(Boolean).join(' ')}
-      confirmLabel="Cancel tender"
+      confirmLabel={isRound ? 'Call it off' : 'Cancel tender'}
       closeLabel="Keep it"
       task={entry}
       onClose={onClose}

@@ -12,12 +12,8 @@ const answers = [
   { value: 'no', label: 'No', hint: 'Its profile does not change.' },
 ];
 
-function whatFollows({ awards, bidCount }: OwnTenderDetail, { bidId }: Award): string {
-  const rest = awards.filter((other) => other.bidId !== bidId);
-  if (rest.some(({ deliveredAt }) => !deliveredAt))
-    return 'The rest of the split stands, and you can give these items to another bid.';
-  if (rest.length > 0)
-    return 'The rest of the split has been delivered, so the tender is completed and these items stay unbought.';
+function whatFollows({ awards, bidCount }: OwnTenderDetail): string {
+  if (awards.length > 1) return 'The rest of the split stands, and you can give these items to another bid.';
   return bidCount > 1
     ? 'You can then award another bid, or cancel the tender. The other bidders hear nothing until you do.'
     : 'There is no other bid. You can then cancel the tender, or duplicate it to try again.';
@@ -31,9 +27,9 @@ interface FallThroughDialogProps {
 }
 
 export function FallThroughDialog({ tender, award, navigation, onClose }: FallThroughDialogProps) {
-  const entry = useFallThrough(award.bidId, ({ id, status, bidCount }) => {
+  const entry = useFallThrough(tender.id, award, () => {
     onClose();
-    if (status !== 'completed' && bidCount > 1) navigation.navigate('Compare', { id });
+    if (tender.bidCount > 1) navigation.navigate('Compare', { id: tender.id });
   });
   const { control } = entry.form;
   return (
@@ -46,7 +42,7 @@ export function FallThroughDialog({ tender, award, navigation, onClose }: FallTh
       task={entry}
       onClose={onClose}
     >
-      <Callout text={whatFollows(tender, award)} />
+      <Callout text={whatFollows(tender)} />
       <RadioField control={control} name="backedOut" label="Did the supplier back out?" required choices={answers} />
       <PrivateReasonField control={control} name="reason" />
     </ConfirmDialog>

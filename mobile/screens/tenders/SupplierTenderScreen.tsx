@@ -1,6 +1,7 @@
-import { counted, nameAndCity, ordinal, quoted, type OfferedTender } from '@tender/models';
+import { counted, moneySum, nameAndCity, ordinal, quoted, type OfferedTender } from '@tender/models';
 import { useState } from 'react';
 
+import { bidTotalText } from '@/components/bids/OfferList';
 import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { PushButton } from '@/components/buttons/PushButton';
 import { Fact } from '@/components/data/Fact';
@@ -16,20 +17,33 @@ import { MissingFilesNote } from '@/screens/attachments/MissingFilesNote';
 import { MyBidPanel } from '@/screens/bids/MyBidPanel';
 import { OrderButtons } from '@/screens/bids/OrderButtons';
 import { WithdrawDialog } from '@/screens/bids/WithdrawDialog';
+import { WonAwardPanel } from '@/screens/bids/WonAwardPanel';
 import { ChangesPanel } from '@/screens/corrections/ChangesPanel';
-import { FollowUpNotes } from '@/screens/corrections/FollowUpNotes';
 import { DeclineDialog } from '@/screens/invitations/DeclineDialog';
 import { AlertOffer } from '@/screens/notifications/AlertOffer';
 import { ReceivedReview } from '@/screens/reviews/ReceivedReview';
-import { finalistStanding } from '@/screens/rounds/finalistStanding';
 import { moneyText } from '@/utils/numberText';
 
+import { EarlierNotes, OnwardNotes } from './PartNotes';
 import { TenderPage } from './TenderPage';
+
+function Asked({ tender: { previousBid, itemCount, currency, myInvitation } }: { tender: OfferedTender }) {
+  const coverage = previousBid?.prices && { pricedItems: previousBid.prices.length, itemCount };
+  const total = previousBid?.price && bidTotalText({ price: previousBid.price, ...coverage }, currency);
+  return (
+    <Callout
+      icon="replay"
+      title={myInvitation?.status === 'declined' ? 'You declined this round' : 'The buyer asks for your final offer'}
+      text={total ? `Your first offer of ${total} stands, unless you send another before the deadline.` : undefined}
+    />
+  );
+}
 
 /** Where the tender stands for this supplier. */
 function Standing({ tender }: { tender: OfferedTender }) {
-  const { status, buyer, currency, deliveredAt, myBid, myInvitation } = tender;
-  if (myBid?.fellThrough)
+  const { status, buyer, currency, myAwards, myBid, myInvitation } = tender;
+  const won = myAwards.filter(({ fellThrough }) => !fellThrough);
+  if (myBid?.outcome === 'fell_through')
     return (
       <Callout
         tone="grey"
@@ -38,27 +52,23 @@ function Standing({ tender }: { tender: OfferedTender }) {
         text="The buyer has struck it, so there is nothing to deliver."
       />
     );
-  const asFinalist = finalistStanding(tender);
-  if (asFinalist) return <Callout {...asFinalist} />;
-  if (status === 'cancelled' && myBid?.status !== 'lost') return <CancelledNote tender={tender} />;
-  if (myBid?.status === 'awarded') {
+  if (status === 'cancelled') return <CancelledNote tender={tender} />;
+  if (won.length > 0) {
     const next = buyer.deleted
       ? "The buyer's account has since been deleted, so it cannot be reached here."
       : 'Next: contact the buyer and deliver.';
-    const { awardedItemIds = [], awardedPrice = 0 } = myBid;
-    const lines = myBid.prices
-      ? ` ${counted(awardedItemIds.length, 'line')}, for ${moneyText(awardedPrice, currency)}`
-      : '';
+    const lineCount = won.flatMap(({ itemIds }) => itemIds).length;
+    const total = moneyText(moneySum(won.map(({ price }) => price)), currency);
     return (
       <Callout
         tone="green"
         icon="emoji-events"
-        title={`Your bid won${lines}`}
-        text={deliveredAt ? 'The buyer has confirmed delivery.' : next}
+        title={lineCount > 0 ? `Your bid won ${counted(lineCount, 'line')}, for ${total}` : 'Your bid won'}
+        text={won.every(({ deliveredAt }) => deliveredAt) ? 'The buyer has confirmed delivery.' : next}
       />
     );
   }
-  if (myBid?.status === 'lost') {
+  if (myBid?.outcome === 'lost') {
     const rank = myBid.rank === undefined ? null : `Your price was ${ordinal(myBid.rank)}.`;
     const message = myBid.message && `The buyer writes: ${quoted(myBid.message)}`;
     return (
@@ -87,6 +97,7 @@ function Standing({ tender }: { tender: OfferedTender }) {
         text="It is sealed until the deadline. Until then you can edit or withdraw it."
       />
     );
+  if (tender.followUpKind === 'final_round') return <Asked tender={tender} />;
   if (myInvitation?.status === 'declined')
     return <Callout tone="grey" title="You declined this invitation" text="You can still bid until the deadline." />;
   if (tender.previousBid && tender.followUpKind === 'correction')
@@ -104,6 +115,9 @@ function Standing({ tender }: { tender: OfferedTender }) {
 
 function SupplierView({ tender, navigation }: { tender: OfferedTender; navigation: Navigation }) {
   const { id, buyer, myBid, myInvitation } = tender;
+  const isLead = id === tender.leadId;
+  const awards = isLead ? tender.myAwards : [];
+  const sole = awards.length === 1 && !awards[0]!.fellThrough ? awards[0] : undefined;
   // A dialog is about one bid or invitation, so it cannot come back over a later one.
   const [askedAbout, setAskedAbout] = useState<string>();
   const close = (): void => setAskedAbout(undefined);
@@ -112,7 +126,7 @@ function SupplierView({ tender, navigation }: { tender: OfferedTender; navigatio
     <>
       <TenderHeading tender={tender}>
         <Fact icon="business" text={nameAndCity(buyer)} />
-        <Standing tender={tender} />
+        {isLead ? <Standing tender={tender} /> : <OnwardNotes tender={tender} navigation={navigation} />}
         {tender.status === 'published' && myBid && (
           <MissingFilesNote
             of="bid"
@@ -121,13 +135,14 @@ function SupplierView({ tender, navigation }: { tender: OfferedTender; navigatio
             onAdd={() => navigation.navigate('BidForm', { id })}
           />
         )}
-        <FollowUpNotes tender={tender} kind="correction" navigation={navigation} />
-        <FollowUpNotes tender={tender} kind="final_round" navigation={navigation} />
+        {isLead && <EarlierNotes tender={tender} navigation={navigation} />}
         {myBid?.thread && (
           <ThreadNote thread={myBid.thread} onOpen={() => navigation.navigate('Thread', { id, bidId: myBid.id })} />
         )}
-        <ContactDetails award={tender} />
-        {myBid?.status === 'awarded' && myBid.prices && <OrderButtons tender={tender} bidId={myBid.id} />}
+        {isLead && (
+          <ContactDetails award={{ contactEmail: tender.contactEmail, expectedDelivery: sole?.expectedDelivery }} />
+        )}
+        {sole && tender.itemCount > 0 && <OrderButtons award={sole} />}
         {tender.status === 'published' && (
           <ButtonRow>
             {myBid && <PushButton kind="secondary" label="Withdraw" onPress={() => setAskedAbout(myBid.id)} />}
@@ -145,7 +160,9 @@ function SupplierView({ tender, navigation }: { tender: OfferedTender; navigatio
         {tender.status === 'published' && myBid && <AlertOffer />}
       </TenderHeading>
       {tender.status === 'published' && correctedIdOf(tender) ? <ChangesPanel tender={tender} /> : null}
-      {tender.review && <ReceivedReview title="The buyer's review" review={tender.review} />}
+      {awards.length > 1 &&
+        awards.map((award) => <WonAwardPanel key={award.id} award={award} currency={tender.currency} />)}
+      {isLead && tender.review && <ReceivedReview title="The buyer's review" review={tender.review} />}
       {myBid && <MyBidPanel bid={myBid} tender={tender} />}
 
       {myBid && askedAbout === myBid.id && <WithdrawDialog tender={tender} bidId={myBid.id} onClose={close} />}

@@ -3,6 +3,7 @@ import { isolated, type Award, type OwnTenderDetail, type PublishedTenderDetail 
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { DeadlineField } from '@/components/form/DeadlineField';
 import { RadioField } from '@/components/form/RadioField';
+import { isSoleAward } from '@/components/tenders/AwardPanel';
 import { useCompletion, useExtension } from '@/hooks/tenders/useTenderSteps';
 
 interface TenderDialogProps {
@@ -45,14 +46,14 @@ export function CompleteDialog({
   onClose,
   onCompleted,
 }: TenderDialogProps & { award: Award; onCompleted: () => void }) {
-  const entry = useCompletion(tender.id, award.bidId, () => {
+  const entry = useCompletion(tender.id, award.id, () => {
     onClose();
     onCompleted();
   });
   return (
     <ConfirmDialog
       icon="done-all"
-      title={tender.awards.length > 1 ? 'Complete this order?' : 'Complete this tender?'}
+      title={isSoleAward(tender) ? 'Complete this tender?' : 'Complete this order?'}
       text={`You confirm that ${isolated(award.supplierName)} has delivered.`}
       confirmLabel="Complete"
       task={entry}

@@ -1,4 +1,4 @@
-import { historyLabels, type TenderDetail } from '@tender/models';
+import { historyLabel, type TenderDetail } from '@tender/models';
 import type { ReactNode } from 'react';
 
 import { LabelValue } from '@/components/data/LabelValue';
@@ -24,7 +24,7 @@ function HistoryPanel({ id }: { id: string }) {
       <ShortFeed
         source={useHistory(id)}
         empty="Nothing has happened yet."
-        renderItem={({ event, at }) => <LabelValue small label={historyLabels[event]} value={momentText(at)} />}
+        renderItem={(entry) => <LabelValue small label={historyLabel(entry)} value={momentText(entry.at)} />}
       />
     </Panel>
   );

@@ -3,8 +3,8 @@ import type {
   BidInput,
   BidStatus,
   ComparedBid,
-  ExportRequest,
   OfferedTender,
+  OrderRequest,
   Page,
   PriceSheetChoices,
   PriceSheetReading,
@@ -62,7 +62,7 @@ export const bidCalls = {
   own: (status?: BidStatus) => source<Page<TenderBid>>('/bids', { status }),
   one: (id: string) => source<BidDetail>(at`/bids/${id}`),
   receipts: (id: string) => source<Page<Receipt>>(at`/bids/${id}/receipts`),
-  order: (id: string, options: ExportRequest) => source<string>(at`/bids/${id}/order`, options),
+  order: (id: string, options: OrderRequest) => source<string>(at`/bids/${id}/order`, options),
   compared: (tenderId: string) => source<{ items: ComparedBid[] }>(at`/tenders/${tenderId}/bids`),
   priceSheet,
   readPriceSheet: (tenderId: string, file: LocalFile, choices: PriceSheetChoices) =>

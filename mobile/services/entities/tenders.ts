@@ -86,7 +86,7 @@ export const tenderCalls = {
       method: 'POST',
       url: at`/tenders/${id}/complete`,
       data: input,
-      subject: `delivery ${input.bidId}`,
+      subject: `delivery ${input.awardId ?? id}`,
     }),
   fallThrough: (bidId: string, data: FallThroughInput, options?: WriteOptions) =>
     send<OwnTenderDetail>({
@@ -96,5 +96,6 @@ export const tenderCalls = {
       data,
       ...options,
     }),
+  detach: (id: string) => step('Making it a new tender', id, 'detach'),
   duplicate: (id: string) => step('Duplicating', id, 'duplicate'),
 };

@@ -1,4 +1,11 @@
-import { counted, moneySum, nameAndCity, type PublishedTenderDetail } from '@tender/models';
+import {
+  counted,
+  holdsAward,
+  moneySum,
+  nameAndCity,
+  type LinesOffer,
+  type PublishedTenderDetail,
+} from '@tender/models';
 
 import { FlagNotes, OverBudgetNote, SupplierNote } from '@/components/comparison/FlagNotes';
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
@@ -6,20 +13,20 @@ import { AppText } from '@/components/ui/AppText';
 import { Callout } from '@/components/ui/Callout';
 import { useAward } from '@/hooks/comparison/useAward';
 import type { Navigation } from '@/navigation/routes';
-import type { FreedOffer } from '@/utils/freedItems';
-import { itemNamesText, itemNumbersText } from '@/utils/gridRows';
+import { itemNamesText, itemNumbersText, type ItemRow } from '@/utils/gridRows';
 import { moneyText } from '@/utils/numberText';
 
 import { AwardFields } from './AwardFields';
 
-interface FreedAwardDialogProps {
+interface FurtherAwardDialogProps {
   tender: PublishedTenderDetail;
-  offer: FreedOffer;
+  offer: LinesOffer<ItemRow>;
   navigation: Navigation;
   onClose: () => void;
 }
 
-export function FreedAwardDialog({ tender, offer: { bid, rows, price }, navigation, onClose }: FreedAwardDialogProps) {
+export function FurtherAwardDialog({ tender, offer, navigation, onClose }: FurtherAwardDialogProps) {
+  const { bid, lines: rows, price } = offer;
   const { id, awards, budget, currency } = tender;
   const items = rows.map(({ itemId }) => ({ itemId, bidId: bid.id }));
   const entry = useAward(id, { items }, onClose, 'Awarded. The supplier has been told.');
@@ -35,20 +42,19 @@ export function FreedAwardDialog({ tender, offer: { bid, rows, price }, navigati
       onClose={onClose}
     >
       <AppText centred>
-        <AppText bold>{moneyText(price, currency)}</AppText>
-        {bid.status === 'awarded' && ' on top of its order'}, delivered in {counted(bid.deliveryDays, 'day')}. Your
+        <AppText bold>{moneyText(price, currency)}</AppText>, delivered in {counted(bid.deliveryDays, 'day')}. Your
         awards then come to {moneyText(total, currency)}.
       </AppText>
       <AppText kind="small" tone="secondary">
         {itemNamesText(rows)}
       </AppText>
+      {holdsAward(bid) && <Callout text="This is a further order, with its own number and delivery date." />}
       {farOff.length > 0 && (
         <Callout tone="amber" title="At a price far from the others" text={itemNumbersText(farOff)} />
       )}
       {budget !== null && total > budget && <OverBudgetNote price={total} budget={budget} currency={currency} />}
       <SupplierNote bid={bid} />
       <FlagNotes
-        canBeAwarded
         bid={{ ...bid, overBudget: false }}
         tender={tender}
         onConfirm={() => navigation.navigate('Thread', { id, bidId: bid.id })}

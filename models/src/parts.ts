@@ -1,0 +1,25 @@
+// Where a tender stands among the parts of its purchase, as its reader knows them.
+import type { Part } from './followUp';
+import type { TenderDetail } from './tender';
+
+type Placed = Pick<TenderDetail, 'id' | 'status' | 'parts' | 'leadId' | 'followUpKind' | 'replaced'>;
+
+const isPending = ({ status }: Pick<Part, 'status'>): boolean => status === 'draft' || status === 'published';
+
+/** Its purchase's final round, unless that was cancelled. */
+export const finalRoundOf = ({ parts }: Pick<Placed, 'parts'>): Part | undefined =>
+  parts.find(({ kind, status }) => kind === 'final_round' && status !== 'cancelled');
+
+/** How far the final round is. One that is pending is drafted or running, and an award or cancellation ends it. */
+export function roundStage(tender: Pick<Placed, 'parts'>): 'none' | 'pending' | 'opened' {
+  const round = finalRoundOf(tender);
+  if (!round) return 'none';
+  return isPending(round) ? 'pending' : 'opened';
+}
+
+/** A part that was replaced, or a follow-up that has ended, while the purchase goes on in another. */
+export function isLeftBehind(tender: Placed): boolean {
+  const { id, leadId, status, followUpKind, replaced } = tender;
+  if (replaced) return true;
+  return id !== leadId && (followUpKind === 'final_round' ? !isPending(tender) : status === 'cancelled');
+}
