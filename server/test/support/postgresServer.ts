@@ -16,8 +16,8 @@ export async function freePort() {
   return port;
 }
 
-/** A PostgreSQL server of its own on loopback, from Debian's package. */
-export async function startPostgres() {
+/** A PostgreSQL server of its own on loopback, from Debian's package. `options` go on its command line. */
+export async function startPostgres(options = '') {
   const [dir, port] = [scratchDir(), await freePort()];
   // PostgreSQL refuses to run as root.
   const [uid, gid] =
@@ -29,7 +29,7 @@ export async function startPostgres() {
 
   const postgres = {
     url: `postgres://tests@127.0.0.1:${port}/postgres`,
-    start: () => run('pg_ctl', 'start', '-l', 'log', '-o', `-h 127.0.0.1 -p ${port} -k ${dir}`),
+    start: () => run('pg_ctl', 'start', '-l', 'log', '-o', `-h 127.0.0.1 -p ${port} -k ${dir} ${options}`),
     stop: (mode = 'immediate') => run('pg_ctl', 'stop', '-m', mode),
     /** Plain SQL that any client can run, so without the lines that only psql reads. */
     dump: () =>
