@@ -274,7 +274,7 @@ test('what the buyer was editing when the first bid came starts the correction',
   await app.attach({ 'map.pdf': pdf() });
   await app.sees('1 file to add');
   await server.bid(supplier, tender);
-  await app.sees('The terms are locked', 'A correction starts with them');
+  await app.sees('The terms are locked', 'A correction starts with it');
   await app.tap('Correct and reissue');
   await expect(app.field('Delivery place')).toHaveValue('Gate 3, Leeds');
   await app.sees('1 file to add, 1 file to remove');

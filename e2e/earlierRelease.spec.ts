@@ -34,6 +34,7 @@ test('a supplier’s forms, files and unconfirmed writes of release 0.3.0 are ta
     },
     [`files ${listed.id}`]: { picked: [{ key: 'k', name: 'offer.pdf', size: 9 }], removedIds: [], triedBeside: {} },
     [`bid ${single.id}`]: { ...conditions, price: '900.00', lines: {} },
+    [`question ${single.id}`]: question.data,
   };
   const attempts = [
     attempt({ ...question, id: 'a', key: 'key-a', subject: JSON.stringify(['POST', url, question.data]) }),
@@ -47,6 +48,7 @@ test('a supplier’s forms, files and unconfirmed writes of release 0.3.0 are ta
   expect(await oldKeys(app)).toEqual([]);
   await app.tap('Retry');
   await app.sees('Your question went through');
+  expect(await app.page.evaluate(() => JSON.stringify(localStorage))).not.toContain('painted');
 
   // That release kept whole forms, so nobody knows whether the 900 was typed.
   await app.goTo(`/tenders/${single.id}/bid`);

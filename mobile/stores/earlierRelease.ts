@@ -1,12 +1,13 @@
 // Release 0.3.0 kept all forms in one value, all item lists in another and all writes in a third, each in eight pieces.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import type { StoredAttempt } from '@/services/core/attempts';
+import type { SentDraft, StoredAttempt } from '@/services/core/attempts';
 import { draftName } from '@/services/core/drafts';
 import type { Outbox } from '@/services/core/outbox';
 import { parseSaved } from '@/services/device/savedValues';
 import { NEW_TENDER, tenderDraftKinds } from '@/services/entities/tenders';
-import { fieldsOf, joined, type Draft, type Fields } from '@/utils/drafts';
+import { fieldsOf, joined, namesThatDiffer, type Draft, type Fields } from '@/utils/drafts';
+import { only } from '@/utils/fieldRules';
 import type { ItemLine } from '@/utils/itemLines';
 import { listFields } from '@/utils/listFields';
 
@@ -31,12 +32,23 @@ function draftOfForm({ formId: _formId, termsVersion, ...values }: Fields): Draf
   return { changes: changesTo(fieldsOf(values)), context, hasAllLines: 'lines' in values };
 }
 
+/** The forms whose very values a write carries, as a question's does. Any other merely shows no change once it is confirmed. */
+function formsSentBy({ url, data = {} }: SavedAttempt, forms: Record<string, Fields>): SentDraft[] {
+  const isAbout = (name: string): boolean => url.split('/').some((id) => name.endsWith(` ${id}`));
+  const isCarried = (values: Fields): boolean =>
+    namesThatDiffer(values, only(data as Fields, Object.keys(values))).length === 0;
+  return Object.entries(forms).flatMap(([name, values]) =>
+    isAbout(name) && isCarried(values) ? [{ name, values }] : [],
+  );
+}
+
 /** One that was taken is asked about again, since its draft can only be ended with its answer. */
-function attemptOf(saved: SavedAttempt, newTender: Fields | undefined): StoredAttempt {
+function attemptOf(saved: SavedAttempt, forms: Record<string, Fields>): StoredAttempt {
   const { id, key, sentAt, name, method, url, data, subject, adds, replaces, saveId, until, hidden, taken } = saved;
   const state = hidden || taken ? 'dismissed' : 'doubted';
   const attempt = { id, key, sentAt, name, method, url, data, subject, adds, replaces, saveId, until, state } as const;
-  if (subject !== `draft ${String(newTender?.formId)}`) return attempt;
+  if (subject !== `draft ${String(forms[draftName('tender')]?.formId)}`)
+    return { ...attempt, drafts: formsSentBy(saved, forms) };
   const drafts = [{ name: draftName('tender'), values: {} }];
   return { ...attempt, subject: NEW_TENDER, drafts, handsOver: tenderDraftKinds };
 }
@@ -60,7 +72,7 @@ export async function takeOverEarlierRelease(
   const drafts = new Map(Object.entries(typed?.forms ?? {}).map(([name, form]) => [name, draftOfForm(form)]));
   for (const [id, lines] of Object.entries(listed?.lists ?? {}))
     drafts.set(draftName('items', id), { changes: changesTo(listFields(lines)), hasAllLines: true });
-  const attempts = (sent?.attempts ?? []).map((saved) => attemptOf(saved, typed?.forms[draftName('tender')]));
+  const attempts = (sent?.attempts ?? []).map((saved) => attemptOf(saved, typed?.forms ?? {}));
 
   await Promise.all([
     ...[...drafts].map(([name, draft]) => records.drafts.update(name, (current) => joined(current, draft))),

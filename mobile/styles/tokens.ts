@@ -48,6 +48,8 @@ export const size = {
   mark: 88,
   quantityBox: 92,
   textArea: 112,
+  /** It ends in the middle of a line, which shows that there is more to scroll to. */
+  clashText: 88,
   chipLabel: 200,
   sideBar: 224,
   /** The window's width from which the app is laid out for a desk. */

@@ -35,6 +35,16 @@ describe('a draft over what the server holds', () => {
     expect(merge(held, { draft: back, inDoubt }, rules).changed).toEqual(['price']);
   });
 
+  test.each([
+    ['another value is asked about', '960', [{ name: 'price', mine: '960', theirs: '950', source: 'tab' }], true],
+    ['the same value is no clash', '950', [], false],
+  ])('typed over by a tab that had not heard of it, %s', (_, value, clashes, outlastsSending) => {
+    const held = { price: '900.00' };
+    const both = afterEdits(held, { draft, inDoubt: [] }, [{ name: 'price', shown: '900.00', value }]);
+    expect(merge(held, { draft: both, inDoubt: [] }, rules).clashes).toEqual(clashes);
+    expect(afterConfirmation(both, { price: value }) !== undefined).toBe(outlastsSending);
+  });
+
   test('ends with its confirmation, unless it was typed on', () => {
     expect(afterConfirmation(draft, { price: '950' })).toBeUndefined();
     expect(afterConfirmation(draft, { price: '95' }).changes).toEqual({ price: { from: '95', to: '950' } });

@@ -11,7 +11,7 @@ import { pickFiles } from '@/services/device/pickers';
 
 import { fileOnDevice, pathOf } from './support/fileSystem';
 import { otherApps } from './support/otherApps';
-import { fill, openAs, sees, serverForEachTest, tap } from './support/phone';
+import { coldStart, fill, openAs, sees, serverForEachTest, tap } from './support/phone';
 import { MB, pdf } from '../../server/test/support/files';
 
 const current = serverForEachTest();
@@ -29,6 +29,16 @@ async function openBidForm() {
     return (await supplier.get(`/tenders/${tender.id}`)).myBid.attachments;
   };
 }
+
+test('a picked document outlasts a restart', async () => {
+  const send = await openBidForm();
+  otherApps.documents = { 'offer.pdf': pdf('offer') };
+  await tap('Attach a document');
+  await sees('1 file to add');
+  await coldStart(await Linking.getInitialURL());
+  await sees('still holds');
+  expect(await send()).toMatchObject([{ fileName: 'offer.pdf', sizeBytes: pdf('offer').length }]);
+});
 
 test('a document goes up under its own name, opens twice, and is gone after sign-out', async () => {
   const send = await openBidForm();

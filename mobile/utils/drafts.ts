@@ -1,4 +1,5 @@
 // What a draft is, and each thing that can happen to it, as pure functions.
+import { cleanText } from '@tender/models';
 import { dequal } from 'dequal';
 
 /** A form's values, with each field and each line of a list under a name of its own. Null is the same as absent. */
@@ -86,7 +87,7 @@ export function withFields<Values extends Fields>(form: Values, fields: Fields):
 }
 
 const isEqual = (one: unknown, other: unknown): boolean => dequal(one ?? null, other ?? null);
-const trimmed = (value: unknown): unknown => (typeof value === 'string' ? value.trim() || null : (value ?? null));
+const cleaned = (value: unknown): unknown => (typeof value === 'string' ? cleanText(value) || null : (value ?? null));
 
 export const namesThatDiffer = (one: Fields, other: Fields): string[] =>
   Object.keys({ ...one, ...other }).filter((name) => !isEqual(one[name], other[name]));
@@ -108,7 +109,7 @@ export function merge(held: Fields, { draft, inDoubt }: Kept, { isEdit, meaningO
   const merged: Merged = { values: { ...held, ...draft?.context }, changed: [], clashes: [] };
   for (const [name, { from, to, rivals = [] }] of Object.entries(withRemovedLines(draft, held)?.changes ?? {})) {
     const isSame = (one: unknown, other: unknown): boolean => {
-      const [left, right] = [trimmed(one), trimmed(other)];
+      const [left, right] = [cleaned(one), cleaned(other)];
       if (left === null || right === null || dequal(left, right)) return dequal(left, right);
       return meaningOf !== undefined && dequal(meaningOf(name, left), meaningOf(name, right));
     };
@@ -136,7 +137,7 @@ export function afterEdits(held: Fields, { draft, inDoubt }: Kept, edits: Edit[]
   const edited = revised(withRemovedLines(draft, held), (changes) => {
     for (const { name, shown = null, value = null } of edits) {
       const { from, to, rivals = [] } = changes[name] ?? { from: shown, to: shown };
-      const unseen = isEqual(to, shown) ? rivals : [...rivals, to];
+      const unseen = (isEqual(to, shown) ? rivals : [...rivals, to]).filter((rival) => !isEqual(rival, value));
       if (unseen.length > 0) changes[name] = { from, to: value, rivals: unseen };
       else if (isEqual(value, held[name]) && sentValuesOf(inDoubt, name).length === 0) delete changes[name];
       else changes[name] = { from, to: value };

@@ -19,7 +19,7 @@ function Version({ heading, text }: { heading: string; text: string }) {
         {heading}
       </AppText>
       <ScrollView tabIndex={0} style={styles.text}>
-        <AppText kind="small" bold={text !== ''}>
+        <AppText kind="small" tone={text ? undefined : 'secondary'}>
           {text || 'Nothing'}
         </AppText>
       </ScrollView>
@@ -46,9 +46,9 @@ export function ClashNote({ clash }: { clash: ClashChoice | undefined }) {
       <LinkRow>
         <LinkButton tone="amber" label="Keep mine" onPress={() => choose('mine')} />
         <LinkButton tone="amber" label={take} onPress={() => choose('theirs')} />
-        {count > 1 && <LinkButton tone="amber" label={`Keep all ${count} of mine`} onPress={() => chooseAll('mine')} />}
+        {count > 1 && <LinkButton tone="amber" label={`Keep all mine (${count})`} onPress={() => chooseAll('mine')} />}
         {count > 1 && (
-          <LinkButton tone="amber" label={`Take all ${count} others`} onPress={() => chooseAll('theirs')} />
+          <LinkButton tone="amber" label={`Take all the others (${count})`} onPress={() => chooseAll('theirs')} />
         )}
       </LinkRow>
     </Callout>
@@ -58,5 +58,5 @@ export function ClashNote({ clash }: { clash: ClashChoice | undefined }) {
 const styles = StyleSheet.create({
   versions: { flexDirection: 'row', gap: space.sm, maxWidth: size.column },
   version: { flex: 1, padding: space.sm, borderRadius: radius.sm, backgroundColor: palette.card },
-  text: { maxHeight: size.textArea },
+  text: { maxHeight: size.clashText },
 });

@@ -19,8 +19,7 @@ export function UnconfirmedNotes({ style }: { style?: StyleProp<ViewStyle> }) {
       {isUnkept && (
         <Callout
           tone="red"
-          title="This device cannot keep your latest changes."
-          text="Its storage is full. Send them before you close the app, or discard a form that you no longer need."
+          text="This device cannot keep your latest changes, as its storage is full. Send them before you close the app."
         />
       )}
       {writes.map(({ id, name, busy, retry, dismiss }) => (

@@ -101,7 +101,8 @@ export function useEntry<Values extends FieldValues, Output extends object, Resu
     ...task,
     failure: isMended ? undefined : task.failure,
     form,
-    clash,
+    // Between the calls of one save, the form's own work can look like another's.
+    clash: task.busy ? undefined : clash,
     discard: parts.some(({ isRestored }) => isRestored) ? () => parts.forEach((part) => part.discard()) : undefined,
   };
 }

@@ -2,6 +2,7 @@
 import type { OwnTenderDetail } from '@tender/models';
 import { useEffect, useSyncExternalStore } from 'react';
 
+import { discardTenderForm } from '@/hooks/tenders/tenderSaving';
 import { useTender } from '@/hooks/tenders/useTender';
 import { draftName } from '@/services/core/drafts';
 import { drafts } from '@/services/core/writes';
@@ -17,11 +18,7 @@ function useHasEdits(id: string | null): boolean {
 
 /** Gives the way to throw them away, if there are any. */
 export function useUnsentEdits(id: string): (() => void) | undefined {
-  function discard(): void {
-    forgetFiles(id);
-    for (const kind of tenderDraftKinds) drafts.discard(draftName(kind, id));
-  }
-  return useHasEdits(id) ? discard : undefined;
+  return useHasEdits(id) ? () => discardTenderForm(id) : undefined;
 }
 
 function carryOver(original: OwnTenderDetail, correction: OwnTenderDetail): void {

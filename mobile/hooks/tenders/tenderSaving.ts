@@ -2,8 +2,10 @@ import type { OwnTenderDetail } from '@tender/models';
 
 import type { FileSave } from '@/hooks/attachments/useFileSaving';
 import type { ItemSave } from '@/hooks/items/itemSaving';
-import type { WriteOptions } from '@/services/core/writes';
-import { tenderCalls } from '@/services/entities/tenders';
+import { draftName } from '@/services/core/drafts';
+import { drafts, type WriteOptions } from '@/services/core/writes';
+import { tenderCalls, tenderDraftKinds } from '@/services/entities/tenders';
+import { forgetFiles } from '@/stores/unsentFiles';
 import { Failure } from '@/utils/failure';
 import { only } from '@/utils/fieldRules';
 
@@ -69,4 +71,10 @@ export async function saveTender(stored: OwnTenderDetail | undefined, save: Tend
   // It is published already if only the answer to an earlier try was lost.
   if (intent !== 'publish' || !isDraft) return { tender, intent };
   return { tender: keepTender(await tenderCalls.publish(tender)), intent };
+}
+
+/** Throws away all that a tender's form holds unsent. */
+export function discardTenderForm(id: string): void {
+  forgetFiles(id);
+  for (const kind of tenderDraftKinds) drafts.discard(draftName(kind, id));
 }

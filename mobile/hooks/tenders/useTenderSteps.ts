@@ -13,6 +13,7 @@ import { serverNow } from '@/services/core/serverClock';
 import { tenderCalls } from '@/services/entities/tenders';
 import type { Task } from '@/utils/viewState';
 
+import { discardTenderForm } from './tenderSaving';
 import { keepTender } from './useTender';
 
 type OnDone = (tender: OwnTenderDetail) => void;
@@ -29,7 +30,10 @@ export function useCancellation(id: string, onDone: OnDone): Entry<CancellationI
 }
 
 export function useDraftDeletion(id: string, onDone: () => void): Task {
-  return useTask(() => tenderCalls.deleteDraft(id), { done: 'Draft deleted', onDone });
+  return useTask(() => tenderCalls.deleteDraft(id).then(() => discardTenderForm(id)), {
+    done: 'Draft deleted',
+    onDone,
+  });
 }
 
 export function useDuplication(id: string, onDone: OnDone): Task {

@@ -26,7 +26,7 @@ export function LockedTerms({ tender: { id, followedBy, followUpKind }, onPosted
     <>
       <Callout icon="lock" title="The terms are locked" text="Suppliers have made offers on them as they stand." />
       <RestoredNote
-        text="Your unsaved changes are kept on this device. A correction starts with them."
+        text="What you had not saved is kept on this device. A correction starts with it."
         onDiscard={discardEdits}
       />
       <Panel title="To explain something">
