@@ -1,4 +1,4 @@
-import type { NoticeKind, Notification, NotificationType } from '@tender/models';
+import type { Notification, NotificationKind, NotificationType } from '@tender/models';
 import { StyleSheet } from 'react-native';
 
 import { Across, Lines } from '@/components/layout/Lines';
@@ -24,7 +24,7 @@ const icons: Record<NotificationType, IconName> = {
 const detailIcons: Partial<Record<string, IconName>> = {
   new_tender: 'campaign',
   reminded: 'notifications-active',
-} satisfies Partial<Record<NoticeKind, IconName>>;
+} satisfies Partial<Record<NotificationKind, IconName>>;
 
 export function NotificationCard({
   notification: { type, detail, message, createdAt, read },
