@@ -41,11 +41,12 @@ test('a mistake in locked terms is corrected, and the bid is sent again in two t
   await test.step('a correction is drafted, left and continued', async () => {
     await hers.tap('Edit');
     await hers.tap('Correct and reissue');
-    await hers.sees('Publishing cancels the original', 'A correction keeps the visibility');
+    await hers.sees('Publishing replaces the original', 'A correction keeps the visibility');
     await hers.fill({ 'Message to suppliers': 'The gate was wrong.', 'Delivery place': 'Gate 3, Leeds' });
     await hers.tap('Save draft');
     await hers.sees('Only you can see this draft');
     await hers.tap('Open the original');
+    await hers.sees('A correction is drafted');
     await hers.tap('Edit');
     await hers.tap('Continue the correction');
     await expect(hers.field('Message to suppliers')).toHaveValue('The gate was wrong.');
@@ -55,9 +56,10 @@ test('a mistake in locked terms is corrected, and the bid is sent again in two t
     await hers.sees('Tender published', '0 sealed bids', 'This corrects an earlier tender');
   });
 
-  await theirs.sees('Reason: Corrected and reissued');
+  await theirs.sees('This tender was corrected and reissued', 'Replaced');
+  await theirs.lacks(/cancelled/i);
   await theirs.tap('Open the correction');
-  await theirs.sees('The gate was wrong.', 'What changed', 'Was: Gate 2, Leeds', 'New file');
+  await theirs.sees('The gate was wrong.', 'What changed', 'Was: Gate 2, Leeds', 'New file', 'Ring the bell');
   await theirs.sees('Your earlier bid no longer counts');
   await theirs.tap('Bid');
   await theirs.sees('Filled in from your earlier bid', '1 file to add');
@@ -112,6 +114,59 @@ test('a single price does not carry over to another quantity', async ({ server, 
   await app.sees('Give a new price');
   await expect(app.field(/^Price in/)).toHaveValue('');
   await expect(app.field('Delivery days')).toHaveValue('9');
+});
+
+test('a first bid that is being typed goes on in the correction', async ({ server, open }) => {
+  const [buyer, supplier] = [await server.buyer(), await server.supplier()];
+  const tender = await server.listed(buyer, 3, { requirements: [payment] });
+  const app = await open(supplier, `/tenders/${tender.id}/bid`);
+  await app.fill({ 'Unit price of line 1': '10', 'Unit price of line 2': '20', 'Unit price of line 3': '30' });
+  await app.fill({ 'Delivery days': '9', 'Payment terms': '30 days' });
+  await app.attach({ 'offer.pdf': pdf() });
+  await app.sees('1 file to add');
+  const [first, second, third] = tender.items;
+  const items = [third, { ...second, description: 'Part 2, galvanised' }, first];
+  const path = await corrected(buyer, tender, (draft) => buyer.succeed('PUT', `${draft}/items`, { items }));
+
+  await app.tap('Send bid');
+  await app.tap('Go on with the correction');
+  await app.sees('The list has lost or reworded 1 line that you priced.');
+  await app.tap('Read the new terms');
+  await app.tap('I have read them');
+  await app.fill({ 'Unit price of line 2': '25' });
+  await app.tap('Send bid');
+  await app.sees('Your bid was received');
+  expect((await supplier.get(path)).myBid).toMatchObject({
+    prices: [{ unitPrice: 30 }, { unitPrice: 25 }, { unitPrice: 10 }],
+    deliveryDays: 9,
+    answers: [{ text: '30 days' }],
+    attachments: [{ fileName: 'offer.pdf' }],
+  });
+});
+
+test('a correction warns of the deadline, and once that has passed becomes a new tender', async ({ server, open }) => {
+  const buyer = await server.buyer();
+  const tender = await server.publish(buyer);
+  const { id } = await buyer.post(`/tenders/${tender.id}/follow-up`, { kind: 'correction' });
+  const app = await open(buyer, `/tenders/${id}/edit`);
+  await app.sees(/^Publish this before/);
+  await app.fill({ 'Message to suppliers': 'The gate was wrong.', 'Delivery place': 'Gate 3, Leeds' });
+  await server.passDeadline(tender);
+  await app.page.reload();
+  await app.tap('Make it a new tender');
+  await app.lacks('Message to suppliers');
+  await app.setDeadline(3);
+  await app.tap('Publish');
+  await app.sees('Tender published', 'T-0002', 'Gate 3, Leeds');
+});
+
+test('a notice can be posted before any bid', async ({ server, open }) => {
+  const buyer = await server.buyer();
+  const app = await open(buyer, `/tenders/${(await server.publish(buyer)).id}`);
+  await app.tap('Post a notice');
+  await app.fill({ Notice: 'Ring the bell at the gate.' });
+  await app.tap('Post notice');
+  await app.sees('Notices', 'Notice posted');
 });
 
 test('suppliers read why a tender was cancelled', async ({ server, open }) => {

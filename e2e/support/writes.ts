@@ -215,8 +215,15 @@ export const writes = {
       await app.tick('Alder');
       await app.setDeadline(3);
     }
-    const held = count(as, '/tenders', ({ follows }) => follows);
+    const held = async () => (await as.get(path)).parts.length - 1;
     return { as, at: `${path}/compare`, prepare, button: 'Send request', done: 'Final offers asked for', held };
+  },
+  async 'POST /tenders/:id/detach'(server) {
+    const { buyer: as, path } = await market(server);
+    const at = `/tenders/${(await as.post(`${path}/follow-up`, { kind: 'correction' })).id}`;
+    await as.post(`${path}/cancel`);
+    const held = holds(as, at, ({ reference }) => reference === 'T-0002');
+    return { as, at, button: 'Make it a new tender', done: 'It is now a new tender', held };
   },
   async 'POST /bids/:id/messages'(server) {
     const { buyer: as, tender, path, bid } = await withBid(server);

@@ -2,6 +2,7 @@ export * from './account';
 export * from './assessment';
 export * from './attachment';
 export * from './bid';
+export * from './carryOver';
 export * from './category';
 export * from './comparison';
 export * from './contact';

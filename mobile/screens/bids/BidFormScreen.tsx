@@ -3,10 +3,12 @@ import type { OfferedTender } from '@tender/models';
 import { Panel } from '@/components/data/Panel';
 import { RestoredNote } from '@/components/form/RestoredNote';
 import { Columns, Pane } from '@/components/layout/Columns';
+import { EmptyNotice } from '@/components/layout/EmptyNotice';
 import { Loaded } from '@/components/layout/Loaded';
 import { ScreenShell } from '@/components/layout/ScreenShell';
 import { DeadlineFact } from '@/components/tenders/DeadlineFact';
 import { useBidForm } from '@/hooks/bids/useBidForm';
+import { useTypedBid } from '@/hooks/corrections/useTypedBid';
 import { useTender } from '@/hooks/tenders/useTender';
 import type { StackProps } from '@/navigation/routes';
 import { FilesPanel } from '@/screens/attachments/FilesPanel';
@@ -55,18 +57,36 @@ function BidForm({ tender, onSent }: { tender: OfferedTender; onSent: () => void
   );
 }
 
+function Replaced({ tender: { parts, leadId }, navigation }: StackProps<'BidForm'> & { tender: OfferedTender }) {
+  const takesBids = parts.some(({ id, status }) => id === leadId && status === 'published');
+  return (
+    <ScreenShell>
+      <EmptyNotice
+        icon="autorenew"
+        title="This tender was corrected and reissued"
+        text="What you typed goes with you, wherever it still applies."
+        action={{
+          label: 'Go on with the correction',
+          onPress: () => navigation.replace(takesBids ? 'BidForm' : 'Tender', { id: leadId }),
+        }}
+      />
+    </ScreenShell>
+  );
+}
+
 export function BidFormScreen({ navigation, route }: StackProps<'BidForm'>) {
   const { id } = route.params;
+  const remote = useTender<OfferedTender>(id);
+  useTypedBid(remote.data);
   const onSent = (): void => navigation.popTo('Tender', { id });
   return (
-    <Loaded remote={useTender<OfferedTender>(id)}>
-      {(tender) =>
-        tender.itemCount > 0 ? (
-          <ItemBidForm tender={tender} onSent={onSent} />
-        ) : (
-          <BidForm tender={tender} onSent={onSent} />
-        )
-      }
+    <Loaded remote={remote}>
+      {(tender) => {
+        if (tender.replaced && tender.leadId !== id)
+          return <Replaced tender={tender} navigation={navigation} route={route} />;
+        const Form = tender.itemCount > 0 ? ItemBidForm : BidForm;
+        return <Form tender={tender} onSent={onSent} />;
+      }}
     </Loaded>
   );
 }

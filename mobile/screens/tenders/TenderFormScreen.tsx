@@ -9,6 +9,7 @@ import { ScreenShell } from '@/components/layout/ScreenShell';
 import { Callout } from '@/components/ui/Callout';
 import { useDeletionBlock } from '@/hooks/account/useDeletionBlock';
 import { useOfflineBlock } from '@/hooks/core/useOffline';
+import { useOriginal } from '@/hooks/corrections/useCorrection';
 import { useInvitees } from '@/hooks/invitations/useInvitees';
 import { useTender } from '@/hooks/tenders/useTender';
 import { useTenderForm } from '@/hooks/tenders/useTenderForm';
@@ -17,6 +18,7 @@ import { ConfirmAddressNote } from '@/screens/account/ConfirmAddressNote';
 import { FilesPanel } from '@/screens/attachments/FilesPanel';
 import { CorrectionFields } from '@/screens/corrections/CorrectionFields';
 import { LockedTerms } from '@/screens/corrections/LockedTerms';
+import { OriginalNote } from '@/screens/corrections/OriginalNote';
 
 import { TermsFields } from './TermsFields';
 
@@ -32,8 +34,9 @@ function TenderForm({ tender, navigation }: { tender?: OwnTenderDetail; navigati
       navigation.navigate('Invite', { id });
   });
   const [leaving, offline] = [useDeletionBlock(), useOfflineBlock()];
+  const tooLate = useOriginal(tender)?.hasEnded && 'The original has ended. Make this a new tender first.';
   const button = (purpose: typeof intent) => ({
-    blocked: (purpose === 'publish' && leaving) || offline,
+    blocked: (purpose === 'publish' && (tooLate || leaving)) || offline,
     busy: entry.busy && intent === purpose,
     onPress: () => save(purpose),
   });
@@ -41,8 +44,9 @@ function TenderForm({ tender, navigation }: { tender?: OwnTenderDetail; navigati
   const footer = (
     <>
       {files.summary ? <Callout live tone="grey" icon="attach-file" text={`${files.summary}.`} /> : null}
-      {isCorrection && !isPublished && (
-        <Callout tone="amber" text="Publishing cancels the original, and its bids must be sent again." />
+      {tender && tooLate && <OriginalNote tender={tender} />}
+      {isCorrection && !isPublished && !tooLate && (
+        <Callout tone="amber" text="Publishing replaces the original, and its bids must be sent again." />
       )}
       {waiting > 0 && (
         <Callout icon="send" text={`Publishing invites the ${counted(waiting, 'supplier')} that you picked.`} />
@@ -64,6 +68,7 @@ function TenderForm({ tender, navigation }: { tender?: OwnTenderDetail; navigati
       {isPublished && (
         <Callout text="Invited suppliers are told of a change. The terms lock at the first bid, and the deadline changes only by extension." />
       )}
+      {tender && !tooLate && <OriginalNote tender={tender} />}
       {isCorrection && !isPublished && <CorrectionFields control={entry.form.control} />}
       <TermsFields
         control={entry.form.control}

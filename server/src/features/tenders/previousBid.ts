@@ -1,7 +1,8 @@
 import {
   fromHundredths,
+  keepsSinglePrice,
   pairedItems,
-  pairedWithEarlier,
+  pairedRequirements,
   totalOfLines,
   type PreviousBid,
   type RequirementAnswer,
@@ -25,11 +26,8 @@ async function carriedPrices(
   earlier: TenderRow,
   tender: TenderRow,
 ): Promise<Pick<PreviousBid, 'price' | 'prices'>> {
+  if (tender.itemCount === 0) return { price: keepsSinglePrice(tender, earlier) ? fromHundredths(bid.price) : null };
   const isSameCurrency = earlier.currency === tender.currency;
-  if (tender.itemCount === 0) {
-    const isSameGoods = earlier.itemCount === 0 && earlier.quantity === tender.quantity && earlier.unit === tender.unit;
-    return { price: isSameCurrency && isSameGoods ? fromHundredths(bid.price) : null };
-  }
   const given = new Map(((isSameCurrency && (await linePricesOf(db, bid))) || []).map((line) => [line.itemId, line]));
   const items = await itemsOf(db, tender.id);
   const prices = pairedItems(items, await itemsOf(db, earlier.id)).flatMap(([item, same]) => {
@@ -40,11 +38,7 @@ async function carriedPrices(
 }
 
 function carriedAnswers(bid: BidRow, earlier: TenderRow, tender: TenderRow): RequirementAnswer[] {
-  const pairs = pairedWithEarlier(
-    requirementsOf(tender),
-    requirementsOf(earlier),
-    ({ kind, text }) => `${kind} ${text}`,
-  );
+  const pairs = pairedRequirements(requirementsOf(tender), requirementsOf(earlier));
   return pairs.flatMap(([{ id }, same]) => {
     const answer = answersOf(bid)?.find(({ requirementId }) => requirementId === same?.id);
     return answer ? [{ ...answer, requirementId: id }] : [];
