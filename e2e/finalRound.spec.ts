@@ -33,7 +33,7 @@ test('a buyer asks the two best for final offers, sees what that saved, and awar
   await app.sees('Choose at least one bid.');
   await app.tap('Back');
   const round = await ask(app, buyer, tender, ['Alder', 'Birch']);
-  await app.sees('Finalists', 'First 1,000.00', 'First 1,100.00');
+  await app.sees('Finalists', /^1,000.00/, /^1,100.00/);
   await expect(app.button(/^(Invite|Edit)$/)).toHaveCount(0);
 
   await app.goTo('/');
@@ -56,20 +56,18 @@ test('a buyer asks the two best for final offers, sees what that saved, and awar
 
   await server.passDeadline(round);
   await app.goTo(`/tenders/${round.id}/compare`);
-  await app.sees(/The round saved 60.00/, 'First 1,100.00', 'Final 940.00', '−160.00', 'Its first offer still stands.');
+  await app.sees(/took 60.00\sEUR off the lowest price/, /no final one came: \W?Alder/);
+  await expect(app.rows).toHaveText([/^Birch.*940.00Lowest price.*was 1,100.00/, /^Alder/, /^Cedar/, /^Damson/]);
   await expect(app.button('Ask for final offers')).toHaveCount(0);
   await app.tap('Award to Birch');
-  await app.sees('This also ends the first tender.');
   await app.tap('Award');
   await app.sees('Awarded. The bidders have been told.');
-  await app.tap('Compare the first offers');
-  await app.sees('Decided in the other round');
   await app.lacks(/cancelled/i);
 
   await birch.goTo('/');
   await birch.tab('My Bids');
-  await birch.sees('Final round', 'Decided in the other round');
-  await birch.lacks('Tender cancelled');
+  await birch.sees('Final round', 'Awarded');
+  await expect(birch.text(tender.title)).toHaveCount(1);
   await cedar.page.reload();
   await cedar.sees('Your bid was not chosen');
   await cedar.lacks(/\bround\b/);
@@ -94,15 +92,18 @@ test('a final round on a list starts from the first prices, and a first offer ca
   await server.passDeadline(round);
 
   await app.goTo(`/tenders/${round.id}/compare`);
-  await app.sees('The round saved nothing', 'First 530.00', 'Final 510.00');
-  await app.tap('Compare the first offers');
-  await app.sees('The final round has ended');
-  await app.button('Award to Supplier 1').last().click();
-  await app.sees('This also ends the final round for good.');
+  await app.sees('left the lowest price as it was');
+  await app.tap(/^510.00/);
+  await app.tap('Open the first offer');
+  await app.sees('This is its first offer');
   await app.tap('Award');
-  await app.sees('Awarded. The bidders have been told.');
+  await expect(app.front).toContainText(/First offer: 530.00.*Final offer: 510.00/);
+  await app.tap('Award');
+  await app.sees('Awarded. The bidders have been told.', 'Its first offer won, at 530.00');
   await second.page.reload();
-  await second.sees('Decided in the other round');
+  await second.sees('The final round has ended', 'Other offer won');
+  await second.tap('Go to the tender');
+  await second.sees(/Your bid won 2 lines, for 530.00/);
 });
 
 test('a request that fails to publish goes on with the same draft', async ({ server, open }) => {
@@ -131,7 +132,7 @@ test('a drafted round is published from its page, and without offers leads back 
   const { id } = await buyer.post(`/tenders/${tender.id}/follow-up`, { kind: 'final_round', bidIds: [bids[0].id] });
   const app = await open(buyer, `/tenders/${tender.id}/compare`);
   await app.sees('A final round is drafted');
-  await app.tap('Go to the final round');
+  await app.tap('Open the final round');
   await app.sees('Finalists');
   await app.tap('Set deadline and publish');
   await app.setDeadline(3);
@@ -140,7 +141,28 @@ test('a drafted round is published from its page, and without offers leads back 
 
   await server.passDeadline(await buyer.get(`/tenders/${id}`));
   await app.page.reload();
-  await app.sees('No final offers arrived', 'Its first offer still stands.');
-  await app.tap('Compare the first offers');
+  await app.sees('The final round has ended');
+  await app.tap('Compare Bids');
+  await app.sees('No final offers arrived');
   await expect(app.button('Award to Alder')).toBeVisible();
+});
+
+test('while a round runs, the first offers can be compared, and awarding one calls it off', async ({
+  server,
+  open,
+}) => {
+  const buyer = await server.buyer();
+  const { tender, suppliers } = await server.opened(buyer, offers);
+  const app = await open(buyer, `/tenders/${tender.id}/compare`);
+  const round = await ask(app, buyer, tender, ['Alder']);
+  await app.tap('Compare the first offers');
+  await app.tap('Award to Birch');
+  await app.sees('This calls off the final round.');
+  await app.tap('Award');
+  await app.sees('Awarded. The bidders have been told.');
+
+  const alder = await open(suppliers[0], `/tenders/${round.id}`);
+  await alder.sees('This final round was called off');
+  await alder.tap('Go to the tender');
+  await alder.sees('Your bid was not chosen');
 });
