@@ -76,7 +76,10 @@ test('when the only final offer wins and backs out, every other standing offer i
   expect(await buyer.call('POST', `${pathOf(first)}/award`, { bidId: bids[1].id })).toMatchObject(refusal(409));
   await award(round, bids[2]);
   // The supplier that backed out is in no median.
-  expect((await buyer.get('/awards/overview')).currencies[0].median).toMatchObject({ against: '8500.00', total: '9000.00' });
+  expect((await buyer.get('/awards/overview')).currencies[0].median).toMatchObject({
+    against: '8500.00',
+    total: '9000.00',
+  });
 });
 
 test('when a first offer wins and falls through, the final offers stand again', async () => {
@@ -135,6 +138,26 @@ test('cancelling a round that has opened ends the purchase', async () => {
   for (const part of [first, round])
     expect(await suppliers[1].get(pathOf(part))).toMatchObject({ status: 'cancelled', cancelReason: 'No budget.' });
   expect((await suppliers[2].told()).at(-1)).toBe('cancelled');
+});
+
+test('an award on the id of a running round calls it off, and gives the tender that holds the award', async () => {
+  const { first, round, bids, award } = await running([8000, 8200, 7900], 7500);
+  expect(await award(round, bids[2])).toMatchObject({ id: first.id, status: 'awarded', awards: [{ price: 7900 }] });
+});
+
+test('a supplier whose first offer won can be reviewed by its final one, which is the row of the comparison', async () => {
+  const { buyer, first, bids, last, suppliers, award } = await opened([8000, 8200, 7900], 7500);
+  await award(first, bids[1]);
+  await buyer.post(`${pathOf(first)}/complete`);
+  await buyer.post(`${pathOf(first)}/review`, { bidId: last.id, stars: 4 });
+  expect(await suppliers[1].get('/account')).toMatchObject({ ratingCount: 1 });
+});
+
+test('after a cancellation, My Bids shows the first offer that stood and not a withdrawn final one', async () => {
+  const { buyer, first, bids, last, suppliers } = await running([8000, 8200, 7900], 7500);
+  await suppliers[1].post(`/bids/${last.id}/withdraw`);
+  await buyer.post(`${pathOf(first)}/cancel`);
+  expect(await suppliers[1].all('/bids')).toMatchObject([{ id: bids[1].id, outcome: 'cancelled' }]);
 });
 
 test('a supplier has one name, and a later review changes neither the comparison nor the record', async () => {

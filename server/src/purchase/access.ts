@@ -1,6 +1,6 @@
 import { biddingRefusal } from '@tender/models';
 
-import type { TenderRow } from './change';
+import { wayOn, type TenderRow } from './change';
 import { timeOf, type Actor, type Context } from './context';
 import { isDueToOpen, tryToOpen } from './opening';
 import { isReplaced, purchaseAround, type Purchase } from './parts';
@@ -41,4 +41,12 @@ export async function visiblePart(
 export function requireBiddingOpen(tender: TenderRow): void {
   const refusal = biddingRefusal(tender.status, isReplaced(tender));
   if (refusal) throw conflict(refusal.code, refusal.message);
+}
+
+/** The same for a step of the buyer's, whose refusal also says what she can do. */
+export function requireRunning(tender: TenderRow): void {
+  const refusal = biddingRefusal(tender.status, isReplaced(tender));
+  if (!refusal) return;
+  const saysSoAlready = tender.status === 'draft' || isReplaced(tender);
+  throw conflict(refusal.code, saysSoAlready ? refusal.message : `${refusal.message} ${wayOn(tender)}`);
 }

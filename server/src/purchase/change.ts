@@ -26,6 +26,11 @@ const moveEvents: Record<TenderMove, HistoryEvent> = {
   cancel: 'cancelled',
 };
 
+/** What the buyer can do, for a refusal. A part that was replaced or called off is not the end of its purchase. */
+export function wayOn({ status, isLead }: TenderRow): string {
+  return status === 'cancelled' && isLead === 0 ? "You can go on from the purchase's current part." : waysOn[status];
+}
+
 const lockedTender = prepared((database, slot: Slots<{ id: string }>) =>
   database.locking(database.db.selectFrom('tenders').selectAll().where('id', '=', slot('id'))),
 );
@@ -84,7 +89,7 @@ export class TenderChange {
     if (canMove(status, move)) return;
     throw conflict(
       'wrong_status',
-      `This tender is ${status}, so it cannot be ${moveEvents[move]} now. ${waysOn[status]}`,
+      `This tender is ${status}, so it cannot be ${moveEvents[move]} now. ${wayOn(this.tender)}`,
     );
   }
 

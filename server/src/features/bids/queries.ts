@@ -100,11 +100,12 @@ export async function readBid(context: Context, actor: Actor, id: string): Promi
   return (actor.role === 'buyer' ? bidDetail : ownBidDetail)(db, await visibleBid(db, actor, id), tender);
 }
 
-/** How much a bid says of its supplier's place in a purchase: a result most, and then a bid that still waits for one. */
+/** How much a bid says of its supplier's place in a purchase: a result most, then a bid that waits for one, then one that was opened. */
 const weightOf = (bid: string, part: string): Expression<number> => sql`case
-  when ${sql.ref(`${bid}.status`)} = 'awarded' then 3
-  when ${sql.ref(`${bid}.status`)} = 'lost' then 2
-  when ${sql.ref(`${bid}.status`)} = 'submitted' and ${sql.ref(`${part}.status`)} <> 'cancelled' then 1
+  when ${sql.ref(`${bid}.status`)} = 'awarded' then 4
+  when ${sql.ref(`${bid}.status`)} = 'lost' then 3
+  when ${sql.ref(`${bid}.status`)} = 'submitted' and ${sql.ref(`${part}.status`)} <> 'cancelled' then 2
+  when ${sql.ref(`${bid}.status`)} = 'submitted' and ${sql.ref(`${part}.openedAt`)} is not null then 1
   else 0 end`;
 
 /** A supplier's bids, without those for which its bid on another part of the same purchase speaks: the weightier, or the later. */

@@ -14,7 +14,7 @@ import { invitationsTo, ownInvitation } from './queries';
 import { invitationView, type InvitationRow } from './views';
 import type { Db } from '../../platform/database/tables';
 import { conflict, invalid } from '../../platform/refusal';
-import { requireBiddingOpen } from '../../purchase/access';
+import { requireBiddingOpen, requireRunning } from '../../purchase/access';
 import { invitees } from '../../purchase/audience';
 import type { TenderChange, TenderRow } from '../../purchase/change';
 import { changeTender, changeTenderAs } from '../../purchase/changeTender';
@@ -63,11 +63,12 @@ export async function requireListed(db: Db, supplierIds: string[]): Promise<void
 }
 
 export function requireNoFinalRound(tender: TenderRow): void {
-  if (tender.followUpKind === 'final_round') throw conflict('final_round', 'A final round takes no other invitees.');
+  if (tender.followUpKind === 'final_round')
+    throw conflict('final_round', 'A final round takes no other invitees. You can cancel it and ask again.');
 }
 
 export function requireInvitable(tender: TenderRow): void {
-  requireBiddingOpen(tender);
+  requireRunning(tender);
   requireNoFinalRound(tender);
 }
 

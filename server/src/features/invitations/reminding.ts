@@ -5,14 +5,14 @@ import { changeOwnLink, requireUnclaimed, sendAgain, updateLink } from './links'
 import { tellInvited } from './mailing';
 import { invitationOf } from './queries';
 import { conflict, found } from '../../platform/refusal';
-import { requireBiddingOpen } from '../../purchase/access';
+import { requireRunning } from '../../purchase/access';
 import type { TenderChange } from '../../purchase/change';
 import { changeTender } from '../../purchase/changeTender';
 import type { BuyerActor, Context } from '../../purchase/context';
 
 /** Whether the invitee has bid plays no part, or the answer would tell. */
 function requireRemindable({ tender, now }: TenderChange, remindedAt: number | null, hasDeclined: boolean): void {
-  requireBiddingOpen(tender);
+  requireRunning(tender);
   if (hasDeclined) throw conflict('declined', 'This supplier has declined, and so gets no reminders.');
   if (remindedAt !== null && now - remindedAt < REMINDER_PAUSE)
     throw conflict('reminded_today', 'An invitee can be reminded once a day.');

@@ -4,7 +4,7 @@ import { callOff, callOffRound, end, issueFollowUp } from './followUps';
 import { changeOwnTender } from './steps';
 import { termsOf } from './terms';
 import { invalid, requireValid } from '../../platform/refusal';
-import { requireBiddingOpen } from '../../purchase/access';
+import { requireRunning } from '../../purchase/access';
 import { spend } from '../../purchase/allowances';
 import { followers } from '../../purchase/audience';
 import type { TenderChange } from '../../purchase/change';
@@ -43,7 +43,7 @@ export function extendDeadline(
   return changeOwnTender(context, buyer, id, async (purchase) => {
     const change = purchase.asked;
     const { tender, now } = change;
-    requireBiddingOpen(tender);
+    requireRunning(tender);
     const deadline = Date.parse(newDeadline);
     const refusal = extensionRefusal(deadline, published(tender).deadline, now);
     if (refusal) throw invalid({ deadline: refusal });
@@ -66,6 +66,8 @@ export async function cancel(change: PurchaseChange, reason = ''): Promise<void>
   }
   await callOffRound(change, reason);
   await end(contest, reason);
+  const { finalRound } = change.purchase;
+  if (finalRound) await change.on(finalRound.id).update({ cancelReason: contest.tender.cancelReason });
   contest.notify(await followers(contest), 'cancelled');
 }
 

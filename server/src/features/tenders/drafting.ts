@@ -20,7 +20,7 @@ import { offeredTermsOf, requireEditable, storedTerms, termsChanged, termsOf } f
 import { reindexWords } from './words';
 import type { Db, Tables } from '../../platform/database/tables';
 import { conflict, invalid, requireValid } from '../../platform/refusal';
-import type { TenderRow } from '../../purchase/change';
+import { wayOn, type TenderRow } from '../../purchase/change';
 import type { BuyerActor, Context } from '../../purchase/context';
 import { purchaseOf } from '../../purchase/parts';
 import type { PurchaseChange } from '../../purchase/purchaseChange';
@@ -144,9 +144,12 @@ export async function removeDraft(change: PurchaseChange): Promise<void> {
 export async function deleteDraft(context: Context, buyer: BuyerActor, id: string): Promise<void> {
   await context.room.freeing(() =>
     changeTenderStep(context, buyer, id, (change) => {
-      const { status } = change.asked.tender;
-      if (status !== 'draft')
-        throw conflict('wrong_status', `Only a draft can be deleted, and this tender is ${status}.`);
+      const { tender } = change.asked;
+      if (tender.status !== 'draft')
+        throw conflict(
+          'wrong_status',
+          `Only a draft can be deleted, and this tender is ${tender.status}. ${wayOn(tender)}`,
+        );
       return removeDraft(change);
     }),
   );

@@ -1,11 +1,11 @@
 // What a follow-up does to the tender that it follows. It is made in copies.ts.
-import { waysOn, type FollowUpInput, type FollowUpKind } from '@tender/models';
+import type { FollowUpInput, FollowUpKind } from '@tender/models';
 import type { Insertable } from 'kysely';
 
 import type { Tables } from '../../platform/database/tables';
 import { conflict, found, invalid } from '../../platform/refusal';
 import { followers, invitees } from '../../purchase/audience';
-import type { TenderChange, TenderRow } from '../../purchase/change';
+import { wayOn, type TenderChange, type TenderRow } from '../../purchase/change';
 import { isFinalRound } from '../../purchase/parts';
 import type { PurchaseChange } from '../../purchase/purchaseChange';
 import { readDecision } from '../decision/awards/queries';
@@ -33,7 +33,7 @@ function requireFollowable(tender: TenderRow, kind: FollowUpKind | null): void {
   if (kind === 'final_round' && status !== 'evaluating')
     throw conflict(
       'wrong_status',
-      `Final offers can be asked for only between the opening and the award, and this tender is ${status}. ${waysOn[status]}`,
+      `Final offers can be asked for only between the opening and the award, and this tender is ${status}. ${wayOn(tender)}`,
     );
 }
 

@@ -1,6 +1,7 @@
 import type { OwnTenderDetail } from '@tender/models';
 
 import { ownTenderDetail } from './detail';
+import type { TenderChange } from '../../purchase/change';
 import { changePurchase } from '../../purchase/changeTender';
 import type { BuyerActor, Context } from '../../purchase/context';
 import type { PurchaseChange } from '../../purchase/purchaseChange';
@@ -24,16 +25,16 @@ export function changeTenderStep<Result>(
   });
 }
 
-/** Such a step, which gives the tender back. */
+/** Such a step, which gives the tender back, or another part if the work gives one. */
 export function changeOwnTender(
   context: Context,
   buyer: BuyerActor,
   id: string,
-  work: Step<void>,
+  work: Step<TenderChange | void>,
 ): Promise<OwnTenderDetail> {
   return changeTenderStep(context, buyer, id, async (change) => {
-    await work(change);
+    const shown = (await work(change)) ?? change.asked;
     await change.arrange();
-    return ownTenderDetail(change.db, change.asked.tender, change.purchase);
+    return ownTenderDetail(change.db, shown.tender, change.purchase);
   });
 }

@@ -14,7 +14,7 @@ import { requirementsOf, storedRequirements } from './requirements';
 import { tenderSearchText } from './search';
 import { conflict } from '../../platform/refusal';
 import { followers } from '../../purchase/audience';
-import type { TenderChange, TenderRow } from '../../purchase/change';
+import { wayOn, type TenderChange, type TenderRow } from '../../purchase/change';
 
 type StoredTerms = Pick<TenderRow, keyof Terms>;
 
@@ -57,14 +57,15 @@ export function storedTerms(
   };
 }
 
-export function requireEditable({ status, lockedAt, followUpKind }: TenderRow): void {
+export function requireEditable(tender: TenderRow): void {
+  const { status, lockedAt, followUpKind } = tender;
   if (followUpKind === 'final_round')
     throw conflict(
       'terms_locked',
       'A final round keeps the terms of the first. Only its deadline and message can be set.',
     );
   const refusal = editRefusal({ status, termsLocked: lockedAt !== null });
-  if (refusal) throw conflict('terms_locked', refusal);
+  if (refusal) throw conflict('terms_locked', status === 'published' ? refusal : `${refusal} ${wayOn(tender)}`);
 }
 
 /** Follows any change to the terms or files. Once published, a bid written for the old version is refused. */

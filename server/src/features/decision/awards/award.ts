@@ -15,6 +15,7 @@ import { settle } from './settle';
 import { winningShares } from './shares';
 import { WITHDRAWN } from '../../../purchase/audience';
 import type { BuyerActor, Context } from '../../../purchase/context';
+import { takesPartInDecision } from '../../../purchase/parts';
 import type { PurchaseChange } from '../../../purchase/purchaseChange';
 import { callOffRound } from '../../tenders/followUps';
 import { changeOwnTender } from '../../tenders/steps';
@@ -115,5 +116,7 @@ export function awardTender(
     const winningIds = new Set(shares.map(({ bidId }) => bidId));
     for (const { tenderId, supplierId, bidderId } of offers.filter((offer) => winningIds.has(offer.id)))
       change.on(tenderId).notify([supplierId], decision.awardsOf(bidderId).length > 0 ? 'award_grew' : 'awarded');
+    // A round that the award has just called off cannot show it.
+    return takesPartInDecision(change.purchase, change.asked.tender) ? change.asked : contest;
   });
 }

@@ -41,7 +41,9 @@ export function completeTender(
   return changeOwnTender(context, buyer, id, async (change) => {
     change.requireRound();
     change.contest.requireMove('complete');
-    const { standing } = await readDecision(change.db, change.purchase);
+    const { standing, struck } = await readDecision(change.db, change.purchase);
+    if (struck.some(({ id }) => id === input.awardId))
+      throw conflict('not_awarded', 'This award fell through, so it has no delivery. Choose one that stands.');
     const isNamed = input.bidId !== undefined || input.awardId !== undefined;
     if (!isNamed && standing.every(({ deliveredAt }) => deliveredAt !== null)) return change.contest.move('complete');
     await confirmDelivery(change, chosenAward(standing, input), input.onTime);

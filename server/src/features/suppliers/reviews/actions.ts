@@ -10,6 +10,7 @@ import type { BuyerActor, Context, SupplierActor } from '../../../purchase/conte
 import type { PurchaseChange } from '../../../purchase/purchaseChange';
 import { requireVisible } from '../../../purchase/visibility';
 import { relist } from '../../accounts/listing';
+import { findVisibleBid } from '../../bids/queries';
 import { readDecision, type AwardRow } from '../../decision/awards/queries';
 import { settle } from '../../decision/awards/settle';
 
@@ -40,15 +41,24 @@ async function addStars(db: Db, supplierId: string, buyerId: string, stars: numb
   return rated;
 }
 
-/** A supplier is reviewed once for a purchase, after any of its deliveries. */
-async function reviewedAward({ db, purchase }: PurchaseChange, bidId: string | undefined): Promise<AwardRow> {
+/** A supplier is reviewed once for a purchase, after any of its deliveries. Either of its offers names it. */
+async function reviewedAward(
+  { db, purchase }: PurchaseChange,
+  buyer: BuyerActor,
+  bidId: string | undefined,
+): Promise<AwardRow> {
   const { standing } = await readDecision(db, purchase);
-  const meant = standing.filter((award) => bidId === undefined || [award.bidId, award.bidderId].includes(bidId));
+  const named = bidId === undefined ? undefined : await findVisibleBid(db, buyer, bidId);
+  const meant = standing.filter(({ bidderId }) => bidId === undefined || bidderId === named?.bidderId);
   if (standing.length > 0 && meant.length === 0) throw notFound('award');
   if (meant.some(({ bidderId }) => bidderId !== meant[0]!.bidderId))
     throw invalid({ bidId: 'This tender has several awards. Say which is meant.' });
   const award = meant.find(({ deliveredAt }) => deliveredAt !== null);
-  if (!award) throw conflict('wrong_status', 'A supplier can be reviewed once you have confirmed its delivery.');
+  if (!award)
+    throw conflict(
+      'wrong_status',
+      'This supplier has not delivered yet. You can review it once you have confirmed a delivery.',
+    );
   if (award.reviewId !== null)
     throw conflict('already_reviewed', 'You have already reviewed this supplier for this purchase. A review is final.');
   return award;
@@ -65,7 +75,7 @@ export function reviewSupplier(
     const { db, asked } = change;
     await requireVisible(db, buyer, asked.tender);
     change.requireRound();
-    const { bidderId, supplierId, roundId } = await reviewedAward(change, input.bidId);
+    const { bidderId, supplierId, roundId } = await reviewedAward(change, buyer, input.bidId);
     const { ratingCount } = await addStars(db, supplierId, buyer.id, stars);
     const review = await db
       .insertInto('reviews')

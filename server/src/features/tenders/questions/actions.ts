@@ -6,7 +6,7 @@ import type { Updateable } from 'kysely';
 import { questionView } from './queries';
 import type { Row, Tables } from '../../../platform/database/tables';
 import { conflict, found } from '../../../platform/refusal';
-import { requireBiddingOpen } from '../../../purchase/access';
+import { requireBiddingOpen, requireRunning } from '../../../purchase/access';
 import { followers } from '../../../purchase/audience';
 import { changePurchase, changeTenderAs } from '../../../purchase/changeTender';
 import type { BuyerActor, Context, SupplierActor } from '../../../purchase/context';
@@ -50,7 +50,7 @@ async function changeAnswer(
     // A correction takes over the questions.
     const change = isReplaced(purchase.asked.tender) ? purchase.contest : purchase.asked;
     const { db, tender, now } = change;
-    requireBiddingOpen(tender);
+    requireRunning(tender);
     const stored = found(
       await db.selectFrom('questions').selectAll().where('id', '=', id).executeTakeFirst(),
       'question',

@@ -5,7 +5,7 @@ import { MAX_NOTICES, toTimestamp, type Page, type PageRequest, type TenderNotic
 import type { Db, Row } from '../../../platform/database/tables';
 import { readCountedPage } from '../../../platform/paging';
 import { conflict, found } from '../../../platform/refusal';
-import { requireBiddingOpen, visiblePart } from '../../../purchase/access';
+import { requireRunning, visiblePart } from '../../../purchase/access';
 import { followers } from '../../../purchase/audience';
 import type { TenderRow } from '../../../purchase/change';
 import { changeTenderAs } from '../../../purchase/changeTender';
@@ -49,7 +49,7 @@ export async function listNotices(
 export function postNotice(context: Context, buyer: BuyerActor, tenderId: string, text: string): Promise<TenderNotice> {
   return changeTenderAs(context, buyer, tenderId, async (change) => {
     const { db, tender, now } = change;
-    requireBiddingOpen(tender);
+    requireRunning(tender);
     if ((await allNotices(db, tender)).length >= MAX_NOTICES)
       throw conflict('too_many_notices', `A tender can have at most ${MAX_NOTICES} notices.`);
     const notice = await db

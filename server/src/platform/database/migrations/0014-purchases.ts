@@ -18,23 +18,25 @@ const parts = [
 ];
 
 // An award used to cancel the other round. `joined` pairs each opened final round that still counts with its first.
+// A round's reason for cancelling was written for its finalists, so it stays with the round.
 const rounds = [
   `create table joined ("firstId" text primary key, "roundId" text not null unique, "decidedIn" text not null)`,
   `insert into joined
      select earlier.id, later.id, case when earlier."decidedElsewhereAt" is null then earlier.id else later.id end
      from tenders later join tenders earlier on earlier.id = later.follows
      where later.${IS_ROUND} and later."openedAt" is not null
-       and (earlier."followedBy" = later.id or later.id in (select "tenderId" from awards))`,
+       and (earlier."followedBy" = later.id or exists (select 1 from awards where "tenderId" = later.id))`,
   `delete from history where event = 'cancelled' and "tenderId" in (
      select "roundId" from joined where "decidedIn" = "firstId"
      union select "firstId" from joined where "decidedIn" = "roundId")`,
   `update history set "tenderId" = "firstId" from joined where "roundId" = history."tenderId"
      and event not in ('published', 'edited', 'extended', 'notice_posted', 'bid_received', 'bid_withdrawn', 'opened')`,
   `update tenders set status = decided.status, "awardedBidId" = decided."awardedBidId", "reviewedAt" = decided."reviewedAt",
-       "messageToOthers" = decided."messageToOthers", "cancelReason" = decided."cancelReason",
+       "messageToOthers" = decided."messageToOthers",
+       "cancelReason" = case when tenders.id = "roundId" then decided."cancelReason" end,
        "updatedAt" = case when tenders.status = decided.status then tenders."updatedAt" else decided."updatedAt" end
      from joined join tenders decided on decided.id = "decidedIn"
-     where tenders.id in ("firstId", "roundId") and tenders.id <> "decidedIn"`,
+     where tenders.id = case when "decidedIn" = "firstId" then "roundId" else "firstId" end`,
   `update tenders set "followedBy" = "roundId" from joined where "firstId" = tenders.id`,
   `update tenders set "followedBy" = null where "followedBy" in (
      select id from tenders where ${IS_ROUND} and status = 'cancelled' and "openedAt" is null)`,
@@ -76,7 +78,7 @@ const bidders = [
   `update bids set "bidderId" = earlier.id
      from tenders later join bids earlier on earlier."tenderId" = later.follows and earlier.status <> 'withdrawn'
      where later.id = bids."tenderId" and earlier."supplierId" = bids."supplierId" and later.${IS_ROUND}
-       and (later."openedAt" is null or later.id in (select "roundId" from joined))`,
+       and (later."openedAt" is null or exists (select 1 from joined where "roundId" = later.id))`,
   `create table bidders (
     id text primary key references bids,
     "messageCount" integer not null default 0,
@@ -188,13 +190,16 @@ const awards = [
 
 const results = [
   `update bids set status = case
-       when bids.id in (select "bidId" from awards where "struckAt" is null) then 'awarded'
-       when "bidderId" in (select won."bidderId" from awards join bids won on won.id = "bidId") then 'lost'
+       when exists (select 1 from awards where "bidId" = bids.id and "struckAt" is null) then 'awarded'
+       when exists (
+         select 1 from awards join bids won on won.id = "bidId"
+         where awards."tenderId" = "firstId" and won."bidderId" = bids."bidderId") then 'lost'
        when tenders.status in ('awarded', 'completed') then 'lost'
        else 'submitted'
      end
-     from joined join tenders on tenders.id = "firstId"
-     where bids."tenderId" in ("firstId", "roundId") and bids.status <> 'withdrawn'`,
+     from (select "firstId", "firstId" as "partId" from joined union all select "firstId", "roundId" from joined) as parts
+       join tenders on tenders.id = "firstId"
+     where bids."tenderId" = "partId" and bids.status <> 'withdrawn'`,
   `update winners set "supplierName" = parties."orgName"
      from joined join tenders on tenders.id = "firstId" join bids on bids.id = "awardedBidId"
        join parties on parties."purchaseId" = tenders."purchaseId" and "userId" = "supplierId"
