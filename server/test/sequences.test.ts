@@ -1,157 +1,130 @@
-// Random sequences of actions and clock jumps, held against a model of the rules.
-import { HOUR, toTimestamp } from '@tender/models';
+// Random sequences of moves and clock jumps on one purchase, held against a model of the rules.
+// SEQUENCE_SEED and SEQUENCE_RUNS try others than the usual ones.
+import { DAY, toTimestamp } from '@tender/models';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { BUYER, Rules } from './support/ruleModel';
+import {
+  expectLastWords,
+  expectNoDeadEnd,
+  expectPapers,
+  expectProfilesAndNews,
+  expectScreens,
+} from './support/model/checks';
+import { moves } from './support/model/moves';
+import { BUYER, Purchase } from './support/model/purchase';
+import { choiceOf, runs } from './support/model/steps';
+import { passTime } from './support/model/time';
 import { sharedWorld } from './support/world';
 
+const seed = Number(process.env.SEQUENCE_SEED ?? 20270301);
+const numRuns = Number(process.env.SEQUENCE_RUNS ?? 45);
 const world = sharedWorld();
 
-/** Each is a list of what is likely to be taken in a status. A step is drawn from there, or else from all of them. */
-const likely = {
-  draft: ['publish', 'publish', 'publish', 'publish', 'editTerms', 'deleteDraft'],
-  published: [
-    'bid',
-    'bid',
-    'bid',
-    'bid',
-    'invite',
-    'invite',
-    'wait',
-    'wait',
-    'withdraw',
-    'editBid',
-    'editTerms',
-    'extend',
-    'notice',
-    'correct',
-    'bid',
-    'wait',
-  ],
-  asking: ['bid', 'bid', 'bid', 'bid', 'wait', 'wait', 'wait', 'cancel'],
-  evaluating: ['award', 'award', 'finalRound', 'finalRound', 'setAside'],
-  awarded: ['fallThrough', 'fallThrough', 'fallThrough', 'complete'],
-  completed: ['review'],
-};
-const anyAction = [...new Set(Object.values(likely).flat()), 'cancel'];
+/** A refusal of the buyer's gives its reason, and then what she can do. That of a draft is the latter alone. */
+const REASON_AND_WAY_ON = /\. \S.*\.$/;
 
-const step = fc.record({
-  pick: fc.noBias(fc.nat(10_000)),
-  isLikely: fc.constantFrom(true, true, true, true, false),
-  anyone: fc.noBias(fc.nat(2)),
-  onEarlier: fc.constantFrom(false, false, false, true),
-  duration: fc.constantFrom(1, HOUR / 2, 2 * HOUR - 1, 2 * HOUR, 2 * HOUR, 3 * HOUR),
-});
-
-/** Runs start at each of these stages, as chance alone seldom gets far. */
-const scripted = (...steps) => steps.map(([forced, anyone = 0]) => ({ forced, anyone, duration: 3 * HOUR }));
-const opened = [
-  ['publish'],
-  ...[0, 1, 2].flatMap((each) => [
-    ['invite', each],
-    ['bid', each],
-  ]),
-  ['wait'],
-];
-const starts = [[], scripted(...opened), scripted(...opened, ['finalRound', 1], ['publish'], ['bid', 1])];
-
-function requestFor(name, { tender, id, bidIds }, people, supplier, serial) {
-  const [buyer, path, bidPath] = [people[BUYER], `/tenders/${id}`, `/bids/${bidIds[supplier]}`];
-  const finalists = tender.bidders.filter((each) => each <= supplier).map((each) => bidIds[each]);
-  return (
-    {
-      invite: [buyer, 'POST', `${path}/invitations`, { supplierIds: [people[supplier].id] }],
-      bid: [people[supplier], 'POST', `${path}/bids`, { price: 100, deliveryDays: 5, validityDays: 365 }],
-      editBid: [people[supplier], 'PATCH', bidPath, { price: serial }],
-      withdraw: [people[supplier], 'POST', `${bidPath}/withdraw`],
-      editTerms: [buyer, 'PATCH', path, { quantity: serial }],
-      extend: [buyer, 'POST', `${path}/extend`, { deadline: toTimestamp(tender.deadline + HOUR) }],
-      notice: [buyer, 'POST', `${path}/notices`, { text: 'Use gate 3.' }],
-      correct: [buyer, 'POST', `${path}/follow-up`, { kind: 'correction' }],
-      finalRound: [
-        buyer,
-        'POST',
-        `${path}/follow-up`,
-        { kind: 'final_round', bidIds: finalists, deadline: world.inHours(2) },
-      ],
-      deleteDraft: [buyer, 'DELETE', path],
-      setAside: [buyer, 'PUT', `${bidPath}/assessment`, { setAside: 'Unsound' }],
-      award: [buyer, 'POST', `${path}/award`, { bidId: bidIds[supplier] }],
-      fallThrough: [buyer, 'POST', `${bidPath}/fall-through`, { reason: 'Gone', backedOut: true }],
-      review: [buyer, 'POST', `${path}/review`, { stars: 4 }],
-    }[name] ?? [buyer, 'POST', `${path}/${name}`]
-  );
+async function begin(terms, biddingTime) {
+  const people = [...(await world.suppliers(3)), await world.buyer()];
+  const purchase = new Purchase(terms, world.now() + biddingTime);
+  const { id } = await world.draft(people[BUYER], {
+    visibility: terms.closed ? 'closed' : 'open',
+    partialBids: terms.partialBids,
+    deadline: toTimestamp(purchase.contest.deadline),
+  });
+  purchase.contest.id = id;
+  const items = purchase.items.map((item) => ({ description: `Part ${item}`, quantity: 1 }));
+  if (terms.isList) await people[BUYER].succeed('PUT', `/tenders/${id}/items`, { items });
+  return { people, purchase };
 }
 
-async function expectSameEnd(rules, known, people) {
-  for (const [supplier, profile] of rules.profiles.entries()) {
-    expect(await people[BUYER].get(`/suppliers/${people[supplier].id}`)).toMatchObject(profile);
-    const statuses = new Map((await people[supplier].all('/bids')).map(({ id, status }) => [id, status]));
-    expect(known.map(({ bidIds }) => statuses.get(bidIds[supplier]) ?? null)).toEqual(
-      known.map(({ tender }) => tender.bids[supplier]),
-    );
+async function wait(purchase, people, duration) {
+  // A sign-in ends after 30 idle days.
+  if (duration > DAY) for (const person of people) await person.call('GET', '/account');
+  world.advance(duration);
+  await world.sweep();
+  passTime(purchase, world.now());
+  return true;
+}
+
+/** Says whether the move was taken. The server must take just those that the rules allow. */
+async function attempt(purchase, people, choice) {
+  const move = moves[choice.name](purchase, choice);
+  if (!move || purchase.deleted.has(move.request[0])) return false;
+  const [caller, ...request] = move.request;
+  const { status, body, text } = await people[caller].call(...request);
+  const refusals = move.needs.filter(([holds]) => !holds).map(([, refusal = 409]) => refusal);
+  expect(refusals.length > 0 ? refusals : [200, 204], text).toContain(status);
+  if (status === 409 && caller === BUYER && body.code !== 'not_published')
+    expect.soft(body.message).toMatch(REASON_AND_WAY_ON);
+  if (refusals.length > 0) return false;
+  move.effect(body);
+  purchase.deliverNews();
+  return true;
+}
+
+async function play({ terms, biddingTime, start, steps }, log) {
+  const { people, purchase } = await begin(terms, biddingTime);
+  for (const [serial, step] of [...start, ...steps].entries()) {
+    if (purchase.deleted.has(BUYER)) break;
+    for (const part of purchase.parts)
+      part.itemIds ??= (await people[BUYER].get(`/tenders/${part.id}/items`)).items.map(({ id }) => id);
+    const choice = choiceOf(purchase, step);
+    const { name, part, supplier } = choice;
+    const now = world.now();
+    const entry = { move: name, on: part.kind ?? 'first', whileFreed: purchase.freed.length > 0, isTaken: false };
+    log.push(entry);
+    entry.isTaken = await (['wait', 'open'].includes(name)
+      ? wait(purchase, people, name === 'open' ? part.deadline - now : step.duration)
+      : attempt(purchase, people, {
+          ...choice,
+          serial,
+          now,
+          deadline: now + biddingTime,
+          supplierId: people[supplier].id,
+        }));
+    if (!entry.isTaken || step.forced) continue;
+    await expectScreens(purchase, people, part.phase === 'gone' ? purchase.contest : part);
+    await expectLastWords(purchase, people);
+    if (name === 'fallThrough') await expectPapers(purchase, people);
   }
-  // Reminders depend on when the sweep happens to run, and have tests of their own.
-  const told = await Promise.all(
-    people.map(async (person) => (await person.told()).filter((kind) => !kind.endsWith('_left'))),
-  );
-  expect(told).toEqual(rules.told);
+  await expectPapers(purchase, people);
+  await expectProfilesAndNews(purchase, people);
+  await expectNoDeadEnd(purchase, people);
+  return purchase;
 }
 
-test('counts, statuses, ratings and notifications always agree with the rules', async () => {
-  const [reached, taken] = [new Set(), new Set()];
-  const property = fc.asyncProperty(
-    fc.boolean(),
-    fc.constantFrom(...starts),
-    fc.array(step, { minLength: 15, maxLength: 35, size: 'max' }),
-    async (closed, start, steps) => {
-      const people = [...(await world.suppliers(3)), await world.buyer()];
-      const { id, deadline } = await world.draft(people[BUYER], { visibility: closed ? 'closed' : 'open' });
-      const rules = new Rules(closed, Date.parse(deadline));
-      const known = [];
-      const know = (tenderId) =>
-        known.push({ tender: rules.tenders.at(-1), id: tenderId, bidIds: ['none', 'none', 'none'] });
-      know(id);
-
-      for (const [index, { forced, pick, isLikely, anyone, onEarlier, duration }] of [...start, ...steps].entries()) {
-        const living = known.filter(({ tender }) => tender.status !== 'deleted');
-        const target = (onEarlier && living.at(-2)) || living.at(-1) || known[0];
-        const { status: now, kind, bidders } = target.tender;
-        const names = (isLikely && likely[kind === 'final_round' && now === 'published' ? 'asking' : now]) || anyAction;
-        const name = forced ?? names[pick % names.length];
-        const supplier =
-          (isLikely && name !== 'bid' && name !== 'invite' ? bidders[anyone % bidders.length] : anyone) ?? anyone;
-        if (name === 'wait') {
-          world.advance(duration);
-          rules.wait(world.now());
-        } else {
-          const [person, ...request] = requestFor(name, target, people, supplier, 100 + index);
-          const answer = await person.call(...request);
-          const isTaken = rules.take(name, target.tender, supplier, world.now());
-          expect(answer.status < 300, `${name}: ${answer.text}`).toBe(isTaken);
-          if (isTaken) taken.add(name).add(`${name} ${target.tender.kind}`);
-          if (isTaken && name === 'bid') target.bidIds[supplier] = answer.body.id;
-          if (rules.tenders.length > known.length) know(answer.body.id);
-        }
-        const listed = new Map((await people[BUYER].all('/tenders')).map((tender) => [tender.id, tender]));
-        for (const { tender, id: tenderId } of known) {
-          const { status = 'deleted', bidCount = 0, termsLocked = tender.locked } = listed.get(tenderId) ?? {};
-          expect([status, bidCount, termsLocked]).toEqual([tender.status, tender.bidders.length, tender.locked]);
-          reached.add(status);
-        }
-      }
-      await expectSameEnd(rules, known, people);
+test('whatever is done to a purchase, in any order and on any of its ids, agrees with the rules', async () => {
+  world.skipThreads();
+  const reached = new Set();
+  const property = fc.asyncProperty(runs, async (run) => {
+    const log = [];
+    const { deleted } = await play(run, log).catch((error) => {
+      const moved = log.map(({ move, on, isTaken }) => `${move} on ${on}${isTaken ? '' : ' (not taken)'}`);
+      throw new Error(`With ${JSON.stringify(run.terms)}, after ${moved.join(', ')}`, { cause: error });
+    });
+    for (const { move, on, whileFreed } of log.filter(({ isTaken }) => isTaken))
+      reached
+        .add(move)
+        .add(`${move} on ${on}`)
+        .add(whileFreed ? `${move} while freed` : move);
+    for (const person of deleted.keys()) reached.add(person === BUYER ? 'deleted buyer' : 'deleted supplier');
+  });
+  await fc.assert(property, {
+    seed,
+    numRuns,
+    endOnFailure: true,
+    reporter({ failed, errorInstance }) {
+      if (failed) throw errorInstance;
     },
-  );
-  await fc.assert(property, { seed: 20270301, numRuns: 60, endOnFailure: true });
-  expect([...reached]).toEqual(expect.arrayContaining(['evaluating', 'awarded', 'completed', 'cancelled']));
-  expect([...taken]).toEqual(
-    expect.arrayContaining([
-      ...anyAction.filter((name) => name !== 'wait'),
-      'publish correction',
-      'award final_round',
-      'cancel final_round',
-    ]),
-  );
-}, 300_000);
+  });
+  const wanted = [
+    ...Object.keys(moves),
+    'publish on correction',
+    ...['award', 'split', 'deliver', 'cancel'].map((move) => `${move} on final_round`),
+    ...['award', 'split', 'deliver'].map((move) => `${move} while freed`),
+    'deleted supplier',
+    'deleted buyer',
+  ];
+  expect(wanted.filter((each) => !reached.has(each))).toEqual([]);
+}, 3_600_000);

@@ -12,6 +12,7 @@ import { endpoints } from '../../src/app/http/endpoints';
 import { sweep } from '../../src/app/jobs/sweep';
 import { startServer } from '../../src/app/server';
 import { readSettings } from '../../src/app/settings';
+import { jobs } from '../../src/app/threadJobs';
 
 const routes = Object.values(endpoints)
   .flat()
@@ -50,6 +51,10 @@ export function createWorld(environment = {}) {
     now: () => time,
     advance: (ms) => void (time += ms),
     sweep: () => sweep(server.context),
+    /** For a test that reads hundreds of exports, as starting a thread for each would take minutes. */
+    skipThreads() {
+      server.context.threads.inThread = async (name, input) => (await jobs[name]())(input);
+    },
     storedFiles: () =>
       ['files', 'staging'].flatMap((folder) =>
         readdirSync(join(world.dataDir, folder)).map((name) => join(world.dataDir, folder, name)),

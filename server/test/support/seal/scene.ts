@@ -1,6 +1,5 @@
 // The two worlds. Anything new in a bid gets a different value in each of `secrets`.
 import { mailUnread } from './mail';
-import { jobs } from '../../../src/app/threadJobs';
 import { createResetLink } from '../../../src/features/accounts/passwords';
 import { pdf } from '../files';
 import { startMailServer } from '../mailServer';
@@ -133,8 +132,7 @@ export async function buildScene(secret) {
   const post = await startMailServer();
   const world = createWorld({ ...post.settings, PUBLIC_URL: 'https://tenders.example.com' });
   await world.start();
-  // Hundreds of exports are read, and starting a thread for each would take minutes.
-  world.context.threads.inThread = async (name, input) => (await jobs[name]())(input);
+  world.skipThreads();
   const people = { stranger: world.stranger };
   const roles = { buyer: 'buyer', otherBuyer: 'buyer', rival: 'supplier', Alder: 'supplier', Birch: 'supplier' };
   for (const [orgName, role] of Object.entries(roles))

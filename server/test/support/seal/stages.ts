@@ -5,7 +5,7 @@ import { expect, onTestFinished } from 'vitest';
 import { mailsTo, mailUnread } from './mail';
 import { readEverything, writeEverything } from './probes';
 import { addFollowUps, buildScene, outsiders, secrets } from './scene';
-import { comparable, secretTraces, tracesIn } from './traces';
+import { comparable, expectSameLines, secretTraces, tracesIn } from './traces';
 
 /** Each follows those before it, and has a test file of its own, so that they run side by side. */
 export const stages = {
@@ -62,11 +62,7 @@ export async function expectSealed(stage) {
     }),
   );
   expect([...first.leaks, ...second.leaks]).toEqual([]);
-  // In pieces, so that a failure shows the field that differs.
-  second.lines.forEach(
-    (line, index) => line === first.lines[index] || expect(line.split(',')).toEqual(first.lines[index].split(',')),
-  );
-  expect(second.lines).toHaveLength(first.lines.length);
+  expectSameLines(second.lines, first.lines);
   expect(first.lines.some((line) => /^buyer: mail .*2 sealed bids arrived/s.test(line))).toBe(true);
   expect(routesNeverAnswered(first.written)).toEqual([]);
 }

@@ -1,4 +1,6 @@
 // Ids, fingerprints and salts are random, so two worlds never share them. They are checked by value instead.
+import { expect } from 'vitest';
+
 const UUID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 const HASH = /[0-9a-f]{32,}/g;
 
@@ -36,4 +38,10 @@ export async function comparable({ people, opened }, answers) {
       .replace(UUID, rename)
       .replace(HASH, (hash) => (unsealed.has(hash) ? rename(hash) : hash)),
   );
+}
+
+export function expectSameLines(lines, others) {
+  // In pieces, so that a failure shows the field that differs.
+  lines.forEach((line, index) => line === others[index] || expect(line.split(',')).toEqual(others[index]?.split(',')));
+  expect(lines).toHaveLength(others.length);
 }
