@@ -13,9 +13,9 @@ function savingNote(saving: number | null, currency: string): CalloutProps {
     : { tone: 'amber', title: `The final round added ${money} to the lowest price` };
 }
 
-/** What an opened final round came to. */
+/** What an opened final round came to, while the buyer chooses. */
 export function RoundResult({ tender, bids }: Opened) {
-  if (roundStage(tender) !== 'opened') return null;
+  if (tender.status !== 'evaluating' || roundStage(tender) !== 'opened') return null;
   const silent = tender.finalists.filter(({ bidId }) => bids.some(({ id }) => id === bidId));
   if (silent.length === tender.finalists.length)
     return <Callout icon="replay" title="No final offers arrived" text="The first offers stand." />;

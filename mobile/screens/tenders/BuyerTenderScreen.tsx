@@ -36,7 +36,7 @@ import { AwardSection } from './AwardSection';
 import { CancelDialog, DeleteDraftDialog } from './EndingDialogs';
 import { FallThroughDialog } from './FallThroughDialog';
 import { OpenItemsNote } from './OpenItemsNote';
-import { EarlierNotes, OnwardNotes } from './PartNotes';
+import { FollowUpNote, OnwardNotes, PartLinks } from './PartNotes';
 import { CompleteDialog, ExtendDialog } from './TenderDialogs';
 import { TenderPage } from './TenderPage';
 
@@ -96,7 +96,7 @@ function BuyerView({ tender, navigation }: ViewProps) {
         <OnwardNotes tender={tender} navigation={navigation} />
         <OriginalNote tender={tender} />
         <OpenItemsNote tender={tender} onAward={go('Compare')} />
-        <EarlierNotes tender={tender} navigation={navigation} />
+        <FollowUpNote tender={tender} />
         {isPublished && tender.visibility === 'closed' && inviteList.count === 0 && (
           <Callout
             tone="amber"
@@ -126,7 +126,7 @@ function BuyerView({ tender, navigation }: ViewProps) {
           )}
           {(isRound || (tender.openedAt !== null && tender.bidCount > 0)) && (
             <PushButton
-              kind={need === 'award' ? 'primary' : 'secondary'}
+              kind={need === 'award' || tender.freedItemIds.length > 0 ? 'primary' : 'secondary'}
               icon="compare-arrows"
               label={isRound ? 'Compare the first offers' : 'Compare Bids'}
               onPress={go('Compare')}
@@ -156,6 +156,7 @@ function BuyerView({ tender, navigation }: ViewProps) {
           {status === 'draft' && (
             <LinkButton tone="red" icon="delete-outline" label="Delete" onPress={() => setDialog('delete')} />
           )}
+          <PartLinks tender={tender} navigation={navigation} />
           {isPublished && <AlertOffer />}
         </LinkRow>
       </TenderHeading>

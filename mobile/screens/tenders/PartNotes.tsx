@@ -1,5 +1,13 @@
 // The ways between the parts of a purchase, for buyer and supplier alike.
-import { finalRoundOf, isLeftBehind, quoted, type FollowUpKind, type Part, type TenderDetail } from '@tender/models';
+import {
+  finalRoundOf,
+  isLeftBehind,
+  quoted,
+  roundStage,
+  type FollowUpKind,
+  type Part,
+  type TenderDetail,
+} from '@tender/models';
 
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { Callout, type CalloutProps } from '@/components/ui/Callout';
@@ -63,32 +71,24 @@ export function OnwardNotes({ tender, navigation }: NotesProps) {
   return id === leadId ? parts.map(draftNote) : <Way {...leadNote(tender)} to={leadId} navigation={navigation} />;
 }
 
-/** What a part is to the one before it, with the buyer's word on it, and the way to a final round that has ended. */
-export function EarlierNotes({ tender, navigation }: NotesProps) {
-  const { id, leadId, follows, followUpKind: kind, message, viewer } = tender;
-  const round = finalRoundOf(tender);
+/** The buyer's word on a follow-up, until that has ended. */
+export function FollowUpNote({ tender: { status, followUpKind, message, viewer } }: { tender: TenderDetail }) {
+  if (!followUpKind || (status !== 'draft' && status !== 'published')) return null;
   const text = message ? `${viewer === 'buyer' ? 'Your message' : 'The buyer writes'}: ${quoted(message)}` : undefined;
+  return <Callout tone="grey" title={words[followUpKind].is} text={text} />;
+}
+
+/** The ways back to the parts that have ended, which keep their own terms, bids and questions. */
+export function PartLinks({ tender, navigation }: NotesProps) {
+  const { follows, followUpKind } = tender;
+  const roundId = roundStage(tender) === 'opened' && followUpKind !== 'final_round' && finalRoundOf(tender)?.id;
+  const link = (label: string, id: string) => (
+    <LinkButton icon="history" label={label} onPress={() => navigation.navigate('Tender', { id })} />
+  );
   return (
     <>
-      {kind && follows && (
-        <Way
-          tone="grey"
-          title={words[kind].is}
-          text={text}
-          label={words[kind].back}
-          to={follows}
-          navigation={navigation}
-        />
-      )}
-      {round && round.status !== 'draft' && id === leadId && id !== round.id && (
-        <Way
-          tone="grey"
-          title="It had a final round"
-          label={words.final_round.open}
-          to={round.id}
-          navigation={navigation}
-        />
-      )}
+      {followUpKind && follows && link(words[followUpKind].back, follows)}
+      {roundId && link(words.final_round.open, roundId)}
     </>
   );
 }

@@ -24,7 +24,7 @@ import { AlertOffer } from '@/screens/notifications/AlertOffer';
 import { ReceivedReview } from '@/screens/reviews/ReceivedReview';
 import { moneyText } from '@/utils/numberText';
 
-import { EarlierNotes, OnwardNotes } from './PartNotes';
+import { FollowUpNote, OnwardNotes, PartLinks } from './PartNotes';
 import { TenderPage } from './TenderPage';
 
 function Asked({ tender: { previousBid, itemCount, currency, myInvitation } }: { tender: OfferedTender }) {
@@ -135,7 +135,7 @@ function SupplierView({ tender, navigation }: { tender: OfferedTender; navigatio
             onAdd={() => navigation.navigate('BidForm', { id })}
           />
         )}
-        {isLead && <EarlierNotes tender={tender} navigation={navigation} />}
+        <FollowUpNote tender={tender} />
         {myBid?.thread && (
           <ThreadNote thread={myBid.thread} onOpen={() => navigation.navigate('Thread', { id, bidId: myBid.id })} />
         )}
@@ -158,6 +158,7 @@ function SupplierView({ tender, navigation }: { tender: OfferedTender; navigatio
           </ButtonRow>
         )}
         {tender.status === 'published' && myBid && <AlertOffer />}
+        {isLead && <PartLinks tender={tender} navigation={navigation} />}
       </TenderHeading>
       {tender.status === 'published' && correctedIdOf(tender) ? <ChangesPanel tender={tender} /> : null}
       {awards.length > 1 &&
