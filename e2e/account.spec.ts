@@ -94,6 +94,14 @@ test('a slow call shows a spinner, then Offline and Retry, and recovers by itsel
   await server.supplier({ orgName: 'Alder' });
   await app.page.route('**/suppliers?*', () => undefined, { times: 1 });
   await app.page.route('**/health', (route) => route.abort(), { times: 1 });
+  // The browser itself times a request, where no fake clock reaches, so the app's 15 seconds are cut to 3.
+  await app.page.evaluate(() => {
+    const { open: openRequest } = XMLHttpRequest.prototype;
+    XMLHttpRequest.prototype.open = function (method, url) {
+      if (url.includes('/suppliers?')) this.addEventListener('loadstart', () => (this.timeout /= 5));
+      return openRequest.call(this, method, url);
+    };
+  });
   await app.tab('Suppliers');
   await expect(app.page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await app.sees(/^Offline/, 'Retry');

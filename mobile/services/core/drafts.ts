@@ -122,7 +122,7 @@ export interface Basis<Result> {
   send: (merged: Merged) => Promise<Result>;
 }
 
-export const CLASHING = new Failure('refused', 'Nothing was sent yet. First choose which version to keep.');
+export const CLASHING = new Failure('refused', 'Nothing was saved yet. First choose which version to keep.');
 
 const MAX_SENDS = 3;
 
