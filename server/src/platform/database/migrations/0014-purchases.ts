@@ -118,7 +118,7 @@ const standings = [
        where "decidedIn" = "roundId" and event = 'awarded' group by "firstId"
      ) as decided on decided."firstId" = bids."tenderId"
      where bids.id = bidders.id`,
-  `update bidders set ${atAward.map((column) => `${column} = later.${column}`).join(', ')}
+  `update bidders set ${atAward.map((column) => `${column} = coalesce(later.${column}, 0)`).join(', ')}
      from bids later
      where later."bidderId" = bidders.id and later.id <> bidders.id and later."starSumAtAward" is not null`,
   ...bidderColumns.map((column) => `alter table bids drop column ${column}`),
