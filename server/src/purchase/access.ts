@@ -2,9 +2,10 @@ import { biddingRefusal } from '@tender/models';
 
 import { wayOn, type TenderRow } from './change';
 import { timeOf, type Actor, type Context } from './context';
-import { isDueToOpen, tryToOpen } from './opening';
-import { isReplaced, purchaseAround, type Purchase } from './parts';
+import { isDueToOpen, statusAt, tryToOpen } from './opening';
+import { isReplaced, purchaseOf, type Purchase } from './parts';
 import { requireVisible } from './visibility';
+import { prepared, type Slots } from '../platform/database/prepared';
 import type { Db } from '../platform/database/tables';
 import { conflict, found } from '../platform/refusal';
 
@@ -25,16 +26,33 @@ export async function visibleTender(context: Context, actor: Actor, tenderId: st
   return tender;
 }
 
+const partsAround = prepared(({ db }, slot: Slots<{ tenderId: string }>) =>
+  db
+    .selectFrom('tenders')
+    .selectAll()
+    .where('purchaseId', '=', db.selectFrom('tenders').select('purchaseId').where('id', '=', slot('tenderId')))
+    .orderBy('num'),
+);
+
 /** A tender with its purchase as that stands now: a final round whose deadline has passed is opened too. */
 export async function visiblePart(
   context: Context,
   actor: Actor,
   tenderId: string,
 ): Promise<{ tender: TenderRow; purchase: Purchase }> {
-  const tender = await visibleTender(context, actor, tenderId);
-  const purchase = await purchaseAround(context.db, tender);
-  const due = purchase.parts.find((part) => isDueToOpen(part, timeOf(context)));
-  return due && (await tryToOpen(context, due)) ? visiblePart(context, actor, tenderId) : { tender, purchase };
+  const now = timeOf(context);
+  const stored = await partsAround(context.database, { tenderId });
+  const due = stored.find((part) => isDueToOpen(part, now));
+  if (due && (await tryToOpen(context, due))) return visiblePart(context, actor, tenderId);
+  const parts = stored.map((part) =>
+    part === due && part.id === tenderId ? { ...due, status: statusAt(due, now) } : part,
+  );
+  const tender = found(
+    parts.find(({ id }) => id === tenderId),
+    'tender',
+  );
+  await requireVisible(context.db, actor, tender);
+  return { tender, purchase: purchaseOf(parts) };
 }
 
 /** Within a change, published means that the write arrived before the deadline, and that no price has been shown. */

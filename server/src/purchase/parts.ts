@@ -1,6 +1,6 @@
 // How the parts of a purchase relate: a tender, the corrections that replace it, and a final round.
 import { toTimestamp, type FollowUpKind, type Part, type TenderDetail } from '@tender/models';
-import { expressionBuilder } from 'kysely';
+import { expressionBuilder, sql, type SqlBool } from 'kysely';
 
 import type { TenderRow } from './change';
 import { visibleTo, type Reader } from './visibility';
@@ -84,16 +84,10 @@ export const isInFinalRound = (part: TenderRow, { contest, finalRound }: Purchas
   part.id === contest.id && finalRound !== undefined && finalRound.publishedAt !== null;
 
 /** The same, as a column of a list of `tenders`. */
-export const inFinalRound = tenders
-  .exists(
-    tenders
-      .selectFrom('tenders as later')
-      .select('later.id')
-      .whereRef('later.id', '=', 'tenders.followedBy')
-      .where('later.followUpKind', '=', 'final_round')
-      .where('later.publishedAt', 'is not', null),
-  )
-  .as('inFinalRound');
+export const inFinalRound = sql<SqlBool>`(tenders."followedBy" is not null and exists (
+  select 1 from tenders later
+  where later.id = tenders."followedBy" and later."followUpKind" = 'final_round' and later."publishedAt" is not null
+))`.as('inFinalRound');
 
 export interface SeenPart {
   row: TenderRow;

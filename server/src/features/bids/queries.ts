@@ -1,8 +1,9 @@
 import type { BidDetail, BidFilter, Page, TenderBid } from '@tender/models';
-import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 
 import { linePricesOf } from './offers';
 import { bidColumns, bidderColumns, tenderBidView, type BidderFacts, type BidRow } from './views';
+import { prepared, type Slots } from '../../platform/database/prepared';
 import type { Db, Tables } from '../../platform/database/tables';
 import { readPage, type ListOrder } from '../../platform/paging';
 import { found } from '../../platform/refusal';
@@ -56,23 +57,23 @@ export async function visibleBid(db: Db, actor: Actor, id: string): Promise<BidW
   return found(await findVisibleBid(db, actor, id), 'bid');
 }
 
-/** The awards of these bids' bidders, on either of their offers. The caller has shown that the reader may see the bids. */
-async function awardsBeside(db: Db, bids: (Pick<BidRow, 'bidderId'> & BidderFacts)[]) {
-  // Until its first offer is opened, there is no bidder, and so no award.
-  const bidderIds = bids.filter(({ messageCount }) => messageCount !== null).map(({ bidderId }) => bidderId);
-  if (bidderIds.length === 0) return [];
-  return db
+/** The awards of the bidders that `first.id` is narrowed to, on either of their offers. */
+const awardsOfBidders = (db: Db) =>
+  db
     .selectFrom('bids as first')
     .innerJoin('awards', 'awards.tenderId', 'first.tenderId')
     .innerJoin('bids', (join) => join.onRef('bids.id', '=', 'awards.bidId').onRef('bids.bidderId', '=', 'first.id'))
     .select(['bids.bidderId', 'awards.tenderId', 'bidId', 'amount', 'itemIds', 'struckAt'])
-    .where('first.id', 'in', bidderIds)
-    .orderBy('number')
-    .execute();
-}
+    .orderBy('number');
+
+const awardsOfPage = prepared((database, slot: Slots<{ bidderIds: string }>) =>
+  awardsOfBidders(database.db).where(database.oneOf('first.id', slot('bidderIds'))),
+);
 
 async function bidDetail(db: Db, bid: BidWithBidder, tender: TenderRow): Promise<BidDetail> {
-  const awards = await awardsBeside(db, [bid]);
+  // Until its first offer is opened, there is no bidder, and so no award.
+  const awards =
+    bid.messageCount === null ? [] : await awardsOfBidders(db).where('first.id', '=', bid.bidderId).execute();
   const won = awards.filter(({ bidId, struckAt }) => bidId === bid.id && struckAt === null);
   const aliases = await itemAliases(db, tender.id, won[0]?.tenderId);
   return Object.assign(tenderBidView(bid, tender, awards), {
@@ -101,12 +102,17 @@ export async function readBid(context: Context, actor: Actor, id: string): Promi
 }
 
 /** How much a bid says of its supplier's place in a purchase: a result most, then a bid that waits for one, then one that was opened. */
-const weightOf = (bid: string, part: string): Expression<number> => sql`case
-  when ${sql.ref(`${bid}.status`)} = 'awarded' then 4
-  when ${sql.ref(`${bid}.status`)} = 'lost' then 3
-  when ${sql.ref(`${bid}.status`)} = 'submitted' and ${sql.ref(`${part}.status`)} <> 'cancelled' then 2
-  when ${sql.ref(`${bid}.status`)} = 'submitted' and ${sql.ref(`${part}.openedAt`)} is not null then 1
+const weightOf = (bid: string, part: string): string => `case
+  when ${bid}.status = 'awarded' then 4
+  when ${bid}.status = 'lost' then 3
+  when ${bid}.status = 'submitted' and ${part}.status <> 'cancelled' then 2
+  when ${bid}.status = 'submitted' and ${part}."openedAt" is not null then 1
   else 0 end`;
+
+const isLastWord = sql.raw<SqlBool>(`not exists (
+  select 1 from tenders part join bids other on other."tenderId" = part.id and other."supplierId" = bids."supplierId"
+  where part."purchaseId" = tenders."purchaseId" and part.id <> tenders.id
+    and (${weightOf('other', 'part')}, part.num) > (${weightOf('bids', 'tenders')}, tenders.num))`);
 
 /** A supplier's bids, without those for which its bid on another part of the same purchase speaks: the weightier, or the later. */
 const lastWordsOf = (db: Db, supplier: SupplierActor) =>
@@ -114,12 +120,7 @@ const lastWordsOf = (db: Db, supplier: SupplierActor) =>
     .selectFrom('bids')
     .innerJoin('tenders', 'tenders.id', 'bids.tenderId')
     .where('bids.supplierId', '=', supplier.id)
-    .where(
-      sql<SqlBool>`not exists (
-        select 1 from tenders part join bids other on other."tenderId" = part.id and other."supplierId" = bids."supplierId"
-        where part."purchaseId" = tenders."purchaseId" and part.id <> tenders.id
-          and (${weightOf('other', 'part')}, part.num) > (${weightOf('bids', 'tenders')}, tenders.num))`,
-    );
+    .where(isLastWord);
 
 /** The round whose page shows a supplier's result, once both have opened. */
 export async function roundOfLastWord(
@@ -148,7 +149,9 @@ export async function listOwnBids(
     .select(['followUpKind', 'publishedAt', 'isLead']);
   if (filter.status) query = query.where('bids.status', '=', filter.status);
   const { items: rows, nextCursor } = await readPage(query, newestFirst, filter, (row) => row);
-  const awards = await awardsBeside(db, rows);
+  const awards = await awardsOfPage(context.database, {
+    bidderIds: JSON.stringify(rows.map(({ bidderId }) => bidderId)),
+  });
   const items = rows.map((row) =>
     tenderBidView(
       row,

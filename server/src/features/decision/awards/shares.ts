@@ -1,3 +1,5 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
 import {
   fromHundredths,
   PriceTable,
@@ -87,8 +89,11 @@ export async function winningShares(
   const choices = split ?? [];
   for (const winner of winners) {
     const prices = (await linePricesOf(db, winner))?.map(onContest) ?? [];
-    table.add({ id: winner.id, prices });
     if (!split) choices.push(...wholeChoices(decision, winner.id, prices));
+    const chosen = new Set(choices.filter(({ bidId }) => bidId === winner.id).map(({ itemId }) => itemId));
+    table.add({ id: winner.id, prices: prices.filter(({ itemId }) => chosen.has(itemId)) });
+    // The long lists of many winners would hold everyone else up.
+    await nextTurn();
   }
   if (choices.some(({ itemId }) => decision.boughtItemIds.has(itemId))) throw notFreed();
   const shares = sharesOf(table.lines(), choices);
