@@ -94,11 +94,12 @@ async function addUnsealed({ world, people: { buyer, rival, Alder, Birch }, ids 
   const { awardedBidId } = await world.awarded(buyer, rival);
   const opened = await world.publish(buyer);
   ids.bids.push((await world.bid(rival, opened)).id, awardedBidId);
+  const tooLate = await buyer.post(`/tenders/${opened.id}/follow-up`, { kind: 'correction' });
   await world.passDeadline(opened);
   await world.sweep();
   ids.tenders.push(opened.id, (await world.draft(buyer, { deadline: world.inHours(300) })).id);
   world.advance(1000);
-  ids.tenders.push((await buyer.post('/tenders')).id);
+  ids.tenders.push((await buyer.post('/tenders')).id, tooLate.id);
 }
 
 /** A corrected tender and its correction, and a running final round, each with a secret bid. All three firms are finalists. */

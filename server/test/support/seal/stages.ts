@@ -14,6 +14,8 @@ export const stages = {
   withdrawn: ({ bidder, sealed }) => bidder.post(`/bids/${sealed.withdrawn.bid.id}/withdraw`),
   async lapsed({ world, people, sealed }) {
     await people.buyer.post(`/tenders/${sealed.extended.tender.id}/extend`, { deadline: world.inHours(48) });
+    // Otherwise chance decides whether this news shares a mail with that of the openings.
+    await mailUnread(world);
     world.advance(5 * HOUR);
     await world.sweep();
   },

@@ -24,12 +24,14 @@ export async function secretTraces({ bidder, sealed }) {
  * The answers as lines to compare. An account's id becomes its name. Other ids, and the hashes of the bids that are no secret,
  * are numbered as they first appear. Any other hash stays, so one that is made from a secret differs between the worlds.
  */
-export async function comparable({ people, opened }, answers) {
+export async function comparable({ world, people, opened }, answers) {
   const accounts = Object.entries(people).filter(([, { user }]) => user);
   const names = new Map(accounts.map(([name, { id }]) => [id, name]));
   const rename = (trace) => names.get(trace) ?? names.set(trace, `#${names.size}`).get(trace);
   const unsealed = new Set();
-  for (const { id } of await people.rival.all('/bids'))
+  // My Bids would give only one for each purchase.
+  const rivals = world.context.db.selectFrom('bids').select('id').where('supplierId', '=', people.rival.id);
+  for (const { id } of await rivals.execute())
     for (const trace of await tracesOfBid(people.rival, id)) unsealed.add(trace);
   for (const { supplier, id } of opened) for (const trace of await tracesOfBid(supplier, id)) unsealed.add(trace);
 
