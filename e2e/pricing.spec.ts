@@ -170,7 +170,7 @@ test('a winner of some lines sees and exports those, and its own delivery', asyn
     'Not ordered: 1 line',
   );
   await app.lacks('at 2.00');
-  expect((await app.download('Export order to Excel')).name).toBe('PO-0001 order.xlsx');
+  expect((await app.download('Export order to Excel')).name).toBe('PO-0002 order.xlsx');
   await app.goTo('/bids');
   await app.sees('Won lines for 40.50 EUR');
 });
