@@ -11,7 +11,7 @@ export const finalistBidIdsOf = ({ finalistBidIds }: TenderRow): string[] =>
 /** Of a final round, the lowest first offer first. */
 export async function finalistsOf(db: Db, tender: TenderRow): Promise<Finalist[]> {
   if (tender.finalistBidIds === null) return [];
-  const bids = await openedBids(db, tender.buyerId)
+  const bids = await openedBids(db, tender.buyerId, { byId: true })
     .innerJoin('users', 'users.id', 'bids.supplierId')
     .select(['bids.id', 'supplierId', 'price', 'pricedItems', 'bids.itemCount', ...partyColumns])
     .where('bids.id', 'in', finalistBidIdsOf(tender))

@@ -9,7 +9,7 @@ const verdictColumns = ['bids.id', 'bids.bidderId', 'bidders.setAside', 'users.d
 
 /** The opened offers of these rounds, each with its bidder and its supplier. */
 export const offersOn = (db: Db, buyerId: string, roundIds: string[]) =>
-  openedBids(db, buyerId)
+  openedBids(db, buyerId, { byId: true })
     .innerJoin('bidders', 'bidders.id', 'bids.bidderId')
     .innerJoin('users', 'users.id', 'bids.supplierId')
     .select(verdictColumns)

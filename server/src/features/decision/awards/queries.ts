@@ -25,7 +25,7 @@ const renamed = (ids: string[], aliases: Map<string, string>): string[] => ids.m
 
 /** The awards of these contests, under the contests' item ids, the largest first. */
 export async function awardsOf(db: Db, buyerId: string, contestIds: string[]): Promise<AwardRow[]> {
-  const rows = await openedAwards(db, buyerId)
+  const rows = await openedAwards(db, buyerId, { byId: true })
     .innerJoin('users', 'users.id', 'bids.supplierId')
     .leftJoin('reviews', 'reviews.bidderId', 'bids.bidderId')
     .selectAll('awards')

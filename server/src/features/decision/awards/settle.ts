@@ -8,7 +8,7 @@ import { openedBids } from '../../../purchase/seal';
 
 async function restateBids({ db, database, purchase }: PurchaseChange, { awardsOf }: Decision): Promise<void> {
   const { contest, rounds } = purchase;
-  const bids = await openedBids(db, contest.buyerId)
+  const bids = await openedBids(db, contest.buyerId, { byId: true })
     .select(['bids.id', 'bids.bidderId', 'bids.status'])
     .where(
       'tenders.id',
