@@ -9,7 +9,7 @@ import { endpoint, type Call, type Endpoint } from '../../purchase/endpoint';
 import { sendWorkbook } from '../sending';
 import { readUpload } from '../sheets/upload';
 
-async function factsOf({ context, actor, id }: Call<'account' | 'supplier'>): Promise<PriceSheetFacts> {
+async function factsOf({ context, actor, id }: Call<'account'>): Promise<PriceSheetFacts> {
   const { title, currency, partialBids } = await visibleTender(context, actor, id);
   const items = await itemsOf(context.db, id);
   if (items.length === 0) throw conflict('no_items', 'This tender has no item list, so it has no price sheet.');
@@ -40,7 +40,7 @@ export const priceSheetRoutes: Endpoint[] = [
     route: 'POST /tenders/:id/price-sheet',
     summary:
       'Read the unit prices and notes in a filled-in price sheet; nothing is stored or logged, and no bid is made',
-    access: 'supplier',
+    access: 'account',
     limit: 'spreadsheets',
     onlyReads: true,
     form: priceSheetChoicesSchema.extend({ file: z.file() }),
