@@ -90,7 +90,8 @@ export interface ReceiptStatement extends Offer {
 export const bidSchema = z.object({
   id: z.string(),
   tenderId: z.string(),
-  supplierId: z.string(),
+  supplierId: z.string().nullable().describe('Null for a quote.'),
+  enteredByBuyer: z.boolean().optional().describe('It is a quote, which only its buyer ever sees.'),
   price: z.number(),
   pricedItems: z.number().optional().describe('On a tender with items: how many of its `itemCount` the bid prices.'),
   itemCount: z.number().optional(),
@@ -104,7 +105,7 @@ export const bidSchema = z.object({
   termsVersion: z.number().describe('The version of the terms that it answers.'),
   submittedAt: timestamp,
   updatedAt: timestamp,
-  receipt: receiptStamp,
+  receipt: receiptStamp.optional().describe('A quote has none.'),
 });
 export type Bid = z.infer<typeof bidSchema>;
 
@@ -132,6 +133,10 @@ export const tenderBidSchema = bidSchema.extend({
   awardedPrice: z.number().optional().describe('On a winning bid: the total of what it won.'),
   withdrawnAt: timestamp.optional(),
   message: z.string().optional().describe('On a losing bid, if the buyer wrote one.'),
+  lostToOutsideOffer: z
+    .boolean()
+    .optional()
+    .describe('On a losing bid: an offer received outside the app won something.'),
   rank: z.number().optional().describe('On a losing bid, if the buyer shared it: 1 is the lowest price.'),
 });
 export type TenderBid = z.infer<typeof tenderBidSchema>;

@@ -38,7 +38,7 @@ const openedBidSchema = bidSchema.extend({
   ...assessmentSchema.shape,
   answers: z.array(requirementAnswerSchema),
   supplier: z.object({
-    id: z.string(),
+    id: z.string().nullable().describe('Null for a quote.'),
     orgName: z.string().describe('As at the opening, as is the city.'),
     city: z.string(),
     ratingAvg: z.number().describe('As at the award once there is one, as are the count and the on-time share.'),
@@ -177,7 +177,7 @@ export function sortBids<Sorted extends OpenedBid>(bids: readonly Sorted[], { so
       orders[sort](a, b) ||
       orders.price(a, b) ||
       orders.delivery(a, b) ||
-      Date.parse(a.receipt.receivedAt) - Date.parse(b.receipt.receivedAt) ||
+      Date.parse(a.updatedAt) - Date.parse(b.updatedAt) ||
       (a.id < b.id ? -1 : 1),
   );
 }

@@ -95,10 +95,12 @@ export interface OfferFacts extends OfferRef {
   setAside: string | null;
   /** When its supplier's account was deleted. */
   deletedAt: number | null;
+  /** A quote from before a change of the terms. */
+  needsConfirming?: boolean | number;
 }
 
 /** Why a bidder can be given nothing. */
-export type Bar = 'fell_through' | 'set_aside' | 'deleted';
+export type Bar = 'fell_through' | 'unconfirmed' | 'set_aside' | 'deleted';
 
 export interface Verdict {
   outcome: BidOutcome;
@@ -108,8 +110,9 @@ export interface Verdict {
   canWin: boolean;
 }
 
-function barOf(awards: readonly AwardFacts[], { setAside, deletedAt }: OfferFacts): Bar | undefined {
+function barOf(awards: readonly AwardFacts[], { setAside, deletedAt, needsConfirming }: OfferFacts): Bar | undefined {
   if (!awards.every(stands)) return 'fell_through';
+  if (needsConfirming) return 'unconfirmed';
   if (setAside !== null) return 'set_aside';
   return deletedAt === null ? undefined : 'deleted';
 }

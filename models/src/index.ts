@@ -31,6 +31,7 @@ export * from './pastedColumn';
 export * from './priceGrid';
 export * from './priceTable';
 export * from './question';
+export * from './quote';
 export * from './rating';
 export * from './requirement';
 export * from './review';

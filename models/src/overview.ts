@@ -41,7 +41,14 @@ const currencyTotalsSchema = z.object({
   budget: savingSchema,
   median: savingSchema,
   suppliers: z
-    .array(z.object({ id: z.string(), orgName: z.string(), city: z.string(), ...tally }))
+    .array(
+      z.object({
+        id: z.string().nullable().describe('Null for quotes.'),
+        orgName: z.string(),
+        city: z.string(),
+        ...tally,
+      }),
+    )
     .describe('The largest first, each named as at the opening of its latest tender.'),
   categories: z.array(z.object({ category: categorySchema, ...tally })).describe('The largest first.'),
 });

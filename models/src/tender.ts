@@ -47,11 +47,17 @@ export const cancellationInput = z.object({
 });
 export type CancellationInput = z.infer<typeof cancellationInput>;
 
+export const SAY_IF_BACKED_OUT = 'Say whether the supplier backed out.';
+
 export const fallThroughInput = orderChoice.extend({
   reason: boundedText('Reason', { min: 1, max: textLimits.prose }).describe("For the buyer's own record."),
-  backedOut: z.boolean({ error: 'Say whether the supplier backed out.' }).describe("Counts on the supplier's profile."),
+  backedOut: z.boolean({ error: SAY_IF_BACKED_OUT }).describe("Counts on the supplier's profile."),
 });
 export type FallThroughInput = z.infer<typeof fallThroughInput>;
+
+/** A quote has no profile to count that on, so it needs no `backedOut`. */
+export const fallThroughRequest = fallThroughInput.partial({ backedOut: true });
+export type FallThroughRequest = z.infer<typeof fallThroughRequest>;
 
 export const extensionInput = z.object({ deadline: timestamp });
 export const completionInput = awardChoice.extend({ ...orderChoice.shape, onTime: z.boolean().optional() });
@@ -135,6 +141,7 @@ const ownTenderSchema = sharedTender.extend({
   inFinalRound: z.boolean().describe('Its final round has been published, and has not been called off.'),
   decidedElsewhere,
   bidCount: z.number(),
+  quoteCount: z.number(),
   awardedBidId: z.string().nullable(),
   termsLocked: z.boolean(),
   openedAt: timestamp.nullable(),
@@ -143,6 +150,7 @@ const ownTenderSchema = sharedTender.extend({
 
 const winnerSchema = z.object({
   supplierName: z.string().describe('Of the largest award, as at the opening.'),
+  enteredByBuyer: z.boolean().optional().describe('That award went to a quote.'),
   moreCount: z.number().describe('How many other suppliers hold an award.'),
   total: z.number().describe('Of all the awards that stand.'),
 });
@@ -164,7 +172,8 @@ const whatWasAwarded = z.object({
 export type WhatWasAwarded = z.infer<typeof whatWasAwarded>;
 
 const awardedSupplier = {
-  supplierId: z.string(),
+  supplierId: z.string().nullable().describe('Null for a quote.'),
+  enteredByBuyer: z.boolean().optional(),
   supplierName: z.string().describe('As at the opening, as is the city.'),
   supplierCity: z.string(),
 };

@@ -11,7 +11,7 @@ const bid = (id, price, { deliveryDays = 10, ratingAvg = 0, receivedAt = '2027-0
   counts: true,
   adjustments: [],
   answers: [],
-  receipt: { receivedAt },
+  updatedAt: receivedAt,
   supplier: { ratingAvg },
 });
 const priced = (...prices) => prices.map((price, index) => bid(String(index), price));

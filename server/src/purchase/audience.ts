@@ -2,18 +2,18 @@ import { sql } from 'kysely';
 
 import type { TenderChange } from './change';
 import { isReplaced, purchaseAround } from './parts';
+import type { Db } from '../platform/database/tables';
 
 /** Written as a literal, so that both databases see that the index of live bids applies. */
 export const WITHDRAWN = sql.lit('withdrawn' as const);
 
+/** A quote has no supplier to tell. */
+const suppliersOfBids = (db: Db) =>
+  db.selectFrom('bids').select('supplierId').where('supplierId', 'is not', null).$narrowType<{ supplierId: string }>();
+
 /** The suppliers with a live bid. For addressing notifications only. */
 export async function bidders({ db, tender }: TenderChange): Promise<string[]> {
-  const rows = await db
-    .selectFrom('bids')
-    .select('supplierId')
-    .where('tenderId', '=', tender.id)
-    .where('status', '<>', WITHDRAWN)
-    .execute();
+  const rows = await suppliersOfBids(db).where('tenderId', '=', tender.id).where('status', '<>', WITHDRAWN).execute();
   return rows.map(({ supplierId }) => supplierId);
 }
 
@@ -37,11 +37,7 @@ async function replacedBy({ db, tender }: TenderChange): Promise<string[]> {
 export async function formerBidders(change: TenderChange): Promise<string[]> {
   const ids = await replacedBy(change);
   if (ids.length === 0) return [];
-  const bids = change.db
-    .selectFrom('bids')
-    .select('supplierId')
-    .where('tenderId', 'in', ids)
-    .where('status', '<>', WITHDRAWN);
+  const bids = suppliersOfBids(change.db).where('tenderId', 'in', ids).where('status', '<>', WITHDRAWN);
   return (await bids.execute()).map(({ supplierId }) => supplierId);
 }
 
@@ -57,7 +53,7 @@ export async function followers(change: TenderChange): Promise<string[]> {
     .selectFrom('invitations')
     .select('supplierId')
     .where('tenderId', '=', tender.id)
-    .union(db.selectFrom('bids').select('supplierId').where('tenderId', 'in', ids))
+    .union(suppliersOfBids(db).where('tenderId', 'in', ids))
     .union(db.selectFrom('questions').select('askerId as supplierId').where('tenderId', 'in', ids))
     .execute();
   return rows.map(({ supplierId }) => supplierId);

@@ -26,13 +26,14 @@ export function isDueToOpen<Tender extends Timed>(
 export const statusAt = (tender: Timed, now: number): TenderStatus =>
   isDueToOpen(tender, now) ? 'evaluating' : tender.status;
 
-/** A final offer belongs to the bidder that its first offer made. */
-async function enrolBidders({ db, tender }: TenderChange): Promise<void> {
+/** Makes a bidder of each first offer and quote that is none yet. A final offer belongs to that of its first. */
+export async function enrolBidders({ db, tender }: TenderChange): Promise<void> {
   const live = db.selectFrom('bids').select('id').where('tenderId', '=', tender.id).where('status', '<>', WITHDRAWN);
   await db
     .insertInto('bidders')
     .columns(['id'])
     .expression(live.whereRef('bidderId', '=', 'id'))
+    .onConflict((clash) => clash.doNothing())
     .execute();
 }
 

@@ -18,7 +18,9 @@ export async function keepParties({ db, tender }: TenderChange): Promise<void> {
         .selectFrom('bids')
         .select('supplierId as userId')
         .where('tenderId', '=', tender.id)
-        .where('status', '<>', WITHDRAWN),
+        .where('status', '<>', WITHDRAWN)
+        .where('supplierId', 'is not', null)
+        .$narrowType<{ userId: string }>(),
     );
   const parties = db
     .selectFrom('users')
@@ -50,3 +52,9 @@ export function asAtOpening<Column extends 'orgName' | 'city' | 'sortName'>(
  * once the account is deleted, they are those of the profile.
  */
 export const partyColumns = [asAtOpening('orgName'), asAtOpening('city')] as const;
+
+/** The same for the maker of an offer, in a query that left-joins `users` and `quotes`. A quote has only a name. */
+export const offerPartyColumns = [
+  sql<string>`coalesce(quotes."supplierName", ${partyColumns[0].expression})`.as('orgName'),
+  sql<string>`coalesce(${partyColumns[1].expression}, '')`.as('city'),
+] as const;

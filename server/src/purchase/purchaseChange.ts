@@ -7,7 +7,7 @@ import type { Db } from '../platform/database/tables';
 import { conflict, found } from '../platform/refusal';
 
 /** What an opened final round has in common with its contest. */
-const sharedResult = ['status', 'awardedBidId', 'messageToOthers', 'reviewedAt'] as const;
+const sharedResult = ['status', 'awardedBidId', 'wentOutside', 'messageToOthers', 'reviewedAt'] as const;
 
 /** A write in progress on a purchase, all of whose parts are locked. */
 export class PurchaseChange {

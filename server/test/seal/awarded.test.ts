@@ -54,6 +54,7 @@ describe('after the award', () => {
 
   test.each([
     ['an assessment', /Assessed|2,?718\.28|set.aside"/i, ['buyer']],
+    ['a quote', /Quoted by phone|1,?618\.03/, ['buyer']],
     ['a private budget', /31,?415/, ['buyer']],
     ['a thread', /Between us/, ['Birch', 'buyer']],
   ])('%s reaches nobody else', (_what, marker, readers) => {

@@ -7,6 +7,7 @@ import { priceSheetRoutes } from '../../documents/priceSheets/routes';
 import { recordRoutes } from '../../documents/record/routes';
 import { accountRoutes } from '../../features/accounts/routes';
 import { attachmentRoutes } from '../../features/attachments/routes';
+import { quoteRoutes } from '../../features/bids/quotes/routes';
 import { bidRoutes } from '../../features/bids/routes';
 import { contactRoutes } from '../../features/contacts/routes';
 import { decisionRoutes } from '../../features/decision/routes';
@@ -64,7 +65,14 @@ export const endpoints: Record<string, Endpoint[]> = {
   Tenders: tenderRoutes,
   Spreadsheets: [...itemListRoutes, ...priceSheetRoutes],
   Bids: bidRoutes,
-  Comparison: [...decisionRoutes, ...messageRoutes, ...recordRoutes, ...overviewRoutes, ...exportRoutes],
+  Comparison: [
+    ...decisionRoutes,
+    ...quoteRoutes,
+    ...messageRoutes,
+    ...recordRoutes,
+    ...overviewRoutes,
+    ...exportRoutes,
+  ],
   Contacts: contactRoutes,
   Invitations: invitationRoutes,
   Questions: questionRoutes,

@@ -69,6 +69,8 @@ export const buyerErasure: Erasure = {
     if (canMove(tender.status, 'cancel')) await cancel(purchase);
     await forgetParty(change, tender.buyerId);
     await eraseAssessments(change);
+    await eraseBids(change, null);
+    await settle(purchase);
     await db.deleteFrom('questions').where('tenderId', '=', tenderId).execute();
     await db
       .updateTable('items')
@@ -106,12 +108,13 @@ export const buyerErasure: Erasure = {
   },
 };
 
-async function eraseBids(change: TenderChange, supplierId: string): Promise<void> {
+/** Those of one supplier or, with null, the buyer's quotes. */
+async function eraseBids(change: TenderChange, supplierId: string | null): Promise<void> {
   const { db, tender } = change;
   const bids = await db
     .updateTable('bids')
     .set({ note: '', documentCount: 0 })
-    .where('supplierId', '=', supplierId)
+    .where('supplierId', supplierId === null ? 'is' : '=', supplierId)
     .where('tenderId', '=', tender.id)
     .returning(['id', 'status', 'pricedItems', 'answers'])
     .execute();
@@ -133,6 +136,11 @@ async function eraseBids(change: TenderChange, supplierId: string): Promise<void
       );
     if (tender.status === 'published' && status === 'submitted') await withdraw(change, id);
     await deleteAttachments(db, { ownerId: id });
+    await db
+      .updateTable('quotes')
+      .set({ supplierName: REMOVED, unit: '', requirements: '[]' })
+      .where('id', '=', id)
+      .execute();
     await db.deleteFrom('receipts').where('bidId', '=', id).execute();
     await db.updateTable('reviews').set({ reply: null }).where('bidderId', '=', id).execute();
     // Only a price that was opened belongs to the buyer's record.

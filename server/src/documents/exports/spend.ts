@@ -1,5 +1,6 @@
 // This runs in a worker thread.
 import {
+  ENTERED_BY_YOU,
   fromHundredths,
   referenceText,
   savingRules,
@@ -10,13 +11,15 @@ import {
   type Sum,
 } from '@tender/models';
 
-import type { Spend } from '../../features/decision/spend/queries';
-import { overviewOf } from '../../features/decision/spend/totals';
+import { overviewOf, type Spend } from '../../features/decision/spend/totals';
 import { cells, labelled, sheetsOf, type Cell, type Section } from '../record/document';
 import { recordAsXlsx } from '../record/xlsx';
 
 const table = (title: string, header: string[], rows: Cell[][]): Section => ({ title, header, slices: [rows] });
 const moneyCell = (hundredths: number): Cell => cells.money(fromHundredths(hundredths));
+
+/** A quote has no city, and its mark stands there. */
+const placeOf = (supplierId: string | null, city: string): string => (supplierId === null ? ENTERED_BY_YOU : city);
 
 /** A sum that a spreadsheet would round stays text. */
 function sumCell(sum: Sum): Cell {
@@ -57,7 +60,7 @@ function totalSections(currencies: CurrencyTotals[]): Section[] {
       'By supplier',
       ['Supplier', 'City', 'Currency', 'Tenders', 'Awarded'],
       currencies.flatMap(({ currency, suppliers }) =>
-        suppliers.map((each) => [each.orgName, each.city, currency, ...tallyCells(each)]),
+        suppliers.map((each) => [each.orgName, placeOf(each.id, each.city), currency, ...tallyCells(each)]),
       ),
     ),
     table(
@@ -103,11 +106,11 @@ function purchaseSections(purchases: Spend[]): Section[] {
       'Awards',
       ['Reference', 'Title', 'Supplier', 'City', 'Currency', 'Awarded'],
       purchases.flatMap(({ reference, title, currency, awards }) =>
-        awards.map(({ orgName, city, amount }) => [
+        awards.map(({ supplierId, orgName, city, amount }) => [
           referenceText(reference),
           title,
           orgName,
-          city,
+          placeOf(supplierId, city),
           currency,
           moneyCell(amount),
         ]),

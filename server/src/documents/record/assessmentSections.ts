@@ -1,7 +1,8 @@
-import { answerText, costOfWaiting, counted, nameAndCity, valueCost, type ComparedBid } from '@tender/models';
+import { answerText, costOfWaiting, counted, valueCost, type ComparedBid } from '@tender/models';
 
 import { cells, type Cell, type Section } from './document';
 import type { RecordFacts } from './facts';
+import { bidderName } from './offers';
 
 /** A table with some rows for each bid, or nothing if it has none. */
 function tableByBid(
@@ -9,7 +10,7 @@ function tableByBid(
   { title, caption, header }: Pick<Section, 'title' | 'caption'> & { header: string[] },
   rowsOf: (bid: ComparedBid) => Cell[][],
 ): Section[] {
-  const rows = bids.flatMap((bid) => rowsOf(bid).map((row) => [nameAndCity(bid.supplier), ...row]));
+  const rows = bids.flatMap((bid) => rowsOf(bid).map((row) => [bidderName(bid), ...row]));
   return rows.length > 0 ? [{ title, caption, header: ['Supplier', ...header], slices: [rows] }] : [];
 }
 

@@ -17,17 +17,17 @@ import {
 
 import { cells, type Cell, type Section } from './document';
 import type { RecordFacts } from './facts';
-import { everyOffer, offerName } from './offers';
+import { everyOffer, offerName, placeOf } from './offers';
 
 type Columns = Record<string, (bid: ComparedBid) => Cell>;
 
 /** As on the screen, validity is flagged only while the choice is open. */
-function marksText(facts: RecordFacts, bid: ComparedBid): string {
-  if (isSetAside(bid)) return SET_ASIDE;
+function marksOn(facts: RecordFacts, bid: ComparedBid): string[] {
+  if (isSetAside(bid)) return [SET_ASIDE];
   const marks = [...marksOf(bid).map((mark) => bidMarks[mark]), ...(bid.meetsRequirements ? [] : [FAILS_MUST_HAVE])];
   const validity = validityState(Date.parse(bid.validUntil), facts.now);
   const isFlagged = facts.tender.status === 'evaluating' && validity !== 'valid';
-  return (isFlagged ? [...marks, validityLabels[validity]] : marks).join(', ');
+  return isFlagged ? [...marks, validityLabels[validity]] : marks;
 }
 
 function offerColumns(facts: RecordFacts): Columns {
@@ -46,7 +46,7 @@ function offerColumns(facts: RecordFacts): Columns {
     ...(request.sort === 'value' && {
       'Best value': (bid) => cells.money(bid.counts ? valueCost(bid, request.dayValue) : null),
     }),
-    Marks: (bid) => marksText(facts, bid),
+    Marks: (bid) => marksOn(facts, bid).join(', '),
     Result: (bid) => outcomeLabels[bid.outcome],
   };
 }
@@ -67,11 +67,11 @@ function standingColumns(facts: RecordFacts): Columns {
 function receiptColumns({ bids }: RecordFacts): Columns {
   return {
     ...(bids.some(({ firstOffer }) => firstOffer) && { Offer: ({ id }) => offerName(bids, id) }),
-    Received: ({ receipt }) => cells.time(receipt.receivedAt),
-    Fingerprint: ({ receipt }) => receipt.fingerprint,
+    Received: ({ receipt }) => cells.time(receipt?.receivedAt),
+    Fingerprint: ({ receipt }) => receipt?.fingerprint ?? '',
     Note: (bid) => bid.note,
-    ...(everyOffer(bids).some(({ receipt }) => receipt.passwordResetAt) && {
-      'Made after a password reset on': ({ receipt }) => cells.time(receipt.passwordResetAt),
+    ...(everyOffer(bids).some(({ receipt }) => receipt?.passwordResetAt) && {
+      'Made after a password reset on': ({ receipt }) => cells.time(receipt?.passwordResetAt),
     }),
   };
 }
@@ -79,7 +79,7 @@ function receiptColumns({ bids }: RecordFacts): Columns {
 function table(bids: ComparedBid[], title: string, columns: Columns): Section {
   const rowOf = (bid: ComparedBid): Cell[] => [
     bid.supplier.orgName,
-    bid.supplier.city,
+    placeOf(bid, bid.supplier.city),
     ...Object.values(columns).map((cellOf) => cellOf(bid)),
   ];
   return { title, header: ['Supplier', 'City', ...Object.keys(columns)], slices: [bids.map(rowOf)] };
@@ -93,5 +93,18 @@ export function bidSections(facts: RecordFacts): Section[] {
     : [table(facts.bids, 'Bids', offer), table(facts.bids, 'Validity and ratings', standing)];
 }
 
-export const receiptsSection = (facts: RecordFacts): Section =>
-  table(everyOffer(facts.bids), 'Receipts', receiptColumns(facts));
+export function receiptSections(facts: RecordFacts): Section[] {
+  const offers = everyOffer(facts.bids);
+  const [sent, quotes] = [offers.filter(({ receipt }) => receipt), offers.filter(({ receipt }) => !receipt)];
+  const quoteColumns: Columns = {
+    Entered: ({ submittedAt }) => cells.time(submittedAt),
+    'Last changed': ({ updatedAt }) => cells.time(updatedAt),
+    'Bids opened': () => cells.time(facts.tender.openedAt ?? undefined),
+    Note: ({ note }) => note,
+  };
+  const caption = 'These offers reached the buyer outside the app, so they were not sealed and have no receipt.';
+  return [
+    table(sent, 'Receipts', receiptColumns(facts)),
+    ...(quotes.length > 0 ? [{ ...table(quotes, 'Quotes', quoteColumns), caption }] : []),
+  ];
+}

@@ -1,7 +1,7 @@
 import { historyLabel } from '@tender/models';
 
 import { assessmentSections } from './assessmentSections';
-import { bidSections, receiptsSection } from './bidSections';
+import { bidSections, receiptSections } from './bidSections';
 import { decisionSections } from './decision';
 import { cells, documentOf, labelled, type Cell, type RecordDocument, type Section } from './document';
 import type { RecordFacts } from './facts';
@@ -66,7 +66,7 @@ export async function recordOf(facts: RecordFacts): Promise<RecordDocument> {
     ...roundSections(facts),
     ...assessmentSections(facts),
     ...(await itemSections(facts)),
-    receiptsSection(facts),
+    ...receiptSections(facts),
     termsSection(facts),
     ...partSections(facts),
     ...noticeSections(facts),

@@ -2,12 +2,12 @@ import { bidSortLabels, counted, coverageText, isSetAside, moneySum, type Award 
 
 import { cells, labelled, type Cell, type Section } from './document';
 import type { RecordFacts } from './facts';
-import { offerName } from './offers';
+import { offerName, placeOf } from './offers';
 
 function awardFacts({ tender, bids }: RecordFacts, award: Award): [string, Cell][] {
   return [
     ['Awarded to', award.supplierName],
-    ['City', award.supplierCity],
+    ['City', placeOf(award, award.supplierCity)],
     ['Number', award.number],
     ['Offer', offerName(bids, award.bidId)],
     [`Price (${tender.currency})`, cells.money(award.price)],
@@ -27,7 +27,7 @@ function outcome(facts: RecordFacts): [string, Cell][] {
   return [
     [
       'Awarded to',
-      `${counted(new Set(awards.map(({ supplierId }) => supplierId)).size, 'supplier')}, as listed under Awards`,
+      `${counted(new Set(awards.map(({ supplierId, bidId }) => supplierId ?? bidId)).size, 'supplier')}, as listed under Awards`,
     ],
     [`Price (${currency})`, cells.money(moneySum(awards.map(({ price }) => price)))],
     ['Items', coverageText(awards.flatMap(({ itemIds }) => itemIds).length, itemCount)],

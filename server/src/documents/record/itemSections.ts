@@ -2,7 +2,6 @@ import {
   coverageText,
   excerpt,
   moneyDifference,
-  nameAndCity,
   sectionsOf,
   subtotalsOf,
   type Basket,
@@ -12,7 +11,7 @@ import {
 
 import { cells, slicesOf, type Cell, type Section } from './document';
 import type { RecordFacts } from './facts';
-import { gridColumns } from './offers';
+import { gridColumns, winnerName } from './offers';
 import { priceTableOf } from '../../features/decision/comparison/grid';
 
 /** What fits across a page, or within a sheet's columns, beside the item's own. */
@@ -38,11 +37,7 @@ export function itemCells({ code, description, quantity, unit }: Item, number: n
 export const captionCells = (text: string): Cell[] => ['', '', text, '', ''];
 
 function fullStub({ tender }: RecordFacts): Stub {
-  const winners = new Map(
-    tender.awards.flatMap(({ itemIds, supplierName: orgName, supplierCity: city }) =>
-      itemIds.map((id) => [id, nameAndCity({ orgName, city })]),
-    ),
-  );
+  const winners = new Map(tender.awards.flatMap((award) => award.itemIds.map((id) => [id, winnerName(award)])));
   const ifAwarded = <Shown>(cell: Shown): Shown[] => (tender.award ? [cell] : []);
   return {
     header: [...itemHeader, ...ifAwarded('Awarded to')],

@@ -1,4 +1,14 @@
-import { nameAndCity, type ComparedBid } from '@tender/models';
+import { ENTERED_BY_YOU, nameAndCity, type Award, type ComparedBid } from '@tender/models';
+
+/** A quote has no city, and its mark stands there. */
+export const placeOf = ({ enteredByBuyer }: { enteredByBuyer?: boolean }, city: string): string =>
+  enteredByBuyer ? ENTERED_BY_YOU : city;
+
+export const bidderName = (bid: ComparedBid): string =>
+  nameAndCity({ orgName: bid.supplier.orgName, city: placeOf(bid, bid.supplier.city) });
+
+export const winnerName = (award: Pick<Award, 'supplierName' | 'supplierCity' | 'enteredByBuyer'>): string =>
+  nameAndCity({ orgName: award.supplierName, city: placeOf(award, award.supplierCity) });
 
 /** Each standing offer, followed by the first offer that it outdid. */
 export const everyOffer = (bids: ComparedBid[]): ComparedBid[] =>
@@ -13,10 +23,10 @@ export function offerName(bids: ComparedBid[], bidId: string): string {
 
 /** The columns of the grid, with their headings: the standing offers, and any first offer that won in place of one. */
 export function gridColumns(bids: ComparedBid[]): { id: string; heading: string }[] {
-  return bids.flatMap(({ id, supplier, firstOffer }) => [
-    { id, heading: nameAndCity(supplier) },
-    ...(firstOffer?.outcome === 'awarded'
-      ? [{ id: firstOffer.id, heading: `${nameAndCity(supplier)}, first offer` }]
+  return bids.flatMap((bid) => [
+    { id: bid.id, heading: bidderName(bid) },
+    ...(bid.firstOffer?.outcome === 'awarded'
+      ? [{ id: bid.firstOffer.id, heading: `${bidderName(bid)}, first offer` }]
       : []),
   ]);
 }

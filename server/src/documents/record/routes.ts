@@ -2,7 +2,7 @@ import { orderRequest, recordRequest, referenceText, type ExportRequest } from '
 import type { FastifyReply } from 'fastify';
 
 import { orderFacts, recordFacts } from './facts';
-import { openedPart } from '../../features/decision/comparison/queries';
+import { offerCountOf, openedPart } from '../../features/decision/comparison/queries';
 import { Refusal } from '../../platform/refusal';
 import { endpoint, type Endpoint } from '../../purchase/endpoint';
 import { sendWorkbook } from '../sending';
@@ -33,8 +33,9 @@ export const recordRoutes: Endpoint[] = [
     access: 'buyer',
     query: recordRequest,
     async handle({ context, actor, id, query, reply }) {
-      const { reference, itemCount, bidCount } = (await openedPart(context, actor, id)).purchase.contest;
-      requireWritable(itemCount * bidCount, query);
+      const opened = await openedPart(context, actor, id);
+      const { reference, itemCount } = opened.purchase.contest;
+      requireWritable(itemCount * offerCountOf(opened), query);
       const bytes = await context.threads.run(actor.id, 'writeRecord', () => recordFacts(context, actor, id, query));
       return sendExport(reply, query, `${referenceText(reference)} record`, bytes);
     },

@@ -2,15 +2,16 @@ import { nameAndCity, partCoverage, roundSaving } from '@tender/models';
 
 import { cells, type Section } from './document';
 import type { RecordFacts } from './facts';
+import { winnerName } from './offers';
 
 export function struckSections({ tender }: RecordFacts): Section[] {
   const rows = tender.struckAwards.map((award) => [
-    nameAndCity({ orgName: award.supplierName, city: award.supplierCity }),
+    winnerName(award),
     award.number,
     cells.money(award.price),
     cells.time(award.awardedAt),
     cells.time(award.struckAt),
-    award.backedOut ? 'Yes' : 'No',
+    award.enteredByBuyer ? '' : award.backedOut ? 'Yes' : 'No',
     award.reason,
   ]);
   const header = [

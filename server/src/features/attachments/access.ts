@@ -4,15 +4,18 @@ import { currentTender } from '../../purchase/access';
 import type { Actor, Context } from '../../purchase/context';
 import { canSee } from '../../purchase/visibility';
 import { findVisibleBid } from '../bids/queries';
+import { findQuote } from '../bids/quotes/queries';
 import { liveLink } from '../invitations/joining';
 
-/** A file can be seen by exactly those who can see its tender or its bid. */
+/** A file can be seen by exactly those who can see its tender, its bid or its quote. */
 export async function visibleAttachment(context: Context, actor: Actor, id: string): Promise<AttachmentRow> {
   const { db } = context;
   const file = found(await db.selectFrom('attachments').selectAll().where('id', '=', id).executeTakeFirst(), 'file');
   const tender = await currentTender(context, file.tenderId);
   const visible =
-    file.ownerType === 'tender' ? await canSee(db, actor, tender) : await findVisibleBid(db, actor, file.ownerId);
+    file.ownerType === 'tender'
+      ? await canSee(db, actor, tender)
+      : ((await findVisibleBid(db, actor, file.ownerId)) ?? (await findQuote(db, actor.id, file.ownerId)));
   if (!visible) throw notFound('file');
   return file;
 }

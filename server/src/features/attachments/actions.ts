@@ -13,10 +13,12 @@ import { changeTenderAs } from '../../purchase/changeTender';
 import { hasRole, type Actor, type Context } from '../../purchase/context';
 import { changeBid } from '../bids/actions';
 import { offerOf } from '../bids/offers';
+import { changeQuote } from '../bids/quotes/actions';
+import { findQuote } from '../bids/quotes/queries';
 import { reviseBid } from '../bids/receipts';
 import { requireEditable, termsChanged } from '../tenders/terms';
 
-/** A tender's files are part of its terms, and a bid's are part of its offer; each changes under the same rules. */
+/** A tender's files are part of its terms, and a bid's or a quote's are part of its offer; each changes under the same rules. */
 async function changeFiles<Result>(
   context: Context,
   actor: Actor,
@@ -24,6 +26,14 @@ async function changeFiles<Result>(
   work: (change: TenderChange) => Promise<Result>,
 ): Promise<Result> {
   if (owner.ownerType === 'bid') {
+    if (hasRole(actor, 'buyer') && (await findQuote(context.db, actor.id, owner.ownerId))) {
+      return changeQuote(context, actor, owner.ownerId, async (change, { id }) => {
+        const result = await work(change);
+        const values = { documentCount: (await attachmentRowsOf(change.db, id)).length, updatedAt: change.now };
+        await change.db.updateTable('bids').set(values).where('id', '=', id).execute();
+        return result;
+      });
+    }
     if (!hasRole(actor, 'supplier')) throw forbidden('wrong_role', "Only its supplier can change a bid's files.");
     return changeBid(context, actor, owner.ownerId, async (change, bid) => {
       const result = await work(change);

@@ -2,28 +2,19 @@ import { randomUUID } from 'node:crypto';
 
 import { isSameOffer, type BidDetail, type BidInput } from '@tender/models';
 
-import { answersTo, offerOf, pricingOf } from './offers';
+import { answersTo, offerOf, pricingOf, requireSameTerms } from './offers';
 import { bidVersionOf, liveBidOf, ownBidDetail, visibleBid, type BidWithBidder } from './queries';
 import { reviseBid, storeVersion, versionOf } from './receipts';
 import type { BidderFacts, BidRow } from './views';
 import { conflict } from '../../platform/refusal';
 import { requireBiddingOpen } from '../../purchase/access';
-import type { TenderChange, TenderRow } from '../../purchase/change';
+import type { TenderChange } from '../../purchase/change';
 import { changeTender, changeTenderAs } from '../../purchase/changeTender';
 import type { Context, SupplierActor } from '../../purchase/context';
 import { isFinalRound } from '../../purchase/parts';
 import { requireStaying } from '../accounts/queries';
 
 const NO_BIDDER: BidderFacts = { messageCount: null, lastMessageFrom: null, sharedRank: null };
-
-function requireSameTerms(tender: TenderRow, termsVersion = tender.termsVersion): void {
-  if (termsVersion !== tender.termsVersion) {
-    throw conflict(
-      'terms_changed',
-      'The buyer changed the terms while you were writing. Read them again, then send your bid.',
-    );
-  }
-}
 
 export function submitBid(
   context: Context,

@@ -3,7 +3,9 @@ import {
   fromHundredths,
   inListOrder,
   inRequirementOrder,
+  pairedRequirements,
   pricingProblems,
+  toHundredths,
   totalOfLines,
   type BidInput,
   type LinePrice,
@@ -13,10 +15,19 @@ import {
 
 import { answersOf, type BidRow } from './views';
 import type { Db } from '../../platform/database/tables';
-import { invalid, requireValid } from '../../platform/refusal';
+import { conflict, invalid, requireValid } from '../../platform/refusal';
 import type { TenderChange, TenderRow } from '../../purchase/change';
 import { quantitiesOf } from '../tenders/items/rows';
 import { requirementsOf } from '../tenders/requirements';
+
+export function requireSameTerms(tender: TenderRow, termsVersion = tender.termsVersion): void {
+  if (termsVersion !== tender.termsVersion) {
+    throw conflict(
+      'terms_changed',
+      'The terms were changed while you were writing. Read them again, then send this once more.',
+    );
+  }
+}
 
 /** A bid's price as sent or, on a tender with items, worked out from its unit prices, which are put in the list's order. */
 export async function pricingOf(
@@ -40,6 +51,40 @@ export function answersTo(tender: TenderRow, answers: RequirementAnswer[] = []):
   const requirements = requirementsOf(tender);
   requireValid(answerProblems(requirements, answers));
   return { answers: requirements.length > 0 ? inRequirementOrder(requirements, answers) : undefined };
+}
+
+/** The answers to requirements that still ask the same, under their present ids. */
+export function carriedAnswers(
+  bid: BidRow,
+  earlier: Pick<TenderRow, 'requirements'>,
+  tender: TenderRow,
+): RequirementAnswer[] {
+  const pairs = pairedRequirements(requirementsOf(tender), requirementsOf(earlier));
+  return pairs.flatMap(([{ id }, same]) => {
+    const answer = answersOf(bid)?.find(({ requirementId }) => requirementId === same?.id);
+    return answer ? [{ ...answer, requirementId: id }] : [];
+  });
+}
+
+export type OfferValues = Pick<
+  BidRow,
+  Exclude<keyof Offer, 'prices'> | 'pricedItems' | 'itemCount' | 'termsVersion' | 'updatedAt'
+>;
+
+/** An offer as the columns of its row. */
+export function offerValues({ tender, now }: TenderChange, offer: Offer): OfferValues {
+  const { price, prices, deliveryDays, validityDays, note, answers } = offer;
+  return {
+    price: toHundredths(price),
+    pricedItems: prices?.length ?? null,
+    itemCount: prices ? tender.itemCount : null,
+    deliveryDays,
+    validityDays,
+    note,
+    answers: answers ? JSON.stringify(answers) : null,
+    termsVersion: tender.termsVersion,
+    updatedAt: now,
+  };
 }
 
 export async function storeLinePrices(db: Db, bidId: string, linePrices: LinePrice[]): Promise<void> {

@@ -146,7 +146,7 @@ export async function listOwnBids(
     .leftJoin('bidders', 'bidders.id', 'bids.bidderId')
     .select(['bids.id', 'bids.bidderId', ...bidColumns, 'withdrawnAt', 'tenders.status as tenderStatus'])
     .select(['title', 'category', 'currency', 'quantity', 'deadline', 'messageToOthers'])
-    .select(['followUpKind', 'publishedAt', 'isLead']);
+    .select(['followUpKind', 'publishedAt', 'isLead', 'wentOutside']);
   if (filter.status) query = query.where('bids.status', '=', filter.status);
   const { items: rows, nextCursor } = await readPage(query, newestFirst, filter, (row) => row);
   const awards = await awardsOfPage(context.database, {

@@ -1,7 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
 import {
-  toHundredths,
   toTimestamp,
   type Offer,
   type Page,
@@ -10,7 +9,7 @@ import {
   type ReceiptStatement,
 } from '@tender/models';
 
-import { storeLinePrices } from './offers';
+import { offerValues, storeLinePrices, type OfferValues } from './offers';
 import { visibleBid } from './queries';
 import type { BidRow } from './views';
 import type { Db, Row } from '../../platform/database/tables';
@@ -26,29 +25,20 @@ const LINES_ON_A_PAGE = 8000;
 
 interface BidVersion {
   /** The bid's columns for this version. */
-  values: Pick<
-    BidRow,
-    | Exclude<keyof Offer, 'prices'>
-    | 'pricedItems'
-    | 'itemCount'
-    | 'termsVersion'
-    | 'documentCount'
-    | 'fingerprint'
-    | 'passwordResetAt'
-    | 'updatedAt'
-  >;
+  values: OfferValues & Pick<BidRow, 'documentCount' | 'fingerprint' | 'passwordResetAt'>;
   receipt: Omit<Row<'receipts'>, 'num'>;
   prices: Offer['prices'];
 }
 
 /** The salt keeps anyone who sees a fingerprint from finding the price by trying amounts. */
 export function versionOf(
-  { tender, now, sending }: TenderChange,
+  change: TenderChange,
   supplier: SupplierActor,
   bidId: string,
   offer: Offer,
   files: Row<'attachments'>[],
 ): BidVersion {
+  const { tender, now, sending } = change;
   const { price, prices, deliveryDays, validityDays, note, answers } = offer;
   // Whoever made the reset link could have used it, so both sides are told that the bid may not be the supplier's alone.
   const passwordResetAt =
@@ -71,18 +61,10 @@ export function versionOf(
   } satisfies ReceiptStatement);
   return {
     values: {
-      price: toHundredths(price),
-      pricedItems: prices?.length ?? null,
-      itemCount: prices ? tender.itemCount : null,
-      deliveryDays,
-      validityDays,
-      note,
-      answers: answers ? JSON.stringify(answers) : null,
-      termsVersion: tender.termsVersion,
+      ...offerValues(change, offer),
       documentCount: files.length,
       fingerprint: sha256(statement),
       passwordResetAt,
-      updatedAt: now,
     },
     receipt: { bidId, receivedAt: now, statement, saveId: sending?.saveId ?? null },
     prices,

@@ -50,10 +50,12 @@ export const answersOf = ({ answers }: Pick<BidRow, 'answers'>): RequirementAnsw
 /** For the bid's supplier, and for its buyer once opened. */
 export function bidView(bid: ViewedBid, outcome: BidOutcome): Bid {
   const updatedAt = toTimestamp(bid.updatedAt);
+  const isQuote = bid.supplierId === null;
   return {
     id: bid.id,
     tenderId: bid.tenderId,
     supplierId: bid.supplierId,
+    enteredByBuyer: isQuote || undefined,
     price: fromHundredths(bid.price),
     pricedItems: bid.pricedItems ?? undefined,
     itemCount: bid.itemCount ?? undefined,
@@ -67,17 +69,19 @@ export function bidView(bid: ViewedBid, outcome: BidOutcome): Bid {
     termsVersion: bid.termsVersion,
     submittedAt: toTimestamp(bid.submittedAt),
     updatedAt,
-    receipt: {
-      receivedAt: updatedAt,
-      fingerprint: bid.fingerprint,
-      passwordResetAt: toTimestamp(bid.passwordResetAt) ?? undefined,
-    },
+    receipt: isQuote
+      ? undefined
+      : {
+          receivedAt: updatedAt,
+          fingerprint: bid.fingerprint,
+          passwordResetAt: toTimestamp(bid.passwordResetAt) ?? undefined,
+        },
   };
 }
 
 export function tenderBidView(
   bid: ViewedBid & Pick<BidRow, 'withdrawnAt'>,
-  tender: Placed & Pick<TenderRow, keyof RequiredTerms | 'title' | 'messageToOthers'>,
+  tender: Placed & Pick<TenderRow, keyof RequiredTerms | 'title' | 'messageToOthers' | 'wentOutside'>,
   awards: BiddersAward[],
 ): TenderBid {
   const { currency, deadline } = published(tender);
@@ -96,6 +100,7 @@ export function tenderBidView(
     message: (outcome === 'lost' && tender.messageToOthers) || undefined,
     awardedPrice: won.length > 0 ? fromHundredths(won.reduce((sum, { amount }) => sum + amount, 0)) : undefined,
     withdrawnAt: toTimestamp(bid.withdrawnAt) ?? undefined,
+    lostToOutsideOffer: (outcome === 'lost' && tender.wentOutside === 1) || undefined,
     rank: (outcome === 'lost' && bid.sharedRank) || undefined,
   });
 }

@@ -14,6 +14,7 @@ export async function finalistsOf(db: Db, tender: TenderRow): Promise<Finalist[]
   const bids = await openedBids(db, tender.buyerId, { byId: true })
     .innerJoin('users', 'users.id', 'bids.supplierId')
     .select(['bids.id', 'supplierId', 'price', 'pricedItems', 'bids.itemCount', ...partyColumns])
+    .$narrowType<{ supplierId: string }>()
     .where('bids.id', 'in', finalistBidIdsOf(tender))
     .orderBy('price')
     .orderBy('bids.updatedAt')

@@ -5,7 +5,7 @@ import {
   bidOrderSchema,
   comparedBidSchema,
   completionInput,
-  fallThroughInput,
+  fallThroughRequest,
   pageOf,
   priceGridSchema,
 } from '@tender/models';
@@ -15,7 +15,7 @@ import { completeTender } from './awards/delivery';
 import { fallThrough } from './awards/fallThrough';
 import { assessBid, readAssessedBid } from './comparison/assessment';
 import { priceTableOf } from './comparison/grid';
-import { comparedBids, gridFacts, openedPart } from './comparison/queries';
+import { comparedBids, gridFacts, offerCountOf, openedPart } from './comparison/queries';
 import { endpoint, type Endpoint } from '../../purchase/endpoint';
 import { buyersStep } from '../tenders/routes';
 
@@ -41,7 +41,8 @@ export const decisionRoutes: Endpoint[] = [
     gives: priceGridSchema,
     async handle({ context, actor, id, reply }) {
       const opened = await openedPart(context, actor, id);
-      const { itemCount, bidCount } = opened.purchase.contest;
+      const { itemCount } = opened.purchase.contest;
+      const bidCount = offerCountOf(opened);
       const facts = () => gridFacts(context.db, opened);
       if (itemCount * bidCount <= QUICK_GRID.prices && bidCount <= QUICK_GRID.bids)
         return (await priceTableOf(await facts())).grid();
@@ -77,7 +78,7 @@ export const decisionRoutes: Endpoint[] = [
     ...buyersStep,
     route: 'POST /bids/:id/fall-through',
     summary: 'Strike an award that has not been delivered; with none left, the tender is evaluating again',
-    body: fallThroughInput,
+    body: fallThroughRequest,
     handle: ({ context, actor, id, body }) => fallThrough(context, actor, id, body),
   }),
 ];

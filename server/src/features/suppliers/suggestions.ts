@@ -46,7 +46,7 @@ async function recentWinners(db: Db, buyerId: string): Promise<string[]> {
     ...(await winners.where('tenders.status', '=', 'awarded').execute()),
     ...(await winners.where('tenders.status', '=', 'completed').execute()),
   ];
-  return rows.map(({ supplierId }) => supplierId);
+  return rows.flatMap(({ supplierId }) => supplierId ?? []);
 }
 
 /** The category's best rated, and its best rated in one city, that are not passed over. */

@@ -7,7 +7,13 @@ import { visiblePart } from '../../purchase/access';
 import type { TenderRow } from '../../purchase/change';
 import { hasRole, type Actor, type BuyerActor, type Context, type SupplierActor } from '../../purchase/context';
 import { partyColumns } from '../../purchase/parties';
-import { isInFinalRound, linksFor, wasDecidedElsewhere, type Purchase } from '../../purchase/parts';
+import {
+  isInFinalRound,
+  linksFor,
+  takesPartInDecision,
+  wasDecidedElsewhere,
+  type Purchase,
+} from '../../purchase/parts';
 import { published } from '../../purchase/published';
 import type { Reader } from '../../purchase/visibility';
 import { attachmentsOf } from '../attachments/queries';
@@ -44,6 +50,7 @@ export async function ownTenderDetail(db: Db, tender: TenderRow, purchase: Purch
   const { contest, finalRound, rounds } = purchase;
   return {
     ...ownTenderView(tender),
+    quoteCount: (takesPartInDecision(purchase, tender) ? contest : tender).quoteCount,
     need: rounds.some(({ id }) => id === tender.id) ? contest.need : null,
     inFinalRound: isInFinalRound(tender, purchase),
     decidedElsewhere: wasDecidedElsewhere(tender, purchase),

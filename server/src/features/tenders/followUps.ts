@@ -8,6 +8,7 @@ import { followers, invitees } from '../../purchase/audience';
 import { wayOn, type TenderChange, type TenderRow } from '../../purchase/change';
 import { isFinalRound } from '../../purchase/parts';
 import type { PurchaseChange } from '../../purchase/purchaseChange';
+import { takeOverQuotes } from '../bids/quotes/takeOver';
 import { readDecision } from '../decision/awards/queries';
 import { barred } from '../decision/awards/shares';
 import { finalistBidIdsOf } from '../decision/finalists';
@@ -43,7 +44,10 @@ async function finalistsAmong({ db, purchase }: PurchaseChange, bidIds: string[]
   const byId = new Map(offers.map((offer) => [offer.id, offer]));
   const chosen = bidIds.map((id) => found(byId.get(id), 'bid'));
   for (const { bar } of chosen) if (bar) throw barred[bar]();
-  return chosen.map(({ supplierId }) => supplierId);
+  const supplierIds = chosen.flatMap(({ supplierId }) => supplierId ?? []);
+  if (supplierIds.length < chosen.length)
+    throw conflict('is_quote', 'A quote is no finalist, and stands through the round. You can change it yourself.');
+  return supplierIds;
 }
 
 /** The columns that make a new draft this follow-up of the named tender, if that can take it. */
@@ -77,6 +81,7 @@ export function requireSameVisibility({ followUpKind, visibility }: TenderRow, w
 async function replaceOriginal({ asked: correction }: PurchaseChange, original: TenderChange): Promise<void> {
   await correction.update({ visibility: original.tender.visibility });
   await original.move('cancel', { cancelReason: 'Corrected and reissued' });
+  await takeOverQuotes(correction, original);
   await takeOverLinks(correction, original.tender.id);
   correction.notify(await followers(original), 'corrected');
   await tellInvited(correction, await addInvitations(correction, await invitees(original)), 'reinvited');

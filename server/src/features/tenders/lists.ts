@@ -54,7 +54,14 @@ export async function listOwnTenders(context: Context, buyerId: string, filter: 
   const own = context.db
     .selectFrom('tenders')
     .leftJoin('winners', 'winners.tenderId', 'tenders.id')
-    .select([...ownColumns, 'listOrder', 'winners.supplierName', 'winners.moreCount', 'winners.total'])
+    .select([
+      ...ownColumns,
+      'listOrder',
+      'winners.supplierName',
+      'winners.isQuote',
+      'winners.moreCount',
+      'winners.total',
+    ])
     .select(inFinalRound)
     .where('tenders.buyerId', '=', buyerId)
     .where('isLead', '=', 1)

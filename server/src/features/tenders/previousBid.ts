@@ -1,23 +1,14 @@
-import {
-  fromHundredths,
-  keepsSinglePrice,
-  pairedItems,
-  pairedRequirements,
-  totalOfLines,
-  type PreviousBid,
-  type RequirementAnswer,
-} from '@tender/models';
+import { fromHundredths, keepsSinglePrice, pairedItems, totalOfLines, type PreviousBid } from '@tender/models';
 
 import { itemsOf } from './items/rows';
-import { requirementsOf } from './requirements';
 import type { Db } from '../../platform/database/tables';
 import { tenderById } from '../../purchase/access';
 import type { TenderRow } from '../../purchase/change';
 import type { SupplierActor } from '../../purchase/context';
 import { attachmentsOf } from '../attachments/queries';
-import { linePricesOf } from '../bids/offers';
+import { carriedAnswers, linePricesOf } from '../bids/offers';
 import { liveBidOf } from '../bids/queries';
-import { answersOf, type BidRow } from '../bids/views';
+import type { BidRow } from '../bids/views';
 
 /** A price carries over only where the currency and what it prices are unchanged. */
 async function carriedPrices(
@@ -35,14 +26,6 @@ async function carriedPrices(
     return line ? [{ ...line, itemId: item.id }] : [];
   });
   return { price: prices.length > 0 ? totalOfLines(items, prices) : null, prices };
-}
-
-function carriedAnswers(bid: BidRow, earlier: TenderRow, tender: TenderRow): RequirementAnswer[] {
-  const pairs = pairedRequirements(requirementsOf(tender), requirementsOf(earlier));
-  return pairs.flatMap(([{ id }, same]) => {
-    const answer = answersOf(bid)?.find(({ requirementId }) => requirementId === same?.id);
-    return answer ? [{ ...answer, requirementId: id }] : [];
-  });
 }
 
 /** The supplier's own latest bid on the tenders that this one follows, fitted to this one. */

@@ -43,6 +43,7 @@ export const sharedColumns = [
 export const ownColumns = [
   ...sharedColumns,
   'bidCount',
+  'quoteCount',
   'awardedBidId',
   'lockedAt',
   'openedAt',
@@ -65,7 +66,7 @@ type SharedRow = Placed &
     | 'updatedAt'
   >;
 type OwnRow = SharedRow & Pick<TenderRow, Exclude<(typeof ownColumns)[number], `tenders.${string}`>>;
-type WinnerRow = Nullable<Pick<Row<'winners'>, 'supplierName' | 'moreCount' | 'total'>>;
+type WinnerRow = Nullable<Pick<Row<'winners'>, 'supplierName' | 'isQuote' | 'moreCount' | 'total'>>;
 
 /** Nothing here changes when a bid arrives, so a supplier learns nothing of its rivals from it. */
 export function sharedTenderView(tender: SharedRow): SharedTender {
@@ -88,6 +89,7 @@ export function ownTenderView(tender: OwnRow): Omit<OwnTender, 'inFinalRound' | 
   return {
     viewer: 'buyer',
     bidCount: tender.bidCount,
+    quoteCount: tender.quoteCount,
     awardedBidId: tender.awardedBidId,
     termsLocked: tender.lockedAt !== null,
     openedAt: toTimestamp(tender.openedAt),
@@ -100,7 +102,7 @@ export function ownTenderView(tender: OwnRow): Omit<OwnTender, 'inFinalRound' | 
   };
 }
 
-export function winnerView({ supplierName, moreCount, total }: WinnerRow): OwnTender['winner'] {
+export function winnerView({ supplierName, isQuote, moreCount, total }: WinnerRow): OwnTender['winner'] {
   if (supplierName === null || moreCount === null || total === null) return undefined;
-  return { supplierName, moreCount, total: fromHundredths(total) };
+  return { supplierName, enteredByBuyer: isQuote === 1 || undefined, moreCount, total: fromHundredths(total) };
 }

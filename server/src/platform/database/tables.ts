@@ -95,6 +95,7 @@ interface Tenders {
   /** Of the save that invitees were last told of. */
   lastSaveId: string | null;
   bidCount: Generated<number>;
+  quoteCount: Generated<number>;
   duplicatedFrom: string | null;
   follows: string | null;
   followUpKind: FollowUpKind | null;
@@ -110,6 +111,8 @@ interface Tenders {
   openedAt: number | null;
   /** Of the largest award that stands. `settle` keeps it, with `reviewedAt` and each status that follows from awards. */
   awardedBidId: string | null;
+  /** A quote holds an award. `settle` keeps it. */
+  wentOutside: Generated<0 | 1>;
   messageToOthers: string | null;
   /** Set once no award is left to review. */
   reviewedAt: number | null;
@@ -131,7 +134,8 @@ interface Items extends Item {
 interface Bids {
   id: string;
   tenderId: string;
-  supplierId: string;
+  /** Null for a quote, which has no fingerprint either. */
+  supplierId: string | null;
   /** Its own id or, on a final offer, that of its supplier's first. */
   bidderId: string;
   price: number;
@@ -155,6 +159,17 @@ interface Bids {
   passwordResetAt: number | null;
   submittedAt: number;
   updatedAt: number;
+}
+
+/** What a quote has beside its row in `bids`. The terms are those that it was last confirmed under. */
+interface Quotes extends Pick<Tenders, 'unit' | 'requirements'> {
+  id: string;
+  contactId: string | null;
+  supplierName: string;
+  /** How many awards the purchase had when it was entered, struck ones too. */
+  awardsBefore: number;
+  currency: string;
+  quantity: number;
 }
 
 /** What belongs to a supplier within a purchase, whichever of its offers is meant. The opening makes the row. */
@@ -202,6 +217,7 @@ interface Winners {
   buyerId: string;
   /** Of the largest award. */
   supplierName: string;
+  isQuote: Generated<0 | 1>;
   moreCount: number;
   total: number;
   /** Of the earliest award. */
@@ -401,6 +417,7 @@ export interface Tables {
     createdAt: number;
   };
   bidders: Bidders;
+  quotes: Quotes;
   awards: Awards;
   winners: Winners;
   attachments: Attachments;

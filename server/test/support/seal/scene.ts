@@ -173,6 +173,15 @@ export async function buildScene(secret) {
   };
   const contacts = [{ name: 'Alder, by mail', email: Alder.user.email }];
   ids.contacts = (await buyer.post('/contacts', { contacts })).items.map(({ id }) => id);
+  const quote = {
+    contactId: ids.contacts[0],
+    price: 1618.03,
+    deliveryDays: 5,
+    validityDays: 30,
+    note: 'Quoted by phone',
+  };
+  ids.quotes = [(await buyer.post(`${path}/quotes`, quote)).id];
+  ids.attachments.push((await buyer.upload('bid', ids.quotes[0], 'Quoted by phone.pdf', pdf())).id);
   const draftPath = `/tenders/${ids.tenders[1]}`;
   await buyer.post(`${draftPath}/invite-contacts`, { contactIds: ids.contacts });
   ids.invitees = [...ids.invitations, (await buyer.all(`${draftPath}/invitees`))[0].id];

@@ -54,6 +54,10 @@ export const writes = {
   'POST /contacts/read': () => [{ text: 'alder@example.com, birch@example.com' }],
   'POST /contacts': () => [{ contacts: [{ name: 'Birch', email: 'birch@example.com' }] }],
   'POST /tenders/{id}/invite-contacts': ({ ids }) => [{ contactIds: ids.contacts, supplierIds: ids.suppliers }],
+  'POST /tenders/{id}/quotes': (scene) =>
+    guesses(scene).map((guess) => ({ ...guess, contactId: scene.ids.contacts[0] })),
+  'PATCH /quotes/{id}': guesses,
+  'DELETE /quotes/{id}': NO_BODY,
   'PATCH /contacts/{id}': () => [{ supplierId: null }],
   'DELETE /contacts/{id}': NO_BODY,
   'POST /invitations/{id}/decline': () => [{ reason: 'Fully booked' }],

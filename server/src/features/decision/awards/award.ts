@@ -19,7 +19,7 @@ import { takesPartInDecision } from '../../../purchase/parts';
 import type { PurchaseChange } from '../../../purchase/purchaseChange';
 import { callOffRound } from '../../tenders/followUps';
 import { changeOwnTender } from '../../tenders/steps';
-import { judgedOffers, type JudgedOffer } from '../offers';
+import { judgedOffers, tellSupplier, type JudgedOffer } from '../offers';
 
 /** Every bidder keeps its supplier's standing as the buyer saw it when choosing. */
 async function keepStandings({ db, purchase }: PurchaseChange): Promise<void> {
@@ -67,7 +67,7 @@ async function closeChoice(change: PurchaseChange, offers: JudgedOffer[], input:
   if (input.shareRank) await shareRanks(change, standing);
   await change.contest.update({ messageToOthers: input.messageToOthers || null });
   for (const { tenderId, supplierId, bar } of standing)
-    if (bar !== 'fell_through') change.on(tenderId).notify([supplierId], 'lost');
+    if (bar !== 'fell_through') tellSupplier(change.on(tenderId), supplierId, 'lost');
 }
 
 async function storeAwards({ db, contest }: PurchaseChange, shares: Share[], reason = ''): Promise<void> {
@@ -115,7 +115,7 @@ export function awardTender(
     await settle(change);
     const winningIds = new Set(shares.map(({ bidId }) => bidId));
     for (const { tenderId, supplierId, bidderId } of offers.filter((offer) => winningIds.has(offer.id)))
-      change.on(tenderId).notify([supplierId], decision.awardsOf(bidderId).length > 0 ? 'award_grew' : 'awarded');
+      tellSupplier(change.on(tenderId), supplierId, decision.awardsOf(bidderId).length > 0 ? 'award_grew' : 'awarded');
     // A round that the award has just called off cannot show it.
     return takesPartInDecision(change.purchase, change.asked.tender) ? change.asked : contest;
   });

@@ -6,8 +6,9 @@ import { conflict } from '../../../platform/refusal';
 import type { BuyerActor, Context } from '../../../purchase/context';
 import type { PurchaseChange } from '../../../purchase/purchaseChange';
 import { changeOwnTender } from '../../tenders/steps';
+import { tellSupplier } from '../offers';
 
-/** A delivery counts on its supplier's profile. */
+/** A delivery counts on its supplier's profile, which a quote does not have. */
 async function confirmDelivery(change: PurchaseChange, award: AwardRow, onTime: boolean | undefined): Promise<void> {
   const { db, contest } = change;
   if (award.deliveredAt !== null)
@@ -28,7 +29,7 @@ async function confirmDelivery(change: PurchaseChange, award: AwardRow, onTime: 
     .execute();
   await settle(change);
   if (contest.tender.status !== 'completed') await contest.record('part_delivered');
-  change.on(award.roundId).notify([award.supplierId], 'completed');
+  tellSupplier(change.on(award.roundId), award.supplierId, 'completed');
 }
 
 /** Confirms a delivery, the last of which completes the tender. With none left, it does without the freed items. */

@@ -1,11 +1,12 @@
-import type { FallThroughInput, OwnTenderDetail } from '@tender/models';
+import { SAY_IF_BACKED_OUT, type FallThroughRequest, type OwnTenderDetail } from '@tender/models';
 
 import { chosenAward, readDecision } from './queries';
 import { settle } from './settle';
-import { conflict } from '../../../platform/refusal';
+import { conflict, invalid } from '../../../platform/refusal';
 import type { BuyerActor, Context } from '../../../purchase/context';
 import { tenderIdOfBid } from '../../bids/queries';
 import { changeOwnTender } from '../../tenders/steps';
+import { tellSupplier } from '../offers';
 
 /**
  * Strikes an award that has not been delivered. It stays in the record, and its supplier is given nothing more.
@@ -15,7 +16,7 @@ export async function fallThrough(
   context: Context,
   buyer: BuyerActor,
   bidId: string,
-  { awardId, reason, backedOut }: FallThroughInput,
+  { awardId, reason, backedOut: isSaidToHaveBackedOut }: FallThroughRequest,
 ): Promise<OwnTenderDetail> {
   return changeOwnTender(context, buyer, await tenderIdOfBid(context, buyer, bidId), async (change) => {
     const { db, contest } = change;
@@ -30,6 +31,8 @@ export async function fallThrough(
         'This award has been delivered, so it cannot fall through. You can review it.',
       );
 
+    const backedOut = award.supplierId !== null && isSaidToHaveBackedOut;
+    if (backedOut === undefined) throw invalid({ backedOut: SAY_IF_BACKED_OUT });
     await db
       .updateTable('awards')
       .set({ struckAt: contest.now, struckReason: reason, backedOut: backedOut ? 1 : 0 })
@@ -41,6 +44,6 @@ export async function fallThrough(
     }
     await contest.record('fell_through');
     await settle(change);
-    change.on(award.roundId).notify([award.supplierId], 'fell_through');
+    tellSupplier(change.on(award.roundId), award.supplierId, 'fell_through');
   });
 }

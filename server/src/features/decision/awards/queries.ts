@@ -3,9 +3,10 @@ import { decisionOf, type Decision } from '@tender/models';
 import type { Db, Row } from '../../../platform/database/tables';
 import { found, invalid } from '../../../platform/refusal';
 import type { TenderRow } from '../../../purchase/change';
-import { partyColumns } from '../../../purchase/parties';
+import { offerPartyColumns } from '../../../purchase/parties';
 import { aliasesOn, decidedWith, itemAliases, type Purchase } from '../../../purchase/parts';
 import { openedAwards } from '../../../purchase/seal';
+import { validFrom } from '../offers';
 
 export interface AwardRow
   extends
@@ -13,9 +14,9 @@ export interface AwardRow
     Pick<Row<'bids'>, 'supplierId' | 'bidderId' | 'deliveryDays' | 'validityDays'>,
     Pick<Row<'users'>, 'orgName' | 'city' | 'email' | 'deletedAt'> {
   itemIds: string[];
-  /** The round of its bid, and that round's deadline. */
+  /** The round of its bid. */
   roundId: string;
-  deadline: number;
+  validFrom: number;
   reviewId: string | null;
 }
 
@@ -26,12 +27,12 @@ const renamed = (ids: string[], aliases: Map<string, string>): string[] => ids.m
 /** The awards of these contests, under the contests' item ids, the largest first. */
 export async function awardsOf(db: Db, buyerId: string, contestIds: string[]): Promise<AwardRow[]> {
   const rows = await openedAwards(db, buyerId, { byId: true })
-    .innerJoin('users', 'users.id', 'bids.supplierId')
+    .leftJoin('users', 'users.id', 'bids.supplierId')
+    .leftJoin('quotes', 'quotes.id', 'bids.id')
     .leftJoin('reviews', 'reviews.bidderId', 'bids.bidderId')
     .selectAll('awards')
     .select(['bids.supplierId', 'bids.bidderId', 'bids.deliveryDays', 'bids.validityDays', 'reviews.id as reviewId'])
-    .select(['tenders.id as roundId', 'tenders.deadline', ...partyColumns, 'users.email', 'users.deletedAt'])
-    .$narrowType<{ deadline: number }>()
+    .select(['tenders.id as roundId', validFrom, ...offerPartyColumns, 'users.email', 'users.deletedAt'])
     .where('awards.tenderId', 'in', contestIds)
     .orderBy('awards.amount', 'desc')
     .orderBy('awards.number')

@@ -42,9 +42,11 @@ export async function settle(change: PurchaseChange): Promise<void> {
   const { standing } = decision;
   const move = dueMove(decision);
   if (move) await contest.move(move);
-  const isReviewed = standing.length > 0 && standing.every(({ reviewId }) => reviewId !== null);
+  const isReviewed =
+    standing.length > 0 && standing.every(({ reviewId, supplierId }) => reviewId !== null || supplierId === null);
   await contest.update({
     awardedBidId: standing[0]?.bidId ?? null,
+    wentOutside: standing.some(({ supplierId }) => supplierId === null) ? 1 : 0,
     reviewedAt: isReviewed ? (contest.tender.reviewedAt ?? contest.now) : null,
     messageToOthers: standing.length > 0 ? undefined : null,
   });

@@ -23,13 +23,15 @@ import type { JudgedOffer } from '../offers';
 
 export const barred: Record<Bar, () => Refusal> = {
   fell_through: () => conflict('bid_set_aside', "This supplier's award fell through. Choose another supplier's bid."),
+  unconfirmed: () =>
+    conflict('needs_confirming', 'The terms have changed since this quote was entered. Confirm it first.'),
   set_aside: () => conflict('bid_set_aside', 'This bid is set aside. Bring it back, or choose another.'),
   deleted: () => conflict('supplier_deleted', "This supplier has deleted its account. Choose another supplier's bid."),
 };
 
 function requireAwardable(offer: JudgedOffer, now: number, acceptExpired = false): void {
   if (offer.bar) throw barred[offer.bar]();
-  if (acceptExpired || validityState(validUntil(offer.deadline, offer.validityDays), now) !== 'expired') return;
+  if (acceptExpired || validityState(validUntil(offer.validFrom, offer.validityDays), now) !== 'expired') return;
   throw conflict(
     'bid_expired',
     'This bid is no longer valid. Confirm with the supplier that it stands, then accept it as expired.',

@@ -52,8 +52,11 @@ function whatWasAwarded(award: AwardRow): WhatWasAwarded {
   };
 }
 
-const supplierOf = (award: AwardRow): Pick<Award, 'supplierId' | 'supplierName' | 'supplierCity'> => ({
+const supplierOf = (
+  award: AwardRow,
+): Pick<Award, 'supplierId' | 'enteredByBuyer' | 'supplierName' | 'supplierCity'> => ({
   supplierId: award.supplierId,
+  enteredByBuyer: award.supplierId === null || undefined,
   supplierName: award.orgName,
   supplierCity: award.city,
 });
@@ -63,7 +66,7 @@ async function awardView(db: Db, { messageToOthers }: TenderRow, award: AwardRow
     ...whatWasAwarded(award),
     ...supplierOf(award),
     supplierDeleted: award.deletedAt !== null,
-    acceptedExpired: validityState(validUntil(award.deadline, award.validityDays), startOf(award)) === 'expired',
+    acceptedExpired: validityState(validUntil(award.validFrom, award.validityDays), startOf(award)) === 'expired',
     reason: award.reason,
     messageToOthers,
     onTime: award.delivery && award.delivery === 'on_time',

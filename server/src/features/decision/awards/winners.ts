@@ -15,6 +15,7 @@ export async function relistWinners(db: Db, contest: TenderRow, awards: AwardRow
       tenderId: contest.id,
       buyerId: contest.buyerId,
       supplierName: largest.orgName,
+      isQuote: largest.supplierId === null ? 1 : 0,
       moreCount: winners.length - 1,
       total: awards.reduce((sum, { amount }) => sum + amount, 0),
       awardedAt: Math.min(...awards.map(({ awardedAt }) => awardedAt)),

@@ -13,6 +13,7 @@ import {
   type OpenedBid,
   type TenderStatus,
 } from '@tender/models';
+import { sql } from 'kysely';
 
 import type { GridFacts } from './grid';
 import { streamOfSlices } from '../../../platform/database/slices';
@@ -21,7 +22,7 @@ import { forbidden } from '../../../platform/refusal';
 import { visiblePart } from '../../../purchase/access';
 import type { TenderRow } from '../../../purchase/change';
 import type { BuyerActor, Context } from '../../../purchase/context';
-import { partyColumns } from '../../../purchase/parties';
+import { offerPartyColumns } from '../../../purchase/parties';
 import { aliasesOn, decidedWith, type Purchase } from '../../../purchase/parts';
 import { answersOf, bidColumns, bidView } from '../../bids/views';
 import { onTimeShareOf } from '../../suppliers/views';
@@ -29,7 +30,7 @@ import { quantitiesOf } from '../../tenders/items/rows';
 import { requirementsOf } from '../../tenders/requirements';
 import { termsOf } from '../../tenders/terms';
 import { readDecision } from '../awards/queries';
-import { judgedOffers, offersIn } from '../offers';
+import { judgedOffers, offersIn, validFrom } from '../offers';
 
 /** An opened part, under whose ids of items and requirements the offers of its purchase are shown. */
 export interface Opened {
@@ -37,8 +38,10 @@ export interface Opened {
   purchase: Purchase;
 }
 
-const presentStanding = ['starSum', 'ratingCount', 'onTimeCount', 'lateCount', 'backedOutCount'] as const;
-const standingAtAward = presentStanding.map((column) => `${column}AtAward as ${column}` as const);
+const standingColumns = ['starSum', 'ratingCount', 'onTimeCount', 'lateCount', 'backedOutCount'] as const;
+const standingIn = (nameOf: (column: string) => string) =>
+  standingColumns.map((column) => sql<number>`coalesce(${sql.ref(nameOf(column))}, 0)`.as(column));
+const [presentStanding, standingAtAward] = [standingIn((name) => name), standingIn((name) => `${name}AtAward`)];
 
 export const adjustmentsOf = ({ adjustments }: { adjustments: string }): Adjustment[] =>
   JSON.parse(adjustments) as Adjustment[];
@@ -54,19 +57,21 @@ export async function openedPart(context: Context, buyer: BuyerActor, tenderId: 
   throw forbidden('sealed', whySealed[tender.status] ?? 'The bids are sealed until the deadline.');
 }
 
+export const offerCountOf = ({ purchase: { contest } }: Opened): number => contest.bidCount + contest.quoteCount;
+
 async function openedOffers(
   db: Db,
   { tender, purchase }: Opened,
 ): Promise<{ id: string; bidderId: string; bid: OpenedBid }[]> {
   const decision = await readDecision(db, purchase);
   const rows = await offersIn(db, purchase)
-    .select([...bidColumns, ...partyColumns, 'documentCount', 'adjustments', 'deletionRequestedAt', 'deadline'])
+    .select([...bidColumns, ...offerPartyColumns, 'documentCount', 'adjustments', 'deletionRequestedAt', validFrom])
     .select(decision.standing.length === 0 ? presentStanding : standingAtAward)
-    .$narrowType<{ deadline: number }>()
     .execute();
   // Both rounds have the same requirements in the same order, each under ids of its own.
   const requirements = requirementsOf(tender);
-  return rows.map((row) => {
+  const confirmed = rows.filter(({ needsConfirming }) => !needsConfirming);
+  return confirmed.map((row) => {
     const { outcome, bar, counts, canWin } = verdictOn(decision, row);
     const struck = decision.awardsOf(row.bidderId).find(({ struckAt }) => struckAt !== null);
     // Adding to a spread copy of each bid would take a third of the request's time.
@@ -76,7 +81,7 @@ async function openedOffers(
       fellThrough: bar === 'fell_through' || undefined,
       counts,
       canWin,
-      validUntil: toTimestamp(validUntil(row.deadline, row.validityDays)),
+      validUntil: toTimestamp(validUntil(row.validFrom, row.validityDays)),
       adjustments: adjustmentsOf(row),
       documentCount: row.documentCount,
       supplier: {
@@ -124,7 +129,7 @@ export async function gridFacts(
   { withAwarded = false } = {},
 ): Promise<GridFacts> {
   const offers = tender.itemCount > 0 ? await judgedOffers(db, purchase, await readDecision(db, purchase)) : [];
-  const standing = new Set(standingOffers(offers));
+  const standing = new Set(standingOffers(offers).filter(({ bar }) => bar !== 'unconfirmed'));
   const unread = offers.filter((offer) => standing.has(offer) || (withAwarded && offer.outcome === 'awarded'));
   const prices = streamOfSlices(async () => {
     const bids = unread.splice(0, PRICES_AT_ONCE / Math.max(tender.itemCount, 20));

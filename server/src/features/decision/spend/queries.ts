@@ -3,6 +3,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { decisionOf, verdictOn, type Category, type Page, type Period } from '@tender/models';
 
 import { medianOfShares, medianOfWhole } from './medians';
+import { supplierKeyOf, type Spend } from './totals';
 import type { Db, Row } from '../../../platform/database/tables';
 import { readPage, type ListOrder } from '../../../platform/paging';
 import { awardsOf, type AwardRow } from '../awards/queries';
@@ -13,19 +14,6 @@ const earliestFirst: ListOrder = {
   direction: 'asc',
   columns: { 'winners.awardedAt': 'number', 'winners.tenderId': 'text' },
 };
-
-/** What was bought in one purchase. Money is in hundredths. */
-export interface Spend extends Pick<Row<'tenders'>, 'reference' | 'title'> {
-  category: Category;
-  currency: string;
-  awardedAt: number;
-  total: number;
-  /** Null where there is none for just what was bought, as is the median. */
-  budget: number | null;
-  median: number | null;
-  /** The largest first. */
-  awards: { supplierId: string; orgName: string; city: string; amount: number }[];
-}
 
 type Dated = Pick<Row<'winners'>, 'tenderId' | 'awardedAt'>;
 
@@ -39,8 +27,10 @@ function awardedIn(db: Db, buyerId: string, { from, before }: Period, cursor?: s
 /** A supplier's awards count as one. */
 function bySupplier(awards: AwardRow[]): Spend['awards'] {
   const sums = new Map<string, Spend['awards'][number]>();
-  for (const { bidderId, supplierId, orgName, city, amount } of awards)
-    sums.set(bidderId, { supplierId, orgName, city, amount: amount + (sums.get(bidderId)?.amount ?? 0) });
+  for (const { supplierId, orgName, city, amount } of awards) {
+    const key = supplierKeyOf({ supplierId, orgName });
+    sums.set(key, { supplierId, orgName, city, amount: amount + (sums.get(key)?.amount ?? 0) });
+  }
   return [...sums.values()].sort((a, b) => b.amount - a.amount);
 }
 

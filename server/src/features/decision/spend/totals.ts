@@ -7,7 +7,24 @@ import {
   type Sum,
 } from '@tender/models';
 
-import type { Spend } from './queries';
+import type { Row } from '../../../platform/database/tables';
+
+/** What was bought in one purchase. Money is in hundredths. */
+export interface Spend extends Pick<Row<'tenders'>, 'reference' | 'title'> {
+  category: Category;
+  currency: string;
+  awardedAt: number;
+  total: number;
+  /** Null where there is none for just what was bought, as is the median. */
+  budget: number | null;
+  median: number | null;
+  /** The largest first. */
+  awards: { supplierId: string | null; orgName: string; city: string; amount: number }[];
+}
+
+/** Quotes have no account, so those of one name are one supplier's. */
+export const supplierKeyOf = ({ supplierId, orgName }: { supplierId: string | null; orgName: string }): string =>
+  supplierId ?? `quote ${orgName}`;
 
 /** Of one amount for each tender. */
 class Tally {
@@ -25,6 +42,7 @@ class Tally {
 }
 
 class SupplierTally extends Tally {
+  supplierId: string | null = null;
   orgName = '';
   city = '';
 }
@@ -68,7 +86,11 @@ class CurrencyTally {
     this.median.add(total, median);
     entryOf(this.categories, category, Tally).add(total);
     for (const { supplierId, orgName, city, amount } of awards)
-      Object.assign(entryOf(this.suppliers, supplierId, SupplierTally), { orgName, city }).add(amount);
+      Object.assign(entryOf(this.suppliers, supplierKeyOf({ supplierId, orgName }), SupplierTally), {
+        supplierId,
+        orgName,
+        city,
+      }).add(amount);
   }
 
   view(currency: string): CurrencyTotals {
@@ -77,8 +99,8 @@ class CurrencyTally {
       ...this.all.view(),
       budget: this.budget.view(),
       median: this.median.view(),
-      suppliers: largestFirst(this.suppliers).map(([id, tally]) => ({
-        id,
+      suppliers: largestFirst(this.suppliers).map(([, tally]) => ({
+        id: tally.supplierId,
         orgName: tally.orgName,
         city: tally.city,
         ...tally.view(),

@@ -13,6 +13,7 @@ import { tenderIdOfBid, visibleBid } from '../../bids/queries';
 export async function sendMessage(context: Context, actor: Actor, bidId: string, text: string): Promise<Message> {
   return changePurchase(context, await tenderIdOfBid(context, actor, bidId), async ({ db, contest }) => {
     const { supplierId, bidderId, messageCount } = await visibleBid(db, actor, bidId);
+    if (supplierId === null) throw conflict('is_quote', 'A quote has no thread. Write to its supplier yourself.');
     const isBuyer = actor.role === 'buyer';
     const reader = await userById(db, isBuyer ? supplierId : contest.tender.buyerId);
     const written = messageCount ?? 0;

@@ -46,11 +46,14 @@ async function reviewedAward(
   { db, purchase }: PurchaseChange,
   buyer: BuyerActor,
   bidId: string | undefined,
-): Promise<AwardRow> {
+): Promise<AwardRow & { supplierId: string }> {
   const { standing } = await readDecision(db, purchase);
   const named = bidId === undefined ? undefined : await findVisibleBid(db, buyer, bidId);
-  const meant = standing.filter(({ bidderId }) => bidId === undefined || bidderId === named?.bidderId);
-  if (standing.length > 0 && meant.length === 0) throw notFound('award');
+  const held = standing.filter(({ bidderId }) => bidId === undefined || bidderId === named?.bidderId);
+  if (standing.length > 0 && held.length === 0) throw notFound('award');
+  const meant = held.filter((award): award is AwardRow & { supplierId: string } => award.supplierId !== null);
+  if (meant.length < held.length && meant.length === 0)
+    throw conflict('is_quote', 'A quote earns no review. You can review a supplier that bid in the app.');
   if (meant.some(({ bidderId }) => bidderId !== meant[0]!.bidderId))
     throw invalid({ bidId: 'This tender has several awards. Say which is meant.' });
   const award = meant.find(({ deliveredAt }) => deliveredAt !== null);
