@@ -17,7 +17,7 @@ const malformed = (): Refusal =>
 
 /** Receives a request's fields and spreadsheet, and answers with what `read` makes of them. */
 export function readUpload<Choices, Reading>(
-  { actor, request }: Call<Role>,
+  { actor, request }: Call<Role | 'account'>,
   form: z.ZodType<Choices>,
   read: (file: Uint8Array, choices: Choices) => Promise<FileOutcome<Reading>>,
 ): Promise<Reading> {
