@@ -99,7 +99,7 @@ test('whatever is done to a purchase, in any order and on any of its ids, agrees
   const reached = new Set();
   const property = fc.asyncProperty(runs, async (run) => {
     const log = [];
-    const { deleted } = await play(run, log).catch((error) => {
+    const { deleted, quotes, awards } = await play(run, log).catch((error) => {
       const moved = log.map(({ move, on, isTaken }) => `${move} on ${on}${isTaken ? '' : ' (not taken)'}`);
       throw new Error(`With ${JSON.stringify(run.terms)}, after ${moved.join(', ')}`, { cause: error });
     });
@@ -108,6 +108,9 @@ test('whatever is done to a purchase, in any order and on any of its ids, agrees
         .add(move)
         .add(`${move} on ${on}`)
         .add(whileFreed ? `${move} while freed` : move);
+    for (const { offer, isStruck, isDelivered } of awards)
+      if (quotes.includes(offer))
+        reached.add(isStruck ? 'quote fell through' : `quote ${isDelivered ? 'delivered' : 'won'}`);
     for (const person of deleted.keys()) reached.add(person === BUYER ? 'deleted buyer' : 'deleted supplier');
   });
   await fc.assert(property, {
@@ -123,6 +126,8 @@ test('whatever is done to a purchase, in any order and on any of its ids, agrees
     'publish on correction',
     ...['award', 'split', 'deliver', 'cancel'].map((move) => `${move} on final_round`),
     ...['award', 'split', 'deliver'].map((move) => `${move} while freed`),
+    ...['won', 'delivered', 'fell through'].map((fate) => `quote ${fate}`),
+    'enterQuote while freed',
     'deleted supplier',
     'deleted buyer',
   ];

@@ -36,6 +36,17 @@ async function expectPart(purchase, buyer, part) {
   expect(tender.freedItemIds.toSorted()).toEqual(idsOf(purchase.freed).sort());
 }
 
+async function expectQuotes(purchase, buyer, part) {
+  expect(byId((await buyer.get(`/tenders/${part.id}/quotes`)).items)).toMatchObject(
+    byId(purchase.liveQuotes).map((quote) => ({
+      id: quote.id,
+      price: quote.price,
+      needsConfirming: !quote.isConfirmed,
+      isFixed: purchase.isFixed(quote),
+    })),
+  );
+}
+
 async function expectComparison(purchase, buyer, part) {
   const { status, body } = await buyer.call('GET', `/tenders/${part.id}/bids`);
   expect(status).toBe(part.wasOpened ? 200 : 403);
@@ -65,6 +76,7 @@ export async function expectScreens(purchase, people, part) {
   if (purchase.deleted.has(BUYER)) return;
   await expectOneCard(purchase, people[BUYER]);
   await expectPart(purchase, people[BUYER], part);
+  await expectQuotes(purchase, people[BUYER], part);
   await expectComparison(purchase, people[BUYER], part);
 }
 
@@ -97,10 +109,10 @@ export async function expectPapers(purchase, people) {
   expect(new Set(text.match(/PO-\d+/g))).toEqual(new Set([...awards, ...struckAwards].map(({ number }) => number)));
 
   const { currencies } = await buyer.get('/awards/overview');
-  const spentOn = (id) => sum(awards.filter(({ supplierId }) => supplierId === id).map(({ price }) => price));
+  const spentOn = (name) => sum(awards.filter(({ supplierName }) => supplierName === name).map(({ price }) => price));
   expect(currencies.map(({ tenderCount }) => tenderCount)).toEqual(awards.length > 0 ? [1] : []);
-  expect(new Map(currencies[0]?.suppliers.map(({ id, total }) => [id, +total]))).toEqual(
-    new Map(awards.map(({ supplierId }) => [supplierId, spentOn(supplierId)])),
+  expect(new Map(currencies[0]?.suppliers.map(({ orgName, total }) => [orgName, +total]))).toEqual(
+    new Map(awards.map(({ supplierName }) => [supplierName, spentOn(supplierName)])),
   );
 }
 

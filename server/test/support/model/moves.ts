@@ -1,24 +1,11 @@
 // What each move needs and does, by the rules. A move is undefined where there is nothing to try it on.
 import { DAY, HOUR, toTimestamp } from '@tender/models';
 
-import { BUYER, Offer, Part, sum } from './purchase';
+import { BUYER, Offer, Part, Quote, sum } from './purchase';
+import { quoting } from './quoting';
+import { offerOf, pathOf, pricing, step, type Move } from './requests';
 
-export interface Move {
-  /** The caller, the method, the path and the body. */
-  request: [number, string, string, object?];
-  /** Each condition, with the status of the refusal if it does not hold. */
-  needs: [unknown, number?][];
-  effect(answer): void;
-}
-
-const pathOf = ({ id }) => `/tenders/${id}`;
-const step = (part, name, body?): Move['request'] => [BUYER, 'POST', `${pathOf(part)}/${name}`, body];
 const isRunning = (part) => part.phase === 'published';
-
-function pricing({ terms }, { itemIds }, lines) {
-  if (!terms.isList) return { price: lines[0] };
-  return { prices: lines.flatMap((unitPrice, item) => (unitPrice ? [{ itemId: itemIds[item], unitPrice }] : [])) };
-}
 
 export function withdraw(purchase, offer) {
   offer.isLive = false;
@@ -36,12 +23,7 @@ const bidding = {
       },
     },
   bid: (purchase, { part, supplier, lines }) => ({
-    request: [
-      supplier,
-      'POST',
-      `${pathOf(part)}/bids`,
-      { ...pricing(purchase, part, lines), deliveryDays: 5, validityDays: 30 },
-    ],
+    request: [supplier, 'POST', `${pathOf(part)}/bids`, offerOf(purchase, part, lines)],
     needs: [
       [part.isSeenBy(supplier), 404],
       [isRunning(part)],
@@ -54,13 +36,13 @@ const bidding = {
       purchase.tell([BUYER], 'bid_received');
     },
   }),
-  editBid: (purchase, { offer, lines }) =>
+  editBid: (purchase, { bid: offer, lines }) =>
     offer && {
       request: [offer.supplier, 'PATCH', `/bids/${offer.id}`, pricing(purchase, offer.part, lines)],
       needs: [[isRunning(offer.part)], [offer.isLive], [!purchase.leaving.has(offer.supplier)]],
       effect: () => (offer.lines = lines),
     },
-  withdraw: (purchase, { offer }) =>
+  withdraw: (purchase, { bid: offer }) =>
     offer && {
       request: [offer.supplier, 'POST', `/bids/${offer.id}/withdraw`],
       needs: [[isRunning(offer.part)], [offer.isLive]],
@@ -69,7 +51,10 @@ const bidding = {
   editTerms: (purchase, { part, serial }) => ({
     request: [BUYER, 'PATCH', pathOf(part), { deliveryPlace: `Gate ${100 + serial}` }],
     needs: [[isRunning(part) || part.phase === 'draft'], [!part.locked]],
-    effect: () => purchase.tell(part.followers, 'edited'),
+    effect() {
+      if (part === purchase.contest) purchase.carryQuotesOver();
+      purchase.tell(part.followers, 'edited');
+    },
   }),
   extend: (purchase, { part }) => ({
     request: step(part, 'extend', { deadline: toTimestamp(part.deadline + HOUR) }),
@@ -105,6 +90,7 @@ function publish(purchase, part) {
   if (kind !== 'correction') return;
   earlier.phase = 'cancelled';
   purchase.contest = part;
+  purchase.carryQuotesOver();
   purchase.tell(earlier.followers, 'corrected');
   part.invited = new Set(earlier.invited);
   purchase.tell(part.invited, 'reinvited');
@@ -224,7 +210,7 @@ const deciding = {
   },
   /** Each item that is asked for goes to one of the offers that priced it, or stays unbought. */
   split(purchase, { part, choices, isLikely }) {
-    const every = [purchase.contest, purchase.round].flatMap((each) => each?.liveOffers ?? []);
+    const every = [...purchase.contest.liveOffers, ...(purchase.round?.liveOffers ?? []), ...purchase.liveQuotes];
     const offers = isLikely ? every.filter((offer) => offer.isOpened && purchase.canWin(offer)) : every;
     const shares = new Map();
     for (const item of isLikely ? purchase.unbought : purchase.items) {
@@ -282,6 +268,7 @@ const deciding = {
         [!purchase.isDecided || purchase.resultOf(award.offer.supplier) === 'awarded', 404],
         [purchase.awardsOf(award.offer.supplier).some(({ isDelivered }) => isDelivered)],
         [!purchase.reviewed.has(award.offer.supplier)],
+        [!(award.offer instanceof Quote)],
       ],
       effect() {
         purchase.reviewed.add(award.offer.supplier);
@@ -301,6 +288,7 @@ export const moves: Record<string, (purchase, choice) => Move | false | undefine
   ...bidding,
   ...issuing,
   ...deciding,
+  ...quoting,
   supplierLeaves: (purchase, { supplier, now }) => leave(purchase, supplier, now),
   buyerLeaves: (purchase, { now }) => leave(purchase, BUYER, now),
 };

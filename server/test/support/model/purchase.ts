@@ -28,6 +28,21 @@ export class Offer {
   }
 }
 
+/** Its supplier has no account, so it stands for itself. */
+export class Quote extends Offer {
+  isConfirmed = true;
+  awardsBefore;
+
+  constructor({ contest, awards }, id, lines) {
+    super(contest, id, lines);
+    Object.assign(this, { id, awardsBefore: awards.length });
+  }
+
+  get isOpened() {
+    return this.isConfirmed && super.isOpened;
+  }
+}
+
 export class Part {
   id;
   itemIds;
@@ -71,6 +86,7 @@ export class Purchase {
   /** The part that no correction has replaced. */
   contest;
   awards = [];
+  quotes = [];
   isDoneWithoutFreed = false;
   setAside = new Set();
   reviewed = new Set();
@@ -130,7 +146,25 @@ export class Purchase {
 
   get standingOffers() {
     const finalOf = (supplier) => this.round?.offers.find((offer) => offer?.supplier === supplier && offer.isOpened);
-    return this.contest.wasOpened ? this.contest.liveOffers.map((first) => finalOf(first.supplier) ?? first) : [];
+    const bids = this.contest.liveOffers.map((first) => finalOf(first.supplier) ?? first);
+    return this.contest.wasOpened ? [...bids, ...this.quotes.filter(({ isOpened }) => isOpened)] : [];
+  }
+
+  get liveQuotes() {
+    return this.quotes.filter(({ isLive }) => isLive);
+  }
+
+  get takesQuotes() {
+    return this.status === 'published' || this.isUndecided;
+  }
+
+  isFixed({ supplier, awardsBefore }) {
+    const wasWeighed = this.standingAwards.length > 0 && this.awards.length > awardsBefore;
+    return !this.takesQuotes || wasWeighed || this.awardsOf(supplier).length > 0;
+  }
+
+  carryQuotesOver() {
+    for (const quote of this.quotes) Object.assign(quote, { part: this.contest, isConfirmed: false });
   }
 
   statusOf(part) {
@@ -163,8 +197,13 @@ export class Purchase {
     );
   }
 
-  canWin({ supplier }) {
-    return !this.isBarred(supplier) && ['evaluating', 'awarded'].includes(this.status) && this.unbought.length > 0;
+  canWin({ supplier, isConfirmed = true }) {
+    return (
+      isConfirmed &&
+      !this.isBarred(supplier) &&
+      ['evaluating', 'awarded'].includes(this.status) &&
+      this.unbought.length > 0
+    );
   }
 
   /** How the purchase has gone for a supplier with a live bid on the contest. */
@@ -186,7 +225,7 @@ export class Purchase {
   }
 
   deliverNews() {
-    for (const [person, kind] of this.news) this.told[person].push(kind);
+    for (const [person, kind] of this.news) this.told[person]?.push(kind);
     this.news.clear();
   }
 }

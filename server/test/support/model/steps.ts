@@ -17,12 +17,37 @@ const weights = {
     extend: 1,
     notice: 1,
     correct: 2,
+    enterQuote: 2,
+    confirmQuote: 1,
     supplierLeaves: 1,
   },
-  asking: { bid: 8, wait: 6, withdraw: 1, cancel: 1, setAside: 1, award: 1, supplierLeaves: 1 },
-  evaluating: { award: 2, split: 5, finalRound: 4, setAside: 2, bringBack: 1, supplierLeaves: 1, wait: 1 },
+  asking: { bid: 8, wait: 6, withdraw: 1, cancel: 1, setAside: 1, award: 1, enterQuote: 1, supplierLeaves: 1 },
+  evaluating: {
+    award: 2,
+    split: 5,
+    finalRound: 4,
+    setAside: 2,
+    bringBack: 1,
+    enterQuote: 2,
+    editQuote: 1,
+    confirmQuote: 1,
+    removeQuote: 1,
+    supplierLeaves: 1,
+    wait: 1,
+  },
   awarded: { fallThrough: 5, deliver: 3, split: 1, review: 1, supplierLeaves: 1, wait: 1 },
-  freed: { award: 3, split: 3, deliver: 3, doWithout: 2, fallThrough: 1, setAside: 1, bringBack: 1, wait: 1 },
+  freed: {
+    award: 3,
+    split: 3,
+    deliver: 3,
+    doWithout: 2,
+    fallThrough: 1,
+    setAside: 1,
+    bringBack: 1,
+    enterQuote: 1,
+    editQuote: 1,
+    wait: 1,
+  },
   completed: { review: 3, buyerLeaves: 1, wait: 1 },
   cancelled: { buyerLeaves: 1, wait: 1 },
 };
@@ -36,12 +61,12 @@ const step = fc.record({
 });
 
 const scripted = (...names) =>
-  names.map(([forced, supplier = 0]) => ({
+  names.map(([forced, supplier = 0, duration = 3 * HOUR]) => ({
     forced,
     picks: [0, 0, supplier, 0, 0],
     choices: [1 + supplier, 6 - supplier, 3 + 4 * supplier],
     isLikely: true,
-    duration: 3 * HOUR,
+    duration,
   }));
 const bidsIn = [
   ['publish'],
@@ -50,11 +75,21 @@ const bidsIn = [
     ['bid', each],
   ]),
 ];
+const quoted = [...bidsIn, ['enterQuote']];
 const opened = [...bidsIn, ['open']];
 const asked = [...opened, ['finalRound'], ['publish'], ['bid', 1]];
 
 /** Runs start at each of these stages, as chance alone seldom gets far. */
-const starts = [[], [...bidsIn, ['correct']], opened, asked, [...asked, ['open']], [...asked, ['open'], ['split']]];
+const starts = [
+  [],
+  [...quoted, ['correct']],
+  opened,
+  [...quoted, ['open'], ['supplierLeaves'], ['wait', 0, 14 * DAY]],
+  [...opened, ['split'], ['fallThrough'], ['enterQuote']],
+  asked,
+  [...asked, ['open']],
+  [...asked, ['open'], ['split']],
+];
 
 export const runs = fc.record({
   terms: fc.record({
@@ -88,13 +123,16 @@ export function choiceOf(purchase, { forced, picks, choices, isLikely }) {
   const rounds = parts.filter((part) => purchase.decidesOn(part));
   const stage = stageOf(purchase, unfinished ?? purchase.contest);
   const likely = Object.entries(weights[stage]).flatMap(([name, weight]) => Array(weight).fill(name));
-  const offers = (isLikely ? rounds : parts).flatMap((part) => part.offers.filter(Boolean));
+  const bids = (isLikely ? rounds : parts).flatMap((part) => part.offers.filter(Boolean));
+  const quotes = isLikely ? purchase.liveQuotes : purchase.quotes;
   const name = forced ?? oneOf(isLikely ? likely : Object.keys(moves), picks[0]);
   return {
     name: name === 'split' && !purchase.terms.isList ? 'award' : name,
     part: isLikely ? (unfinished ?? oneOf(rounds, picks[1])) : oneOf(parts, picks[1]),
     supplier: picks[2] % 3,
-    offer: oneOf(offers, picks[3]),
+    bid: oneOf(bids, picks[3]),
+    quote: oneOf(quotes, picks[3]),
+    offer: oneOf([...bids, ...quotes], picks[3]),
     award: oneOf(isLikely ? purchase.standingAwards : purchase.awards, picks[4]),
     lines: linesOf(purchase, choices),
     choices,
