@@ -1,7 +1,6 @@
 // From the buyer's own workbook to two reviews, through the screens alone.
-import excel from 'exceljs';
-
 import { expect, test } from './support/fixtures';
+import { filledSheet } from './support/priceSheet';
 import { workbook } from './support/workbook';
 
 const numbers = (from, to) => Array.from({ length: to - from + 1 }, (_, index) => from + index);
@@ -26,13 +25,8 @@ const typed = (unitPrices) => async (app) => {
 };
 
 const bySheet = (unitPrice) => async (app) => {
-  const book = await new excel.Workbook().xlsx.load((await app.download('Download price sheet')).bytes);
-  let column;
-  book.worksheets[0].eachRow((row) => {
-    if (row.values.some((value) => /^Part \d+$/.test(value))) row.getCell(column).value = unitPrice;
-    else row.eachCell(({ text }, place) => (column ??= text.startsWith('Unit price') ? place : undefined));
-  });
-  await app.attach({ 'prices.xlsx': Buffer.from(await book.xlsx.writeBuffer()) }, 'Upload price sheet');
+  const { bytes } = await app.download('Download price sheet');
+  await app.attach({ 'prices.xlsx': await filledSheet(bytes, () => unitPrice) }, 'Upload price sheet');
   await app.tap('Fill the form');
 };
 

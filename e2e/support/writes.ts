@@ -63,6 +63,12 @@ async function withBid(server) {
   return { ...scene, bid: await server.bid(scene.supplier, scene.tender) };
 }
 
+async function withQuote(server) {
+  const { buyer: as, path } = await market(server);
+  const offer = { supplierName: 'The mill', price: 1500, deliveryDays: 10, validityDays: 30 };
+  return { as, path, quote: await as.post(`${path}/quotes`, offer) };
+}
+
 /**
  * Every write of the app, by its route. Each sets its scene and gives who opens which screen, how they `prepare` the
  * write, the `button` that sends it, what the screen says once it is `done`, and how many of it the server has `held`.
@@ -279,6 +285,24 @@ export const writes = {
     const { supplier: as, path } = await withBid(server);
     const held = count(as, '/bids', ({ status }) => status === 'withdrawn');
     return { as, at: path, prepare: ['Withdraw'], button: 'Withdraw bid', done: 'Bid withdrawn', held };
+  },
+  async 'POST /tenders/:id/quotes'(server) {
+    const { buyer: as, path } = await market(server);
+    const prepare = [{ Supplier: 'The mill' }, (app) => app.fillBid('900', '10')];
+    const held = count(as, `${path}/quotes`);
+    return { as, at: `${path}/quote`, prepare, button: 'Save quote', done: 'Quote saved', held };
+  },
+  async 'PATCH /quotes/:id'(server) {
+    const { as, path, quote } = await withQuote(server);
+    const prepare = (app) => app.fillBid('900', '10');
+    const held = count(as, `${path}/history`, ({ event }) => event === 'quote_changed');
+    return { as, at: `${path}/quote/${quote.id}`, prepare, button: 'Save quote', done: 'Quote saved', held };
+  },
+  async 'DELETE /quotes/:id'(server) {
+    const { as, path } = await withQuote(server);
+    const prepare = ['Remove the quote from The mill'];
+    const held = count(as, `${path}/history`, ({ event }) => event === 'quote_removed');
+    return { as, at: path, prepare, button: 'Remove quote', done: 'Quote removed', held };
   },
   async 'POST /attachments'(server) {
     const { supplier: as, bid, path } = await withBid(server);

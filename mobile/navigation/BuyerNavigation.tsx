@@ -4,6 +4,7 @@ import { ItemPricesScreen } from '@/screens/comparison/ItemPricesScreen';
 import { OpenedBidScreen } from '@/screens/comparison/OpenedBidScreen';
 import { SideBySideScreen } from '@/screens/comparison/SideBySideScreen';
 import { InviteScreen } from '@/screens/invitations/InviteScreen';
+import { QuoteFormScreen } from '@/screens/quotes/QuoteFormScreen';
 import { ReviewScreen } from '@/screens/reviews/ReviewScreen';
 import { SuppliersScreen } from '@/screens/suppliers/SuppliersScreen';
 import { BuyerTenderScreen } from '@/screens/tenders/BuyerTenderScreen';
@@ -14,6 +15,10 @@ import { CreateTenderScreen, EditTenderScreen } from '@/screens/tenders/TenderFo
 import { HomeTabs, Tabs } from './HomeTabs';
 import { byId, MemberNavigation } from './MemberNavigation';
 import { Stack } from './Navigator';
+import type { StackRoutes } from './routes';
+
+const byQuote = ({ params: { id, quoteId, contactId, name } }: { params: StackRoutes['QuoteForm'] }): string =>
+  quoteId ?? `${id} ${contactId ?? name}`;
 
 function Home() {
   return (
@@ -38,6 +43,7 @@ export function BuyerNavigation() {
       <Stack.Screen name="ItemPrices" component={ItemPricesScreen} getId={byId} options={{ title: 'Prices by Item' }} />
       <Stack.Screen name="SideBySide" component={SideBySideScreen} options={{ title: 'Side by Side' }} />
       <Stack.Screen name="OpenedBid" component={OpenedBidScreen} options={{ title: 'Bid' }} />
+      <Stack.Screen name="QuoteForm" component={QuoteFormScreen} getId={byQuote} options={{ title: 'Quote' }} />
       <Stack.Screen name="Review" component={ReviewScreen} getId={byId} options={{ title: 'Review' }} />
     </MemberNavigation>
   );

@@ -46,6 +46,7 @@ const linking = linkingFor({
     Thread: 'tenders/:id/bids/:bidId/messages',
     Review: 'tenders/:id/review',
     BidForm: 'tenders/:id/bid',
+    QuoteForm: 'tenders/:id/quote/:quoteId?',
     WithdrawnBid: 'bids/:id',
     Supplier: 'suppliers/:id',
     EditProfile: 'profile/edit',

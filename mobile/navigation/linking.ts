@@ -32,6 +32,7 @@ const screensUnder: Partial<Record<string, (keyof StackRoutes)[]>> = {
   Invite: ['Tender'],
   Review: ['Tender'],
   BidForm: ['Tender'],
+  QuoteForm: ['Tender'],
   Thread: ['Tender'],
   Compare: ['Tender'],
   ItemPrices: ['Tender', 'Compare'],

@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { QuoteChoice } from '@/hooks/quotes/useQuoteSender';
 import type { Destination } from '@/stores/session';
 import type { SupplierList } from '@/utils/supplierLists';
 
@@ -39,6 +40,7 @@ export type StackRoutes = {
   Thread: { id: string; bidId: string };
   Review: { id: string; bidId?: string };
   BidForm: { id: string };
+  QuoteForm: { id: string } & QuoteChoice;
   WithdrawnBid: { id: string };
   Supplier: { id: string };
   EditProfile: undefined;

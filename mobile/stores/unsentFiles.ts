@@ -11,12 +11,12 @@ import { reportError } from '@/utils/report';
 
 const KIND = 'files';
 
-/** An account has one form for a tender: its terms, or a bid on it. */
-export const filesName = (tenderId: string | undefined): string => draftName(KIND, tenderId);
+/** A form goes by the id of its tender, whose terms or bid it holds, or by that of its quote. */
+export const filesName = (formId: string | undefined): string => draftName(KIND, formId);
 
 export const fileChangesIn = (values: Fields | undefined): FileChanges => ({ ...NO_CHANGES, ...values });
-export const fileChangesOf = (tenderId: string | undefined): FileChanges =>
-  fileChangesIn(drafts.values(filesName(tenderId)));
+export const fileChangesOf = (formId: string | undefined): FileChanges =>
+  fileChangesIn(drafts.values(filesName(formId)));
 
 /** The contents that this tab has at hand, by the picked file's key. Null is for one that the device no longer has. */
 export const useContents = create<Record<string, LocalFile | null>>(() => ({}));
@@ -53,9 +53,9 @@ export function tidyFiles(dropped?: PickedFile[]): Promise<void> {
   );
 }
 
-export function changeFiles(tenderId: string | undefined, edit: (now: FileChanges) => Partial<FileChanges>): void {
-  const before = fileChangesOf(tenderId).picked;
-  drafts.keep(filesName(tenderId), (values) => {
+export function changeFiles(formId: string | undefined, edit: (now: FileChanges) => Partial<FileChanges>): void {
+  const before = fileChangesOf(formId).picked;
+  drafts.keep(filesName(formId), (values) => {
     const now = fileChangesIn(values);
     const next = { ...now, ...edit(now) };
     return countOf(next) > 0 || next.hasCarried ? next : {};
@@ -64,5 +64,5 @@ export function changeFiles(tenderId: string | undefined, edit: (now: FileChange
   if (dropped.length > 0) tidyFiles(dropped).catch(reportError);
 }
 
-export const forgetFiles = (tenderId: string | undefined): void =>
-  changeFiles(tenderId, () => ({ ...NO_CHANGES, hasCarried: false }));
+export const forgetFiles = (formId: string | undefined): void =>
+  changeFiles(formId, () => ({ ...NO_CHANGES, hasCarried: false }));

@@ -40,7 +40,7 @@ export const offerSchema = z.object({
 /** On a tender with items it has `prices`, in the list's order, and `price` is their total. On one with requirements it has `answers`. */
 export type Offer = z.infer<typeof offerSchema> & { prices?: LinePrice[]; answers?: RequirementAnswer[] };
 
-export function isSameOffer(a: Offer, b: Offer): boolean {
+export function isSameOffer(a: Omit<Offer, 'price'> & { price: number | null }, b: Offer): boolean {
   return [...offerSchema.keyof().options, 'prices' as const, 'answers' as const].every((field) =>
     dequal(a[field], b[field]),
   );

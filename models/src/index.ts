@@ -24,6 +24,7 @@ export * from './message';
 export * from './notice';
 export * from './notification';
 export * from './numbers';
+export * from './offerNames';
 export * from './openItems';
 export * from './overview';
 export * from './parts';

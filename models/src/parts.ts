@@ -10,6 +10,10 @@ const isPending = ({ status }: Pick<Part, 'status'>): boolean => status === 'dra
 export const finalRoundOf = ({ parts }: Pick<Placed, 'parts'>): Part | undefined =>
   parts.find(({ kind, status }) => kind === 'final_round' && status !== 'cancelled');
 
+/** The published part on which all the bidders meet: the last that is no final round. A lone draft gives its own id. */
+export const contestIdOf = ({ id, parts }: Pick<Placed, 'id' | 'parts'>): string =>
+  parts.findLast(({ kind, status }) => kind !== 'final_round' && status !== 'draft')?.id ?? id;
+
 /** How far the final round is. One that is pending is drafted or running, and an award or cancellation ends it. */
 export function roundStage(tender: Pick<Placed, 'parts'>): 'none' | 'pending' | 'opened' {
   const round = finalRoundOf(tender);

@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 import { attachmentSchema } from './attachment';
 import { bidInput, bidSchema } from './bid';
-import type { Decision } from './decision';
+import { isChoiceOpen, type Decision } from './decision';
 import { linePriceSchema } from './item';
 import { boundedText, textLimits } from './text';
 import { identifier, timestamp } from './wire';
@@ -51,9 +51,13 @@ export const quoteSchema = bidSchema
   });
 export type Quote = z.infer<typeof quoteSchema>;
 
-export function takesQuotes({ status, isOpen }: Pick<Decision, 'status' | 'isOpen'>): boolean {
-  return status === 'published' || isOpen;
+export function takesQuotes(tender: Pick<Decision, 'status' | 'freedItemIds'>): boolean {
+  return tender.status === 'published' || isChoiceOpen(tender);
 }
+
+/** All that there is to compare. */
+export const offerCount = ({ bidCount, quoteCount }: Record<'bidCount' | 'quoteCount', number>): number =>
+  bidCount + quoteCount;
 
 /** A quote is fixed by an award that was made beside it, for as long as any stands, and for good by one of its own. */
 export function isQuoteFixed(decision: Decision, quote: { id: string; awardsBefore: number }): boolean {

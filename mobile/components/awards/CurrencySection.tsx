@@ -1,4 +1,4 @@
-import { counted, nameAndCity, type CurrencyTotals } from '@tender/models';
+import { counted, nameAndCity, placeOf, type CurrencyTotals } from '@tender/models';
 import { StyleSheet, View } from 'react-native';
 
 import { Panel } from '@/components/data/Panel';
@@ -58,7 +58,11 @@ export function CurrencySection({ totals }: { totals: CurrencyTotals }) {
           <TotalsPanel
             title="By supplier"
             whole={totals}
-            rows={suppliers.map((each) => ({ ...each, name: nameAndCity(each) }))}
+            rows={suppliers.map(({ id, orgName, city, ...tally }) => ({
+              ...tally,
+              id: id ?? orgName,
+              name: nameAndCity({ orgName, city: placeOf({ enteredByBuyer: id === null }, city) }),
+            }))}
           />
         </View>
         <View style={part}>

@@ -64,7 +64,8 @@ interface OfferListProps {
 }
 
 export function OfferList({ bid, tender, items, opening }: OfferListProps) {
-  const until = validUntil(Date.parse(bid.tender.deadline), bid.validityDays);
+  // A quote may be entered after the deadline.
+  const until = validUntil(Math.max(Date.parse(bid.tender.deadline), Date.parse(bid.submittedAt)), bid.validityDays);
   return (
     <>
       <AppText kind="large">{bidTotalText(bid, tender.currency)}</AppText>

@@ -7,6 +7,7 @@ import { exactMomentText } from '@/utils/timeText';
 
 /** The fingerprint is in groups of eight, so that two people can read it to each other. */
 export function ReceiptStamp({ receipt }: { receipt: Bid['receipt'] }) {
+  if (!receipt) return null;
   return (
     <Lines gap="xs">
       <Fact icon="verified" text={`Received ${exactMomentText(receipt.receivedAt)}`} />

@@ -1,16 +1,15 @@
 import { Callout, type CalloutProps } from '@/components/ui/Callout';
 
-const notes = {
-  unsent: { tone: 'grey', icon: 'edit', text: 'Not sent yet.' },
-  changed: { tone: 'amber', icon: 'edit', text: 'These changes are not sent yet. Your earlier bid stands.' },
-  sending: { tone: 'blue', icon: 'send', text: 'Sending…' },
-  unconfirmed: { tone: 'amber', icon: 'hourglass-top', text: 'What you last sent is not confirmed yet.' },
-  uploading: { tone: 'blue', icon: 'upload', text: 'Your offer is received. Its files are on their way.' },
-  received: { tone: 'green', text: 'Received. The server holds this offer.' },
+const looks = {
+  unsent: { tone: 'grey', icon: 'edit' },
+  changed: { tone: 'amber', icon: 'edit' },
+  sending: { tone: 'blue', icon: 'send' },
+  unconfirmed: { tone: 'amber', icon: 'hourglass-top' },
+  uploading: { tone: 'blue', icon: 'upload' },
+  received: { tone: 'green' },
 } satisfies Record<string, CalloutProps>;
 
-/** Tells the supplier, at every moment, whether the server has the bid. `files` counts the changes still to make. */
-export function SendingNote({ state, files }: { state: keyof typeof notes; files: string }) {
-  const { text, ...look } = notes[state];
-  return <Callout live {...look} text={files ? `${text} ${files}.` : text} />;
+/** Tells, at every moment, whether the server has the offer. `files` counts the changes still to make. */
+export function SendingNote({ state, text, files }: { state: keyof typeof looks; text: string; files: string }) {
+  return <Callout live {...looks[state]} text={files ? `${text} ${files}.` : text} />;
 }

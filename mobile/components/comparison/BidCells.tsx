@@ -6,6 +6,7 @@ import {
   isolated,
   isPartBid,
   partCoverage,
+  placeOf,
   unitPrice,
   valueCost,
   type BidMark,
@@ -59,24 +60,18 @@ export function CoverageMark({ coverage }: { coverage: Coverage }) {
 }
 
 /** The supplier's whole name and its city, in a cell that has `width` for text. */
-export function SupplierName({
-  bid: { supplier },
-  width,
-  linked,
-}: {
-  bid: ComparedBid;
-  width: number;
-  linked?: boolean;
-}) {
+export function SupplierName({ bid, width, linked }: { bid: ComparedBid; width: number; linked?: boolean }) {
   const { fontScale } = useWindowDimensions();
+  const { supplier } = bid;
+  const place = placeOf(bid, supplier.city);
   return (
     <>
       <AppText kind="small" tone={linked ? 'teal' : undefined} bold style={styles.wide}>
         {fitWords(supplier.orgName, width, fontScale)}
       </AppText>
-      {supplier.city ? (
+      {place ? (
         <AppText kind="tiny" tone="grey" style={styles.wide}>
-          {fitWords(supplier.city, width, fontScale)}
+          {fitWords(place, width, fontScale)}
         </AppText>
       ) : null}
     </>
@@ -161,6 +156,7 @@ export function ValidityCell({ bid }: { bid: ComparedBid }) {
 
 export function RatingCell({ bid }: { bid: ComparedBid }) {
   const { onTimeShare } = bid.supplier;
+  if (bid.enteredByBuyer) return <Detail>No profile</Detail>;
   return (
     <>
       <RatingLabel rating={bid.supplier} />

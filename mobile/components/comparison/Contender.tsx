@@ -1,7 +1,7 @@
 import {
   counted,
   FAILS_MUST_HAVE,
-  nameAndCity,
+  bidderName,
   type ComparedBid,
   type Coverage,
   type PublishedTender,
@@ -31,7 +31,7 @@ export function Contender({ bid, tender, offer, spokenLabel, onAward }: Contende
   return (
     <Across spread>
       <Lines gap="xs" fill>
-        <AppText bold>{nameAndCity(bid.supplier)}</AppText>
+        <AppText bold>{bidderName(bid)}</AppText>
         <Across wrap>
           <AppText kind="small">
             {moneyText(offer.price, tender.currency)}, in {counted(bid.deliveryDays, 'day')}

@@ -31,12 +31,12 @@ export function OverBudgetNote({ price, budget, currency }: { price: number; bud
   );
 }
 
-export function SupplierNote({ bid: { note } }: { bid: ComparedBid }) {
+export function SupplierNote({ bid: { note, enteredByBuyer } }: { bid: ComparedBid }) {
   if (!note) return null;
   return (
     <Lines gap="xs">
       <AppText kind="small" bold>
-        The supplier’s note
+        {enteredByBuyer ? 'The quote’s note' : 'The supplier’s note'}
       </AppText>
       <FoldedText text={note} />
     </Lines>
@@ -100,7 +100,7 @@ export function FlagNotes({ bid, tender, onConfirm }: FlagNotesProps) {
           title={validity.label}
           text={`The supplier stands by this price until ${momentText(bid.validUntil)}.`}
         >
-          {state === 'expired' && (
+          {state === 'expired' && !bid.enteredByBuyer && (
             <LinkButton icon="forum" tone={validity.tone} label="Confirm with the supplier" onPress={onConfirm} />
           )}
         </Callout>

@@ -1,4 +1,4 @@
-import { counted, isComparable, type ComparedBid } from '@tender/models';
+import { counted, isComparable, markedName, type ComparedBid } from '@tender/models';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { BarChart, type BarChartRenderBarProps } from 'react-native-chart-kit/v2';
@@ -41,7 +41,12 @@ export const PriceChart = memo(function PriceChart({ bids, budget }: { bids: Com
       <G key={bar.key}>
         <Text x={bar.x} y={middle - space.xs} {...lettering}>
           <TSpan fontWeight="bold">{price}</TSpan>
-          <TSpan dx={space.sm}>{shortened(bid.supplier.orgName, width - bar.x - widthOf(price, 1))}</TSpan>
+          <TSpan dx={space.sm}>
+            {shortened(
+              bid.enteredByBuyer ? markedName(bid, bid.supplier.orgName) : bid.supplier.orgName,
+              width - bar.x - widthOf(price, 1),
+            )}
+          </TSpan>
         </Text>
         <Rect x={bar.x} y={middle} width={bar.width} height={space.md} rx={radius.xs} fill={colorOf(bid)} />
         {budgetX !== false && (

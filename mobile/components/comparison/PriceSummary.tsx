@@ -9,10 +9,11 @@ export function PriceSummary({ bids, budget }: { bids: ComparedBid[]; budget: nu
   const { lowest, median, saving } = summary;
   const remaining = bids.filter(({ counts }) => counts).length;
   const count = remaining < bids.length ? `${remaining} of ${bids.length}` : String(remaining);
+  const [one, several] = bids.some(({ enteredByBuyer }) => enteredByBuyer) ? ['Offer', 'Offers'] : ['Bid', 'Bids'];
   return (
     <SummaryStrip
       figures={[
-        { label: bids.length === 1 ? 'Bid' : 'Bids', value: count },
+        { label: bids.length === 1 ? one : several, value: count },
         { label: 'Lowest', value: amountText(lowest) },
         { label: 'Median', value: amountText(median) },
         ...(saving === null

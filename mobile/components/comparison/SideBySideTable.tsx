@@ -129,7 +129,7 @@ function aspectsOf({ bids, tender, dayValue, files, onAward }: SideBySideTablePr
     aspect(
       'Rating',
       (bid) => <RatingCell bid={unmarked(bid)} />,
-      (bid) => bid.supplier.ratingAvg,
+      (bid) => (bid.enteredByBuyer ? null : bid.supplier.ratingAvg),
     ),
     ...(bids.some(({ supplier }) => supplier.backedOutCount > 0) ? [backedOut] : []),
     aspect('Note', ({ note }) => (note ? <Words text={note} /> : <AppText kind="small">None</AppText>)),

@@ -7,7 +7,13 @@ function labelOf(thread: NonNullable<ComparedBid['thread']>): string {
 }
 
 /** The way to the private thread with a bidder. */
-export function ThreadLink({ bid: { thread, supplier }, onPress }: { bid: ComparedBid; onPress: () => void }) {
-  if (!thread && supplier.deleted) return null;
+export function ThreadLink({
+  bid: { thread, supplier, enteredByBuyer },
+  onPress,
+}: {
+  bid: ComparedBid;
+  onPress: () => void;
+}) {
+  if (enteredByBuyer || (!thread && supplier.deleted)) return null;
   return <LinkButton icon="forum" label={thread ? labelOf(thread) : 'Ask the supplier'} onPress={onPress} />;
 }

@@ -1,6 +1,6 @@
 import {
-  isolated,
   isOnOffer,
+  markedName,
   moneyDifference,
   type Basket,
   type ComparedBid,
@@ -66,7 +66,7 @@ export function BasketList({ tender, bids, rows, baskets, current, onFill, onAwa
         <View style={styles.words}>
           <AppText bold>{basketText(basket, baskets[0] ?? basket)}</AppText>
           <AppText kind="small" tone="grey" numberOfLines={1}>
-            {members.map(({ supplier }) => isolated(supplier.orgName)).join(', ')}
+            {members.map((bid) => markedName(bid, bid.supplier.orgName)).join(', ')}
           </AppText>
         </View>
         {basket === current ? <Icon name="check-circle" /> : isOffered && <Icon name="chevron-right" />}

@@ -1,4 +1,4 @@
-import { counted, type ComparedBid, type GridPrice } from '@tender/models';
+import { counted, placeOf, type ComparedBid, type GridPrice } from '@tender/models';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -44,7 +44,7 @@ export const BidHeading = memo(function BidHeading({ bid, onOpen }: BidHeadingPr
       <AppText kind="small" tone="teal" bold numberOfLines={2} style={styles.name}>
         {bid.supplier.orgName}
       </AppText>
-      <Detail>{bid.supplier.city}</Detail>
+      <Detail>{placeOf(bid, bid.supplier.city)}</Detail>
       <AppText kind="small" bold>
         {amountText(bid.price)}
       </AppText>

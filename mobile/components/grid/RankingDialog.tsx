@@ -1,4 +1,4 @@
-import { isolated, moneyDifference, nameAndCity, quoted, rankedPrices, type ComparedBid } from '@tender/models';
+import { isolated, moneyDifference, bidderName, quoted, rankedPrices, type ComparedBid } from '@tender/models';
 import { StyleSheet, View } from 'react-native';
 
 import { uncountedLabel } from '@/components/comparison/marks';
@@ -34,14 +34,14 @@ export function RankingDialog({ row, bids, winners, onChoose, onClose }: Ranking
   const without = [...remaining.values()].filter(({ id }) => !ranked.some(({ bidId }) => bidId === id));
 
   const offer = ({ bidId, rank, unitPrice, total, isLowest, farOff, note }: (typeof ranked)[number]) => {
-    const supplier = remaining.get(bidId)?.supplier;
-    if (!supplier) return null;
+    const bid = remaining.get(bidId);
+    if (!bid) return null;
     const isWinner = bidId === winnerId;
     const words = (
       <Lines gap="xs" fill>
         <Across spread top>
           <AppText kind="small" bold>
-            {rank}. {nameAndCity(supplier)}
+            {rank}. {bidderName(bid)}
           </AppText>
           <AppText kind="small" bold style={styles.amount}>
             {amountText(total)}
@@ -96,7 +96,7 @@ export function RankingDialog({ row, bids, winners, onChoose, onClose }: Ranking
         return (
           price && (
             <AppText key={bid.id} kind="small" tone="secondary">
-              {uncountedLabel(bid)}: {nameAndCity(bid.supplier)}, {linePriceText(price.unitPrice)} each
+              {uncountedLabel(bid)}: {bidderName(bid)}, {linePriceText(price.unitPrice)} each
               {price.note ? `. ${quoted(price.note)}` : ''}
             </AppText>
           )

@@ -1,4 +1,4 @@
-import { counted, coverageText, type OfferedTender } from '@tender/models';
+import { counted, coverageText, type PublishedTender } from '@tender/models';
 import { View } from 'react-native';
 
 import { LinkButton } from '@/components/buttons/LinkButton';
@@ -9,7 +9,7 @@ import { moneyText } from '@/utils/numberText';
 import type { FormLine } from '@/utils/typedLines';
 
 interface RunningTotalProps {
-  tender: OfferedTender;
+  tender: PublishedTender;
   lines: FormLine[];
   total: number;
   refusal: string | undefined;

@@ -1,4 +1,4 @@
-import { coverageText, nameAndCity, type Award, type OwnTenderDetail } from '@tender/models';
+import { coverageText, winnerName, type Award, type OwnTenderDetail } from '@tender/models';
 import type { ReactNode } from 'react';
 
 import { LinkButton } from '@/components/buttons/LinkButton';
@@ -13,11 +13,14 @@ import { ContactDetails } from './ContactDetails';
 interface AwardPanelProps {
   tender: OwnTenderDetail;
   award: Award;
-  onSupplier: () => void;
+  /** Absent where the winner has no profile. */
+  onSupplier?: () => void;
   children?: ReactNode;
 }
 
-export const awaitsReview = ({ deliveredAt, review }: Award): boolean => Boolean(deliveredAt) && !review;
+/** A quote earns no review. */
+export const lacksReview = ({ enteredByBuyer, review }: Award): boolean => !enteredByBuyer && !review;
+export const awaitsReview = (award: Award): boolean => Boolean(award.deliveredAt) && lacksReview(award);
 
 /** One award is all that there is to the tender's result. */
 export const isSoleAward = ({ awards, freedItemIds }: OwnTenderDetail): boolean =>
@@ -27,13 +30,13 @@ export const deliveryPill = ({ deliveredAt }: Pick<Award, 'deliveredAt'>): PillP
   deliveredAt ? { label: 'Delivered', tone: 'green' } : { label: 'Not delivered yet', tone: 'blue' };
 
 export function AwardPanel({ tender, award, onSupplier, children }: AwardPanelProps) {
-  const name = nameAndCity({ orgName: award.supplierName, city: award.supplierCity });
+  const name = winnerName(award);
   return (
     <Panel title="Awarded to" aside={!isSoleAward(tender) && <Pill {...deliveryPill(award)} />}>
-      {award.supplierDeleted ? (
-        <AppText bold>{name}</AppText>
-      ) : (
+      {onSupplier ? (
         <LinkButton icon="emoji-events" label={name} onPress={onSupplier} />
+      ) : (
+        <AppText bold>{name}</AppText>
       )}
       <LabelValue label="Order" value={tender.itemCount > 0 && award.number} />
       <LabelValue label="Price" value={moneyText(award.price, tender.currency)} />

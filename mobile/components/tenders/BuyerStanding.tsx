@@ -1,12 +1,13 @@
-import { counted, hasPublishedTerms, type OwnTenderDetail } from '@tender/models';
+import { counted, hasPublishedTerms, offerCount, type OwnTenderDetail } from '@tender/models';
 
 import { Callout } from '@/components/ui/Callout';
 
 import { SealedPanel } from './SealedPanel';
+import { quotesText } from './wording';
 
 /** Where the tender stands, and what the buyer does next. */
 export function BuyerStanding({ tender }: { tender: OwnTenderDetail }) {
-  const { status, bidCount, need, openedAt, struckAwards } = tender;
+  const { status, bidCount, quoteCount, need, openedAt, struckAwards } = tender;
   if (status === 'draft')
     return (
       <Callout
@@ -31,7 +32,7 @@ export function BuyerStanding({ tender }: { tender: OwnTenderDetail }) {
         icon="link-off"
         title="The award fell through"
         text={
-          bidCount > struckAwards.length
+          offerCount(tender) > struckAwards.length
             ? 'Next: award another bid, or cancel the tender.'
             : 'Next: duplicate the tender to try again, or cancel it.'
         }
@@ -42,7 +43,11 @@ export function BuyerStanding({ tender }: { tender: OwnTenderDetail }) {
       <Callout
         tone="amber"
         icon="lock-open"
-        title={`${counted(bidCount, 'bid')} opened`}
+        title={
+          quoteCount > 0
+            ? `${counted(bidCount, 'bid')} opened, ${quotesText(quoteCount)}`
+            : `${counted(bidCount, 'bid')} opened`
+        }
         text={
           tender.partialBids
             ? 'Next: compare them, and award one or split the list.'

@@ -1,4 +1,4 @@
-import { coverageText, nameAndCity, type OwnTenderDetail, type StruckAward } from '@tender/models';
+import { coverageText, winnerName, type OwnTenderDetail, type StruckAward } from '@tender/models';
 
 import { outcomePill } from '@/components/bids/bidPills';
 import { LabelValue } from '@/components/data/LabelValue';
@@ -11,13 +11,13 @@ import { dayText } from '@/utils/timeText';
 export function StruckAwardPanel({ tender, award }: { tender: OwnTenderDetail; award: StruckAward }) {
   return (
     <Panel title="Earlier award" aside={<Pill {...outcomePill('fell_through')} />}>
-      <AppText bold>{nameAndCity({ orgName: award.supplierName, city: award.supplierCity })}</AppText>
+      <AppText bold>{winnerName(award)}</AppText>
       <LabelValue label="Order" value={tender.itemCount > 0 && award.number} />
       <LabelValue label="Price" value={moneyText(award.price, tender.currency)} />
       <LabelValue label="Items" value={tender.itemCount > 0 && coverageText(award.itemIds.length, tender.itemCount)} />
       <LabelValue label="Awarded" value={dayText(award.awardedAt)} />
       <LabelValue label="Struck" value={dayText(award.struckAt)} />
-      <LabelValue label="The supplier backed out" value={award.backedOut ? 'Yes' : 'No'} />
+      <LabelValue label="The supplier backed out" value={!award.enteredByBuyer && (award.backedOut ? 'Yes' : 'No')} />
       <LabelValue label="Your private reason" value={award.reason} />
     </Panel>
   );

@@ -1,4 +1,4 @@
-import { counted, nameAndCity, type BrowsedTender, type OwnTender } from '@tender/models';
+import { nameAndCity, type BrowsedTender, type OwnTender } from '@tender/models';
 
 import { Fact } from '@/components/data/Fact';
 import { ItemCard } from '@/components/data/ItemCard';
@@ -11,6 +11,7 @@ import {
   browsedPills,
   FINAL_ROUND,
   needWords,
+  offersText,
   quantityText,
   referenceText,
   tenderPillOf,
@@ -24,9 +25,7 @@ export function OwnTenderCard({ tender, onPress }: { tender: OwnTender; onPress:
     <ItemCard title={titleOf(tender)} aside={<Pill {...tenderPillOf(tender)} />} onPress={onPress}>
       <Fact icon={tender.visibility === 'open' ? 'public' : 'group'} text={referenceText(tender)} />
       <DeadlineFact tender={tender} />
-      {tender.status !== 'draft' && (
-        <Fact icon={isSealed ? 'lock' : 'inbox'} text={counted(tender.bidCount, isSealed ? 'sealed bid' : 'bid')} />
-      )}
+      {tender.status !== 'draft' && <Fact icon={isSealed ? 'lock' : 'inbox'} text={offersText(tender)} />}
       {tender.winner && (
         <Fact
           icon="emoji-events"

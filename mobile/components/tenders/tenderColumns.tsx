@@ -1,4 +1,4 @@
-import type { BrowsedTender, OwnTender } from '@tender/models';
+import { counted, type BrowsedTender, type OwnTender } from '@tender/models';
 
 import { CellText } from '@/components/data/CellText';
 import type { FeedColumn } from '@/components/data/FeedRow';
@@ -21,9 +21,14 @@ import {
 
 const { count, pill, short, medium, long, title } = listSize.column;
 
-function bidCountCell({ status, bidCount, openedAt }: OwnTender) {
+function bidCountCell({ status, bidCount, quoteCount, openedAt }: OwnTender) {
   if (status === 'draft') return null;
-  return <CellText text={bidCount > 0 && openedAt === null ? `${bidCount} sealed` : String(bidCount)} />;
+  return (
+    <CellText
+      text={bidCount > 0 && openedAt === null ? `${bidCount} sealed` : String(bidCount)}
+      note={quoteCount > 0 ? counted(quoteCount, 'quote') : undefined}
+    />
+  );
 }
 
 const nextStepCell = ({ need }: OwnTender) => need && <CellText tone="teal" text={needWords[need]} />;

@@ -1,6 +1,7 @@
 import {
   counted,
   isolated,
+  markedName,
   type BrowsedTender,
   type Need,
   type OwnTender,
@@ -56,8 +57,17 @@ export const referenceText = (tender: OwnTender): string =>
 export const titleOf = ({ title }: Pick<SharedTender, 'title'>): string => title || 'Untitled draft';
 
 /** "Alder", or for a split award "Alder and 2 more". */
-export function winnerText({ supplierName, moreCount }: NonNullable<OwnTender['winner']>): string {
-  return moreCount > 0 ? `${isolated(supplierName)} and ${moreCount} more` : isolated(supplierName);
+export function winnerText(winner: NonNullable<OwnTender['winner']>): string {
+  const name = markedName(winner, winner.supplierName);
+  return winner.moreCount > 0 ? `${name} and ${winner.moreCount} more` : name;
+}
+
+export const quotesText = (count: number): string => `${counted(count, 'quote')} entered by you`;
+
+/** "3 sealed bids", and after it any quotes. */
+export function offersText({ bidCount, quoteCount, openedAt }: OwnTender): string {
+  const bids = counted(bidCount, bidCount > 0 && openedAt === null ? 'sealed bid' : 'bid');
+  return quoteCount > 0 ? `${bids} · ${quotesText(quoteCount)}` : bids;
 }
 
 type Amount = Pick<SharedTender, 'quantity' | 'unit'> & { itemCount?: number };

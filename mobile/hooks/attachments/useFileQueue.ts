@@ -56,26 +56,26 @@ function useMissing(picked: PickedFile[]): (file: PickedFile) => boolean {
 }
 
 /**
- * The files of a tender's form, or of the bid on it. Nothing changes on the server until the form is sent. `carried`
+ * The files of a tender's form, a bid's or a quote's. Nothing changes on the server until the form is sent. `carried`
  * are an earlier bid's, which wait to be added like picked ones.
  */
 export function useFileQueue(
-  tenderId: string | undefined,
+  formId: string | undefined,
   attached: Attachment[],
   carried: Attachment[] = [],
 ): FileQueue {
-  const kept = fileChangesIn(useKeptValues(filesName(tenderId)));
+  const kept = fileChangesIn(useKeptValues(filesName(formId)));
   const changes = stillToDo(withCarried(kept, carried), attached);
   const hasChanges = countOf(stillToDo(kept, attached)) > 0;
   const [isChangedHere, setChangedHere] = useState(false);
   const isMissing = useMissing(kept.picked);
   const [refusals, setRefusals] = useState<string[]>([]);
   const [forbidden, setForbidden] = useState<FileSource | null>(null);
-  const { transfers, beginSave } = useFileSaving(tenderId);
+  const { transfers, beginSave } = useFileSaving(formId);
 
   function change(edit: (now: FileChanges) => Partial<FileChanges>): void {
     if (!hasChanges) setChangedHere(true);
-    changeFiles(tenderId, (stored) => {
+    changeFiles(formId, (stored) => {
       const now = withCarried(stored, carried);
       return { ...now, ...edit(now) };
     });
@@ -83,7 +83,7 @@ export function useFileQueue(
 
   /** Gives the reason if it is not taken. */
   async function add(file: LocalFile): Promise<string[]> {
-    const { picked, removedIds } = stillToDo(withCarried(fileChangesOf(tenderId), carried), attached);
+    const { picked, removedIds } = stillToDo(withCarried(fileChangesOf(formId), carried), attached);
     const isReplaced = (other: PickedFile): boolean => other.name === file.name && (other.isCopy || isMissing(other));
     const others = picked.filter((other) => !isReplaced(other));
     const refusal = pickedFileRefusal(file, attached.length - removedIds.length + others.length);
@@ -124,7 +124,7 @@ export function useFileQueue(
         removedIds: removedIds.includes(id) ? removedIds.filter((other) => other !== id) : [...removedIds, id],
       })),
     isRestored: hasChanges && !isChangedHere,
-    discard: () => forgetFiles(tenderId),
+    discard: () => forgetFiles(formId),
     beginSave() {
       change(() => ({}));
       return beginSave();

@@ -11,9 +11,9 @@ import type { QueuedFile } from '@/utils/fileState';
 
 type Transfer = Pick<QueuedFile, 'progress' | 'failure'>;
 
-/** The bid or tender whose files change, as the first call of the Save left it. */
-interface Target extends Pick<WriteOptions, 'replaces' | 'until'> {
-  tenderId: string;
+/** The bid, quote or tender whose files change, as the first call of the Save left it. */
+export interface FileTarget extends Pick<WriteOptions, 'replaces' | 'until'> {
+  formId: string;
   owner: FileOwner;
   attached: Attachment[];
   onAttached: (attached: Attachment[]) => void;
@@ -23,7 +23,7 @@ export interface FileSave {
   saveId: string;
   hasWork: boolean;
   /** Makes the changes that the form showed at the start. Says what is left undone, as words to follow "but". */
-  finish: (target: Target) => Promise<string | null>;
+  finish: (target: FileTarget) => Promise<string | null>;
 }
 
 interface Save {
@@ -35,18 +35,18 @@ interface Save {
 /** By bid or tender. A Save that waited for an answer stops once a later one, from any form, has taken over. */
 const latestSaves = new Map<string, string>();
 
-async function finishSave({ saveId, wanted, show }: Save, target: Target): Promise<string | null> {
-  const { tenderId, owner, replaces, until } = target;
+async function finishSave({ saveId, wanted, show }: Save, target: FileTarget): Promise<string | null> {
+  const { formId, owner, replaces, until } = target;
   const options = { replaces, until, saveId };
   latestSaves.set(owner.ownerId, saveId);
   const isLatest = (): boolean => latestSaves.get(owner.ownerId) === saveId;
   let { attached } = target;
   const settle = (now: Attachment[]): void => {
     target.onAttached((attached = now));
-    changeFiles(tenderId, (changes) => ({ ...stillToDo(changes, attached), hasCarried: false }));
+    changeFiles(formId, (changes) => ({ ...stillToDo(changes, attached), hasCarried: false }));
   };
   settle(attached);
-  const left = fileChangesOf(tenderId);
+  const left = fileChangesOf(formId);
   const uploads = left.picked.filter((file) => isAmong(wanted.picked, file));
   const removals = left.removedIds.filter((id) => wanted.removedIds.includes(id));
 
@@ -54,7 +54,7 @@ async function finishSave({ saveId, wanted, show }: Save, target: Target): Promi
     const { key } = file;
     const content = file.isCopy ? undefined : await contentOf(file);
     if (!content && !file.isCopy) return false;
-    changeFiles(tenderId, ({ triedBeside }) => ({
+    changeFiles(formId, ({ triedBeside }) => ({
       triedBeside: { ...triedBeside, [key]: attached.map(({ id }) => id) },
     }));
     show(key, { progress: 0 });
@@ -62,7 +62,7 @@ async function finishSave({ saveId, wanted, show }: Save, target: Target): Promi
       const added = await (content
         ? attachmentCalls.upload(owner, content, key, (progress) => show(key, { progress }), options)
         : attachmentCalls.copy(key, file.name, owner, options));
-      changeFiles(tenderId, ({ picked }) => ({ picked: picked.filter((other) => other.key !== key) }));
+      changeFiles(formId, ({ picked }) => ({ picked: picked.filter((other) => other.key !== key) }));
       if (isLatest()) settle([...attached, added]);
       return true;
     } catch (error) {
@@ -77,7 +77,7 @@ async function finishSave({ saveId, wanted, show }: Save, target: Target): Promi
     let allWent = true;
     for (const file of uploads) {
       if (!isLatest()) throw interrupted();
-      if (isAmong(fileChangesOf(tenderId).picked, file)) allWent = (await upload(file)) && allWent;
+      if (isAmong(fileChangesOf(formId).picked, file)) allWent = (await upload(file)) && allWent;
     }
     return allWent ? null : 'a file did not upload.';
   }
@@ -85,7 +85,7 @@ async function finishSave({ saveId, wanted, show }: Save, target: Target): Promi
   async function removeAll(): Promise<string | null> {
     for (const id of removals) {
       if (!isLatest()) throw interrupted();
-      if (!fileChangesOf(tenderId).removedIds.includes(id)) continue;
+      if (!fileChangesOf(formId).removedIds.includes(id)) continue;
       const failure = await attachmentCalls.remove(id, options).then(() => null, asFailure);
       if (failure?.kind === 'dropped') throw failure;
       if (failure) return `a file was not removed. ${failure.message}`;
@@ -99,11 +99,11 @@ async function finishSave({ saveId, wanted, show }: Save, target: Target): Promi
     attached.length + uploads.length > MAX_FILES ? [removeAll, uploadAll] : [uploadAll, removeAll];
   const undone = (await first()) ?? (await second());
   if (!isLatest()) throw interrupted();
-  return undone ?? (countOf(fileChangesOf(tenderId)) > 0 ? 'your later changes to the files are not sent yet.' : null);
+  return undone ?? (countOf(fileChangesOf(formId)) > 0 ? 'your later changes to the files are not sent yet.' : null);
 }
 
 /** The files' part of a Send or Save, which follows the write of the bid or tender itself. */
-export function useFileSaving(tenderId: string | undefined): {
+export function useFileSaving(formId: string | undefined): {
   transfers: Record<string, Transfer | undefined>;
   beginSave: () => FileSave;
 } {
@@ -111,7 +111,7 @@ export function useFileSaving(tenderId: string | undefined): {
   const show: Save['show'] = (key, transfer) => setTransfers((all) => ({ ...all, [key]: transfer }));
 
   function beginSave(): FileSave {
-    const save = { saveId: randomUUID(), wanted: fileChangesOf(tenderId), show };
+    const save = { saveId: randomUUID(), wanted: fileChangesOf(formId), show };
     setTransfers({});
     return { saveId: save.saveId, hasWork: countOf(save.wanted) > 0, finish: (target) => finishSave(save, target) };
   }

@@ -1,4 +1,4 @@
-import { LINE_DECIMALS, type BidInput, type Item, type OfferedTender } from '@tender/models';
+import { LINE_DECIMALS, type Item } from '@tender/models';
 
 import { answerName } from '@/hooks/requirements/answerFields';
 import { formNameOf, lineKeyIn } from '@/utils/drafts';
@@ -6,8 +6,11 @@ import { only, plainText, type FieldRules } from '@/utils/fieldRules';
 import type { TypedLine } from '@/utils/typedLines';
 import { numberIn } from '@/utils/typedNumbers';
 
-export function bidFields({ myBid, currency, requirements }: OfferedTender, items: Item[] = []): FieldRules {
+import type { AskingTender, NamedOffer, Sender } from './sender';
+
+export function bidFields({ held, tender: { currency, requirements } }: Sender, items: Item[] = []): FieldRules {
   const labels: Record<string, string> = {
+    supplierName: 'Supplier',
     price: `Price in ${currency}`,
     deliveryDays: 'Delivery days',
     validityDays: 'Validity days',
@@ -17,7 +20,7 @@ export function bidFields({ myBid, currency, requirements }: OfferedTender, item
   const amountIn = (typed: string): unknown => numberIn(typed, LINE_DECIMALS, currency) ?? typed.trim();
   const wordsOf = ({ price, note }: TypedLine): string => plainText([price, note]);
   return {
-    isEdit: myBid !== null,
+    isEdit: held !== null,
     meaningOf(name, value) {
       if (lineKeyIn(name) === undefined) return name === 'price' ? amountIn(value as string) : value;
       const { price, note } = value as TypedLine;
@@ -32,7 +35,7 @@ export function bidFields({ myBid, currency, requirements }: OfferedTender, item
 }
 
 /** What an edit sends. The server takes the prices and the answers only as whole lists. */
-export function editsIn(bid: BidInput, { requirements }: OfferedTender, changed: string[]): Partial<BidInput> {
+export function editsIn(bid: NamedOffer, { requirements }: AskingTender, changed: string[]): Partial<NamedOffer> {
   const names = changed.map(formNameOf);
   if (names.includes('lines')) names.push('prices');
   if (requirements.some((requirement) => names.includes(answerName(requirement)))) names.push('answers');

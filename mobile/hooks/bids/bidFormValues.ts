@@ -1,13 +1,12 @@
 import {
+  counted,
   DEFAULT_VALIDITY_DAYS,
   offerSchema,
   pricingProblems,
-  counted,
+  quoteName,
   writeTypedNumber,
   type ItemList,
   type Offer,
-  type OfferedTender,
-  type PreviousBid,
 } from '@tender/models';
 import * as z from 'zod';
 
@@ -16,10 +15,13 @@ import { decimalMark } from '@/utils/numberText';
 import { totalOf, typedLinesOf, type FormLine, type TypedLines } from '@/utils/typedLines';
 import { typedNumber } from '@/utils/typedNumbers';
 
-export type BidFormOutput = Offer & { termsVersion: number };
+import type { Sender } from './sender';
+
+export type BidFormOutput = Offer & { termsVersion: number; supplierName?: string };
 export type BidFormValues = Record<Exclude<keyof Offer, 'prices' | 'answers'>, string> &
   AnswerValues & {
     termsVersion: number;
+    supplierName?: string;
     lines?: TypedLines;
   };
 export type BidFormSchema = z.ZodType<BidFormOutput, BidFormValues>;
@@ -28,6 +30,7 @@ const conditions = offerSchema.extend({
   deliveryDays: typedNumber(0, offerSchema.shape.deliveryDays),
   validityDays: typedNumber(0, offerSchema.shape.validityDays),
   termsVersion: z.number(),
+  supplierName: quoteName.optional(),
 });
 
 export function bidFormSchema(currency: string): BidFormSchema {
@@ -57,18 +60,16 @@ export function itemBidFormSchema(
   }));
 }
 
-/** The earlier bid that a follow-up's form starts from, until it has a bid of its own. */
-export const carriedBid = ({ myBid, previousBid }: OfferedTender): PreviousBid | null => (myBid ? null : previousBid);
-
-export function bidFormValues(tender: OfferedTender): BidFormValues {
+export function bidFormValues({ tender, held, earlier, supplierName }: Sender): BidFormValues {
   const { termsVersion, requirements } = tender;
-  const bid = tender.myBid ?? tender.previousBid;
+  const bid = held ?? earlier;
   return {
     price: writeTypedNumber(bid?.price ?? null, decimalMark, 2),
     deliveryDays: String(bid?.deliveryDays ?? ''),
     validityDays: String(bid?.validityDays ?? DEFAULT_VALIDITY_DAYS),
     note: bid?.note ?? '',
     termsVersion,
+    supplierName,
     lines: typedLinesOf(bid?.prices ?? []),
     ...answerValues(requirements, bid?.answers),
   };

@@ -1,4 +1,4 @@
-import { isSameOffer, type Item, type OfferedTender } from '@tender/models';
+import { isSameOffer, type Item } from '@tender/models';
 import { useMemo, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
@@ -6,11 +6,7 @@ import { useFileQueue, type FileQueue } from '@/hooks/attachments/useFileQueue';
 import { useEntry, type Entry, type EntryBasis } from '@/hooks/core/useEntry';
 import { useIsUnconfirmed } from '@/hooks/core/useUnconfirmed';
 import { answersSchema } from '@/hooks/requirements/answerFields';
-import { keepTender } from '@/hooks/tenders/useTender';
-import { read } from '@/services/core/calls';
 import { draftName } from '@/services/core/drafts';
-import { bidCalls, bidSubject } from '@/services/entities/bids';
-import { tenderCalls } from '@/services/entities/tenders';
 import { Failure } from '@/utils/failure';
 import { numberIn } from '@/utils/typedNumbers';
 
@@ -18,15 +14,13 @@ import { bidFields, editsIn } from './bidFields';
 import {
   bidFormSchema,
   bidFormValues,
-  carriedBid,
   type BidFormOutput,
   type BidFormSchema,
   type BidFormValues,
 } from './bidFormValues';
-import { keepBid } from './useBids';
+import type { Sender, SendingState } from './sender';
 
 type BidBasis = EntryBasis<BidFormValues, BidFormOutput, void>;
-type SendingState = 'unsent' | 'changed' | 'sending' | 'unconfirmed' | 'uploading' | 'received';
 
 export interface BidFormState {
   entry: Entry<BidFormValues, BidFormOutput>;
@@ -40,77 +34,70 @@ export interface BidFormState {
   acceptTerms: () => void;
 }
 
-const UNFINISHED = 'Your bid went through without the changes to its files. Open it to send them.';
 const KEPT_WITH = ['termsVersion'];
 
-/** The bid goes first and its files after, so it stands even if a file fails. */
-function sendingOver(tender: OfferedTender, files: FileQueue): BidBasis['send'] {
+/** The offer goes first and its files after, so it stands even if a file fails. */
+function sendingOver({ tender, words, carried, save }: Sender, files: FileQueue): BidBasis['send'] {
   return async (offer, options, changed) => {
     // The server works out the total of a list itself.
     const whole = offer.prices ? { ...offer, price: undefined } : offer;
     const { saveId, hasWork, finish } = files.beginSave();
-    const bid = await bidCalls.offer(
-      tender,
-      tender.myBid?.id,
-      { whole, edits: editsIn(whole, tender, changed) },
-      { ...options, saveId, unfinished: hasWork ? UNFINISHED : undefined },
+    const target = await save(
+      { whole, edits: carried ? whole : editsIn(whole, tender, changed) },
+      { ...options, saveId, unfinished: hasWork ? words.unfinished : undefined },
     );
-    const undone = await finish({
-      tenderId: tender.id,
-      owner: { ownerType: 'bid', ownerId: bid.id },
-      attached: bid.attachments,
-      onAttached: (attachments) => keepBid({ ...bid, attachments }),
-      replaces: bid.version,
-      until: { id: tender.id, deadline: tender.deadline },
-    });
-    if (undone) throw new Failure('refused', `Your bid stands, but ${undone}`);
+    const undone = await finish(target);
+    if (undone) throw new Failure('refused', words.standsBut(undone));
   };
 }
 
 /** `list` is for a tender with items. */
 export function useBidForm(
-  tender: OfferedTender,
+  sender: Sender,
   onSent: () => void,
   list?: { items: Item[]; schema: BidFormSchema },
 ): BidFormState {
-  const { id, myBid, currency, requirements } = tender;
+  const { tender, formId, held, earlier } = sender;
+  const { currency, requirements } = tender;
   const { items, schema: itemSchema } = list ?? {};
-  const files = useFileQueue(id, myBid?.attachments ?? [], carriedBid(tender)?.attachments);
+  const files = useFileQueue(formId, held?.attachments ?? [], earlier?.attachments);
   const schema = useMemo(
     (): BidFormSchema => (itemSchema ?? bidFormSchema(currency)).and(answersSchema(requirements)),
     [itemSchema, currency, requirements],
   );
   const entry = useEntry({
     schema,
-    initial: useMemo(() => bidFormValues(tender), [tender]),
-    fields: useMemo(() => bidFields(tender, items), [tender, items]),
-    send: sendingOver(tender, files),
+    initial: useMemo(() => bidFormValues(sender), [sender]),
+    fields: useMemo(() => bidFields(sender, items), [sender, items]),
+    send: sendingOver(sender, files),
     async reread() {
-      const now = keepTender(await read(tenderCalls.one<OfferedTender>(id)));
-      return { initial: bidFormValues(now), fields: bidFields(now, items), send: sendingOver(now, files) };
+      const now = await sender.reread();
+      return now && { initial: bidFormValues(now), fields: bidFields(now, items), send: sendingOver(now, files) };
     },
-    keepAs: draftName('bid', id),
+    keepAs: draftName('bid', formId),
     keepWith: KEPT_WITH,
     parts: [files],
     staysForMore: true,
-    done: 'Bid received',
+    done: sender.words.done,
     onDone: onSent,
   });
   const { control } = entry.form;
   const values = useWatch({ control });
   const { field: answered } = useController({ control, name: 'termsVersion' });
   const [heeded, setHeeded] = useState<Failure>();
-  const isUnconfirmed = useIsUnconfirmed(bidSubject(id));
+  const isUnconfirmed = useIsUnconfirmed(sender.subject);
 
-  const offer = myBid && schema.safeParse(values).data;
-  const isHeld = Boolean(myBid && offer && isSameOffer(myBid, offer) && !files.summary);
+  const standing = sender.carried ? null : held;
+  const offer = standing && schema.safeParse(values).data;
+  const isSame = standing && offer && isSameOffer(standing, offer) && offer.supplierName === sender.supplierName;
+  const isHeld = Boolean(isSame && !files.summary);
 
   function stateNow(): SendingState {
     if (files.queued.some(({ progress }) => progress !== undefined)) return 'uploading';
     if (isUnconfirmed) return 'unconfirmed';
     if (entry.busy) return 'sending';
     if (isHeld) return 'received';
-    return myBid ? 'changed' : 'unsent';
+    return standing ? 'changed' : 'unsent';
   }
 
   return {

@@ -1,4 +1,4 @@
-import { fileTypes, type DecimalMark, type OfferedTender, type PriceSheetReading } from '@tender/models';
+import { fileTypes, type DecimalMark, type PriceSheetReading, type PublishedTender } from '@tender/models';
 import { useState } from 'react';
 
 import { useTask } from '@/hooks/core/useTask';
@@ -21,7 +21,7 @@ export interface PriceSheet {
   dismiss: () => void;
 }
 
-export function usePriceSheet({ id, reference }: OfferedTender, { lines, edit }: Pricing): PriceSheet {
+export function usePriceSheet({ id, reference }: PublishedTender, { lines, edit }: Pricing): PriceSheet {
   const [held, setHeld] = useState<{ file: LocalFile; reading: PriceSheetReading }>();
   const dismiss = (): void => setHeld(undefined);
 

@@ -1,10 +1,11 @@
-import type { Item, ItemList, OfferedTender } from '@tender/models';
+import type { Item, ItemList } from '@tender/models';
 import { useCallback, useMemo } from 'react';
 import { useController, type RefCallBack } from 'react-hook-form';
 
 import { EMPTY_LINE, linesReader, totalOf, withLines, type FormLine, type TypedLines } from '@/utils/typedLines';
 
 import { itemBidFormSchema } from './bidFormValues';
+import type { Sender } from './sender';
 import { useBidForm, type BidFormState } from './useBidForm';
 
 export interface LineEdit {
@@ -28,11 +29,11 @@ export interface Pricing {
 }
 
 /** The bid form of a tender with items. What is typed is held by item id, so it follows a list that changes. */
-export function usePricing(tender: OfferedTender, list: ItemList, onSent: () => void): Pricing {
-  const { currency, partialBids } = tender;
+export function usePricing(sender: Sender, list: ItemList, onSent: () => void): Pricing {
+  const { currency, partialBids } = sender.tender;
   const readLines = useMemo(() => linesReader(list.items, currency), [list, currency]);
   const schema = useMemo(() => itemBidFormSchema(list, partialBids, readLines), [list, partialBids, readLines]);
-  const form = useBidForm(tender, onSent, { items: list.items, schema });
+  const form = useBidForm(sender, onSent, { items: list.items, schema });
   const { control, getValues } = form.entry.form;
   const { field, fieldState } = useController({ control, name: 'lines' });
   const { value: typed = {}, onChange, ref } = field;

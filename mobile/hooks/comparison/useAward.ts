@@ -7,6 +7,8 @@ import { tenderCalls } from '@/services/entities/tenders';
 
 import { splitName } from './useSplit';
 
+const TO_A_QUOTE = 'Awarded. The supplier of a quote is not told, so tell it yourself.';
+
 /** The winners are no part of the form, so that an earlier choice never comes back with a reason that was kept. */
 export function useAward(
   tenderId: string,
@@ -14,6 +16,7 @@ export function useAward(
   onDone: () => void,
   done = 'Awarded. The bidders have been told.',
 ): Entry<AwardInput> {
+  const chosenIds = new Set(winners.items?.map(({ bidId }) => bidId) ?? [winners.bidId]);
   return useEntry({
     schema: awardInput,
     initial: { reason: '', messageToOthers: '', shareRank: false, acceptExpired: false },
@@ -23,7 +26,8 @@ export function useAward(
       const ended = [...(options.drafts ?? []), drafts.forSending(splitName(tenderId))];
       return tenderCalls.award(tenderId, { ...input, ...winners }, { drafts: ended }).then(keepTender);
     },
-    done,
+    done: ({ awards }) =>
+      awards.some(({ enteredByBuyer, bidId }) => enteredByBuyer && chosenIds.has(bidId)) ? TO_A_QUOTE : done,
     onDone,
   });
 }

@@ -19,7 +19,7 @@ export interface PricedList {
 const isLarge = ({ items }: PriceGrid): boolean =>
   items.reduce((count, { prices }) => count + prices.length, 0) > MOST_SAVED_PRICES;
 
-/** Opened prices never change, but the grid depends on which offers stand, and which of those count. */
+/** The grid depends on which offers stand, which of those count, and when a quote was last changed. */
 type KeptGrid = PriceGrid & { basis?: string };
 
 /** A large grid is read again only when that changes, and stays off the device's storage. */
@@ -34,7 +34,7 @@ async function loadGrid(source: Source<KeptGrid>, basis: string): Promise<KeptGr
 export function usePriceGrid(tender: PublishedTenderDetail, bids: ComparedBid[]): Remote<PricedList> {
   const list = useItems(tender);
   const basis = bids
-    .map(({ id, counts }) => `${id} ${counts}`)
+    .map(({ id, counts, updatedAt }) => `${id} ${counts} ${updatedAt}`)
     .sort()
     .join();
   const load = useCallback((source: Source<KeptGrid>) => loadGrid(source, basis), [basis]);

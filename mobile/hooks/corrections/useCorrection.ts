@@ -46,13 +46,14 @@ export interface Corrected {
 export const correctedIdOf = ({ followUpKind, follows, previousBid }: OfferedTender): string | undefined =>
   followUpKind === 'correction' ? (previousBid?.tenderId ?? follows ?? undefined) : undefined;
 
-export function useCorrected(tender: OfferedTender): Remote<Corrected> {
-  const remote = useTender<OfferedTender>(correctedIdOf(tender));
+export function useCorrected(tender: OfferedTender | undefined): Remote<Corrected> {
+  const remote = useTender<OfferedTender>(tender && correctedIdOf(tender));
   const earlier = remote.data;
   const [before, now] = [useItems(earlier), useItems(earlier && tender)];
   const [itemsBefore, items] = [before.data?.items, now.data?.items];
   const data = useMemo(
     () =>
+      tender &&
       earlier &&
       itemsBefore &&
       items && { earlier, changes: tenderChanges({ ...earlier, items: itemsBefore }, { ...tender, items }) },

@@ -2,7 +2,7 @@
 import { keepsSinglePrice, pairedItems, pairedRequirements, type Item, type OfferedTender } from '@tender/models';
 import { useEffect, useSyncExternalStore } from 'react';
 
-import { carriedBid } from '@/hooks/bids/bidFormValues';
+import { carriedBid } from '@/hooks/bids/bidSender';
 import { useItems } from '@/hooks/items/useItems';
 import { answerName } from '@/hooks/requirements/answerFields';
 import { useTender } from '@/hooks/tenders/useTender';

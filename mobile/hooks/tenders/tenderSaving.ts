@@ -60,7 +60,7 @@ export async function saveTender(stored: OwnTenderDetail | undefined, save: Tend
   const tender = await saveTerms(stored, save);
   const isDraft = tender.status === 'draft';
   const filesUndone = await save.files.finish({
-    tenderId: tender.id,
+    formId: tender.id,
     owner: { ownerType: 'tender', ownerId: tender.id },
     attached: tender.attachments,
     onAttached: (attachments) => keepTender({ ...tender, attachments }),

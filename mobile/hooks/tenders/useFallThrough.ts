@@ -1,4 +1,4 @@
-import { fallThroughInput, type Award, type FallThroughInput } from '@tender/models';
+import { fallThroughInput, fallThroughRequest, type Award, type FallThroughRequest } from '@tender/models';
 import * as z from 'zod';
 
 import { useEntry, type Entry } from '@/hooks/core/useEntry';
@@ -8,21 +8,23 @@ import { forget } from '@/stores/cache';
 
 import { keepTender } from './useTender';
 
-const fallThroughForm = fallThroughInput.extend({
-  backedOut: z
-    .string()
-    .transform((answer): boolean | undefined => (answer ? answer === 'yes' : undefined))
-    .pipe(fallThroughInput.shape.backedOut),
-});
+const formOf = (request: typeof fallThroughInput | typeof fallThroughRequest) =>
+  fallThroughInput.extend({
+    backedOut: z
+      .string()
+      .transform((answer): boolean | undefined => (answer ? answer === 'yes' : undefined))
+      .pipe(request.shape.backedOut as z.ZodType<boolean | undefined, boolean | undefined>),
+  });
+const [bidForm, quoteForm] = [formOf(fallThroughInput), formOf(fallThroughRequest)];
 
 /** Neither answer is chosen for the buyer, since a yes stays on the supplier's profile. */
 export function useFallThrough(
   tenderId: string,
-  { id: awardId, bidId }: Award,
+  { id: awardId, bidId, enteredByBuyer }: Award,
   onDone: () => void,
-): Entry<z.input<typeof fallThroughForm>, FallThroughInput> {
+): Entry<z.input<typeof bidForm>, FallThroughRequest> {
   return useEntry({
-    schema: fallThroughForm,
+    schema: enteredByBuyer ? quoteForm : bidForm,
     initial: { reason: '', backedOut: '' },
     keepAs: `fall through ${awardId}`,
     send: async (input, options) => {

@@ -6,19 +6,20 @@ import { useMissingFiles } from '@/hooks/attachments/useMissingFiles';
 
 const titles = {
   bid: { one: 'A file is missing from your bid', several: 'Files are missing from your bid' },
+  quote: { one: 'A file is missing from this quote', several: 'Files are missing from this quote' },
   tender: { one: 'A file is missing from this tender', several: 'Files are missing from this tender' },
 };
 
 interface MissingFilesNoteProps {
   of: keyof typeof titles;
-  tenderId: string;
+  formId: string;
   attached: Attachment[];
   /** Opens the form that holds them. */
   onAdd: () => void;
 }
 
-export function MissingFilesNote({ of, tenderId, attached, onAdd }: MissingFilesNoteProps) {
-  const names = useMissingFiles(tenderId, attached);
+export function MissingFilesNote({ of, formId, attached, onAdd }: MissingFilesNoteProps) {
+  const names = useMissingFiles(formId, attached);
   if (names.length === 0) return null;
   const isOne = names.length === 1;
   return (

@@ -1,7 +1,5 @@
-import { biddingRefusal, type OfferedTender } from '@tender/models';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 
-import { LastWord } from '@/components/bids/LastWord';
 import { SendingNote } from '@/components/bids/SendingNote';
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { PushButton } from '@/components/buttons/PushButton';
@@ -9,21 +7,30 @@ import { Dialog } from '@/components/dialogs/Dialog';
 import { FormFooter } from '@/components/form/FormFooter';
 import { TermsList } from '@/components/tenders/TermsList';
 import { Callout } from '@/components/ui/Callout';
-import { useDeletionBlock } from '@/hooks/account/useDeletionBlock';
 import { useOpenFile } from '@/hooks/attachments/useOpenFile';
+import type { Sender, SenderWords } from '@/hooks/bids/sender';
 import type { BidFormState } from '@/hooks/bids/useBidForm';
 import { useOfflineBlock } from '@/hooks/core/useOffline';
 import { useUnsentNews } from '@/hooks/core/useUnconfirmed';
 
-export function ChangedTerms({ tender, onRead }: { tender: OfferedTender; onRead: () => void }) {
+export interface OfferFormProps {
+  sender: Sender;
+  /** Stands under the tender's title. */
+  lead: ReactNode;
+  /** Stands over the running total of a list, where it cannot scroll away. */
+  pinned?: ReactNode;
+  /** Once nothing more can be sent, it takes the button's place. `isHeld` says that the server holds what the form shows. */
+  ended?: (isHeld: boolean) => ReactNode;
+  /** Why it cannot be sent just now. */
+  blocked?: string | null;
+  onSent: () => void;
+}
+
+export function ChangedTerms({ sender: { tender, words }, onRead }: { sender: Sender; onRead: () => void }) {
   const [reading, setReading] = useState(false);
   const opening = useOpenFile();
   return (
-    <Callout
-      tone="amber"
-      title="The buyer changed the terms"
-      text="Read them again before you send. What you typed is kept."
-    >
+    <Callout tone="amber" {...words.termsChanged}>
       <LinkButton tone="amber" icon="description" label="Read the new terms" onPress={() => setReading(true)} />
       {reading && (
         <Dialog
@@ -38,40 +45,32 @@ export function ChangedTerms({ tender, onRead }: { tender: OfferedTender; onRead
   );
 }
 
-export function BidFooter({
-  tender,
-  form: { entry, files, state, isHeld },
-}: {
-  tender: OfferedTender;
+interface BidFooterProps extends Pick<OfferFormProps, 'ended' | 'blocked'> {
+  words: SenderWords;
   form: BidFormState;
-}) {
-  const [leaving, offline] = [useDeletionBlock(), useOfflineBlock()];
+}
+
+export function BidFooter({ words, form: { entry, files, state, isHeld }, ended, blocked }: BidFooterProps) {
+  const offline = useOfflineBlock();
   // The screen's own note on an unconfirmed write stands just above, and says more.
   const isNoted = useUnsentNews().writes.length > 0;
-  if (tender.status === 'cancelled') return <Callout tone="red" text={biddingRefusal(tender.status)?.message} />;
-  if (tender.status !== 'published') return <LastWord tender={tender} isHeld={isHeld} />;
+  if (ended) return ended(isHeld);
   const note = !entry.clash && !(isNoted && (state === 'unconfirmed' || state === 'uploading')) && (
-    <SendingNote state={state} files={files.summary} />
+    <SendingNote state={state} text={words.states[state]} files={files.summary} />
   );
   return (
     <FormFooter task={entry} note={note}>
       <PushButton
-        icon="send"
-        label={tender.myBid ? 'Save bid' : 'Send bid'}
+        icon={words.send.icon}
+        label={words.send.label}
         busy={entry.busy}
-        blocked={leaving ?? offline}
+        blocked={blocked ?? offline}
         onPress={entry.run}
       />
     </FormFooter>
   );
 }
 
-export function WhoSeesWhat() {
-  return (
-    <Callout
-      icon="lock"
-      title="Who sees what"
-      text="Until the deadline, the buyer sees only how many bids there are. Then the buyer sees your name, offer and files. Other suppliers never see any of it."
-    />
-  );
+export function WhoSeesWhat({ words }: { words: SenderWords }) {
+  return <Callout icon="lock" title="Who sees what" text={words.whoSees} />;
 }

@@ -1,59 +1,37 @@
-import type { OfferedTender } from '@tender/models';
+import { biddingRefusal, type OfferedTender } from '@tender/models';
+import { useMemo } from 'react';
 
-import { Panel } from '@/components/data/Panel';
-import { RestoredNote } from '@/components/form/RestoredNote';
-import { Columns, Pane } from '@/components/layout/Columns';
+import { LastWord } from '@/components/bids/LastWord';
 import { EmptyNotice } from '@/components/layout/EmptyNotice';
 import { Loaded } from '@/components/layout/Loaded';
 import { ScreenShell } from '@/components/layout/ScreenShell';
-import { DeadlineFact } from '@/components/tenders/DeadlineFact';
-import { useBidForm } from '@/hooks/bids/useBidForm';
+import { DeadlineFact, LastHour } from '@/components/tenders/DeadlineFact';
+import { Callout } from '@/components/ui/Callout';
+import { useDeletionBlock } from '@/hooks/account/useDeletionBlock';
+import { bidSender } from '@/hooks/bids/bidSender';
 import { useTypedBid } from '@/hooks/corrections/useTypedBid';
 import { useTender } from '@/hooks/tenders/useTender';
 import type { StackProps } from '@/navigation/routes';
-import { FilesPanel } from '@/screens/attachments/FilesPanel';
-import { CarriedBidNote } from '@/screens/corrections/CarriedBidNote';
-import { AnswerFields } from '@/screens/requirements/AnswerFields';
 
-import { BidFooter, ChangedTerms, WhoSeesWhat } from './BidFormParts';
-import { ItemBidForm } from './ItemBidForm';
-import { ConditionFields, PriceField } from './OfferFields';
+import { OfferForm } from './OfferForm';
 
 function BidForm({ tender, onSent }: { tender: OfferedTender; onSent: () => void }) {
-  const form = useBidForm(tender, onSent);
-  const { entry, files, total, termsChanged, acceptTerms } = form;
-  const { control } = entry.form;
+  const { status } = tender;
+  const ended = (isHeld: boolean) =>
+    status === 'cancelled' ? (
+      <Callout tone="red" text={biddingRefusal(status)?.message} />
+    ) : (
+      <LastWord tender={tender} isHeld={isHeld} />
+    );
   return (
-    <ScreenShell
-      width="wide"
-      onSubmit={tender.status === 'published' ? entry.run : undefined}
-      footer={<BidFooter tender={tender} form={form} />}
-    >
-      <RestoredNote onDiscard={entry.discard} />
-      {termsChanged && <ChangedTerms tender={tender} onRead={acceptTerms} />}
-      <CarriedBidNote
-        tender={tender}
-        missing={
-          tender.previousBid?.price === null &&
-          total === null &&
-          'Give a new price, as the quantity, unit or currency has changed.'
-        }
-      />
-      <Columns>
-        <Pane>
-          <Panel title={tender.title}>
-            <DeadlineFact tender={tender} />
-            <PriceField control={control} tender={tender} total={total} />
-            <ConditionFields control={control} />
-          </Panel>
-          <AnswerFields control={control} requirements={tender.requirements} />
-        </Pane>
-        <Pane side>
-          <FilesPanel files={files} sending={entry} />
-          <WhoSeesWhat />
-        </Pane>
-      </Columns>
-    </ScreenShell>
+    <OfferForm
+      sender={useMemo(() => bidSender(tender), [tender])}
+      lead={<DeadlineFact tender={tender} />}
+      pinned={<LastHour tender={tender} />}
+      ended={status === 'published' ? undefined : ended}
+      blocked={useDeletionBlock()}
+      onSent={onSent}
+    />
   );
 }
 
@@ -84,8 +62,7 @@ export function BidFormScreen({ navigation, route }: StackProps<'BidForm'>) {
       {(tender) => {
         if (tender.replaced && tender.leadId !== id)
           return <Replaced tender={tender} navigation={navigation} route={route} />;
-        const Form = tender.itemCount > 0 ? ItemBidForm : BidForm;
-        return <Form tender={tender} onSent={onSent} />;
+        return <BidForm tender={tender} onSent={onSent} />;
       }}
     </Loaded>
   );

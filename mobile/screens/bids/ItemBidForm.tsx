@@ -1,4 +1,4 @@
-import { counted, type ItemList, type OfferedTender } from '@tender/models';
+import { counted, type ItemList } from '@tender/models';
 import { useCallback, useImperativeHandle, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -11,7 +11,6 @@ import { ScreenShell } from '@/components/layout/ScreenShell';
 import { NoteDialog } from '@/components/pricing/NoteDialog';
 import { PriceList, type PriceListHandle } from '@/components/pricing/PriceList';
 import { RunningTotal } from '@/components/pricing/RunningTotal';
-import { DeadlineFact, LastHour } from '@/components/tenders/DeadlineFact';
 import { AppText } from '@/components/ui/AppText';
 import { Callout } from '@/components/ui/Callout';
 import { usePastedPrices } from '@/hooks/bids/usePastedPrices';
@@ -25,14 +24,9 @@ import { AnswerFields } from '@/screens/requirements/AnswerFields';
 import { isRequantified, type FormLine } from '@/utils/typedLines';
 import type { Remote } from '@/utils/viewState';
 
-import { BidFooter, ChangedTerms, WhoSeesWhat } from './BidFormParts';
-import { ConditionFields } from './OfferFields';
+import { BidFooter, ChangedTerms, WhoSeesWhat, type OfferFormProps } from './BidFormParts';
+import { ConditionFields, SupplierNameField } from './OfferFields';
 import { PriceSheetPanel } from './PriceSheetPanel';
-
-interface FormProps {
-  tender: OfferedTender;
-  onSent: () => void;
-}
 
 /** What the buyer's changes did to the lines that were typed before them. */
 function ChangedLines({ pricing: { lines, removed }, onShow }: { pricing: Pricing; onShow: () => void }) {
@@ -49,32 +43,35 @@ function ChangedLines({ pricing: { lines, removed }, onShow }: { pricing: Pricin
   );
 }
 
-function Introduction({ tender, pricing }: { tender: OfferedTender; pricing: Pricing }) {
+function Introduction({ sender, lead, pricing }: Pick<OfferFormProps, 'sender' | 'lead'> & { pricing: Pricing }) {
+  const { tender, words } = sender;
   return (
     <Panel title={tender.title}>
-      <DeadlineFact tender={tender} />
+      {lead}
+      <SupplierNameField control={pricing.form.entry.form.control} sender={sender} />
       <AppText kind="small">
         Give unit prices in {tender.currency}, before tax, delivered.{' '}
-        {tender.partialBids
-          ? 'You may leave items out. Each line may be ordered by itself.'
-          : 'Every item needs a price.'}
+        {tender.partialBids ? words.partBids : 'Every item needs a price.'}
       </AppText>
       <AppText kind="small" tone="secondary">
         At a desk you can paste a column of prices into a line, or fill in the price sheet.
       </AppText>
-      <PriceSheetPanel tender={tender} pricing={pricing} />
+      <PriceSheetPanel sender={sender} pricing={pricing} />
     </Panel>
   );
 }
 
-function PricingForm({ tender, list, remote, onSent }: FormProps & { list: ItemList; remote: Remote<ItemList> }) {
-  const pricing = usePricing(tender, list, onSent);
+type PricingFormProps = OfferFormProps & { list: ItemList; remote: Remote<ItemList> };
+
+function PricingForm({ sender, lead, pinned, ended, blocked, list, remote, onSent }: PricingFormProps) {
+  const { tender, words } = sender;
+  const pricing = usePricing(sender, list, onSent);
   const { form, lines, total, refusal, fieldRef, edit } = pricing;
   const { control, setFocus } = form.entry.form;
   const { items } = list;
   const { paste, asking } = usePastedPrices(items, tender.currency, edit);
   const isTyping = useKeyboardShown();
-  const needsNewPrice = useNeedsNewPrice(tender);
+  const needsNewPrice = useNeedsNewPrice(sender);
   const unpriced = lines.filter(needsNewPrice).length;
 
   const [openedId, setOpenedId] = useState<string>();
@@ -92,7 +89,7 @@ function PricingForm({ tender, list, remote, onSent }: FormProps & { list: ItemL
       width="wide"
       footer={
         <>
-          <LastHour tender={tender} />
+          {pinned}
           <RunningTotal
             tender={tender}
             lines={lines}
@@ -104,7 +101,7 @@ function PricingForm({ tender, list, remote, onSent }: FormProps & { list: ItemL
           {isTyping ? (
             <LinkButton icon="keyboard-hide" label="Done" onPress={Keyboard.dismiss} />
           ) : (
-            <BidFooter tender={tender} form={form} />
+            <BidFooter words={words} form={form} ended={ended} blocked={blocked} />
           )}
         </>
       }
@@ -121,9 +118,9 @@ function PricingForm({ tender, list, remote, onSent }: FormProps & { list: ItemL
           <>
             <StaleNote remote={remote} />
             <RestoredNote onDiscard={form.entry.discard} />
-            {form.termsChanged && <ChangedTerms tender={tender} onRead={form.acceptTerms} />}
+            {form.termsChanged && <ChangedTerms sender={sender} onRead={form.acceptTerms} />}
             <CarriedBidNote
-              tender={tender}
+              sender={sender}
               missing={unpriced > 0 && `Give a new price for ${counted(unpriced, 'marked line')}.`}
             >
               {unpriced > 0 && (
@@ -136,17 +133,17 @@ function PricingForm({ tender, list, remote, onSent }: FormProps & { list: ItemL
               )}
             </CarriedBidNote>
             <ChangedLines pricing={pricing} onShow={() => rows.current?.goToFirst(isRequantified)} />
-            <Introduction tender={tender} pricing={pricing} />
+            <Introduction sender={sender} lead={lead} pricing={pricing} />
           </>
         }
         footer={
           <>
             <Panel title="Conditions">
-              <ConditionFields control={control} />
+              <ConditionFields control={control} validFrom={words.validFrom} />
             </Panel>
-            <AnswerFields control={control} requirements={tender.requirements} />
+            <AnswerFields control={control} sender={sender} />
             <FilesPanel files={form.files} sending={form.entry} />
-            <WhoSeesWhat />
+            <WhoSeesWhat words={words} />
           </>
         }
       />
@@ -164,7 +161,7 @@ function PricingForm({ tender, list, remote, onSent }: FormProps & { list: ItemL
 }
 
 /** The bid form of a tender with items. */
-export function ItemBidForm(props: FormProps) {
-  const remote = useItems(props.tender);
+export function ItemBidForm(props: OfferFormProps) {
+  const remote = useItems(props.sender.tender);
   return <Loaded remote={remote}>{(list) => <PricingForm {...props} list={list} remote={remote} />}</Loaded>;
 }

@@ -27,7 +27,7 @@ import { useCopy } from '@/hooks/core/useCopy';
 import { useItems } from '@/hooks/items/useItems';
 
 function receiptPill(receipt: Receipt, bid: BidDetail): PillProps {
-  if (receipt.fingerprint !== bid.receipt.fingerprint) return { label: 'Replaced', tone: 'grey' };
+  if (receipt.fingerprint !== bid.receipt?.fingerprint) return { label: 'Replaced', tone: 'grey' };
   return bid.status === 'withdrawn' ? outcomePill('withdrawn') : { label: 'Current', tone: 'green' };
 }
 

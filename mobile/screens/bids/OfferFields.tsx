@@ -1,4 +1,4 @@
-import { textLimits, type OfferedTender } from '@tender/models';
+import { textLimits, type PublishedTender } from '@tender/models';
 import { memo } from 'react';
 import type { Control } from 'react-hook-form';
 
@@ -8,13 +8,23 @@ import { Across, Lines } from '@/components/layout/Lines';
 import { quantityText } from '@/components/tenders/wording';
 import { AppText } from '@/components/ui/AppText';
 import type { BidFormOutput, BidFormValues } from '@/hooks/bids/bidFormValues';
+import type { Sender } from '@/hooks/bids/sender';
 import { moneyText } from '@/utils/numberText';
 
 interface FieldsProps {
   control: Control<BidFormValues, unknown, BidFormOutput>;
 }
 
-export function PriceField({ control, tender, total }: FieldsProps & { tender: OfferedTender; total: number | null }) {
+export function SupplierNameField({ control, sender }: FieldsProps & { sender: Sender }) {
+  if (sender.supplierName === undefined) return null;
+  return <TextField control={control} name="supplierName" label="Supplier" required />;
+}
+
+export function PriceField({
+  control,
+  tender,
+  total,
+}: FieldsProps & { tender: PublishedTender; total: number | null }) {
   const isOverBudget = total !== null && tender.budget !== null && total > tender.budget;
   return (
     <>
@@ -36,7 +46,10 @@ export function PriceField({ control, tender, total }: FieldsProps & { tender: O
   );
 }
 
-export const ConditionFields = memo(function ConditionFields({ control }: FieldsProps) {
+export const ConditionFields = memo(function ConditionFields({
+  control,
+  validFrom,
+}: FieldsProps & { validFrom: string }) {
   return (
     <>
       <Across top gap="md">
@@ -57,7 +70,7 @@ export const ConditionFields = memo(function ConditionFields({ control }: Fields
             label="Validity days"
             required
             inputMode="numeric"
-            hint="From the deadline."
+            hint={validFrom}
           />
         </Lines>
       </Across>

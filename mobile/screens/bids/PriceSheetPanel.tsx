@@ -1,4 +1,4 @@
-import { counted, coverageText, type OfferedTender, type PriceSheetReading } from '@tender/models';
+import { counted, coverageText, type PriceSheetReading } from '@tender/models';
 
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { PushButton } from '@/components/buttons/PushButton';
@@ -8,6 +8,7 @@ import { RowRemarks } from '@/components/items/RowRemarks';
 import { Across } from '@/components/layout/Lines';
 import { AppText } from '@/components/ui/AppText';
 import { FailureNote } from '@/components/ui/FailureNote';
+import type { Sender, SenderWords } from '@/hooks/bids/sender';
 import { usePriceSheet, type PriceSheet } from '@/hooks/bids/usePriceSheet';
 import type { Pricing } from '@/hooks/bids/usePricing';
 import type { FormLine } from '@/utils/typedLines';
@@ -16,10 +17,12 @@ function ReadingDialog({
   reading,
   lines,
   sheet,
+  words,
 }: {
   reading: PriceSheetReading;
   lines: FormLine[];
   sheet: PriceSheet;
+  words: SenderWords;
 }) {
   const { prices, problems } = reading;
   const read = prices.filter(({ unitPrice }) => unitPrice !== null).length;
@@ -34,7 +37,7 @@ function ReadingDialog({
     >
       <AppText centred>
         {typed > 0 && `It replaces the ${counted(typed, 'line')} that the form holds now. `}
-        Nothing goes to the buyer until you send your bid.
+        {words.sheetIsUnsent}
       </AppText>
       <RowRemarks tone="amber" title="Rows to check" remarks={problems} />
     </Dialog>
@@ -42,7 +45,7 @@ function ReadingDialog({
 }
 
 /** The way to price a list in a spreadsheet. */
-export function PriceSheetPanel({ tender, pricing }: { tender: OfferedTender; pricing: Pricing }) {
+export function PriceSheetPanel({ sender: { tender, words }, pricing }: { sender: Sender; pricing: Pricing }) {
   const sheet = usePriceSheet(tender, pricing);
   const { download, upload, reading } = sheet;
   return (
@@ -53,7 +56,9 @@ export function PriceSheetPanel({ tender, pricing }: { tender: OfferedTender; pr
       </Across>
       <FailureNote failure={upload.failure} />
       {reading?.question && <MarkDialog question={reading.question} answer={upload.run} cancel={sheet.dismiss} />}
-      {reading?.question === null && <ReadingDialog reading={reading} lines={pricing.lines} sheet={sheet} />}
+      {reading?.question === null && (
+        <ReadingDialog reading={reading} lines={pricing.lines} sheet={sheet} words={words} />
+      )}
     </>
   );
 }

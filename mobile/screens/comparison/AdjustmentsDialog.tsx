@@ -1,4 +1,4 @@
-import { MAX_ADJUSTMENTS, nameAndCity } from '@tender/models';
+import { MAX_ADJUSTMENTS, bidderName } from '@tender/models';
 import { useController, useFieldArray } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -82,7 +82,7 @@ export function AdjustmentsDialog({ tender, bid, onClose }: AssessingProps) {
   const { control } = entry.form;
   const { fields, append, remove } = useFieldArray({ control, name: 'adjustments' });
   return (
-    <ConfirmDialog title={`Adjust ${nameAndCity(bid.supplier)}`} confirmLabel="Save" task={entry} onClose={onClose}>
+    <ConfirmDialog title={`Adjust ${bidderName(bid)}`} confirmLabel="Save" task={entry} onClose={onClose}>
       <AppText kind="small" tone="secondary">
         Add what this bid leaves you to pay, and subtract what it gives beyond the others. That counts for Best value
         only. The price stays, and the supplier is not told.

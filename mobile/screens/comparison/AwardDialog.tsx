@@ -3,8 +3,8 @@ import {
   isComparable,
   isPartBid,
   moneyDifference,
-  nameAndCity,
   offerAmong,
+  bidderName,
   partCoverage,
   sortBids,
   valueCost,
@@ -49,7 +49,7 @@ export function AwardDialog({
   return (
     <ConfirmDialog
       icon="emoji-events"
-      title={`Award to ${nameAndCity(bid.supplier)}?`}
+      title={`Award to ${bidderName(bid)}?`}
       confirmLabel="Award"
       task={entry}
       onClose={onClose}
@@ -74,7 +74,7 @@ export function AwardDialog({
         <Callout
           icon="compare-arrows"
           title={differenceText(bid, lowest)}
-          text={`Against the lowest ${bids.every(({ counts }) => counts) ? 'bid' : 'remaining bid'}, from ${nameAndCity(lowest.supplier)}.`}
+          text={`Against the lowest ${bids.every(({ counts }) => counts) ? 'bid' : 'remaining bid'}, from ${bidderName(lowest)}.`}
         >
           {bid.adjustments.length + lowest.adjustments.length > 0 && (
             <AppText kind="small" tone="teal" bold>
@@ -89,7 +89,7 @@ export function AwardDialog({
         tender={tender}
         onConfirm={() => navigation.navigate('Thread', { id: tender.id, bidId: bid.id })}
       />
-      <AwardFields control={entry.form.control} tender={tender} winners={[bid]} hasLosers={bids.length > 1} />
+      <AwardFields control={entry.form.control} tender={tender} bids={bids} winners={[bid]} />
     </ConfirmDialog>
   );
 }

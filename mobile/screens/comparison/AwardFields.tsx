@@ -1,6 +1,9 @@
 import {
+  holdsAward,
+  quoted,
   roundStage,
   validityState,
+  WENT_OUTSIDE,
   type AwardInput,
   type ComparedBid,
   type PublishedTenderDetail,
@@ -15,18 +18,30 @@ import { useClock } from '@/hooks/core/useClock';
 interface AwardFieldsProps {
   control: Control<AwardInput>;
   tender: PublishedTenderDetail;
+  bids: ComparedBid[];
   winners: ComparedBid[];
-  hasLosers: boolean;
 }
 
 /** What a buyer confirms and writes with any award. */
-export function AwardFields({ control, tender, winners, hasLosers }: AwardFieldsProps) {
+export function AwardFields({ control, tender, bids, winners }: AwardFieldsProps) {
+  const isReadByLosers = bids.some(
+    (bid) =>
+      !bid.enteredByBuyer &&
+      !holdsAward(bid) &&
+      !bid.fellThrough &&
+      !winners.some(({ id }) => id === bid.id || id === bid.firstBidId),
+  );
+  // With a further award, those who lost have been told already.
+  const hasLosers = isReadByLosers && tender.status === 'evaluating';
   const ends = winners.map(({ validUntil }) => Date.parse(validUntil));
   const hasExpired = useClock((now) => validityState(Math.min(...ends), now) === 'expired');
   return (
     <>
       {roundStage(tender) === 'pending' && (
         <Callout tone="amber" icon="replay" text="This calls off the final round. Its offers are never opened." />
+      )}
+      {isReadByLosers && winners.some(({ enteredByBuyer }) => enteredByBuyer) && (
+        <Callout title="Those who lost will read" text={quoted(WENT_OUTSIDE)} />
       )}
       {hasExpired && (
         <CheckField

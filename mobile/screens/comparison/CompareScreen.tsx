@@ -19,6 +19,8 @@ import { usePicking } from '@/hooks/comparison/usePicking';
 import { useRecord } from '@/hooks/comparison/useRecord';
 import { useSteadyCallback } from '@/hooks/core/useSteadyCallback';
 import type { StackProps } from '@/navigation/routes';
+import { EnterQuote } from '@/screens/quotes/EnterQuote';
+import { QuotePrompts } from '@/screens/quotes/QuoteNotes';
 import { AskFinalOffers } from '@/screens/rounds/AskFinalOffers';
 import { RoundResult } from '@/screens/rounds/RoundResult';
 import { OnwardNotes } from '@/screens/tenders/PartNotes';
@@ -47,9 +49,9 @@ function Comparison({ tender, bids, navigation, route: { params } }: Opened & St
   const openBid = (bid: ComparedBid): void => navigation.navigate('OpenedBid', { ...params, bidId: bid.id });
   const actions: Record<BidAction, (bid: ComparedBid) => void> = {
     openBid,
-    // A deleted supplier has no profile.
+    // A quote and a deleted supplier have no profile.
     openSupplier: (bid) =>
-      bid.supplier.deleted ? openBid(bid) : navigation.navigate('Supplier', { id: bid.supplierId }),
+      bid.supplierId && !bid.supplier.deleted ? navigation.navigate('Supplier', { id: bid.supplierId }) : openBid(bid),
     explain: (bid) => setExplainedId(bid.id),
     toggleAside: asideToggle.run,
     award: setAwarding,
@@ -84,6 +86,7 @@ function Comparison({ tender, bids, navigation, route: { params } }: Opened & St
       {tender.status === 'evaluating' && bids.every(isSetAside) && bids.some((bid) => canAssess(bid, tender)) && (
         <Callout tone="amber" text="Every bid is set aside. Bring one back to award it, or cancel the tender." />
       )}
+      <QuotePrompts tender={tender} navigation={navigation} />
       <RunnerUpPanel tender={tender} bids={sorting.sorted} onAward={setAwarding} />
       {tender.freedItemIds.length + unboughtCount(tender) > 0 && (
         <OpenItems tender={tender} bids={bids} navigation={navigation} />
@@ -111,6 +114,7 @@ function Comparison({ tender, bids, navigation, route: { params } }: Opened & St
           onPress={record.spreadsheet.run}
         />
         <AskFinalOffers tender={tender} bids={bids} navigation={navigation} />
+        {tender.status === 'evaluating' && <EnterQuote tender={tender} navigation={navigation} />}
       </LinkRow>
       <SortControls sorting={sorting} currency={tender.currency} />
     </>
@@ -162,8 +166,14 @@ function Comparison({ tender, bids, navigation, route: { params } }: Opened & St
 }
 
 export function CompareScreen({ navigation, route }: StackProps<'Compare'>) {
+  const quotes = (tender: Opened['tender']) => (
+    <>
+      <QuotePrompts tender={tender} navigation={navigation} />
+      <EnterQuote tender={tender} navigation={navigation} />
+    </>
+  );
   return (
-    <OpenedBids tenderId={route.params.id}>
+    <OpenedBids tenderId={route.params.id} beside={quotes}>
       {(opened) => <Comparison {...opened} navigation={navigation} route={route} />}
     </OpenedBids>
   );

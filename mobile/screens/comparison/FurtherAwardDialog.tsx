@@ -2,7 +2,8 @@ import {
   counted,
   holdsAward,
   moneySum,
-  nameAndCity,
+  bidderName,
+  type ComparedBid,
   type LinesOffer,
   type PublishedTenderDetail,
 } from '@tender/models';
@@ -20,12 +21,13 @@ import { AwardFields } from './AwardFields';
 
 interface FurtherAwardDialogProps {
   tender: PublishedTenderDetail;
+  bids: ComparedBid[];
   offer: LinesOffer<ItemRow>;
   navigation: Navigation;
   onClose: () => void;
 }
 
-export function FurtherAwardDialog({ tender, offer, navigation, onClose }: FurtherAwardDialogProps) {
+export function FurtherAwardDialog({ tender, bids, offer, navigation, onClose }: FurtherAwardDialogProps) {
   const { bid, lines: rows, price } = offer;
   const { id, awards, budget, currency } = tender;
   const items = rows.map(({ itemId }) => ({ itemId, bidId: bid.id }));
@@ -36,7 +38,7 @@ export function FurtherAwardDialog({ tender, offer, navigation, onClose }: Furth
   return (
     <ConfirmDialog
       icon="emoji-events"
-      title={`Award ${counted(rows.length, 'item')} to ${nameAndCity(bid.supplier)}?`}
+      title={`Award ${counted(rows.length, 'item')} to ${bidderName(bid)}?`}
       confirmLabel="Award"
       task={entry}
       onClose={onClose}
@@ -59,7 +61,7 @@ export function FurtherAwardDialog({ tender, offer, navigation, onClose }: Furth
         tender={tender}
         onConfirm={() => navigation.navigate('Thread', { id, bidId: bid.id })}
       />
-      <AwardFields control={entry.form.control} tender={tender} winners={[bid]} hasLosers={false} />
+      <AwardFields control={entry.form.control} tender={tender} bids={bids} winners={[bid]} />
     </ConfirmDialog>
   );
 }

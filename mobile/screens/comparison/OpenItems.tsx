@@ -7,6 +7,7 @@ import { Pending } from '@/components/layout/Loaded';
 import { AppText } from '@/components/ui/AppText';
 import { usePriceGrid } from '@/hooks/comparison/usePriceGrid';
 import type { Navigation } from '@/navigation/routes';
+import { EnterQuote } from '@/screens/quotes/EnterQuote';
 import { itemNamesText, type ItemRow } from '@/utils/gridRows';
 
 import { FurtherAwardDialog } from './FurtherAwardDialog';
@@ -48,9 +49,11 @@ function Offers({ tender, bids, rows, kind, navigation }: OffersProps) {
           onAward={() => setTakerId(bid.id)}
         />
       ))}
+      {kind === 'freed' && <EnterQuote tender={tender} navigation={navigation} />}
       {taken && (
         <FurtherAwardDialog
           tender={tender}
+          bids={bids}
           offer={taken}
           navigation={navigation}
           onClose={() => setTakerId(undefined)}

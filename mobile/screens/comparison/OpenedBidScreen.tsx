@@ -3,8 +3,8 @@ import {
   canWinWhole,
   hasPublishedTerms,
   isSetAside,
-  nameAndCity,
   offerAmong,
+  bidderName,
   SET_ASIDE,
   type BidDetail,
   type ComparedBid,
@@ -39,6 +39,7 @@ import { useOfflineBlock } from '@/hooks/core/useOffline';
 import { useItems } from '@/hooks/items/useItems';
 import { useTender } from '@/hooks/tenders/useTender';
 import type { StackProps } from '@/navigation/routes';
+import { QuoteOrigin } from '@/screens/quotes/QuoteNotes';
 import { moneyText } from '@/utils/numberText';
 
 import { AssessmentPanel } from './AssessmentPanel';
@@ -66,6 +67,7 @@ function OpenedBid({ tender, bids, navigation, route: { params } }: Opened & Sta
   if (!found) return <NoSuchBid tenderId={tender.id} navigation={navigation} />;
   const { offer: bid, standing } = found;
   const first = standing.firstOffer;
+  const { supplierId } = bid;
 
   const openThread = (): void => navigation.navigate('Thread', { id: tender.id, bidId });
   const footer = canWinWhole(bid) && (
@@ -80,25 +82,27 @@ function OpenedBid({ tender, bids, navigation, route: { params } }: Opened & Sta
           <Columns>
             <Pane>
               <Panel
-                title={nameAndCity(bid.supplier)}
+                title={bidderName(bid)}
                 aside={
                   isSetAside(bid) && !bid.fellThrough ? (
                     <Pill label={SET_ASIDE} tone="grey" />
                   ) : (
-                    <Pill {...outcomePill(bid.outcome)} />
+                    !(bid.enteredByBuyer && bid.outcome === 'submitted') && <Pill {...outcomePill(bid.outcome)} />
                   )
                 }
               >
-                <Across wrap spread>
-                  <RatingLabel rating={bid.supplier} />
-                  {!bid.supplier.deleted && (
-                    <LinkButton
-                      icon="storefront"
-                      label="Profile and reviews"
-                      onPress={() => navigation.navigate('Supplier', { id: bid.supplierId })}
-                    />
-                  )}
-                </Across>
+                {supplierId && (
+                  <Across wrap spread>
+                    <RatingLabel rating={bid.supplier} />
+                    {!bid.supplier.deleted && (
+                      <LinkButton
+                        icon="storefront"
+                        label="Profile and reviews"
+                        onPress={() => navigation.navigate('Supplier', { id: supplierId })}
+                      />
+                    )}
+                  </Across>
+                )}
                 <Across wrap gap="xs">
                   {merits.map((mark) => bid[mark] && <Pill key={mark} label={bidMarks[mark]} tone={markTones[mark]} />)}
                 </Across>
@@ -123,12 +127,16 @@ function OpenedBid({ tender, bids, navigation, route: { params } }: Opened & Sta
               )}
               <FlagNotes bid={bid} tender={tender} onConfirm={openThread} />
               <AssessmentPanel tender={tender} bid={standing} dayValue={dayValueOf(params, tender.currency)} />
-              <Panel title="Receipt">
-                <ReceiptStamp receipt={detail.receipt} />
-                <AppText kind="small" tone="secondary">
-                  The supplier holds the same time and fingerprint. If yours match, what was opened is what was sent.
-                </AppText>
-              </Panel>
+              {bid.enteredByBuyer ? (
+                <QuoteOrigin tender={tender} quoteId={bid.id} navigation={navigation} />
+              ) : (
+                <Panel title="Receipt">
+                  <ReceiptStamp receipt={detail.receipt} />
+                  <AppText kind="small" tone="secondary">
+                    The supplier holds the same time and fingerprint. If yours match, what was opened is what was sent.
+                  </AppText>
+                </Panel>
+              )}
             </Pane>
           </Columns>
           {awarding && (

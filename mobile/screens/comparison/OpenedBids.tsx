@@ -14,11 +14,18 @@ export interface Opened {
   bids: ComparedBid[];
 }
 
+interface OpenedBidsProps {
+  tenderId: string;
+  /** Stands with the word that no bids arrived. */
+  beside?: (tender: PublishedTenderDetail) => ReactNode;
+  children: (opened: Opened) => ReactNode;
+}
+
 /**
  * What the comparison's screens stand on: a tender and its opened bids, or the reason that there are none to show.
  * A purchase has one comparison, so a final round's id gives that of its first round.
  */
-export function OpenedBids({ tenderId, children }: { tenderId: string; children: (opened: Opened) => ReactNode }) {
+export function OpenedBids({ tenderId, beside, children }: OpenedBidsProps) {
   const named = useTender<OwnTenderDetail>(tenderId);
   const firstId = named.data?.followUpKind === 'final_round' ? named.data.follows : null;
   const first = useTender<OwnTenderDetail>(firstId ?? undefined);
@@ -29,6 +36,7 @@ export function OpenedBids({ tenderId, children }: { tenderId: string; children:
       children({ tender, bids })
     ) : (
       <ScreenShell>
+        {beside?.(tender)}
         <EmptyNotice icon="inbox" title="No bids arrived" text="Duplicate the tender to try again, or cancel it." />
       </ScreenShell>
     );

@@ -1,4 +1,4 @@
-import { nameAndCity, type ComparedBid, type PublishedTender } from '@tender/models';
+import { bidderName, type ComparedBid, type PublishedTender } from '@tender/models';
 
 import { PushButton } from '@/components/buttons/PushButton';
 import { FlagNotes, SupplierNote } from '@/components/comparison/FlagNotes';
@@ -23,7 +23,7 @@ export function RemarksDialog({ tender, bid, dayValue, onOpenBid, onOpenThread, 
   };
   return (
     <Dialog
-      title={nameAndCity(bid.supplier)}
+      title={bidderName(bid)}
       onClose={onClose}
       buttons={<PushButton label="Open the bid" onPress={leaveFor(onOpenBid)} />}
     >

@@ -1,4 +1,4 @@
-import { nameAndCity, SET_ASIDE, type ComparedBid, type OwnTenderDetail } from '@tender/models';
+import { bidderName, SET_ASIDE, type ComparedBid, type OwnTenderDetail } from '@tender/models';
 
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { PrivateReasonField } from '@/components/form/PrivateReasonField';
@@ -15,7 +15,7 @@ export function SetAsideDialog({ tender, bid, onClose }: AssessingProps) {
   return (
     <ConfirmDialog
       icon="block"
-      title={`${SET_ASIDE} ${nameAndCity(bid.supplier)}?`}
+      title={`${SET_ASIDE} ${bidderName(bid)}?`}
       text="It moves to the foot, counts in no figure, and cannot be awarded. You can bring it back until the award."
       confirmLabel={SET_ASIDE}
       task={entry}

@@ -1,4 +1,4 @@
-import { counted, nameAndCity } from '@tender/models';
+import { counted, bidderName } from '@tender/models';
 
 import { FlagNotes, OverBudgetNote, SupplierNote } from '@/components/comparison/FlagNotes';
 import { LabelValue } from '@/components/data/LabelValue';
@@ -42,7 +42,7 @@ export function SplitAwardDialog({ tender, bids, rows, split, navigation, onClos
       </AppText>
       {winners.map(({ bid, price, lines }) => (
         <Lines key={bid.id} gap="xs">
-          <AppText bold>{nameAndCity(bid.supplier)}</AppText>
+          <AppText bold>{bidderName(bid)}</AppText>
           <LabelValue
             small
             label={`${counted(lines.length, 'item')}, in ${counted(bid.deliveryDays, 'day')}`}
@@ -73,12 +73,7 @@ export function SplitAwardDialog({ tender, bids, rows, split, navigation, onClos
       {budget !== null && split.total > budget && (
         <OverBudgetNote price={split.total} budget={budget} currency={currency} />
       )}
-      <AwardFields
-        control={entry.form.control}
-        tender={tender}
-        winners={winners.map(({ bid }) => bid)}
-        hasLosers={bids.length > winners.length}
-      />
+      <AwardFields control={entry.form.control} tender={tender} winners={winners.map(({ bid }) => bid)} bids={bids} />
     </ConfirmDialog>
   );
 }

@@ -1,25 +1,19 @@
-import type { OfferedTender } from '@tender/models';
 import type { ReactNode } from 'react';
 
 import { Callout } from '@/components/ui/Callout';
-import { carriedBid } from '@/hooks/bids/bidFormValues';
+import type { Sender } from '@/hooks/bids/sender';
 
 interface CarriedBidNoteProps {
-  tender: OfferedTender;
+  sender: Sender;
   /** Says which prices are still to be given, if any are. */
   missing: string | false;
   children?: ReactNode;
 }
 
-export function CarriedBidNote({ tender, missing, children }: CarriedBidNoteProps) {
-  if (!carriedBid(tender)) return null;
+export function CarriedBidNote({ sender: { carried }, missing, children }: CarriedBidNoteProps) {
+  if (!carried) return null;
   return (
-    <Callout
-      tone={missing ? 'amber' : 'teal'}
-      icon="restore"
-      title={`Filled in from your ${tender.followUpKind === 'final_round' ? 'first offer' : 'earlier bid'}`}
-      text={missing || 'Check it, then send it.'}
-    >
+    <Callout tone={missing ? 'amber' : 'teal'} icon="restore" title={carried.title} text={missing || carried.text}>
       {children}
     </Callout>
   );

@@ -1,4 +1,5 @@
 import { hasPublishedTerms, type Invitee, type InviteePage, type OwnTenderDetail } from '@tender/models';
+import type { ReactNode } from 'react';
 
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { Panel } from '@/components/data/Panel';
@@ -28,9 +29,13 @@ interface InviteListPanelProps {
   tender: OwnTenderDetail;
   list: InviteList;
   onSupplier: (id: string) => void;
+  /** A further link on an invitee's row. */
+  linkFor: (invitee: Invitee) => ReactNode;
+  /** Stands at the foot. */
+  children: ReactNode;
 }
 
-export function InviteListPanel({ tender, list, onSupplier }: InviteListPanelProps) {
+export function InviteListPanel({ tender, list, onSupplier, linkFor, children }: InviteListPanelProps) {
   const totals = list.data?.totals;
   const isRunning = hasPublishedTerms(tender) && tender.status === 'published';
   return (
@@ -46,10 +51,17 @@ export function InviteListPanel({ tender, list, onSupplier }: InviteListPanelPro
         renderItem={(invitee) => (
           <InviteeRow invitee={invitee} onSupplier={onSupplier}>
             {tender.status === 'draft' && <TakeOffLink invitee={invitee} />}
-            {isRunning && <InviteeActions tender={tender} invitee={invitee} />}
+            {isRunning ? (
+              <InviteeActions tender={tender} invitee={invitee}>
+                {linkFor(invitee)}
+              </InviteeActions>
+            ) : (
+              linkFor(invitee)
+            )}
           </InviteeRow>
         )}
       />
+      {children}
     </Panel>
   );
 }

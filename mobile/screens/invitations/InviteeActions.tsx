@@ -1,5 +1,5 @@
 import { isolated, type Invitee, type PublishedTenderDetail } from '@tender/models';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { LinkRow } from '@/components/buttons/LinkRow';
@@ -26,7 +26,15 @@ function HandoverNote({ handover: { message, mail, share } }: { handover: Handov
 }
 
 /** The likely next step is in view. The other things that can be done with a link are under More. */
-export function InviteeActions({ tender, invitee }: { tender: PublishedTenderDetail; invitee: Invitee }) {
+export function InviteeActions({
+  tender,
+  invitee,
+  children,
+}: {
+  tender: PublishedTenderDetail;
+  invitee: Invitee;
+  children: ReactNode;
+}) {
   const { name, status, supplierId } = invitee;
   const [showsMore, setShowsMore] = useState(false);
   const [dialog, setDialog] = useState<'renew' | 'revoke'>();
@@ -69,6 +77,7 @@ export function InviteeActions({ tender, invitee }: { tender: PublishedTenderDet
             onPress={remind.run}
           />
         )}
+        {children}
         {hasLiveLink && (
           <LinkButton
             icon={showsMore ? 'expand-less' : 'expand-more'}

@@ -87,7 +87,7 @@ function BuyerThread({ id, bidId, navigation }: { id: string; bidId: string; nav
     <OpenedBids tenderId={id}>
       {({ tender, bids }) => {
         const bid = offerAmong(bids, bidId)?.standing;
-        if (!bid) return <NoSuchBid tenderId={id} navigation={navigation} />;
+        if (!bid || bid.enteredByBuyer) return <NoSuchBid tenderId={id} navigation={navigation} />;
         return <Thread tender={tender} bidId={bidId} other={bid.supplier} />;
       }}
     </OpenedBids>

@@ -1,28 +1,25 @@
-import { MAX_ANSWER, type Requirement } from '@tender/models';
+import { MAX_ANSWER } from '@tender/models';
 import type { Control } from 'react-hook-form';
 
 import { Panel } from '@/components/data/Panel';
 import { RadioField } from '@/components/form/RadioField';
 import { TextField } from '@/components/form/TextField';
 import type { BidFormOutput, BidFormValues } from '@/hooks/bids/bidFormValues';
+import type { Sender } from '@/hooks/bids/sender';
 import { answerName } from '@/hooks/requirements/answerFields';
-
-const yesOrNo = [
-  { value: 'yes', label: 'Yes' },
-  {
-    value: 'no',
-    label: 'No',
-    hint: 'You can still bid. Your bid will be flagged to the buyer as missing a must-have.',
-  },
-];
 
 interface AnswerFieldsProps {
   control: Control<BidFormValues, unknown, BidFormOutput>;
-  requirements: Requirement[];
+  sender: Sender;
 }
 
-export function AnswerFields({ control, requirements }: AnswerFieldsProps) {
+export function AnswerFields({ control, sender: { tender, words } }: AnswerFieldsProps) {
+  const { requirements } = tender;
   if (requirements.length === 0) return null;
+  const yesOrNo = [
+    { value: 'yes', label: 'Yes' },
+    { value: 'no', label: 'No', hint: words.missedMustHave },
+  ];
   return (
     <Panel title="Requirements">
       {requirements.map((requirement) => {

@@ -50,6 +50,16 @@ export function ReviewScreen({ navigation, route }: StackProps<'Review'>) {
     const meant = tender.awards.filter((award) => (bidId ?? award.bidId) === award.bidId);
     const award = meant.find(awaitsReview);
     if (award) return <ReviewForm key={award.bidId} tender={tender} award={award} onLeave={leave} />;
+    if (meant.length > 0 && meant.every(({ enteredByBuyer }) => enteredByBuyer))
+      return (
+        <ScreenShell>
+          <EmptyNotice
+            icon="star"
+            title="A quote takes no review"
+            action={{ label: 'Back to the tender', onPress: leave }}
+          />
+        </ScreenShell>
+      );
     const subject = tender.awards.length > 1 ? 'order' : 'tender';
     return (
       <ScreenShell>

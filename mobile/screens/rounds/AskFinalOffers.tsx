@@ -24,7 +24,7 @@ function ShortlistDialog({ tender, bids, navigation, onClose }: AskingProps & { 
     fieldState,
   } = useController({ control: entry.form.control, name: 'bidIds' });
   // A bid that is set aside elsewhere after it was ticked stays in view, so that it can be unticked.
-  const candidates = bids.filter((bid) => bid.canWin || chosen.includes(bid.id));
+  const candidates = bids.filter((bid) => (bid.canWin && !bid.enteredByBuyer) || chosen.includes(bid.id));
 
   return (
     <FinalRoundDialog entry={entry} onClose={onClose}>
@@ -49,7 +49,7 @@ export function AskFinalOffers(props: AskingProps) {
   const [asking, setAsking] = useState(false);
   return (
     <>
-      {roundStage(tender) === 'none' && bids.some(canWinWhole) && (
+      {roundStage(tender) === 'none' && bids.some((bid) => canWinWhole(bid) && !bid.enteredByBuyer) && (
         <LinkButton icon="replay" label="Ask for final offers" onPress={() => setAsking(true)} />
       )}
       {asking && <ShortlistDialog {...props} onClose={() => setAsking(false)} />}

@@ -51,13 +51,17 @@ function Order({ tender, award }: Pick<AwardSectionProps, 'tender' | 'award'>) {
 export function AwardSection({ tender, award, navigation, onComplete, onReview, onFallThrough }: AwardSectionProps) {
   const { supplierId, supplierName, deliveredAt, review } = award;
   const isSplit = !isSoleAward(tender);
-  const held = tender.awards.filter((each) => each.supplierId === supplierId);
+  const held = tender.awards.filter((each) =>
+    supplierId ? each.supplierId === supplierId : each.bidId === award.bidId,
+  );
   const name = held.length > 1 ? `${supplierName}, ${award.number}` : supplierName;
+  const profile =
+    supplierId && !award.supplierDeleted ? () => navigation.navigate('Supplier', { id: supplierId }) : undefined;
   return (
     <>
-      <AwardPanel tender={tender} award={award} onSupplier={() => navigation.navigate('Supplier', { id: supplierId })}>
+      <AwardPanel tender={tender} award={award} onSupplier={profile}>
         {tender.itemCount > 0 && <Order tender={tender} award={award} />}
-        {isSplit && !(deliveredAt && review) && (
+        {isSplit && (!deliveredAt || awaitsReview(award)) && (
           <ButtonRow>
             {!deliveredAt && (
               <PushButton icon="done-all" label="Complete" spokenLabel={`Complete ${name}`} onPress={onComplete} />

@@ -4,6 +4,8 @@ import {
   editRefusal,
   hasPublishedTerms,
   isLeftBehind,
+  offerCount,
+  takesQuotes,
   type Award,
   type OwnTenderDetail,
 } from '@tender/models';
@@ -14,14 +16,16 @@ import { LinkButton } from '@/components/buttons/LinkButton';
 import { LinkRow } from '@/components/buttons/LinkRow';
 import { PushButton } from '@/components/buttons/PushButton';
 import { Fact } from '@/components/data/Fact';
-import { isSoleAward } from '@/components/tenders/AwardPanel';
+import { isSoleAward, lacksReview } from '@/components/tenders/AwardPanel';
 import { BuyerStanding } from '@/components/tenders/BuyerStanding';
 import { CancelledNote } from '@/components/tenders/CancelledNote';
 import { SealedPanel } from '@/components/tenders/SealedPanel';
 import { StruckAwardPanel } from '@/components/tenders/StruckAwardPanel';
 import { TenderHeading } from '@/components/tenders/TenderHeading';
+import { offersText } from '@/components/tenders/wording';
 import { Callout } from '@/components/ui/Callout';
 import { useInvitees } from '@/hooks/invitations/useInvitees';
+import { useQuotes } from '@/hooks/quotes/useQuotes';
 import { useDuplication } from '@/hooks/tenders/useTenderSteps';
 import type { Navigation, StackProps } from '@/navigation/routes';
 import { MissingFilesNote } from '@/screens/attachments/MissingFilesNote';
@@ -29,6 +33,8 @@ import { OriginalNote } from '@/screens/corrections/OriginalNote';
 import { InviteListPanel } from '@/screens/invitations/InviteListPanel';
 import { NoticeDialog } from '@/screens/notices/NoticeDialog';
 import { AlertOffer } from '@/screens/notifications/AlertOffer';
+import { awaitsQuote, EnterOtherQuote, EnterTheirQuote } from '@/screens/quotes/EnterQuote';
+import { QuotesPanel } from '@/screens/quotes/QuotesPanel';
 import { FinalistsPanel } from '@/screens/rounds/FinalistsPanel';
 import { PublishRound } from '@/screens/rounds/PublishRound';
 
@@ -81,17 +87,17 @@ function BuyerView({ tender, navigation }: ViewProps) {
   const close = (): void => setDialog(undefined);
   const isPublished = status === 'published';
   const isRound = tender.followUpKind === 'final_round';
+  const isQuoting = !isRound && takesQuotes(tender);
+  const quotes = useQuotes(tender);
 
   return (
     <>
       <TenderHeading tender={tender}>
-        {tender.openedAt !== null && status !== 'evaluating' && (
-          <Fact icon="inbox" text={counted(tender.bidCount, 'bid')} />
-        )}
+        {tender.openedAt !== null && status !== 'evaluating' && <Fact icon="inbox" text={offersText(tender)} />}
         {status === 'cancelled' && <CancelledNote tender={tender} />}
         <BuyerStanding tender={tender} />
         {!editRefusal(tender) && (
-          <MissingFilesNote of="tender" tenderId={id} attached={tender.attachments} onAdd={go('EditTender')} />
+          <MissingFilesNote of="tender" formId={id} attached={tender.attachments} onAdd={go('EditTender')} />
         )}
         <OnwardNotes tender={tender} navigation={navigation} />
         <OriginalNote tender={tender} />
@@ -124,7 +130,7 @@ function BuyerView({ tender, navigation }: ViewProps) {
               onPress={go('Invite')}
             />
           )}
-          {(isRound || (tender.openedAt !== null && tender.bidCount > 0)) && (
+          {(isRound || (tender.openedAt !== null && offerCount(tender) > 0)) && (
             <PushButton
               kind={need === 'award' || tender.freedItemIds.length > 0 ? 'primary' : 'secondary'}
               icon="compare-arrows"
@@ -132,7 +138,7 @@ function BuyerView({ tender, navigation }: ViewProps) {
               onPress={go('Compare')}
             />
           )}
-          {isChoosing && tender.bidCount > tender.struckAwards.length && (
+          {isChoosing && offerCount(tender) > tender.struckAwards.length && (
             <PushButton kind="secondary" label="Award" onPress={go('Compare')} />
           )}
           {sole && need === 'complete' && (
@@ -175,12 +181,21 @@ function BuyerView({ tender, navigation }: ViewProps) {
       {tender.struckAwards.map((award) => (
         <StruckAwardPanel key={award.id} tender={tender} award={award} />
       ))}
+      {tender.quoteCount > 0 && !isRound && <QuotesPanel tender={tender} quotes={quotes} navigation={navigation} />}
       {(status !== 'draft' || inviteList.items.length > 0) && (
         <InviteListPanel
           tender={tender}
           list={inviteList}
           onSupplier={(supplierId) => navigation.navigate('Supplier', { id: supplierId })}
-        />
+          linkFor={(invitee) =>
+            isQuoting &&
+            awaitsQuote(invitee, quotes.data ?? []) && (
+              <EnterTheirQuote tender={tender} invitee={invitee} navigation={navigation} />
+            )
+          }
+        >
+          {isQuoting && <EnterOtherQuote tender={tender} navigation={navigation} />}
+        </InviteListPanel>
       )}
 
       {dialog === 'cancel' && <CancelDialog tender={tender} onClose={close} />}
@@ -202,7 +217,7 @@ function BuyerView({ tender, navigation }: ViewProps) {
           tender={tender}
           award={completing}
           onClose={() => setCompleting(undefined)}
-          onCompleted={() => completing.review || review(completing)}
+          onCompleted={() => lacksReview(completing) && review(completing)}
         />
       )}
     </>

@@ -1,4 +1,4 @@
-import { counted, moneySum, nameAndCity, ordinal, quoted, type OfferedTender } from '@tender/models';
+import { counted, moneySum, nameAndCity, ordinal, quoted, WENT_OUTSIDE, type OfferedTender } from '@tender/models';
 import { useState } from 'react';
 
 import { bidTotalText } from '@/components/bids/OfferList';
@@ -76,7 +76,7 @@ function Standing({ tender }: { tender: OfferedTender }) {
         tone="grey"
         icon="flag"
         title="Your bid was not chosen"
-        text={[rank, message].filter(Boolean).join('\n')}
+        text={[myBid.lostToOutsideOffer && WENT_OUTSIDE, rank, message].filter(Boolean).join('\n')}
       />
     );
   }
@@ -130,7 +130,7 @@ function SupplierView({ tender, navigation }: { tender: OfferedTender; navigatio
         {tender.status === 'published' && myBid && (
           <MissingFilesNote
             of="bid"
-            tenderId={id}
+            formId={id}
             attached={myBid.attachments}
             onAdd={() => navigation.navigate('BidForm', { id })}
           />

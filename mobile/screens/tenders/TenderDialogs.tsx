@@ -63,7 +63,11 @@ export function CompleteDialog({
         control={entry.form.control}
         name="delivery"
         label="Did it come on time?"
-        hint="Optional. It counts towards their public on-time share."
+        hint={
+          award.enteredByBuyer
+            ? 'Optional. It goes into your record.'
+            : 'Optional. It counts towards their public on-time share.'
+        }
         choices={deliveries}
       />
     </ConfirmDialog>

@@ -30,6 +30,8 @@ export interface Write {
   drafts?: SentDraft[];
   /** It makes something new, and what is left of the drafts of these kinds then goes on under that thing's id. */
   handsOver?: string[];
+  /** The id that those drafts have until then, where several such things can be in the making. */
+  handsOverFrom?: string;
   /** For a write that more calls were to follow: what to say if it is confirmed when nobody is left to make them. */
   unfinished?: string;
 }

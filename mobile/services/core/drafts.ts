@@ -68,9 +68,9 @@ export function createDrafts(records: Records<Draft>, writer: Writer): Drafts {
     revise(name, () => undefined);
   }
 
-  writer.outcomes.on('confirmed', ({ drafts = [], handsOver = [] }, answer) => {
+  writer.outcomes.on('confirmed', ({ drafts = [], handsOver = [], handsOverFrom }, answer) => {
     drafts.forEach(end);
-    for (const kind of handsOver) move(draftName(kind), draftName(kind, (answer as { id: string }).id));
+    for (const kind of handsOver) move(draftName(kind, handsOverFrom), draftName(kind, (answer as { id: string }).id));
   });
 
   return {

@@ -30,9 +30,9 @@ const about = ({ id, deadline, bidVersion }: BidTender) => ({
 });
 
 /** A whole offer, and the part of it that an edit sends. */
-interface Offered {
-  whole: BidInput;
-  edits: Partial<BidInput>;
+export interface Offered<Input = BidInput> {
+  whole: Input;
+  edits: Partial<Input>;
 }
 
 /** Edits the live bid or, without one, submits a new one. */

@@ -4,7 +4,7 @@ import type {
   CancellationInput,
   CompletionInput,
   Currency,
-  FallThroughInput,
+  FallThroughRequest,
   FollowUpInput,
   HistoryEntry,
   OwnTenderDetail,
@@ -88,7 +88,7 @@ export const tenderCalls = {
       data: input,
       subject: `delivery ${input.awardId ?? id}`,
     }),
-  fallThrough: (bidId: string, data: FallThroughInput, options?: WriteOptions) =>
+  fallThrough: (bidId: string, data: FallThroughRequest, options?: WriteOptions) =>
     send<OwnTenderDetail>({
       name: 'Striking the award',
       method: 'POST',

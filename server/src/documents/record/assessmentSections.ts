@@ -1,8 +1,7 @@
-import { answerText, costOfWaiting, counted, valueCost, type ComparedBid } from '@tender/models';
+import { answerText, bidderName, costOfWaiting, counted, valueCost, type ComparedBid } from '@tender/models';
 
 import { cells, type Cell, type Section } from './document';
 import type { RecordFacts } from './facts';
-import { bidderName } from './offers';
 
 /** A table with some rows for each bid, or nothing if it has none. */
 function tableByBid(

@@ -5,8 +5,9 @@ import {
   isSetAside,
   marksOf,
   outcomeLabels,
-  SET_ASIDE,
+  placeOf,
   ratingTenths,
+  SET_ASIDE,
   unitPrice,
   unitPriceDecimals,
   validityLabels,
@@ -17,7 +18,7 @@ import {
 
 import { cells, type Cell, type Section } from './document';
 import type { RecordFacts } from './facts';
-import { everyOffer, offerName, placeOf } from './offers';
+import { everyOffer, offerName } from './offers';
 
 type Columns = Record<string, (bid: ComparedBid) => Cell>;
 

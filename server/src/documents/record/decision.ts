@@ -1,8 +1,8 @@
-import { bidSortLabels, counted, coverageText, isSetAside, moneySum, type Award } from '@tender/models';
+import { bidSortLabels, counted, coverageText, isSetAside, moneySum, placeOf, type Award } from '@tender/models';
 
 import { cells, labelled, type Cell, type Section } from './document';
 import type { RecordFacts } from './facts';
-import { offerName, placeOf } from './offers';
+import { offerName } from './offers';
 
 function awardFacts({ tender, bids }: RecordFacts, award: Award): [string, Cell][] {
   return [

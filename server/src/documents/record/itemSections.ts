@@ -4,6 +4,7 @@ import {
   moneyDifference,
   sectionsOf,
   subtotalsOf,
+  winnerName,
   type Basket,
   type Item,
   type PriceTable,
@@ -11,7 +12,7 @@ import {
 
 import { cells, slicesOf, type Cell, type Section } from './document';
 import type { RecordFacts } from './facts';
-import { gridColumns, winnerName } from './offers';
+import { gridColumns } from './offers';
 import { priceTableOf } from '../../features/decision/comparison/grid';
 
 /** What fits across a page, or within a sheet's columns, beside the item's own. */

@@ -1,14 +1,4 @@
-import { ENTERED_BY_YOU, nameAndCity, type Award, type ComparedBid } from '@tender/models';
-
-/** A quote has no city, and its mark stands there. */
-export const placeOf = ({ enteredByBuyer }: { enteredByBuyer?: boolean }, city: string): string =>
-  enteredByBuyer ? ENTERED_BY_YOU : city;
-
-export const bidderName = (bid: ComparedBid): string =>
-  nameAndCity({ orgName: bid.supplier.orgName, city: placeOf(bid, bid.supplier.city) });
-
-export const winnerName = (award: Pick<Award, 'supplierName' | 'supplierCity' | 'enteredByBuyer'>): string =>
-  nameAndCity({ orgName: award.supplierName, city: placeOf(award, award.supplierCity) });
+import { bidderName, type ComparedBid } from '@tender/models';
 
 /** Each standing offer, followed by the first offer that it outdid. */
 export const everyOffer = (bids: ComparedBid[]): ComparedBid[] =>

@@ -1,8 +1,7 @@
-import { nameAndCity, partCoverage, roundSaving } from '@tender/models';
+import { nameAndCity, partCoverage, roundSaving, winnerName } from '@tender/models';
 
 import { cells, type Section } from './document';
 import type { RecordFacts } from './facts';
-import { winnerName } from './offers';
 
 export function struckSections({ tender }: RecordFacts): Section[] {
   const rows = tender.struckAwards.map((award) => [
