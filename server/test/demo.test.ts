@@ -16,5 +16,6 @@ test("the demo's buyer has a tender in every status, a list to compare and a spl
   const listIn = (status) =>
     `/tenders/${tenders.find((tender) => tender.itemCount > 0 && tender.status === status).id}`;
   expect((await buyer.get(`${listIn('evaluating')}/item-prices`)).baskets.length).toBeGreaterThan(2);
+  expect((await buyer.get(listIn('evaluating'))).quoteCount).toBe(1);
   expect((await buyer.get(listIn('awarded'))).awards).toHaveLength(2);
 });
