@@ -49,6 +49,10 @@ const inviteeSchema = z.object({
   status: inviteeStatusSchema,
   reason: z.string().nullable(),
   mail: mailFateSchema.nullable().describe('Of the latest invitation or reminder; null if none was meant for mail.'),
+  heldMail: z
+    .enum(['invitation', 'reminder', 'news'])
+    .optional()
+    .describe('A mail that goes by itself once it can. `mail` says why it waits; news waits for the daily limit.'),
   sentAt: timestamp.nullable().describe('Null while it waits for Publish.'),
   remindedAt: timestamp.nullable(),
   hasBid: z.boolean().optional().describe('Absent until the bids are opened.'),
@@ -60,3 +64,13 @@ export type InviteePage = z.infer<typeof inviteePageSchema>;
 
 export const reachedInviteeSchema = inviteeSchema.extend({ url: linkToSend });
 export type ReachedInvitee = z.infer<typeof reachedInviteeSchema>;
+
+export const reachSchema = z.object({
+  unreached: z
+    .array(inviteeSchema.pick({ id: true, name: true, email: true }))
+    .describe('The invitees without an account to whom the server cannot mail news now, but for those who declined.'),
+  overLimit: z
+    .number()
+    .describe("Of a draft: how many of the mails that Publish sends would wait for the day's limits."),
+});
+export type Reach = z.infer<typeof reachSchema>;

@@ -21,3 +21,7 @@ export type MailFate = keyof typeof mailFates;
 export const mailFateSchema = z.enum(Object.keys(mailFates) as MailFate[]);
 
 export const isMailed = (fate: MailFate | null): boolean => fate === 'queued' || fate === 'sent';
+
+/** A mail with one of these fates goes by itself once it can. */
+export const isHeldBack = (fate: MailFate | null | undefined): boolean =>
+  fate === 'sender_unconfirmed' || fate === 'daily_limit';

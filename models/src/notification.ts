@@ -81,6 +81,24 @@ export type NotificationKind = keyof typeof notices;
 export const invitingKinds = ['invited', 'reminded', 'reinvited', 'final_round'] as const satisfies NotificationKind[];
 export type InvitingKind = (typeof invitingKinds)[number];
 
+/** These go to a tender's whole audience: by mail to the invitees without an account, too. */
+export type AudienceKind = Extract<
+  NotificationKind,
+  | 'edited'
+  | 'extended'
+  | 'notice_posted'
+  | 'answered'
+  | 'answer_corrected'
+  | 'corrected'
+  | 'cancelled'
+  | 'round_called_off'
+  | 'day_left'
+  | 'hour_left'
+>;
+
+/** These go to the accounts that are named, and to nobody else. */
+export type PersonalKind = Exclude<NotificationKind, AudienceKind>;
+
 /** For those that often come in numbers. Any other is folded into its plain sentence. */
 const repeats: Partial<Record<string, (count: number, title: string) => string>> = {
   bid_received: (count, title) => `${count} sealed bids arrived for ${title}.`,

@@ -6,6 +6,7 @@ import { DAY } from '@tender/models';
 import type { TenderChange } from './change';
 import type { Context } from './context';
 import { deleteInSlices } from '../platform/database/slices';
+import type { Db } from '../platform/database/tables';
 
 /**
  * Each is counted by itself. Were contacts and accounts counted together, a buyer could learn from a cap which account
@@ -18,20 +19,25 @@ const allowances = {
 } as const;
 type Allowance = keyof typeof allowances;
 
+export interface Spender {
+  db: Db;
+  senderId: string;
+  now: number;
+}
+
+const NEW_ADDRESSES_A_DAY = 200;
+
 /** Anyone can be invited, and then told of each edit. A bidder has asked for its news, and is not counted. */
 const DIGESTS_TO_A_NON_BIDDER = 30;
 
-/** Takes as many of `wanted` as the buyer may still send, counts them as sent, and gives them. */
-export async function spend<Wanted>(
-  change: TenderChange,
+/** As many of `wanted` as the buyer may still send. It counts none of them. */
+export async function affordable<Wanted>(
+  { db, senderId, now }: Spender,
   allowance: Allowance,
   wanted: Wanted[],
   targetOf: (one: Wanted) => string,
 ): Promise<Wanted[]> {
-  if (wanted.length === 0) return [];
-  const { db, now } = change;
   const { inAll, toEach } = allowances[allowance];
-  const { id: senderId } = await change.lockBuyer();
   const recent = await db
     .selectFrom('sendings')
     .select(({ fn }) => ['target', fn.countAll<number>().as('count')])
@@ -50,8 +56,54 @@ export async function spend<Wanted>(
     counts.set(target, count + 1);
     allowed.push(one);
   }
+  return allowed;
+}
+
+/** Takes as many of `wanted` as the buyer may still send, counts them as sent, and gives them. */
+export async function spend<Wanted>(
+  change: TenderChange,
+  allowance: Allowance,
+  wanted: Wanted[],
+  targetOf: (one: Wanted) => string,
+): Promise<Wanted[]> {
+  if (wanted.length === 0) return [];
+  const { db, now } = change;
+  const { id: senderId } = await change.lockBuyer();
+  const allowed = await affordable({ db, senderId, now }, allowance, wanted, targetOf);
   const rows = allowed.map((one) => ({ id: randomUUID(), senderId, allowance, target: targetOf(one), sentAt: now }));
   if (rows.length > 0) await db.insertInto('sendings').values(rows).execute();
+  return allowed;
+}
+
+/** Beside her allowance of mails, a buyer reaches only so many addresses a day that she has never mailed. */
+export async function reachable<Wanted extends { mailbox: string }>(
+  { db, senderId, now }: Spender,
+  wanted: Wanted[],
+): Promise<Wanted[]> {
+  if (wanted.length === 0) return [];
+  const mailboxes = [...new Set(wanted.map(({ mailbox }) => mailbox))];
+  const hers = db.selectFrom('knownMailboxes').select('mailbox').where('senderId', '=', senderId);
+  const known = new Set((await hers.where('mailbox', 'in', mailboxes).execute()).map(({ mailbox }) => mailbox));
+  const left = NEW_ADDRESSES_A_DAY - (await hers.where('firstMailedAt', '>', now - DAY).execute()).length;
+  const tooMany = new Set(mailboxes.filter((mailbox) => !known.has(mailbox)).slice(Math.max(0, left)));
+  return wanted.filter(({ mailbox }) => !tooMany.has(mailbox));
+}
+
+/** `spend`, for any mail to contacts that have claimed no link. */
+export async function spendOnContacts<Wanted extends { mailbox: string }>(
+  change: TenderChange,
+  wanted: Wanted[],
+): Promise<Wanted[]> {
+  const { db, now } = change;
+  const { id: senderId } = await change.lockBuyer();
+  const admitted = await reachable({ db, senderId, now }, wanted);
+  const allowed = await spend(change, 'contactMails', admitted, ({ mailbox }) => mailbox);
+  if (allowed.length === 0) return [];
+  await db
+    .insertInto('knownMailboxes')
+    .values(allowed.map(({ mailbox }) => ({ senderId, mailbox, firstMailedAt: now })))
+    .onConflict((clash) => clash.doNothing())
+    .execute();
   return allowed;
 }
 

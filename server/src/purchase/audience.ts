@@ -1,3 +1,4 @@
+import type { AudienceKind } from '@tender/models';
 import { sql } from 'kysely';
 
 import type { TenderChange } from './change';
@@ -34,7 +35,7 @@ async function replacedBy({ db, tender }: TenderChange): Promise<string[]> {
 }
 
 /** Those whose bid on a corrected tender has to be sent again, or has been. */
-export async function formerBidders(change: TenderChange): Promise<string[]> {
+async function formerBidders(change: TenderChange): Promise<string[]> {
   const ids = await replacedBy(change);
   if (ids.length === 0) return [];
   const bids = suppliersOfBids(change.db).where('tenderId', 'in', ids).where('status', '<>', WITHDRAWN);
@@ -45,9 +46,11 @@ export async function formerBidders(change: TenderChange): Promise<string[]> {
  * Every supplier with an interest in the tender that can still see it: invitees, and whoever has bid, withdrawn or
  * asked, here or on a tender that this one corrects.
  */
-export async function followers(change: TenderChange): Promise<string[]> {
+async function followers(change: TenderChange): Promise<string[]> {
   const { db, tender } = change;
-  if (tender.visibility === 'closed' || tender.publishedAt === null) return invitees(change);
+  if (tender.publishedAt === null) return invitees(change);
+  // A bidder that was taken off is no invitee.
+  if (tender.visibility === 'closed') return [...(await invitees(change)), ...(await bidders(change))];
   const ids = [tender.id, ...(await replacedBy(change))];
   const rows = await db
     .selectFrom('invitations')
@@ -57,4 +60,30 @@ export async function followers(change: TenderChange): Promise<string[]> {
     .union(db.selectFrom('questions').select('askerId as supplierId').where('tenderId', 'in', ids))
     .execute();
   return rows.map(({ supplierId }) => supplierId);
+}
+
+/** Tells all who follow the tender, with or without an account. `textId` names a notice or a question. */
+export async function tellAudience(change: TenderChange, kind: AudienceKind, textId?: string): Promise<void> {
+  await change.broadcast(await followers(change), kind, textId);
+}
+
+/** Tells the buyer, and all who have bid or still may, that the deadline is near. */
+export async function remindAudience(change: TenderChange, kind: 'day_left' | 'hour_left'): Promise<void> {
+  const accounts = [
+    change.tender.buyerId,
+    ...(await bidders(change)),
+    ...(await formerBidders(change)),
+    ...(await invitees(change, { unlessDeclined: true })),
+  ];
+  await change.broadcast(accounts, kind);
+}
+
+/**
+ * Comes after the correction has taken over the links, and before it invites the accounts. A closed correction is for
+ * invitees alone, so to a bidder that was taken off the tender has ended.
+ */
+export async function tellOfCorrection(correction: TenderChange, original: TenderChange): Promise<void> {
+  const isOpen = original.tender.visibility === 'open';
+  if (!isOpen) await tellAudience(original, 'cancelled');
+  await correction.broadcast(isOpen ? await followers(original) : [], 'corrected');
 }

@@ -2,13 +2,16 @@ import {
   canMove,
   tenderMoves,
   waysOn,
+  type AudienceKind,
   type HistoryEvent,
-  type NotificationKind,
+  type PersonalKind,
   type TenderMove,
 } from '@tender/models';
 import type { Updateable } from 'kysely';
 
 import { timeOf, type Context, type Sending } from './context';
+import { oweNews } from './linkNews';
+import type { Notice } from './notifications';
 import { write, type Write } from './write';
 import { prepared, type Slots } from '../platform/database/prepared';
 import type { Db, Row, Tables } from '../platform/database/tables';
@@ -114,8 +117,18 @@ export class TenderChange {
   }
 
   /** A change tells each user one thing: the last for which the user is named. */
-  notify(userIds: readonly string[], kind: NotificationKind, bidId?: string): void {
-    const notice = { kind, bidId, tenderId: this.tender.id, createdAt: this.now };
+  notify(userIds: readonly string[], kind: PersonalKind, bidId?: string): void {
+    this.addNotices(userIds, { kind, bidId });
+  }
+
+  /** The only way to tell the audience's news, so none reaches accounts and misses links. audience.ts names the accounts. */
+  async broadcast(userIds: readonly string[], kind: AudienceKind, textId?: string): Promise<void> {
+    this.addNotices(userIds, { kind, textId });
+    if (this.sendsMail) await oweNews(this.db, { tenderId: this.tender.id, kind, textId }, this.now);
+  }
+
+  private addNotices(userIds: readonly string[], about: Omit<Notice, 'tenderId' | 'createdAt'>): void {
+    const notice = { ...about, tenderId: this.tender.id, createdAt: this.now };
     for (const userId of userIds) this.write.notices.set(userId, notice);
     if (this.tender.buyerId === this.sending?.senderId) this.write.ownNews.add(this.tender.id);
   }

@@ -9,6 +9,8 @@ export interface Notice {
   kind: NotificationKind;
   tenderId: string;
   bidId?: string;
+  /** The notice or the question whose text its mail holds. */
+  textId?: string | null;
   createdAt: number;
 }
 
@@ -32,11 +34,17 @@ function audiencesOf(notices: Notices): Map<Notice, string[]> {
 /** Moves the notices of large audiences into the queue, in slices, and gives the slices' numbers. */
 export async function queueLargeAudiences(db: Db, notices: Notices): Promise<number[]> {
   const slices = [];
-  for (const [{ kind, tenderId, createdAt }, userIds] of audiencesOf(notices)) {
+  for (const [{ kind, tenderId, textId, createdAt }, userIds] of audiencesOf(notices)) {
     if (userIds.length <= USERS_AT_ONCE) continue;
     for (const userId of userIds) notices.delete(userId);
     for (let start = 0; start < userIds.length; start += USERS_AT_ONCE)
-      slices.push({ kind, tenderId, createdAt, userIds: JSON.stringify(userIds.slice(start, start + USERS_AT_ONCE)) });
+      slices.push({
+        kind,
+        tenderId,
+        textId,
+        createdAt,
+        userIds: JSON.stringify(userIds.slice(start, start + USERS_AT_ONCE)),
+      });
   }
   if (slices.length === 0) return [];
   return (await db.insertInto('queuedNotices').values(slices).returning('num').execute()).map(({ num }) => num);
@@ -51,10 +59,10 @@ export async function takeQueued(db: Db, num: number, notices: Notices): Promise
 
 /** `userIds` is a JSON list, here and below. */
 const addNotifications = prepared(
-  ({ db, oneOf }, slot: Slots<Omit<Notice, 'bidId'> & { bidId: string | null; userIds: string }>) =>
+  ({ db, oneOf }, slot: Slots<Omit<Required<Notice>, 'bidId'> & { bidId: string | null; userIds: string }>) =>
     db
       .insertInto('notifications')
-      .columns(['userId', 'seq', 'id', 'kind', 'tenderId', 'bidId', 'createdAt'])
+      .columns(['userId', 'seq', 'id', 'kind', 'tenderId', 'bidId', 'textId', 'createdAt'])
       .expression(
         db
           .selectFrom('inboxes')
@@ -65,6 +73,7 @@ const addNotifications = prepared(
             slot('kind').as('kind'),
             slot('tenderId').as('tenderId'),
             slot('bidId').as('bidId'),
+            slot('textId').as('textId'),
             cast(slot('createdAt'), 'bigint').as('createdAt'),
           ])
           .where(oneOf('userId', slot('userIds'))),
@@ -113,8 +122,12 @@ export async function deliverNotifications(
   if (userIds.length === 0) return [];
   const advance = sendsMail ? advanceWithMail : advanceWithoutMail;
   await advance(database, { userIds: JSON.stringify(userIds), writerId, mailDueAt: now() + UNREAD_BEFORE_MAIL }, db);
-  for (const [{ kind, tenderId, bidId = null, createdAt }, audience] of audiencesOf(notices))
-    await addNotifications(database, { kind, tenderId, bidId, createdAt, userIds: JSON.stringify(audience) }, db);
+  for (const [{ kind, tenderId, bidId = null, textId = null, createdAt }, audience] of audiencesOf(notices))
+    await addNotifications(
+      database,
+      { kind, tenderId, bidId, textId, createdAt, userIds: JSON.stringify(audience) },
+      db,
+    );
   await database.announce(db, userIds);
   return userIds;
 }

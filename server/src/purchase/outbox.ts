@@ -6,6 +6,7 @@ import type { Context } from './context';
 import type { Db, Row, Tables } from '../platform/database/tables';
 import { conflict } from '../platform/refusal';
 
+export type QueuedMail = Row<'outbox'>;
 type NewMail = Omit<Insertable<Tables['outbox']>, 'id' | 'dueAt' | 'createdAt'>;
 
 /** A row says only what to write about. The text, and any link in it, is made as the mail is sent. */

@@ -1,4 +1,4 @@
-import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
+import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 
 import type { TenderRow } from './change';
 import type { Actor } from './context';
@@ -11,7 +11,8 @@ const tenders = expressionBuilder<Tables, 'tenders'>();
 
 /**
  * The rule of access, as a condition on `tenders`: the owner; any supplier once an open tender is published; invitees
- * once a closed one is. A tender can be closed after others have seen it, so this is asked at every read.
+ * once a closed one is, and one that was taken off while it has a live bid. A tender
+ * can be closed after others have seen it, so this is asked at every read.
  */
 export function visibleTo({ id, role }: Reader): Expression<SqlBool> {
   if (role === 'buyer') return tenders('tenders.buyerId', '=', id);
@@ -20,8 +21,14 @@ export function visibleTo({ id, role }: Reader): Expression<SqlBool> {
     .select('own.id')
     .whereRef('own.tenderId', '=', 'tenders.id')
     .where('own.supplierId', '=', id);
+  const liveBid = tenders
+    .selectFrom('bids as ownBid')
+    .select('ownBid.id')
+    .whereRef('ownBid.tenderId', '=', 'tenders.id')
+    .where('ownBid.supplierId', '=', id)
+    .where('ownBid.status', '<>', sql.lit('withdrawn' as const));
   return tenders('tenders.publishedAt', 'is not', null).and(
-    tenders('tenders.visibility', '=', 'open').or(tenders.exists(invitation)),
+    tenders('tenders.visibility', '=', 'open').or(tenders.exists(invitation)).or(tenders.exists(liveBid)),
   );
 }
 

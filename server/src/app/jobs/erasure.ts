@@ -149,13 +149,13 @@ async function eraseBids(change: TenderChange, supplierId: string | null): Promi
 }
 
 export const supplierErasure: Erasure = {
-  // A claimed link always comes with an invitation.
   tendersOf: (db, supplierId) =>
     db
       .selectFrom('bids')
       .select('tenderId')
       .where('supplierId', '=', supplierId)
       .union(db.selectFrom('invitations').select('tenderId').where('supplierId', '=', supplierId))
+      .union(db.selectFrom('inviteLinks').select('tenderId').where('claimedBy', '=', supplierId))
       .union(db.selectFrom('questions').select('tenderId').where('askerId', '=', supplierId))
       .execute(),
 
@@ -179,7 +179,7 @@ export const supplierErasure: Erasure = {
       .execute();
     await db
       .updateTable('invitations')
-      .set({ reason: null })
+      .set({ reason: null, contactId: null, owedMail: null })
       .where((eb) => eb.and({ tenderId, supplierId }))
       .execute();
     // A buyer's label for a link is usually the supplier's name.

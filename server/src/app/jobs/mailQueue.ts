@@ -2,10 +2,8 @@
 import { DAY, MINUTE, SECOND, type MailFate } from '@tender/models';
 
 import { inSlices } from '../../platform/database/slices';
-import type { Row } from '../../platform/database/tables';
 import type { Context } from '../../purchase/context';
-
-export type QueuedMail = Row<'outbox'>;
+import type { QueuedMail } from '../../purchase/outbox';
 
 const LEASE = 45 * SECOND;
 const TRIED_FOR = DAY;
@@ -20,8 +18,8 @@ function updateIfUntouched({ database }: Context, mail: QueuedMail, values: Part
 }
 
 /**
- * Someone sits waiting for a reset or a confirmation, so those go first. Invitations follow, one for each buyer in
- * turn, then digests, and last the news of open tenders.
+ * Someone sits waiting for a reset or a confirmation, so those go first. Invitations and links' news follow, one
+ * for each buyer in turn, then digests, and last the news of open tenders.
  */
 export async function nextMail(
   { db, now }: Context,
@@ -57,9 +55,10 @@ export async function takeLease(context: Context, mail: QueuedMail): Promise<Que
 export const renewLease = (context: Context, mail: QueuedMail): Promise<boolean> =>
   updateIfUntouched(context, mail, { dueAt: context.now() + LEASE });
 
-/** Takes the mail out of the outbox and, if it is an invitee's latest, shows the buyer its fate. */
+/** Takes the mail out of the outbox and, if it is an invitee's latest invitation or reminder, shows the buyer its fate. */
 export function settle({ database }: Context, mail: QueuedMail, fate: MailFate | null): Promise<void> {
-  const { id, inviteeId, recipientId, createdAt } = mail;
+  const { id, recipientId, createdAt } = mail;
+  const inviteeId = mail.kind === 'link_news' ? null : mail.inviteeId;
   const table = recipientId === null ? 'inviteLinks' : 'invitations';
   return database.transact(async (db) => {
     // The invitee is locked before its mail, as by the buyer's own writes.
@@ -70,9 +69,10 @@ export function settle({ database }: Context, mail: QueuedMail, fate: MailFate |
       .selectFrom('outbox')
       .select('id')
       .where('inviteeId', '=', inviteeId)
+      .where('kind', '<>', 'link_news')
       .where('createdAt', '>', createdAt);
     if (await later.executeTakeFirst()) return;
-    await db.updateTable(table).set({ mail: fate }).where('id', '=', inviteeId).execute();
+    await db.updateTable(table).set({ mail: fate }).where('id', '=', inviteeId).where('owedMail', 'is', null).execute();
   });
 }
 

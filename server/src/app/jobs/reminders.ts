@@ -1,6 +1,6 @@
 import { HOUR, nextReminder } from '@tender/models';
 
-import { bidders, formerBidders, invitees } from '../../purchase/audience';
+import { remindAudience } from '../../purchase/audience';
 import { changeTender } from '../../purchase/changeTender';
 import type { Context } from '../../purchase/context';
 
@@ -12,13 +12,7 @@ export async function sendReminders(context: Context): Promise<void> {
       const { tender, now } = change;
       if (tender.remindAt === null || tender.remindAt > now || tender.deadline === null) return;
       await change.update({ remindAt: nextReminder(tender.deadline, now) });
-      const audience = [
-        tender.buyerId,
-        ...(await bidders(change)),
-        ...(await formerBidders(change)),
-        ...(await invitees(change, { unlessDeclined: true })),
-      ];
-      change.notify(audience, tender.deadline - now > HOUR ? 'day_left' : 'hour_left');
+      await remindAudience(change, tender.deadline - now > HOUR ? 'day_left' : 'hour_left');
     });
   }
 }

@@ -6,6 +6,7 @@ import { DAY, SECOND } from '@tender/models';
 import { announceTenders } from './announcements';
 import { queueDigests } from './digests';
 import { abandonStrandedMail } from './mailQueue';
+import { makeMailRuns } from './mailRuns';
 import { purgeAccounts } from './purge';
 import { sendReminders } from './reminders';
 import { endIdleSessions, storeWaitingSessions } from '../../features/accounts/sessions';
@@ -40,7 +41,7 @@ type Job = (context: Context) => Promise<void>;
 const indexLongTexts: Job = ({ database }) => indexStaleWords(database, 5);
 
 /** Someone is waiting for these, so they run every second. */
-const promptJobs: Job[] = [announceTenders, queueDigests, indexLongTexts];
+const promptJobs: Job[] = [announceTenders, queueDigests, makeMailRuns, indexLongTexts];
 
 const jobs: Job[] = [
   openDueTenders,

@@ -3,12 +3,13 @@ import { confirmationLetter, resetLetter } from './accountLetters';
 import { digestLetter } from './digestLetter';
 import { invitationLetter, linkLetter } from './invitationLetters';
 import type { Letter } from './letter';
-import type { QueuedMail } from '../../app/jobs/mailQueue';
+import { newsLetter } from './newsLetter';
 import { mailboxOf } from '../../features/accounts/emails';
 import { isActive, userById } from '../../features/accounts/queries';
 import { isStopped, stopPage, stopToken } from '../../features/notifications/stopping';
 import { sha256 } from '../../platform/secrets';
 import type { Context } from '../../purchase/context';
+import type { QueuedMail } from '../../purchase/outbox';
 
 async function withStop({ db, publicUrl }: Context, mailbox: string, letter: Letter | null): Promise<Letter | null> {
   if (!letter) return null;
@@ -30,6 +31,7 @@ export async function compose(context: Context, mail: QueuedMail): Promise<Lette
   if (reader?.wantsMail === 0 || (await isStopped(db, mailbox))) return 'stopped';
   if (kind === 'digest' || kind === 'new_tenders')
     return reader && withStop(context, mailbox, await digestLetter(context, { ...mail, kind }, reader));
+  if (kind === 'link_news') return withStop(context, mailbox, await newsLetter(context, mail));
   const inviting = { ...mail, kind };
   const letter = reader ? await invitationLetter(context, inviting, reader) : await linkLetter(context, inviting);
   return withStop(context, mailbox, letter);

@@ -1,10 +1,12 @@
 import { counted, foldRepeats, isolated, type Notification } from '@tender/models';
 
-import { tenderUrl, type Letter, type Section } from './letter';
-import type { QueuedMail } from '../../app/jobs/mailQueue';
+import type { Letter, Section } from './letter';
+import { quotedTexts } from './quotedTexts';
 import { notificationsToMail } from '../../features/notifications/mailed';
 import type { DigestKind } from '../../platform/database/tables';
 import type { Context } from '../../purchase/context';
+import type { QueuedMail } from '../../purchase/outbox';
+import { tenderUrl } from '../../purchase/urls';
 import type { Reader } from '../../purchase/visibility';
 
 const MAX_TENDERS = 20;
@@ -24,15 +26,20 @@ export async function digestLetter(
   if (!first) return null;
 
   const tenders = [...new Map(unread.map((one) => [one.tenderId, one])).values()];
-  const sections = tenders.slice(0, MAX_TENDERS).map(({ tenderId, buyerName, deadline }): Section => ({
-    action: 'Open the tender',
-    url: tenderUrl(context, tenderId),
-    lines: [
-      ...news.filter((one) => one.tenderId === tenderId).map(({ message }) => message),
-      `Buyer: ${isolated(buyerName)}`,
-      `Deadline: ${deadline}`,
-    ],
-  }));
+  const sections: Section[] = [];
+  for (const { tenderId, buyerName, deadline } of tenders.slice(0, MAX_TENDERS)) {
+    const isOfTender = (one: Notification): boolean => one.tenderId === tenderId;
+    sections.push({
+      action: 'Open the tender',
+      url: tenderUrl(context, tenderId),
+      lines: [
+        ...news.filter(isOfTender).map(({ message }) => message),
+        ...(await quotedTexts(context.db, unread.filter(isOfTender))),
+        `Buyer: ${isolated(buyerName)}`,
+        `Deadline: ${deadline}`,
+      ],
+    });
+  }
   if (tenders.length > MAX_TENDERS) {
     sections.push({
       action: 'Open your notifications',

@@ -1,18 +1,16 @@
 // Whether the invitee has bid plays no part here, or the mail's fate would tell the buyer.
 import { wordNotification, type InvitingKind } from '@tender/models';
 
-import { tenderUrl, type Letter } from './letter';
-import type { QueuedMail } from '../../app/jobs/mailQueue';
+import type { Letter } from './letter';
+import { letterOf, letterToLink, replyAddressOf, type Words } from './linkLetters';
 import { isActive, userById } from '../../features/accounts/queries';
-import { changeLink } from '../../features/invitations/links';
-import { mailedUrl } from '../../features/invitations/tokens';
-import { linkStatus } from '../../features/invitations/views';
-import type { Db, Row } from '../../platform/database/tables';
-import { found, Refusal } from '../../platform/refusal';
+import type { Row } from '../../platform/database/tables';
 import { timeWithZone } from '../../platform/timeText';
 import { currentTender } from '../../purchase/access';
 import type { TenderRow } from '../../purchase/change';
 import type { Context } from '../../purchase/context';
+import type { QueuedMail } from '../../purchase/outbox';
+import { tenderUrl } from '../../purchase/urls';
 
 type InvitingMail = QueuedMail & { kind: InvitingKind };
 
@@ -24,20 +22,28 @@ const headings: Record<InvitingKind, string> = {
 };
 const NO_ACCOUNT_NEEDED =
   'You can read it all, or decline, without an account. Bids stay sealed until the deadline. The link is for your company alone.';
+const PRICE_SHEET = 'You can also download the price sheet there, without an account.';
 
-/** Null once the tender takes no bids, or its buyer is gone. */
-async function sentenceOf(db: Db, kind: InvitingKind, tender: TenderRow, zone: string | null): Promise<string | null> {
-  const buyer = await userById(db, tender.buyerId);
-  if (tender.status !== 'published' || tender.deadline === null || !isActive(buyer)) return null;
+/** Null once the tender takes no bids. */
+function invitingWords(
+  kind: InvitingKind,
+  tender: TenderRow,
+  buyer: Row<'users'>,
+  zone: string | null,
+  ...more: string[]
+): Words | null {
+  if (tender.status !== 'published' || tender.deadline === null) return null;
   const deadline = timeWithZone(tender.deadline, zone ?? buyer.timeZone);
-  return wordNotification(kind, { title: tender.title, buyerName: buyer.orgName, deadline }).message;
+  const { message } = wordNotification(kind, { title: tender.title, buyerName: buyer.orgName, deadline });
+  return {
+    subject: message.replace(/\.$/, ''),
+    heading: headings[kind],
+    action: 'Read the tender',
+    lines: [message, ...more],
+  };
 }
 
-function letterOf(kind: InvitingKind, url: string, sentence: string, ...more: string[]): Letter {
-  const section = { action: 'Read the tender', url, lines: [sentence, ...more] };
-  return { subject: sentence.replace(/\.$/, ''), heading: headings[kind], sections: [section] };
-}
-
+/** Only the buyer's own contact can reply to her. A supplier from the directory learns her address by winning. */
 export async function invitationLetter(
   context: Context,
   { kind, inviteeId }: InvitingMail,
@@ -46,28 +52,21 @@ export async function invitationLetter(
   const { db } = context;
   const invitation = await db.selectFrom('invitations').selectAll().where('id', '=', inviteeId).executeTakeFirst();
   if (!invitation || invitation.status === 'declined') return null;
-  const sentence = await sentenceOf(db, kind, await currentTender(context, invitation.tenderId), reader.timeZone);
-  return sentence === null ? null : letterOf(kind, tenderUrl(context, invitation.tenderId), sentence);
+  const tender = await currentTender(context, invitation.tenderId);
+  const buyer = await userById(db, tender.buyerId);
+  const words = isActive(buyer) && invitingWords(kind, tender, buyer, reader.timeZone);
+  if (!words) return null;
+  const contact = await db
+    .selectFrom('contacts')
+    .select('id')
+    .where((eb) => eb.and({ buyerId: buyer.id, supplierId: reader.id }))
+    .executeTakeFirst();
+  return { ...letterOf(words, tenderUrl(context, tender.id)), replyTo: contact && replyAddressOf(buyer) };
 }
 
-/** The token is made under the tender's lock, so a link that is renewed just then gives none to its old address. */
 export function linkLetter(context: Context, mail: InvitingMail): Promise<Letter | null> {
-  const linkIn = (db: Db): Promise<Row<'inviteLinks'> | undefined> =>
-    db.selectFrom('inviteLinks').selectAll().where('id', '=', mail.inviteeId).executeTakeFirst();
-  return changeLink(
-    context,
-    async (db) => found(await linkIn(db), 'link'),
-    async ({ db, tender }, link): Promise<Letter | null> => {
-      const queued = await db.selectFrom('outbox').select('id').where('id', '=', mail.id).executeTakeFirst();
-      if (!queued || linkStatus(link, tender) !== 'unclaimed' || link.declinedAt !== null) return null;
-      const sentence = await sentenceOf(db, mail.kind, tender, null);
-      if (sentence === null) return null;
-      const url = await mailedUrl(context, db, link.id, mail.address);
-      return { ...letterOf(mail.kind, url, sentence, NO_ACCOUNT_NEEDED), minted: { url, table: 'linkTokens' } };
-    },
-  ).catch((error: unknown) => {
-    // The link was revoked, and a new one has taken its place.
-    if (error instanceof Refusal && error.status === 404) return null;
-    throw error;
+  return letterToLink(context, mail, (_db, tender, buyer) => {
+    const more = [NO_ACCOUNT_NEEDED, ...(tender.itemCount > 0 ? [PRICE_SHEET] : [])];
+    return Promise.resolve(invitingWords(mail.kind, tender, buyer, null, ...more));
   });
 }

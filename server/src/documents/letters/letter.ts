@@ -1,7 +1,6 @@
 import escapeHtml from 'escape-html';
 
 import type { Mail } from '../../platform/smtp/connection';
-import type { Context } from '../../purchase/context';
 
 export interface Section {
   /** Our own words, never a user's: theirs can hold addresses, and the first link of a mail must be `url`. */
@@ -17,10 +16,15 @@ export interface Letter {
   sections: Section[];
   /** The link that was made for this letter alone, and the table that knows it. */
   minted?: { url: string; table: 'linkTokens' | 'confirmationLinks' | 'resetLinks' };
+  /** The buyer's address, in a letter to one of her own contacts. */
+  replyTo?: string;
   stop?: { pageUrl: string; oneClickUrl: string };
 }
 
-const SIGNATURE = 'Sent by Tender Management. A reply to this mail reaches no buyer or supplier.';
+const signatureOf = ({ replyTo }: Letter): string =>
+  replyTo
+    ? 'Sent by Tender Management. A reply to this mail goes to the buyer. A price sent by reply is not sealed.'
+    : 'Sent by Tender Management. A reply to this mail reaches no buyer or supplier.';
 const STOP = 'Stop all mail to this address';
 
 const styles = {
@@ -33,18 +37,18 @@ const styles = {
   link: 'color:#065d7a',
 };
 
-export const tenderUrl = ({ publicUrl }: Context, tenderId: string): string => `${publicUrl()}/app/tenders/${tenderId}`;
-
 /** So that a name with line breaks cannot pass for lines of ours. */
 const oneLine = (text: string): string => text.replace(/\s+/g, ' ');
 
-function textOf({ heading, sections, stop }: Letter): string {
+function textOf(letter: Letter): string {
+  const { heading, sections, stop } = letter;
   const blocks = sections.map(({ action, url, lines }) => [`${action}:`, url, '', ...lines.map(oneLine)].join('\n'));
-  const foot = ['-- ', SIGNATURE, ...(stop ? [`${STOP}:`, stop.pageUrl] : [])].join('\n');
+  const foot = ['-- ', signatureOf(letter), ...(stop ? [`${STOP}:`, stop.pageUrl] : [])].join('\n');
   return `${heading}\n\n${blocks.join('\n\n\n')}\n\n${foot}\n`;
 }
 
-function htmlOf({ heading, sections, stop }: Letter): string {
+function htmlOf(letter: Letter): string {
+  const { heading, sections, stop } = letter;
   const link = (url: string, text: string, style: string): string =>
     `<a href="${escapeHtml(url)}" style="${style}">${escapeHtml(text)}</a>`;
   return [
@@ -58,12 +62,18 @@ function htmlOf({ heading, sections, stop }: Letter): string {
       ...lines.map((line) => `<p>${escapeHtml(line)}</p>`),
       `<p>${link(url, action, styles.button)}</p></div>`,
     ]),
-    `<p style="${styles.foot}">${SIGNATURE}<br>${stop ? link(stop.pageUrl, STOP, styles.link) : ''}</p>`,
+    `<p style="${styles.foot}">${signatureOf(letter)}<br>${stop ? link(stop.pageUrl, STOP, styles.link) : ''}</p>`,
     '</div></body></html>',
   ].join('\n');
 }
 
 export function mailOf(letter: Letter): Mail {
   const stopUrl = letter.stop?.oneClickUrl;
-  return { subject: oneLine(letter.subject), text: textOf(letter), html: htmlOf(letter), stopUrl };
+  return {
+    subject: oneLine(letter.subject),
+    text: textOf(letter),
+    html: htmlOf(letter),
+    stopUrl,
+    replyTo: letter.replyTo,
+  };
 }

@@ -10,6 +10,7 @@ import type { BuyerActor, Context } from '../../purchase/context';
 import { write } from '../../purchase/write';
 import { emailKeyOf } from '../accounts/emails';
 import { indexKeyOf } from '../accounts/listing';
+import { lockTendersOfContact, readdressLinks } from '../invitations/readdressing';
 
 type Texts = Pick<Row<'contacts'>, 'name' | 'email' | 'note'>;
 
@@ -21,9 +22,13 @@ export function contactKeys({ name, email, note }: Texts): Pick<Row<'contacts'>,
 }
 
 /** Writes to one book take turns, also across servers. */
+async function lockBook({ database }: Context, db: Db, buyer: BuyerActor): Promise<void> {
+  await database.locking(db.selectFrom('users').select('id').where('id', '=', buyer.id)).execute();
+}
+
 function changeBook<Result>(context: Context, buyer: BuyerActor, work: (db: Db) => Promise<Result>): Promise<Result> {
   return write(context, async ({ db }) => {
-    await context.database.locking(db.selectFrom('users').select('id').where('id', '=', buyer.id)).execute();
+    await lockBook(context, db, buyer);
     return work(db);
   });
 }
@@ -70,9 +75,11 @@ export function saveContacts(context: Context, buyer: BuyerActor, inputs: Contac
   });
 }
 
-/** With another address, a contact no longer stands for the account that claimed the old one's link. */
+/** With another address, a contact no longer stands for the account that claimed the old one's link, and its other links end. */
 export function editContact(context: Context, buyer: BuyerActor, id: string, edits: ContactEdits): Promise<Contact> {
-  return changeBook(context, buyer, async (db) => {
+  return write(context, async ({ db }) => {
+    await lockTendersOfContact(context, db, buyer.id, id);
+    await lockBook(context, db, buyer);
     const before = await ownContact(db, buyer, id);
     const texts = {
       name: edits.name ?? before.name,
@@ -87,6 +94,7 @@ export function editContact(context: Context, buyer: BuyerActor, id: string, edi
       .set({ ...texts, ...contactKeys(texts), supplierId: hasMoved ? null : edits.supplierId })
       .where('id', '=', id)
       .execute();
+    if (hasMoved) await readdressLinks(db, { id, ...texts }, context.now());
     return ownContact(db, buyer, id);
   });
 }

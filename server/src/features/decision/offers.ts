@@ -1,4 +1,4 @@
-import { verdictOn, type Decision, type NotificationKind, type Verdict } from '@tender/models';
+import { verdictOn, type Decision, type PersonalKind, type Verdict } from '@tender/models';
 import { sql, type SqlBool } from 'kysely';
 
 import type { Db } from '../../platform/database/tables';
@@ -60,6 +60,6 @@ export async function judgedOffers(db: Db, purchase: Purchase, decision: Decisio
 }
 
 /** A quote has nobody to tell. */
-export function tellSupplier(round: TenderChange, supplierId: string | null, kind: NotificationKind): void {
+export function tellSupplier(round: TenderChange, supplierId: string | null, kind: PersonalKind): void {
   if (supplierId !== null) round.notify([supplierId], kind);
 }

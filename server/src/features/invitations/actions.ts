@@ -25,11 +25,12 @@ export function requireRoomFor(count: number): void {
     throw conflict('too_many_invitations', `A tender can have at most ${MAX_INVITATIONS_PER_TENDER} invitations.`);
 }
 
-/** Invites those who are not invited yet, and names them. */
+/** Invites those who are not invited yet, and names them. `contactIds` gives, by supplier, the contact that was picked. */
 export async function addInvitations(
   change: TenderChange,
   supplierIds: string[],
   values: Partial<InvitationRow> = {},
+  contactIds?: Map<string | null, string | null>,
 ): Promise<string[]> {
   const invited = new Set(await invitees(change));
   const newcomers = [...new Set(supplierIds)].filter((id) => !invited.has(id));
@@ -39,11 +40,25 @@ export async function addInvitations(
     id: randomUUID(),
     tenderId: change.tender.id,
     supplierId,
+    contactId: contactIds?.get(supplierId) ?? null,
     status: 'sent' as const,
     sentAt: change.now,
   }));
   if (rows.length > 0) await change.db.insertInto('invitations').values(rows).execute();
   return newcomers;
+}
+
+/** A tender's invited accounts, each with the contact that it was invited as, for a follow-up to take over. */
+export async function contactIdsOn({ db, tender }: TenderChange): Promise<Map<string, string | null>> {
+  const rows = await db
+    .selectFrom('invitations')
+    .leftJoin('inviteLinks as link', (join) =>
+      join.onRef('link.tenderId', '=', 'invitations.tenderId').onRef('link.claimedBy', '=', 'invitations.supplierId'),
+    )
+    .select(({ fn }) => ['supplierId', fn.coalesce('link.contactId', 'invitations.contactId').as('contactId')])
+    .where('invitations.tenderId', '=', tender.id)
+    .execute();
+  return new Map(rows.map(({ supplierId, contactId }) => [supplierId, contactId]));
 }
 
 export async function requireListed(db: Db, supplierIds: string[]): Promise<void> {

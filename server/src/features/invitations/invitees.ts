@@ -1,6 +1,8 @@
 // The invite list: accounts, links that are still out, and a draft's picks, as rows of one kind.
 import {
+  isHeldBack,
   toTimestamp,
+  type InvitingKind,
   type Invitee,
   type InviteePage,
   type InviteeStatus,
@@ -18,7 +20,9 @@ import { visibleTender } from '../../purchase/access';
 import type { TenderRow } from '../../purchase/change';
 import type { BuyerActor, Context } from '../../purchase/context';
 
-type InviteeRow = Omit<Invitee, 'sentAt' | 'remindedAt' | 'hasBid'> & {
+type InviteeRow = Omit<Invitee, 'sentAt' | 'remindedAt' | 'hasBid' | 'heldMail'> & {
+  owedMail: InvitingKind | null;
+  isNewsHeld: number;
   sortName: string;
   sentAt: number;
   remindedAt: number | null;
@@ -35,26 +39,30 @@ function inviteeRows(
   tender: TenderRow,
 ): SelectQueryBuilder<Tables & { invitee: InviteeRow }, 'invitee', InviteeRow> {
   const rows = sql<InviteeRow>`(
-    select sent.id, sent."orgName" as name, sent."sortName", link.label as "invitedAs", link.email, link."contactId",
-      sent."supplierId", sent.city, sent.status, sent.reason, coalesce(sent.mail, link.mail) as mail, sent."remindedAt",
+    select sent.id, sent."orgName" as name, sent."sortName", link.label as "invitedAs",
+      case when contacts.id is null then link.email when contacts."supplierId" = sent."supplierId" then contacts.email end as email,
+      contacts.id as "contactId", sent."owedMail", 0 as "isNewsHeld",
+      sent."supplierId", sent.city, sent.status, sent.reason, coalesce(sent.mail, case when link."owedMail" is null then link.mail end) as mail, sent."remindedAt",
       sent."sentAt", ${tender.openedAt === null ? sql`false` : sql.ref('sent.hasBid')} as "hasBid"
     from ${sentInvitations(db, tender)} as sent
     left join "inviteLinks" link on link.id = (
       select min(id) from "inviteLinks" where "tenderId" = sent."tenderId" and "claimedBy" = sent."supplierId")
+    left join contacts on contacts.id = coalesce(link."contactId", sent."contactId")
 
-    union all select link.id, label, coalesce(contacts."sortName", lower(label)), null, link.email, "contactId", null, null,
+    union all select link.id, label, coalesce(contacts."sortName", lower(label)), null, link.email, "contactId",
+      "owedMail", "isNewsHeld", null, null,
       case
         when "revokedAt" is not null then 'revoked'
         when "declinedAt" is not null then 'declined'
         when "viewedAt" is not null then 'viewed'
-        when "sharedAt" is not null or mail in ('queued', 'sent') then 'sent'
+        when "sharedAt" is not null or mail in ('queued', 'sent') or "owedMail" = 'reminded' then 'sent'
         else 'unsent'
       end, reason, mail, "remindedAt", "createdAt", false
     from "inviteLinks" link left join contacts on contacts.id = link."contactId"
     where "tenderId" = ${tender.id} and "claimedBy" is null
 
     union all select pick.id, coalesce(contacts.name, users."orgName"), coalesce(contacts."sortName", users."sortName"), null,
-      contacts.email, "contactId", pick."supplierId", users.city, 'waiting', null, null, null, 0, false
+      contacts.email, "contactId", null, 0, pick."supplierId", users.city, 'waiting', null, null, null, 0, false
     from "waitingInvitees" pick
     left join contacts on contacts.id = pick."contactId" left join users on users.id = pick."supplierId"
     where "tenderId" = ${tender.id}
@@ -62,7 +70,14 @@ function inviteeRows(
   return db.selectFrom(rows.as('invitee')).selectAll();
 }
 
-function inviteeView(row: InviteeRow, { openedAt }: TenderRow): Invitee {
+function heldMailOf({ status, mail, owedMail, isNewsHeld }: InviteeRow, tender: TenderRow): Invitee['heldMail'] {
+  if (status === 'declined' || status === 'revoked') return undefined;
+  const isRunning = tender.status === 'published';
+  if (isRunning && owedMail !== null && isHeldBack(mail)) return owedMail === 'reminded' ? 'reminder' : 'invitation';
+  return isNewsHeld && (isRunning || tender.status === 'cancelled') ? 'news' : undefined;
+}
+
+function inviteeView(row: InviteeRow, tender: TenderRow): Invitee {
   return {
     id: row.id,
     name: row.name,
@@ -74,9 +89,10 @@ function inviteeView(row: InviteeRow, { openedAt }: TenderRow): Invitee {
     status: row.status,
     reason: row.reason,
     mail: row.mail,
+    heldMail: heldMailOf(row, tender),
     sentAt: row.status === 'waiting' ? null : toTimestamp(row.sentAt),
     remindedAt: toTimestamp(row.remindedAt),
-    hasBid: openedAt === null ? undefined : Boolean(row.hasBid),
+    hasBid: tender.openedAt === null ? undefined : Boolean(row.hasBid),
   };
 }
 

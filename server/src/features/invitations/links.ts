@@ -5,6 +5,7 @@ import { isMailed, MAX_INVITATIONS_PER_TENDER, type InviteLink, type NewInviteLi
 
 import { requireInvitable } from './actions';
 import { mailLinks } from './mailing';
+import { NO_NEWS } from './owedMail';
 import { linksWithClaimers } from './queries';
 import { addBuyersTokens, buyersToken, isReachable, joinUrl } from './tokens';
 import { linkStatus, linkView } from './views';
@@ -15,6 +16,7 @@ import { currentTender } from '../../purchase/access';
 import type { TenderChange, TenderRow } from '../../purchase/change';
 import { changeTender, changeTenderAs } from '../../purchase/changeTender';
 import type { BuyerActor, Context } from '../../purchase/context';
+import { planMailRun } from '../../purchase/linkNews';
 
 export type LinkRow = Row<'inviteLinks'>;
 type LinkWork<Link, Result> = (change: TenderChange, link: Link) => Promise<Result>;
@@ -35,7 +37,17 @@ export function requireUnclaimed(link: LinkRow, tender: TenderRow): void {
   }
 }
 
-const UNANSWERED = { viewedAt: null, declinedAt: null, reason: null };
+/** A link that nobody has been sent. */
+const UNSENT = {
+  mail: null,
+  owedMail: null,
+  ...NO_NEWS,
+  sharedAt: null,
+  viewedAt: null,
+  declinedAt: null,
+  reason: null,
+  signedUpAt: null,
+};
 
 class MovedToCorrection extends Error {}
 
@@ -110,9 +122,8 @@ export async function sendLinks(
   const { db } = change;
   const ids = links.map(({ id }) => id);
   await db.updateTable('inviteLinks').set({ mail: null }).where('id', 'in', ids).execute();
-  await db.deleteFrom('outbox').where('inviteeId', 'in', ids).execute();
-  const addressed = links.flatMap(({ id, email }) => (email === null ? [] : { id, email }));
-  await mailLinks(change, addressed, kind);
+  await db.deleteFrom('outbox').where('inviteeId', 'in', ids).where('kind', '<>', 'link_news').execute();
+  await mailLinks(change, links, kind);
   const fates = await db.selectFrom('inviteLinks').select(['id', 'mail']).where('id', 'in', ids).execute();
   return fates.filter(({ mail }) => !isMailed(mail)).map(({ id }) => id);
 }
@@ -165,15 +176,25 @@ export function shareLink(context: Context, buyer: BuyerActor, id: string, key: 
   });
 }
 
+/** Ends every token of these links, and all mail that is on its way to them. Their tenders are locked. */
+export async function startAfresh(db: Db, ids: string[], values: Partial<LinkRow>, now: number): Promise<void> {
+  await db
+    .updateTable('inviteLinks')
+    .set({ ...UNSENT, ...values })
+    .where('id', 'in', ids)
+    .execute();
+  await db.updateTable('linkTokens').set({ replacedAt: now }).where('linkId', 'in', ids).execute();
+  await db.deleteFrom('outbox').where('inviteeId', 'in', ids).execute();
+}
+
 /** What was sent before stops working. The new link goes to the contact's address as it is now. */
 export function renewLink(context: Context, buyer: BuyerActor, id: string, key: string): Promise<void> {
   return changeOwnLink(context, buyer, id, async (change, link) => {
     const { db, tender, now } = change;
     requireInvitable(tender);
     const contact = db.selectFrom('contacts').select(['name as label', 'email']).where('id', '=', link.contactId);
-    const afresh = { ...(await contact.executeTakeFirst()), ...UNANSWERED, sharedAt: null, revokedAt: null };
-    await db.updateTable('linkTokens').set({ replacedAt: now }).where('linkId', '=', id).execute();
-    await updateLink(change, id, { ...afresh, signedUpAt: null });
+    const afresh = { ...(await contact.executeTakeFirst()), revokedAt: null };
+    await startAfresh(db, [id], afresh, now);
     await sendAgain(change, { ...link, ...afresh }, 'invited', key);
   });
 }
@@ -182,11 +203,14 @@ export function revokeLink(context: Context, buyer: BuyerActor, id: string): Pro
   return changeOwnLink(context, buyer, id, (change) => updateLink(change, id, { revokedAt: change.now }));
 }
 
-/** The links that are still out lead to the correction from now on. */
-export async function takeOverLinks({ db, tender }: TenderChange, originalId: string): Promise<void> {
+/** The links that are still out lead to the correction from now on, and it owes them what the original did. */
+export async function takeOverLinks({ db, tender, now }: TenderChange, originalId: string): Promise<void> {
   await db
     .updateTable('inviteLinks')
     .set({ tenderId: tender.id })
     .where((eb) => eb.and({ tenderId: originalId, claimedBy: null, revokedAt: null }))
     .execute();
+  await db.updateTable('linkNews').set({ tenderId: tender.id }).where('tenderId', '=', originalId).execute();
+  const { numDeletedRows } = await db.deleteFrom('mailRuns').where('tenderId', '=', originalId).executeTakeFirst();
+  if (numDeletedRows > 0n) await planMailRun(db, tender.id, now);
 }

@@ -1,75 +1,85 @@
-import { DAY, type InvitingKind, type MailFate } from '@tender/models';
+import { isHeldBack, type InvitingKind, type MailFate } from '@tender/models';
 
-import { spend } from '../../purchase/allowances';
+import type { Db } from '../../platform/database/tables';
+import { spend, spendOnContacts } from '../../purchase/allowances';
 import type { TenderChange } from '../../purchase/change';
+import { planMailRun } from '../../purchase/linkNews';
 import { queueMail } from '../../purchase/outbox';
 import { mailboxOf } from '../accounts/emails';
 
-const NEW_ADDRESSES_A_DAY = 200;
+export type InviteeTable = 'invitations' | 'inviteLinks';
 
-type InviteeTable = 'invitations' | 'inviteLinks';
-
-interface Addressee {
+export interface Addressee {
   /** Of the invitation or the link. */
   id: string;
   address: string;
+  mailbox: string;
   recipientId?: string;
   /** Why this address takes no mail. */
   bar?: MailFate;
 }
 
-const mailboxOfAddressee = ({ address }: Addressee): string => mailboxOf(address);
-
-/** Beside her allowance of mails, a buyer reaches only so many addresses a day that she has never mailed. */
-async function allowedContacts(change: TenderChange, contacts: Addressee[]): Promise<Addressee[]> {
-  const { db, tender, now } = change;
-  const senderId = tender.buyerId;
-  const hers = db.selectFrom('knownMailboxes').select('mailbox').where('senderId', '=', senderId);
-  const wanted = contacts.map(mailboxOfAddressee);
-  const known = new Set((await hers.where('mailbox', 'in', wanted).execute()).map(({ mailbox }) => mailbox));
-  const left = NEW_ADDRESSES_A_DAY - (await hers.where('firstMailedAt', '>', now - DAY).execute()).length;
-  const unknown = [...new Set(wanted)].filter((mailbox) => !known.has(mailbox));
-  const tooMany = new Set(unknown.slice(Math.max(0, left)));
-
-  const admitted = contacts.filter((one) => !tooMany.has(mailboxOfAddressee(one)));
-  const allowed = await spend(change, 'contactMails', admitted, mailboxOfAddressee);
-  const rows = [...new Set(allowed.map(mailboxOfAddressee))]
-    .filter((mailbox) => !known.has(mailbox))
-    .map((mailbox) => ({ senderId, mailbox, firstMailedAt: now }));
-  if (rows.length > 0) await db.insertInto('knownMailboxes').values(rows).execute();
-  return allowed;
+/** Looks at no account, so that the buyer cannot learn whether an address has one. */
+export async function linkAddressees(db: Db, links: { id: string; email: string | null }[]): Promise<Addressee[]> {
+  const addressees = links.flatMap(({ id, email }) =>
+    email === null ? [] : { id, address: email, mailbox: mailboxOf(email) },
+  );
+  if (addressees.length === 0) return [];
+  const mailboxes = addressees.map(({ mailbox }) => mailbox);
+  const stops = await db.selectFrom('stoppedMailboxes').selectAll().where('mailbox', 'in', mailboxes).execute();
+  const stopped = new Set(stops.map(({ mailbox }) => mailbox));
+  return addressees.map((one) => (stopped.has(one.mailbox) ? { ...one, bar: 'stopped' } : one));
 }
 
-/** Bars those beyond the buyer's allowance for the day. */
-async function withinAllowance(
-  change: TenderChange,
-  table: InviteeTable,
-  addressees: Addressee[],
+export async function accountAddressees(
+  db: Db,
+  invitations: { id: string; supplierId: string }[],
 ): Promise<Addressee[]> {
+  if (invitations.length === 0) return [];
+  const ids = invitations.map(({ supplierId }) => supplierId);
+  const users = await db
+    .selectFrom('users')
+    .select(['id', 'email', 'mailbox', 'wantsMail'])
+    .where('id', 'in', ids)
+    .execute();
+  const byId = new Map(users.map((user) => [user.id, user]));
+  return invitations.flatMap(({ id, supplierId }): Addressee | [] => {
+    const user = byId.get(supplierId);
+    if (!user?.email) return [];
+    const addressee = {
+      id,
+      address: user.email,
+      mailbox: user.mailbox ?? mailboxOf(user.email),
+      recipientId: supplierId,
+    };
+    if (user.mailbox === null) return { ...addressee, bar: 'unconfirmed' };
+    return user.wantsMail ? addressee : { ...addressee, bar: 'stopped' };
+  });
+}
+
+/** Bars those whom the buyer may not mail now, and counts the rest against her allowance. */
+export async function judge(change: TenderChange, table: InviteeTable, addressees: Addressee[]): Promise<Addressee[]> {
+  if ((await change.lockBuyer()).mailbox === null)
+    return addressees.map((one) => ({ ...one, bar: 'sender_unconfirmed' }));
   const wanted = addressees.filter(({ bar }) => !bar);
-  if (wanted.length === 0) return addressees;
   const allowed = new Set(
     table === 'inviteLinks'
-      ? await allowedContacts(change, wanted)
-      : await spend(change, 'accountMails', wanted, mailboxOfAddressee),
+      ? await spendOnContacts(change, wanted)
+      : await spend(change, 'accountMails', wanted, ({ mailbox }) => mailbox),
   );
   return addressees.map((one) => (one.bar || allowed.has(one) ? one : { ...one, bar: 'daily_limit' }));
 }
 
-/** Queues the mail that may go, and notes on every row what became of its own. */
-async function mailInvitees(
+/** Queues the mail that may go, and notes on every row what became of its own. What is held back stays owed. */
+export async function mailInvitees(
   change: TenderChange,
   table: InviteeTable,
   kind: InvitingKind,
   addressees: Addressee[],
 ): Promise<void> {
+  if (addressees.length === 0) return;
   const { db, tender, now } = change;
-  const { mailbox } = await change.lockBuyer();
-  const judged =
-    mailbox === null
-      ? addressees.map((one): Addressee => ({ ...one, bar: 'sender_unconfirmed' }))
-      : await withinAllowance(change, table, addressees);
-
+  const judged = await judge(change, table, addressees);
   const mails = judged
     .filter(({ bar }) => !bar)
     .map(({ id, address, recipientId }) => ({ kind, address, recipientId, senderId: tender.buyerId, inviteeId: id }));
@@ -78,46 +88,35 @@ async function mailInvitees(
     const ids = judged.filter((one) => one.bar === bar).map(({ id }) => id);
     await db
       .updateTable(table)
-      .set({ mail: bar ?? 'queued' })
+      // A reminder does not take the place of an invitation that has yet to go.
+      .set(({ fn, val }) => ({
+        mail: bar ?? 'queued',
+        owedMail: isHeldBack(bar) ? fn.coalesce('owedMail', val(kind)) : null,
+      }))
       .where('id', 'in', ids)
       .execute();
   }
+  if (judged.some(({ bar }) => isHeldBack(bar))) await planMailRun(db, tender.id, now);
 }
 
 /** Tells invited accounts in the app and, at once, by mail. */
 export async function tellInvited(change: TenderChange, supplierIds: string[], kind: InvitingKind): Promise<void> {
+  const { db, tender } = change;
   change.notify(supplierIds, kind);
   if (!change.sendsMail || supplierIds.length === 0) return;
-  const rows = await change.db
+  const invitations = await db
     .selectFrom('invitations')
-    .innerJoin('users', 'users.id', 'invitations.supplierId')
-    .select(['invitations.id', 'supplierId as recipientId', 'email as address', 'mailbox', 'wantsMail'])
-    .where('tenderId', '=', change.tender.id)
+    .select(['id', 'supplierId'])
+    .where('tenderId', '=', tender.id)
     .where('supplierId', 'in', supplierIds)
-    .where('email', 'is not', null)
-    .$narrowType<{ address: string }>()
     .execute();
-  const addressees = rows.map(({ mailbox, wantsMail, ...addressee }): Addressee => {
-    if (mailbox === null) return { ...addressee, bar: 'unconfirmed' };
-    return wantsMail ? addressee : { ...addressee, bar: 'stopped' };
-  });
-  await mailInvitees(change, 'invitations', kind, addressees);
+  await mailInvitees(change, 'invitations', kind, await accountAddressees(db, invitations));
 }
 
-/** Looks at no account, so that the buyer cannot learn whether an address has one. */
 export async function mailLinks(
   change: TenderChange,
-  links: { id: string; email: string }[],
-  kind: 'invited' | 'reminded',
+  links: { id: string; email: string | null }[],
+  kind: InvitingKind,
 ): Promise<void> {
-  if (!change.sendsMail || links.length === 0) return;
-  const mailboxes = links.map(({ email }) => mailboxOf(email));
-  const stops = await change.db.selectFrom('stoppedMailboxes').selectAll().where('mailbox', 'in', mailboxes).execute();
-  const stopped = new Set(stops.map(({ mailbox }) => mailbox));
-  const addressees = links.map(({ id, email }): Addressee => ({
-    id,
-    address: email,
-    bar: stopped.has(mailboxOf(email)) ? 'stopped' : undefined,
-  }));
-  await mailInvitees(change, 'inviteLinks', kind, addressees);
+  if (change.sendsMail) await mailInvitees(change, 'inviteLinks', kind, await linkAddressees(change.db, links));
 }

@@ -8,7 +8,7 @@ import { addLinks, sendLinks } from './links';
 import { tellInvited } from './mailing';
 import { addBuyersTokens, buyersUrls } from './tokens';
 import type { Db, Row } from '../../platform/database/tables';
-import { conflict, found, notFound } from '../../platform/refusal';
+import { notFound } from '../../platform/refusal';
 import { liveLinks } from '../../purchase/asked';
 import type { TenderChange } from '../../purchase/change';
 import { changeTenderAs } from '../../purchase/changeTender';
@@ -52,7 +52,8 @@ async function inviteNow(change: TenderChange, picked: PickedContact[], supplier
   const linked = new Set((await liveLinks(change.db, change.tender.id).execute()).map(({ contactId }) => contactId));
   const contacts = picked.filter(({ id }) => !linked.has(id));
   const accounts = [...supplierIds, ...contacts.flatMap(({ supplierId }) => supplierId ?? [])];
-  await tellInvited(change, await addInvitations(change, accounts), 'invited');
+  const contactIds = new Map(contacts.map(({ supplierId, id }) => [supplierId, id]));
+  await tellInvited(change, await addInvitations(change, accounts, {}, contactIds), 'invited');
   return linkContacts(
     change,
     contacts.filter(({ supplierId }) => supplierId === null),
@@ -123,13 +124,4 @@ export async function inviteWaiting(change: TenderChange): Promise<void> {
   const contactIds = waiting.flatMap(({ contactId }) => contactId ?? []);
   const supplierIds = waiting.flatMap(({ supplierId }) => supplierId ?? []);
   await inviteNow(change, await pickedContacts(change, contactIds), supplierIds);
-}
-
-export async function unpick(context: Context, buyer: BuyerActor, id: string): Promise<void> {
-  const pick = context.db.selectFrom('waitingInvitees').select('tenderId').where('id', '=', id);
-  const { tenderId } = found(await pick.executeTakeFirst(), 'tender');
-  await changeTenderAs(context, buyer, tenderId, async ({ db }) => {
-    const { numDeletedRows } = await db.deleteFrom('waitingInvitees').where('id', '=', id).executeTakeFirst();
-    if (numDeletedRows === 0n) throw conflict('wrong_status', 'This invitation no longer waits for Publish.');
-  });
 }

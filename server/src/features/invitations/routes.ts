@@ -14,6 +14,7 @@ import {
   pageOf,
   pageRequest,
   reachedInviteeSchema,
+  reachSchema,
   sentInvitationSchema,
 } from '@tender/models';
 import type { FastifyRequest } from 'fastify';
@@ -21,10 +22,13 @@ import type { FastifyRequest } from 'fastify';
 import { declineInvitation, inviteSuppliers } from './actions';
 import { listInvitees, reachedInvitee } from './invitees';
 import { claimLink, declineLink } from './joining';
-import { createLink, recallLink, renewLink, revokeLink, shareLink } from './links';
-import { invitedContacts, invitePicks, unpick } from './picks';
+import { createLink, recallLink, renewLink, revokeLink } from './links';
+import { invitedContacts, invitePicks } from './picks';
 import { invitationsTo, listInvitations, listLinks, ownInvitation } from './queries';
-import { remindInvitee } from './reminding';
+import { reachOf } from './reach';
+import { remindAll, remindInvitee } from './reminding';
+import { sharedInvitee, shareInvitee } from './sharing';
+import { takeOff } from './takingOff';
 import { invitationView } from './views';
 import { newSecret } from '../../platform/secrets';
 import { visibleTender } from '../../purchase/access';
@@ -34,7 +38,12 @@ import { idempotencyKeyOf } from '../../purchase/repeatable';
 /** The links that a call hands to the buyer are made from this, so its retry gets the same. */
 const linkKey = (request: FastifyRequest): string => idempotencyKeyOf(request) ?? newSecret().token;
 
-function reaching(route: Endpoint['route'], summary: string, action: typeof remindInvitee): Endpoint {
+function reaching(
+  route: Endpoint['route'],
+  summary: string,
+  action: typeof remindInvitee,
+  answer = reachedInvitee,
+): Endpoint {
   return endpoint({
     route,
     summary,
@@ -43,9 +52,9 @@ function reaching(route: Endpoint['route'], summary: string, action: typeof remi
     async handle({ context, actor, id, request }) {
       const key = route + linkKey(request);
       await action(context, actor, id, key);
-      return reachedInvitee(context, actor, id, key);
+      return answer(context, actor, id, key);
     },
-    replay: ({ context, actor, id, request }) => reachedInvitee(context, actor, id, route + linkKey(request)),
+    replay: ({ context, actor, id, request }) => answer(context, actor, id, route + linkKey(request)),
   });
 }
 
@@ -71,12 +80,26 @@ export const invitationRoutes: Endpoint[] = [
     },
     replay: ({ context, id, body, request }) => invitedContacts(context, id, body.contactIds, linkKey(request)),
   }),
+  endpoint({
+    route: 'GET /tenders/:id/reach',
+    summary: 'Who will not hear of a change, and how many mails of a draft would wait',
+    access: 'buyer',
+    gives: reachSchema,
+    handle: ({ context, actor, id }) => reachOf(context, actor, id),
+  }),
+  endpoint({
+    route: 'POST /tenders/:id/remind',
+    summary: 'Remind every invitee who has not declined, nor been reminded within a day',
+    access: 'buyer',
+    handle: ({ context, actor, id }) => remindAll(context, actor, id),
+    replay: alreadyDone,
+  }),
   reaching('POST /invitees/:id/remind', 'Remind an invitee, at most once a day', remindInvitee),
   endpoint({
     route: 'DELETE /invitees/:id',
-    summary: 'Take an invitee off a draft',
+    summary: 'Take an invitee off a draft or a published tender; a live bid stands',
     access: 'buyer',
-    handle: ({ context, actor, id }) => unpick(context, actor, id),
+    handle: ({ context, actor, id }) => takeOff(context, actor, id),
     replay: alreadyDone,
   }),
   endpoint({
@@ -132,8 +155,9 @@ export const invitationRoutes: Endpoint[] = [
   }),
   reaching(
     'POST /invite-links/:id/share',
-    'Get a link to send yourself; what was sent before keeps working',
-    shareLink,
+    'Get a link to send yourself, for any invitee; what was sent before keeps working',
+    shareInvitee,
+    sharedInvitee,
   ),
   {
     ...reaching('POST /invite-links/:id/renew', 'Send a new link; what was sent before stops working', renewLink),

@@ -42,7 +42,7 @@ export async function notificationsToMail(
   context: Context,
   reader: Reader,
   { id, kind, afterSeq, upToSeq }: Pick<Row<'outbox'>, 'id' | 'afterSeq' | 'upToSeq'> & { kind: DigestKind },
-): Promise<(Notification & Omit<NotificationSubject, 'title'>)[]> {
+): Promise<(Notification & Omit<NotificationSubject, 'title'> & Pick<Row<'notifications'>, 'textId'>)[]> {
   const rows = await notificationsOf(context.db, reader)
     .select(['tenders.buyerId', readerHasBid.as('hasBid')])
     .where('seq', '>', afterSeq)
@@ -60,6 +60,7 @@ export async function notificationsToMail(
     .filter(({ buyerId, hasBid }) => hasBid || !spent.has(buyerId))
     .map((row) => ({
       ...notificationView(row),
+      textId: row.textId,
       buyerName: row.buyerName,
       deadline: timeWithZone(row.deadline, row.timeZone),
     }));

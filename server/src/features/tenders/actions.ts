@@ -6,7 +6,7 @@ import { termsOf } from './terms';
 import { invalid, requireValid } from '../../platform/refusal';
 import { requireRunning } from '../../purchase/access';
 import { spend } from '../../purchase/allowances';
-import { followers } from '../../purchase/audience';
+import { tellAudience } from '../../purchase/audience';
 import type { TenderChange } from '../../purchase/change';
 import type { BuyerActor, Context } from '../../purchase/context';
 import { published } from '../../purchase/published';
@@ -52,7 +52,7 @@ export function extendDeadline(
     const correction = tender.followedBy === null ? undefined : purchase.on(tender.followedBy);
     if (correction?.tender.deadline === tender.deadline) await correction.update({ deadline });
     await change.record('extended');
-    change.notify(await followers(change), 'extended');
+    await tellAudience(change, 'extended');
   });
 }
 
@@ -62,13 +62,13 @@ export async function cancel(change: PurchaseChange, reason = ''): Promise<void>
   asked.requireMove('cancel');
   if (asked !== contest && asked.tender.openedAt === null) {
     await callOff(change, asked, reason);
-    return asked.notify(await followers(asked), 'round_called_off');
+    return tellAudience(asked, 'round_called_off');
   }
   await callOffRound(change, reason);
   await end(contest, reason);
   const { finalRound } = change.purchase;
   if (finalRound) await change.on(finalRound.id).update({ cancelReason: contest.tender.cancelReason });
-  contest.notify(await followers(contest), 'cancelled');
+  await tellAudience(contest, 'cancelled');
 }
 
 export function cancelTender(

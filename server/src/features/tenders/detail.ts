@@ -23,6 +23,7 @@ import { awardDetails, wonDetails } from '../decision/awards/views';
 import { finalistsOf } from '../decision/finalists';
 import { markViewed } from '../invitations/actions';
 import { invitationOf } from '../invitations/queries';
+import { mergeOwnLinks } from '../invitations/sameInvitee';
 import { invitationView } from '../invitations/views';
 
 async function buyerOf(db: Db, tender: TenderRow): Promise<TenderDetail['buyer']> {
@@ -73,6 +74,7 @@ async function readOfferedTender(context: Context, supplier: SupplierActor, id: 
   const bid = await liveBidOf(db, supplier, id);
   let invitation = await invitationOf(db, id, supplier.id);
   if (invitation?.status === 'sent') invitation = await markViewed(context, invitation);
+  if (invitation) await mergeOwnLinks(context, supplier, tender);
   const common = await commonDetails(db, supplier, tender, purchase);
   return {
     ...published(sharedTenderView(tender)),

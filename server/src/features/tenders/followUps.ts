@@ -4,7 +4,7 @@ import type { Insertable } from 'kysely';
 
 import type { Tables } from '../../platform/database/tables';
 import { conflict, found, invalid } from '../../platform/refusal';
-import { followers, invitees } from '../../purchase/audience';
+import { tellOfCorrection } from '../../purchase/audience';
 import { wayOn, type TenderChange, type TenderRow } from '../../purchase/change';
 import { isFinalRound } from '../../purchase/parts';
 import type { PurchaseChange } from '../../purchase/purchaseChange';
@@ -13,7 +13,7 @@ import { readDecision } from '../decision/awards/queries';
 import { barred } from '../decision/awards/shares';
 import { finalistBidIdsOf } from '../decision/finalists';
 import { judgedOffers } from '../decision/offers';
-import { addInvitations } from '../invitations/actions';
+import { addInvitations, contactIdsOn } from '../invitations/actions';
 import { takeOverLinks } from '../invitations/links';
 import { tellInvited } from '../invitations/mailing';
 
@@ -83,8 +83,9 @@ async function replaceOriginal({ asked: correction }: PurchaseChange, original: 
   await original.move('cancel', { cancelReason: 'Corrected and reissued' });
   await takeOverQuotes(correction, original);
   await takeOverLinks(correction, original.tender.id);
-  correction.notify(await followers(original), 'corrected');
-  await tellInvited(correction, await addInvitations(correction, await invitees(original)), 'reinvited');
+  await tellOfCorrection(correction, original);
+  const contactIds = await contactIdsOn(original);
+  await tellInvited(correction, await addInvitations(correction, [...contactIds.keys()], {}, contactIds), 'reinvited');
 }
 
 /** Nothing that the other bidders can read of the first round changes. */
@@ -92,7 +93,7 @@ async function askFinalists(change: PurchaseChange, first: TenderChange): Promis
   const round = change.asked;
   const finalists = await finalistsAmong(change, finalistBidIdsOf(round.tender));
   await first.record('final_round_asked');
-  await tellInvited(round, await addInvitations(round, finalists), 'final_round');
+  await tellInvited(round, await addInvitations(round, finalists, {}, await contactIdsOn(first)), 'final_round');
 }
 
 /** Part of publishing a follow-up. */

@@ -13,7 +13,7 @@ import {
 import { requirementsOf, storedRequirements } from './requirements';
 import { tenderSearchText } from './search';
 import { conflict } from '../../platform/refusal';
-import { followers } from '../../purchase/audience';
+import { tellAudience } from '../../purchase/audience';
 import { wayOn, type TenderChange, type TenderRow } from '../../purchase/change';
 
 type StoredTerms = Pick<TenderRow, keyof Terms>;
@@ -76,5 +76,5 @@ export async function termsChanged(change: TenderChange): Promise<void> {
   // A save of the terms and two files is three writes, and one piece of news.
   if (sending?.saveId === tender.lastSaveId) return;
   await change.record('edited');
-  change.notify(await followers(change), 'edited');
+  await tellAudience(change, 'edited');
 }

@@ -15,6 +15,7 @@ import { mail } from './migrations/0011-mail';
 import { winnersAndWords } from './migrations/0012-winners';
 import { limits } from './migrations/0013-limits';
 import { purchases } from './migrations/0014-purchases';
+import { audience } from './migrations/0015-audience';
 import { quotes } from './migrations/0017-quotes';
 import type { SchemaDialect } from './migrations/schemaDialect';
 import type { Db } from './tables';
@@ -35,6 +36,7 @@ const migrations: Record<string, (dialect: SchemaDialect) => string[]> = {
   '0012-winners': winnersAndWords,
   '0013-limits': limits,
   '0014-purchases': purchases,
+  '0015-audience': audience,
   '0017-quotes': quotes,
 };
 

@@ -1,4 +1,5 @@
 import type {
+  AudienceKind,
   BidStatus,
   Category,
   FileOwner,
@@ -242,9 +243,13 @@ interface Invitations {
   id: string;
   tenderId: string;
   supplierId: string;
+  /** The contact that the buyer picked, if it stood for this account. */
+  contactId: string | null;
   status: InvitationStatus;
   reason: string | null;
   mail: MailFate | null;
+  /** The mail that has yet to be queued for it. */
+  owedMail: InvitingKind | null;
   remindedAt: number | null;
   sentAt: number;
 }
@@ -254,9 +259,15 @@ interface InviteLinks {
   tenderId: string;
   label: string;
   contactId: string | null;
-  /** The contact's, when the link was made or renewed. */
+  /** The contact's. Correcting that ends the link's tokens. */
   email: string | null;
   mail: MailFate | null;
+  /** The mail that has yet to be queued for it. */
+  owedMail: InvitingKind | null;
+  /** Set while it is owed the `linkNews` after this number. */
+  newsAfter: number | null;
+  /** Whether that news has met the buyer's daily limit. */
+  isNewsHeld: Generated<0 | 1>;
   claimedBy: string | null;
   /** When the buyer last took it, to send it herself. */
   sharedAt: number | null;
@@ -287,7 +298,7 @@ export type DigestKind = 'digest' | 'new_tenders';
 
 interface Outbox {
   id: string;
-  kind: InvitingKind | DigestKind | 'confirmation' | 'reset';
+  kind: InvitingKind | DigestKind | 'link_news' | 'confirmation' | 'reset';
   address: string;
   /** Null for a contact. */
   recipientId: string | null;
@@ -295,7 +306,7 @@ interface Outbox {
   senderId: string | null;
   /** An account's invitation, or a contact's link. */
   inviteeId: string | null;
-  /** The notifications that a digest is about. */
+  /** The notifications that a digest is about, or a link's `linkNews`. */
   afterSeq: Generated<number>;
   upToSeq: Generated<number>;
   attempts: Generated<number>;
@@ -350,6 +361,8 @@ interface Notifications {
   kind: NotificationKind;
   tenderId: string;
   bidId: string | null;
+  /** The notice or the question that it tells of. */
+  textId: string | null;
   readAt: number | null;
   createdAt: number;
 }
@@ -432,6 +445,10 @@ export interface Tables {
   waitingInvitees: { id: string; tenderId: string; contactId: string | null; supplierId: string | null };
   /** A new open tender whose category has been told as far as this supplier. */
   announcements: { tenderId: string; toldUpTo: string };
+  /** What a tender's audience was told while it had links to mail, as those have no inbox. */
+  linkNews: { tenderId: string; seq: number; kind: AudienceKind; textId: string | null };
+  /** A tender that may owe its invitees mail, and when to see to that. */
+  mailRuns: { tenderId: string; dueAt: number };
   outbox: Outbox;
   /** Its one row signs the links that stop mail. */
   stopKey: { secret: string };
@@ -446,7 +463,7 @@ export interface Tables {
   inboxes: Inboxes;
   notifications: Notifications;
   /** A slice of a large audience that has yet to be told. `userIds` is a JSON array. */
-  queuedNotices: Pick<Notifications, 'kind' | 'tenderId' | 'createdAt'> & {
+  queuedNotices: Pick<Notifications, 'kind' | 'tenderId' | 'textId' | 'createdAt'> & {
     num: GeneratedAlways<number>;
     userIds: string;
   };

@@ -16,6 +16,7 @@ export interface Mail {
   html: string;
   /** Where one click stops further mail. */
   stopUrl?: string;
+  replyTo?: string;
 }
 
 export interface Smtp {
@@ -52,10 +53,11 @@ export function openSmtp({ server, from }: MailSettings, publicUrl: string): Smt
   });
 
   return {
-    async send(address, { subject, text, html, stopUrl }, options) {
+    async send(address, { subject, text, html, stopUrl, replyTo }, options) {
       await transport.sendMail({
         from,
         to: { name: '', address },
+        replyTo: replyTo && { name: '', address: replyTo },
         messageId: `<${options?.id ?? randomUUID()}@${domainToASCII(from.address.replace(/.*@/, ''))}>`,
         subject,
         text,

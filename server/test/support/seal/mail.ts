@@ -3,6 +3,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { MINUTE } from '@tender/models';
 
 import { queueDigests } from '../../../src/app/jobs/digests';
+import { makeMailRuns } from '../../../src/app/jobs/mailRuns';
 
 /** Mail goes at no fixed moment, so each world waits for it before its next step. */
 export async function outboxEmptied({ context, errors }) {
@@ -16,6 +17,7 @@ export async function mailUnread(world) {
   await world.sweep();
   world.advance(MINUTE);
   await queueDigests(world.context);
+  await makeMailRuns(world.context);
   await outboxEmptied(world);
 }
 

@@ -171,6 +171,11 @@ export async function buildScene(secret) {
     stop: new URL(early.at(-1).stopUrl).searchParams.get('token'),
     reset: (await createResetLink(world.context, otherBuyer.id)).split('#')[1],
   };
+  // It never makes an account, and so hears of its tenders by mail alone.
+  people.guest = { user: { email: 'guest@example.com' } };
+  const guests = await buyer.post('/contacts', { contacts: [{ name: 'Guest', ...people.guest.user }] });
+  for (const { tender } of [scene.sealed.extended, scene.sealed.cancelled])
+    await buyer.post(`/tenders/${tender.id}/invite-contacts`, { contactIds: [guests.items[0].id] });
   const contacts = [{ name: 'Alder, by mail', email: Alder.user.email }];
   ids.contacts = (await buyer.post('/contacts', { contacts })).items.map(({ id }) => id);
   const quote = {

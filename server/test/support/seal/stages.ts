@@ -56,7 +56,7 @@ export async function expectSealed(stage) {
       const before = await readEverything(scene, outsiders);
       const written = await writeEverything(scene, outsiders);
       const answers = [...before, ...written, ...(await readEverything(scene, outsiders))];
-      const all = [...answers, ...mailsTo(scene, outsiders)];
+      const all = [...answers, ...mailsTo(scene, [...outsiders, 'guest'])];
       const lines = await comparable(scene, all);
       // Mails that go together arrive in any order.
       lines.push(...lines.splice(answers.length).sort());
@@ -66,5 +66,6 @@ export async function expectSealed(stage) {
   expect([...first.leaks, ...second.leaks]).toEqual([]);
   expectSameLines(second.lines, first.lines);
   expect(first.lines.some((line) => /^buyer: mail .*2 sealed bids arrived/s.test(line))).toBe(true);
+  expect(first.lines.some((line) => /^guest: mail .*was cancelled/s.test(line))).toBe(stage !== 'running');
   expect(routesNeverAnswered(first.written)).toEqual([]);
 }

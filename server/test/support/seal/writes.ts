@@ -36,7 +36,6 @@ export const writes = {
   ],
   'POST /attachments': ({ ids }) => [...ids.tenders.map(upload('tender')), ...ids.bids.map(upload('bid'))],
   'POST /attachments/{id}/copy': ({ ids }) => [{ ownerType: 'bid', ownerId: ids.bids[2] }],
-  'DELETE /invitees/{id}': NO_BODY,
   'POST /tenders/{id}/publish': NO_BODY,
   'POST /tenders/{id}/duplicate': NO_BODY,
 
@@ -48,6 +47,7 @@ export const writes = {
   'POST /invite-links/{id}/share': NO_BODY,
   'POST /invite-links/{id}/renew': NO_BODY,
   'POST /invitees/{id}/remind': NO_BODY,
+  'POST /tenders/{id}/remind': NO_BODY,
   'POST /invite-links/claim': ({ tokens }) => [{ token: tokens.invite }],
   'DELETE /invite-links/{id}': NO_BODY,
   'POST /tenders/{id}/invitations': ({ ids }) => ids.suppliers.map((id) => ({ supplierIds: [id] })),
@@ -61,6 +61,7 @@ export const writes = {
   'PATCH /contacts/{id}': () => [{ supplierId: null }],
   'DELETE /contacts/{id}': NO_BODY,
   'POST /invitations/{id}/decline': () => [{ reason: 'Fully booked' }],
+  'DELETE /invitees/{id}': NO_BODY,
   'POST /tenders/{id}/notices': () => [{ text: 'Use gate 3.' }],
   'POST /tenders/{id}/questions': () => [{ text: 'Who else is bidding?' }],
   'POST /questions/{id}/answer': () => [{ text: 'Yes.' }],

@@ -7,7 +7,7 @@ import { questionView } from './queries';
 import type { Row, Tables } from '../../../platform/database/tables';
 import { conflict, found } from '../../../platform/refusal';
 import { requireBiddingOpen, requireRunning } from '../../../purchase/access';
-import { followers } from '../../../purchase/audience';
+import { tellAudience } from '../../../purchase/audience';
 import { changePurchase, changeTenderAs } from '../../../purchase/changeTender';
 import type { BuyerActor, Context, SupplierActor } from '../../../purchase/context';
 import { isReplaced } from '../../../purchase/parts';
@@ -57,7 +57,7 @@ async function changeAnswer(
     );
     const update = db.updateTable('questions').set(valuesFor(stored, now)).where('id', '=', id);
     const question = await update.returningAll().executeTakeFirstOrThrow();
-    change.notify(await followers(change), news);
+    await tellAudience(change, news, id);
     return questionView(question, buyer);
   });
 }

@@ -6,7 +6,7 @@ import type { Db, Row } from '../../../platform/database/tables';
 import { readCountedPage } from '../../../platform/paging';
 import { conflict, found } from '../../../platform/refusal';
 import { requireRunning, visiblePart } from '../../../purchase/access';
-import { followers } from '../../../purchase/audience';
+import { tellAudience } from '../../../purchase/audience';
 import type { TenderRow } from '../../../purchase/change';
 import { changeTenderAs } from '../../../purchase/changeTender';
 import type { Actor, BuyerActor, Context } from '../../../purchase/context';
@@ -58,7 +58,7 @@ export function postNotice(context: Context, buyer: BuyerActor, tenderId: string
       .returningAll()
       .executeTakeFirstOrThrow();
     await change.record('notice_posted');
-    change.notify(await followers(change), 'notice_posted');
+    await tellAudience(change, 'notice_posted', notice.id);
     return noticeView(notice);
   });
 }
