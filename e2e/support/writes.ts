@@ -392,6 +392,12 @@ export const writes = {
     const held = count(supplier, '/notifications', ({ message }) => message.includes('reminds you'));
     return { as, at: path, button: /^Remind /, done: 'Reminder sent', held };
   },
+  async 'POST /tenders/:id/remind'(server) {
+    const { buyer: as, supplier, tender, path } = await market(server);
+    await server.invite(as, tender, supplier, await server.supplier());
+    const held = count(supplier, '/notifications', ({ message }) => message.includes('reminds you'));
+    return { as, at: path, prepare: ['Remind all'], button: 'Send reminders', done: 'Reminders sent', held };
+  },
   async 'POST /invite-links/:id/share'(server) {
     const { as, at, invitees } = await withInvitee(server);
     const held = count(as, invitees, ({ status }) => status === 'sent');

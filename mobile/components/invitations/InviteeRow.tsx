@@ -19,8 +19,31 @@ const pills: Record<InviteeStatus, PillProps> = {
   revoked: { label: 'Revoked', tone: 'grey' },
 };
 
-function pillOf({ status, mail, supplierId, hasBid }: Invitee): PillProps {
+const heldFor = {
+  confirmation: {
+    invitation: 'The mail waits until you confirm your address.',
+    reminder: 'The reminder’s mail waits until you confirm your address.',
+    news: 'The latest news waits until you confirm your address.',
+  },
+  limit: {
+    invitation: 'The mail waits, as you have reached a day’s limit of mails. It goes by itself once it can.',
+    reminder: 'The reminder’s mail waits, as you have reached a day’s limit of mails. It goes by itself once it can.',
+    news: 'The latest news waits, as you have reached a day’s limit of mails. It goes by itself once it can.',
+  },
+};
+
+/** Why no mail has gone, where the buyer would expect one. */
+function mailNoteOf({ status, mail, heldMail, supplierId, email }: Invitee): string | undefined {
+  const inApp = supplierId ? ' They were told in the app.' : '';
+  if (heldMail) return heldFor[mail === 'sender_unconfirmed' ? 'confirmation' : 'limit'][heldMail] + inApp;
+  if (status === 'revoked' || isMailed(mail)) return undefined;
+  if (mail) return `${mailFates[mail]}.${inApp}`;
+  return supplierId && email && status === 'sent' ? 'They were told in the app only.' : undefined;
+}
+
+function pillOf({ status, mail, heldMail, supplierId, hasBid }: Invitee): PillProps {
   if (hasBid) return { label: 'Bid', tone: 'teal' };
+  if (status === 'unsent' && heldMail) return { ...pills.unsent, label: 'Waiting' };
   if (status !== 'sent') return pills[status];
   if (mail && isMailed(mail)) return { ...pills.sent, label: mailFates[mail] };
   // Whether the buyer went on to send a link that she was given, only she knows.
@@ -36,7 +59,8 @@ interface InviteeRowProps {
 
 /** Someone who was invited, and what became of it. */
 export function InviteeRow({ invitee, onSupplier, children }: InviteeRowProps) {
-  const { name, invitedAs, email, city, supplierId, status, mail, reason, remindedAt, hasBid } = invitee;
+  const { name, invitedAs, email, city, supplierId, status, reason, remindedAt, hasBid } = invitee;
+  const mailNote = mailNoteOf(invitee);
   const alias = invitedAs && invitedAs !== name && invitedAs !== email ? `Invited as ${isolated(invitedAs)}` : null;
   const details = [city && isolated(city), alias, email !== name && email].filter(Boolean).join(' · ');
   const heading = (
@@ -55,9 +79,9 @@ export function InviteeRow({ invitee, onSupplier, children }: InviteeRowProps) {
   return (
     <View role="group" aria-label={name} style={styles.row}>
       {supplierId ? <Tappable onPress={() => onSupplier(supplierId)}>{heading}</Tappable> : heading}
-      {mail && !isMailed(mail) && status !== 'revoked' && (
+      {mailNote && (
         <AppText kind="small" tone={status === 'unsent' ? 'amber' : 'secondary'}>
-          {mailFates[mail]}.{supplierId ? ' They were told in the app.' : ''}
+          {mailNote}
         </AppText>
       )}
       {reason && !hasBid ? <FoldedText text={reason} /> : null}

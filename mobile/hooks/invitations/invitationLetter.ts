@@ -16,11 +16,14 @@ export function invitationLetter(
   { buyer, title, deadline }: PublishedTenderDetail,
   url: string,
   occasion: Occasion,
+  hasAccount = false,
 ): Letter {
   const paragraphs = [
     remarks[occasion],
     `${isolated(buyer.orgName)} invites you to bid on ${quoted(title)}. Bids are due by ${momentText(deadline)}, and stay sealed until then.`,
-    `This link is for you only, and needs nothing installed:\n${url}`,
+    hasAccount
+      ? `Sign in to read it and bid:\n${url}`
+      : `This link is for you only, and needs nothing installed:\n${url}`,
   ];
   return { subject: `${subjects[occasion]}: ${title}`, body: paragraphs.filter(Boolean).join('\n\n') };
 }

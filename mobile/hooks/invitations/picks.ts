@@ -28,18 +28,22 @@ export function distinct<Item extends InvitePick>(items: Item[]): Item[] {
   return [...firsts.values()];
 }
 
-/** Those who were invited to an earlier tender, and are not yet invited to this one. */
+/**
+ * Those who were invited to an earlier tender, and are not yet invited to this one. A contact is picked as it is now,
+ * whichever account it stood for then.
+ */
 export async function picksFromEarlier(earlierId: string, tenderId: string): Promise<InvitePick[]> {
   const [suppliers, invitees] = await Promise.all([
     readAll(supplierCalls.search({ invitedTo: earlierId, tenderId })),
     readAll(inviteeCalls.list(earlierId)),
   ]);
-  const byLink = invitees.filter(({ supplierId, status }) => supplierId === null && status !== 'revoked');
-  const contactIds = new Set(byLink.flatMap(({ contactId }) => contactId ?? []));
+  const asContacts = invitees.filter(({ contactId, status }) => contactId !== null && status !== 'revoked');
+  const contactIds = new Set(asContacts.map(({ contactId }) => contactId));
+  const theirAccounts = new Set(asContacts.map(({ supplierId }) => supplierId));
   const book = contactIds.size > 0 ? await readAll(contactCalls.search({ tenderId })) : [];
   return distinct([
     ...book.filter(({ id, invited }) => contactIds.has(id) && !invited).map(contactPick),
-    ...suppliers.filter(({ invited }) => !invited).map(supplierPick),
+    ...suppliers.filter(({ id, invited }) => !invited && !theirAccounts.has(id)).map(supplierPick),
   ]);
 }
 

@@ -40,3 +40,6 @@ export function useInvitees(tenderId: string | undefined): InviteList {
 
 export const useTakingOff = (id: string): Task =>
   useTask(() => inviteeCalls.takeOff(id), { toast: true, done: 'Taken off the draft' });
+
+export const useRemindingAll = (tenderId: string, onDone: () => void): Task =>
+  useTask(() => inviteeCalls.remindAll(tenderId), { done: 'Reminders sent to those who were due one', onDone });

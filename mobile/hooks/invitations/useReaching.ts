@@ -23,6 +23,7 @@ interface Reaching {
   remind: Task;
   renew: Task;
   revoke: Task;
+  takeOff: Task;
   isReminderDue: boolean;
   handover: Handover | undefined;
 }
@@ -42,8 +43,8 @@ export function useReaching(tender: PublishedTenderDetail, { id, remindedAt }: I
   const [handover, setHandover] = useState<Handover>();
   const handOver =
     (occasion: Occasion) =>
-    ({ url, email }: ReachedInvitee): void => {
-      const next = url ? handoverOf(invitationLetter(tender, url, occasion), email) : undefined;
+    ({ url, email, supplierId }: ReachedInvitee): void => {
+      const next = url ? handoverOf(invitationLetter(tender, url, occasion, supplierId !== null), email) : undefined;
       onDone();
       setHandover(next);
       (next?.mail ?? next?.share)?.();
@@ -62,6 +63,7 @@ export function useReaching(tender: PublishedTenderDetail, { id, remindedAt }: I
     }),
     renew: useTask(() => inviteeCalls.renewLink(id), { done: outcome('New link'), onDone: handOver('renewal') }),
     revoke: useTask(() => inviteeCalls.revokeLink(id), { done: 'Link revoked', onDone }),
+    takeOff: useTask(() => inviteeCalls.takeOff(id), { done: 'Taken off the tender', onDone }),
     isReminderDue: useClock((now) => remindedAt === null || now - Date.parse(remindedAt) >= REMINDER_PAUSE),
     handover,
   };

@@ -18,7 +18,8 @@ interface LockedTermsProps {
 }
 
 /** The two ways on for a running tender whose terms can no longer be edited. */
-export function LockedTerms({ tender: { id, followedBy, followUpKind }, onPosted, onDraft }: LockedTermsProps) {
+export function LockedTerms({ tender, onPosted, onDraft }: LockedTermsProps) {
+  const { id, followedBy, followUpKind } = tender;
   const [posting, setPosting] = useState(false);
   const correcting = useCorrecting(id, (draft) => onDraft(draft.id));
   const discardEdits = useUnsentEdits(id);
@@ -51,7 +52,7 @@ export function LockedTerms({ tender: { id, followedBy, followUpKind }, onPosted
           </ButtonRow>
         </Panel>
       )}
-      {posting && <NoticeDialog tenderId={id} onClose={() => setPosting(false)} onPosted={onPosted} />}
+      {posting && <NoticeDialog tender={tender} onClose={() => setPosting(false)} onPosted={onPosted} />}
     </>
   );
 }

@@ -30,7 +30,17 @@ export function InviteFooter({
 }) {
   const [offline, atDesk] = [useOfflineBlock(), useAtDesk()];
   const isDraft = status === 'draft';
-  const isByHand = useServerInfo()?.mail === false && picks.some(needsLink);
+  const sendsMail = useServerInfo()?.mail;
+  const notes = [
+    isDraft && 'Nobody is invited until you publish.',
+    !isDraft &&
+      sendsMail === false &&
+      picks.some(needsLink) &&
+      'This server sends no mail. Next, you send each link from your own mail program.',
+    sendsMail &&
+      picks.some(({ contactId }) => contactId) &&
+      'Those from My suppliers see your address, and can reply to you.',
+  ].filter(Boolean);
   const refusal = isDraft ? undefined : biddingRefusal(status)?.message;
   return (
     <View style={[styles.footer, atDesk && styles.line]}>
@@ -43,11 +53,9 @@ export function InviteFooter({
               ))}
             </ChipRow>
           )}
-          {(isDraft || isByHand) && (
+          {notes.length > 0 && (
             <AppText kind="small" tone="secondary">
-              {isDraft
-                ? 'Nobody is invited until you publish.'
-                : 'This server sends no mail. Next, you send each link from your own mail program.'}
+              {notes.join(' ')}
             </AppText>
           )}
         </Lines>

@@ -9,6 +9,7 @@ import { AppText } from '@/components/ui/AppText';
 import { useTakingOff, type InviteList } from '@/hooks/invitations/useInvitees';
 
 import { InviteeActions } from './InviteeActions';
+import { RemindAll } from './RemindAll';
 
 function summaryOf({ status, openedAt }: OwnTenderDetail, count: number, totals: InviteePage['totals']): string {
   const { waiting, unsent, sent, viewed, declined } = totals;
@@ -45,6 +46,7 @@ export function InviteListPanel({ tender, list, onSupplier, linkFor, children }:
           {summaryOf(tender, list.count, totals)}
         </AppText>
       ) : null}
+      {isRunning && totals && totals.sent + totals.viewed > 1 && <RemindAll tender={tender} />}
       <ShortFeed
         source={list}
         empty="No supplier has been invited."

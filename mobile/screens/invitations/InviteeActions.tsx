@@ -1,4 +1,4 @@
-import { isolated, type Invitee, type PublishedTenderDetail } from '@tender/models';
+import { isMailed, isolated, type Invitee, type PublishedTenderDetail } from '@tender/models';
 import { useState, type ReactNode } from 'react';
 
 import { LinkButton } from '@/components/buttons/LinkButton';
@@ -7,6 +7,7 @@ import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { Callout } from '@/components/ui/Callout';
 import { useCopy } from '@/hooks/core/useCopy';
 import { useReaching, type Handover } from '@/hooks/invitations/useReaching';
+import { useServerInfo } from '@/hooks/mail/useServerInfo';
 
 function HandoverNote({ handover: { message, mail, share } }: { handover: Handover }) {
   const { copied, copy } = useCopy(message);
@@ -25,7 +26,7 @@ function HandoverNote({ handover: { message, mail, share } }: { handover: Handov
   );
 }
 
-/** The likely next step is in view. The other things that can be done with a link are under More. */
+/** The likely next step is in view. The other things that can be done are under More. */
 export function InviteeActions({
   tender,
   invitee,
@@ -35,16 +36,19 @@ export function InviteeActions({
   invitee: Invitee;
   children: ReactNode;
 }) {
-  const { name, status, supplierId } = invitee;
+  const { name, status, supplierId, email, mail } = invitee;
   const [showsMore, setShowsMore] = useState(false);
-  const [dialog, setDialog] = useState<'renew' | 'revoke'>();
+  const [dialog, setDialog] = useState<'renew' | 'revoke' | 'takeOff'>();
   const close = (): void => setDialog(undefined);
-  const { share, remind, renew, revoke, isReminderDue, handover } = useReaching(tender, invitee, () => {
+  const { share, remind, renew, revoke, takeOff, isReminderDue, handover } = useReaching(tender, invitee, () => {
     close();
     setShowsMore(false);
   });
   const hasLiveLink = supplierId === null && status !== 'revoked';
-  const isExpanded = hasLiveLink && showsMore;
+  const canTakeOff = supplierId !== null && tender.followUpKind !== 'final_round';
+  const isUnmailedAccount = supplierId !== null && email !== null && status !== 'declined' && !isMailed(mail);
+  // As after its address was corrected.
+  const wantsNewLink = useServerInfo()?.mail === true && status === 'unsent' && email !== null && mail === null;
 
   const sendYourself = (
     <LinkButton
@@ -66,8 +70,8 @@ export function InviteeActions({
   return (
     <>
       <LinkRow>
-        {status === 'unsent' && sendYourself}
-        {status === 'revoked' && sendNew}
+        {(status === 'revoked' || wantsNewLink) && sendNew}
+        {(status === 'unsent' || isUnmailedAccount) && sendYourself}
         {(status === 'sent' || status === 'viewed') && isReminderDue && (
           <LinkButton
             icon="notifications-none"
@@ -78,7 +82,7 @@ export function InviteeActions({
           />
         )}
         {children}
-        {hasLiveLink && (
+        {(hasLiveLink || canTakeOff) && (
           <LinkButton
             icon={showsMore ? 'expand-less' : 'expand-more'}
             label={showsMore ? 'Less' : 'More'}
@@ -87,10 +91,19 @@ export function InviteeActions({
           />
         )}
       </LinkRow>
-      {isExpanded && (
+      {showsMore && canTakeOff && (
+        <LinkButton
+          tone="red"
+          icon="close"
+          label="Take off"
+          spokenLabel={`Take off ${name}`}
+          onPress={() => setDialog('takeOff')}
+        />
+      )}
+      {showsMore && hasLiveLink && (
         <LinkRow>
           {status !== 'unsent' && sendYourself}
-          {sendNew}
+          {!wantsNewLink && sendNew}
           <LinkButton
             tone="red"
             icon="link-off"
@@ -100,7 +113,7 @@ export function InviteeActions({
           />
         </LinkRow>
       )}
-      {hasLiveLink && handover && <HandoverNote handover={handover} />}
+      {status !== 'revoked' && handover && <HandoverNote handover={handover} />}
       {dialog === 'renew' && (
         <ConfirmDialog
           icon="autorenew"
@@ -108,6 +121,17 @@ export function InviteeActions({
           text={`Any link that ${isolated(name)} was sent before will stop working.`}
           confirmLabel="Send a new link"
           task={renew}
+          onClose={close}
+        />
+      )}
+      {dialog === 'takeOff' && (
+        <ConfirmDialog
+          danger
+          icon="close"
+          title="Take this supplier off?"
+          text={`${isolated(name)} will no longer be invited. If it has sent a bid, that bid stands, and you will see it at the opening.${tender.visibility === 'open' ? ' The tender is open, so any supplier can still bid.' : ''}`}
+          confirmLabel="Take off"
+          task={takeOff}
           onClose={close}
         />
       )}

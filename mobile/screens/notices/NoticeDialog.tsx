@@ -1,17 +1,19 @@
-import { textLimits } from '@tender/models';
+import { textLimits, type OwnTenderDetail } from '@tender/models';
 
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { TextField } from '@/components/form/TextField';
+import { newsLetters } from '@/hooks/invitations/newsLetters';
 import { useNoticeForm } from '@/hooks/notices/useNotices';
+import { UnreachedNote } from '@/screens/invitations/UnreachedNote';
 
 interface NoticeDialogProps {
-  tenderId: string;
+  tender: Pick<OwnTenderDetail, 'id' | 'title'>;
   onClose: () => void;
   onPosted?: () => void;
 }
 
-export function NoticeDialog({ tenderId, onClose, onPosted }: NoticeDialogProps) {
-  const entry = useNoticeForm(tenderId, () => {
+export function NoticeDialog({ tender, onClose, onPosted }: NoticeDialogProps) {
+  const entry = useNoticeForm(tender.id, () => {
     onClose();
     onPosted?.();
   });
@@ -31,6 +33,10 @@ export function NoticeDialog({ tenderId, onClose, onPosted }: NoticeDialogProps)
         required
         multiline
         countTo={textLimits.prose}
+      />
+      <UnreachedNote
+        tenderId={tender.id}
+        letter={() => newsLetters.notice(tender.title, entry.form.getValues('text'))}
       />
     </ConfirmDialog>
   );

@@ -9,7 +9,9 @@ import { TextField } from '@/components/form/TextField';
 import { Lines } from '@/components/layout/Lines';
 import { AppText } from '@/components/ui/AppText';
 import { Pill } from '@/components/ui/Pill';
+import { newsLetters } from '@/hooks/invitations/newsLetters';
 import { useAnswerForm, useQuestionForm, useQuestions } from '@/hooks/questions/useQuestions';
+import { UnreachedNote } from '@/screens/invitations/UnreachedNote';
 import { momentText } from '@/utils/timeText';
 
 function AskDialog({ tenderId, onClose }: { tenderId: string; onClose: () => void }) {
@@ -48,9 +50,17 @@ const correctionWords = {
   confirmLabel: 'Publish correction',
 };
 
-function AnswerDialog({ question, onClose }: { question: Question; onClose: () => void }) {
+function AnswerDialog({
+  tender,
+  question,
+  onClose,
+}: {
+  tender: TenderDetail;
+  question: Question;
+  onClose: () => void;
+}) {
   const entry = useAnswerForm(question, onClose);
-  const { control } = entry.form;
+  const { control, getValues } = entry.form;
   return (
     <ConfirmDialog {...(question.answer === null ? answerWords : correctionWords)} task={entry} onClose={onClose}>
       <TextField
@@ -62,11 +72,16 @@ function AnswerDialog({ question, onClose }: { question: Question; onClose: () =
         hint="Reword it if it gives the asker away."
       />
       <TextField control={control} name="text" label="Answer" required multiline countTo={textLimits.prose} />
+      <UnreachedNote
+        tenderId={tender.id}
+        letter={() => newsLetters.answer(tender.title, getValues('question'), getValues('text'))}
+      />
     </ConfirmDialog>
   );
 }
 
-export function QuestionsPanel({ tender: { id, status, viewer } }: { tender: TenderDetail }) {
+export function QuestionsPanel({ tender }: { tender: TenderDetail }) {
+  const { id, status, viewer } = tender;
   const [asking, setAsking] = useState(false);
   const [answering, setAnswering] = useState<Question>();
   const isOpen = status === 'published';
@@ -99,7 +114,7 @@ export function QuestionsPanel({ tender: { id, status, viewer } }: { tender: Ten
         <LinkButton icon="help-outline" label="Ask a question" onPress={() => setAsking(true)} />
       )}
       {asking && <AskDialog tenderId={id} onClose={() => setAsking(false)} />}
-      {answering && <AnswerDialog question={answering} onClose={() => setAnswering(undefined)} />}
+      {answering && <AnswerDialog tender={tender} question={answering} onClose={() => setAnswering(undefined)} />}
     </Panel>
   );
 }

@@ -25,6 +25,7 @@ import { TenderHeading } from '@/components/tenders/TenderHeading';
 import { offersText } from '@/components/tenders/wording';
 import { Callout } from '@/components/ui/Callout';
 import { useInvitees } from '@/hooks/invitations/useInvitees';
+import { useServerInfo } from '@/hooks/mail/useServerInfo';
 import { useQuotes } from '@/hooks/quotes/useQuotes';
 import { useDuplication } from '@/hooks/tenders/useTenderSteps';
 import type { Navigation, StackProps } from '@/navigation/routes';
@@ -78,6 +79,7 @@ function BuyerView({ tender, navigation }: ViewProps) {
   const [striking, setStriking] = useState<Award>();
   const inviteList = useInvitees(id);
   const unsent = inviteList.data?.totals.unsent ?? 0;
+  const sendsMail = useServerInfo()?.mail;
   const duplication = useDuplication(id, (copy) => navigation.push('EditTender', { id: copy.id }));
   const go = (screen: 'EditTender' | 'Invite' | 'Compare' | 'DraftPreview') => () =>
     navigation.navigate(screen, { id });
@@ -114,7 +116,11 @@ function BuyerView({ tender, navigation }: ViewProps) {
           <Callout
             tone="amber"
             title={`${counted(unsent, 'invitation')} still to send`}
-            text="Next: press “Send it yourself” below. Your mail program opens with the message ready."
+            text={
+              sendsMail
+                ? 'The invite list below says why, and lets you send them yourself.'
+                : 'Next: press “Send it yourself” below. Your mail program opens with the message ready.'
+            }
           />
         )}
         <ButtonRow>
@@ -202,7 +208,7 @@ function BuyerView({ tender, navigation }: ViewProps) {
       {dialog === 'delete' && (
         <DeleteDraftDialog tender={tender} onClose={close} onDeleted={() => navigation.popTo('Home')} />
       )}
-      {dialog === 'notice' && <NoticeDialog tenderId={id} onClose={close} />}
+      {dialog === 'notice' && <NoticeDialog tender={tender} onClose={close} />}
       {dialog === 'extend' && hasPublishedTerms(tender) && <ExtendDialog tender={tender} onClose={close} />}
       {striking && (
         <FallThroughDialog

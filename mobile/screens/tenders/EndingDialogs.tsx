@@ -2,7 +2,9 @@ import { roundStage, textLimits, type OwnTenderDetail, type TenderStatus } from 
 
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { TextField } from '@/components/form/TextField';
+import { newsLetters } from '@/hooks/invitations/newsLetters';
 import { useCancellation, useDraftDeletion } from '@/hooks/tenders/useTenderSteps';
+import { UnreachedNote } from '@/screens/invitations/UnreachedNote';
 
 interface EndingProps {
   tender: OwnTenderDetail;
@@ -43,6 +45,12 @@ export function CancelDialog({ tender, onClose }: EndingProps) {
           hint="Optional. Suppliers read it."
           multiline
           countTo={textLimits.prose}
+        />
+      )}
+      {tender.status !== 'draft' && (
+        <UnreachedNote
+          tenderId={tender.id}
+          letter={() => newsLetters.cancellation(tender.title, entry.form.getValues('reason'))}
         />
       )}
     </ConfirmDialog>

@@ -4,7 +4,9 @@ import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { DeadlineField } from '@/components/form/DeadlineField';
 import { RadioField } from '@/components/form/RadioField';
 import { isSoleAward } from '@/components/tenders/AwardPanel';
+import { newsLetters } from '@/hooks/invitations/newsLetters';
 import { useCompletion, useExtension } from '@/hooks/tenders/useTenderSteps';
+import { UnreachedNote } from '@/screens/invitations/UnreachedNote';
 
 interface TenderDialogProps {
   tender: OwnTenderDetail;
@@ -29,6 +31,10 @@ export function ExtendDialog({ tender, onClose }: TenderDialogProps & { tender: 
         label="New deadline"
         required
         from={Date.parse(current)}
+      />
+      <UnreachedNote
+        tenderId={tender.id}
+        letter={() => newsLetters.extension(tender.title, entry.form.getValues('deadline'))}
       />
     </ConfirmDialog>
   );

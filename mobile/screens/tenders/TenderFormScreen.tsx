@@ -10,6 +10,7 @@ import { Callout } from '@/components/ui/Callout';
 import { useDeletionBlock } from '@/hooks/account/useDeletionBlock';
 import { useOfflineBlock } from '@/hooks/core/useOffline';
 import { useOriginal } from '@/hooks/corrections/useCorrection';
+import { newsLetters, type Letter } from '@/hooks/invitations/newsLetters';
 import { useInvitees } from '@/hooks/invitations/useInvitees';
 import { useTender } from '@/hooks/tenders/useTender';
 import { useTenderForm } from '@/hooks/tenders/useTenderForm';
@@ -19,6 +20,8 @@ import { FilesPanel } from '@/screens/attachments/FilesPanel';
 import { CorrectionFields } from '@/screens/corrections/CorrectionFields';
 import { LockedTerms } from '@/screens/corrections/LockedTerms';
 import { OriginalNote } from '@/screens/corrections/OriginalNote';
+import { HeldMailNote } from '@/screens/invitations/HeldMailNote';
+import { UnreachedNote } from '@/screens/invitations/UnreachedNote';
 
 import { TermsFields } from './TermsFields';
 
@@ -41,6 +44,11 @@ function TenderForm({ tender, navigation }: { tender?: OwnTenderDetail; navigati
     onPress: () => save(purpose),
   });
 
+  function letter(): Letter {
+    const { title, deadline, message } = entry.form.getValues();
+    return isPublished ? newsLetters.edit(title) : newsLetters.correction(title, deadline, message);
+  }
+
   const footer = (
     <>
       {files.summary ? <Callout live tone="grey" icon="attach-file" text={`${files.summary}.`} /> : null}
@@ -51,6 +59,7 @@ function TenderForm({ tender, navigation }: { tender?: OwnTenderDetail; navigati
       {waiting > 0 && (
         <Callout icon="send" text={`Publishing invites the ${counted(waiting, 'supplier')} that you picked.`} />
       )}
+      {tender && (waiting > 0 || (isCorrection && !isPublished)) && <HeldMailNote tenderId={tender.id} />}
       <FormFooter task={entry}>
         {!isPublished && <PushButton kind="secondary" label="Save draft" {...button('draft')} />}
         {isPublished ? (
@@ -69,6 +78,7 @@ function TenderForm({ tender, navigation }: { tender?: OwnTenderDetail; navigati
         <Callout text="Invited suppliers are told of a change. The terms lock at the first bid, and the deadline changes only by extension." />
       )}
       {tender && !tooLate && <OriginalNote tender={tender} />}
+      {tender && (isPublished || isCorrection) && <UnreachedNote tenderId={tender.id} letter={letter} />}
       {isCorrection && !isPublished && <CorrectionFields control={entry.form.control} />}
       <TermsFields
         control={entry.form.control}

@@ -8,12 +8,19 @@ export interface Letter {
   body: string;
 }
 
-/** Opens the user's own mail program with the letter ready (RFC 6068). False if a phone has none; a browser never tells. */
-export async function composeMail(address: string, { subject, body }: Letter): Promise<boolean> {
-  const to = address.split('@').map(encodeURIComponent).join('@');
+const encoded = (address: string): string => address.split('@').map(encodeURIComponent).join('@');
+
+/**
+ * Opens the user's own mail program with the letter ready (RFC 6068). A list of addresses goes in Bcc. False if a phone
+ * has none; a browser never tells.
+ */
+export async function composeMail(to: string | string[], { subject, body }: Letter): Promise<boolean> {
+  const addressed = Array.isArray(to) ? `?bcc=${to.map(encoded).join(',')}&` : `${encoded(to)}?`;
   const lines = body.replaceAll('\n', '\r\n');
   try {
-    await Linking.openURL(`mailto:${to}?subject=${encodeURIComponent(subject)}&body=${encodeURIComponent(lines)}`);
+    await Linking.openURL(
+      `mailto:${addressed}subject=${encodeURIComponent(subject)}&body=${encodeURIComponent(lines)}`,
+    );
     return true;
   } catch (error) {
     // React Native's code for an address that no app takes, on both phones.

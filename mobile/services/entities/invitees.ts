@@ -4,6 +4,7 @@ import type {
   InviteesInput,
   InviteLinkInput,
   NewInviteLink,
+  Reach,
   ReachedInvitee,
 } from '@tender/models';
 
@@ -13,6 +14,7 @@ import { send, type WriteOptions } from '@/services/core/writes';
 /** The buyer's side of invitations. */
 export const inviteeCalls = {
   list: (tenderId: string) => source<InviteePage>(at`/tenders/${tenderId}/invitees`),
+  reach: (tenderId: string) => source<Reach>(at`/tenders/${tenderId}/reach`),
   invite: (tenderId: string, data: InviteesInput, options?: WriteOptions) =>
     send<InvitedContacts>({
       name: 'Inviting',
@@ -25,6 +27,8 @@ export const inviteeCalls = {
   takeOff: (id: string) => send<void>({ name: 'Taking the supplier off', method: 'DELETE', url: at`/invitees/${id}` }),
   remind: (id: string) =>
     send<ReachedInvitee>({ name: 'The reminder', method: 'POST', url: at`/invitees/${id}/remind` }),
+  remindAll: (tenderId: string) =>
+    send<void>({ name: 'The reminders', method: 'POST', url: at`/tenders/${tenderId}/remind` }),
   createLink: (tenderId: string, data: InviteLinkInput) =>
     send<NewInviteLink>({
       name: 'The new link',

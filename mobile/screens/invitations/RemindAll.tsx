@@ -1,0 +1,40 @@
+import type { OwnTenderDetail } from '@tender/models';
+import { useState } from 'react';
+
+import { LinkButton } from '@/components/buttons/LinkButton';
+import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
+import { newsLetters } from '@/hooks/invitations/newsLetters';
+import { useRemindingAll } from '@/hooks/invitations/useInvitees';
+
+import { UnreachedNote } from './UnreachedNote';
+
+function RemindAllDialog({
+  tender: { id, title, deadline },
+  onClose,
+}: {
+  tender: OwnTenderDetail;
+  onClose: () => void;
+}) {
+  return (
+    <ConfirmDialog
+      icon="notifications-none"
+      title="Remind all?"
+      text="It goes to bidders and others alike, but not to those who declined or were reminded within the last day."
+      confirmLabel="Send reminders"
+      task={useRemindingAll(id, onClose)}
+      onClose={onClose}
+    >
+      <UnreachedNote tenderId={id} letter={() => newsLetters.reminder(title, deadline)} />
+    </ConfirmDialog>
+  );
+}
+
+export function RemindAll({ tender }: { tender: OwnTenderDetail }) {
+  const [isAsking, setIsAsking] = useState(false);
+  return (
+    <>
+      <LinkButton icon="notifications-none" label="Remind all" onPress={() => setIsAsking(true)} />
+      {isAsking && <RemindAllDialog tender={tender} onClose={() => setIsAsking(false)} />}
+    </>
+  );
+}
