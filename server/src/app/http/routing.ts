@@ -19,6 +19,8 @@ declare module 'fastify' {
     actor: Actor | null;
     /** Set for a signed-in account's write. */
     arrival: Arrival | null;
+    /** Its body was still coming in when its sign-in was checked. */
+    wasAdmittedEarly: boolean;
   }
   interface FastifyContextConfig {
     endpoint?: Endpoint;
@@ -53,6 +55,7 @@ async function admit(
   request: FastifyRequest,
   reply: FastifyReply,
 ): Promise<void> {
+  request.wasAdmittedEarly = !request.raw.complete;
   try {
     if (access !== 'anyone') request.actor = await authenticate(context, tokenHashOf(request.headers.authorization));
   } finally {
@@ -86,6 +89,9 @@ async function answer(
   if (id && !identifier.safeParse(id).success) throw notFound('item');
 
   const { actor, arrival } = request;
+  // Otherwise a body that is held back would carry a sign-in past its end, and be answered with what was bid since.
+  if (actor && !endpoint.form && request.wasAdmittedEarly)
+    await authenticate(context, tokenHashOf(request.headers.authorization));
   const call: Call = {
     context: actor && arrival ? { ...context, sending: sendingOf(request, actor.id, arrival) } : context,
     actor,
@@ -119,7 +125,7 @@ function awaitedOnClose(app: FastifyInstance): (work: Promise<unknown>) => Promi
 }
 
 export function addRoutes(app: FastifyInstance, context: Context, limiter: RateLimiter): void {
-  app.decorateRequest('actor', null).decorateRequest('arrival', null);
+  app.decorateRequest('actor', null).decorateRequest('arrival', null).decorateRequest('wasAdmittedEarly', false);
   app.server.on('connection', () => context.turns.noteConnection());
   const beforeClosing = awaitedOnClose(app);
   for (const [tag, group] of Object.entries(endpoints)) {
