@@ -87,6 +87,47 @@ test('one supplier is added, edited and deleted', async ({ server, open }) => {
   expect(await bookOf(buyer)).toEqual([['Hull Mill', 'desk@mill.example', 'Net 30']]);
 });
 
+test('Add one asks before it changes the entry that has the address, and says who sees what', async ({
+  server,
+  open,
+}) => {
+  const buyer = await server.buyer();
+  await buyer.post('/contacts', { contacts: [{ name: 'Yard', email: 'yard@steel.example', note: 'Net 30' }] });
+  const app = await openBook(open, buyer);
+  await app.tap('Add one');
+  await app.sees('This supplier is shown the name', 'Only you see it.');
+  await app.fill({ Name: 'Kobe Steelyard', Email: 'Yard@Steel.example' });
+  await app.tap('Save');
+  await app.sees('yard@steel.example is in your list as “Yard”');
+  await app.tap('Back');
+  await expect(app.field('Name')).toHaveValue('Kobe Steelyard');
+  expect(await bookOf(buyer)).toEqual([['Yard', 'yard@steel.example', 'Net 30']]);
+
+  await app.tap('Save');
+  await app.tap('Update');
+  await app.sees('Supplier saved');
+  expect(await bookOf(buyer)).toEqual([['Kobe Steelyard', 'yard@steel.example', 'Net 30']]);
+});
+
+test("a paste's names can come from another column, and an unclear cell is named", async ({ server, open }) => {
+  const buyer = await server.buyer();
+  await buyer.post('/contacts', { contacts: [{ name: 'Acme', email: 'ann@acme.example' }] });
+  const app = await openBook(open, buyer);
+  await app.tap('Paste a list');
+  await app.sees('Each supplier is shown the name that you give it. Only you see the notes.');
+  await app.fill({
+    [PASTE]:
+      'Vendor No., Vendor, Contact, Primary Contact Email\nV100, Acme, Ann Lee, ann@acme.example\nV101, Bar, John, john smith@bar.example',
+  });
+  await app.sees('1 supplier understood', '“Bar john smith@bar.example”', 'It is unclear');
+  await expect(app.page.getByRole('radio', { name: 'Vendor', exact: true })).toBeChecked();
+  await app.choose('Contact');
+  await app.sees('Replaces the name “Acme”');
+  await app.tap('Save 1 supplier');
+  await app.sees('Saved 1 supplier');
+  expect(await bookOf(buyer)).toEqual([['Ann Lee', 'ann@acme.example', 'V100 · Acme']]);
+});
+
 test('a contact and the account that it stands for are one row, until they are unlinked', async ({ server, open }) => {
   const [buyer, supplier] = [await server.buyer(), await server.supplier({ orgName: 'Humber Steel' })];
   const { items } = await buyer.post('/contacts', { contacts: [{ name: 'The mill', email: 'sales@mill.example' }] });

@@ -28,6 +28,7 @@ export type ContactEdits = z.infer<typeof contactEdits>;
 
 export const contactFilter = pageRequest.extend({
   q: searchWords.optional(),
+  email: newEmail.optional().describe('Gives only the contact with this address.'),
   tenderId: identifier.optional().describe('One of your tenders: marks the contacts already invited to it.'),
 });
 export type ContactFilter = z.output<typeof contactFilter>;
@@ -48,9 +49,13 @@ export type Contact = z.infer<typeof contactSchema>;
 export const contactPageSchema = pageOf(contactSchema);
 
 const MAX_PASTE = 100_000;
+const nameColumns = z.array(z.int().min(0)).min(1).max(2);
+
 export const contactPaste = z.object({
   text: z.string({ error: 'Paste some addresses.' }).max(MAX_PASTE, 'This is too much at once. Paste it in parts.'),
+  nameColumns: nameColumns.optional().describe('The columns, from 0, that hold the name, in place of our guess.'),
 });
+export type ContactPaste = z.infer<typeof contactPaste>;
 
 export const contactReadingSchema = z.object({
   contacts: z.array(
@@ -59,8 +64,13 @@ export const contactReadingSchema = z.object({
       email: z.string(),
       note: z.string().optional(),
       known: z.boolean().describe('Your book has this address already.'),
+      knownAs: z.string().optional().describe('The name in your book, which saving would replace.'),
     }),
   ),
   skipped: z.array(z.object({ text: z.string(), reason: z.string() })),
+  nameChoices: z
+    .array(z.object({ columns: nameColumns, label: z.string(), chosen: z.boolean() }))
+    .optional()
+    .describe('Where several columns could hold the name. Each is labelled by its heading, or else its first cell.'),
 });
 export type ContactReading = z.infer<typeof contactReadingSchema>;

@@ -105,9 +105,62 @@ describe('a paste', () => {
       'No.\tDesk\tCompany\tEmail address\n1\t"Sales\nYork"\t東京鋼材\ta@k.example; b@k.example\n2\t\t6" Pipes\tc@p.example\n',
       ['東京鋼材|a@k.example|1 · Sales York', '東京鋼材|b@k.example|1 · Sales York', '6" Pipes|c@p.example|2'],
     ],
+    [
+      "a vendor list's headings",
+      'Vendor No., Vendor, Primary Contact Email\nV100, Acme Steel, a@acme.example',
+      ['Acme Steel|a@acme.example|V100'],
+    ],
+    [
+      'headings run together, where a remark is no name',
+      'VendorID;Remarks;VendorName;contact_email\nAB;Slow;Acme;a@acme.example\nCD;Last resort;;b@bar.example',
+      ['Acme|a@acme.example|AB · Slow', 'b@bar.example|b@bar.example|CD · Last resort'],
+    ],
+    ['a name in two parts', 'First Name, Last Name, Email\nAnn, Lee, a@acme.example', ['Ann Lee|a@acme.example']],
+    ['German headings', 'Name;Vorname;E-Mail-Adresse\nLee;Ann;a@acme.example', ['Ann Lee|a@acme.example']],
+    [
+      'people with and without a company',
+      'First Name,Last Name,Company,Email\nAnn,Lee,Acme,a@acme.example\nBo,Ek,,b@bar.example',
+      ['Acme|a@acme.example|Ann · Lee', 'Bo Ek|b@bar.example'],
+    ],
+    ['a code without headings', 'SUP-0042\t3M\ta@mmm.example', ['3M|a@mmm.example|SUP-0042']],
+    [
+      'either of two addresses',
+      'Acme\ta@acme.example or b@acme.example',
+      ['Acme|a@acme.example', 'Acme|b@acme.example'],
+    ],
   ])('of %s is understood', async (_name, text, expected) => {
     const reading = await read(await world.buyer(), text);
     expect([briefly(reading), reading.skipped]).toEqual([expected, []]);
+  });
+
+  test.each([
+    ['john smith@acme.example', 'john smith@acme.example'],
+    ['Acme\tJohn Smith@acme.example', 'Acme John Smith@acme.example'],
+    ['Email\nJohn Paul Smith@acme.example', 'John Paul Smith@acme.example'],
+    ['Acme\tjohn,smith@acme.example', 'Acme john,smith@acme.example'],
+    ['Acme Ltd: john. smith@acme.example', 'Acme Ltd: john. smith@acme.example'],
+    ['Acme <john smith@acme.example>', '<john smith@acme.example>'],
+    ['sales@acme.co .uk', 'sales@acme.co .uk'],
+  ])('names %j as unclear, and invites no part of it', async (pasted, text) => {
+    const { contacts, skipped } = await read(await world.buyer(), pasted);
+    expect([contacts, skipped]).toEqual([[], [{ text, reason: expect.stringContaining('unclear') }]]);
+  });
+
+  test('takes the name from another column when asked, and says which name that would replace', async () => {
+    const buyer = await world.buyer();
+    await save(buyer, { name: 'Acme', email: 'a@acme.example' });
+    const text = 'First Name,Last Name,Company,Email\nAnn,Lee,Acme,a@acme.example';
+    const { contacts, nameChoices } = await read(buyer, text);
+    expect(contacts[0]).not.toHaveProperty('knownAs');
+    expect(nameChoices.map(({ label, chosen }) => [label, chosen])).toEqual([
+      ['First Name + Last Name', false],
+      ['First Name', false],
+      ['Last Name', false],
+      ['Company', true],
+    ]);
+    const changed = await buyer.post('/contacts/read', { text, nameColumns: nameChoices[0].columns });
+    expect(changed.contacts).toMatchObject([{ name: 'Ann Lee', note: 'Acme', knownAs: 'Acme' }]);
+    expect(changed.nameChoices.map(({ chosen }) => chosen)).toEqual([true, false, false, false]);
   });
 
   test('says what it skipped, keeps known names, and stores nothing', async () => {

@@ -65,7 +65,7 @@ export function PasteReading({ reading: { contacts, skipped } }: { reading: Cont
       <FirstFew
         items={contacts}
         count={20}
-        renderItem={({ name, email, note, known }) => (
+        renderItem={({ name, email, note, known, knownAs }) => (
           <Across top>
             <Lines gap="xs" fill>
               <AppText>{name}</AppText>
@@ -74,6 +74,11 @@ export function PasteReading({ reading: { contacts, skipped } }: { reading: Cont
                   {email}
                 </AppText>
               )}
+              {knownAs ? (
+                <AppText kind="small" tone="amber">
+                  {`Replaces the name ${quoted(knownAs)}`}
+                </AppText>
+              ) : null}
               {note ? (
                 <AppText kind="small" tone="secondary" numberOfLines={2}>
                   {note}

@@ -1,4 +1,5 @@
 import { counted, type Contact, type ContactReading } from '@tender/models';
+import { useState } from 'react';
 
 import { useKept } from '@/hooks/core/useKept';
 import { useLookup } from '@/hooks/core/useLookup';
@@ -16,13 +17,18 @@ interface ContactPaste {
   setText: (text: string) => void;
   /** What the server makes of the text as it stands, once there is one. */
   reading: Remote<ContactReading> | undefined;
+  takeNameFrom: (columns: number[]) => void;
   save: Task;
 }
 
 export function useContactPaste(onSaved: (contacts: Contact[]) => void): ContactPaste {
   const [text, changeText] = useKept<string>(DRAFT, '');
   const settled = useSettled(text, PAUSE);
-  const lookup = useLookup(settled, contactCalls.readPaste);
+  // Mending a row keeps her choice. It ends when the first line changes, as the columns may then be others.
+  const [choice, setChoice] = useState<{ firstLine: string; columns: number[] }>();
+  const [firstLine = ''] = settled.split('\n', 1);
+  const paste = { text: settled, nameColumns: choice?.firstLine === firstLine ? choice.columns : undefined };
+  const lookup = useLookup(settled && JSON.stringify(paste), () => contactCalls.readPaste(paste));
   const reading = settled === text ? lookup : { ...lookup, data: undefined, failure: undefined };
 
   async function save(): Promise<Contact[]> {
@@ -34,6 +40,7 @@ export function useContactPaste(onSaved: (contacts: Contact[]) => void): Contact
     text,
     setText: (typed) => changeText(() => typed),
     reading: text.trim() ? reading : undefined,
+    takeNameFrom: (columns) => setChoice({ firstLine, columns }),
     save: useTask(save, { done: ({ length }) => `Saved ${counted(length, 'supplier')}`, onDone: onSaved }),
   };
 }

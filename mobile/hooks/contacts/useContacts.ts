@@ -1,18 +1,37 @@
 import { contactInput, type Contact, type ContactInput } from '@tender/models';
+import { useState } from 'react';
 
 import { useEntry, type Entry } from '@/hooks/core/useEntry';
 import { useFeed } from '@/hooks/core/useFeed';
 import { useTask } from '@/hooks/core/useTask';
+import { read } from '@/services/core/calls';
 import { contactCalls } from '@/services/entities/contacts';
 import { editedFields, only } from '@/utils/fieldRules';
-import type { Feed, Task } from '@/utils/viewState';
+import type { Feed, FormTask, Task } from '@/utils/viewState';
 
 /** With a tender, those already invited to it are marked. */
 export const useContacts = (q: string, tenderId?: string): Feed<Contact> =>
   useFeed(contactCalls.search({ q, tenderId }));
 
-export function useNewContact(onSaved: (contacts: Contact[]) => void): Entry<ContactInput> {
-  return useEntry({
+interface NewContact {
+  entry: Entry<ContactInput>;
+  /** Saves, unless that would change a contact who has this address. */
+  save: FormTask;
+  /** That contact, while she is asked. `entry` then saves over it. */
+  known: Contact | undefined;
+  keepKnown: () => void;
+}
+
+async function contactChangedBy(typed: ContactInput): Promise<Contact | undefined> {
+  const input = contactInput.safeParse(typed).data;
+  if (!input) return undefined;
+  const { items } = await read(contactCalls.search({ email: input.email }));
+  return items.find(({ name, note }) => name !== input.name || note !== (input.note || note));
+}
+
+export function useNewContact(onSaved: (contacts: Contact[]) => void): NewContact {
+  const [known, setKnown] = useState<Contact>();
+  const entry = useEntry({
     schema: contactInput,
     initial: { name: '', email: '', note: '' },
     keepAs: 'new contact',
@@ -21,6 +40,15 @@ export function useNewContact(onSaved: (contacts: Contact[]) => void): Entry<Con
     done: 'Supplier saved',
     onDone: ({ items }) => onSaved(items),
   });
+  const check = useTask(() => contactChangedBy(entry.form.getValues()), {
+    onDone: (contact) => (contact ? setKnown(contact) : void entry.run()),
+  });
+  return {
+    entry,
+    save: { ...entry, run: check.run, busy: check.busy || entry.busy, failure: check.failure ?? entry.failure },
+    known,
+    keepKnown: () => setKnown(undefined),
+  };
 }
 
 const contactFields = editedFields({ name: 'Name', email: 'Email', note: 'Note' });

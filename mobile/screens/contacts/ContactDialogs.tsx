@@ -1,4 +1,4 @@
-import { isolated, type Contact, type ContactInput } from '@tender/models';
+import { isolated, quoted, type Contact, type ContactInput } from '@tender/models';
 import { useState } from 'react';
 import type { Control } from 'react-hook-form';
 
@@ -11,7 +11,13 @@ import { useContactDeletion, useContactEdits, useNewContact, useUnlinking } from
 function ContactFields({ control }: { control: Control<ContactInput> }) {
   return (
     <>
-      <TextField control={control} name="name" label="Name" required />
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        required
+        hint="This supplier is shown the name when you invite it."
+      />
       <EmailField control={control} name="email" required autoComplete="off" />
       <TextField control={control} name="note" label="Note" multiline hint="Only you see it." />
     </>
@@ -25,9 +31,26 @@ export function NewContactDialog({
   onSaved: (contacts: Contact[]) => void;
   onClose: () => void;
 }) {
-  const entry = useNewContact(onSaved);
+  const { entry, save, known, keepKnown } = useNewContact(onSaved);
+  if (known) {
+    const { name, note } = entry.form.getValues();
+    return (
+      <ConfirmDialog
+        icon="contacts"
+        title="You already have this address"
+        text={`${known.email} is in your list as ${quoted(known.name)}. Update that entry, and name it ${quoted(name.trim())}?`}
+        confirmLabel="Update"
+        task={{ ...entry, discard: undefined }}
+        onClose={keepKnown}
+      >
+        {note?.trim() && known.note ? (
+          <Callout tone="amber" title="Your new note replaces this one" text={known.note} />
+        ) : null}
+      </ConfirmDialog>
+    );
+  }
   return (
-    <ConfirmDialog title="Add a supplier" confirmLabel="Save" task={entry} onClose={onClose}>
+    <ConfirmDialog title="Add a supplier" confirmLabel="Save" task={save} onClose={onClose}>
       <ContactFields control={entry.form.control} />
     </ConfirmDialog>
   );

@@ -1,6 +1,7 @@
 import { counted, type Contact } from '@tender/models';
 
 import { PushButton } from '@/components/buttons/PushButton';
+import { NameChoices } from '@/components/contacts/NameChoices';
 import { PasteReading } from '@/components/contacts/PasteReading';
 import { Dialog } from '@/components/dialogs/Dialog';
 import { Labelled } from '@/components/form/Labelled';
@@ -19,7 +20,7 @@ export function PasteContactsDialog({
   onSaved: (contacts: Contact[]) => void;
   onClose: () => void;
 }) {
-  const { text, setText, reading, save } = useContactPaste(onSaved);
+  const { text, setText, reading, takeNameFrom, save } = useContactPaste(onSaved);
   const count = reading?.data?.contacts.length ?? 0;
   return (
     <Dialog
@@ -38,7 +39,10 @@ export function PasteContactsDialog({
         count > 0 && <PushButton label={`Save ${counted(count, 'supplier')}`} busy={save.busy} onPress={save.run} />
       }
     >
-      <Labelled label={LABEL} hint="Rows of a spreadsheet, or the To line of a mail. Only you see your list.">
+      <Labelled
+        label={LABEL}
+        hint="Rows of a spreadsheet, or the To line of a mail. Each supplier is shown the name that you give it. Only you see the notes."
+      >
         <TextBox
           aria-label={LABEL}
           placeholder="Hull Mill <sales@mill.example>; yard@steel.example"
@@ -52,6 +56,7 @@ export function PasteContactsDialog({
         />
       </Labelled>
       {!reading && <AppText tone="secondary">What is understood shows here, before anything is saved.</AppText>}
+      {reading?.data?.nameChoices && <NameChoices choices={reading.data.nameChoices} onChoose={takeNameFrom} />}
       {reading?.data ? <PasteReading reading={reading.data} /> : reading && !reading.failure && <Spinner />}
     </Dialog>
   );

@@ -1,4 +1,12 @@
-import type { Contact, ContactEdits, ContactFilter, ContactInput, ContactReading, Page } from '@tender/models';
+import type {
+  Contact,
+  ContactEdits,
+  ContactFilter,
+  ContactInput,
+  ContactPaste,
+  ContactReading,
+  Page,
+} from '@tender/models';
 
 import { at, source } from '@/services/core/calls';
 import { request } from '@/services/core/http';
@@ -6,7 +14,7 @@ import { send, type WriteOptions } from '@/services/core/writes';
 
 export const contactCalls = {
   search: (filter: Partial<ContactFilter>) => source<Page<Contact>>('/contacts', filter),
-  readPaste: (text: string) => request<ContactReading>({ method: 'POST', url: '/contacts/read', data: { text } }),
+  readPaste: (data: ContactPaste) => request<ContactReading>({ method: 'POST', url: '/contacts/read', data }),
   save: (contacts: ContactInput[], options?: WriteOptions) =>
     send<Page<Contact>>({
       name: 'Saving to My suppliers',

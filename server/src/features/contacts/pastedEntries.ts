@@ -1,48 +1,82 @@
 // Finds names and addresses in spreadsheet rows, or in a mail's To line.
-import { cleanText } from '@tender/models';
+import { cleanText, type ContactReading } from '@tender/models';
 import addressparser from 'nodemailer/lib/addressparser';
 import papa from 'papaparse';
+
+import { guessedName, headedNames, isHeading, textIn, type NameColumns } from './nameColumns';
 
 /** Not yet judged. Either text may be empty. */
 export interface PastedEntry {
   name: string;
   address: string;
   note?: string;
+  /** The address is given with the text beside it, which may be a part of it. */
+  isUnclear?: boolean;
+}
+
+interface PastedTable {
+  /** Empty if it has none. */
+  header: string[];
+  rows: string[][];
 }
 
 const FIELD_NAME = /^(to|cc|bcc|from|an|à|para):/i;
-const ADDRESS_HEADING = /^\P{L}*(\p{L}+ )?e?-? ?mail\b.{0,10}$/iu;
-/** Best first. */
-const NAME_HEADINGS = [
-  /^(company|supplier|vendor|organi[sz]ation|firma?|business)( name)?$/i,
-  /^(full |display )?name$/i,
-];
 
 /** A line, with any line breaks that stand inside a quoted cell. */
 const RECORD = /(?:(?<=^|[,;])"[^"]*"(?=$|[,;])|.)+/gm;
 const BARE_ADDRESS = /(?<=^|[\s,;:])[(["]?([^\s,;:()[\]"@]+@[^\s,;()[\]"]+)[)\]"]?/;
 const AROUND_A_NAME = /^[ ,;:"/–-]{1,5}|[ ,;:"/–-]{1,5}$/g;
+const CONJUNCTION = /^ (and|or|und|oder|et|ou|y|o) $/;
+const IN_BRACKETS = /<[^<>@]*@[^<>]*>/g;
+const MAX_NAME_CHOICES = 12;
 
 const hasAddress = (text: string): boolean => /\S@\S/.test(text);
+const hasGap = (bracketed: string): boolean => bracketed.slice(1, -1).trim().includes(' ');
 
-/** Typed text is no mail header: an address stands bare, and its name is whatever is beside it. */
-function typedAddresses(text: string): PastedEntry[] {
-  const parts = text.split(BARE_ADDRESS).map((part, at) => (at % 2 === 0 ? part.replace(AROUND_A_NAME, '') : part));
-  if (parts.length === 1) return [{ name: '', address: text }];
-  return parts.flatMap((address, at) =>
-    at % 2 === 0 ? [] : { address, name: parts[at - 1] || (parts.length === 3 && parts[2]) || '' },
-  );
+/**
+ * Whether the text before an address may be its beginning, as in "john smith@acme.example". In a table, the name has
+ * a cell of its own. On a typed line, only several words that end in a capitalised one pass for a name.
+ */
+function mayBeginAddress(before: string, isInTable: boolean): boolean {
+  if (/[\p{L}\p{N}][,;]$/u.test(before)) return isInTable;
+  const words = /[\p{L}\p{N}._] $/u.test(before) ? before.trim().split(' ') : [];
+  return words.length > 0 && (isInTable || words.length === 1 || /^[\p{Ll}\p{N}]/u.test(words.at(-1) ?? ''));
 }
 
-function addressesIn(cell: string): PastedEntry[] {
+/** As in "sales@acme.co .uk". */
+const mayEndAddress = (address: string, after: string): boolean =>
+  /^ \.\p{L}/u.test(after) || (address.endsWith('.') && /^ \p{Ll}+$/u.test(after));
+
+/** Typed text is no mail header: an address stands bare, and its name is whatever is beside it. */
+function typedAddresses(text: string, isInTable: boolean): PastedEntry[] {
+  const parts = text.split(BARE_ADDRESS);
+  if (parts.length === 1) return [{ name: '', address: text }];
+  const nameIn = (part: string): string => part.replace(AROUND_A_NAME, '');
+  return parts.flatMap((address, at): PastedEntry | [] => {
+    if (at % 2 === 0) return [];
+    const [before = '', after = ''] = [parts[at - 1], parts[at + 1]];
+    const isEnclosed = ['(', '[', '"'].some((mark) => text.includes(mark + address));
+    const isJoined = at > 1 && CONJUNCTION.test(before);
+    if (!isEnclosed && !isJoined && mayBeginAddress(before, isInTable))
+      return { name: '', address: nameIn(before + address), isUnclear: true };
+    if (!isEnclosed && mayEndAddress(address, after)) return { name: '', address: address + after, isUnclear: true };
+    return { address, name: isJoined ? '' : nameIn(before) || (parts.length === 3 ? nameIn(after) : '') };
+  });
+}
+
+function addressesIn(cell: string, isInTable: boolean): PastedEntry[] {
   const text = cell
     .replace(FIELD_NAME, '')
     .replace(/mailto:/gi, '')
     .replace(/[“”]/g, '"');
-  if (!text.includes('<')) return typedAddresses(text);
+  if (!text.includes('<')) return typedAddresses(text, isInTable);
+  // The parser would keep what follows a gap, and drop the rest.
+  const broken = (text.match(IN_BRACKETS) ?? []).filter(hasGap);
+  const whole = text.replace(IN_BRACKETS, (address) => (hasGap(address) ? '<>' : address));
   // Unless it is quoted, the parser takes the "(UK)" in a company's name for a comment.
-  const header = text.replace(/"[^"]*"|\([^()<>"]*\)/g, (part) => (part.startsWith('(') ? `"${part}"` : part));
-  return addressparser(header, { flatten: true });
+  const header = whole.replace(/"[^"]*"|\([^()<>"]*\)/g, (part) => (part.startsWith('(') ? `"${part}"` : part));
+  const parsed = addressparser(header, { flatten: true }).filter(({ address }) => address || broken.length === 0);
+  return [...parsed, ...broken.map((address) => ({ name: '', address, isUnclear: true }))];
 }
 
 /** A spreadsheet quotes a cell that has a line break in it. Typed text may leave a quote open, and is then split plainly. */
@@ -58,7 +92,7 @@ function cellsOf(line: string): string[] {
   return isList ? [line] : cells;
 }
 
-export function pastedRows(pasted: string): string[][] {
+function pastedRows(pasted: string): string[][] {
   const text = pasted.replace(/\r\n?/g, '\n').replaceAll('＠', '@');
   const rows = text.includes('\t') ? split(text, '\t') : (text.match(RECORD) ?? []).map(cellsOf);
   return rows
@@ -66,24 +100,50 @@ export function pastedRows(pasted: string): string[][] {
     .filter((cells) => cells.some(Boolean));
 }
 
-export function entriesOf(rows: string[][]): PastedEntry[] {
-  const isHeader = (cells: string[]): boolean =>
-    !cells.some(hasAddress) && cells.some((cell) => ADDRESS_HEADING.test(cell));
-  const header = rows.find(isHeader) ?? [];
-  const nameColumn = NAME_HEADINGS.map((heading) => header.findIndex((cell) => heading.test(cell))).find(
-    (at) => at >= 0,
-  );
+/** The header stands above the first address, under any title, and may be repeated further down. */
+export function pastedTable(pasted: string): PastedTable {
+  const rows = pastedRows(pasted);
+  const firstAddress = rows.findIndex((cells) => cells.some(hasAddress));
+  const headingsIn = (cells: string[]): number => cells.filter(isHeading).length;
+  const header = rows
+    .slice(0, Math.max(0, firstAddress))
+    .reduce((best, cells) => (headingsIn(cells) > headingsIn(best) ? cells : best), []);
+  const headerText = header.join();
+  return { header, rows: rows.filter((cells) => cells.join() !== headerText) };
+}
 
-  return rows
-    .filter((cells) => !isHeader(cells))
-    .flatMap((cells) => {
-      const texts = cells.filter((cell) => cell && !hasAddress(cell));
-      if (!cells.some(hasAddress)) return { name: texts.join(', '), address: '' };
-      const name = texts.find((text) => text === cells[nameColumn ?? -1]) ?? texts.find((text) => /\p{L}/u.test(text));
-      const note = texts.filter((text) => text !== name).join(' · ') || undefined;
-      return cells
-        .filter(hasAddress)
-        .flatMap(addressesIn)
-        .map((entry) => (entry.address ? { name: name ?? entry.name, address: entry.address, note } : entry));
-    });
+const textsOf = (cells: string[]): string[] => cells.map((cell) => (hasAddress(cell) ? '' : cell));
+
+/** Every way to name the rows, if there are several. */
+export function nameChoicesOf({ header, rows }: PastedTable, picked?: NameColumns): ContactReading['nameChoices'] {
+  const texts = rows.filter((cells) => cells.some(hasAddress)).map(textsOf);
+  const samples: string[] = [];
+  for (const cells of texts) cells.forEach((text, at) => (samples[at] ||= text));
+  const headed = headedNames(header).filter((columns) => textIn(samples, columns));
+  const chosen = (picked ?? headed[0] ?? guessedName(samples)).join();
+  const choices = [...headed.filter(({ length }) => length > 1), ...samples.flatMap((text, at) => (text ? [[at]] : []))]
+    .map((columns) => ({
+      columns,
+      label: columns.map((at) => header[at] || samples[at]).join(' + '),
+      chosen: columns.join() === chosen,
+    }))
+    .filter(({ chosen }, at) => chosen || at < MAX_NAME_CHOICES);
+  return choices.length > 1 ? choices : undefined;
+}
+
+/** Where the name's cell is empty, only another column that is headed as a name stands in for it. */
+export function entriesOf({ header, rows }: PastedTable, picked?: NameColumns): PastedEntry[] {
+  const candidates = [...(picked ? [picked] : []), ...headedNames(header)];
+  return rows.flatMap((cells) => {
+    const texts = textsOf(cells);
+    if (!cells.some(hasAddress)) return { name: texts.filter(Boolean).join(', '), address: '' };
+    const columns = candidates.length > 0 ? (candidates.find((each) => textIn(texts, each)) ?? []) : guessedName(texts);
+    const name = textIn(texts, columns);
+    const note = texts.filter((text, at) => text && text !== name && !columns.includes(at)).join(' · ') || undefined;
+    const isInTable = header.length > 0 || texts.some(Boolean);
+    return cells
+      .filter(hasAddress)
+      .flatMap((cell) => addressesIn(cell, isInTable))
+      .map((entry) => (entry.address ? { ...entry, name: name || entry.name, note } : entry));
+  });
 }

@@ -45,6 +45,7 @@ export async function contactsAt(db: Db, buyer: BuyerActor, wanted: { email: str
 export async function listContacts(context: Context, buyer: BuyerActor, filter: ContactFilter): Promise<Page<Contact>> {
   const { db } = context;
   let query = bookOf(db, buyer);
+  if (filter.email) query = query.where('contacts.email', '=', emailKeyOf(filter.email));
   // One book is small enough to be read through, so it has no search index.
   for (const needle of needlesOf(filter.q ?? '')) query = query.where(holding('contacts', needle));
   if (!filter.tenderId) return readPage(query, byName, filter, contactView);

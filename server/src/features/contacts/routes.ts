@@ -41,7 +41,7 @@ export const contactRoutes: Endpoint[] = [
     onlyReads: true,
     body: contactPaste,
     gives: contactReadingSchema,
-    handle: ({ context, actor, body }) => readPaste(context.db, actor, body.text),
+    handle: ({ context, actor, body }) => readPaste(context.db, actor, body),
   }),
   endpoint({
     route: 'PATCH /contacts/:id',
