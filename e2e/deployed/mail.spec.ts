@@ -31,17 +31,14 @@ test('from a paste, through the links in real mails, to a win and a stop', async
     await expect(buyer.text(/^Mailed$/)).toHaveCount(2);
   });
 
-  await test.step('one follows its link, reads the tender, signs up and bids with a file of 20 MB', async () => {
+  await test.step('one follows its link, reads the tender, joins and bids with a file of 20 MB', async () => {
     const invitation = await mailpit.waitFor(MILL, /Steel tube/);
     expect(invitation).toMatchObject({ from: 'tenders@example.com', text: expect.stringContaining('Hall Works') });
     await supplier.page.goto(invitation.links[0]);
     await supplier.sees('Hall Works', tender.description);
     expect((await supplier.download(/^drawing/)).bytes).toEqual(pdf('A drawing'));
 
-    await supplier.tap('Sign up to bid');
-    await supplier.fill({ City: 'Hull', Password: PASSWORD });
-    await supplier.tap('Create account');
-    await supplier.tap('Bid');
+    await supplier.tap('Start my bid');
     await supplier.fillBid('48213.57', '10');
     await supplier.attach({ 'offer.pdf': pdf('An offer', 20 * MB) });
     await supplier.sees('offer.pdf');

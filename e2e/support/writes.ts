@@ -12,13 +12,15 @@ export const untold = {
   'POST /auth/forgot': 'changes nothing but to mail a link, and can simply be tried again',
   'POST /invite-links/preview': 'only reads',
   'POST /invite-links/file': 'only reads',
+  'POST /invite-links/price-sheet': 'only reads',
+  'POST /invite-links/viewed': 'repeated at the next touch',
   'POST /contacts/read': 'only reads',
   'POST /tenders/:id/invitations': 'the app invites suppliers together with contacts',
   'POST /item-lists': 'only reads',
   'POST /tenders/:id/price-sheet': 'only reads',
 };
 
-export const needingMail = ['POST /account/confirmation', 'POST /mail/stop'];
+export const needingMail = ['POST /invite-links/join', 'POST /account/confirmation', 'POST /mail/stop'];
 
 const NEW_PASSWORD = 'another long one';
 
@@ -441,6 +443,16 @@ export const writes = {
     const { token } = await buyer.post(`${path}/invite-links`, { label: 'The mill' });
     const held = count(buyer, '/notifications', ({ detail }) => detail === 'declined');
     return { at: `/join#${token}`, prepare: ['Decline to bid'], button: 'Decline', done: 'You declined', held };
+  },
+  async 'POST /invite-links/join'(server) {
+    const [buyer, email] = [await server.mail.confirm(await server.buyer()), `${crypto.randomUUID()}@example.com`];
+    const path = `/tenders/${(await server.publish(buyer)).id}`;
+    const { items } = await buyer.post('/contacts', { contacts: [{ name: 'The mill', email }] });
+    await buyer.post(`${path}/invite-contacts`, { contactIds: [items[0].id] });
+    const at = `/join#${(await server.mail.next(email)).token}`;
+    // A link signs in once, so after a lost answer the way in is the mail.
+    const done = /^Delivery days|Open our mail “Choose a password”/;
+    return { at, button: 'Start my bid', done, held: count(buyer, `${path}/invitations`) };
   },
   async 'POST /invite-links/claim'(server) {
     const { buyer, supplier: as, path } = await market(server);

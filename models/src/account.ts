@@ -31,6 +31,15 @@ export const profileInput = z.object({
 });
 export type ProfileInput = z.infer<typeof profileInput>;
 
+/** An account that an invite link made has neither at first. Until it has both, it is in no directory. */
+export const canBeListed = ({ city, categories }: Pick<ProfileInput, 'city' | 'categories'>): boolean =>
+  city !== '' && categories.length > 0;
+
+export const unlistedProfileInput = profileInput.extend({
+  categories: z.array(categorySchema),
+  city: boundedText('City', { max: textLimits.name }),
+});
+
 /** A device may name a zone that is newer than the server's list, which is no reason to refuse it. */
 const deviceZone = timeZoneName
   .optional()
@@ -60,6 +69,9 @@ export const signUpInput = profileInput.omit({ description: true }).extend({
 });
 export type SignUpInput = z.infer<typeof signUpInput>;
 
+export const joinInput = linkToken.extend({ orgName: profileInput.shape.orgName, timeZone: deviceZone });
+export type JoinInput = z.infer<typeof joinInput>;
+
 export const signInInput = z.object({ email: knownEmail, password: knownPassword });
 export type SignInInput = z.infer<typeof signInInput>;
 
@@ -69,7 +81,11 @@ export type PasswordChangeInput = z.infer<typeof passwordChangeInput>;
 export const passwordResetInput = linkToken.extend({ newPassword });
 export type PasswordResetInput = z.infer<typeof passwordResetInput>;
 
-export const resetPreviewSchema = z.object({ email: z.string() });
+export const resetPreviewSchema = z.object({
+  email: z.string(),
+  needsPassword: z.literal(true).optional().describe('The account has had no password so far.'),
+  tenderId: z.string().optional().describe('For such an account: the tender that it was last invited to.'),
+});
 export type ResetPreview = z.infer<typeof resetPreviewSchema>;
 
 export const userSchema = z.object({
@@ -81,6 +97,7 @@ export const userSchema = z.object({
   city: z.string(),
   description: z.string(),
   emailConfirmed: z.boolean(),
+  needsPassword: z.literal(true).optional().describe('An invite link made the account, and it has no password yet.'),
   wantsMail: z.boolean(),
   wantsNewTenders: z.boolean().describe('For a supplier: to be told of new open tenders in its categories.'),
   pushToken: z.string().nullable(),
@@ -98,3 +115,6 @@ export const revocationInput = z.object({
 
 export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 export type Session = z.infer<typeof sessionSchema>;
+
+export const joinedSchema = sessionSchema.extend({ tenderId: z.string().describe('Where the link has led.') });
+export type Joined = z.infer<typeof joinedSchema>;

@@ -248,6 +248,7 @@ export const invitePreviewSchema = publishedTender.extend({
   attachments: details.attachments,
   notices: z.array(noticeSchema),
   contact: z.object({ name: z.string(), email: z.string() }).nullable().describe('Whom the link was made for.'),
+  provesAddress: z.boolean().describe('It was mailed and never shown to the buyer, so joining needs no password.'),
   declined: z.boolean(),
 });
 export type InvitePreview = z.infer<typeof invitePreviewSchema>;

@@ -98,6 +98,7 @@ describe("a link's holder", () => {
       budget: null,
     });
     expect(text).not.toMatch(/Slow to pay|bidCount/);
+    await world.stranger.post('/invite-links/viewed', tokenOf(link));
     expect(await rows(tender)).toMatchObject([{ status: 'viewed' }]);
     const download = ({ id }) =>
       world.stranger.call('POST', '/invite-links/file', { ...tokenOf(link), attachmentId: id });

@@ -12,10 +12,17 @@ type Shared = Omit<ProfileInput, 'description'>;
 /** The fields that Sign up and Edit profile have in common. */
 export function ProfileFields<Values extends Shared, Output>({
   control,
+  isUnlisted = false,
 }: {
   control: Control<Values, unknown, Output>;
+  /** Such an account may go on without a city and categories. */
+  isUnlisted?: boolean;
 }) {
-  const bound = (name: keyof Shared) => ({ control, name: name as Path<Values>, required: true });
+  const bound = (name: keyof Shared) => ({
+    control,
+    name: name as Path<Values>,
+    required: name === 'orgName' || !isUnlisted,
+  });
   return (
     <>
       <FieldPair>

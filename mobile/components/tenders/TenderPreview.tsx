@@ -1,4 +1,4 @@
-import { counted, nameAndCity, quoted, type InvitePreview, type SharedTender } from '@tender/models';
+import { counted, isolated, nameAndCity, quoted, type InvitePreview, type SharedTender } from '@tender/models';
 import type { ReactNode } from 'react';
 
 import { Fact } from '@/components/data/Fact';
@@ -13,7 +13,7 @@ import type { FileOpening } from '@/utils/fileState';
 import { DeadlineFact } from './DeadlineFact';
 import { NoticeText } from './NoticeText';
 import { TermsList } from './TermsList';
-import { titleOf } from './wording';
+import { quantityText, titleOf } from './wording';
 
 interface TenderPreviewProps {
   tender: SharedTender & Pick<InvitePreview, 'buyer' | 'message' | 'notices' | 'items' | 'attachments'>;
@@ -24,7 +24,8 @@ interface TenderPreviewProps {
 
 /** The whole of a tender on one scrolling page, for the holder of an invite link, and for a buyer who checks a draft. */
 export function TenderPreview({ tender, opening, children }: TenderPreviewProps) {
-  const { reference, buyer, message, notices, items } = tender;
+  const { reference, buyer, message, notices, items, deliveryPlace } = tender;
+  const amount = quantityText(tender);
   const topCard = (
     <Panel>
       <Across spread>
@@ -36,6 +37,9 @@ export function TenderPreview({ tender, opening, children }: TenderPreviewProps)
         </AppText>
       </Across>
       <AppText kind="title">{titleOf(tender)}</AppText>
+      {amount && deliveryPlace ? (
+        <Fact icon="inventory-2" text={`${amount}, delivered to ${isolated(deliveryPlace)}`} />
+      ) : null}
       <Fact icon="business" text={nameAndCity(buyer)} />
       <DeadlineFact tender={tender} />
       <Fact icon="lock" text="Your bid stays sealed until the deadline" />

@@ -1,4 +1,11 @@
-import { passwordChangeInput, profileInput, type PasswordChangeInput, type ProfileInput } from '@tender/models';
+import {
+  canBeListed,
+  passwordChangeInput,
+  profileInput,
+  unlistedProfileInput,
+  type PasswordChangeInput,
+  type ProfileInput,
+} from '@tender/models';
 import { useEffect, useState } from 'react';
 
 import { keepFresh } from '@/hooks/core/keepFresh';
@@ -43,7 +50,7 @@ const profileFields = editedFields({
 export function useProfileEdit(onDone: () => void): Entry<ProfileInput> {
   const user = useUser();
   return useEntry({
-    schema: profileInput,
+    schema: user && !canBeListed(user) ? unlistedProfileInput : profileInput,
     initial: { orgName: user?.orgName, city: user?.city, categories: user?.categories, description: user?.description },
     keepAs: 'profile',
     fields: profileFields,
@@ -77,6 +84,9 @@ export function usePasswordChange(onDone: () => void): Entry<PasswordChangeInput
     onDone,
   });
 }
+
+export const useFirstPasswordMail = (email: string): Task =>
+  useTask(() => accountCalls.askForReset({ email }), { done: 'A new link is on its way', toast: true });
 
 export function useDeletion(onDone: () => void): { request: Task; withdraw: Task } {
   return {

@@ -1,9 +1,11 @@
 import {
   forgottenPasswordInput,
+  joinInput,
   passwordResetInput,
   signInInput,
   signUpInput,
   type ForgottenPasswordInput,
+  type JoinInput,
   type PasswordResetInput,
   type ResetPreview,
   type Session,
@@ -15,11 +17,13 @@ import type { z } from 'zod';
 
 import { useEntry, type Entry } from '@/hooks/core/useEntry';
 import { useLookup } from '@/hooks/core/useLookup';
+import { forgetLinkFragment } from '@/services/device/linkFragment';
 import { deviceTimeZone } from '@/services/device/locale';
 import { accountCalls } from '@/services/entities/accounts';
+import { joiningCalls } from '@/services/entities/joining';
 import { startSession, useSession, type Destination } from '@/stores/session';
 import { revokeToken } from '@/stores/signOuts';
-import { asFailure, Failure, unconfirmed } from '@/utils/failure';
+import { asFailure, Failure, problemIn, unconfirmed } from '@/utils/failure';
 import type { Remote } from '@/utils/viewState';
 
 /** Why the server ended the last session, if it did. */
@@ -27,6 +31,7 @@ export const useSignOutReason = (): string | undefined => useSession((state) => 
 
 /** A device has one sign-in, so one that this replaces is ended on the server too. */
 async function enter(session: Session, destination?: Destination): Promise<void> {
+  forgetLinkFragment();
   const replaced = await startSession(session, destination);
   if (replaced) void revokeToken(replaced.token);
 }
@@ -87,6 +92,25 @@ export function useSignUp(
   });
 }
 
+const tenderPath = (id: string): string => `/app/tenders/${id}`;
+
+/** A link signs in only once. So after a lost answer the retry finds it used, and the way in is the mail. */
+export function useJoining(token: string, orgName: string, onSpent: () => void): Entry<Pick<JoinInput, 'orgName'>> {
+  return useEntry({
+    schema: joinInput.pick({ orgName: true }),
+    initial: { orgName },
+    async send(input) {
+      const joining = joiningCalls.join({ ...input, token, timeZone: deviceTimeZone() });
+      const { tenderId, ...session } = await joining.catch((error: unknown) => {
+        if (problemIn(error)?.code === 'link_used') onSpent();
+        throw error;
+      });
+      await enter(session, { next: `${tenderPath(tenderId)}/bid` });
+    },
+    readOnly: true,
+  });
+}
+
 export function useResetRequest(email: string, onAsked: (email: string) => void): Entry<ForgottenPasswordInput> {
   return useEntry({
     schema: forgottenPasswordInput,
@@ -99,13 +123,18 @@ export function useResetRequest(email: string, onAsked: (email: string) => void)
 
 export const useResetLink = (token: string): Remote<ResetPreview> => useLookup(token, accountCalls.previewReset);
 
-export function usePasswordReset(token: string, email: string): Entry<Omit<PasswordResetInput, 'token'>> {
+export function usePasswordReset(
+  token: string,
+  { email, tenderId }: ResetPreview,
+): Entry<Omit<PasswordResetInput, 'token'>> {
   const wayIn = useWayIn('The new password');
   return useEntry({
     schema: passwordResetInput.omit({ token: true }),
     initial: { newPassword: '' },
-    send: async ({ newPassword }) =>
-      enter(await wayIn(accountCalls.resetPassword({ token, newPassword }), { email, password: newPassword })),
+    async send({ newPassword }) {
+      const session = await wayIn(accountCalls.resetPassword({ token, newPassword }), { email, password: newPassword });
+      await enter(session, { next: tenderId && tenderPath(tenderId) });
+    },
     readOnly: true,
   });
 }

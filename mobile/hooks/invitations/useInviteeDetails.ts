@@ -9,8 +9,9 @@ export type InviteeDetails = Pick<SignUpInput, 'orgName' | 'email' | 'categories
 /** By token. A preview can be megabytes long, so Sign up does not read it again unless the page was reloaded. */
 const seen = new Map<string, InviteeDetails>();
 
-const detailsIn = ({ contact, category }: InvitePreview): InviteeDetails => ({
-  orgName: contact?.name ?? '',
+export const detailsIn = ({ contact, category }: InvitePreview): InviteeDetails => ({
+  // A contact that was pasted as a bare address has that for its name.
+  orgName: contact && contact.name !== contact.email ? contact.name : '',
   email: contact?.email ?? '',
   categories: [category],
 });

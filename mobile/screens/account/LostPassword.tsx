@@ -8,7 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Callout } from '@/components/ui/Callout';
 import { useResetRequest } from '@/hooks/account/useSignIn';
 import { useServerInfo } from '@/hooks/mail/useServerInfo';
-import { size } from '@/styles/tokens';
+import { size, space } from '@/styles/tokens';
 
 interface ResetRequestProps {
   email: string;
@@ -33,7 +33,7 @@ function ResetRequestDialog({ email, onAsked, onClose }: ResetRequestProps) {
 }
 
 /** The way back in: by mail, or else through the operator. `typedEmail` gives what Sign in holds so far. */
-export function LostPassword({ typedEmail }: { typedEmail: () => string }) {
+export function LostPassword({ typedEmail = () => '' }: { typedEmail?: () => string }) {
   const hasMail = useServerInfo()?.mail;
   const [{ asking, askedFor }, setStep] = useState<{ asking?: boolean; askedFor?: string }>({});
   return (
@@ -51,6 +51,11 @@ export function LostPassword({ typedEmail }: { typedEmail: () => string }) {
         />
       ) : null}
       {hasMail && <LinkButton centred label="Forgot password" onPress={() => setStep({ asking: true })} />}
+      {hasMail && (
+        <AppText kind="small" tone="secondary" centred>
+          Joined by an invitation, with no password yet? Open our mail “Choose a password”, or use Forgot password.
+        </AppText>
+      )}
       {asking && (
         <ResetRequestDialog
           email={typedEmail()}
@@ -64,5 +69,5 @@ export function LostPassword({ typedEmail }: { typedEmail: () => string }) {
 
 const styles = StyleSheet.create({
   // Held from the start, so that the form does not move when the server has answered.
-  place: { minHeight: size.touch },
+  place: { minHeight: 2 * size.touch, gap: space.xs },
 });

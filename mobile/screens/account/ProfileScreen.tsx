@@ -8,13 +8,14 @@ import { ScreenShell } from '@/components/layout/ScreenShell';
 import { RatingLabel } from '@/components/suppliers/RatingLabel';
 import { LinkedText } from '@/components/ui/LinkedText';
 import { Pill } from '@/components/ui/Pill';
-import { signOut } from '@/hooks/account/useAccount';
 import { useUser } from '@/hooks/account/useUser';
 import type { TabProps } from '@/navigation/routes';
 import { exactMomentText } from '@/utils/timeText';
 
 import { DeletionPanel } from './DeletionPanel';
 import { NewsSettings } from './NewsSettings';
+import { SignOutButton } from './SignOutButton';
+import { UnfinishedNotes } from './UnfinishedNotes';
 
 export function ProfileScreen({ navigation }: TabProps<'Profile'>) {
   const user = useUser();
@@ -33,7 +34,9 @@ export function ProfileScreen({ navigation }: TabProps<'Profile'>) {
         {isSupplier && <RatingLabel rating={user} />}
         <LinkRow>
           <LinkButton icon="edit" label="Edit profile" onPress={() => navigation.navigate('EditProfile')} />
-          <LinkButton icon="key" label="Change password" onPress={() => navigation.navigate('ChangePassword')} />
+          {!user.needsPassword && (
+            <LinkButton icon="key" label="Change password" onPress={() => navigation.navigate('ChangePassword')} />
+          )}
         </LinkRow>
         {isSupplier && (
           <ButtonRow>
@@ -45,10 +48,11 @@ export function ProfileScreen({ navigation }: TabProps<'Profile'>) {
           </ButtonRow>
         )}
       </Panel>
+      <UnfinishedNotes user={user} />
       <NewsSettings role={user.role} />
       <DeletionPanel user={user} />
       <ButtonRow>
-        <PushButton kind="secondary" icon="logout" label="Sign out" onPress={signOut} />
+        <SignOutButton user={user} />
       </ButtonRow>
     </ScreenShell>
   );

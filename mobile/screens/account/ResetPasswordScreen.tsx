@@ -1,3 +1,5 @@
+import type { ResetPreview } from '@tender/models';
+
 import { PushButton } from '@/components/buttons/PushButton';
 import { Panel } from '@/components/data/Panel';
 import { FormFooter } from '@/components/form/FormFooter';
@@ -7,13 +9,17 @@ import { Masthead } from '@/components/ui/Masthead';
 import { usePasswordReset, useResetLink } from '@/hooks/account/useSignIn';
 import type { StackProps } from '@/navigation/routes';
 
+import { LostPassword } from './LostPassword';
 import { PendingLink } from './PendingLink';
 
-function ResetForm({ token, email }: { token: string; email: string }) {
-  const entry = usePasswordReset(token, email);
+function ResetForm({ token, account }: { token: string; account: ResetPreview }) {
+  const entry = usePasswordReset(token, account);
   return (
     <ScreenShell width="narrow">
-      <Masthead title="Choose a new password" text={`For ${email}. This signs you out everywhere else.`} />
+      <Masthead
+        title={account.needsPassword ? 'Choose a password' : 'Choose a new password'}
+        text={`For ${account.email}. This signs you out everywhere else.`}
+      />
       <Panel>
         <PasswordField
           control={entry.form.control}
@@ -36,8 +42,10 @@ export function ResetPasswordScreen({ navigation, route }: StackProps<'Reset'>) 
   const { token = '' } = route.params ?? {};
   const link = useResetLink(token);
   return link.data ? (
-    <ResetForm token={token} email={link.data.email} />
+    <ResetForm token={token} account={link.data} />
   ) : (
-    <PendingLink link={link} navigation={navigation} />
+    <PendingLink link={link} navigation={navigation}>
+      {link.failure?.problem?.code === 'link_dead' && <LostPassword />}
+    </PendingLink>
   );
 }

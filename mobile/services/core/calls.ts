@@ -25,8 +25,8 @@ export function read<Answer>(url: Source<Answer>, params?: { cursor?: string; li
 }
 
 /** A write that a link's token allows. It needs no account, and the server does it once however often it is sent. */
-export function sendByLink({ name, url, data }: Pick<Write, 'name' | 'url' | 'data'>): Promise<void> {
-  return request<void>({ method: 'POST', url, data }).catch((error: unknown) => {
+export function sendByLink<Answer = void>({ name, url, data }: Pick<Write, 'name' | 'url' | 'data'>): Promise<Answer> {
+  return request<Answer>({ method: 'POST', url, data }).catch((error: unknown) => {
     const failure = asFailure(error);
     throw failure.isUncertain ? unconfirmed(name, failure) : failure;
   });

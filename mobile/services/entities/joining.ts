@@ -1,4 +1,12 @@
-import type { Attachment, Invitation, InvitePreview, LinkDeclineInput } from '@tender/models';
+import {
+  fileTypes,
+  type Attachment,
+  type Invitation,
+  type InvitePreview,
+  type Joined,
+  type JoinInput,
+  type LinkDeclineInput,
+} from '@tender/models';
 
 import { sendByLink } from '@/services/core/calls';
 import { request } from '@/services/core/http';
@@ -14,6 +22,14 @@ export const joiningCalls = {
     name: fileName,
     mimeType,
   }),
+  priceSheet: (token: string, reference: string): RemoteFile => ({
+    path: '/invite-links/price-sheet',
+    body: { token },
+    name: `${reference} price sheet.xlsx`,
+    mimeType: fileTypes.xlsx,
+  }),
+  markViewed: (token: string) => request<void>({ method: 'POST', url: '/invite-links/viewed', data: { token } }),
+  join: (data: JoinInput) => sendByLink<Joined>({ name: 'Your account', url: '/invite-links/join', data }),
   decline: (data: LinkDeclineInput) => sendByLink({ name: 'Declining', url: '/invite-links/decline', data }),
   claim: (token: string) =>
     send<Invitation>({

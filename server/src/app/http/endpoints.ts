@@ -14,6 +14,7 @@ import { decisionRoutes } from '../../features/decision/routes';
 import { overviewRoutes } from '../../features/decision/spend/routes';
 import { messageRoutes } from '../../features/decision/threads/routes';
 import { signUpRoute } from '../../features/invitations/admission';
+import { linkHolderRoutes } from '../../features/invitations/holderRoutes';
 import { invitationRoutes } from '../../features/invitations/routes';
 import { isReachable } from '../../features/invitations/tokens';
 import { notificationRoutes } from '../../features/notifications/routes';
@@ -74,7 +75,7 @@ export const endpoints: Record<string, Endpoint[]> = {
     ...exportRoutes,
   ],
   Contacts: contactRoutes,
-  Invitations: invitationRoutes,
+  Invitations: [...invitationRoutes, ...linkHolderRoutes],
   Questions: questionRoutes,
   Suppliers: supplierRoutes,
   Reviews: reviewRoutes,

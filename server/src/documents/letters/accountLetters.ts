@@ -1,7 +1,7 @@
 // A stranger can cause these for any address, so they hold no text of a user's.
 import type { Letter } from './letter';
 import { CONFIRMATION_LINK_DAYS, createConfirmationLink } from '../../features/accounts/confirmation';
-import { addResetLink, RESET_LINK_HOURS } from '../../features/accounts/passwords';
+import { addResetLink, FIRST_PASSWORD_LINK_DAYS, RESET_LINK_HOURS } from '../../features/accounts/passwords';
 import type { Row } from '../../platform/database/tables';
 import type { Context } from '../../purchase/context';
 
@@ -23,8 +23,24 @@ export async function confirmationLetter(context: Context, reader: Row<'users'>)
   };
 }
 
+async function firstPasswordLetter(context: Context, reader: Row<'users'>): Promise<Letter> {
+  const url = await addResetLink(context, reader.id, 'first');
+  const lines = [
+    'An invitation to this address was used to make a supplier account at Tender Management. It has no password yet.',
+    'Choose one to reach your bid from any device. That signs out everyone who came in by the invitation, so do it too if that was not you.',
+    `The link works once, within ${FIRST_PASSWORD_LINK_DAYS} days. After that, use Forgot password. Do not forward this mail.`,
+  ];
+  return {
+    subject: 'Choose a password for Tender Management',
+    heading: 'Your account is ready',
+    sections: [{ action: 'Choose a password', url, lines }],
+    minted: { url, table: 'resetLinks' },
+  };
+}
+
 export async function resetLetter(context: Context, reader: Row<'users'>): Promise<Letter> {
-  const url = await addResetLink(context, reader.id);
+  if (reader.passwordHash === null) return firstPasswordLetter(context, reader);
+  const url = await addResetLink(context, reader.id, 'reset');
   const lines = [
     `The link works once, within ${RESET_LINK_HOURS} hours.`,
     'If you did not ask for it, ignore this mail. Your password stays as it is.',

@@ -30,33 +30,45 @@ export async function signUp(
   return createAccount(context, account, await hashPassword(password), admit);
 }
 
+type NewAccount = Omit<SignUpInput, 'password' | 'token'>;
+
+export async function addAccount(
+  db: Db,
+  account: NewAccount,
+  passwordHash: string | null,
+  now: number,
+): Promise<Row<'users'>> {
+  if ((await usersByEmail(db, account.email)).length > 0) throw emailTaken();
+  const user = await db
+    .insertInto('users')
+    .values({
+      ...account,
+      id: randomUUID(),
+      email: emailKeyOf(account.email),
+      passwordHash,
+      categories: JSON.stringify(account.categories),
+      wantsNewTenders: asBit(account.wantsNewTenders),
+      description: '',
+      createdAt: now,
+    })
+    .onConflict((clash) => clash.column('email').doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  if (!user) throw emailTaken();
+  await db.insertInto('inboxes').values({ userId: user.id, lastSeq: 0 }).execute();
+  await relist(db, user);
+  return user;
+}
+
 export function createAccount(
   context: Context,
-  account: Omit<SignUpInput, 'password' | 'token'>,
+  account: NewAccount,
   passwordHash: string,
   admit?: Admit,
 ): Promise<Session> {
   return write(context, async ({ db }) => {
-    if ((await usersByEmail(db, account.email)).length > 0) throw emailTaken();
-    const user = await db
-      .insertInto('users')
-      .values({
-        ...account,
-        id: randomUUID(),
-        email: emailKeyOf(account.email),
-        passwordHash,
-        categories: JSON.stringify(account.categories),
-        wantsNewTenders: asBit(account.wantsNewTenders),
-        description: '',
-        createdAt: context.now(),
-      })
-      .onConflict((clash) => clash.column('email').doNothing())
-      .returningAll()
-      .executeTakeFirst();
-    if (!user) throw emailTaken();
+    const user = await addAccount(db, account, passwordHash, context.now());
     await admit?.(db, user);
-    await db.insertInto('inboxes').values({ userId: user.id, lastSeq: 0 }).execute();
-    await relist(db, user);
     return { token: await startSession(db, user.id, context.now()), user: userView(user) };
   });
 }

@@ -1,6 +1,7 @@
-import { foldText, meanRating, ratingTenths, textLimits } from '@tender/models';
+import { canBeListed, foldText, meanRating, ratingTenths, textLimits } from '@tender/models';
 
 import { emailKeyOf } from './emails';
+import { isActive } from './queries';
 import { categoriesOf } from './views';
 import { searchTextOf } from '../../platform/database/searchText';
 import type { Db, Row } from '../../platform/database/tables';
@@ -19,12 +20,12 @@ async function relistBuyer(db: Db, { id: buyerId, orgName, deletedAt }: Row<'use
 
 async function relistSupplier(db: Db, user: Row<'users'>): Promise<void> {
   const supplierId = user.id;
-  if (user.deletionRequestedAt !== null || user.deletedAt !== null || user.suspendedAt !== null) {
+  const categories = categoriesOf(user);
+  if (user.deletionRequestedAt !== null || !isActive(user) || !canBeListed({ city: user.city, categories })) {
     await db.deleteFrom('directory').where('supplierId', '=', supplierId).execute();
     return;
   }
 
-  const categories = categoriesOf(user);
   const rating = { ratingAvg: meanRating(user.starSum, user.ratingCount), ratingCount: user.ratingCount };
   const entry = {
     sortName: indexKeyOf(user.orgName),

@@ -17,6 +17,7 @@ const USE_PRECISION = HOUR;
 export const endMessages: Record<SessionEnd, string> = {
   password_change: 'You were signed out because your password was changed on another device. Sign in with the new one.',
   password_reset: 'You were signed out because your password was reset with a link. Sign in with the new one.',
+  first_password: 'You were signed out because a password was chosen for this account. Sign in with it.',
   suspension: 'This account was suspended. Ask whoever runs the server.',
 };
 
@@ -95,6 +96,11 @@ const sessionWith = prepared(({ db }, slot: Slots<{ tokenHash: string }>) =>
     .select([...actorColumns, 'sessions.usedAt', 'sessions.endedBy'])
     .where('tokenHash', '=', slot('tokenHash')),
 );
+
+/** Who is calling a route that needs no sign-in. It allows nothing, so an ended sign-in counts too. */
+export async function accountIdOf(context: Context, tokenHash: string): Promise<string | undefined> {
+  return (context.waitingSessions.get(tokenHash) ?? (await sessionWith(context.database, { tokenHash }))[0])?.id;
+}
 
 export async function authenticate(context: Context, tokenHash: string): Promise<Actor> {
   const credentials = context.waitingSessions.get(tokenHash);

@@ -16,6 +16,7 @@ export function userView(user: Row<'users'>): User {
     city: user.city,
     description: user.description,
     emailConfirmed: user.mailbox !== null,
+    needsPassword: user.passwordHash === null || undefined,
     wantsMail: user.wantsMail === 1,
     wantsNewTenders: user.wantsNewTenders === 1,
     // There is no push vendor to issue one.

@@ -1,15 +1,29 @@
-import { DAY, sessionSchema, signUpInput, type Role, type Session, type SignUpInput } from '@tender/models';
+import {
+  DAY,
+  sessionSchema,
+  signUpInput,
+  type Joined,
+  type JoinInput,
+  type Role,
+  type Session,
+  type SignUpInput,
+} from '@tender/models';
 
-import { liveLink } from './joining';
+import { liveLink, redeem } from './joining';
+import { changeLink, requireUnclaimed } from './links';
+import { linkByToken, provenAddress } from './tokens';
 import type { Db } from '../../platform/database/tables';
 import { conflict, forbidden, Refusal } from '../../platform/refusal';
 import { newSecret, sha256 } from '../../platform/secrets';
 import type { Context } from '../../purchase/context';
 import { endpoint, type Endpoint } from '../../purchase/endpoint';
 import { queueAccountMail } from '../../purchase/outbox';
-import { signUp, type Admit } from '../accounts/actions';
+import { addAccount, signUp, type Admit } from '../accounts/actions';
 import { emailKeyOf } from '../accounts/emails';
 import { deadLink } from '../accounts/passwords';
+import { userById } from '../accounts/queries';
+import { startSession } from '../accounts/sessions';
+import { userView } from '../accounts/views';
 
 export const BUYER_LINK_DAYS = 7;
 
@@ -75,6 +89,30 @@ async function register(context: Context, input: SignUpInput): Promise<Session> 
     await admit?.(db, user);
     if (needsMail) await queueAccountMail(db, 'confirmation', user, context.now());
   });
+}
+
+/**
+ * A reply may quote the link to the buyer. So it gives one sign-in, to an account that is new, and the only other way
+ * in is the mailbox's, which ends that sign-in. Whoever came by the link therefore never shares the account.
+ */
+export function joinByLink(context: Context, { token, ...profile }: JoinInput): Promise<Joined> {
+  return changeLink(
+    context,
+    (db) => linkByToken(db, token),
+    async (change, link) => {
+      const { db, tender, now } = change;
+      requireUnclaimed(link, tender);
+      const email = provenAddress(context, link);
+      if (email === null) throw conflict('password_needed', 'With this link, sign up with a password, or sign in.');
+
+      const user = await addAccount(db, { ...profile, email, role: 'supplier', city: '', categories: [] }, null, now);
+      if (context.signUp === 'invited') await admitSupplier(db, link.id, now);
+      await redeem(change, link, user.id);
+      await queueAccountMail(db, 'reset', user, now);
+      const confirmed = await userById(db, user.id);
+      return { token: await startSession(db, user.id, now), user: userView(confirmed), tenderId: tender.id };
+    },
+  );
 }
 
 export const signUpRoute: Endpoint = endpoint({

@@ -21,11 +21,11 @@ export async function liveLink(context: Context, token: string): Promise<{ link:
   return { link, tender };
 }
 
-/** The tender is shown even if this cannot be stored just now; the next visit tries again. */
-export async function markLinkViewed(context: Context, { id, viewedAt }: HeldLink): Promise<void> {
-  if (viewedAt !== null) return;
-  const update = context.db.updateTable('inviteLinks').set({ viewedAt: context.now() }).where('id', '=', id);
-  await update.execute().catch(context.reportError);
+/** Apart from the preview, which a mail scanner reads too. */
+export async function markLinkViewed(context: Context, token: string, visitorId: string | undefined): Promise<void> {
+  const { link, tender } = await liveLink(context, token);
+  if (link.viewedAt !== null || visitorId === tender.buyerId) return;
+  await context.db.updateTable('inviteLinks').set({ viewedAt: context.now() }).where('id', '=', link.id).execute();
 }
 
 export function declineLink(context: Context, { token, reason }: LinkDeclineInput): Promise<void> {
@@ -41,7 +41,7 @@ export function declineLink(context: Context, { token, reason }: LinkDeclineInpu
   );
 }
 
-async function redeem(change: TenderChange, link: HeldLink, supplierId: string): Promise<void> {
+export async function redeem(change: TenderChange, link: HeldLink, supplierId: string): Promise<void> {
   const { db, tender } = change;
   await updateLink(change, link.id, { claimedBy: supplierId, reason: null });
   await addInvitations(change, [supplierId], { remindedAt: link.remindedAt });

@@ -16,15 +16,19 @@ import type { BuyerActor, Context } from '../../purchase/context';
 
 type PickedContact = Pick<Row<'contacts'>, 'id' | 'name' | 'email' | 'supplierId'>;
 
-/** A contact stands for its account only while that is in the directory. */
+/** A contact stands for its account while that can bid, also if it is in no directory. */
 async function pickedContacts({ db, tender }: TenderChange, ids: string[]): Promise<PickedContact[]> {
   if (ids.length === 0) return [];
   const contacts = await db
     .selectFrom('contacts')
-    .leftJoin('directory', 'directory.supplierId', 'contacts.supplierId')
-    .select(['id', 'name', 'email', 'directory.supplierId'])
+    .leftJoin('users', (join) =>
+      join
+        .onRef('users.id', '=', 'contacts.supplierId')
+        .on((eb) => eb.and({ deletionRequestedAt: null, deletedAt: null, suspendedAt: null })),
+    )
+    .select(['contacts.id', 'name', 'contacts.email', 'users.id as supplierId'])
     .where('buyerId', '=', tender.buyerId)
-    .where('id', 'in', ids)
+    .where('contacts.id', 'in', ids)
     .orderBy('contacts.sortName')
     .execute();
   if (contacts.length < new Set(ids).size) throw notFound('contact');

@@ -42,6 +42,10 @@ export async function mailedUrl(context: Context, db: Db, linkId: string, mailed
   return joinUrl(context, token);
 }
 
+/** With mail off nothing is proved, as the mailbox could not take the account from whoever else holds the link. */
+export const provenAddress = ({ sendsMail }: Context, { mailedTo }: HeldLink): string | null =>
+  sendsMail ? mailedTo : null;
+
 export async function linkByToken(db: Db, token: string): Promise<HeldLink> {
   const link = await db
     .selectFrom('linkTokens')

@@ -4,7 +4,8 @@ import { sharedTenderView } from './views';
 import type { Context } from '../../purchase/context';
 import { userById } from '../accounts/queries';
 import { attachmentsOf } from '../attachments/queries';
-import { liveLink, markLinkViewed } from '../invitations/joining';
+import { liveLink } from '../invitations/joining';
+import { provenAddress } from '../invitations/tokens';
 import { itemsOf } from './items/rows';
 import { allNotices } from './questions/notices';
 import { published } from '../../purchase/published';
@@ -13,7 +14,6 @@ import { published } from '../../purchase/published';
 export async function previewLink(context: Context, token: string): Promise<InvitePreview> {
   const { db } = context;
   const { link, tender } = await liveLink(context, token);
-  await markLinkViewed(context, link);
   const { orgName, city } = await userById(db, tender.buyerId);
   return {
     ...published(sharedTenderView(tender)),
@@ -24,6 +24,7 @@ export async function previewLink(context: Context, token: string): Promise<Invi
     attachments: await attachmentsOf(db, tender.id),
     notices: await allNotices(db, tender),
     contact: link.email === null ? null : { name: link.label, email: link.email },
+    provesAddress: provenAddress(context, link) !== null,
     declined: link.declinedAt !== null,
   };
 }

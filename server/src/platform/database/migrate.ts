@@ -16,6 +16,7 @@ import { winnersAndWords } from './migrations/0012-winners';
 import { limits } from './migrations/0013-limits';
 import { purchases } from './migrations/0014-purchases';
 import { audience } from './migrations/0015-audience';
+import { joining } from './migrations/0016-joining';
 import { quotes } from './migrations/0017-quotes';
 import type { SchemaDialect } from './migrations/schemaDialect';
 import type { Db } from './tables';
@@ -37,6 +38,7 @@ const migrations: Record<string, (dialect: SchemaDialect) => string[]> = {
   '0013-limits': limits,
   '0014-purchases': purchases,
   '0015-audience': audience,
+  '0016-joining': joining,
   '0017-quotes': quotes,
 };
 

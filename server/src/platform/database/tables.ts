@@ -30,6 +30,7 @@ interface Users {
   wantsMail: Generated<0 | 1>;
   wantsNewTenders: Generated<0 | 1>;
   timeZone: string | null;
+  /** Null for an account that an invite link made, until its mailbox chooses one. */
   passwordHash: string | null;
   role: Role;
   orgName: string;
@@ -376,14 +377,14 @@ interface RetryKeys {
   createdAt: number;
 }
 
-export type SessionEnd = 'password_change' | 'password_reset' | 'suspension';
+export type SessionEnd = 'password_change' | 'password_reset' | 'first_password' | 'suspension';
 
 export interface Tables {
   users: Users;
   sessions: { tokenHash: string; userId: string; usedAt: number; endedBy: SessionEnd | null };
   buyerLinks: { tokenHash: string; expiresAt: number };
   confirmationLinks: { userId: string; tokenHash: string; expiresAt: number };
-  resetLinks: { userId: string; tokenHash: string; expiresAt: number };
+  resetLinks: { userId: string; tokenHash: string; expiresAt: number; byOperator: 0 | 1 };
   /** Its one row says which rules the stored keys for searching and sorting follow. */
   textRules: { version: number };
   buyers: { num: GeneratedAlways<number>; buyerId: string; searchText: string };

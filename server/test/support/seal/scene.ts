@@ -3,6 +3,7 @@ import { mailUnread } from './mail';
 import { createResetLink } from '../../../src/features/accounts/passwords';
 import { pdf } from '../files';
 import { startMailServer } from '../mailServer';
+import { mailScenesOn } from '../mailWorld';
 import { createWorld } from '../world';
 
 export const secrets = [
@@ -165,7 +166,9 @@ export async function buildScene(secret) {
   ids.questions.push((await Alder.post(`${path}/questions`, { text: 'Is there a crane?' })).id);
   ids['invite-links'].push((await buyer.post(`${path}/invite-links`, { label: 'To revoke' })).id);
   world.advance(1000);
+  await mailScenesOn(world, post).inviteAddresses(buyer, scene.sealed.extended.tender, 'elm@example.com');
   const tokens = {
+    mailed: (await post.next('elm@example.com')).token,
     invite: (await buyer.post(`${path}/invite-links`, { label: 'To claim' })).token,
     confirm: early[0].token,
     stop: new URL(early.at(-1).stopUrl).searchParams.get('token'),

@@ -43,6 +43,9 @@ export const writes = {
   'POST /invite-links/preview': ({ tokens }) => [{ token: tokens.invite }],
   'POST /invite-links/file': ({ ids, tokens }) =>
     ids.attachments.map((attachmentId) => ({ token: tokens.invite, attachmentId })),
+  'POST /invite-links/viewed': ({ tokens }) => [{ token: tokens.invite }],
+  'POST /invite-links/price-sheet': ({ tokens }) => [{ token: tokens.invite }, { token: tokens.mailed }],
+  'POST /invite-links/join': ({ tokens }) => [tokens.invite, tokens.mailed].map((token) => ({ token, orgName: 'Elm' })),
   'POST /invite-links/decline': ({ tokens }) => [{ token: tokens.invite }],
   'POST /invite-links/{id}/share': NO_BODY,
   'POST /invite-links/{id}/renew': NO_BODY,
