@@ -18,8 +18,10 @@ const wordsOf = (heading: string): string =>
     .replace(/[^\p{L}\p{N}#]+/gu, ' ')
     .trim();
 
-export const isHeading = (cell: string): boolean =>
-  [ADDRESS, COMPANY, FIRST_NAME, LAST_NAME, FULL_NAME].some((heading) => heading.test(wordsOf(cell)));
+export function isHeading(cell: string): boolean {
+  const words = wordsOf(cell);
+  return [ADDRESS, COMPANY, FIRST_NAME, LAST_NAME, FULL_NAME].some((heading) => heading.test(words));
+}
 
 /** Best first: the company, then the person's whole name, then a part of it. */
 export function headedNames(header: string[]): NameColumns[] {

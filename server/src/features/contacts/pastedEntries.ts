@@ -25,10 +25,13 @@ const FIELD_NAME = /^(to|cc|bcc|from|an|à|para):/i;
 /** A line, with any line breaks that stand inside a quoted cell. */
 const RECORD = /(?:(?<=^|[,;])"[^"]*"(?=$|[,;])|.)+/gm;
 const BARE_ADDRESS = /(?<=^|[\s,;:])[(["]?([^\s,;:()[\]"@]+@[^\s,;()[\]"]+)[)\]"]?/;
+const ENCLOSED_ADDRESS = /(?<=[(["])[^\s,;:()[\]"@]+@[^\s,;()[\]"]+/g;
 const AROUND_A_NAME = /^[ ,;:"/–-]{1,5}|[ ,;:"/–-]{1,5}$/g;
 const CONJUNCTION = /^ (and|or|und|oder|et|ou|y|o) $/;
 const IN_BRACKETS = /<[^<>@]*@[^<>]*>/g;
 const MAX_NAME_CHOICES = 12;
+/** Where a header is looked for, so that a paste of nothing but headings holds nobody up. */
+const HEADER_AREA = { rows: 20, columns: 100 };
 
 const hasAddress = (text: string): boolean => /\S@\S/.test(text);
 const hasGap = (bracketed: string): boolean => bracketed.slice(1, -1).trim().includes(' ');
@@ -51,11 +54,12 @@ const mayEndAddress = (address: string, after: string): boolean =>
 function typedAddresses(text: string, isInTable: boolean): PastedEntry[] {
   const parts = text.split(BARE_ADDRESS);
   if (parts.length === 1) return [{ name: '', address: text }];
+  const enclosed = new Set(text.match(ENCLOSED_ADDRESS));
   const nameIn = (part: string): string => part.replace(AROUND_A_NAME, '');
   return parts.flatMap((address, at): PastedEntry | [] => {
     if (at % 2 === 0) return [];
     const [before = '', after = ''] = [parts[at - 1], parts[at + 1]];
-    const isEnclosed = ['(', '[', '"'].some((mark) => text.includes(mark + address));
+    const isEnclosed = enclosed.has(address);
     const isJoined = at > 1 && CONJUNCTION.test(before);
     if (!isEnclosed && !isJoined && mayBeginAddress(before, isInTable))
       return { name: '', address: nameIn(before + address), isUnclear: true };
@@ -107,9 +111,11 @@ export function pastedTable(pasted: string): PastedTable {
   const headingsIn = (cells: string[]): number => cells.filter(isHeading).length;
   const header = rows
     .slice(0, Math.max(0, firstAddress))
+    .slice(0, HEADER_AREA.rows)
+    .map((cells) => cells.slice(0, HEADER_AREA.columns))
     .reduce((best, cells) => (headingsIn(cells) > headingsIn(best) ? cells : best), []);
   const headerText = header.join();
-  return { header, rows: rows.filter((cells) => cells.join() !== headerText) };
+  return { header, rows: rows.filter((cells) => cells.slice(0, HEADER_AREA.columns).join() !== headerText) };
 }
 
 const textsOf = (cells: string[]): string[] => cells.map((cell) => (hasAddress(cell) ? '' : cell));
