@@ -13,9 +13,9 @@ import { Callout, type CalloutProps } from '@/components/ui/Callout';
 import { useUser } from '@/hooks/account/useUser';
 import { useJoin, useLinkDecline, useLinkFiles, useLinkPriceSheet, useLinkViewing } from '@/hooks/invitations/useJoin';
 import type { StackProps } from '@/navigation/routes';
-import { LostPassword } from '@/screens/account/LostPassword';
 import { PendingLink } from '@/screens/account/PendingLink';
 
+import { UsedLink } from './UsedLink';
 import { VisitorFooter } from './VisitorFooter';
 
 const wrongRole: CalloutProps = {
@@ -78,18 +78,8 @@ export function JoinScreen({ navigation, route }: StackProps<'Join'>) {
   const signIn = (): void => navigation.navigate('SignIn', { token });
   const signUp = (): void => navigation.navigate('SignUp', { token });
 
-  if (!preview.data) {
-    return (
-      <PendingLink link={preview} navigation={navigation}>
-        {!role && preview.failure?.problem?.code === 'link_used' && (
-          <>
-            <LinkButton centred label="Sign in" onPress={signIn} />
-            <LostPassword />
-          </>
-        )}
-      </PendingLink>
-    );
-  }
+  if (!role && preview.failure?.problem?.code === 'link_used') return <UsedLink onSignIn={signIn} />;
+  if (!preview.data) return <PendingLink link={preview} navigation={navigation} />;
   const waysIn = {
     visitor: (
       <VisitorFooter token={token} tender={preview.data} onSignIn={signIn} onSignUp={signUp} onSpent={preview.reload} />

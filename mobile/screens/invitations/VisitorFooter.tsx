@@ -4,6 +4,7 @@ import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { PushButton } from '@/components/buttons/PushButton';
 import { FormFooter } from '@/components/form/FormFooter';
 import { TextField } from '@/components/form/TextField';
+import { AppText } from '@/components/ui/AppText';
 import { useJoining } from '@/hooks/account/useSignIn';
 import { detailsIn } from '@/hooks/invitations/useInviteeDetails';
 
@@ -24,7 +25,6 @@ function JoinForm({ token, tender, onSignIn, onSpent }: VisitorFooterProps) {
       control={entry.form.control}
       name="orgName"
       label="Your company's name"
-      hint={`This makes an account for ${email}. We mail you a link to choose its password later.`}
       icon="business"
       autoComplete="organization"
       enterKeyHint="go"
@@ -32,10 +32,16 @@ function JoinForm({ token, tender, onSignIn, onSpent }: VisitorFooterProps) {
     />
   );
   return (
-    <FormFooter task={entry} note={field}>
-      <PushButton kind="secondary" label="Sign in" onPress={onSignIn} />
-      <PushButton label="Start my bid" busy={entry.busy} onPress={entry.run} />
-    </FormFooter>
+    <>
+      <FormFooter task={entry} note={field}>
+        <PushButton kind="secondary" label="Sign in" onPress={onSignIn} />
+        <PushButton label="Start my bid" busy={entry.busy} onPress={entry.run} />
+      </FormFooter>
+      <AppText
+        kind="small"
+        tone="secondary"
+      >{`This makes an account for ${email}. We mail you a link to choose its password later.`}</AppText>
+    </>
   );
 }
 
