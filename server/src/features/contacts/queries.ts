@@ -19,6 +19,16 @@ const bookOf = (db: Db, buyer: BuyerActor) =>
     .select(['contacts.id', 'name', 'contacts.email', 'note', 'supplierId', 'orgName', 'contacts.sortName'])
     .where('buyerId', '=', buyer.id);
 
+/** A contact stands for its account, here `users`, while that can bid, also if it is in no directory. */
+export const contactsWithAccounts = (db: Db) =>
+  db
+    .selectFrom('contacts')
+    .leftJoin('users', (join) =>
+      join
+        .onRef('users.id', '=', 'contacts.supplierId')
+        .on((eb) => eb.and({ deletionRequestedAt: null, deletedAt: null, suspendedAt: null })),
+    );
+
 function contactView({
   id,
   name,

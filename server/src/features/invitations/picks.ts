@@ -13,19 +13,13 @@ import { liveLinks } from '../../purchase/asked';
 import type { TenderChange } from '../../purchase/change';
 import { changeTenderAs } from '../../purchase/changeTender';
 import type { BuyerActor, Context } from '../../purchase/context';
+import { contactsWithAccounts } from '../contacts/queries';
 
 type PickedContact = Pick<Row<'contacts'>, 'id' | 'name' | 'email' | 'supplierId'>;
 
-/** A contact stands for its account while that can bid, also if it is in no directory. */
 async function pickedContacts({ db, tender }: TenderChange, ids: string[]): Promise<PickedContact[]> {
   if (ids.length === 0) return [];
-  const contacts = await db
-    .selectFrom('contacts')
-    .leftJoin('users', (join) =>
-      join
-        .onRef('users.id', '=', 'contacts.supplierId')
-        .on((eb) => eb.and({ deletionRequestedAt: null, deletedAt: null, suspendedAt: null })),
-    )
+  const contacts = await contactsWithAccounts(db)
     .select(['contacts.id', 'name', 'contacts.email', 'users.id as supplierId'])
     .where('buyerId', '=', tender.buyerId)
     .where('contacts.id', 'in', ids)

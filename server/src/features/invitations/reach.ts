@@ -10,6 +10,7 @@ import type { TenderRow } from '../../purchase/change';
 import type { BuyerActor, Context } from '../../purchase/context';
 import { isListening, takesMail } from '../../purchase/linkNews';
 import { userById } from '../accounts/queries';
+import { contactsWithAccounts } from '../contacts/queries';
 
 const linksOf = (db: Db, tenderId: string) =>
   db
@@ -23,11 +24,9 @@ const mailboxOf = ({ mailbox }: Addressee): string => mailbox;
 
 /** How many of the mails that publishing this draft sends would have to wait. `heirOf` is the tender that it corrects. */
 async function overLimit({ db, now }: Context, draft: TenderRow, heirOf: string | null): Promise<number> {
-  const contacts = await db
-    .selectFrom('waitingInvitees')
-    .innerJoin('contacts', 'contacts.id', 'waitingInvitees.contactId')
-    .leftJoin('directory', 'directory.supplierId', 'contacts.supplierId')
-    .select(['contacts.id', 'email', 'directory.supplierId'])
+  const contacts = await contactsWithAccounts(db)
+    .innerJoin('waitingInvitees', 'waitingInvitees.contactId', 'contacts.id')
+    .select(['contacts.id', 'contacts.email', 'users.id as supplierId'])
     .where('tenderId', '=', draft.id)
     .execute();
   const links: { id: string; email: string | null }[] = contacts.filter(({ supplierId }) => supplierId === null);
