@@ -72,7 +72,7 @@ test('a contact that has joined can be written to, and the wrong company is take
   for (const title of ['First lot', 'Second lot']) {
     const next = await server.publish(buyer, { title: 'Bolts' });
     const inviting = await open(buyer, `/tenders/${next.id}/invite`);
-    await inviting.tap(/^Same suppliers as/);
+    await inviting.tap(/same suppliers as/);
     await inviting.page.getByRole('dialog').getByText(title).click();
     await inviting.tap('Send 1 invitation');
     await expect

@@ -112,7 +112,7 @@ test('a bidder and one who only looked read alike, and each is reminded once a d
   await expect(app.button(/^Remind/)).toHaveCount(0);
   await server.advance(25 * 3_600_000);
   await app.page.reload();
-  await expect(app.button(/^Remind/)).toHaveCount(2);
+  await expect(app.button(/^Remind/)).toHaveText([/Remind all/, /Remind/, /Remind/]);
 });
 
 test("a draft's invitees wait for Publish, and can be taken off", async ({ server, open }) => {

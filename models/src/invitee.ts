@@ -8,6 +8,9 @@ import { identifier, pageOf, timestamp } from './wire';
 
 export const REMINDER_PAUSE = DAY;
 
+export const isReminderDue = ({ remindedAt }: Pick<Invitee, 'remindedAt'>, now: number): boolean =>
+  remindedAt === null || now - Date.parse(remindedAt) >= REMINDER_PAUSE;
+
 const picks = (max: number, what: string): z.ZodDefault<z.ZodArray<typeof identifier>> =>
   z
     .array(identifier, { error: `Give a list of ${what}.` })

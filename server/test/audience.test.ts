@@ -117,7 +117,7 @@ describe('mail that waits', () => {
     const { world, post, confirmed, drain, buyer, tender, email, rows } = await scene({ isConfirmed: false });
     const account = await confirmed('supplier');
     await world.invite(buyer, tender, account);
-    await drain(HOUR);
+    await drain();
     expect(await rows()).toMatchObject(Array(2).fill({ mail: 'sender_unconfirmed', heldMail: 'invitation' }));
     await post.confirm(buyer);
     await drain();

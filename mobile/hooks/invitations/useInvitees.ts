@@ -1,7 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { MINUTE, SECOND, type Invitee, type InviteePage } from '@tender/models';
+import { isReminderDue, MINUTE, SECOND, type Invitee, type InviteePage } from '@tender/models';
 import { useCallback } from 'react';
 
+import { useClock } from '@/hooks/core/useClock';
 import { useFeed } from '@/hooks/core/useFeed';
 import { useTask } from '@/hooks/core/useTask';
 import { inviteeCalls } from '@/services/entities/invitees';
@@ -40,6 +41,13 @@ export function useInvitees(tenderId: string | undefined): InviteList {
 
 export const useTakingOff = (id: string): Task =>
   useTask(() => inviteeCalls.takeOff(id), { toast: true, done: 'Taken off the draft' });
+
+/** Whether several may be due a reminder. Rows that are not loaded yet are taken to be. */
+export function useAreSeveralDue({ items, data }: InviteList): boolean {
+  const undecided = data ? data.totals.sent + data.totals.viewed : 0;
+  const loaded = items.filter(({ status }) => status === 'sent' || status === 'viewed');
+  return useClock((now) => undecided - loaded.filter((one) => !isReminderDue(one, now)).length > 1);
+}
 
 export const useRemindingAll = (tenderId: string, onDone: () => void): Task =>
   useTask(() => inviteeCalls.remindAll(tenderId), { done: 'Reminders sent to those who were due one', onDone });

@@ -1,4 +1,4 @@
-import { REMINDER_PAUSE, type Invitee, type PublishedTenderDetail, type ReachedInvitee } from '@tender/models';
+import { isReminderDue, type Invitee, type PublishedTenderDetail, type ReachedInvitee } from '@tender/models';
 import { useState } from 'react';
 
 import { useClock } from '@/hooks/core/useClock';
@@ -64,7 +64,7 @@ export function useReaching(tender: PublishedTenderDetail, { id, remindedAt }: I
     renew: useTask(() => inviteeCalls.renewLink(id), { done: outcome('New link'), onDone: handOver('renewal') }),
     revoke: useTask(() => inviteeCalls.revokeLink(id), { done: 'Link revoked', onDone }),
     takeOff: useTask(() => inviteeCalls.takeOff(id), { done: 'Taken off the tender', onDone }),
-    isReminderDue: useClock((now) => remindedAt === null || now - Date.parse(remindedAt) >= REMINDER_PAUSE),
+    isReminderDue: useClock((now) => isReminderDue({ remindedAt }, now)),
     handover,
   };
 }

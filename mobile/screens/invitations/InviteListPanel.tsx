@@ -46,7 +46,7 @@ export function InviteListPanel({ tender, list, onSupplier, linkFor, children }:
           {summaryOf(tender, list.count, totals)}
         </AppText>
       ) : null}
-      {isRunning && totals && totals.sent + totals.viewed > 1 && <RemindAll tender={tender} />}
+      {isRunning && <RemindAll tender={tender} list={list} />}
       <ShortFeed
         source={list}
         empty="No supplier has been invited."

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { newsLetters } from '@/hooks/invitations/newsLetters';
-import { useRemindingAll } from '@/hooks/invitations/useInvitees';
+import { useAreSeveralDue, useRemindingAll, type InviteList } from '@/hooks/invitations/useInvitees';
 
 import { UnreachedNote } from './UnreachedNote';
 
@@ -29,11 +29,12 @@ function RemindAllDialog({
   );
 }
 
-export function RemindAll({ tender }: { tender: OwnTenderDetail }) {
+export function RemindAll({ tender, list }: { tender: OwnTenderDetail; list: InviteList }) {
+  const areSeveralDue = useAreSeveralDue(list);
   const [isAsking, setIsAsking] = useState(false);
   return (
     <>
-      <LinkButton icon="notifications-none" label="Remind all" onPress={() => setIsAsking(true)} />
+      {areSeveralDue && <LinkButton icon="notifications-none" label="Remind all" onPress={() => setIsAsking(true)} />}
       {isAsking && <RemindAllDialog tender={tender} onClose={() => setIsAsking(false)} />}
     </>
   );

@@ -1,9 +1,11 @@
 // An invitee without an account has no inbox. A tender keeps its news once, and each link notes how much it is owed.
-import type { AudienceKind } from '@tender/models';
+import { MINUTE, type AudienceKind } from '@tender/models';
 import { expressionBuilder } from 'kysely';
 
-import { UNREAD_BEFORE_MAIL } from './notifications';
 import type { Db, Tables } from '../platform/database/tables';
+
+/** News gathers for so long, to share one mail. Mail that met a cap is tried again after as long. */
+export const MAIL_RUN_PAUSE = MINUTE;
 
 const link = expressionBuilder<Tables, 'inviteLinks'>();
 
@@ -23,12 +25,12 @@ const knowsOfTender = link.or([
   link('viewedAt', 'is not', null),
 ]);
 
-/** Has the tender's owed mail seen to, unless that is planned already. A minute's news shares one mail. */
-export async function planMailRun(db: Db, tenderId: string, now: number): Promise<void> {
+/** Has the tender's owed mail seen to by then, or sooner if that is planned already. */
+export async function planMailRun(db: Db, tenderId: string, dueAt: number): Promise<void> {
   await db
     .insertInto('mailRuns')
-    .values({ tenderId, dueAt: now + UNREAD_BEFORE_MAIL })
-    .onConflict((clash) => clash.doNothing())
+    .values({ tenderId, dueAt })
+    .onConflict((clash) => clash.column('tenderId').doUpdateSet({ dueAt }).where('mailRuns.dueAt', '>', dueAt))
     .execute();
 }
 
@@ -52,5 +54,5 @@ export async function oweNews(
     .values({ ...news, seq: last + 1 })
     .execute();
   await db.updateTable('inviteLinks').set({ newsAfter: last }).where(hears).where('newsAfter', 'is', null).execute();
-  await planMailRun(db, tenderId, now);
+  await planMailRun(db, tenderId, now + MAIL_RUN_PAUSE);
 }

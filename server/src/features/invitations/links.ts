@@ -16,7 +16,6 @@ import { currentTender } from '../../purchase/access';
 import type { TenderChange, TenderRow } from '../../purchase/change';
 import { changeTender, changeTenderAs } from '../../purchase/changeTender';
 import type { BuyerActor, Context } from '../../purchase/context';
-import { planMailRun } from '../../purchase/linkNews';
 
 export type LinkRow = Row<'inviteLinks'>;
 type LinkWork<Link, Result> = (change: TenderChange, link: Link) => Promise<Result>;
@@ -204,13 +203,12 @@ export function revokeLink(context: Context, buyer: BuyerActor, id: string): Pro
 }
 
 /** The links that are still out lead to the correction from now on, and it owes them what the original did. */
-export async function takeOverLinks({ db, tender, now }: TenderChange, originalId: string): Promise<void> {
+export async function takeOverLinks({ db, tender }: TenderChange, originalId: string): Promise<void> {
   await db
     .updateTable('inviteLinks')
     .set({ tenderId: tender.id })
     .where((eb) => eb.and({ tenderId: originalId, claimedBy: null, revokedAt: null }))
     .execute();
   await db.updateTable('linkNews').set({ tenderId: tender.id }).where('tenderId', '=', originalId).execute();
-  const { numDeletedRows } = await db.deleteFrom('mailRuns').where('tenderId', '=', originalId).executeTakeFirst();
-  if (numDeletedRows > 0n) await planMailRun(db, tender.id, now);
+  await db.updateTable('mailRuns').set({ tenderId: tender.id }).where('tenderId', '=', originalId).execute();
 }

@@ -3,7 +3,7 @@ import { isHeldBack, type InvitingKind, type MailFate } from '@tender/models';
 import type { Db } from '../../platform/database/tables';
 import { spend, spendOnContacts } from '../../purchase/allowances';
 import type { TenderChange } from '../../purchase/change';
-import { planMailRun } from '../../purchase/linkNews';
+import { MAIL_RUN_PAUSE, planMailRun } from '../../purchase/linkNews';
 import { queueMail } from '../../purchase/outbox';
 import { mailboxOf } from '../accounts/emails';
 
@@ -96,7 +96,8 @@ export async function mailInvitees(
       .where('id', 'in', ids)
       .execute();
   }
-  if (judged.some(({ bar }) => isHeldBack(bar))) await planMailRun(db, tender.id, now);
+  const held = judged.find(({ bar }) => isHeldBack(bar))?.bar;
+  if (held) await planMailRun(db, tender.id, held === 'daily_limit' ? now + MAIL_RUN_PAUSE : now);
 }
 
 /** Tells invited accounts in the app and, at once, by mail. */

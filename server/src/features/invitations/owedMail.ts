@@ -6,7 +6,7 @@ import { accountAddressees, judge, linkAddressees, mailInvitees } from './mailin
 import type { TenderChange } from '../../purchase/change';
 import { changeTender } from '../../purchase/changeTender';
 import type { Context } from '../../purchase/context';
-import { isListening, lastNewsOf, planMailRun } from '../../purchase/linkNews';
+import { isListening, lastNewsOf, MAIL_RUN_PAUSE, planMailRun } from '../../purchase/linkNews';
 import { queueMail } from '../../purchase/outbox';
 
 /** Few enough that the tender's lock, and the server, are held only briefly. */
@@ -121,7 +121,8 @@ async function planNextRun({ db, tender, now }: TenderChange): Promise<void> {
     .where('tenderId', '=', tender.id)
     .where('owedMail', 'is not', null);
   await db.deleteFrom('mailRuns').where('tenderId', '=', tender.id).execute();
-  if (await links.unionAll(invitations).limit(1).executeTakeFirst()) await planMailRun(db, tender.id, now);
+  if (await links.unionAll(invitations).limit(1).executeTakeFirst())
+    await planMailRun(db, tender.id, now + MAIL_RUN_PAUSE);
 }
 
 /** Queues all that the buyer's allowances let go. Each slice commits by itself, so several servers can do this at once. */

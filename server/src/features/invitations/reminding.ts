@@ -12,7 +12,7 @@ import { requireRunning } from '../../purchase/access';
 import type { TenderChange } from '../../purchase/change';
 import { changeTender, changeTenderAs } from '../../purchase/changeTender';
 import type { BuyerActor, Context } from '../../purchase/context';
-import { isListening, planMailRun, takesMail } from '../../purchase/linkNews';
+import { isListening, MAIL_RUN_PAUSE, planMailRun, takesMail } from '../../purchase/linkNews';
 
 /** Whether the invitee has bid plays no part, or the answer would tell. */
 function requireRemindable({ tender, now }: TenderChange, remindedAt: number | null, hasDeclined: boolean): void {
@@ -75,7 +75,7 @@ export async function remindAll(context: Context, buyer: BuyerActor, tenderId: s
           eb('mail', 'in', ['queued', 'sent']).or('sharedAt', 'is not', null).or('viewedAt', 'is not', null),
         )
         .execute();
-      await planMailRun(db, tenderId, now);
+      await planMailRun(db, tenderId, now + MAIL_RUN_PAUSE);
     }
     const reminded = await accounts.set({ remindedAt: now }).returning('supplierId').execute();
     change.notify(
