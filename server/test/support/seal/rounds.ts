@@ -39,6 +39,13 @@ async function openedList(visibility) {
   const bids = [];
   for (const [index, supplier] of [Alder, Birch, rival].entries())
     bids.push(await world.bidLines(supplier, first, Array(3).fill(10 + index)));
+  const prices = first.items.map(({ id }) => ({ itemId: id, unitPrice: 20 }));
+  const quote = await buyer.post(`${pathOf(first)}/quotes`, {
+    supplierName: 'Cedar',
+    prices,
+    deliveryDays: 5,
+    validityDays: 30,
+  });
   await world.passDeadline(first);
   await mailUnread(world);
 
@@ -47,6 +54,7 @@ async function openedList(visibility) {
   const ids = {
     tenders: [first.id, roundId],
     bids: [bids[2].id, lastId],
+    quotes: [quote.id],
     attachments: [fileId],
     questions: [questionId],
     invitations: [invitations.find(({ supplierId }) => supplierId === rival.id).id, invitationId],
