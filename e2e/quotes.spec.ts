@@ -1,6 +1,7 @@
-import { expect, test } from './support/fixtures';
+import { expect, hurryTimeout, test } from './support/relay';
 import { pdf } from '../server/test/support/files';
 
+const ENTERING = 'POST /tenders/:id/quotes';
 const conditions = { deliveryDays: 10, validityDays: 30 };
 
 async function inviteMill(buyer, tender) {
@@ -34,6 +35,28 @@ test('a quote outlasts bad input, a restart and a failed file, and is entered on
   expect(await buyer.all(`/tenders/${tender.id}/quotes`)).toMatchObject([
     { contactId, price: 1450, attachments: [{ fileName: 'quote.pdf' }] },
   ]);
+});
+
+test('a quote that lands late is changed by the next save, and not entered again', async ({ server, relay, open }) => {
+  const buyer = await server.buyer();
+  const path = `/tenders/${(await server.publish(buyer)).id}`;
+  const app = await open(buyer, `${path}/quote?name=Hull+Mill`);
+  async function saveSlowly(price) {
+    const caught = relay.hold(ENTERING);
+    await app.fillBid(price, '10');
+    await app.tap('Save quote');
+    return caught.first();
+  }
+
+  await hurryTimeout(app, ENTERING);
+  const first = await saveSlowly('900');
+  await app.sees('The quote is not confirmed yet');
+  await app.lacks(/^Offline/);
+  const second = await saveSlowly('950');
+  await first.deliver();
+  await second.pass();
+  await app.sees('950.00 EUR, in 10 days');
+  expect(await buyer.all(`${path}/quotes`)).toMatchObject([{ supplierName: 'Hull Mill', price: 950 }]);
 });
 
 test('a quote is confirmed after a correction, and gives way to its contact’s own bid', async ({ server, open }) => {

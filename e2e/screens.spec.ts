@@ -51,6 +51,8 @@ async function scene(server) {
     })),
   });
   await buyer.post(`/tenders/${running.id}/invite-contacts`, { contactIds: [book.items[0].id] });
+  const offer = { price: 1400, deliveryDays: 10, validityDays: 30, answers };
+  const quote = await buyer.post(`/tenders/${running.id}/quotes`, { supplierName: NAME, ...offer });
   const listed = await server.listed(buyer, [
     { description: TITLE, quantity: 1234.5678, unit: NAME, code: NAME, section: TITLE },
   ]);
@@ -77,6 +79,7 @@ async function scene(server) {
         ['/tenders', '1 sealed'],
         ['/tenders/new', 'What you need', /^Currency/, 'Add a requirement'],
         [`/tenders/${running.id}`, 'Not sent', 'Extend', 'Cancel', 'Answer'],
+        [`/tenders/${running.id}/quote/${quote.id}`, 'No supplier sees this quote'],
         [`/tenders/${running.id}/edit`, 'The terms are locked', 'Post a notice'],
         [
           `/tenders/${running.id}/invite`,
