@@ -10,7 +10,7 @@ import { isListening, lastNewsOf, MAIL_RUN_PAUSE, planMailRun } from '../../purc
 import { queueMail } from '../../purchase/outbox';
 
 /** Few enough that the tender's lock, and the server, are held only briefly. */
-const INVITEES_AT_ONCE = 100;
+const INVITEES_AT_ONCE = 50;
 
 export const NO_NEWS = { newsAfter: null, isNewsHeld: 0 } as const;
 
