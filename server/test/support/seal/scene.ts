@@ -167,6 +167,7 @@ export async function buildScene(secret) {
   ids['invite-links'].push((await buyer.post(`${path}/invite-links`, { label: 'To revoke' })).id);
   world.advance(1000);
   await mailScenesOn(world, post).inviteAddresses(buyer, scene.sealed.extended.tender, 'elm@example.com');
+  world.advance(1000);
   const tokens = {
     mailed: (await post.next('elm@example.com')).token,
     invite: (await buyer.post(`${path}/invite-links`, { label: 'To claim' })).token,
