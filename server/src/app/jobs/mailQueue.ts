@@ -2,10 +2,8 @@
 import { DAY, MINUTE, SECOND, type MailFate } from '@tender/models';
 
 import { inSlices } from '../../platform/database/slices';
-import type { Row } from '../../platform/database/tables';
+import type { QueuedMail } from '../../platform/database/tables';
 import type { Context } from '../../purchase/context';
-
-export type QueuedMail = Row<'outbox'>;
 
 const LEASE = 45 * SECOND;
 const TRIED_FOR = DAY;

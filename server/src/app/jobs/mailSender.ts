@@ -2,9 +2,10 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 import { SECOND, type MailFate } from '@tender/models';
 
-import { nextMail, renewLease, retryOrGiveUp, settle, takeLease, type QueuedMail } from './mailQueue';
+import { nextMail, renewLease, retryOrGiveUp, settle, takeLease } from './mailQueue';
 import { compose, withdrawLink } from '../../documents/letters/compose';
 import { mailOf } from '../../documents/letters/letter';
+import type { QueuedMail } from '../../platform/database/tables';
 import { CONNECTIONS, openSmtp, type Smtp } from '../../platform/smtp/connection';
 import { isSmtpError, judgeFailure, withoutAddresses } from '../../platform/smtp/failures';
 import type { MailSettings } from '../../platform/smtp/settings';

@@ -3,10 +3,10 @@ import { confirmationLetter, resetLetter } from './accountLetters';
 import { digestLetter } from './digestLetter';
 import { invitationLetter, linkLetter } from './invitationLetters';
 import type { Letter } from './letter';
-import type { QueuedMail } from '../../app/jobs/mailQueue';
 import { mailboxOf } from '../../features/accounts/emails';
 import { isActive, userById } from '../../features/accounts/queries';
 import { isStopped, stopPage, stopToken } from '../../features/notifications/stopping';
+import type { QueuedMail } from '../../platform/database/tables';
 import { sha256 } from '../../platform/secrets';
 import type { Context } from '../../purchase/context';
 

@@ -1,9 +1,8 @@
 import { counted, foldRepeats, isolated, type Notification } from '@tender/models';
 
 import { tenderUrl, type Letter, type Section } from './letter';
-import type { QueuedMail } from '../../app/jobs/mailQueue';
 import { notificationsToMail } from '../../features/notifications/mailed';
-import type { DigestKind } from '../../platform/database/tables';
+import type { DigestKind, QueuedMail } from '../../platform/database/tables';
 import type { Context } from '../../purchase/context';
 import type { Reader } from '../../purchase/visibility';
 

@@ -2,12 +2,11 @@
 import { wordNotification, type InvitingKind } from '@tender/models';
 
 import { tenderUrl, type Letter } from './letter';
-import type { QueuedMail } from '../../app/jobs/mailQueue';
 import { isActive, userById } from '../../features/accounts/queries';
 import { changeLink } from '../../features/invitations/links';
 import { mailedUrl } from '../../features/invitations/tokens';
 import { linkStatus } from '../../features/invitations/views';
-import type { Db, Row } from '../../platform/database/tables';
+import type { Db, QueuedMail, Row } from '../../platform/database/tables';
 import { found, Refusal } from '../../platform/refusal';
 import { timeWithZone } from '../../platform/timeText';
 import { currentTender } from '../../purchase/access';

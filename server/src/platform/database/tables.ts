@@ -440,3 +440,4 @@ export interface Tables {
 
 export type Db = Kysely<Tables>;
 export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
+export type QueuedMail = Row<'outbox'>;
