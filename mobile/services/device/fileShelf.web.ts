@@ -7,7 +7,8 @@ const shelf = createStore('picked-files', 'contents');
 
 /** A browser may refuse IndexedDB, as when it is full or in a private window. */
 function unlessRefused(error: unknown): undefined {
-  if (error instanceof DOMException) return undefined;
+  // WebKit refuses a file before its transaction has an error to give.
+  if (error instanceof DOMException || error === null) return undefined;
   throw error;
 }
 
