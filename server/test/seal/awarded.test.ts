@@ -35,7 +35,8 @@ describe('after the award', () => {
     for (const writer of [people.buyer, scene.bidder]) await writer.post(`${bidPath}/messages`, { text: 'Between us' });
     await people.buyer.post(`${path}/award`, { bidId: sealed.extended.bid.id, shareRank: true });
     await mailUnread(world);
-    answers = await readEverything(scene, Object.keys(people));
+    const callers = Object.keys(people).filter((name) => name !== 'guest');
+    answers = await readEverything(scene, callers);
     return scene.stop;
   }, 600_000);
 
