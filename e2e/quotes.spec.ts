@@ -82,6 +82,12 @@ test('a quote is confirmed after a correction, and gives way to its contact’s 
   await app.goTo(`/tenders/${id}/compare`);
   await expect(app.rows).toHaveText([/^Hull Mill Ltd.*1,700\.00/, /^Hull MillEntered by you1,750\.00/]);
   await app.sees('also sent a bid');
+  await app.tap('Side by side');
+  for (const box of await app.page.getByRole('checkbox').all()) await box.click();
+  await app.tap('Show 2 side by side');
+  await app.sees(/Hull Mill.*Entered by you/);
+  await expect(app.rows.first()).toHaveText(/^Price1,700\.00.*1,750\.00/);
+  await app.page.goBack();
   await app.tap('Remove the quote from Hull Mill');
   await app.tap('Remove quote');
   await expect(app.rows).toHaveText([/^Hull Mill Ltd/]);
@@ -105,6 +111,7 @@ test('with no bids, a quote from a stranger is compared, awarded and completed w
   await app.lacks('Ask for final offers');
   await app.tap(/^Goole Tube/);
   await app.sees('This offer reached you outside the app');
+  await expect(app.page.getByRole('heading', { name: 'Quote', exact: true })).toBeVisible();
   await app.lacks(/Ask the supplier|Profile and reviews|Receipt/);
   await app.tap('Award');
   await app.lacks('Those who lost');

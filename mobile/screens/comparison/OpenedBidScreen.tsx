@@ -10,7 +10,7 @@ import {
   type ComparedBid,
   type OwnTenderDetail,
 } from '@tender/models';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { outcomePill } from '@/components/bids/bidPills';
 import { OfferList } from '@/components/bids/OfferList';
@@ -64,6 +64,8 @@ function OpenedBid({ tender, bids, navigation, route: { params } }: Opened & Sta
   const blocked = useOfflineBlock();
   const [awarding, setAwarding] = useState(false);
   const found = offerAmong(bids, bidId);
+  const title = found?.offer.enteredByBuyer ? 'Quote' : 'Bid';
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
   if (!found) return <NoSuchBid tenderId={tender.id} navigation={navigation} />;
   const { offer: bid, standing } = found;
   const first = standing.firstOffer;
