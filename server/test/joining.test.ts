@@ -5,6 +5,7 @@ import { DAY } from '@tender/models';
 import { describe, expect, test } from 'vitest';
 
 import { Client, PASSWORD } from './support/client';
+import { pdf } from './support/files';
 import { mailWorld, newAddress } from './support/mailWorld';
 import { firstSheetOf } from './support/workbooks';
 import { refusal, statusesOf } from './support/world';
@@ -265,6 +266,28 @@ describe('the buyer reaches no sealed bid', () => {
       401,
       expect.not.stringContaining(`${PRICE}`),
     ]);
+  });
+
+  test('nor adds a file to one, by an upload that she began before', async () => {
+    const { world, tender, join, choosePassword } = await invited();
+    const hers = await join();
+    const { id } = await world.bid(hers, tender);
+    const form = new FormData();
+    form.set('ownerType', 'bid');
+    form.set('ownerId', id);
+    form.set('file', new Blob([pdf()]), 'hers.pdf');
+    const encoded = new Response(form);
+    const headers = { authorization: `Bearer ${hers.token}`, 'content-type': encoded.headers.get('content-type') };
+    const bytes = Buffer.from(await encoded.arrayBuffer());
+    const held = request(`${world.url}/attachments`, { method: 'POST', headers });
+    const answered = once(held, 'response');
+    await new Promise((sent) => held.write(bytes.subarray(0, 10), sent));
+    await hers.get('/account');
+
+    const mill = await choosePassword();
+    held.end(bytes.subarray(10));
+    expect((await answered)[0].resume().statusCode).toBe(401);
+    expect((await mill.get(`/bids/${id}`)).attachments).toEqual([]);
   });
 
   test("by signing up with it first, under the supplier's address and her own password", async () => {

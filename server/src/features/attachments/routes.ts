@@ -10,6 +10,7 @@ import { requireRoom } from './room';
 import { withUpload } from './staging';
 import { alreadyDone, endpoint, type Call, type Endpoint } from '../../purchase/endpoint';
 import { repeatable } from '../../purchase/repeatable';
+import { authenticate, tokenHashOf } from '../accounts/sessions';
 
 async function sendFile({ context, reply }: Call, file: AttachmentRow): Promise<FastifyReply> {
   const bytes = await context.files.read(file.storageKey);
@@ -31,13 +32,15 @@ export const attachmentRoutes: Endpoint[] = [
       // Not even while it is being checked may a file take the database's room.
       const declaredBytes = Number(call.request.headers['content-length'] ?? 0);
       await requireRoom(call.context, 'bid', Math.min(declaredBytes, MAX_FILE_BYTES));
-      return withUpload(call.context, call.request, (upload) =>
-        repeatable(call, {
+      return withUpload(call.context, call.request, async (upload) => {
+        // Its sign-in may have ended while the file came.
+        await authenticate(call.context, tokenHashOf(call.request.headers.authorization));
+        return repeatable(call, {
           payload: [upload.owner, upload.file],
           run: (context) => attachFile(context, call.actor, upload),
           replay: async (id) => attachmentView(await visibleAttachment(call.context, call.actor, id)),
-        }),
-      );
+        });
+      });
     },
   }),
   endpoint({
