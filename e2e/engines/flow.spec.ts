@@ -96,6 +96,8 @@ for (const engine of engines) {
       await app.signInAs(buyer);
       await app.tap(new RegExp(tender.title));
       await app.tap('Compare Bids');
+      // The baskets push the button down as they load.
+      await app.sees('One supplier: 800.00.');
       await app.tap('Prices by item');
       const rows = [
         /5\.00500\.006\.00600\.004\.00400\.00Lowest$/,
